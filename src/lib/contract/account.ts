@@ -1,0 +1,49 @@
+import * as z from 'zod/mini';
+import { calendarDate, currencyCode, id, instant } from './common';
+
+export const signInGrant = z.object({ customToken: z.string() });
+
+export const profile = z.object({
+  userId: id,
+  fullName: z.string(),
+  nationalId: z.string(),
+  birthDate: calendarDate,
+  phone: z.string(),
+  licenceNumber: z.string(),
+  licenceExpiry: calendarDate,
+  completed: z.boolean(),
+});
+export type Profile = z.infer<typeof profile>;
+
+export const CARD_STATUSES = ['valid', 'failed'] as const;
+
+export const paymentMethod = z.object({
+  id,
+  userId: id,
+  brand: z.string(),
+  last4: z.string(),
+  isDefault: z.boolean(),
+  status: z.enum(CARD_STATUSES),
+});
+export type PaymentMethod = z.infer<typeof paymentMethod>;
+
+/** What the hosted card form needs in order to save a card for later charges. */
+export const cardSetup = z.object({
+  id,
+  intentId: z.string(),
+  clientSecret: z.string(),
+  currency: currencyCode,
+});
+export type CardSetup = z.infer<typeof cardSetup>;
+
+export const DELETION_STATUSES = ['received', 'processing', 'done'] as const;
+
+export const deletionRequest = z.object({
+  id,
+  userId: id,
+  requestedAt: instant,
+  status: z.enum(DELETION_STATUSES),
+  /** When the insurer's waiting period ends and erasure begins. */
+  processAfter: instant,
+});
+export type DeletionRequest = z.infer<typeof deletionRequest>;

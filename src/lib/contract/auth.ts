@@ -1,0 +1,25 @@
+import * as z from 'zod/mini';
+import { asciiDigits, tidy } from '../domain/text';
+
+const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
+const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
+
+export const email = z.string(EMAIL_MESSAGE).check(
+  z.overwrite((typed) => tidy(typed).toLowerCase()),
+  z.maxLength(254, { error: EMAIL_MESSAGE, abort: true }),
+  // One mailbox in any script: nothing that a mail header could read as a list or a display name.
+  z.regex(
+    /^[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+(\.[\p{L}\p{M}\p{N}!#$%&'*+/=?^_`{|}~-]+)*@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u,
+    EMAIL_MESSAGE,
+  ),
+);
+
+export const codeRequest = z.object({ email });
+
+export const verifyRequest = z.object({
+  email,
+  code: z.string(CODE_MESSAGE).check(
+    z.overwrite((typed) => asciiDigits(tidy(typed)).replace(/[ -]/g, '')),
+    z.regex(/^\d{6}$/, CODE_MESSAGE),
+  ),
+});

@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+import { currencyCode, decimal } from './common';
+
+/** The part of the insurer's configuration that riders see. */
+export const insurer = z.object({
+  name: z.string(),
+  claimsPhone: z.nullable(z.string()),
+  currency: currencyCode,
+  timeZone: z.string(),
+  /** A motorcycle under 600 cc is eligible when its declared value is above this. */
+  threshold: decimal,
+  /** Null until the insurer has published terms. No vehicle can be approved before then. */
+  termsVersion: z.nullable(z.string()),
+  deletionWaitDays: z.int(),
+});
+export type Insurer = z.infer<typeof insurer>;
+
+export const termsSummary = z.object({
+  version: z.string(),
+  covered: z.array(z.string()),
+  notCovered: z.array(z.string()),
+});
+export type TermsSummary = z.infer<typeof termsSummary>;
+
+export const terms = z.object({ ...termsSummary.shape, text: z.string() });
+export type Terms = z.infer<typeof terms>;

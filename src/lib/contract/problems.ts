@@ -1,0 +1,62 @@
+import * as z from 'zod/mini';
+import type { FieldIssue } from '../domain/field-issue';
+
+/** Every refusal that the API makes: its HTTP status, and its wording for users. */
+export const PROBLEMS = {
+  bad_request: [400, 'The request could not be read.'],
+  unauthorized: [401, 'Sign in again to continue.'],
+  not_found: [404, 'That could not be found.'],
+  too_large: [413, 'That is too large to send.'],
+  unsupported_media_type: [415, 'That content type is not accepted here.'],
+  invalid_input: [422, 'Some details need correcting.'],
+  rate_limited: [429, 'Too many attempts. Wait a little, then try again.'],
+  internal: [500, 'Something went wrong on our side. Try again.'],
+  unavailable: [503, 'The service is unavailable right now. Try again in a moment.'],
+
+  code_invalid: [400, 'That code is wrong or has expired.'],
+  code_locked: [429, 'Too many wrong codes. Try again in an hour.'],
+
+  vehicle_duplicate: [409, 'You already have a vehicle of this make with this frame number.'],
+  vehicle_limit: [409, 'You have reached the limit of vehicles. Remove one first.'],
+  vehicle_not_editable: [409, 'A vehicle can be edited only while it is pending or rejected.'],
+  vehicle_covered: [409, 'Switch this vehicle’s cover off first.'],
+  vehicle_changed: [409, 'The vehicle was edited after you read it. Review it again.'],
+
+  vehicle_pending: [409, 'Awaiting approval'],
+  vehicle_rejected: [409, 'Rejected by the insurer'],
+  vehicle_suspended: [409, 'Suspended by the insurer'],
+  profile_incomplete: [409, 'Complete your profile'],
+  licence_expired: [409, 'Update your licence'],
+  payment_declined: [409, 'A payment was declined. Update your card.'],
+  card_required: [409, 'Add a payment method'],
+  deletion_requested: [409, 'Your data is being deleted'],
+  already_covered: [409, 'Cover is already on for this vehicle.'],
+  quote_changed: [409, 'The rate or the terms have changed. Check them, then confirm again.'],
+  photo_reused: [409, 'A photo was already used for another trip. Take new ones.'],
+  session_id_taken: [409, 'This session id was already used for something else.'],
+
+  card_not_verified: [409, 'The card could not be verified. Try again, or use another card.'],
+  last_card: [409, 'Add another card first: cover is running or a payment is due.'],
+  cover_running: [409, 'Switch cover off first.'],
+} as const satisfies Record<string, readonly [status: number, message: string]>;
+
+export type ProblemCode = keyof typeof PROBLEMS;
+
+/** An RFC 9457 problem document. `code` is open, since a phone can be older than its server. */
+export const problem = z.object({
+  type: z.string(),
+  title: z.string(),
+  status: z.int(),
+  code: z.string(),
+  detail: z.string(),
+  errors: z.optional(z.array(z.object({ field: z.string(), message: z.string() }))),
+});
+export type Problem = z.infer<typeof problem>;
+
+export function problemFor(code: ProblemCode, issues: FieldIssue[] = []): Problem {
+  const [status, title] = PROBLEMS[code];
+  const type = `urn:pay-per-use-vehicle:problem:${code}`;
+  if (issues.length === 0) return { type, title, status, code, detail: title };
+  const detail = issues.map(({ field, message }) => `${field}: ${message}`).join(' ');
+  return { type, title, status, code, detail, errors: issues };
+}

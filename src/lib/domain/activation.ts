@@ -1,0 +1,35 @@
+import { isLicenceValid } from './profile';
+import type { CalendarDate } from './time';
+import type { VehicleStatus } from './vehicle';
+
+export interface ActivationFacts {
+  vehicleStatus: VehicleStatus;
+  /** Null until the profile is complete. */
+  licenceExpiry: CalendarDate | null;
+  today: CalendarDate;
+  hasValidDefaultCard: boolean;
+  owesMoney: boolean;
+  deletionRequested: boolean;
+  alreadyCovered: boolean;
+}
+
+export type ActivationBlocker =
+  | 'deletion_requested'
+  | 'already_covered'
+  | `vehicle_${Exclude<VehicleStatus, 'approved'>}`
+  | 'profile_incomplete'
+  | 'licence_expired'
+  | 'payment_declined'
+  | 'card_required';
+
+/** The first reason why cover cannot be switched on, or null when it can. */
+export function activationBlocker(facts: ActivationFacts): ActivationBlocker | null {
+  if (facts.deletionRequested) return 'deletion_requested';
+  if (facts.alreadyCovered) return 'already_covered';
+  if (facts.vehicleStatus !== 'approved') return `vehicle_${facts.vehicleStatus}`;
+  if (facts.licenceExpiry === null) return 'profile_incomplete';
+  if (!isLicenceValid(facts.licenceExpiry, facts.today)) return 'licence_expired';
+  if (facts.owesMoney) return 'payment_declined';
+  if (!facts.hasValidDefaultCard) return 'card_required';
+  return null;
+}
