@@ -1,0 +1,23 @@
+import type { AppConfig } from '../src/lib/contract/app-config';
+
+export interface Config {
+  mode: 'sandbox' | 'production';
+  /** The origin that riders and webhooks reach this server at. */
+  publicUrl: string;
+  database: { url: string } | { directory: string };
+  /** Keys digests and end tokens. */
+  secret: string;
+  /** 32-byte keys for data at rest. The first seals; all of them open. */
+  dataKeys: Buffer[];
+  app: AppConfig;
+  firebase: {
+    projectId: string;
+    /** A service account in production; the stand-in's `host:port` in the sandbox. */
+    access: { clientEmail: string; privateKey: string } | { emulatorHost: string };
+  };
+  airwallex: { url: string; clientId: string; apiKey: string; webhookSecret: string };
+  mail: { smtpUrl: string; from: string };
+  photos:
+    | { directory: string }
+    | { bucketUrl: string; region: string; accessKeyId: string; secretAccessKey: string };
+}

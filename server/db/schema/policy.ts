@@ -1,0 +1,31 @@
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { minorUnits, moment } from './columns';
+
+/** Published terms never change, because sessions refer to them by version. */
+export const terms = pgTable('terms', {
+  version: text().primaryKey(),
+  text: text().notNull(),
+  covered: jsonb().$type<string[]>().notNull(),
+  notCovered: jsonb().$type<string[]>().notNull(),
+  publishedAt: moment().notNull(),
+});
+
+/** The insurer's configuration: one row, made with these defaults by the migrations. */
+export const policy = pgTable(
+  'policy',
+  {
+    only: boolean().primaryKey().default(true),
+    insurerName: text().notNull().default('Your insurer'),
+    claimsPhone: text(),
+    currency: text().notNull().default('USD'),
+    timeZone: text().notNull().default('UTC'),
+    thresholdMinor: minorUnits().notNull().default(1_500_000),
+    termsVersion: text().references(() => terms.version),
+    deletionWaitDays: integer().notNull().default(7),
+    /** Null keeps an erased rider's trips for ever. */
+    retentionDays: integer(),
+  },
+  (table) => [check('policy_one_row', sql`${table.only}`)],
+);
+export type PolicyRow = typeof policy.$inferSelect;

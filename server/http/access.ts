@@ -1,0 +1,44 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { Refusal } from '../refusal';
+
+export type Principal =
+  | { kind: 'rider'; userId: string }
+  | { kind: 'insurer'; keyId: string }
+  /** The holder of the end token of the session in the route's `id`. */
+  | { kind: 'end-token'; userId: string };
+
+/** Resolves to null for a token that is not valid. It throws when it cannot tell. */
+export type Authenticator = (token: string, request: FastifyRequest) => Promise<Principal | null>;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Who may call the route. Riders alone, unless it says otherwise. */
+    access?: 'public' | Principal['kind'][];
+  }
+  interface FastifyRequest {
+    principal: Principal | null;
+  }
+}
+
+/** Runs before the body is read, so a stranger cannot make the server take an upload. */
+export function guardAccess(
+  app: FastifyInstance,
+  authenticators: Record<Principal['kind'], Authenticator>,
+): void {
+  app.decorateRequest('principal', null);
+  app.addHook('onRequest', async (request) => {
+    const { access = ['rider'] } = request.routeOptions.config;
+    if (access === 'public') return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (token) {
+      for (const kind of access) request.principal ??= await authenticators[kind](token, request);
+    }
+    if (!request.principal) throw new Refusal('unauthorized');
+  });
+}
+
+/** The rider whom the request acts for. */
+export function riderId({ principal }: FastifyRequest): string {
+  if (!principal || principal.kind === 'insurer') throw new Error('This route has no rider');
+  return principal.userId;
+}

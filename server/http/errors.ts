@@ -1,0 +1,37 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { problemFor, type Problem, type ProblemCode } from '../../src/lib/contract/problems';
+import { Refusal } from '../refusal';
+
+const CODES_BY_STATUS: Record<number, ProblemCode> = {
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_media_type',
+  429: 'rate_limited',
+};
+
+function toProblem(error: FastifyError | Refusal): Problem {
+  if (error instanceof Refusal) return problemFor(error.code, error.issues);
+  if (hasZodFastifySchemaValidationErrors(error)) {
+    const issues = error.validation.map(({ instancePath, message = 'Not valid.' }) => ({
+      field: instancePath.slice(1).replaceAll('/', '.') || (error.validationContext ?? 'body'),
+      message,
+    }));
+    return problemFor('invalid_input', issues);
+  }
+  // Only Fastify's own statuses are about the request. An adapter's error may carry its peer's.
+  const status = String(error.code).startsWith('FST_') ? (error.statusCode ?? 500) : 500;
+  return problemFor(status >= 500 ? 'internal' : (CODES_BY_STATUS[status] ?? 'bad_request'));
+}
+
+/** Answers every failure with a problem document. What caused a 5xx goes to the log alone. */
+export function replyWithProblem(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const problem = toProblem(error);
+  if (problem.code === 'internal') request.log.error({ err: error }, 'A request failed');
+  if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  void reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
+}

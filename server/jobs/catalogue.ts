@@ -1,0 +1,43 @@
+import type { QueueOptions } from 'pg-boss';
+
+export type InsurerEventType =
+  | 'vehicle.submitted'
+  | 'session.started'
+  | 'session.ended'
+  | 'session.failed'
+  | 'charge.settled'
+  | 'deletion.requested';
+
+/** Each job's data. Ids only: jobs outlive a rider's erasure, so they hold nothing personal. */
+export interface JobData {
+  'settle-charge': { sessionId: string };
+  'disable-card': { paymentMethodId: string };
+  'rider-mail': {
+    kind: 'started' | 'auto_off_warning' | 'receipt' | 'declined' | 'refunded';
+    sessionId: string;
+  };
+  'deletion-mail': { deletionRequestId: string };
+  /** `subjectId` is the vehicle's, the session's or the deletion request's. */
+  'insurer-webhook': { type: InsurerEventType; subjectId: string; at: string };
+}
+export type JobName = keyof JobData;
+
+const HOUR_S = 3600;
+
+/** Retries back off from 5 s to an hour. A job whose instance died is retried after two minutes. */
+const retried = (retryLimit: number): QueueOptions => ({
+  retryLimit,
+  retryDelay: 5,
+  retryBackoff: true,
+  retryDelayMax: HOUR_S,
+  expireInSeconds: 120,
+  deleteAfterSeconds: 24 * HOUR_S,
+});
+
+export const QUEUES: Record<JobName, QueueOptions> = {
+  'settle-charge': retried(1000),
+  'disable-card': retried(1000),
+  'rider-mail': retried(30),
+  'deletion-mail': retried(30),
+  'insurer-webhook': retried(80),
+};

@@ -1,0 +1,22 @@
+import type { Insurer } from '../../src/lib/contract/insurer';
+import { money, toDecimal } from '../../src/lib/domain/money';
+import type { Db } from '../db/database';
+import { policy, type PolicyRow } from '../db/schema/policy';
+import { found } from '../refusal';
+
+export async function readPolicy(db: Db): Promise<PolicyRow> {
+  const [row] = await db.select().from(policy);
+  return found(row);
+}
+
+export function toInsurer(row: PolicyRow): Insurer {
+  return {
+    name: row.insurerName,
+    claimsPhone: row.claimsPhone,
+    currency: row.currency,
+    timeZone: row.timeZone,
+    threshold: toDecimal(money(row.thresholdMinor, row.currency)),
+    termsVersion: row.termsVersion,
+    deletionWaitDays: row.deletionWaitDays,
+  };
+}

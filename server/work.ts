@@ -1,0 +1,19 @@
+import { authSweeps } from './auth/sweeps';
+import { billingHandlers, billingSweeps } from './billing/work';
+import type { Context } from './context';
+import { coverSweeps } from './cover/auto-off';
+import { webhookHandlers } from './insurer/webhooks';
+import { mailHandlers } from './mail/work';
+import { photoSweeps } from './photos/sweeps';
+import { privacySweeps } from './privacy/sweeps';
+
+/** Starts everything that the server does without being asked. */
+export function startWork(ctx: Context): Promise<void> {
+  return ctx.jobs.work({ ...billingHandlers(ctx), ...mailHandlers(ctx), ...webhookHandlers(ctx) }, [
+    ...coverSweeps(ctx),
+    ...billingSweeps(ctx),
+    ...privacySweeps(ctx),
+    ...photoSweeps(ctx),
+    ...authSweeps(ctx),
+  ]);
+}
