@@ -33,3 +33,8 @@ export class ApiError extends Error {
 export function hasCode(error: unknown, ...codes: FailureCode[]): error is ApiError {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** For code that must go on whatever went wrong: a failure of any other kind reads as `internal`. */
+export function toApiError(error: unknown): ApiError {
+  return error instanceof ApiError ? error : new ApiError('internal');
+}

@@ -1,0 +1,125 @@
+import {
+  cardSetup,
+  deletionRequest,
+  paymentMethod,
+  profile,
+  signInGrant,
+  type CardSetup,
+  type DeletionRequest,
+  type PaymentMethod,
+  type Profile,
+} from '../contract/account';
+import { appConfig, type AppConfig } from '../contract/app-config';
+import { empty, pageOf, type Page } from '../contract/common';
+import { home, type Home } from '../contract/home';
+import { terms, type Terms } from '../contract/insurer';
+import type { ProfileInput } from '../contract/profile-input';
+import { session, type Quote, type Session } from '../contract/session';
+import { vehicle, type Vehicle } from '../contract/vehicle';
+import type { VehicleInput } from '../contract/vehicle-input';
+import { createClient, type ClientOptions } from './client';
+
+/** The app's photos get through in this time at 50 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 60_000;
+/** For calls that wait on the mail server or on Airwallex. */
+const RELAYED_TIMEOUT_MS = 30_000;
+
+export interface SessionUpload extends Quote {
+  id: string;
+  vehicleId: string;
+  photoFront: Blob;
+  photoRear: Blob;
+}
+
+export interface SessionQuery {
+  vehicleId?: string;
+  cursor?: string;
+  limit?: number;
+}
+
+/** Each method rejects with an ApiError. */
+export interface Api {
+  config(): Promise<AppConfig>;
+  terms(version: string): Promise<Terms>;
+  requestCode(email: string): Promise<unknown>;
+  verifyCode(email: string, code: string): Promise<{ customToken: string }>;
+  home(): Promise<Home>;
+  profile(): Promise<Profile>;
+  saveProfile(input: ProfileInput): Promise<Profile>;
+  addVehicle(input: VehicleInput & { registrationPhoto: Blob }): Promise<Vehicle>;
+  editVehicle(id: string, input: VehicleInput & { registrationPhoto?: Blob }): Promise<Vehicle>;
+  deleteVehicle(id: string): Promise<unknown>;
+  photo(url: string): Promise<Blob>;
+  startCardSetup(): Promise<CardSetup>;
+  completeCardSetup(id: string): Promise<PaymentMethod>;
+  makeDefaultCard(id: string): Promise<PaymentMethod>;
+  removeCard(id: string): Promise<unknown>;
+  sessions(query: SessionQuery): Promise<Page<Session>>;
+  session(id: string): Promise<Session>;
+  startSession(upload: SessionUpload, onProgress: (fraction: number) => void): Promise<Session>;
+  /** With no `deviceEndedAt`, the server ends it on receipt. */
+  endSession(id: string, deviceEndedAt: string | null, endToken?: string): Promise<Session>;
+  reportSeen(id: string): Promise<unknown>;
+  abandonSession(id: string): Promise<unknown>;
+  acknowledgeAutoOff(id: string): Promise<unknown>;
+  requestDeletion(): Promise<DeletionRequest>;
+}
+
+/** Text first, so that the server can read the fields before the files arrive. */
+function multipart(fields: object): FormData {
+  const form = new FormData();
+  const entries = Object.entries(fields) as [string, string | number | Blob | undefined][];
+  for (const [name, value] of entries) {
+    if (value !== undefined && !(value instanceof Blob)) form.append(name, String(value));
+  }
+  for (const [name, value] of entries) {
+    if (value instanceof Blob) form.append(name, value, `${name}.jpg`);
+  }
+  return form;
+}
+
+function queryString(query: SessionQuery): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  return new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
+}
+
+export function createApi(options: ClientOptions): Api {
+  const client = createClient(options);
+  const upload = (fields: object) => ({ body: multipart(fields), timeoutMs: UPLOAD_TIMEOUT_MS });
+  const relayed = { body: {}, timeoutMs: RELAYED_TIMEOUT_MS };
+  const at = encodeURIComponent;
+  const tell = (id: string, what: string) =>
+    client.call('POST', `/sessions/${at(id)}/${what}`, empty, { body: {} });
+
+  return {
+    config: () => client.call('GET', '/config', appConfig, { bearer: null }),
+    terms: (version) => client.call('GET', `/terms/${at(version)}`, terms, { bearer: null }),
+    requestCode: (email) =>
+      client.call('POST', '/auth/code', empty, { ...relayed, body: { email }, bearer: null }),
+    verifyCode: (email, code) =>
+      client.call('POST', '/auth/verify', signInGrant, { body: { email, code }, bearer: null }),
+    home: () => client.call('GET', '/home', home),
+    profile: () => client.call('GET', '/profile', profile),
+    saveProfile: (body) => client.call('PUT', '/profile', profile, { body }),
+    addVehicle: (input) => client.call('POST', '/vehicles', vehicle, upload(input)),
+    editVehicle: (id, input) => client.call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
+    deleteVehicle: (id) => client.call('DELETE', `/vehicles/${at(id)}`, empty),
+    photo: (url) => client.download(url),
+    startCardSetup: () => client.call('POST', '/card-setups', cardSetup, relayed),
+    completeCardSetup: (id) =>
+      client.call('POST', `/card-setups/${at(id)}/complete`, paymentMethod, relayed),
+    makeDefaultCard: (id) =>
+      client.call('PUT', `/payment-methods/${at(id)}/default`, paymentMethod, { body: {} }),
+    removeCard: (id) => client.call('DELETE', `/payment-methods/${at(id)}`, empty),
+    sessions: (query) => client.call('GET', `/sessions?${queryString(query)}`, pageOf(session)),
+    session: (id) => client.call('GET', `/sessions/${at(id)}`, session),
+    startSession: (fields, onProgress) =>
+      client.call('POST', '/sessions', session, { ...upload(fields), onProgress }),
+    endSession: (id, deviceEndedAt, bearer) =>
+      client.call('POST', `/sessions/${at(id)}/end`, session, { body: { deviceEndedAt }, bearer }),
+    reportSeen: (id) => tell(id, 'seen'),
+    abandonSession: (id) => tell(id, 'abandon'),
+    acknowledgeAutoOff: (id) => tell(id, 'auto-off-notice'),
+    requestDeletion: () => client.call('POST', '/deletion-requests', deletionRequest, relayed),
+  };
+}

@@ -1,0 +1,102 @@
+import type * as z from 'zod/mini';
+import { API_PREFIX } from '../contract/common';
+import { problem } from '../contract/problems';
+import { ApiError, hasCode } from './api-error';
+import type { ClockSampler, HttpReply, HttpRequest, Tokens, Transport } from './ports';
+
+/** One bar of signal answers within this. Past it, a rider is better served by a retry. */
+const TIMEOUT_MS = 10_000;
+
+export interface ClientOptions {
+  serverUrl: string;
+  transport: Transport;
+  tokens: Tokens;
+  clock: ClockSampler;
+  /** The server refused even a fresh token, so the rider must be signed out. */
+  onUnauthorized(): void;
+}
+
+export interface CallOptions extends Partial<Pick<HttpRequest, 'timeoutMs' | 'onProgress'>> {
+  body?: object | FormData;
+  /** A token to use instead of the rider's, or null for none. Its refusal signs nobody out. */
+  bearer?: string | null;
+}
+
+export interface Client {
+  /** `path` is under the API's prefix. Rejects with an ApiError. */
+  call<Reply>(
+    method: HttpRequest['method'],
+    path: string,
+    reply: z.ZodMiniType<Reply>,
+    options?: CallOptions,
+  ): Promise<Reply>;
+  /** `url` is a path on the server, as the API gave it. */
+  download(url: string): Promise<Blob>;
+}
+
+async function read<Value>(reply: HttpReply, schema: z.ZodMiniType<Value>): Promise<Value | null> {
+  try {
+    return schema.parse(JSON.parse(await reply.body.text()));
+  } catch {
+    return null;
+  }
+}
+
+export function createClient(options: ClientOptions): Client {
+  const { serverUrl, transport, tokens, clock } = options;
+
+  async function send(
+    method: HttpRequest['method'],
+    url: string,
+    call: CallOptions,
+  ): Promise<HttpReply> {
+    const { body, bearer, timeoutMs = TIMEOUT_MS, onProgress } = call;
+    const headers: Record<string, string> = {};
+    if (bearer) headers.authorization = `Bearer ${bearer}`;
+    if (body && !(body instanceof FormData)) headers['content-type'] = 'application/json';
+    const finishSample = clock.startSample();
+    const reply = await transport({
+      method,
+      url: serverUrl + url,
+      headers,
+      body: body instanceof FormData ? body : body && JSON.stringify(body),
+      timeoutMs,
+      onProgress,
+    }).catch(() => {
+      throw new ApiError('offline');
+    });
+    const serverTimeMs = Date.parse(reply.serverTime ?? '');
+    if (!Number.isNaN(serverTimeMs)) finishSample(serverTimeMs);
+    if (reply.status >= 200 && reply.status < 300) return reply;
+    // Anything but our own problem document is a proxy or a captive portal speaking, even a 401.
+    throw new ApiError((await read(reply, problem)) ?? 'unavailable');
+  }
+
+  async function authorised(
+    method: HttpRequest['method'],
+    url: string,
+    call: CallOptions,
+  ): Promise<HttpReply> {
+    if (call.bearer !== undefined) return send(method, url, call);
+    for (const forceRefresh of [false, true]) {
+      const bearer = await tokens.idToken(forceRefresh);
+      if (bearer === null) break;
+      try {
+        return await send(method, url, { ...call, bearer });
+      } catch (error) {
+        if (!hasCode(error, 'unauthorized')) throw error;
+      }
+    }
+    options.onUnauthorized();
+    throw new ApiError('unauthorized');
+  }
+
+  return {
+    async call(method, path, schema, call = {}) {
+      const value = await read(await authorised(method, API_PREFIX + path, call), schema);
+      if (value === null) throw new ApiError('bad_reply');
+      return value;
+    },
+    download: async (url) => (await authorised('GET', url, {})).body,
+  };
+}
