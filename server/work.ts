@@ -5,15 +5,24 @@ import { coverSweeps } from './cover/auto-off';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
 import { photoSweeps } from './photos/sweeps';
+import { privacyHandlers } from './privacy/revoke';
 import { privacySweeps } from './privacy/sweeps';
 
 /** Starts everything that the server does without being asked. */
 export function startWork(ctx: Context): Promise<void> {
-  return ctx.jobs.work({ ...billingHandlers(ctx), ...mailHandlers(ctx), ...webhookHandlers(ctx) }, [
-    ...coverSweeps(ctx),
-    ...billingSweeps(ctx),
-    ...privacySweeps(ctx),
-    ...photoSweeps(ctx),
-    ...authSweeps(ctx),
-  ]);
+  return ctx.jobs.work(
+    {
+      ...billingHandlers(ctx),
+      ...mailHandlers(ctx),
+      ...webhookHandlers(ctx),
+      ...privacyHandlers(ctx),
+    },
+    [
+      ...coverSweeps(ctx),
+      ...billingSweeps(ctx),
+      ...privacySweeps(ctx),
+      ...photoSweeps(ctx),
+      ...authSweeps(ctx),
+    ],
+  );
 }

@@ -17,6 +17,7 @@ export interface JobData {
     sessionId: string;
   };
   'deletion-mail': { deletionRequestId: string };
+  'revoke-sign-in': { deletionRequestId: string };
   /** `subjectId` is the vehicle's, the session's or the deletion request's. */
   'insurer-webhook': { type: InsurerEventType; subjectId: string; at: string };
 }
@@ -39,5 +40,6 @@ export const QUEUES: Record<JobName, QueueOptions> = {
   'disable-card': retried(1000),
   'rider-mail': retried(30),
   'deletion-mail': retried(30),
+  'revoke-sign-in': retried(1000),
   'insurer-webhook': retried(80),
 };

@@ -1,3 +1,13 @@
+CREATE TABLE "audit_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_log_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp (3) with time zone NOT NULL,
+	"key_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" uuid,
+	"detail" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "charges" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -29,6 +39,22 @@ CREATE TABLE "installation" (
 	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"mode" text NOT NULL,
 	CONSTRAINT "installation_one_row" CHECK ("installation"."only")
+);
+--> statement-breakpoint
+CREATE TABLE "insurer_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"sha256" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "insurer_keys_sha256" UNIQUE("sha256")
+);
+--> statement-breakpoint
+CREATE TABLE "webhook_endpoint" (
+	"only" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"url" text NOT NULL,
+	"secret_sealed" text NOT NULL,
+	CONSTRAINT "webhook_endpoint_one_row" CHECK ("webhook_endpoint"."only")
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -64,7 +90,10 @@ CREATE TABLE "deletion_requests" (
 	"user_id" uuid NOT NULL,
 	"status" text NOT NULL,
 	"requested_at" timestamp (3) with time zone NOT NULL,
-	"process_after" timestamp (3) with time zone NOT NULL
+	"process_after" timestamp (3) with time zone NOT NULL,
+	"revoked_at_firebase" boolean DEFAULT false NOT NULL,
+	"erased_at" timestamp (3) with time zone,
+	"records_kept" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "profiles" (
@@ -169,6 +198,7 @@ CREATE TABLE "vehicles" (
 	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_key_id_insurer_keys_id_fk" FOREIGN KEY ("key_id") REFERENCES "public"."insurer_keys"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +212,9 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transitions" ADD CONSTRAINT "transitions_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "audit_log_seq" ON "audit_log" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "audit_log_subject" ON "audit_log" USING btree ("subject_id","seq");--> statement-breakpoint
+CREATE INDEX "audit_log_key" ON "audit_log" USING btree ("key_id","seq");--> statement-breakpoint
 CREATE INDEX "charges_user" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_debts" ON "charges" USING btree ("user_id") WHERE "charges"."is_debt";--> statement-breakpoint
 CREATE INDEX "payment_methods_user" ON "payment_methods" USING btree ("user_id");--> statement-breakpoint
@@ -189,7 +222,9 @@ CREATE UNIQUE INDEX "payment_methods_one_default" ON "payment_methods" USING btr
 CREATE INDEX "photos_user" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "photos_discard" ON "photos" USING btree ("discard_at") WHERE "photos"."discard_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "deletion_requests_user" ON "deletion_requests" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "deletion_requests_due" ON "deletion_requests" USING btree ("status","process_after");--> statement-breakpoint
+CREATE UNIQUE INDEX "deletion_requests_seq" ON "deletion_requests" USING btree ("seq");--> statement-breakpoint
+CREATE INDEX "deletion_requests_status" ON "deletion_requests" USING btree ("status","seq");--> statement-breakpoint
+CREATE INDEX "deletion_requests_kept" ON "deletion_requests" USING btree ("erased_at") WHERE "deletion_requests"."records_kept";--> statement-breakpoint
 CREATE INDEX "profiles_national_id" ON "profiles" USING btree ("national_id_digest");--> statement-breakpoint
 CREATE INDEX "photo_claims_session" ON "photo_claims" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_open_per_vehicle" ON "sessions" USING btree ("vehicle_id") WHERE "sessions"."state" = 'active';--> statement-breakpoint
@@ -199,6 +234,7 @@ CREATE INDEX "sessions_vehicle" ON "sessions" USING btree ("vehicle_id","seq");-
 CREATE INDEX "sessions_plate" ON "sessions" USING btree ("plate_key","started_at");--> statement-breakpoint
 CREATE INDEX "sessions_running" ON "sessions" USING btree ("started_at") WHERE "sessions"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sessions_home" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" = 'active' or "sessions"."auto_off_notice_due";--> statement-breakpoint
+CREATE INDEX "sessions_not_ended" ON "sessions" USING btree ("state","seq") WHERE "sessions"."state" <> 'ended';--> statement-breakpoint
 CREATE INDEX "sessions_late" ON "sessions" USING btree ("seq") WHERE "sessions"."late";--> statement-breakpoint
 CREATE INDEX "transitions_session" ON "transitions" USING btree ("session_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_frame_per_rider" ON "vehicles" USING btree ("frame_key","user_id") WHERE "vehicles"."deleted_at" is null;--> statement-breakpoint

@@ -12,3 +12,6 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER transitions_append_only BEFORE UPDATE OR DELETE ON "transitions"
 FOR EACH ROW EXECUTE FUNCTION keep_append_only();
+--> statement-breakpoint
+CREATE TRIGGER audit_log_append_only BEFORE UPDATE OR DELETE ON "audit_log"
+FOR EACH ROW EXECUTE FUNCTION keep_append_only();

@@ -1,4 +1,5 @@
-import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { DELETION_STATUSES } from '../../../src/lib/contract/account';
 import { moment, sequence } from './columns';
 import { users } from './riders';
@@ -14,10 +15,19 @@ export const deletionRequests = pgTable(
     status: text({ enum: DELETION_STATUSES }).notNull(),
     requestedAt: moment().notNull(),
     processAfter: moment().notNull(),
+    revokedAtFirebase: boolean().notNull().default(false),
+    /** When the request became `done`. The retention period runs from here. */
+    erasedAt: moment(),
+    /** The rider had cover, and the records of it have not been purged yet. */
+    recordsKept: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex('deletion_requests_user').on(table.userId),
-    index('deletion_requests_due').on(table.status, table.processAfter),
+    uniqueIndex('deletion_requests_seq').on(table.seq),
+    index('deletion_requests_status').on(table.status, table.seq),
+    index('deletion_requests_kept')
+      .on(table.erasedAt)
+      .where(sql`${table.recordsKept}`),
   ],
 );
 export type DeletionRequestRow = typeof deletionRequests.$inferSelect;

@@ -75,6 +75,9 @@ export const sessions = pgTable(
       index('sessions_home')
         .on(table.userId)
         .where(sql`${active} or ${table.autoOffNoticeDue}`),
+      index('sessions_not_ended')
+        .on(table.state, table.seq)
+        .where(sql`${table.state} <> 'ended'`),
       index('sessions_late')
         .on(table.seq)
         .where(sql`${table.late}`),

@@ -21,6 +21,8 @@ export const PROBLEMS = {
   vehicle_not_editable: [409, 'A vehicle can be edited only while it is pending or rejected.'],
   vehicle_covered: [409, 'Switch this vehicle’s cover off first.'],
   vehicle_changed: [409, 'The vehicle was edited after you read it. Review it again.'],
+  terms_missing: [409, 'Publish the terms before approving a vehicle.'],
+  terms_published: [409, 'That version of the terms is published. Give changed terms a new one.'],
 
   vehicle_pending: [409, 'Awaiting approval'],
   vehicle_rejected: [409, 'Rejected by the insurer'],

@@ -1,0 +1,76 @@
+import * as z from 'zod/mini';
+import { decimal } from '../../src/lib/contract/common';
+import { line } from '../../src/lib/contract/fields';
+import { isoCurrency } from './amounts';
+
+const MAX_TERMS_LENGTH = 50_000;
+const MAX_POINTS = 20;
+const VERSION_MESSAGE = 'Use up to 40 letters, digits, points and hyphens, such as 2027-01.';
+const ZONE_MESSAGE = 'Use an IANA time zone, such as Europe/London.';
+const PHONE_MESSAGE = 'Enter a phone number, such as +44 20 7946 0123.';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    return false;
+  }
+  // Newer runtimes also take an offset, which an older phone would throw on.
+  return /^[a-z]/i.test(timeZone);
+}
+
+function days(max: number): z.ZodMiniType<number, number> {
+  const message = `Use a whole number of days from 1 to ${max}.`;
+  return z.int(message).check(z.gte(1, message), z.lte(max, message));
+}
+
+const points = z
+  .array(line('a short statement', 200), 'Give a list of short statements.')
+  .check(z.maxLength(MAX_POINTS, `Give at most ${MAX_POINTS}.`));
+
+const termsInput = z.object(
+  {
+    version: z.string(VERSION_MESSAGE).check(z.regex(/^[a-z\d][\w.-]{0,39}$/i, VERSION_MESSAGE)),
+    text: z.string('Enter the text of the terms.').check(
+      z.overwrite((text) => text.replaceAll('\r\n', '\n').trim()),
+      z.minLength(1, 'Enter the text of the terms.'),
+      z.maxLength(MAX_TERMS_LENGTH, `Use at most ${MAX_TERMS_LENGTH} characters.`),
+      z.refine(
+        (text) => !/(?![\n\t])[\p{Cc}\p{Cs}]/u.test(text),
+        'Remove the unreadable characters.',
+      ),
+    ),
+    covered: points.check(z.minLength(1, 'Say what is covered.')),
+    notCovered: points,
+  },
+  'Give version, text, covered and notCovered.',
+);
+export type TermsInput = z.output<typeof termsInput>;
+
+/** Strict, because a misspelt setting that was ignored would look as if it had been saved. */
+export const configurationChanges = z.partial(
+  z.strictObject(
+    {
+      name: line('the insurer’s name', 100),
+      claimsPhone: z.nullable(
+        z
+          .string(PHONE_MESSAGE)
+          .check(z.trim(), z.regex(/^\+?\(?\d[\d ().-]{1,28}\d$/, PHONE_MESSAGE)),
+      ),
+      currency: isoCurrency,
+      threshold: decimal,
+      timeZone: z.string(ZONE_MESSAGE).check(z.refine(isTimeZone, ZONE_MESSAGE)),
+      terms: termsInput,
+      // At least a day, so that the confirmation is e-mailed before the address is erased.
+      deletionWaitDays: days(90),
+      retentionDays: z.nullable(days(36_500)),
+    },
+    {
+      error: (issue) =>
+        issue.code === 'unrecognized_keys'
+          ? `Not a setting: ${issue.keys.join(', ').slice(0, 200)}.`
+          : 'Send an object of settings.',
+    },
+  ),
+);
+export type ConfigurationChanges = z.output<typeof configurationChanges>;

@@ -1,0 +1,79 @@
+import { isDeepStrictEqual } from 'node:util';
+import { eq } from 'drizzle-orm';
+import * as z from 'zod/mini';
+import { insurer, terms as termsSchema } from '../../src/lib/contract/insurer';
+import { recordAudit } from '../audit/audit';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { policy, terms } from '../db/schema/policy';
+import { toInsurer } from '../policy/policy';
+import { found, Refusal } from '../refusal';
+import { readMinorUnits } from './amounts';
+import type { ConfigurationChanges, TermsInput } from './configuration-input';
+
+export const configuration = z.object({
+  ...insurer.shape,
+  retentionDays: z.nullable(z.int()),
+  terms: z.nullable(termsSchema),
+});
+export type Configuration = z.infer<typeof configuration>;
+
+export async function readConfiguration(db: Db): Promise<Configuration> {
+  const rows = await db
+    .select()
+    .from(policy)
+    .leftJoin(terms, eq(terms.version, policy.termsVersion));
+  const row = found(rows[0]);
+  return { ...toInsurer(row.policy), retentionDays: row.policy.retentionDays, terms: row.terms };
+}
+
+/** Sending a published version again is accepted only word for word. */
+async function publishTerms(tx: Db, input: TermsInput, now: Date): Promise<void> {
+  const { version, text, covered, notCovered } = terms;
+  const [published] = await tx
+    .select({ version, text, covered, notCovered })
+    .from(terms)
+    .where(eq(version, input.version));
+  if (!published) await tx.insert(terms).values({ ...input, publishedAt: now });
+  else if (!isDeepStrictEqual(published, input)) throw new Refusal('terms_published');
+}
+
+/** Applies all of the changes or none. With `keyId`, they are audited as that key's. */
+export function configureInsurer(
+  ctx: Context,
+  changes: ConfigurationChanges,
+  keyId?: string,
+): Promise<Configuration> {
+  const { name, threshold, terms: newTerms, ...settings } = changes;
+  return ctx.db.transaction(async (tx) => {
+    const current = found((await tx.select().from(policy).for('update'))[0]);
+    const now = new Date(ctx.clock.now());
+    const currency = settings.currency ?? current.currency;
+    if (currency !== current.currency && threshold === undefined) {
+      const message = `Give the threshold in ${currency} along with the change of currency.`;
+      throw new Refusal('invalid_input', [{ field: 'threshold', message }]);
+    }
+    if (newTerms) await publishTerms(tx, newTerms, now);
+    await tx.update(policy).set({
+      ...settings,
+      currency,
+      insurerName: name,
+      termsVersion: newTerms?.version,
+      thresholdMinor:
+        threshold === undefined ? undefined : readMinorUnits('threshold', threshold, currency),
+    });
+
+    const changed = Object.keys(changes).sort().join(',');
+    if (keyId && changed) {
+      const { deletionWaitDays, retentionDays } = settings;
+      // The two periods decide when records are destroyed, so their values are kept too.
+      const detail = {
+        changed,
+        ...(deletionWaitDays !== undefined && { deletionWaitDays }),
+        ...(retentionDays !== undefined && { retentionDays }),
+      };
+      await recordAudit(tx, { at: now, keyId, action: 'config.changed', detail });
+    }
+    return readConfiguration(tx);
+  });
+}

@@ -1,0 +1,61 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { id as idSchema } from '../../src/lib/contract/common';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { insurerKeys } from '../db/schema/insurer';
+import type { Authenticator } from '../http/access';
+import { found } from '../refusal';
+
+/** Lets secret scanners spot a key, and spares a query for every token that is not one. */
+const PREFIX = 'ppuv_';
+const KEY_BYTES = 32;
+
+/** A key is 256 random bits, so a fast hash with no salt is as good as a slow one. */
+const sha256 = (key: string): string => createHash('sha256').update(key).digest('hex');
+
+/** The only time that the key itself can be read. */
+export async function createInsurerKey(
+  db: Db,
+  name: string,
+  now: Date,
+): Promise<{ id: string; key: string }> {
+  const key = PREFIX + randomBytes(KEY_BYTES).toString('base64url');
+  const [row] = await db
+    .insert(insurerKeys)
+    .values({ name, sha256: sha256(key), createdAt: now })
+    .returning({ id: insurerKeys.id });
+  return { id: found(row).id, key };
+}
+
+export function listInsurerKeys(
+  db: Db,
+): Promise<{ id: string; name: string; createdAt: Date; revokedAt: Date | null }[]> {
+  const { id, name, createdAt, revokedAt } = insurerKeys;
+  return db.select({ id, name, createdAt, revokedAt }).from(insurerKeys).orderBy(createdAt);
+}
+
+/** Resolves to false when no live key has this id. */
+export async function revokeInsurerKey(db: Db, id: string, now: Date): Promise<boolean> {
+  if (!idSchema.safeParse(id).success) return false;
+  const revoked = await db
+    .update(insurerKeys)
+    .set({ revokedAt: now })
+    .where(and(eq(insurerKeys.id, id), isNull(insurerKeys.revokedAt)))
+    .returning({ id: insurerKeys.id });
+  return revoked.length > 0;
+}
+
+/** Nothing is cached, so that revoking a key stops it on every instance at once. */
+export function insurerAuthenticator(ctx: Context): Authenticator {
+  const query = ctx.db
+    .select({ id: insurerKeys.id })
+    .from(insurerKeys)
+    .where(and(eq(insurerKeys.sha256, sql.placeholder('sha256')), isNull(insurerKeys.revokedAt)))
+    .prepare('insurer_key');
+  return async (token) => {
+    if (!token.startsWith(PREFIX)) return null;
+    const [key] = await query.execute({ sha256: sha256(token) });
+    return key ? { kind: 'insurer', keyId: key.id } : null;
+  };
+}

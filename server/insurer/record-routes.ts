@@ -1,0 +1,71 @@
+import { and, desc, eq } from 'drizzle-orm';
+import * as z from 'zod/mini';
+import { DELETION_STATUSES } from '../../src/lib/contract/account';
+import { id, instant, pageOf } from '../../src/lib/contract/common';
+import type { Context } from '../context';
+import { afterCursor, pageQuery, toPage } from '../db/paging';
+import { AUDIT_ACTIONS, auditLog } from '../db/schema/audit';
+import { deletionRequests } from '../db/schema/privacy';
+import type { Api } from '../http/routes';
+import { insurerOnly } from './access';
+import { readDeletions, trackedDeletion } from './deletions';
+
+const deletionStatus = z.enum(DELETION_STATUSES, 'Use received, processing or done.');
+
+const auditEntry = z.object({
+  id,
+  at: instant,
+  keyId: id,
+  action: z.enum(AUDIT_ACTIONS),
+  subjectId: z.nullable(id),
+  detail: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
+});
+
+export function recordRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/insurer/deletion-requests',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Deletion requests, newest first',
+        querystring: z.object({ status: z.optional(deletionStatus), ...pageQuery }),
+        response: { 200: pageOf(trackedDeletion) },
+      },
+    },
+    async ({ query }) => {
+      const where = and(
+        query.status && eq(deletionRequests.status, query.status),
+        afterCursor(deletionRequests, query.cursor, 'newest'),
+      );
+      return toPage(await readDeletions(ctx.db, where, query.limit + 1), query.limit);
+    },
+  );
+
+  api.get(
+    '/insurer/audit',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Decisions, changes of configuration and photo reads, newest first',
+        querystring: z.object({ subjectId: z.optional(id), keyId: z.optional(id), ...pageQuery }),
+        response: { 200: pageOf(auditEntry) },
+      },
+    },
+    async ({ query }) => {
+      const rows = await ctx.db
+        .select()
+        .from(auditLog)
+        .where(
+          and(
+            query.subjectId ? eq(auditLog.subjectId, query.subjectId) : undefined,
+            query.keyId ? eq(auditLog.keyId, query.keyId) : undefined,
+            afterCursor(auditLog, query.cursor, 'newest'),
+          ),
+        )
+        .orderBy(desc(auditLog.seq))
+        .limit(query.limit + 1);
+      const entries = rows.map((row) => ({ ...row, at: row.at.toISOString() }));
+      return toPage(entries, query.limit);
+    },
+  );
+}

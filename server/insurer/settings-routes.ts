@@ -1,0 +1,66 @@
+import * as z from 'zod/mini';
+import { empty } from '../../src/lib/contract/common';
+import type { Context } from '../context';
+import type { Api } from '../http/routes';
+import { insurerOnly, keyIdOf } from './access';
+import { configuration, configureInsurer, readConfiguration } from './configuration';
+import { configurationChanges } from './configuration-input';
+import { endpointInput, readEndpoint, removeEndpoint, setEndpoint } from './webhook-endpoint';
+
+export function settingsRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/insurer/config',
+    {
+      config: insurerOnly,
+      schema: { summary: 'The insurer’s configuration', response: { 200: configuration } },
+    },
+    () => readConfiguration(ctx.db),
+  );
+
+  api.patch(
+    '/insurer/config',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Change settings or publish terms',
+        body: configurationChanges,
+        response: { 200: configuration },
+      },
+    },
+    (request) => configureInsurer(ctx, request.body, keyIdOf(request)),
+  );
+
+  api.get(
+    '/insurer/webhook',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Where webhooks are sent',
+        response: { 200: z.object({ url: z.nullable(z.string()) }) },
+      },
+    },
+    async () => ({ url: (await readEndpoint(ctx))?.url ?? null }),
+  );
+
+  api.put(
+    '/insurer/webhook',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Set the webhook endpoint. Only this reply shows its secret',
+        body: endpointInput,
+        response: { 200: z.object({ url: z.string(), secret: z.string() }) },
+      },
+    },
+    (request) => setEndpoint(ctx, request.body, keyIdOf(request)),
+  );
+
+  api.delete(
+    '/insurer/webhook',
+    { config: insurerOnly, schema: { summary: 'Stop sending webhooks', response: { 200: empty } } },
+    async (request) => {
+      await removeEndpoint(ctx, keyIdOf(request));
+      return {};
+    },
+  );
+}

@@ -1,0 +1,87 @@
+import { randomBytes } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import * as z from 'zod/mini';
+import { recordAudit } from '../audit/audit';
+import type { Context } from '../context';
+import { webhookEndpoint } from '../db/schema/insurer';
+import { Refusal } from '../refusal';
+
+const SECRET_OWNER = 'webhook_endpoint.secret';
+const SECRET_BYTES = 32;
+const SECRET_MESSAGE = 'Use whsec_ followed by 24 to 64 random bytes in base64.';
+const URL_MESSAGE = 'Use an https address with no user name or password in it.';
+const LOOPBACK = ['127.0.0.1', '[::1]', 'localhost'];
+
+export const endpointInput = z.object({
+  url: z.string(URL_MESSAGE).check(z.maxLength(2000, 'Use at most 2000 characters.')),
+  secret: z.optional(
+    z
+      .string(SECRET_MESSAGE)
+      .check(
+        z.regex(
+          /^whsec_(?:[A-Za-z\d+/]{4}){8,21}(?:[A-Za-z\d+/]{2}[A-Za-z\d+/=]=)?$/,
+          SECRET_MESSAGE,
+        ),
+      ),
+  ),
+});
+
+interface Endpoint {
+  url: string;
+  secret: string;
+}
+
+function acceptUrl(ctx: Context, text: string): string {
+  const url = URL.canParse(text) ? new URL(text) : null;
+  const isSandboxLoopback =
+    ctx.config.mode === 'sandbox' && url?.protocol === 'http:' && LOOPBACK.includes(url.hostname);
+  if (url && !url.username && !url.password && (url.protocol === 'https:' || isSandboxLoopback)) {
+    return url.href;
+  }
+  throw new Refusal('invalid_input', [{ field: 'url', message: URL_MESSAGE }]);
+}
+
+export async function readEndpoint(ctx: Context): Promise<Endpoint | null> {
+  const [row] = await ctx.db.select().from(webhookEndpoint);
+  return row ? { url: row.url, secret: ctx.keyring.open(SECRET_OWNER, row.secretSealed) } : null;
+}
+
+/** Makes a new secret unless one is given. */
+export async function setEndpoint(
+  ctx: Context,
+  input: z.output<typeof endpointInput>,
+  keyId: string,
+): Promise<Endpoint> {
+  const url = acceptUrl(ctx, input.url);
+  const secret = input.secret ?? `whsec_${randomBytes(SECRET_BYTES).toString('base64')}`;
+  const row = { url, secretSealed: ctx.keyring.seal(SECRET_OWNER, secret) };
+  await ctx.db.transaction(async (tx) => {
+    await tx
+      .insert(webhookEndpoint)
+      .values(row)
+      .onConflictDoUpdate({ target: webhookEndpoint.only, set: row });
+    await recordAudit(tx, { at: new Date(ctx.clock.now()), keyId, action: 'webhook.set' });
+  });
+  return { url, secret };
+}
+
+export function removeEndpoint(ctx: Context, keyId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await tx.delete(webhookEndpoint);
+    await recordAudit(tx, { at: new Date(ctx.clock.now()), keyId, action: 'webhook.removed' });
+  });
+}
+
+/** Moves the secret to the current data key. Resolves to how many values it rewrote: 0 or 1. */
+export async function resealWebhookSecret({
+  db,
+  keyring,
+}: Pick<Context, 'db' | 'keyring'>): Promise<number> {
+  const [row] = await db.select().from(webhookEndpoint);
+  if (!row || row.secretSealed.startsWith(keyring.currentPrefix)) return 0;
+  await db
+    .update(webhookEndpoint)
+    .set({ secretSealed: keyring.seal(SECRET_OWNER, keyring.open(SECRET_OWNER, row.secretSealed)) })
+    .where(eq(webhookEndpoint.secretSealed, row.secretSealed));
+  return 1;
+}

@@ -1,0 +1,22 @@
+import type { PolicyRow } from '../db/schema/policy';
+import type { Mail } from './mailer';
+
+export type Letter = Omit<Mail, 'to'>;
+
+/** Subjects are fixed text, so no plate or amount in one can pass for a six-digit sign-in code. */
+export function letter(policy: PolicyRow, subject: string, paragraphs: string[]): Letter {
+  return { subject, text: `${[...paragraphs, policy.insurerName].join('\n\n')}\n` };
+}
+
+/** In the insurer's time zone, which it names: "5 January 2027 at 14:30 GMT+1". */
+export function formatMoment(moment: Date | number, { timeZone }: PolicyRow): string {
+  return new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZoneName: 'short',
+  }).format(moment);
+}

@@ -1,0 +1,53 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { charges } from '../db/schema/billing';
+import { policy } from '../db/schema/policy';
+import { deletionRequests } from '../db/schema/privacy';
+import { users } from '../db/schema/riders';
+import { sessions } from '../db/schema/sessions';
+import type { Handlers } from '../jobs/jobs';
+import { deletionLetter } from './deletion-letter';
+import { TRIP_LETTERS } from './trip-letters';
+import type { Letter } from './wording';
+
+/** A 5xx to the recipient or the message. One to our sign-in or sender is the operator's to mend. */
+function isRefusedForGood(error: unknown): boolean {
+  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
+  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+}
+
+export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'deletion-mail'> {
+  /** An erased rider has no address. */
+  async function send(to: string | null, letter: Letter | null, jobId: string): Promise<void> {
+    if (!to || !letter) return;
+    try {
+      await ctx.mailer.send({ to, ...letter });
+    } catch (err) {
+      if (!isRefusedForGood(err)) throw err;
+      ctx.log.warn({ err, jobId }, 'An e-mail was refused for good');
+    }
+  }
+
+  return {
+    async 'rider-mail'({ kind, sessionId }, jobId) {
+      const [row] = await ctx.db
+        .select({ email: users.email, session: sessions, charge: charges, policy })
+        .from(sessions)
+        .innerJoin(users, eq(users.id, sessions.userId))
+        .leftJoin(charges, eq(charges.sessionId, sessions.id))
+        .crossJoin(policy)
+        .where(eq(sessions.id, sessionId));
+      if (row) await send(row.email, TRIP_LETTERS[kind]({ ...row, nowMs: ctx.clock.now() }), jobId);
+    },
+
+    async 'deletion-mail'({ deletionRequestId }, jobId) {
+      const [row] = await ctx.db
+        .select({ email: users.email, request: deletionRequests, policy })
+        .from(deletionRequests)
+        .innerJoin(users, eq(users.id, deletionRequests.userId))
+        .crossJoin(policy)
+        .where(eq(deletionRequests.id, deletionRequestId));
+      if (row) await send(row.email, deletionLetter(row.request, row.policy), jobId);
+    },
+  };
+}

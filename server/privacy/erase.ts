@@ -1,0 +1,77 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { forgetAddress } from '../auth/forget-address';
+import { forgetCards } from '../billing/forget-cards';
+import { hasUnsettledCharges } from '../billing/unsettled';
+import type { Context } from '../context';
+import { lockRider } from '../db/lock-rider';
+import { deletionRequests } from '../db/schema/privacy';
+import { users } from '../db/schema/riders';
+import { sessions } from '../db/schema/sessions';
+import { removeDiscarded } from '../photos/discard';
+import { found } from '../refusal';
+import { hasSessions, keepOnlyEvidence } from './records';
+
+/** Shuts the account and erases its rows. Resolves to null while money is still on its way. */
+function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    if (await hasUnsettledCharges(tx, userId)) return null;
+    const user = found((await tx.select().from(users).where(eq(users.id, userId)))[0]);
+    if (user.email) await forgetAddress(ctx, tx, user.email);
+    await tx
+      .update(users)
+      .set({ email: null, tokenGeneration: sql`${users.tokenGeneration} + 1` })
+      .where(eq(users.id, userId));
+    await keepOnlyEvidence(tx, userId, new Date(ctx.clock.now()));
+    return user;
+  });
+}
+
+/** Takes a due request as far as it can go. Any step may be repeated, or run twice at once. */
+export async function eraseRider(ctx: Context, userId: string): Promise<void> {
+  const inStatus = (status: 'received' | 'processing') =>
+    and(eq(deletionRequests.userId, userId), eq(deletionRequests.status, status));
+  await ctx.db.update(deletionRequests).set({ status: 'processing' }).where(inStatus('received'));
+
+  // A pending charge still needs its card. If Airwallex is down, the rider can still see the status.
+  if (await hasUnsettledCharges(ctx.db, userId)) return;
+  await forgetCards(ctx, userId);
+
+  // The account is shut before the Firebase user goes, because a sign-in would make that user again.
+  const closed = await closeAccount(ctx, userId);
+  if (!closed) return;
+  // Until it was shut, the rider could add another card.
+  await forgetCards(ctx, userId);
+  if (closed.authId) await ctx.identity.deleteUser(closed.authId);
+  await removeDiscarded(ctx, userId);
+
+  await ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    await tx.update(users).set({ authId: null }).where(eq(users.id, userId));
+    await tx
+      .update(deletionRequests)
+      .set({
+        status: 'done',
+        erasedAt: new Date(ctx.clock.now()),
+        recordsKept: await hasSessions(tx, userId),
+      })
+      .where(inStatus('processing'));
+  });
+}
+
+/** Destroys what was kept of an erased rider, debts included. As safe to repeat as `eraseRider`. */
+export async function purgeRider(ctx: Context, userId: string): Promise<void> {
+  const purged = await ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    if (await hasUnsettledCharges(tx, userId)) return false;
+    await tx.delete(sessions).where(eq(sessions.userId, userId));
+    await keepOnlyEvidence(tx, userId, new Date(ctx.clock.now()));
+    return true;
+  });
+  if (!purged) return;
+  await removeDiscarded(ctx, userId);
+  await ctx.db
+    .update(deletionRequests)
+    .set({ recordsKept: false })
+    .where(eq(deletionRequests.userId, userId));
+}

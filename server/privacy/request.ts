@@ -1,0 +1,65 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { DAY_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { closeOverdue } from '../cover/auto-off';
+import type { Db } from '../db/database';
+import { lockRider } from '../db/lock-rider';
+import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';
+import { users } from '../db/schema/riders';
+import { sessions } from '../db/schema/sessions';
+import { readPolicy } from '../policy/policy';
+import { found, Refusal } from '../refusal';
+
+/** The route revokes at Firebase itself. The job, this much later, makes up for a failure there. */
+const REVOKE_BACKSTOP_MS = 30_000;
+
+/** A rider has at most one. */
+export async function readDeletionRequest(
+  db: Db,
+  userId: string,
+): Promise<DeletionRequestRow | undefined> {
+  return (await db.select().from(deletionRequests).where(eq(deletionRequests.userId, userId)))[0];
+}
+
+/** Asking again returns the first request, so the waiting period never starts over. */
+export function requestDeletion(
+  ctx: Context,
+  userId: string,
+): Promise<{ row: DeletionRequestRow; isNew: boolean }> {
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    const earlier = await readDeletionRequest(tx, userId);
+    if (earlier) return { row: earlier, isNew: false };
+
+    await closeOverdue(ctx, tx, userId);
+    const running = and(eq(sessions.userId, userId), eq(sessions.state, 'active'));
+    if ((await tx.$count(sessions, running)) > 0) throw new Refusal('cover_running');
+
+    const nowMs = ctx.clock.now();
+    const { deletionWaitDays } = await readPolicy(tx);
+    const [inserted] = await tx
+      .insert(deletionRequests)
+      .values({
+        userId,
+        status: 'received',
+        requestedAt: new Date(nowMs),
+        processAfter: new Date(nowMs + deletionWaitDays * DAY_MS),
+      })
+      .returning();
+    const row = found(inserted);
+    await tx
+      .update(users)
+      .set({ tokenGeneration: sql`${users.tokenGeneration} + 1` })
+      .where(eq(users.id, userId));
+
+    const job = { deletionRequestId: row.id };
+    await ctx.jobs.enqueue(tx, 'revoke-sign-in', job, new Date(nowMs + REVOKE_BACKSTOP_MS));
+    await ctx.jobs.enqueue(tx, 'deletion-mail', job);
+    await ctx.jobs.enqueue(tx, 'insurer-webhook', {
+      type: 'deletion.requested',
+      subjectId: row.id,
+      at: row.requestedAt.toISOString(),
+    });
+    return { row, isNew: true };
+  });
+}

@@ -1,0 +1,56 @@
+import { and, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { DAY_MS, MINUTE_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { deletionRequests } from '../db/schema/privacy';
+import type { Sweep } from '../jobs/sweep';
+import { readPolicy } from '../policy/policy';
+import { eraseRider, purgeRider } from './erase';
+
+const BATCH_SIZE = 20;
+
+/** Each pass walks through every due request once, so one that is stuck holds up no other. */
+function sweepRequests(
+  ctx: Context,
+  name: string,
+  due: () => SQL | undefined | Promise<SQL | undefined>,
+  act: (ctx: Context, userId: string) => Promise<void>,
+): Sweep {
+  let afterSeq = 0;
+  return {
+    name,
+    everyMs: MINUTE_MS,
+    async run() {
+      const batch = await ctx.db
+        .select()
+        .from(deletionRequests)
+        .where(and(await due(), gt(deletionRequests.seq, afterSeq)))
+        .orderBy(deletionRequests.seq)
+        .limit(BATCH_SIZE);
+      for (const { id, userId } of batch) {
+        await act(ctx, userId).catch((err: unknown) => {
+          ctx.log.error({ err, sweep: name, deletionRequestId: id }, 'A deletion is held up');
+        });
+      }
+      afterSeq = batch[BATCH_SIZE - 1]?.seq ?? 0;
+      return afterSeq > 0;
+    },
+  };
+}
+
+export function privacySweeps(ctx: Context): Sweep[] {
+  const pastWaiting = () =>
+    and(
+      inArray(deletionRequests.status, ['received', 'processing']),
+      lte(deletionRequests.processAfter, new Date(ctx.clock.now())),
+    );
+  const pastRetention = async () => {
+    const { retentionDays } = await readPolicy(ctx.db);
+    if (retentionDays === null) return sql`false`;
+    const erasedBy = new Date(ctx.clock.now() - retentionDays * DAY_MS);
+    return and(sql`${deletionRequests.recordsKept}`, lte(deletionRequests.erasedAt, erasedBy));
+  };
+  return [
+    sweepRequests(ctx, 'erasure', pastWaiting, eraseRider),
+    sweepRequests(ctx, 'purge', pastRetention, purgeRider),
+  ];
+}
