@@ -15,7 +15,14 @@ export interface Config {
     /** A service account in production; the stand-in's `host:port` in the sandbox. */
     access: { clientEmail: string; privateKey: string } | { emulatorHost: string };
   };
-  airwallex: { url: string; clientId: string; apiKey: string; webhookSecret: string };
+  airwallex: {
+    url: string;
+    clientId: string;
+    apiKey: string;
+    webhookSecret: string;
+    /** This instance's share of the account's overall limit: 100 live, 20 in Airwallex's sandbox. */
+    requestsPerSecond: number;
+  };
   mail: { smtpUrl: string; from: string };
   photos:
     | { directory: string }

@@ -12,6 +12,7 @@ export type InsurerEventType =
 export interface JobData {
   'settle-charge': { sessionId: string };
   'disable-card': { paymentMethodId: string };
+  'withdraw-card-setup': { setupId: string };
   'rider-mail': {
     kind: 'started' | 'auto_off_warning' | 'receipt' | 'declined' | 'refunded';
     sessionId: string;
@@ -38,6 +39,7 @@ const retried = (retryLimit: number): QueueOptions => ({
 export const QUEUES: Record<JobName, QueueOptions> = {
   'settle-charge': retried(1000),
   'disable-card': retried(1000),
+  'withdraw-card-setup': retried(1000),
   'rider-mail': retried(30),
   'deletion-mail': retried(30),
   'revoke-sign-in': retried(1000),

@@ -8,6 +8,13 @@ CREATE TABLE "audit_log" (
 	"detail" jsonb DEFAULT '{}'::jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "card_setups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"intent_id" text NOT NULL,
+	"withdrawn" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "charges" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -18,7 +25,22 @@ CREATE TABLE "charges" (
 	"status" text NOT NULL,
 	"is_debt" boolean DEFAULT false NOT NULL,
 	"intent_id" text,
+	"step" text DEFAULT 'idle' NOT NULL,
+	"request_id" uuid,
+	"request_minor" bigint DEFAULT 0 NOT NULL,
+	"card_id" uuid,
+	"retry_card_id" uuid,
+	"refunds" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"unsettled_since" timestamp (3) with time zone,
+	"check_at" timestamp (3) with time zone,
+	"setbacks" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"customer_id" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "payment_methods" (
@@ -148,6 +170,7 @@ CREATE TABLE "sessions" (
 	"terms_version" text NOT NULL,
 	"photo_front_id" uuid,
 	"photo_rear_id" uuid,
+	"registration_photo_id" uuid,
 	"requested_at" timestamp (3) with time zone NOT NULL,
 	"started_at" timestamp (3) with time zone,
 	"seen_at" timestamp (3) with time zone,
@@ -171,6 +194,20 @@ CREATE TABLE "transitions" (
 	"subject" text NOT NULL,
 	"event" text NOT NULL,
 	"detail" jsonb DEFAULT '{}'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "counters" (
+	"subject" text NOT NULL,
+	"name" text NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "counters_subject_name_pk" PRIMARY KEY("subject","name")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"address_digest" text PRIMARY KEY NOT NULL,
+	"code_digest" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "vehicles" (
@@ -199,8 +236,10 @@ CREATE TABLE "vehicles" (
 );
 --> statement-breakpoint
 ALTER TABLE "audit_log" ADD CONSTRAINT "audit_log_key_id_insurer_keys_id_fk" FOREIGN KEY ("key_id") REFERENCES "public"."insurer_keys"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_setups" ADD CONSTRAINT "card_setups_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policy" ADD CONSTRAINT "policy_terms_version_terms_version_fk" FOREIGN KEY ("terms_version") REFERENCES "public"."terms"("version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -215,8 +254,12 @@ ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_user_id_users_id_fk" FOREIGN KEY
 CREATE UNIQUE INDEX "audit_log_seq" ON "audit_log" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "audit_log_subject" ON "audit_log" USING btree ("subject_id","seq");--> statement-breakpoint
 CREATE INDEX "audit_log_key" ON "audit_log" USING btree ("key_id","seq");--> statement-breakpoint
+CREATE INDEX "card_setups_user" ON "card_setups" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_user" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "charges_debts" ON "charges" USING btree ("user_id") WHERE "charges"."is_debt";--> statement-breakpoint
+CREATE INDEX "charges_intent" ON "charges" USING btree ("intent_id");--> statement-breakpoint
+CREATE INDEX "charges_check" ON "charges" USING btree ("check_at") WHERE "charges"."check_at" is not null;--> statement-breakpoint
+CREATE INDEX "charges_unsettled" ON "charges" USING btree ("unsettled_since") WHERE "charges"."unsettled_since" is not null;--> statement-breakpoint
 CREATE INDEX "payment_methods_user" ON "payment_methods" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "payment_methods_one_default" ON "payment_methods" USING btree ("user_id") WHERE "payment_methods"."is_default";--> statement-breakpoint
 CREATE INDEX "photos_user" ON "photos" USING btree ("user_id");--> statement-breakpoint
@@ -237,6 +280,8 @@ CREATE INDEX "sessions_home" ON "sessions" USING btree ("user_id") WHERE "sessio
 CREATE INDEX "sessions_not_ended" ON "sessions" USING btree ("state","seq") WHERE "sessions"."state" <> 'ended';--> statement-breakpoint
 CREATE INDEX "sessions_late" ON "sessions" USING btree ("seq") WHERE "sessions"."late";--> statement-breakpoint
 CREATE INDEX "transitions_session" ON "transitions" USING btree ("session_id","seq");--> statement-breakpoint
+CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sign_in_codes_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_frame_per_rider" ON "vehicles" USING btree ("frame_key","user_id") WHERE "vehicles"."deleted_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_seq" ON "vehicles" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "vehicles_user" ON "vehicles" USING btree ("user_id","seq");--> statement-breakpoint

@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { CARD_STATUSES } from '../../../src/lib/contract/account';
 import { CHARGE_STATUSES } from '../../../src/lib/domain/session';
 import { minorUnits, moment, sequence } from './columns';
@@ -10,6 +19,24 @@ const userId = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
+
+export const customers = pgTable('customers', {
+  userId: userId().primaryKey(),
+  customerId: text().notNull(),
+});
+
+/** A card form that was opened and not yet completed. Its id becomes the card's. */
+export const cardSetups = pgTable(
+  'card_setups',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userId(),
+    intentId: text().notNull(),
+    /** Being withdrawn at the processor, so it can no longer become a card. */
+    withdrawn: boolean().notNull().default(false),
+  },
+  (table) => [index('card_setups_user').on(table.userId)],
+);
 
 export const paymentMethods = pgTable(
   'payment_methods',
@@ -34,6 +61,12 @@ export const paymentMethods = pgTable(
 );
 export type PaymentMethodRow = typeof paymentMethods.$inferSelect;
 
+export interface Refund {
+  id: string;
+  minor: number;
+  status: 'accepted' | 'settled' | 'failed';
+}
+
 /** One per session that has ended: what it should cost, and what has moved so far. */
 export const charges = pgTable(
   'charges',
@@ -49,7 +82,26 @@ export const charges = pgTable(
     status: text({ enum: CHARGE_STATUSES }).notNull(),
     /** Declined and not yet paid, even while a retry is pending. It blocks activation. */
     isDebt: boolean().notNull().default(false),
+    /** The latest intent. Another is made only once this one is known to be cancelled. */
     intentId: text(),
+    /** The request that is out, or about to be. It is stored first, so it can be looked up. */
+    step: text({ enum: ['idle', 'create', 'confirm', 'cancel', 'refund'] })
+      .notNull()
+      .default('idle'),
+    requestId: uuid(),
+    requestMinor: minorUnits().notNull().default(0),
+    /** The card that the intent is confirmed with, until its answer has been recorded. */
+    cardId: uuid(),
+    /** A card that the rider asked to have tried, even though it may have failed before. */
+    retryCardId: uuid(),
+    refunds: jsonb().$type<Refund[]>().notNull().default([]),
+    /** Since when money has been waiting to move. Null once paid, declined or refunded. */
+    unsettledSince: moment(),
+    /** When to look at the charge again. Null when there is nothing left to do or to watch. */
+    checkAt: moment(),
+    setbacks: integer().notNull().default(0),
+    /** No new intent or refund is begun before this. */
+    retryAt: moment(),
     createdAt: moment().notNull(),
   },
   (table) => [
@@ -57,6 +109,13 @@ export const charges = pgTable(
     index('charges_debts')
       .on(table.userId)
       .where(sql`${table.isDebt}`),
+    index('charges_intent').on(table.intentId),
+    index('charges_check')
+      .on(table.checkAt)
+      .where(sql`${table.checkAt} is not null`),
+    index('charges_unsettled')
+      .on(table.unsettledSince)
+      .where(sql`${table.unsettledSince} is not null`),
   ],
 );
 export type ChargeRow = typeof charges.$inferSelect;

@@ -1,0 +1,96 @@
+import * as z from 'zod/mini';
+import { fromDecimal, toDecimal, type Money } from '../../../src/lib/domain/money';
+import type { Consent, Intent, ProcessorRefund } from '../../billing/processor';
+import { OUTAGES } from './errors';
+
+// Airwallex counts in major units, as JSON numbers. Going through the decimal text, never through
+// multiplication, keeps every amount exact.
+export const toMajor = (amount: Money): number => Number(toDecimal(amount));
+const toMinor = (major: number, currency: string): number =>
+  fromDecimal(String(major), currency).minor;
+
+const rawIntent = z.object({
+  id: z.string(),
+  status: z.string(),
+  amount: z.number(),
+  currency: z.string(),
+  payment_consent_id: z.nullish(z.string()),
+  latest_payment_attempt: z.nullish(
+    z.object({ status: z.string(), failure_code: z.nullish(z.string()) }),
+  ),
+});
+
+function outcomeOf(raw: z.infer<typeof rawIntent>): Pick<Intent, 'state' | 'declineCode'> {
+  const attempt = raw.latest_payment_attempt;
+  const failed = attempt?.status === 'FAILED' || attempt?.status === 'EXPIRED';
+  const code = attempt?.failure_code ?? 'attempt_failed';
+  const declineCode = failed && !OUTAGES.has(code) ? code : null;
+  switch (raw.status) {
+    case 'SUCCEEDED':
+      return { state: 'paid', declineCode: null };
+    case 'CANCELLED':
+      return { state: 'cancelled', declineCode };
+    case 'REQUIRES_CUSTOMER_ACTION':
+      return { state: 'failed', declineCode: 'customer_action_required' };
+    case 'REQUIRES_PAYMENT_METHOD':
+      if (!attempt) return { state: 'open', declineCode };
+      return {
+        state: failed || attempt.status === 'CANCELLED' ? 'failed' : 'processing',
+        declineCode,
+      };
+    default:
+      // The list of statuses is open, and one that we do not know may still end in payment.
+      return { state: 'processing', declineCode: null };
+  }
+}
+
+export const intent = z.pipe(
+  rawIntent,
+  z.transform((raw): Intent => ({
+    id: raw.id,
+    amountMinor: toMinor(raw.amount, raw.currency),
+    consentId: raw.payment_consent_id ?? null,
+    ...outcomeOf(raw),
+  })),
+);
+
+export const consent = z.pipe(
+  z.object({
+    status: z.string(),
+    customer_id: z.string(),
+    next_triggered_by: z.string(),
+    payment_method: z.nullish(
+      z.object({
+        id: z.nullish(z.string()),
+        card: z.nullish(z.object({ brand: z.string(), last4: z.string() })),
+      }),
+    ),
+  }),
+  z.transform(({ payment_method: method, ...raw }): Consent => ({
+    customerId: raw.customer_id,
+    chargeable: raw.status === 'VERIFIED' && raw.next_triggered_by === 'merchant',
+    card: method?.id && method.card ? { methodId: method.id, ...method.card } : null,
+  })),
+);
+
+const REFUND_ENDS: Record<string, ProcessorRefund['status']> = {
+  SETTLED: 'settled',
+  SUCCEEDED: 'settled',
+  FAILED: 'failed',
+};
+
+export const refund = z.pipe(
+  z.object({
+    id: z.string(),
+    request_id: z.nullish(z.string()),
+    status: z.string(),
+    amount: z.number(),
+    currency: z.string(),
+  }),
+  z.transform((raw): ProcessorRefund => ({
+    id: raw.id,
+    requestId: raw.request_id ?? null,
+    minor: toMinor(raw.amount, raw.currency),
+    status: REFUND_ENDS[raw.status] ?? 'accepted',
+  })),
+);

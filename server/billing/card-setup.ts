@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, ne } from 'drizzle-orm';
+import type { CardSetup } from '../../src/lib/contract/account';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { lockRider } from '../db/lock-rider';
+import { cardSetups, customers, paymentMethods, type PaymentMethodRow } from '../db/schema/billing';
+import { deletionRequests } from '../db/schema/privacy';
+import { readPolicy } from '../policy/policy';
+import { found, Refusal } from '../refusal';
+import { listCards, payWith } from './cards';
+import { owesMoney } from './unsettled';
+
+const MAX_CARDS = 5;
+/** The form's secret lasts an hour. Another is left for a phone to report that it has finished. */
+const SETUP_LIFETIME_MS = 2 * HOUR_MS;
+
+async function refuseUnlessCardFits(db: Db, userId: string): Promise<void> {
+  const [erasing] = await db
+    .select({ id: deletionRequests.id })
+    .from(deletionRequests)
+    .where(and(eq(deletionRequests.userId, userId), ne(deletionRequests.status, 'received')));
+  if (erasing) throw new Refusal('deletion_requested');
+  if ((await listCards(db, userId)).length >= MAX_CARDS) throw new Refusal('card_limit');
+}
+
+async function customerOf(db: Db, userId: string): Promise<string | undefined> {
+  const [row] = await db.select().from(customers).where(eq(customers.userId, userId));
+  return row?.customerId;
+}
+
+/** The secret is handed out only once its set-up is on record, so no consent can go unnoticed. */
+export async function beginCardSetup(ctx: Context, userId: string): Promise<CardSetup> {
+  await refuseUnlessCardFits(ctx.db, userId);
+  const processor = ctx.processor.urgent();
+  const id = randomUUID();
+  const { currency } = await readPolicy(ctx.db);
+  const customerId = (await customerOf(ctx.db, userId)) ?? (await processor.ensureCustomer(userId));
+  const intent = await processor.createSetupIntent({ setupId: id, customerId, currency });
+
+  await ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    await refuseUnlessCardFits(tx, userId);
+    await tx.insert(customers).values({ userId, customerId }).onConflictDoNothing();
+    await tx.insert(cardSetups).values({ id, userId, intentId: intent.intentId });
+    const withdrawAt = new Date(ctx.clock.now() + SETUP_LIFETIME_MS);
+    await ctx.jobs.enqueue(tx, 'withdraw-card-setup', { setupId: id }, withdrawAt);
+  });
+  return { id, currency, ...intent };
+}
+
+type VerifiedCard = Pick<PaymentMethodRow, 'consentId' | 'providerMethodId' | 'brand' | 'last4'>;
+
+/** Nothing that the browser says is trusted: the consent is read from the processor. */
+async function verifyCard(ctx: Context, userId: string, intentId: string): Promise<VerifiedCard> {
+  const processor = ctx.processor.urgent();
+  const { consentId } = await processor.readIntent(intentId);
+  if (consentId === null) throw new Refusal('card_not_verified');
+  const { chargeable, customerId, card } = await processor.readConsent(consentId);
+  if (!chargeable || !card || customerId !== (await customerOf(ctx.db, userId))) {
+    throw new Refusal('card_not_verified');
+  }
+  return { consentId, providerMethodId: card.methodId, brand: card.brand, last4: card.last4 };
+}
+
+export async function completeCardSetup(
+  ctx: Context,
+  userId: string,
+  id: string,
+): Promise<PaymentMethodRow> {
+  const open = and(
+    eq(cardSetups.id, id),
+    eq(cardSetups.userId, userId),
+    eq(cardSetups.withdrawn, false),
+  );
+  const [setup] = await ctx.db.select().from(cardSetups).where(open);
+  const verified = setup && (await verifyCard(ctx, userId, setup.intentId));
+
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    const cards = await listCards(tx, userId);
+    const [claimed] = await tx.delete(cardSetups).where(open).returning();
+    if (!claimed || !verified) return found(cards.find((card) => card.id === id));
+
+    await refuseUnlessCardFits(tx, userId);
+    const [inserted] = await tx
+      .insert(paymentMethods)
+      .values({ ...verified, id, userId, isDefault: false, status: 'valid' })
+      .returning();
+    const card = found(inserted);
+    const hasValidDefault = cards.some(({ isDefault, status }) => isDefault && status === 'valid');
+    // A pending charge counts, since it may be about to be declined.
+    return !hasValidDefault || (await owesMoney(tx, userId)) ? payWith(ctx, tx, card) : card;
+  });
+}

@@ -1,0 +1,101 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { lockRider } from '../db/lock-rider';
+import { charges, paymentMethods, type PaymentMethodRow } from '../db/schema/billing';
+import { sessions } from '../db/schema/sessions';
+import { found, Refusal } from '../refusal';
+import { note, saveCharge, wake } from './charge-record';
+import { owesMoney, unpaidBy } from './unsettled';
+
+/** The rider's cards, oldest first. There are never more than a few. */
+export function listCards(db: Db, userId: string): Promise<PaymentMethodRow[]> {
+  return db
+    .select()
+    .from(paymentMethods)
+    .where(and(eq(paymentMethods.userId, userId), isNull(paymentMethods.removedAt)))
+    .orderBy(paymentMethods.seq);
+}
+
+async function setDefault(tx: Db, card: PaymentMethodRow): Promise<void> {
+  const owned = eq(paymentMethods.userId, card.userId);
+  await tx.update(paymentMethods).set({ isDefault: false }).where(owned);
+  await tx
+    .update(paymentMethods)
+    .set({ isDefault: true, status: card.status })
+    .where(and(owned, eq(paymentMethods.id, card.id)));
+}
+
+/** Makes the card the default, and has everything that the rider owes tried with it once. */
+export async function payWith(
+  ctx: Context,
+  tx: Db,
+  card: PaymentMethodRow,
+): Promise<PaymentMethodRow> {
+  await setDefault(tx, card);
+  for (const charge of await tx.select().from(charges).where(unpaidBy(card.userId))) {
+    const woken = await wake(ctx, tx, charge);
+    await saveCharge(tx, charge, {
+      ...woken,
+      status: 'pending',
+      retryCardId: card.id,
+      retryAt: null,
+    });
+    if (charge.status === 'declined') {
+      await note(ctx, tx, charge, { subject: 'charge', event: 'retried', minor: charge.dueMinor });
+    }
+  }
+  return { ...card, isDefault: true };
+}
+
+/** Choosing a failed card is how a rider retries it. It is valid again once it has paid. */
+export async function chooseDefaultCard(
+  ctx: Context,
+  userId: string,
+  id: string,
+): Promise<PaymentMethodRow> {
+  const readCard = async (db: Db): Promise<PaymentMethodRow> =>
+    found((await listCards(db, userId)).find((card) => card.id === id));
+
+  // With nothing to pay, it is judged as a new card would be: by its consent.
+  const { status, consentId } = await readCard(ctx.db);
+  const byConsent = status === 'failed' && !(await owesMoney(ctx.db, userId));
+  if (byConsent && !(await ctx.processor.urgent().readConsent(consentId)).chargeable) {
+    throw new Refusal('card_not_verified');
+  }
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    const card = await readCard(tx);
+    return payWith(ctx, tx, byConsent ? { ...card, status: 'valid' } : card);
+  });
+}
+
+async function isCovered(tx: Db, userId: string): Promise<boolean> {
+  const running = and(eq(sessions.userId, userId), eq(sessions.state, 'active'));
+  return (await tx.select({ id: sessions.id }).from(sessions).where(running).limit(1)).length > 0;
+}
+
+export function removeCard(ctx: Context, userId: string, id: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    const cards = await listCards(tx, userId);
+    const card = found(cards.find((candidate) => candidate.id === id));
+    const others = cards.filter((other) => other !== card);
+    const valid = others.findLast(({ status }) => status === 'valid');
+    const successor = valid ?? others.at(-1);
+    // Failed cards are no substitute for the last one that works.
+    const isLast = card.status === 'valid' ? !valid : !successor;
+    if (isLast && ((await isCovered(tx, userId)) || (await owesMoney(tx, userId)))) {
+      throw new Refusal('last_card');
+    }
+
+    await tx
+      .update(paymentMethods)
+      .set({ isDefault: false, removedAt: new Date(ctx.clock.now()) })
+      .where(eq(paymentMethods.id, id));
+    await ctx.jobs.enqueue(tx, 'disable-card', { paymentMethodId: id });
+    if (card.isDefault && successor) {
+      await (valid ? payWith(ctx, tx, valid) : setDefault(tx, successor));
+    }
+  });
+}

@@ -1,0 +1,153 @@
+import { money } from '../../src/lib/domain/money';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { ChargeRow } from '../db/schema/billing';
+import { IDLE, note, readCharge, saveCharge } from './charge-record';
+import { recordDeclined, recordPaid, recordSetback } from './outcomes';
+import { payerOf, type Payer } from './payer';
+import { begin, NotYet, type Change, type Step } from './plan';
+import { isProcessorError, type Intent } from './processor';
+
+// Why a session is never charged twice: only the stored intent is ever confirmed, an intent can be
+// paid only once, and it is replaced only after the processor has shown it cancelled. Each intent
+// gets one attempt, so any attempt found on it is the answer to our one confirm.
+
+export function intentIdOf({ intentId }: ChargeRow): string {
+  if (intentId === null) throw new Error('This step needs an intent');
+  return intentId;
+}
+
+const toCancel: Change = (tx, charge) => begin(tx, charge, 'cancel');
+
+function toDeclined(ctx: Context, code: string): Change {
+  return async (tx, charge) => toCancel(tx, await recordDeclined(ctx, tx, charge, code));
+}
+
+/** What follows from an intent that has been tried or closed. */
+function concluded(ctx: Context, intent: Intent): Change {
+  if (intent.state === 'paid')
+    return (tx, charge) => recordPaid(ctx, tx, charge, intent.amountMinor);
+  if (intent.state !== 'failed' && intent.state !== 'cancelled') throw new NotYet(intent.state);
+  return async (tx, current) => {
+    let charge = current;
+    if (charge.cardId && intent.declineCode) {
+      charge = await recordDeclined(ctx, tx, charge, intent.declineCode);
+    } else if (charge.step === 'confirm') {
+      charge = await recordSetback(ctx, tx, charge, 'attempt_interrupted');
+    }
+    if (intent.state === 'failed') return toCancel(tx, charge);
+    await note(ctx, tx, charge, {
+      subject: 'charge',
+      event: 'intent_cancelled',
+      minor: intent.amountMinor,
+      detail: { intentId: intent.id },
+    });
+    return saveCharge(tx, charge, { ...IDLE, cardId: null });
+  };
+}
+
+function adopt(ctx: Context, { id: intentId, amountMinor, state }: Intent): Change {
+  return async (tx, charge) => {
+    const payer = await payerOf(tx, charge);
+    const next = await begin(tx, charge, state === 'open' ? 'confirm' : 'cancel', {
+      intentId,
+      requestMinor: amountMinor,
+      cardId: payer?.cardId ?? null,
+    });
+    await note(ctx, tx, charge, {
+      subject: 'charge',
+      event: 'intent_created',
+      minor: amountMinor,
+      detail: { intentId },
+    });
+    return next;
+  };
+}
+
+async function findLiveIntent(ctx: Context, sessionId: string): Promise<Intent | undefined> {
+  const intents = await ctx.processor.findIntents(sessionId);
+  const live = intents.filter(({ state }) => state !== 'cancelled');
+  return live.find(({ state }) => state === 'paid' || state === 'processing') ?? live[0];
+}
+
+export const createIntent: Step = async (ctx, charge, unsent) => {
+  const { sessionId, requestId, requestMinor, currency } = charge;
+  const earlier = unsent ? undefined : await findLiveIntent(ctx, sessionId);
+  if (earlier) return adopt(ctx, earlier);
+
+  // Starting over is safe: should the request still arrive, its intent is never confirmed.
+  const startOver: Change = (tx, current) => saveCharge(tx, current, IDLE);
+  const payer = await payerOf(ctx.db, charge);
+  if (!payer || requestMinor !== charge.dueMinor) return startOver;
+  const { customerId } = payer;
+  const amount = money(requestMinor, currency);
+  try {
+    return adopt(
+      ctx,
+      await ctx.processor.createIntent({ requestId, sessionId, customerId, amount }),
+    );
+  } catch (error) {
+    if (!isProcessorError(error, 'conflict')) throw error;
+    const made = await findLiveIntent(ctx, sessionId);
+    if (made) return adopt(ctx, made);
+    return async (tx, current) => startOver(tx, await recordSetback(ctx, tx, current, error.code));
+  }
+};
+
+/** The payer, if the stored confirm is still for the right amount and the right card. */
+async function payerIfCurrent(db: Db, charge: ChargeRow): Promise<Payer | null> {
+  const current = await readCharge(db, charge.sessionId);
+  if (current?.requestId !== charge.requestId || current.dueMinor !== charge.requestMinor) {
+    return null;
+  }
+  const payer = await payerOf(db, current);
+  return payer?.cardId === charge.cardId ? payer : null;
+}
+
+export const confirmIntent: Step = async (ctx, charge, unsent) => {
+  const { processor } = ctx;
+  const intentId = intentIdOf(charge);
+  if (!unsent) {
+    const intent = await processor.readIntent(intentId);
+    if (intent.state !== 'open') return concluded(ctx, intent);
+  }
+  const payer = await payerIfCurrent(ctx.db, charge);
+  if (!payer) return toCancel;
+  try {
+    const { requestId } = charge;
+    return concluded(ctx, await processor.confirmIntent({ requestId, intentId, ...payer }));
+  } catch (error) {
+    if (isProcessorError(error, 'declined')) return toDeclined(ctx, error.code);
+    if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
+
+    const intent = await processor.readIntent(intentId);
+    if (intent.state !== 'open') return concluded(ctx, intent);
+    // No code is documented for a disabled consent, so the consent itself is asked.
+    const { chargeable } = await processor.readConsent(payer.consentId);
+    if (!(await payerIfCurrent(ctx.db, charge))) return toCancel;
+    if (!chargeable) return toDeclined(ctx, 'consent_unusable');
+    // At first the id may be another worker's, in flight. Later, a failed request has used it up.
+    if (error.kind === 'rejected' || charge.setbacks === 0) throw error;
+    return async (tx, current) => toCancel(tx, await recordSetback(ctx, tx, current, error.code));
+  }
+};
+
+export const cancelIntent: Step = async (ctx, charge, unsent) => {
+  const { processor } = ctx;
+  const intentId = intentIdOf(charge);
+  const cancellable = ({ state }: Intent): boolean => state === 'open' || state === 'failed';
+  if (!unsent) {
+    const intent = await processor.readIntent(intentId);
+    if (!cancellable(intent)) return concluded(ctx, intent);
+  }
+  try {
+    return concluded(ctx, await processor.cancelIntent({ requestId: charge.requestId, intentId }));
+  } catch (error) {
+    if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
+    const intent = await processor.readIntent(intentId);
+    if (!cancellable(intent)) return concluded(ctx, intent);
+    // Cancelling twice does no harm, so an id that was used up is simply replaced.
+    if (error.kind === 'conflict' && !unsent) return toCancel;
+    throw error;
+  }
+};

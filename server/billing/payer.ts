@@ -1,0 +1,31 @@
+import { and, eq } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { customers, paymentMethods, type ChargeRow } from '../db/schema/billing';
+
+export interface Payer {
+  cardId: string;
+  customerId: string;
+  consentId: string;
+  methodId: string;
+}
+
+/** The default card, unless it has failed and the rider has not asked for it to be tried again. */
+export async function payerOf(
+  db: Db,
+  charge: Pick<ChargeRow, 'userId' | 'retryCardId'>,
+): Promise<Payer | null> {
+  const [row] = await db
+    .select({ card: paymentMethods, customerId: customers.customerId })
+    .from(paymentMethods)
+    .innerJoin(customers, eq(customers.userId, paymentMethods.userId))
+    .where(and(eq(paymentMethods.userId, charge.userId), eq(paymentMethods.isDefault, true)));
+  if (!row) return null;
+  const { card, customerId } = row;
+  if (card.status === 'failed' && card.id !== charge.retryCardId) return null;
+  return {
+    cardId: card.id,
+    customerId,
+    consentId: card.consentId,
+    methodId: card.providerMethodId,
+  };
+}

@@ -1,0 +1,99 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Money } from '../../src/lib/domain/money';
+import type { Refund } from '../db/schema/billing';
+
+export interface Intent {
+  id: string;
+  amountMinor: number;
+  /**
+   * `open`: nothing has been tried. `processing`: money may yet move, so it can only be watched.
+   * `failed`: an attempt ended without payment, or waits for a cardholder who is not there.
+   */
+  state: 'open' | 'processing' | 'paid' | 'failed' | 'cancelled';
+  /** Set when the last attempt failed because of the card, rather than an outage. */
+  declineCode: string | null;
+  consentId: string | null;
+}
+
+export interface Consent {
+  customerId: string;
+  /** Verified, and given for charges that the merchant starts. */
+  chargeable: boolean;
+  card: { methodId: string; brand: string; last4: string } | null;
+}
+
+export interface ProcessorRefund extends Refund {
+  requestId: string | null;
+}
+
+/** What a verified webhook is about. It is only ever a reason to read the processor's record. */
+export interface Cue {
+  intentId: string;
+  about: 'payment' | 'refund';
+}
+
+/**
+ * `unknown`: no verdict came, so the request may or may not have taken effect.
+ * `conflict`: the request id was used before, or the object has moved on.
+ * `rejected`: the processor will not take this request, which an operator must look into.
+ */
+export class ProcessorError extends Error {
+  constructor(
+    readonly kind: 'unknown' | 'conflict' | 'declined' | 'rejected',
+    readonly code: string,
+    options?: ErrorOptions,
+  ) {
+    super(`The payment processor gave ${code}`, options);
+  }
+}
+
+export function isProcessorError(
+  error: unknown,
+  ...kinds: ProcessorError['kind'][]
+): error is ProcessorError {
+  return error instanceof ProcessorError && kinds.includes(error.kind);
+}
+
+/** Every call rejects with a `ProcessorError`, and none is retried unasked. */
+export interface Processor {
+  /** The same processor, with its calls put ahead of background work because a rider is waiting. */
+  urgent(): Processor;
+  /** Finds or makes the rider's customer, and resolves to its id. */
+  ensureCustomer(userId: string): Promise<string>;
+  createSetupIntent(setup: {
+    setupId: string;
+    customerId: string;
+    currency: string;
+  }): Promise<{ intentId: string; clientSecret: string }>;
+  readConsent(consentId: string): Promise<Consent>;
+  /** Both are safe to repeat. */
+  disableConsent(consentId: string): Promise<void>;
+  disableMethod(methodId: string): Promise<void>;
+
+  createIntent(request: {
+    requestId: string;
+    sessionId: string;
+    customerId: string;
+    amount: Money;
+  }): Promise<Intent>;
+  findIntents(sessionId: string): Promise<Intent[]>;
+  readIntent(intentId: string): Promise<Intent>;
+  confirmIntent(request: {
+    requestId: string;
+    intentId: string;
+    customerId: string;
+    consentId: string;
+    methodId: string;
+  }): Promise<Intent>;
+  cancelIntent(request: { requestId: string; intentId: string }): Promise<Intent>;
+
+  createRefund(request: {
+    requestId: string;
+    intentId: string;
+    amount: Money;
+  }): Promise<ProcessorRefund>;
+  findRefunds(intentId: string): Promise<ProcessorRefund[]>;
+
+  /** `forged` when the signature or the age is wrong, null for an event that needs no action. */
+  readWebhook(headers: IncomingHttpHeaders, rawBody: Buffer): Cue | 'forged' | null;
+}

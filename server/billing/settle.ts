@@ -1,0 +1,53 @@
+import type { Context } from '../context';
+import type { ChargeRow } from '../db/schema/billing';
+import { readCharge, withCharge } from './charge-record';
+import { cancelIntent, confirmIntent, createIntent } from './intent-steps';
+import { recordSetback } from './outcomes';
+import { advance, NotYet, type Progress, type Step } from './plan';
+import { ProcessorError } from './processor';
+import { createRefund, reviewRefunds } from './refund-steps';
+
+const STEPS: Record<Exclude<ChargeRow['step'], 'idle'>, Step> = {
+  create: createIntent,
+  confirm: confirmIntent,
+  cancel: cancelIntent,
+  refund: createRefund,
+};
+
+/** More than any honest run needs. It stops a processor whose lists lag from holding a worker. */
+const MAX_STEPS = 16;
+
+async function converge(ctx: Context, stored: ChargeRow): Promise<void> {
+  const first = stored.refundedMinor > 0 ? await reviewRefunds(ctx, stored) : stored;
+  if (!first?.checkAt) return;
+  let progress: Progress =
+    first.step === 'idle' ? await advance(ctx, first) : { charge: first, unsent: false };
+
+  for (let steps = 0; progress; steps += 1) {
+    const { charge, unsent } = progress;
+    const { step, requestId } = charge;
+    if (step === 'idle' || requestId === null) return;
+    if (steps === MAX_STEPS) throw new NotYet('too_many_steps');
+    const change = await STEPS[step](ctx, { ...charge, requestId }, unsent);
+    progress = await advance(ctx, charge, change);
+  }
+}
+
+/**
+ * Moves money until the net taken for a session equals what is due, or until it has to wait. Any
+ * number of workers may run this at once, and any of them may die at any point.
+ */
+export async function settleCharge(ctx: Context, sessionId: string): Promise<void> {
+  const charge = await readCharge(ctx.db, sessionId);
+  if (!charge) return;
+  try {
+    await converge(ctx, charge);
+  } catch (error) {
+    if (!(error instanceof ProcessorError || error instanceof NotYet)) throw error;
+    const reason = error instanceof NotYet ? error.message : error.code;
+    if (error instanceof ProcessorError && error.kind === 'rejected') {
+      ctx.log.error({ sessionId, reason }, 'The processor rejected a charge or a refund');
+    }
+    await withCharge(ctx, charge, (tx, current) => recordSetback(ctx, tx, current, reason));
+  }
+}

@@ -1,0 +1,34 @@
+import { and, eq, gt, isNotNull, min, ne, type SQL } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { charges } from '../db/schema/billing';
+
+/** The rider's charges that are pending or declined. */
+export function unpaidBy(userId: string): SQL | undefined {
+  return and(eq(charges.userId, userId), ne(charges.status, 'paid'), gt(charges.dueMinor, 0));
+}
+
+async function anyCharge(db: Db, where: SQL | undefined): Promise<boolean> {
+  const rows = await db.select({ id: charges.sessionId }).from(charges).where(where).limit(1);
+  return rows.length > 0;
+}
+
+export function owesMoney(db: Db, userId: string): Promise<boolean> {
+  return anyCharge(db, unpaidBy(userId));
+}
+
+export function hasDeclinedCharge(db: Db, userId: string): Promise<boolean> {
+  return anyCharge(db, and(eq(charges.userId, userId), eq(charges.status, 'declined')));
+}
+
+/** A charge is pending, or a refund could still fail. A declined charge waits only for its rider. */
+export function hasUnsettledCharges(db: Db, userId: string): Promise<boolean> {
+  return anyCharge(db, and(eq(charges.userId, userId), isNotNull(charges.checkAt)));
+}
+
+export async function oldestUnsettledAt(db: Db): Promise<Date | null> {
+  const [row] = await db
+    .select({ oldest: min(charges.unsettledSince) })
+    .from(charges)
+    .where(isNotNull(charges.unsettledSince));
+  return row?.oldest ?? null;
+}

@@ -1,0 +1,46 @@
+import { inArray, lte } from 'drizzle-orm';
+import { SECOND_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { charges } from '../db/schema/billing';
+import type { Handlers } from '../jobs/jobs';
+import type { Sweep } from '../jobs/sweep';
+import { JOB_LEASE_MS } from './charge-record';
+import { disableCard, withdrawSetup } from './forget-cards';
+import { settleCharge } from './settle';
+
+const BATCH_SIZE = 100;
+
+export function billingHandlers(
+  ctx: Context,
+): Pick<Handlers, 'settle-charge' | 'disable-card' | 'withdraw-card-setup'> {
+  return {
+    'settle-charge': ({ sessionId }) => settleCharge(ctx, sessionId),
+    'disable-card': ({ paymentMethodId }) => disableCard(ctx, paymentMethodId),
+    'withdraw-card-setup': ({ setupId }) => withdrawSetup(ctx, setupId),
+  };
+}
+
+/** Gives a job to each charge whose wait is over, or whose last job never reported back. */
+function queueDueCharges(ctx: Context): Promise<boolean> {
+  return ctx.db.transaction(async (tx) => {
+    const nowMs = ctx.clock.now();
+    // It skips what is locked and waits for nothing, so it needs no rider's lock.
+    const due = await tx
+      .select({ sessionId: charges.sessionId })
+      .from(charges)
+      .where(lte(charges.checkAt, new Date(nowMs)))
+      .orderBy(charges.checkAt)
+      .limit(BATCH_SIZE)
+      .for('no key update', { skipLocked: true });
+    if (due.length === 0) return false;
+    const ids = due.map(({ sessionId }) => sessionId);
+    const checkAt = new Date(nowMs + JOB_LEASE_MS);
+    await tx.update(charges).set({ checkAt }).where(inArray(charges.sessionId, ids));
+    for (const data of due) await ctx.jobs.enqueue(tx, 'settle-charge', data);
+    return due.length === BATCH_SIZE;
+  });
+}
+
+export function billingSweeps(ctx: Context): Sweep[] {
+  return [{ name: 'due-charges', everyMs: 5 * SECOND_MS, run: () => queueDueCharges(ctx) }];
+}
