@@ -1,4 +1,3 @@
-import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, SERVER_TIME_HEADER } from '../src/lib/contract/common';
@@ -15,6 +14,7 @@ import type { Api } from './http/routes';
 import { insurerAuthenticator } from './insurer/keys';
 import { insurerRoutes } from './insurer/routes';
 import { photoRoutes } from './photos/routes';
+import { acceptUploads } from './photos/upload';
 import { policyRoutes } from './policy/routes';
 import { privacyRoutes } from './privacy/routes';
 import { profileRoutes } from './profile/routes';
@@ -57,7 +57,7 @@ export async function buildApp(ctx: Context): Promise<FastifyInstance> {
 
   await app.register(
     async (api: Api) => {
-      await api.register(multipart);
+      await acceptUploads(api);
       guardAccess(api, {
         rider: riderAuthenticator(ctx),
         insurer: insurerAuthenticator(ctx),

@@ -2,6 +2,7 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { problemFor, type Problem, type ProblemCode } from '../../src/lib/contract/problems';
 import { Refusal } from '../refusal';
+import { Throttled } from './rate-limit';
 
 const CODES_BY_STATUS: Record<number, ProblemCode> = {
   404: 'not_found',
@@ -33,5 +34,6 @@ export function replyWithProblem(
   const problem = toProblem(error);
   if (problem.code === 'internal') request.log.error({ err: error }, 'A request failed');
   if (problem.status === 401) reply.header('www-authenticate', 'Bearer');
+  if (error instanceof Throttled) reply.header('retry-after', error.retryAfterSeconds);
   void reply.code(problem.status).type('application/problem+json').send(JSON.stringify(problem));
 }

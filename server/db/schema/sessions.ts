@@ -44,6 +44,8 @@ export const sessions = pgTable(
     termsVersion: text().notNull(),
     photoFrontId: uuid(),
     photoRearId: uuid(),
+    /** The vehicle's at the time. It is kept as evidence when the rider replaces it. */
+    registrationPhotoId: uuid(),
 
     requestedAt: moment().notNull(),
     startedAt: moment(),

@@ -1,0 +1,22 @@
+export interface TokenClaims {
+  authId: string;
+  /** The rider's `tokenGeneration` when they signed in. Refreshing a token keeps it. */
+  tokenGeneration: number;
+}
+
+export interface VerifiedToken extends TokenClaims {
+  /** In real time, whatever the server's clock says. */
+  expiresAtMs: number;
+}
+
+/** The sign-in service. It knows riders by a random id alone. Each call throws in an outage. */
+export interface Identity {
+  mintCustomToken(claims: TokenClaims): Promise<string>;
+  /** Null for a token that is not valid. */
+  verifyIdToken(token: string): Promise<VerifiedToken | null>;
+  /** Stops the user's tokens from being refreshed. An unknown user is not an error. */
+  revoke(authId: string): Promise<void>;
+  /** Safe to repeat. */
+  deleteUser(authId: string): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { moment } from './columns';
+
+/** The one live code of an address. Both are held as keyed digests. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    addressDigest: text().primaryKey(),
+    codeDigest: text().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [index('sign_in_codes_expiry').on(table.expiresAt)],
+);
+
+/** What rate limits and sign-in locks count, shared by every instance. */
+export const counters = pgTable(
+  'counters',
+  {
+    /** A keyed digest of an e-mail address, a network or a rider's id. */
+    subject: text().notNull(),
+    name: text().notNull(),
+    count: integer().notNull(),
+    expiresAt: moment().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.subject, table.name] }),
+    index('counters_expiry').on(table.expiresAt),
+  ],
+);

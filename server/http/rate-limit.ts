@@ -1,0 +1,91 @@
+import { sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { SECOND_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { counters } from '../db/schema/sign-in';
+import { Refusal } from '../refusal';
+import { riderId } from './access';
+
+export interface RateRule {
+  name: string;
+  max: number;
+  windowMs: number;
+  /** The window starts again with each use, so reaching `max` blocks for the whole of it. */
+  sliding?: boolean;
+}
+
+interface Count {
+  count: number;
+  expiresAt: Date;
+}
+
+/** Adds one use in a single statement, so that parallel calls each get a count of their own. */
+export async function countUse(
+  db: Db,
+  subject: string,
+  rule: RateRule,
+  nowMs: number,
+): Promise<Count> {
+  const expiresAt = new Date(nowMs + rule.windowMs);
+  const live = sql`${counters.expiresAt} > ${new Date(nowMs).toISOString()}`;
+  const [row] = await db
+    .insert(counters)
+    .values({ subject, name: rule.name, count: 1, expiresAt })
+    .onConflictDoUpdate({
+      target: [counters.subject, counters.name],
+      set: {
+        count: sql`case when ${live} then ${counters.count} + 1 else 1 end`,
+        expiresAt: rule.sliding
+          ? expiresAt
+          : sql`case when ${live} then ${counters.expiresAt} else excluded.expires_at end`,
+      },
+    })
+    .returning({ count: counters.count, expiresAt: counters.expiresAt });
+  if (!row) throw new Error('An upsert returned no row');
+  return row;
+}
+
+/** A 429, with the time that the caller has to wait. */
+export class Throttled extends Refusal {
+  readonly retryAfterSeconds: number;
+
+  constructor(code: 'rate_limited' | 'code_locked', until: Date, nowMs: number) {
+    super(code);
+    this.retryAfterSeconds = Math.ceil((until.getTime() - nowMs) / SECOND_MS);
+  }
+}
+
+export async function spend(ctx: Context, subject: string, rule: RateRule): Promise<void> {
+  const nowMs = ctx.clock.now();
+  const { count, expiresAt } = await countUse(ctx.db, subject, rule, nowMs);
+  if (count > rule.max) throw new Throttled('rate_limited', expiresAt, nowMs);
+}
+
+/** An IPv4 address, or the /64 of an IPv6 one: a subscriber is given the whole of that. */
+function networkOf(ip: string): string {
+  if (!ip.includes(':') || ip.includes('.')) return ip.slice(ip.lastIndexOf(':') + 1);
+  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
+  const zeros = Array<string>(Math.max(0, 8 - head.length - tail.length)).fill('0');
+  return [...head, ...zeros, ...tail]
+    .slice(0, 4)
+    .map((group) => parseInt(group, 16))
+    .join(':');
+}
+
+export function networkDigest(ctx: Context, ip: string): string {
+  return ctx.keyring.digest('network', networkOf(ip));
+}
+
+/** A route's `onRequest` hook. It counts for the rider, or for the network on a public route. */
+export function limitRate(
+  ctx: Context,
+  rule: RateRule,
+): (request: FastifyRequest) => Promise<void> {
+  return (request) => {
+    const subject = request.principal
+      ? ctx.keyring.digest('rider', riderId(request))
+      : networkDigest(ctx, request.ip);
+    return spend(ctx, subject, rule);
+  };
+}

@@ -1,0 +1,38 @@
+import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { photos } from '../db/schema/photos';
+
+const BATCH_SIZE = 50;
+
+/** Nobody can read the photos once `tx` commits, and `removeDiscarded` then removes them. */
+export async function discardPhotos(tx: Db, ids: string[], now: Date): Promise<void> {
+  if (ids.length > 0)
+    await tx.update(photos).set({ discardAt: now }).where(inArray(photos.id, ids));
+}
+
+/** Files go first: a row without its file is tried again, but a file without its row is lost. */
+export async function removePhotos(ctx: Context, which: SQL | undefined): Promise<boolean> {
+  const rows = await ctx.db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(which)
+    .limit(BATCH_SIZE)
+    // Waits for a transaction that is keeping one of them, and then leaves that one alone.
+    .for('share');
+  const ids = rows.map(({ id }) => id);
+  if (ids.length === 0) return false;
+  await Promise.all(ids.map((id) => ctx.photoStore.remove(id)));
+  await ctx.db.delete(photos).where(inArray(photos.id, ids));
+  return ids.length === BATCH_SIZE;
+}
+
+export function isDue(ctx: Context): SQL {
+  return lte(photos.discardAt, new Date(ctx.clock.now()));
+}
+
+/** Removes every photo that is due, or only one rider's. */
+export async function removeDiscarded(ctx: Context, userId?: string): Promise<void> {
+  const due = and(isDue(ctx), userId === undefined ? undefined : eq(photos.userId, userId));
+  for (let more = true; more;) more = await removePhotos(ctx, due);
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { and, gt, inArray, isNotNull } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import type { FieldIssue } from '../../src/lib/domain/field-issue';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { photos } from '../db/schema/photos';
+import { refuseOutage } from '../outage';
+import { Refusal, refuseIssues } from '../refusal';
+import { checkPhoto } from './check';
+import { removePhotos } from './discard';
+import type { UploadedPhoto } from './spool';
+
+/** A document has no smallest size, since the app has shrunk it. */
+type PhotoToSave = UploadedPhoto & { isDocument?: boolean };
+
+interface StoredPhotos {
+  /** In the order that the photos were given. */
+  ids: string[];
+  keep(): Promise<void>;
+}
+
+/** Longer than any request lasts. After it, the sweep removes what a killed server left behind. */
+const UNCLAIMED_LIFETIME_MS = HOUR_MS;
+/** Only this many uploads are in memory at once. The others wait on disk. */
+const inMemory = pLimit(12);
+
+async function checkAll(uploads: PhotoToSave[]): Promise<Buffer[]> {
+  const issues: FieldIssue[] = [];
+  const jpegs: Buffer[] = [];
+  for (const upload of uploads) {
+    const checked =
+      uploads.find(({ sha256 }) => sha256 === upload.sha256) === upload
+        ? await checkPhoto(await upload.read(), upload.isDocument ?? false)
+        : { problem: 'Take a different photo for each view.' };
+    if ('jpeg' in checked) jpegs.push(checked.jpeg);
+    else issues.push({ field: upload.field, message: checked.problem });
+  }
+  refuseIssues(issues);
+  return jpegs;
+}
+
+/**
+ * Checks and stores photos, then runs `attach` in a transaction. They are removed again unless
+ * `attach` called `keep` and its transaction committed.
+ */
+export async function savePhotos<Result>(
+  ctx: Context,
+  userId: string,
+  uploads: PhotoToSave[],
+  attach: (tx: Db, stored: StoredPhotos) => Promise<Result>,
+): Promise<Result> {
+  const ids: string[] = [];
+  let kept = false;
+
+  async function store(): Promise<void> {
+    const files = (await checkAll(uploads)).map((jpeg) => ({ id: randomUUID(), jpeg }));
+    ids.push(...files.map(({ id }) => id));
+    const discardAt = new Date(ctx.clock.now() + UNCLAIMED_LIFETIME_MS);
+    await ctx.db.insert(photos).values(ids.map((id) => ({ id, userId, discardAt })));
+    const writes = files.map(({ id, jpeg }) => ctx.photoStore.put(id, jpeg));
+    // A write still under way when another fails would land after the clean-up.
+    await Promise.allSettled(writes);
+    await Promise.all(writes).catch(refuseOutage(ctx, 'photo store'));
+  }
+
+  async function keep(tx: Db): Promise<void> {
+    const claimed = await tx
+      .update(photos)
+      .set({ discardAt: null })
+      .where(and(inArray(photos.id, ids), gt(photos.discardAt, new Date(ctx.clock.now()))))
+      .returning({ id: photos.id });
+    if (claimed.length < ids.length) throw new Refusal('unavailable');
+    kept = true;
+  }
+
+  try {
+    await inMemory(store);
+    return await ctx.db.transaction((tx) => attach(tx, { ids, keep: () => keep(tx) }));
+  } catch (error) {
+    kept = false;
+    throw error;
+  } finally {
+    // The rows decide, because a commit whose reply was lost has still kept its photos.
+    if (!kept && ids.length > 0) {
+      await removePhotos(ctx, and(inArray(photos.id, ids), isNotNull(photos.discardAt))).catch(
+        (err: unknown) => ctx.log.warn({ err }, 'Unused photos were left for the sweep'),
+      );
+    }
+  }
+}

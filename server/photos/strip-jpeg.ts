@@ -1,0 +1,58 @@
+const START_OF_IMAGE = 0xffd8;
+const END_OF_IMAGE = 0xd9;
+const START_OF_SCAN = 0xda;
+const COMMENT = 0xfe;
+const APP0 = 0xe0;
+
+/** The application segments that say how to read the colours, by marker. */
+const COLOUR_SEGMENTS: Record<number, { label: string; maxBytes: number }> = {
+  // Any longer, and it holds a thumbnail.
+  [APP0]: { label: 'JFIF\0', maxBytes: 18 },
+  [APP0 + 2]: { label: 'ICC_PROFILE\0', maxBytes: Infinity },
+  [APP0 + 14]: { label: 'Adobe', maxBytes: 16 },
+};
+
+/** A camera writes a few dozen. This bounds the work on a file made of nothing but segments. */
+const MAX_SEGMENTS = 1000;
+
+function isPartOfPicture(marker: number, segment: Buffer): boolean {
+  if (marker < APP0 || marker > COMMENT) return true;
+  const kept = COLOUR_SEGMENTS[marker];
+  if (!kept || segment.length > kept.maxBytes) return false;
+  return segment.toString('latin1', 4, 4 + kept.label.length) === kept.label;
+}
+
+/** Inside a scan, FF is followed by 00 or a restart marker. Anything else ends the scan. */
+function endOfScan(jpeg: Buffer, start: number): number {
+  for (let at = jpeg.indexOf(0xff, start); at !== -1; at = jpeg.indexOf(0xff, at + 1)) {
+    const next = jpeg[at + 1] ?? 0;
+    if (next !== 0 && next !== 0xff && (next < 0xd0 || next > 0xd7)) return at;
+  }
+  return jpeg.length;
+}
+
+/**
+ * The same picture, not re-encoded, without EXIF, XMP, IPTC, comments, thumbnails or whatever
+ * follows its end, where phones put further images and video. Null unless it is a whole JPEG.
+ */
+export function stripJpeg(jpeg: Buffer): Buffer | null {
+  if (jpeg.length < 4 || jpeg.readUInt16BE(0) !== START_OF_IMAGE) return null;
+  const kept = [jpeg.subarray(0, 2)];
+  let at = 2;
+  for (let count = 0; count < MAX_SEGMENTS && jpeg[at] === 0xff; count += 1) {
+    while (jpeg[at + 1] === 0xff) at += 1;
+    const marker = jpeg[at + 1] ?? 0;
+    if (marker === END_OF_IMAGE) {
+      kept.push(jpeg.subarray(at, at + 2));
+      const keptBytes = kept.reduce((sum, { length }) => sum + length, 0);
+      return keptBytes === jpeg.length ? jpeg : Buffer.concat(kept);
+    }
+    if (at + 4 > jpeg.length) return null;
+    let end = at + 2 + jpeg.readUInt16BE(at + 2);
+    if (marker === START_OF_SCAN) end = endOfScan(jpeg, end);
+    const segment = jpeg.subarray(at, end);
+    if (isPartOfPicture(marker, segment)) kept.push(segment);
+    at = end;
+  }
+  return null;
+}

@@ -1,0 +1,5 @@
+import { API_PREFIX } from '../../src/lib/contract/common';
+
+export function photoUrl(id: string): string {
+  return `${API_PREFIX}/photos/${id}`;
+}

@@ -1,0 +1,97 @@
+import { and, eq, gt, notLike, or } from 'drizzle-orm';
+import type { Profile } from '../../src/lib/contract/account';
+import type { ProfileInput } from '../../src/lib/contract/profile-input';
+import { profileIssues } from '../../src/lib/domain/profile';
+import { comparisonKey } from '../../src/lib/domain/text';
+import { calendarDateAt } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { profiles } from '../db/schema/riders';
+import { readPolicy } from '../policy/policy';
+import { refuseIssues } from '../refusal';
+import { lockOpenAccount } from './lock-account';
+
+type ProfileRow = typeof profiles.$inferSelect;
+
+const RESEAL_BATCH_SIZE = 500;
+
+function sealNumbers(
+  { keyring }: Pick<Context, 'keyring'>,
+  userId: string,
+  numbers: Pick<Profile, 'nationalId' | 'licenceNumber'>,
+): Pick<ProfileRow, 'nationalIdSealed' | 'licenceNumberSealed'> {
+  return {
+    nationalIdSealed: keyring.seal(`${userId}/national-id`, numbers.nationalId),
+    licenceNumberSealed: keyring.seal(`${userId}/licence-number`, numbers.licenceNumber),
+  };
+}
+
+export function toProfile({ keyring }: Pick<Context, 'keyring'>, row: ProfileRow): Profile {
+  return {
+    userId: row.userId,
+    fullName: row.fullName,
+    nationalId: keyring.open(`${row.userId}/national-id`, row.nationalIdSealed),
+    birthDate: row.birthDate,
+    phone: row.phone ?? '',
+    licenceNumber: keyring.open(`${row.userId}/licence-number`, row.licenceNumberSealed),
+    licenceExpiry: row.licenceExpiry,
+    // A profile is only ever saved whole.
+    completed: true,
+  };
+}
+
+export async function readProfile(ctx: Context, db: Db, userId: string): Promise<Profile | null> {
+  const [row] = await db.select().from(profiles).where(eq(profiles.userId, userId));
+  return row ? toProfile(ctx, row) : null;
+}
+
+export function saveProfile(ctx: Context, userId: string, input: ProfileInput): Promise<Profile> {
+  const { nationalId, licenceNumber, ...plain } = input;
+  const values = {
+    ...plain,
+    ...sealNumbers(ctx, userId, { nationalId, licenceNumber }),
+    nationalIdDigest: ctx.keyring.digest('national-id', comparisonKey(nationalId)),
+  };
+  return ctx.db.transaction(async (tx) => {
+    await lockOpenAccount(tx, userId);
+    const { timeZone } = await readPolicy(tx);
+    refuseIssues(profileIssues(input, calendarDateAt(ctx.clock.now(), timeZone)));
+    await tx
+      .insert(profiles)
+      .values({ userId, ...values })
+      .onConflictDoUpdate({ target: profiles.userId, set: values });
+    return toProfile(ctx, { userId, ...values });
+  });
+}
+
+/** Seals again whatever an older data key sealed, and resolves to how many profiles that was. */
+export async function resealProfiles(ctx: Pick<Context, 'db' | 'keyring'>): Promise<number> {
+  const current = `${ctx.keyring.currentPrefix}%`;
+  const stale = or(
+    notLike(profiles.nationalIdSealed, current),
+    notLike(profiles.licenceNumberSealed, current),
+  );
+  const resealAfter = (last: string | undefined): Promise<ProfileRow[]> =>
+    ctx.db.transaction(async (tx) => {
+      const rows = await tx
+        .select()
+        .from(profiles)
+        .where(and(stale, last === undefined ? undefined : gt(profiles.userId, last)))
+        .orderBy(profiles.userId)
+        .limit(RESEAL_BATCH_SIZE)
+        .for('no key update');
+      for (const row of rows) {
+        const sealed = sealNumbers(ctx, row.userId, toProfile(ctx, row));
+        await tx.update(profiles).set(sealed).where(eq(profiles.userId, row.userId));
+      }
+      return rows;
+    });
+
+  let count = 0;
+  let rows: ProfileRow[] = [];
+  do {
+    rows = await resealAfter(rows.at(-1)?.userId);
+    count += rows.length;
+  } while (rows.length > 0);
+  return count;
+}

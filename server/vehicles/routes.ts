@@ -1,0 +1,116 @@
+import { and } from 'drizzle-orm';
+import * as z from 'zod/mini';
+import { empty, pageOf } from '../../src/lib/contract/common';
+import { vehicle } from '../../src/lib/contract/vehicle';
+import { vehicleInput } from '../../src/lib/contract/vehicle-input';
+import type { Context } from '../context';
+import { afterCursor, pageQuery, toPage } from '../db/paging';
+import { vehicles } from '../db/schema/vehicles';
+import { riderId } from '../http/access';
+import { limitRate } from '../http/rate-limit';
+import { idParams, type Api } from '../http/routes';
+import { readParts, type Parts } from '../photos/parts';
+import { parseFields, readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
+import { readPolicy } from '../policy/policy';
+import { refuseIssues } from '../refusal';
+import { addVehicle, deleteVehicle, editVehicle } from './changes';
+import { findVehicle, heldBy } from './find-vehicle';
+import { toVehicle } from './vehicle-view';
+
+const PHOTO_FIELDS = ['registrationPhoto'] as const;
+const vehicleChanges = z.partial(vehicleInput);
+
+export function vehicleRoutes(api: Api, ctx: Context): void {
+  const limitUploads = limitRate(ctx, UPLOADS_PER_RIDER);
+
+  api.post(
+    '/vehicles',
+    {
+      onRequest: limitUploads,
+      schema: {
+        summary: 'Submit a vehicle for approval',
+        ...uploadSchema(vehicleInput, PHOTO_FIELDS),
+        response: { 201: vehicle },
+      },
+    },
+    async (request, reply) => {
+      const { fields, photos } = await readUpload(request, vehicleInput, PHOTO_FIELDS);
+      const added = await addVehicle(ctx, riderId(request), fields, photos.registrationPhoto);
+      reply.code(201);
+      return added;
+    },
+  );
+
+  api.get(
+    '/vehicles',
+    {
+      schema: {
+        summary: 'The rider’s vehicles, oldest first',
+        querystring: z.object(pageQuery),
+        response: { 200: pageOf(vehicle) },
+      },
+    },
+    async (request) => {
+      const { cursor, limit } = request.query;
+      const policy = await readPolicy(ctx.db);
+      const rows = await ctx.db
+        .select()
+        .from(vehicles)
+        .where(and(heldBy(riderId(request)), afterCursor(vehicles, cursor, 'oldest')))
+        .orderBy(vehicles.seq)
+        .limit(limit + 1);
+      const items = rows.map((row) => toVehicle(row, policy));
+      return toPage(items, limit);
+    },
+  );
+
+  api.get(
+    '/vehicles/:id',
+    { schema: { summary: 'One vehicle', params: idParams, response: { 200: vehicle } } },
+    async (request) => {
+      const row = await findVehicle(ctx.db, riderId(request), request.params.id);
+      return toVehicle(row, await readPolicy(ctx.db));
+    },
+  );
+
+  const editSchema = uploadSchema(vehicleChanges, PHOTO_FIELDS, 'optional');
+  api.patch(
+    '/vehicles/:id',
+    {
+      onRequest: limitUploads,
+      schema: {
+        summary: 'Change a pending or rejected vehicle, which submits it again',
+        params: idParams,
+        body: editSchema.body,
+        consumes: [...editSchema.consumes, 'application/json'],
+        response: { 200: vehicle },
+      },
+    },
+    async (request) => {
+      const { values, photos }: Parts<'registrationPhoto', unknown> = request.isMultipart()
+        ? await readParts(request, Object.keys(vehicleChanges.shape), PHOTO_FIELDS)
+        : { values: request.body, photos: {} };
+      const changes = parseFields(vehicleChanges, values);
+      if (Object.keys(changes).length === 0 && !photos.registrationPhoto) {
+        refuseIssues([{ field: 'body', message: 'Send at least one change.' }]);
+      }
+      const own = { userId: riderId(request), id: request.params.id };
+      return editVehicle(ctx, own, changes, photos.registrationPhoto);
+    },
+  );
+
+  api.delete(
+    '/vehicles/:id',
+    {
+      schema: {
+        summary: 'Delete a vehicle that is not covered. Its sessions remain',
+        params: idParams,
+        response: { 200: empty },
+      },
+    },
+    async (request) => {
+      await deleteVehicle(ctx, { userId: riderId(request), id: request.params.id });
+      return {};
+    },
+  );
+}

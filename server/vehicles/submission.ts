@@ -1,0 +1,60 @@
+import type { VehicleInput } from '../../src/lib/contract/vehicle-input';
+import { money, parseDecimal, toDecimal } from '../../src/lib/domain/money';
+import { comparisonKey } from '../../src/lib/domain/text';
+import { calendarDateAt } from '../../src/lib/domain/time';
+import { eligibilityIssues } from '../../src/lib/domain/vehicle';
+import type { PolicyRow } from '../db/schema/policy';
+import type { VehicleRow } from '../db/schema/vehicles';
+import { Refusal, refuseIssues } from '../refusal';
+
+type Submission = Omit<
+  VehicleRow,
+  'id' | 'seq' | 'userId' | 'registrationPhotoId' | 'revision' | 'deletedAt'
+>;
+
+function refuseValue({ currency, thresholdMinor }: PolicyRow): Refusal {
+  const example = toDecimal(money(thresholdMinor, currency));
+  const message = `Enter the declared value in ${currency}, such as ${example}.`;
+  return new Refusal('invalid_input', [{ field: 'declaredValue', message }]);
+}
+
+/** The columns of an eligible vehicle that awaits the insurer's decision. */
+export function toSubmission(input: VehicleInput, policy: PolicyRow, nowMs: number): Submission {
+  const { declaredValue: typedValue, ...details } = input;
+  const declaredValue = parseDecimal(typedValue, policy.currency);
+  if (!declaredValue || declaredValue.minor === 0) throw refuseValue(policy);
+  refuseIssues(
+    eligibilityIssues(
+      { ...details, declaredValue },
+      money(policy.thresholdMinor, policy.currency),
+      calendarDateAt(nowMs, policy.timeZone),
+    ),
+  );
+  return {
+    ...details,
+    frameKey: `${comparisonKey(details.make)}/${comparisonKey(details.vin)}`,
+    declaredValueMinor: declaredValue.minor,
+    declaredValueCurrency: policy.currency,
+    status: 'pending',
+    rejectionReason: null,
+    hourlyRateMinor: null,
+    dailyCapMinor: null,
+    currency: policy.currency,
+    submittedAt: new Date(nowMs),
+  };
+}
+
+/** The vehicle as it would be entered after `changes`, so that it is judged as a whole. */
+export function withChanges(
+  row: VehicleRow,
+  changes: Partial<VehicleInput>,
+  policy: PolicyRow,
+): VehicleInput {
+  // A value declared in the insurer's earlier currency means nothing in its present one.
+  if (!changes.declaredValue && row.declaredValueCurrency !== policy.currency) {
+    throw refuseValue(policy);
+  }
+  const { type, make, model, year, plate, vin, engineCc } = row;
+  const declaredValue = toDecimal(money(row.declaredValueMinor, row.declaredValueCurrency));
+  return { type, make, model, year, plate, vin, engineCc, declaredValue, ...changes };
+}

@@ -1,0 +1,25 @@
+import { randomBytes } from 'node:crypto';
+import sharp from 'sharp';
+
+const pictures = new Map<string, Promise<Buffer>>();
+
+/** `jpeg` with one more segment after its first marker, as a camera adds its metadata. */
+export function withSegment(jpeg: Buffer, marker: number, content: Buffer | string): Buffer {
+  const body = Buffer.from(content);
+  const header = Buffer.from([0xff, marker, 0, 0]);
+  header.writeUInt16BE(body.length + 2, 2);
+  return Buffer.concat([jpeg.subarray(0, 2), header, body, jpeg.subarray(2)]);
+}
+
+/** A valid JPEG whose bytes differ on every call. Each size is encoded only once. */
+export async function jpeg({ width = 1600, height = 1200 } = {}): Promise<Buffer> {
+  const size = `${width}x${height}`;
+  const picture =
+    pictures.get(size) ??
+    sharp({ create: { width, height, channels: 3, background: '#8a1c1c' } })
+      .jpeg()
+      .toBuffer();
+  pictures.set(size, picture);
+  const COMMENT = 0xfe;
+  return withSegment(await picture, COMMENT, randomBytes(16).toString('hex'));
+}
