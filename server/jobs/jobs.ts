@@ -91,6 +91,8 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
       running = sweeps.map((sweep) => startSweep(sweep, log));
     },
     async runDue() {
+      // Frees the jobs that a dead instance held past their expiry.
+      await boss.supervise();
       for (const sweep of running) await sweep.runNow();
       await boss.drain();
     },

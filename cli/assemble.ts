@@ -1,0 +1,58 @@
+import type { FastifyInstance } from 'fastify';
+import type { Clock } from 'pg-boss';
+import type { Logger } from 'pino';
+import { createAirwallexProcessor } from '../server/adapters/airwallex/processor';
+import { createDiskStore } from '../server/adapters/disk-store';
+import { createFirebaseIdentity } from '../server/adapters/firebase';
+import { createS3Store } from '../server/adapters/s3-store';
+import { createSmtpMailer } from '../server/adapters/smtp';
+import { buildApp } from '../server/app';
+import type { Config } from '../server/config';
+import type { Context } from '../server/context';
+import { openDatabase } from '../server/db/database';
+import { openJobs } from '../server/jobs/jobs';
+import { createKeyring } from '../server/keyring';
+import { startWork } from '../server/work';
+import { startInParts } from './teardown';
+
+export interface Server {
+  ctx: Context;
+  /** Ready for requests, but not listening. */
+  app: FastifyInstance;
+  /** Lets requests and jobs that have begun finish, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+/** The one place where the server meets its adapters. Background work starts at once. */
+export function assemble(config: Config, clock: Clock, log: Logger): Promise<Server> {
+  return startInParts(async (teardown) => {
+    const connection = await openDatabase(config, log);
+    teardown.add(() => connection.close());
+    const identity = createFirebaseIdentity(config.firebase);
+    teardown.add(() => identity.close());
+    const mailer = createSmtpMailer(config.mail);
+    teardown.add(() => mailer.close());
+    const jobs = await openJobs(connection, clock, log);
+    teardown.add(() => jobs.stop());
+
+    const { photos } = config;
+    const ctx: Context = {
+      config,
+      clock,
+      log,
+      db: connection.db,
+      jobs,
+      identity,
+      mailer,
+      keyring: createKeyring(config.secret, config.dataKeys),
+      processor: createAirwallexProcessor(config.airwallex),
+      photoStore: 'directory' in photos ? createDiskStore(photos.directory) : createS3Store(photos),
+    };
+
+    const app = await buildApp(ctx);
+    teardown.add(() => app.close());
+    await app.ready();
+    await startWork(ctx);
+    return { ctx, app, stop: () => teardown.run() };
+  });
+}

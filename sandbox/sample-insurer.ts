@@ -1,0 +1,39 @@
+import type { Context } from '../server/context';
+import { configureInsurer } from '../server/insurer/configuration';
+import { createInsurerKey, listInsurerKeys } from '../server/insurer/keys';
+import { readPolicy } from '../server/policy/policy';
+import type { Memo } from './memo';
+
+export type StoredKey = { id: string; key: string } | null;
+
+const SAMPLE_INSURER = {
+  name: 'Sample Insurer',
+  // 555-01xx is set aside for fiction.
+  claimsPhone: '+12025550100',
+  currency: 'USD',
+  timeZone: 'UTC',
+  threshold: '15000.00',
+  terms: {
+    version: 'sample-1',
+    text: [
+      'These are sample terms. They insure nothing.',
+      'Cover starts when the app shows it as on. It stops when you switch it off, or after 72 hours.',
+      'Each hour begun is charged at the hourly rate, up to the daily cap for each day begun. Your card is charged when cover ends.',
+    ].join('\n\n'),
+    covered: ['Injury and damage to others', 'Accidental damage', 'Fire and theft'],
+    notCovered: ['Any time when cover is off', 'Racing and track days', 'Anyone but the holder'],
+  },
+};
+
+/** Gives a new database its insurer, and resolves to a live key for the insurer's API. */
+export async function seedInsurer(ctx: Context, stored: Memo<StoredKey>): Promise<string> {
+  const { termsVersion } = await readPolicy(ctx.db);
+  if (termsVersion === null) await configureInsurer(ctx, SAMPLE_INSURER);
+
+  const known = stored.get();
+  const keys = await listInsurerKeys(ctx.db);
+  if (known && keys.some(({ id, revokedAt }) => id === known.id && !revokedAt)) return known.key;
+  const created = await createInsurerKey(ctx.db, 'Sandbox', new Date(ctx.clock.now()));
+  stored.set(created);
+  return created.key;
+}
