@@ -1,10 +1,17 @@
-import { isNative, pluginErrorCode } from './host';
-import { preparePhoto, UNREADABLE, type Shot } from './prepare-photo';
+import { isIos, isNative, pluginErrorCode } from './host';
+import { createTurns } from './in-turn';
+import { preparePhoto, UNREADABLE, type PhotoUse, type Shot } from './prepare-photo';
 
 export type { Shot };
 
-/** Square, so that it bounds either orientation. It spares the WebView a 48-megapixel decode. */
-const NATIVE_BOUND_PX = 2880;
+/**
+ * Android decodes the photo for a thumbnail, and this keeps 48 megapixels from filling its memory.
+ * It is square so as to bound either orientation, and the file may still come back full size.
+ */
+const ANDROID_BOUNDS = { targetWidth: 2880, targetHeight: 2880 };
+
+/** Keeps a clean-up from deleting the file that the camera is writing. */
+const inTurn = createTurns();
 
 /** Never prompts: taking a photo does that. */
 export async function cameraAccess(): Promise<'granted' | 'prompt' | 'denied'> {
@@ -18,17 +25,20 @@ export async function cameraAccess(): Promise<'granted' | 'prompt' | 'denied'> {
   return camera === 'granted' || camera === 'denied' ? camera : 'prompt';
 }
 
-export async function takeNativePhoto(use: 'trip' | 'document' = 'trip'): Promise<Shot> {
-  const [{ Camera, CameraErrorCode, EncodingType }, { deleteFile }] = await Promise.all([
-    import('@capacitor/camera'),
-    import('./files'),
-  ]);
+function deleteFiles(uri?: string): Promise<void> {
+  // What cannot be deleted now is found by the next clean-up.
+  return import('./files')
+    .then(({ deleteCameraFiles }) => deleteCameraFiles(uri))
+    .catch(() => undefined);
+}
+
+async function take(use: PhotoUse): Promise<Shot> {
+  const { Camera, CameraErrorCode, EncodingType } = await import('@capacitor/camera');
   let uri: string | undefined;
   try {
     const taken = await Camera.takePhoto({
       quality: 90,
-      targetWidth: NATIVE_BOUND_PX,
-      targetHeight: NATIVE_BOUND_PX,
+      ...(isIos ? {} : ANDROID_BOUNDS),
       correctOrientation: true,
       encodingType: EncodingType.JPEG,
       saveToGallery: false,
@@ -46,6 +56,15 @@ export async function takeNativePhoto(use: 'trip' | 'document' = 'trip'): Promis
     if (code === CameraErrorCode.NoCameraAvailable) return { kind: 'no_camera' };
     return UNREADABLE;
   } finally {
-    if (uri) await deleteFile(uri).catch(() => undefined);
+    await deleteFiles(uri);
   }
+}
+
+export function takeNativePhoto(use: PhotoUse = 'trip'): Promise<Shot> {
+  return inTurn(() => take(use));
+}
+
+/** A camera that outlived the app leaves a photo that nobody collects. */
+export async function deleteUncollectedPhotos(): Promise<void> {
+  if (isNative) await inTurn(deleteFiles);
 }

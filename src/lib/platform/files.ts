@@ -1,5 +1,5 @@
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem';
-import { pluginErrorCode } from './host';
+import { isIos, pluginErrorCode } from './host';
 
 const FILE_NOT_FOUND = 'OS-PLUG-FILE-0008';
 const INSTALL_MARK = { directory: Directory.LibraryNoCloud, path: 'installed' };
@@ -21,6 +21,15 @@ export async function markInstalled(): Promise<void> {
   });
 }
 
-export function deleteFile(uri: string): Promise<void> {
-  return Filesystem.deleteFile({ path: uri });
+/**
+ * Deletes the camera plugin's files, which hold the location: the one named, and any that it left
+ * in its folder because the app was killed or the capture failed. Nothing else keeps JPEGs there.
+ */
+export async function deleteCameraFiles(uri?: string): Promise<void> {
+  if (uri) await Filesystem.deleteFile({ path: uri }).catch(() => undefined);
+  const directory = isIos ? Directory.Temporary : Directory.Cache;
+  const { files } = await Filesystem.readdir({ directory, path: '' });
+  for (const { name } of files) {
+    if (/\.jpe?g$/i.test(name)) await Filesystem.deleteFile({ directory, path: name });
+  }
 }

@@ -1,5 +1,6 @@
 import { Storage } from '@ionic/storage';
 import { PHOTO_MAX_AGE_MS, PHOTO_VIEWS, type PhotoView } from '../domain/photo';
+import { deleteUncollectedPhotos } from './camera';
 import { createTurns } from './in-turn';
 
 const KEY = 'draft';
@@ -59,6 +60,7 @@ export function saveDraft(draft: PhotoDraft): Promise<void> {
 
 /** The photos that are still fresh, if any. Older ones are deleted. */
 export function loadDraft(): Promise<PhotoDraft | null> {
+  void deleteUncollectedPhotos();
   return inTurn(read).catch(() => null);
 }
 

@@ -15,7 +15,7 @@ const USES = {
   trip: { longSidePx: 1440, qualities: [0.68, 0.56, 0.45], budgetBytes: 140_000 },
   document: { longSidePx: 2400, qualities: [0.85, 0.7, 0.5], budgetBytes: 1_000_000 },
 };
-type PhotoUse = keyof typeof USES;
+export type PhotoUse = keyof typeof USES;
 
 export const UNREADABLE: Shot = {
   kind: 'retake',

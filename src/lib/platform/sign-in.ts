@@ -60,13 +60,13 @@ export function createSignIn({ store, loadConfig, serverUrl }: SignInOptions): S
   async function refresh(stale: StoredUser): Promise<void> {
     const askedFor = current;
     const [{ refreshUser }, config] = await loadFirebase();
-    const user = await refreshUser(config.firebase, serverUrl, stale);
+    const refreshed = await refreshUser(config.firebase, serverUrl, stale);
     // Another tab may have signed out meanwhile, and must not be signed back in.
-    const isStored = (await store.get(USER_KEY)) !== null;
+    const user = (await store.keys()).includes(USER_KEY) ? refreshed : null;
     if (current !== askedFor || !current) return;
     current.user = Promise.resolve(user);
     // The stored refresh token still works, so a write that fails costs only another refresh.
-    if (isStored) await save(user).catch(() => undefined);
+    await save(user).catch(() => undefined);
   }
 
   return {
