@@ -1,9 +1,11 @@
+const forget = () => undefined;
+
 /** Runs tasks one at a time, in the order given. One that fails does not stop the next. */
 export function createTurns(): <T>(task: () => Promise<T>) => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve();
+  let last = Promise.resolve();
   return (task) => {
     const result = last.then(task);
-    last = result.catch(() => undefined);
+    last = result.then(forget, forget);
     return result;
   };
 }

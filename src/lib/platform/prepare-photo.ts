@@ -12,7 +12,7 @@ export type Shot =
  * different things by one quality, so it steps down until the photo fits its budget.
  */
 const USES = {
-  trip: { longSidePx: 1440, qualities: [0.68, 0.56, 0.45], budgetBytes: 140_000 },
+  trip: { longSidePx: 1440, qualities: [0.62, 0.52, 0.42], budgetBytes: 140_000 },
   document: { longSidePx: 2400, qualities: [0.85, 0.7, 0.5], budgetBytes: 1_000_000 },
 };
 export type PhotoUse = keyof typeof USES;
