@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
-import { Refusal } from '../refusal';
+import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
 import { chooseDefaultCard, listCards, removeCard } from './cards';
 import { toPaymentMethod } from './payment-method-view';
@@ -19,8 +19,7 @@ export function billingRoutes(api: Api, ctx: Context): void {
 
   function unavailable(err: unknown): never {
     if (!(err instanceof ProcessorError)) throw err;
-    ctx.log[err.kind === 'unknown' ? 'warn' : 'error']({ err }, 'A card call failed');
-    throw new Refusal('unavailable');
+    return refuseOutage(ctx, 'airwallex')(err);
   }
 
   api.get(

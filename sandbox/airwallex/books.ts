@@ -1,0 +1,30 @@
+import { money, toDecimal } from '../../src/lib/domain/money';
+import type { Account } from './account';
+import { minorOf } from './gateway';
+import type { Intent, Refund } from './objects';
+
+export interface Movement {
+  kind: 'charge' | 'refund';
+  sessionId: string;
+  amount: string;
+  currency: string;
+}
+
+function movement(kind: Movement['kind'], intent: Intent, moved: Intent | Refund): Movement {
+  const { currency } = moved;
+  const amount = toDecimal(money(minorOf(moved), currency));
+  return { kind, sessionId: intent.merchant_order_id, amount, currency };
+}
+
+/** The money that has moved, oldest first. Saving a card moves none, nor does a failed refund. */
+export function booksOf(account: Account): Movement[] {
+  const books: Movement[] = [];
+  for (const [kind, object] of account.everything()) {
+    if (kind === 'intent' && object.captured_amount > 0) {
+      books.push(movement('charge', object, object));
+    } else if (kind === 'refund' && object.status !== 'FAILED') {
+      books.push(movement('refund', account.get('intent', object.payment_intent_id), object));
+    }
+  }
+  return books;
+}

@@ -1,0 +1,89 @@
+import { exponentOf, fromDecimal, parseDecimal } from '../../src/lib/domain/money';
+import type { Account } from './account';
+import { ApiError, newId, type Intent, type Refund } from './objects';
+import type { Webhooks } from './webhooks';
+
+/** How an attempt to pay ends. */
+export interface Verdict {
+  /** The intent's status afterwards. */
+  status: string;
+  attemptStatus: string;
+  failureCode?: string;
+  /** Answers the confirm with a 400 of this code. */
+  error?: string;
+}
+
+export const APPROVED: Verdict = { status: 'SUCCEEDED', attemptStatus: 'AUTHORIZED' };
+
+export function declinedWith(code: string): Verdict {
+  return {
+    status: 'REQUIRES_PAYMENT_METHOD',
+    attemptStatus: 'FAILED',
+    failureCode: code,
+    error: code,
+  };
+}
+
+/** What every operation works on. */
+export interface Gateway {
+  account: Account;
+  webhooks: Webhooks;
+  declining: boolean;
+  /** Verdicts waiting for an order's next attempts, by its `merchant_order_id`. */
+  scripts: Map<string, Verdict[]>;
+  /** The status that a refund reaches as soon as it has been received. */
+  refundsBecome: 'SETTLED' | 'ACCEPTED' | 'FAILED';
+}
+
+export function checkAmount(amount: number, currency: string): void {
+  if (parseDecimal(String(amount), currency)) return;
+  const message = `${currency} has ${exponentOf(currency)} decimals`;
+  throw new ApiError(400, 'validation_error', { source: 'amount', message });
+}
+
+export function minorOf({ amount, currency }: Pick<Intent, 'amount' | 'currency'>): number {
+  return fromDecimal(String(amount), currency).minor;
+}
+
+export function saveIntent({ account, webhooks }: Gateway, intent: Intent): Intent {
+  account.put('intent', intent);
+  webhooks.send(`payment_intent.${intent.status.toLowerCase()}`, intent);
+  return intent;
+}
+
+export function saveRefund({ account, webhooks }: Gateway, refund: Refund): Refund {
+  account.put('refund', refund);
+  webhooks.send(`refund.${refund.status.toLowerCase()}`, refund);
+  return refund;
+}
+
+export function requireStatus(intent: Intent, ...statuses: string[]): void {
+  if (!statuses.includes(intent.status)) throw new ApiError(400, 'invalid_status_for_operation');
+}
+
+export function recordAttempt(gateway: Gateway, intent: Intent, verdict: Verdict): Intent {
+  const { status, attemptStatus, failureCode, error } = verdict;
+  const paid = status === 'SUCCEEDED';
+  const responseCode = paid ? '00' : failureCode === 'issuer_declined' ? '05' : undefined;
+  const attempt = {
+    id: newId('att'),
+    payment_intent_id: intent.id,
+    status: attemptStatus,
+    failure_code: failureCode,
+    provider_original_response_code: responseCode,
+  };
+  const challenge = { type: 'redirect_iframe', method: 'POST', url: 'https://bank.example/3ds' };
+  const after = saveIntent(gateway, {
+    ...intent,
+    status,
+    captured_amount: paid ? intent.amount : 0,
+    latest_payment_attempt: attempt,
+    next_action: status === 'REQUIRES_CUSTOMER_ACTION' ? challenge : undefined,
+  });
+  if (failureCode) {
+    gateway.webhooks.send('payment_attempt.authorization_failed', attempt);
+    gateway.webhooks.send('payment_intent.payment_failed', after);
+  }
+  if (error) throw new ApiError(400, error, { provider_original_response_code: responseCode });
+  return after;
+}

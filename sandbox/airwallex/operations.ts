@@ -1,0 +1,191 @@
+import { randomBytes } from 'node:crypto';
+import * as z from 'zod/mini';
+import { money, toDecimal } from '../../src/lib/domain/money';
+import {
+  APPROVED,
+  checkAmount,
+  declinedWith,
+  minorOf,
+  recordAttempt,
+  requireStatus,
+  saveIntent,
+  saveRefund,
+  type Gateway,
+} from './gateway';
+import { ApiError, newId, timestamp } from './objects';
+import { TEST_CARDS } from './test-cards';
+
+export interface Operation {
+  /** The method, and the path under `/api/v1/pa`. */
+  route: `${'GET' | 'POST'} /${string}`;
+  /** `input` is the body or the query. */
+  run(gateway: Gateway, input: unknown, id: string): object;
+}
+
+export function parse<Input>(schema: z.ZodMiniType<Input>, input: unknown): Input {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new ApiError(400, 'validation_error', { source: result.error.issues[0]?.path.join('.') });
+}
+
+function operation<Shape extends z.core.$ZodShape>(
+  route: Operation['route'],
+  shape: Shape,
+  run: (gateway: Gateway, input: z.output<z.ZodMiniObject<Shape>>, id: string) => object,
+): Operation {
+  const schema = z.object(shape);
+  return { route, run: (gateway, input, id) => run(gateway, parse(schema, input), id) };
+}
+
+const reference = z.string().check(z.minLength(1), z.maxLength(64));
+export const requestFields = { request_id: reference };
+
+function read(path: string, kind: 'intent' | 'consent' | 'method'): Operation {
+  return operation(`GET /${path}/:id`, {}, ({ account }, _query, id) => account.get(kind, id));
+}
+
+/** Lists need their filter here, where Airwallex would list everything. */
+function list(path: string, kind: 'customer' | 'intent' | 'refund', filter: string): Operation {
+  const shape = {
+    page_num: z._default(z.coerce.number(), 0),
+    page_size: z._default(z.coerce.number(), 10),
+  };
+  return {
+    route: `GET /${path}`,
+    run({ account }, query) {
+      const { page_num: page, page_size: size } = parse(z.object(shape), query);
+      const all = account.list(kind, parse(z.object({ [filter]: reference }), query)[filter] ?? '');
+      const end = (page + 1) * size;
+      return { has_more: all.length > end, items: all.slice(end - size, end) };
+    },
+  };
+}
+
+function disable(path: string, kind: 'consent' | 'method'): Operation {
+  return operation(`POST /${path}/:id/disable`, {}, ({ account, webhooks }, _body, id) => {
+    const object = account.get(kind, id);
+    if (object.status === 'DISABLED') throw new ApiError(400, 'invalid_status_for_operation');
+    const disabled = account.put(kind, { ...object, status: 'DISABLED' });
+    if (kind === 'consent') webhooks.send('payment_consent.disabled', disabled);
+    return disabled;
+  });
+}
+
+export const OPERATIONS = {
+  createCustomer: operation(
+    'POST /customers/create',
+    { merchant_customer_id: reference },
+    ({ account }, body) => {
+      if (account.list('customer', body.merchant_customer_id).length > 0) {
+        throw new ApiError(400, 'resource_already_exists');
+      }
+      return account.put('customer', { ...body, id: newId('cus') });
+    },
+  ),
+  listCustomers: list('customers', 'customer', 'merchant_customer_id'),
+  readConsent: read('payment_consents', 'consent'),
+  disableConsent: disable('payment_consents', 'consent'),
+  readMethod: read('payment_methods', 'method'),
+  disableMethod: disable('payment_methods', 'method'),
+
+  createIntent: operation(
+    'POST /payment_intents/create',
+    {
+      ...requestFields,
+      merchant_order_id: reference,
+      customer_id: z.optional(z.string()),
+      amount: z.number(),
+      currency: z.string().check(z.regex(/^[A-Z]{3}$/)),
+    },
+    (gateway, body) => {
+      checkAmount(body.amount, body.currency);
+      if (body.customer_id !== undefined) gateway.account.get('customer', body.customer_id);
+      return saveIntent(gateway, {
+        ...body,
+        id: newId('int'),
+        status: 'REQUIRES_PAYMENT_METHOD',
+        captured_amount: 0,
+        client_secret: randomBytes(24).toString('base64url'),
+        created_at: timestamp(),
+      });
+    },
+  ),
+  listIntents: list('payment_intents', 'intent', 'merchant_order_id'),
+  readIntent: read('payment_intents', 'intent'),
+  confirmIntent: operation(
+    'POST /payment_intents/:id/confirm',
+    {
+      ...requestFields,
+      customer_id: z.string(),
+      payment_consent_id: z.string(),
+      payment_method: z.object({ id: z.string() }),
+      triggered_by: z.literal('merchant'),
+    },
+    (gateway, { request_id, customer_id, payment_consent_id, payment_method }, id) => {
+      const intent = gateway.account.get('intent', id);
+      requireStatus(intent, 'REQUIRES_PAYMENT_METHOD');
+      const consent = gateway.account.get('consent', payment_consent_id);
+      const method = gateway.account.get('method', payment_method.id);
+      const usable =
+        consent.status === 'VERIFIED' &&
+        consent.next_triggered_by === 'merchant' &&
+        consent.customer_id === customer_id &&
+        intent.customer_id === customer_id &&
+        consent.payment_method.id === method.id &&
+        method.status !== 'DISABLED';
+      if (!usable) throw new ApiError(400, 'validation_error', { source: 'payment_consent_id' });
+
+      const { bin, last4 } = method.card;
+      const { declinesCharges } = TEST_CARDS;
+      const badCard = declinesCharges.startsWith(bin) && declinesCharges.endsWith(last4);
+      const verdict =
+        gateway.scripts.get(intent.merchant_order_id)?.shift() ??
+        (gateway.declining || badCard ? declinedWith('issuer_declined') : APPROVED);
+      return recordAttempt(gateway, { ...intent, request_id, payment_consent_id }, verdict);
+    },
+  ),
+  cancelIntent: operation(
+    'POST /payment_intents/:id/cancel',
+    requestFields,
+    (gateway, body, id) => {
+      const intent = gateway.account.get('intent', id);
+      requireStatus(intent, 'REQUIRES_PAYMENT_METHOD', 'REQUIRES_CUSTOMER_ACTION');
+      return saveIntent(gateway, {
+        ...intent,
+        ...body,
+        status: 'CANCELLED',
+        next_action: undefined,
+      });
+    },
+  ),
+
+  createRefund: operation(
+    'POST /refunds/create',
+    {
+      ...requestFields,
+      payment_intent_id: z.string(),
+      amount: z.optional(z.number().check(z.positive())),
+    },
+    (gateway, body) => {
+      const intent = gateway.account.get('intent', body.payment_intent_id);
+      requireStatus(intent, 'SUCCEEDED');
+      const { currency } = intent;
+      const leftMinor = gateway.account
+        .list('refund', intent.id)
+        .filter(({ status }) => status !== 'FAILED')
+        .reduce((left, refund) => left - minorOf(refund), minorOf(intent));
+      const amount = body.amount ?? Number(toDecimal(money(leftMinor, currency)));
+      checkAmount(amount, currency);
+      if (leftMinor === 0 || minorOf({ amount, currency }) > leftMinor) {
+        throw new ApiError(400, 'amount_above_limit');
+      }
+      const refund = { ...body, id: newId('rfd'), amount, currency, status: 'RECEIVED' };
+      saveRefund(gateway, refund);
+      saveRefund(gateway, { ...refund, status: gateway.refundsBecome });
+      return refund;
+    },
+  ),
+  listRefunds: list('refunds', 'refund', 'payment_intent_id'),
+} satisfies Record<string, Operation>;
+
+export type OperationName = keyof typeof OPERATIONS;
