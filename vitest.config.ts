@@ -1,10 +1,24 @@
 import { defineConfig } from 'vitest/config';
 
+const NEEDS_POSTGRES = ['tests/{crash,production}/**/*.test.ts'];
+const NEEDS_REGISTRY = ['tests/package/**/*.test.ts'];
+
 export default defineConfig({
   test: {
-    include: ['{src,server,sandbox,cli,tests}/**/*.test.ts'],
     // Most tests start a database and a server of their own.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'main',
+          include: ['{src,server,sandbox,cli,scripts,tests}/**/*.test.ts'],
+          exclude: [...NEEDS_POSTGRES, ...NEEDS_REGISTRY],
+        },
+      },
+      { extends: true, test: { name: 'postgres', include: NEEDS_POSTGRES } },
+      { extends: true, test: { name: 'package', include: NEEDS_REGISTRY, testTimeout: 600_000 } },
+    ],
   },
 });

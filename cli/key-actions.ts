@@ -1,0 +1,62 @@
+import { openDatabase, type Db } from '../server/db/database';
+import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/insurer/keys';
+import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
+import { createKeyring } from '../server/keyring';
+import { createLog } from '../server/log';
+import { resealProfiles } from '../server/profile/profile';
+import { line } from '../src/lib/contract/fields';
+import { databaseUrl, keySettings, readSettings } from './environment';
+
+export interface Outcome {
+  data: object;
+  lines: string[];
+}
+
+const DATABASE = { DATABASE_URL: databaseUrl };
+const MAX_NAME_LENGTH = 80;
+
+async function withDatabase<Result>(use: (db: Db) => Promise<Result>): Promise<Result> {
+  const database = { url: readSettings(DATABASE, process.env).DATABASE_URL };
+  const connection = await openDatabase({ database, mode: 'production' }, createLog('silent'));
+  return use(connection.db).finally(() => connection.close());
+}
+
+export async function createKey(typedName: string): Promise<Outcome> {
+  const name = line('a name', MAX_NAME_LENGTH).safeParse(typedName).data;
+  if (!name) throw new Error(`Give the key a name of 1 to ${MAX_NAME_LENGTH} characters.`);
+  const { id, key } = await withDatabase((db) => createInsurerKey(db, name, new Date()));
+  return {
+    data: { id, name, key },
+    lines: [`Id   ${id}`, `Key  ${key}`, 'Store the key now. It cannot be shown again.'],
+  };
+}
+
+export async function listKeys(): Promise<Outcome> {
+  const items = await withDatabase(listInsurerKeys);
+  const lines = items.map(({ id, name, createdAt, revokedAt }) =>
+    [id, createdAt.toISOString(), revokedAt ? 'revoked' : 'live   ', name].join('  '),
+  );
+  return { data: { items }, lines: items.length > 0 ? lines : ['There are no keys yet.'] };
+}
+
+export async function revokeKey(id: string): Promise<Outcome> {
+  const revoked = await withDatabase((db) => revokeInsurerKey(db, id, new Date()));
+  if (!revoked) throw new Error('No live key has that id. `keys list` shows them.');
+  return { data: { id, revoked }, lines: ['Revoked.'] };
+}
+
+export async function reseal(): Promise<Outcome> {
+  const env = readSettings({ ...DATABASE, ...keySettings }, process.env);
+  const keyring = createKeyring(env.APP_SECRET, env.DATA_KEYS);
+  const data = await withDatabase(async (db) => ({
+    profiles: await resealProfiles({ db, keyring }),
+    webhookSecrets: await resealWebhookSecret({ db, keyring }),
+  }));
+  return {
+    data,
+    lines: [
+      `Re-encrypted: ${data.profiles} of the profiles, ${data.webhookSecrets} of the webhook secrets.`,
+      'Everything now uses the first of DATA_KEYS.',
+    ],
+  };
+}

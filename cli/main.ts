@@ -1,0 +1,73 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { packagePath, packageVersion } from '../server/package-root';
+import { addInsurerCommands } from './insurer-commands';
+import type * as KeyActions from './key-actions';
+
+// Each action imports what it needs when it runs, so that --help does not load the server.
+const program = new Command('pay-per-use-vehicle')
+  .description('Switchable vehicle insurance: the rider’s app and its server.')
+  .version(packageVersion)
+  .showHelpAfterError('Add --help for usage.');
+
+program
+  .command('sandbox')
+  .description('run the app and the API on this computer, with stand-ins for outside services')
+  .addHelpText(
+    'after',
+    `
+Environment:
+  PORT          on 127.0.0.1 (default: 8100)
+  DATA_DIR      where everything is kept (default: ./.data)
+  DATABASE_URL  a PostgreSQL database to use in place of the embedded one
+  LOG_LEVEL     debug, info, warn, error or silent (default: warn)`,
+  )
+  .action(async () => (await import('./run-sandbox')).runSandbox());
+
+program
+  .command('serve')
+  .description('run in production')
+  .addHelpText(
+    'after',
+    `\nIt is configured by environment variables, and names any that are missing.\nThey are listed in ${packagePath('docs/deploying.md')}`,
+  )
+  .action(async () => {
+    const settings = (await import('./production-settings')).readProductionSettings(process.env);
+    await (await import('./serve')).serve(settings);
+  });
+
+function addKeyAction(command: Command, name: keyof typeof KeyActions): void {
+  command.option('--json', 'print JSON').action(async () => {
+    const { data, lines } = await (await import('./key-actions'))[name](command.args[0] ?? '');
+    console.log(command.opts().json ? JSON.stringify(data, null, 2) : lines.join('\n'));
+  });
+}
+
+const keys = program
+  .command('keys')
+  .description('manage the keys to the insurer’s API, in the production database at DATABASE_URL');
+addKeyAction(keys.command('create <name>').description('make a key and show it once'), 'createKey');
+addKeyAction(keys.command('list').description('list keys, without their secrets'), 'listKeys');
+addKeyAction(keys.command('revoke <id>').description('stop a key working at once'), 'revokeKey');
+
+const dataKeys = program.command('data-keys').description('rotate the key for personal data');
+addKeyAction(
+  dataKeys
+    .command('reseal')
+    .description('re-encrypt with the first of DATA_KEYS (also needs APP_SECRET and DATABASE_URL)'),
+  'reseal',
+);
+
+addInsurerCommands(program);
+
+/** A failed query's own message holds its parameters, so its cause speaks for it. */
+function describe(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  if (error instanceof AggregateError) return describe(error.errors[0]);
+  return 'params' in error ? describe(error.cause) : error.message;
+}
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(describe(error));
+  process.exitCode = 1;
+});
