@@ -7,11 +7,14 @@ import { asOf, toSession } from '../cover/session-view';
 import { charges } from '../db/schema/billing';
 import { profiles, users } from '../db/schema/riders';
 import { sessions, transitions } from '../db/schema/sessions';
+import { photoUrl } from '../photos/url';
 import { holder, toHolder } from './holder';
 
 /** Without the `endToken`: only a rider may switch their cover off. */
 export const insuredSession = z.object({
   ...z.omit(session, { endToken: true }).shape,
+  /** The document as it was when the session started. */
+  registrationPhotoUrl: z.nullable(z.string()),
   seenAt: z.nullable(instant),
   deviceEndedAt: z.nullable(instant),
   endReceivedAt: z.nullable(instant),
@@ -52,6 +55,7 @@ export async function readSessions(
   return rows.map(({ row, charge }) => ({
     ...toSession(ctx, asOf(row, nowMs), charge),
     endToken: undefined,
+    registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
     seenAt: iso(row.seenAt),
     deviceEndedAt: iso(row.deviceEndedAt),
     endReceivedAt: iso(row.endReceivedAt),

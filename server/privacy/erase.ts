@@ -33,15 +33,13 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
     and(eq(deletionRequests.userId, userId), eq(deletionRequests.status, status));
   await ctx.db.update(deletionRequests).set({ status: 'processing' }).where(inStatus('received'));
 
-  // A pending charge still needs its card. If Airwallex is down, the rider can still see the status.
+  // A pending charge still needs its card.
   if (await hasUnsettledCharges(ctx.db, userId)) return;
   await forgetCards(ctx, userId);
 
   // The account is shut before the Firebase user goes, because a sign-in would make that user again.
   const closed = await closeAccount(ctx, userId);
   if (!closed) return;
-  // Until it was shut, the rider could add another card.
-  await forgetCards(ctx, userId);
   if (closed.authId) await ctx.identity.deleteUser(closed.authId);
   await removeDiscarded(ctx, userId);
 

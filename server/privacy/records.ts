@@ -1,5 +1,5 @@
 import { and, eq, gt, isNotNull, isNull, notExists, notInArray } from 'drizzle-orm';
-import { unionAll } from 'drizzle-orm/pg-core';
+import { unionAll, type AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
 import { photos } from '../db/schema/photos';
@@ -42,7 +42,7 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
     await tx.update(profiles).set({ phone: null }).where(ownProfile);
   else await tx.delete(profiles).where(ownProfile);
 
-  const tripPhotos = (column: typeof sessions.photoFrontId | typeof sessions.photoRearId) =>
+  const tripPhotos = (column: AnyPgColumn<{ data: string }>) =>
     tx
       .select({ id: column })
       .from(sessions)
@@ -50,6 +50,7 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
   const evidence = unionAll(
     tripPhotos(sessions.photoFrontId),
     tripPhotos(sessions.photoRearId),
+    tripPhotos(sessions.registrationPhotoId),
     tx.select({ id: vehicles.registrationPhotoId }).from(vehicles).where(ownVehicle),
   );
   await tx

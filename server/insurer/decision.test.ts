@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { activate, addVehicle, approvedVehicle, end } from '../../tests/support/trips';
+import { startWorld, type World } from '../../tests/support/world';
+import { auditLog } from '../db/schema/audit';
+import { policy } from '../db/schema/policy';
+
+let world: World;
+beforeAll(async () => {
+  world = await startWorld();
+});
+afterAll(() => world.close());
+
+const APPROVAL = { status: 'approved', hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
+const decide = (vehicle, body) =>
+  world.insurer.post(`/insurer/vehicles/${vehicle.id}/decision`, body);
+const queued = async (vehicle) =>
+  (await world.insurer.get('/insurer/vehicles?status=pending&limit=200')).body.items.find(
+    ({ id }) => id === vehicle.id,
+  );
+const auditOf = async (id) =>
+  (await world.insurer.get(`/insurer/audit?subjectId=${id}`)).body.items;
+
+test('the queue shows a vehicle with its holder until it is decided', async () => {
+  const rider = await world.rider();
+  const vehicle = await addVehicle(rider);
+  const { fullName, nationalId, licenceNumber } = (await rider.get('/profile')).body;
+  expect(await queued(vehicle)).toMatchObject({
+    registrationPhotoUrl: vehicle.registrationPhotoUrl,
+    holder: { fullName, nationalId, licenceNumber, email: rider.email },
+    flags: [],
+    revision: 1,
+  });
+
+  expect((await decide(vehicle, { ...APPROVAL, revision: 1 })).status).toBe(200);
+  expect(await queued(vehicle)).toBeUndefined();
+  expect((await rider.get(`/vehicles/${vehicle.id}`)).body).toMatchObject(APPROVAL);
+});
+
+test('the queue is paged oldest first', async () => {
+  const rider = await world.rider();
+  const [first, second, third] = [
+    await addVehicle(rider),
+    await addVehicle(rider),
+    await addVehicle(rider),
+  ];
+  const page = async (cursor) =>
+    (await world.insurer.get(`/insurer/vehicles?status=pending&limit=1&cursor=${cursor}`)).body;
+  expect(await page(first.id)).toMatchObject({ items: [{ id: second.id }], nextCursor: second.id });
+  expect(await page(second.id)).toMatchObject({ items: [{ id: third.id }], nextCursor: null });
+});
+
+test('the same make and frame number under another rider is flagged while both hold it', async () => {
+  const [seller, buyer] = [await world.rider(), await world.rider()];
+  const sold = await addVehicle(seller, { make: 'Norton', vin: '20M3S/131 337' });
+  const bought = await addVehicle(buyer, { make: 'NORTON', vin: '20m3s-131337' });
+  expect((await queued(bought)).flags).toEqual(['frame_held_by_another_rider']);
+
+  await seller.delete(`/vehicles/${sold.id}`);
+  expect((await queued(bought)).flags).toEqual([]);
+  expect(await queued(sold)).toBeUndefined();
+  expect((await decide(sold, APPROVAL)).status).toBe(404);
+});
+
+test('a vehicle edited after it was read is not decided', async () => {
+  const rider = await world.rider();
+  const vehicle = await addVehicle(rider);
+  await rider.patch(`/vehicles/${vehicle.id}`, { plate: 'NEW 1' });
+  const stale = await decide(vehicle, { ...APPROVAL, revision: 1 });
+  expect([stale.status, stale.body.code]).toEqual([409, 'vehicle_changed']);
+  expect(await queued(vehicle)).toMatchObject({ revision: 2 });
+  expect(await auditOf(vehicle.id)).toEqual([]);
+});
+
+test('bad decisions name their field and change nothing', async () => {
+  const vehicle = await addVehicle(await world.rider());
+  const cases = [
+    ['hourlyRate', { hourlyRate: '0.00' }],
+    ['hourlyRate', { hourlyRate: '-5.00' }],
+    ['hourlyRate', { hourlyRate: 5 }],
+    ['hourlyRate', { hourlyRate: '5.001' }],
+    ['hourlyRate', { hourlyRate: '0.50', currency: 'JPY' }],
+    ['dailyCap', { dailyCap: '99999999999999' }],
+    ['dailyCap', { dailyCap: undefined }],
+    ['currency', { currency: 'ZZZ' }],
+    ['revision', { revision: '1' }],
+    ['status', { status: 'pending' }],
+    ['reason', { status: 'rejected' }],
+    ['reason', { status: 'suspended', reason: 'nul\u0000' }],
+  ] as const;
+  for (const [field, change] of cases) {
+    const { status, body } = await decide(vehicle, { ...APPROVAL, ...change });
+    expect([change, status, body.errors?.[0].field]).toEqual([change, 422, field]);
+  }
+  expect(await queued(vehicle)).toMatchObject({ hourlyRate: null });
+  expect((await decide({ id: randomUUID() }, APPROVAL)).status).toBe(404);
+});
+
+test.each([
+  ['JPY', '500'],
+  ['KWD', '1.255'],
+])('rates in %s keep that currency’s decimals', async (currency, rate) => {
+  const rates = { currency, hourlyRate: rate, dailyCap: rate };
+  const vehicle = await addVehicle(await world.rider());
+  expect((await decide(vehicle, { ...APPROVAL, ...rates })).body).toMatchObject(rates);
+});
+
+test('new rates and a suspension leave running cover alone, and block the next', async () => {
+  const rider = await world.rider();
+  const vehicle = await approvedVehicle(world, rider);
+  const session = (await activate(rider, vehicle)).body;
+  await decide(vehicle, { ...APPROVAL, hourlyRate: '9.00' });
+  await decide(vehicle, { status: 'suspended', reason: 'Reported stolen' });
+
+  expect((await rider.get(`/sessions/${session.id}`)).body.state).toBe('active');
+  expect((await rider.get(`/vehicles/${vehicle.id}`)).body.rejectionReason).toBe('Reported stolen');
+  expect((await end(rider, session.id)).body).toMatchObject({ state: 'ended', amount: '5.00' });
+  expect((await activate(rider, vehicle)).body.code).toBe('vehicle_suspended');
+  expect((await decide(vehicle, APPROVAL)).body.rejectionReason).toBeNull();
+});
+
+test('nothing is approved before terms are published', async () => {
+  const vehicle = await addVehicle(await world.rider());
+  const { termsVersion } = (await world.insurer.get('/insurer/config')).body;
+  await world.ctx.db.update(policy).set({ termsVersion: null });
+  const refused = await decide(vehicle, APPROVAL);
+  await world.ctx.db.update(policy).set({ termsVersion });
+  expect([refused.status, refused.body.code]).toEqual([409, 'terms_missing']);
+});
+
+test('decisions and the insurer’s photo reads are audited, without free text, for good', async () => {
+  const rider = await world.rider();
+  const vehicle = await addVehicle(rider);
+  const photoPath = vehicle.registrationPhotoUrl.replace('/api/v1', '');
+  await rider.get(photoPath);
+  expect((await world.insurer.get(photoPath)).status).toBe(200);
+  await decide(vehicle, { status: 'rejected', reason: 'Test Rider sent a blurred photo' });
+  await decide(vehicle, APPROVAL);
+
+  expect(await auditOf(photoPath.split('/').at(-1))).toMatchObject([{ action: 'photo.read' }]);
+  expect((await auditOf(vehicle.id)).map(({ action, detail }) => [action, detail])).toEqual([
+    ['vehicle.approved', { revision: 1, hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' }],
+    ['vehicle.rejected', { revision: 1 }],
+  ]);
+  const appendOnly = { cause: { message: 'audit_log is append-only' } };
+  await expect(world.ctx.db.delete(auditLog)).rejects.toMatchObject(appendOnly);
+  await expect(world.ctx.db.update(auditLog).set({ detail: {} })).rejects.toMatchObject(appendOnly);
+});

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { AUTO_OFF_AFTER_MS } from '../../src/lib/domain/session';
+import { activate, approvedVehicle, end } from '../../tests/support/trips';
+import { startWorld, type World } from '../../tests/support/world';
+import { sessions } from '../db/schema/sessions';
+
+let world: World;
+beforeAll(async () => {
+  world = await startWorld();
+});
+afterAll(() => world.close());
+
+const iso = (ms) => new Date(ms).toISOString();
+const coverage = async (plate, at?) =>
+  (
+    await world.insurer.get(
+      `/insurer/coverage?${new URLSearchParams({ plate, ...(at && { at }) })}`,
+    )
+  ).body;
+const listed = async (query) =>
+  (await world.insurer.get(`/insurer/sessions?${query}`)).body.items.map(({ id }) => id);
+
+async function startTrip(plate) {
+  const rider = await world.rider();
+  const vehicle = await approvedVehicle(world, rider, { plate });
+  const session = (await activate(rider, vehicle)).body;
+  return { rider, vehicle, session, startMs: Date.parse(session.startedAt) };
+}
+
+test('cover includes its start and excludes its end, however the plate is written', async () => {
+  const { rider, session, startMs } = await startTrip('МК-77 ab');
+  await world.advance(600);
+  const endMs = Date.parse((await end(rider, session.id)).body.endedAt);
+  await world.advance(60);
+
+  const yes = { covered: true, sessionId: session.id };
+  const no = { covered: false, sessionId: null };
+  const moments = [startMs - 1, startMs, endMs - 1, endMs];
+  const answers = await Promise.all(moments.map((ms) => coverage('мк 77AB', iso(ms))));
+  expect(answers).toEqual([no, yes, yes, no]);
+  expect(await coverage('МК-78 ab', iso(startMs))).toEqual(no);
+
+  const inCairo = iso(startMs + 2 * 3_600_000).replace('Z', '+02:00');
+  expect(await coverage('МК77AB', inCairo)).toEqual(yes);
+  const unescaped = `/insurer/coverage?plate=${encodeURIComponent('МК77AB')}&at=${inCairo}`;
+  expect((await world.insurer.get(unescaped)).body).toEqual(yes);
+});
+
+test('running cover holds now but promises nothing ahead, and odd moments are no error', async () => {
+  const { startMs } = await startTrip('NOW 1');
+  expect((await coverage('NOW 1')).covered).toBe(true);
+  for (const at of [
+    iso(startMs + 3_600_000),
+    '0000-01-01T00:00:00Z',
+    '9999-12-31T23:59:59-12:00',
+  ]) {
+    expect((await coverage('NOW 1', at)).covered).toBe(false);
+  }
+  for (const at of ['2027-01-05T10:00:00', 'yesterday']) {
+    expect((await coverage('NOW 1', at)).errors[0].field).toBe('at');
+  }
+  expect((await world.insurer.get('/insurer/coverage')).body.errors[0].field).toBe('plate');
+});
+
+test('cover stops at 72 hours even before the sweep has ended the session', async () => {
+  const { vehicle, session } = await startTrip('OLD 72');
+  const startMs = world.ctx.clock.now() - AUTO_OFF_AFTER_MS - 1000;
+  await world.ctx.db
+    .update(sessions)
+    .set({ startedAt: new Date(startMs) })
+    .where(eq(sessions.id, session.id));
+
+  expect((await coverage('OLD 72', iso(startMs + AUTO_OFF_AFTER_MS - 1))).covered).toBe(true);
+  expect((await coverage('OLD 72', iso(startMs + AUTO_OFF_AFTER_MS))).covered).toBe(false);
+  expect(await listed(`vehicleId=${vehicle.id}&state=active`)).toEqual([]);
+  expect(await listed(`vehicleId=${vehicle.id}&state=ended`)).toEqual([session.id]);
+});
+
+test('an abandoned session never covered', async () => {
+  const { rider, session, startMs } = await startTrip('GONE 1');
+  await world.advance(60);
+  await rider.post(`/sessions/${session.id}/abandon`, {});
+  expect((await coverage('GONE 1', iso(startMs + 1000))).covered).toBe(false);
+  expect(await listed('state=failed')).toEqual([session.id]);
+});
+
+test('a look-up uses the plate that the session started with', async () => {
+  const { rider, vehicle, session } = await startTrip('WAS 1');
+  await world.advance(60);
+  await end(rider, session.id);
+  await world.insurer.post(`/insurer/vehicles/${vehicle.id}/decision`, {
+    status: 'rejected',
+    reason: 'Plate',
+  });
+  expect((await rider.patch(`/vehicles/${vehicle.id}`, { plate: 'IS 2' })).status).toBe(200);
+  expect((await coverage('WAS 1', session.startedAt)).covered).toBe(true);
+  expect((await coverage('IS 2', session.startedAt)).covered).toBe(false);
+});
+
+test('a late off shows both times, its flag and its transitions', async () => {
+  const { rider, session, startMs } = await startTrip('LATE 1');
+  await world.advance(3600);
+  await end(rider, session.id, iso(startMs + 60_000));
+  await world.advance(0);
+
+  const record = (await world.insurer.get(`/insurer/sessions/${session.id}`)).body;
+  expect(record).toMatchObject({
+    late: true,
+    deviceEndedAt: iso(startMs + 60_000),
+    photoFrontUrl: session.photoFrontUrl,
+    chargeStatus: 'paid',
+    holder: { email: rider.email },
+  });
+  expect(Date.parse(record.endReceivedAt)).toBeGreaterThanOrEqual(startMs + 3_600_000);
+  expect(new Set(record.transitions.map(({ subject }) => subject))).toEqual(
+    new Set(['session', 'charge']),
+  );
+  expect(await listed('late=true')).toEqual([session.id]);
+  expect((await world.insurer.get(`/insurer/sessions/${randomUUID()}`)).status).toBe(404);
+});
+
+test('sessions are filtered, paged newest first, and never carry an end token', async () => {
+  const { rider, vehicle, session: first } = await startTrip('PAGE 1');
+  await end(rider, first.id);
+  const second = (await activate(rider, vehicle)).body;
+  for (const filter of [`vehicleId=${vehicle.id}`, `userId=${rider.userId}`, 'plate=page-1']) {
+    expect(await listed(filter)).toEqual([second.id, first.id]);
+  }
+  const page = (await world.insurer.get('/insurer/sessions?limit=1')).body;
+  expect(page).toMatchObject({
+    items: [{ id: second.id, state: 'active' }],
+    nextCursor: second.id,
+  });
+  expect(await listed(`limit=1&cursor=${page.nextCursor}`)).toEqual([first.id]);
+
+  const record = (await world.insurer.get(`/insurer/sessions/${second.id}`)).body;
+  expect(JSON.stringify([page, record])).not.toContain(second.endToken);
+  for (const query of ['limit=201', 'cursor=x', 'state=on', 'vehicleId=1', 'plate=%00']) {
+    expect((await world.insurer.get(`/insurer/sessions?${query}`)).status).toBe(422);
+  }
+});

@@ -1,0 +1,105 @@
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { activate, approvedVehicle, end } from '../../tests/support/trips';
+import { startWorld, type World } from '../../tests/support/world';
+
+let world: World;
+beforeAll(async () => {
+  world = await startWorld();
+});
+afterEach(() => vi.restoreAllMocks());
+afterAll(() => world.close());
+
+const DAY_S = 86_400;
+const requestDeletion = (rider) => rider.post('/deletion-requests', {});
+const statusOf = async ({ userId }) =>
+  (await world.insurer.get('/insurer/deletion-requests')).body.items.find(
+    (item) => item.userId === userId,
+  ).status;
+const confirmations = async ({ email }) =>
+  (await world.mail(email)).filter(({ subject }) => subject.includes('delete your data'));
+
+test('a request signs out every phone at once and is confirmed by e-mail', async () => {
+  const rider = await world.rider();
+  const otherPhone = await world.rider(rider.email);
+  const { status, body } = await requestDeletion(rider);
+  expect([status, body.status, body.userId]).toEqual([201, 'received', rider.userId]);
+  expect(Date.parse(body.processAfter) - Date.parse(body.requestedAt)).toBe(7 * DAY_S * 1000);
+
+  expect((await rider.get('/home')).status).toBe(401);
+  expect((await otherPhone.get('/home')).status).toBe(401);
+  await world.advance(0);
+  expect(await confirmations(rider)).toHaveLength(1);
+});
+
+test('signing in again shows the status, allows no cover, and asking again changes nothing', async () => {
+  const rider = await world.rider();
+  const vehicle = await approvedVehicle(world, rider);
+  const first = (await requestDeletion(rider)).body;
+  const back = await world.rider(rider.email);
+  await world.advance(DAY_S);
+
+  expect((await back.get('/deletion-requests')).body).toEqual({ items: [first], nextCursor: null });
+  expect((await activate(back, vehicle)).body.code).toBe('deletion_requested');
+  expect(await requestDeletion(back)).toMatchObject({ status: 200, body: first });
+  await world.advance(0);
+  expect(await confirmations(rider)).toHaveLength(1);
+});
+
+test('requests need a token, and nobody sees another rider’s', async () => {
+  await requestDeletion(await world.rider());
+  expect((await requestDeletion(world.anonymous)).status).toBe(401);
+  expect((await world.anonymous.get('/deletion-requests')).status).toBe(401);
+  expect((await (await world.rider()).get('/deletion-requests')).body.items).toEqual([]);
+});
+
+test('it is refused while cover runs, and the rider stays signed in to switch off', async () => {
+  const rider = await world.rider();
+  const session = (await activate(rider, await approvedVehicle(world, rider))).body;
+  const refused = await requestDeletion(rider);
+  expect([refused.status, refused.body.code]).toEqual([409, 'cover_running']);
+  expect((await end(rider, session.id)).status).toBe(200);
+  expect((await requestDeletion(rider)).status).toBe(201);
+});
+
+test('raced against an activation, exactly one of the two succeeds', async () => {
+  for (const delayMs of [0, 20, 60, 150]) {
+    const rider = await world.rider();
+    const vehicle = await approvedVehicle(world, rider);
+    const replies = await Promise.all([
+      activate(rider, vehicle),
+      new Promise((resolve) => setTimeout(resolve, delayMs)).then(() => requestDeletion(rider)),
+    ]);
+    expect(replies.filter(({ status }) => status === 201)).toHaveLength(1);
+  }
+});
+
+test('if Firebase fails, the tokens still die and revoking is retried until it works', async () => {
+  const rider = await world.rider();
+  const revoke = vi.spyOn(world.ctx.identity, 'revoke').mockRejectedValueOnce(new Error('Outage'));
+  expect((await requestDeletion(rider)).status).toBe(201);
+  expect((await rider.get('/home')).status).toBe(401);
+  await world.advance(60);
+  await world.advance(3600);
+  expect(revoke.mock.settledResults.map(({ type }) => type)).toEqual(['rejected', 'fulfilled']);
+});
+
+test('erasure waits out the period, then for a pending charge, and holds up nobody else', async () => {
+  const [owing, other] = [await world.rider(), await world.signIn()];
+  const session = (await activate(owing, await approvedVehicle(world, owing))).body;
+  await world.faults({ payments: 'unreachable' });
+  await end(owing, session.id);
+  await requestDeletion(owing);
+  await requestDeletion(other);
+
+  await world.advance(7 * DAY_S - 60);
+  expect([await statusOf(owing), await statusOf(other)]).toEqual(['received', 'received']);
+  await world.advance(60);
+  expect([await statusOf(owing), await statusOf(other)]).toEqual(['processing', 'done']);
+
+  await world.faults({});
+  await world.advance(DAY_S);
+  await world.advance(0);
+  expect(await statusOf(owing)).toBe('done');
+  const paid = (await world.payments()).filter(({ sessionId }) => sessionId === session.id);
+  expect(paid).toMatchObject([{ kind: 'charge', amount: '5.00' }]);
+});
