@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Clock } from 'pg-boss';
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 import { createAirwallexProcessor } from '../server/adapters/airwallex/processor';
 import { createDiskStore } from '../server/adapters/disk-store';
 import { createFirebaseIdentity } from '../server/adapters/firebase';
@@ -12,6 +13,7 @@ import type { Context } from '../server/context';
 import { openDatabase } from '../server/db/database';
 import { openJobs } from '../server/jobs/jobs';
 import { createKeyring } from '../server/keyring';
+import { createMetrics } from '../server/metrics';
 import { startWork } from '../server/work';
 import { startInParts } from './teardown';
 
@@ -19,9 +21,15 @@ export interface Server {
   ctx: Context;
   /** Ready for requests, but not listening. */
   app: FastifyInstance;
+  metrics: Registry;
+  /** Fails readiness from now on, while requests are still answered. */
+  drain(): void;
   /** Lets requests and jobs that have begun finish, then closes every connection. */
   stop(): Promise<void>;
 }
+
+/** With the drain before it and the jobs after, shutdown fits an orchestrator's usual 30 s. */
+const REQUEST_GRACE_MS = 8000;
 
 /** The one place where the server meets its adapters. Background work starts at once. */
 export function assemble(config: Config, clock: Clock, log: Logger): Promise<Server> {
@@ -49,10 +57,21 @@ export function assemble(config: Config, clock: Clock, log: Logger): Promise<Ser
       photoStore: 'directory' in photos ? createDiskStore(photos.directory) : createS3Store(photos),
     };
 
-    const app = await buildApp(ctx);
-    teardown.add(() => app.close());
+    const { registry, observeRequest } = createMetrics(ctx);
+    const draining = new AbortController();
+    const app = await buildApp(ctx, observeRequest, draining.signal);
+    teardown.add(async () => {
+      const cutOff = setTimeout(() => app.server.closeAllConnections(), REQUEST_GRACE_MS);
+      await app.close().finally(() => clearTimeout(cutOff));
+    });
     await app.ready();
     await startWork(ctx);
-    return { ctx, app, stop: () => teardown.run() };
+    return {
+      ctx,
+      app,
+      metrics: registry,
+      drain: () => draining.abort(),
+      stop: () => teardown.run(),
+    };
   });
 }

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { APP_ORIGINS } from '../server/http/origins';
+import { APP_ORIGINS } from '../server/http/cross-origin';
 import type { Api } from '../server/http/routes';
 import { packagePath } from '../server/package-root';
 import { MODULES_PATH } from './paths';

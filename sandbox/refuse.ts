@@ -1,5 +1,5 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { APP_ORIGINS } from '../server/http/origins';
+import { APP_ORIGINS } from '../server/http/cross-origin';
 import type { Problem } from '../src/lib/contract/problems';
 
 export const LOCAL_ONLY: Problem = {

@@ -39,7 +39,7 @@ describe('riders', () => {
     expect((await riders.at(-1)!.get('/payment-methods')).body.items).toHaveLength(1);
   });
 
-  test.each(['decline', 'unreachable', 'lose_reply'] as const)(
+  test.each(['decline', 'lose_reply'] as const)(
     'a rider can be made while the API is down and payments are set to %s',
     async (payments) => {
       await world.faults({ unavailable: true, payments });

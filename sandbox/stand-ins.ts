@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import type { Config } from '../server/config';
 import { API_PREFIX } from '../src/lib/contract/common';
@@ -42,7 +42,10 @@ export async function startStandIns(
     return join(directory, name);
   }
 
-  const app = Fastify({ loggerInstance: log as FastifyBaseLogger, disableRequestLogging: true });
+  const app = Fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
   firebaseStandIn(app, { projectId: PROJECT_ID, directory: folder('firebase') });
   const airwallex = airwallexStandIn(app, {
     ...secrets.airwallex,
@@ -66,7 +69,11 @@ export async function startStandIns(
         modules: { cardForm: `${MODULES_PATH}/card-form.js`, camera: `${MODULES_PATH}/camera.js` },
       },
       firebase: { projectId: PROJECT_ID, access: { emulatorHost: new URL(origin).host } },
-      airwallex: { ...secrets.airwallex, url: `${origin}${SANDBOX_PREFIX}/airwallex` },
+      airwallex: {
+        ...secrets.airwallex,
+        url: `${origin}${SANDBOX_PREFIX}/airwallex`,
+        requestsPerSecond: 10_000,
+      },
       mail: { smtpUrl: mail.smtpUrl, from: 'Sample Insurer <cover@insurer.example>' },
     },
     async close() {

@@ -1,4 +1,5 @@
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import compress from '@fastify/compress';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, SERVER_TIME_HEADER } from '../src/lib/contract/common';
 import { riderAuthenticator } from './auth/authenticate';
@@ -9,8 +10,14 @@ import { endTokenAuthenticator } from './cover/end-token';
 import { coverRoutes } from './cover/routes';
 import { homeRoutes } from './home/routes';
 import { guardAccess } from './http/access';
+import { allowAppOrigins } from './http/cross-origin';
 import { replyWithProblem } from './http/errors';
+import { healthRoutes } from './http/health';
+import { describeApi } from './http/openapi';
+import { logRequests, type RequestSummary } from './http/request-log';
 import type { Api } from './http/routes';
+import { addCommonHeaders } from './http/security-headers';
+import { serveWebApp } from './http/web-app';
 import { insurerAuthenticator } from './insurer/keys';
 import { insurerRoutes } from './insurer/routes';
 import { photoRoutes } from './photos/routes';
@@ -18,12 +25,13 @@ import { acceptUploads } from './photos/upload';
 import { policyRoutes } from './policy/routes';
 import { privacyRoutes } from './privacy/routes';
 import { profileRoutes } from './profile/routes';
-import { Refusal } from './refusal';
 import { vehicleRoutes } from './vehicles/routes';
 
 const JSON_LIMIT_BYTES = 64 * 1024;
 /** Two 2 MiB photos arrive within this at 300 kbit/s. */
 const REQUEST_TIMEOUT_MS = 120_000;
+/** A smaller reply fits the first flight of packets, so compressing it would save no round trip. */
+const COMPRESS_FROM_BYTES = 8 * 1024;
 
 const CAPABILITIES: ((api: Api, ctx: Context) => void)[] = [
   authRoutes,
@@ -38,39 +46,56 @@ const CAPABILITIES: ((api: Api, ctx: Context) => void)[] = [
   insurerRoutes,
 ];
 
-/** The whole HTTP server, not yet listening. */
-export async function buildApp(ctx: Context): Promise<FastifyInstance> {
-  const app = Fastify({
+async function serveApi(api: Api, ctx: Context): Promise<void> {
+  await api.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['gzip'],
+    // A compressed request could unpack to far more than its limit.
+    globalDecompression: false,
+  });
+  await acceptUploads(api);
+  guardAccess(api, {
+    rider: riderAuthenticator(ctx),
+    insurer: insurerAuthenticator(ctx),
+    'end-token': endTokenAuthenticator(ctx),
+  });
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, new Date(ctx.clock.now()).toISOString());
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  await describeApi(api, ctx.config.publicUrl);
+  for (const addRoutes of CAPABILITIES) addRoutes(api, ctx);
+}
+
+/** The whole HTTP server, not yet listening. Once `draining` fires, it reports itself not ready. */
+export async function buildApp(
+  ctx: Context,
+  observeRequest: (summary: RequestSummary) => void,
+  draining: AbortSignal,
+): Promise<FastifyInstance> {
+  const { mode, tls, trustedProxies } = ctx.config;
+  const app: FastifyInstance = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines hold the query string and the client's address.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
+    https: tls ?? null,
+    trustProxy: trustedProxies ?? false,
     bodyLimit: JSON_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request that arrives during shutdown is still answered: it may be a rider's off.
+    return503OnClosing: false,
     frameworkErrors: replyWithProblem,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithProblem);
-  app.setNotFoundHandler(() => {
-    throw new Refusal('not_found');
-  });
+  logRequests(app, observeRequest);
+  addCommonHeaders(app, mode);
+  await allowAppOrigins(app);
 
-  await app.register(
-    async (api: Api) => {
-      await acceptUploads(api);
-      guardAccess(api, {
-        rider: riderAuthenticator(ctx),
-        insurer: insurerAuthenticator(ctx),
-        'end-token': endTokenAuthenticator(ctx),
-      });
-      api.addHook('onSend', (_request, reply, _payload, done) => {
-        reply.header(SERVER_TIME_HEADER, new Date(ctx.clock.now()).toISOString());
-        reply.header('cache-control', 'no-store');
-        done();
-      });
-      for (const addRoutes of CAPABILITIES) addRoutes(api, ctx);
-    },
-    { prefix: API_PREFIX },
-  );
+  healthRoutes(app, ctx.db, draining);
+  await app.register((api: Api) => serveApi(api, ctx), { prefix: API_PREFIX });
+  await app.register((pages) => serveWebApp(pages, mode));
   return app;
 }

@@ -4,6 +4,10 @@ export interface Config {
   mode: 'sandbox' | 'production';
   /** The origin that riders and webhooks reach this server at. */
   publicUrl: string;
+  /** PEM text. Without it, TLS ends at a proxy. */
+  tls?: { cert: string; key: string };
+  /** The addresses and ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies?: string[];
   database: { url: string } | { directory: string };
   /** Keys digests and end tokens. */
   secret: string;

@@ -10,6 +10,8 @@ export type Principal =
 /** Resolves to null for a token that is not valid. It throws when it cannot tell. */
 export type Authenticator = (token: string, request: FastifyRequest) => Promise<Principal | null>;
 
+export const DEFAULT_ACCESS: Principal['kind'][] = ['rider'];
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Riders alone, unless it says otherwise. */
@@ -27,7 +29,7 @@ export function guardAccess(
 ): void {
   app.decorateRequest('principal', null);
   app.addHook('onRequest', async (request) => {
-    const { access = ['rider'] } = request.routeOptions.config;
+    const { access = DEFAULT_ACCESS } = request.routeOptions.config;
     if (access === 'public') return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (token) {
