@@ -1,8 +1,8 @@
+import { isLoopback } from '../server/loopback';
 import type { Problem } from '../src/lib/contract/problems';
 
 /** No call here does more than a few indexed queries, so a longer wait means the server is away. */
 const TIMEOUT_MS = 30_000;
-const LOOPBACK = ['127.0.0.1', '[::1]', 'localhost'];
 
 export const EXIT = { refused: 1, usage: 2, unreachable: 3 } as const;
 
@@ -25,10 +25,7 @@ function readTarget(): { origin: string; key: string } {
     throw usageError('Set INSURER_KEY to one of the insurer’s keys.');
   const address = SERVER_URL || `http://127.0.0.1:${PORT || 8100}`;
   const url = URL.canParse(address) ? new URL(address) : null;
-  if (
-    url?.protocol === 'https:' ||
-    (url?.protocol === 'http:' && LOOPBACK.includes(url.hostname))
-  ) {
+  if (url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url))) {
     return { origin: url.origin, key };
   }
   throw usageError('Set SERVER_URL to an https address. Plain http is for this computer only.');

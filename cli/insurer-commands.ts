@@ -61,7 +61,7 @@ function coverage(plate: string, options: { json?: boolean; at?: string }): Prom
   ]);
 }
 
-/** Only types come from `server`, so these start without loading any of it. */
+/** These speak HTTP alone, so they start without loading the server. */
 export function addInsurerCommands(program: Command): void {
   const insurer = program
     .command('insurer')

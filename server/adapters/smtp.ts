@@ -1,11 +1,11 @@
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
+import { isLoopback } from '../loopback';
 import type { Mailer } from '../mail/mailer';
 
 /** A rider is waiting for the code, so a silent mail server is given up on soon. */
 const CONNECT_TIMEOUT_MS = 5000;
 const SILENCE_TIMEOUT_MS = 10_000;
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 export function createSmtpMailer({ smtpUrl, from }: Config['mail']): Mailer {
   const transport = createTransport({
@@ -14,7 +14,7 @@ export function createSmtpMailer({ smtpUrl, from }: Config['mail']): Mailer {
     maxConnections: 10,
     maxRequeues: 1,
     // Sign-in codes never cross a network in the clear.
-    requireTLS: !LOOPBACK_HOSTS.includes(new URL(smtpUrl).hostname),
+    requireTLS: !isLoopback(new URL(smtpUrl)),
     dnsTimeout: CONNECT_TIMEOUT_MS,
     connectionTimeout: CONNECT_TIMEOUT_MS,
     greetingTimeout: CONNECT_TIMEOUT_MS,

@@ -4,13 +4,13 @@ import * as z from 'zod/mini';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { webhookEndpoint } from '../db/schema/insurer';
+import { isLoopback } from '../loopback';
 import { Refusal } from '../refusal';
 
 const SECRET_OWNER = 'webhook_endpoint.secret';
 const SECRET_BYTES = 32;
 const SECRET_MESSAGE = 'Use whsec_ followed by 24 to 64 random bytes in base64.';
 const URL_MESSAGE = 'Use an https address with no user name or password in it.';
-const LOOPBACK = ['127.0.0.1', '[::1]', 'localhost'];
 
 export const endpointInput = z.object({
   url: z.string(URL_MESSAGE).check(z.maxLength(2000, 'Use at most 2000 characters.')),
@@ -34,7 +34,7 @@ interface Endpoint {
 function acceptUrl(ctx: Context, text: string): string {
   const url = URL.canParse(text) ? new URL(text) : null;
   const isSandboxLoopback =
-    ctx.config.mode === 'sandbox' && url?.protocol === 'http:' && LOOPBACK.includes(url.hostname);
+    ctx.config.mode === 'sandbox' && url?.protocol === 'http:' && isLoopback(url);
   if (url && !url.username && !url.password && (url.protocol === 'https:' || isSandboxLoopback)) {
     return url.href;
   }

@@ -1,5 +1,5 @@
-import { and, eq, gt, isNotNull, isNull, notExists, notInArray } from 'drizzle-orm';
-import { unionAll, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, gt, isNotNull, isNull, notExists, notInArray, sql } from 'drizzle-orm';
+import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
 import { photos } from '../db/schema/photos';
@@ -42,9 +42,9 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
     await tx.update(profiles).set({ phone: null }).where(ownProfile);
   else await tx.delete(profiles).where(ownProfile);
 
-  const tripPhotos = (column: AnyPgColumn<{ data: string }>) =>
+  const tripPhotos = (column: PgColumn) =>
     tx
-      .select({ id: column })
+      .select({ id: sql<string>`${column}` })
       .from(sessions)
       .where(and(ownSession, isNotNull(column)));
   const evidence = unionAll(

@@ -1,0 +1,4 @@
+/** Traffic to these never leaves the computer, so it may go without TLS. */
+export function isLoopback(url: URL): boolean {
+  return ['127.0.0.1', '[::1]', 'localhost'].includes(url.hostname);
+}
