@@ -11,8 +11,6 @@ export type Checked = { jpeg: Buffer } | { problem: string };
 
 const NOT_A_JPEG = { problem: 'This is not a complete JPEG photo.' };
 const ROTATED_QUALITY = 85;
-/** Any size under an eighth makes libjpeg read every block but work out only its average. */
-const PROBE_PX = 16;
 
 // No image is read twice, so libvips's cache would only hold on to memory.
 sharp.cache(false);
@@ -31,9 +29,10 @@ async function decode(sent: Buffer, stripped: Buffer, isDocument: boolean): Prom
     const upright = sharp(sent).autoOrient().keepIccProfile();
     return { jpeg: await upright.jpeg({ quality: ROTATED_QUALITY }).toBuffer() };
   }
-  // The header of a damaged JPEG reads well, so only decoding all of it shows the damage.
+  // A damaged JPEG's header reads well. Asking for a pixel of the last row decodes every row and
+  // keeps none. Shrink-on-load is a little cheaper, but overlooks damage in the last 64 rows.
   await sharp(stripped, { ignoreIcc: true })
-    .resize(PROBE_PX, PROBE_PX, { fit: 'fill', kernel: 'linear' })
+    .extract({ left: 0, top: height - 1, width: 1, height: 1 })
     .raw()
     .toBuffer();
   return { jpeg: stripped };

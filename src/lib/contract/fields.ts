@@ -9,7 +9,10 @@ export function line(label: string, maxLength: number): TextSchema {
     z.overwrite(tidy),
     z.minLength(1, { error: `Enter ${label}.`, abort: true }),
     z.maxLength(maxLength, { error: `Use at most ${maxLength} characters.`, abort: true }),
-    z.refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), 'Remove the unreadable characters.'),
+    z.refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), {
+      error: 'Remove the unreadable characters.',
+      abort: true,
+    }),
   );
 }
 
@@ -19,7 +22,7 @@ export function identifier(label: string, maxLength: number): TextSchema {
     z.refine(
       (text) =>
         comparisonKey(text) !== '' &&
-        /^[\p{L}\p{M}\p{N}\p{Pd} ./*#+_·・•:,()|\u200c\u200d]+$/u.test(text),
+        /^[\p{L}\p{M}\p{N}\p{Pd} ./*#+_&·・•:,()|\u200c\u200d]+$/u.test(text),
       'Use letters, digits and separators such as - or /.',
     ),
   );

@@ -1,0 +1,185 @@
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { claimsOf } from '../../sandbox/firebase/tokens';
+import { freshEmail } from '../../tests/support/controls';
+import { startWorld } from '../../tests/support/world';
+import { counters, signInCodes } from '../db/schema/sign-in';
+import { redeemCode } from './codes';
+import { addressDigest, forgetAddress } from './forget-address';
+
+const world = await startWorld();
+afterAll(() => world.close());
+afterEach(() => vi.restoreAllMocks());
+
+const ask = (email) => world.anonymous.post('/auth/code', { email });
+const verify = (email, code) => world.anonymous.post('/auth/verify', { email, code });
+const otherThan = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');
+const times = (count, make) => Promise.all(Array.from({ length: count }, (_, n) => make(n)));
+const howMany = (outcomes, wanted) => outcomes.filter((outcome) => outcome === wanted).length;
+
+async function mailedCode(email = freshEmail()) {
+  expect((await ask(email)).status).toBe(200);
+  const [mail] = await world.mail(email);
+  return { email, mail, code: /\d{6}/.exec(mail.text)[0] };
+}
+const outcomeFrom = (ip, email, code) =>
+  redeemCode(world.ctx, { email, code, ip }).then(
+    () => 'signed_in',
+    (refusal) => refusal.code,
+  );
+
+test('the mailed code signs in, and Firebase is not told the address', async () => {
+  const { email, code, mail } = await mailedCode();
+  expect(`${mail.subject} ${mail.text}`.match(/\d{6,}/g)).toEqual([code, code]);
+  const { status, body } = await verify(email, code);
+  expect(status).toBe(200);
+  expect(JSON.stringify(claimsOf(body.customToken))).not.toContain(email);
+});
+
+test('neither the code nor the address is stored or logged before sign-in', async () => {
+  const { email, code } = await mailedCode();
+  await verify(email, otherThan(code));
+  const rows = await Promise.all([signInCodes, counters].map((t) => world.ctx.db.select().from(t)));
+  expect(JSON.stringify([rows, world.logs])).not.toMatch(new RegExp(`${email}|\\b${code}\\b`));
+});
+
+test('an address ignores case and outer spaces, and a pasted code may hold spaces', async () => {
+  const { email, userId } = await world.signIn();
+  await ask(`  ${email.toUpperCase()}\n`);
+  const code = /\d{6}/.exec((await world.mail(email))[0].text)[0];
+  const pasted = ` ${code.slice(0, 3)}\u00a0${code.slice(3)} `;
+  expect((await verify(` ${email.toUpperCase()}`, pasted)).status).toBe(200);
+  expect((await world.signIn(email)).userId).toBe(userId);
+});
+
+test('an address in another script signs in', async () => {
+  const { email, code } = await mailedCode('ездок@пример.example');
+  expect((await verify(email, code)).status).toBe(200);
+});
+
+test.each([
+  'rider',
+  'a@example.com, b@example.com',
+  'a@example.com\r\nBcc: b@example.com',
+  'a\0@example.com',
+  'a\ud800@example.com',
+  `${'a'.repeat(250)}@example.com`,
+  42,
+])('%j is not an address', async (email) => {
+  expect(await ask(email)).toMatchObject({ status: 422, body: { errors: [{ field: 'email' }] } });
+});
+
+test('a code works once, even when sent ten times at once', async () => {
+  const { email, code } = await mailedCode();
+  const statuses = await times(10, async () => (await verify(email, code)).status);
+  expect(howMany(statuses, 200)).toBe(1);
+  expect((await verify(email, code)).status).not.toBe(200);
+});
+
+test('a code lasts ten minutes', async () => {
+  const [early, late] = [await mailedCode(), await mailedCode()];
+  await world.advance(9 * 60);
+  expect((await verify(early.email, early.code)).status).toBe(200);
+  vi.spyOn(world.ctx.clock, 'now').mockReturnValue(world.ctx.clock.now() + 60_000);
+  expect((await verify(late.email, late.code)).body.code).toBe('code_invalid');
+});
+
+test('a code is for its own address, until a new one replaces it', async () => {
+  const first = await mailedCode();
+  expect((await verify(freshEmail(), first.code)).body.code).toBe('code_invalid');
+  const second = await mailedCode(first.email);
+  expect((await verify(first.email, first.code)).body.code).toBe('code_invalid');
+  expect((await verify(first.email, second.code)).status).toBe(200);
+});
+
+test('five wrong tries lock the address for that IP, through a resend and a restart', async () => {
+  const { email, code } = await mailedCode();
+  await times(4, () => verify(email, otherThan(code)));
+  const resent = await mailedCode(email);
+  await world.restartServer();
+  expect((await verify(email, otherThan(resent.code))).body.code).toBe('code_invalid');
+
+  const locked = await verify(email, resent.code);
+  expect(locked).toMatchObject({ status: 429, body: { code: 'code_locked' } });
+  expect(Number(locked.headers.get('retry-after'))).toBeGreaterThan(3500);
+  expect(await outcomeFrom('192.0.2.1', email, resent.code)).toBe('signed_in');
+});
+
+test('parallel guesses get five tries, and cannot lock the address elsewhere', async () => {
+  const { email, code } = await mailedCode();
+  const codes = await times(40, async () => (await verify(email, otherThan(code))).body.code);
+  expect([howMany(codes, 'code_invalid'), howMany(codes, 'code_locked')]).toEqual([5, 35]);
+  expect(await outcomeFrom('192.0.2.1', email, code)).toBe('signed_in');
+});
+
+test('twenty wrong tries lock the address everywhere, for an hour from the last', async () => {
+  const { email } = await mailedCode();
+  await times(10, (n) => outcomeFrom(`192.0.2.${n}`, email, 'wrong'));
+  await world.advance(50 * 60);
+  const outcomes = await times(30, (n) => outcomeFrom(`198.51.100.${n}`, email, 'wrong'));
+  expect(howMany(outcomes, 'code_invalid')).toBe(10);
+
+  await world.advance(58 * 60);
+  const { code } = await mailedCode(email);
+  expect((await verify(email, code)).body.code).toBe('code_locked');
+  await world.advance(2 * 60);
+  expect((await verify(email, code)).status).toBe(200);
+});
+
+test('the addresses of one IPv6 network count as one IP', async () => {
+  const { email, code } = await mailedCode();
+  await times(5, (n) => outcomeFrom(`2001:db8::${n + 1}`, email, otherThan(code)));
+  expect(await outcomeFrom('2001:db8:0:0:1:2:3:4', email, code)).toBe('code_locked');
+  expect(await outcomeFrom('2001:db8:0:1::1', email, code)).toBe('signed_in');
+});
+
+test('one network cannot go on guessing at address after address', async () => {
+  for (let n = 0; n < 200; n += 1) await outcomeFrom('203.0.113.9', freshEmail(), '000000');
+  expect(await outcomeFrom('203.0.113.9', freshEmail(), '000000')).toBe('code_locked');
+});
+
+test('replies are the same whether or not the account exists', async () => {
+  async function replies(email) {
+    const all = [await ask(email)];
+    for (let n = 0; n < 6; n += 1) all.push(await verify(email, '000000'));
+    return all.map(({ status, body }) => ({ status, body }));
+  }
+  expect(await replies((await world.signIn()).email)).toEqual(await replies(freshEmail()));
+});
+
+test('an address is mailed at most ten codes an hour', async () => {
+  const email = freshEmail();
+  expect(howMany(await times(15, async () => (await ask(email)).status), 429)).toBe(5);
+  expect(await world.mail(email)).toHaveLength(10);
+  await world.advance(3600);
+  expect((await ask(email)).status).toBe(200);
+});
+
+test('a mail outage is a 503 that costs neither the earlier code nor the allowance', async () => {
+  const { email, code } = await mailedCode();
+  const send = vi.spyOn(world.ctx.mailer, 'send').mockRejectedValue(new Error('Down'));
+  for (let n = 0; n < 12; n += 1) expect((await ask(email)).status).toBe(503);
+  send.mockRestore();
+  expect((await verify(email, code)).status).toBe(200);
+  expect((await ask(email)).status).toBe(200);
+});
+
+test('a Firebase outage is a 503 that leaves the code usable', async () => {
+  const { email, code } = await mailedCode();
+  vi.spyOn(world.ctx.identity, 'mintCustomToken').mockRejectedValueOnce(new Error('Down'));
+  expect((await verify(email, code)).status).toBe(503);
+  expect((await verify(email, code)).status).toBe(200);
+});
+
+test('forgetting an address erases its rows, and the sweep erases the rest in time', async () => {
+  const { email, code } = await mailedCode();
+  await verify(email, otherThan(code));
+  const { db } = world.ctx;
+  const stored = async () =>
+    JSON.stringify([await db.select().from(signInCodes), await db.select().from(counters)]);
+  expect(await stored()).toContain(addressDigest(world.ctx, email));
+  await forgetAddress(world.ctx, db, email);
+  expect(await stored()).not.toContain(addressDigest(world.ctx, email));
+  await mailedCode();
+  await world.advance(3600);
+  expect(await stored()).toBe('[[],[]]');
+});
