@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath, launchOptions } from './tests/support/chromium';
+
+export default defineConfig({
+  testDir: 'tests',
+  testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts'],
+  // Each worker has a sandbox of its own, so tests can run in any order and on any worker.
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    browserName: 'chromium',
+    // The full browser, since the headless shell has no camera.
+    channel: chromiumPath ? undefined : 'chromium',
+    launchOptions,
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    screenshot: 'only-on-failure',
+    trace: 'retain-on-failure',
+  },
+});
