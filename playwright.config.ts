@@ -3,7 +3,7 @@ import { chromiumPath, launchOptions } from './tests/support/chromium';
 
 export default defineConfig({
   testDir: 'tests',
-  testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts'],
+  testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts', 'card-form/*.spec.ts'],
   // Each worker has a sandbox of its own, so tests can run in any order and on any worker.
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

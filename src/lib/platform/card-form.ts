@@ -50,17 +50,16 @@ async function createCard(options: CardFormOptions): Promise<CardElement> {
   const sdk = await loadSdk(options);
   await sdk.init({ env: config.airwallexEnvironment, enabledElements: ['payments'], locale: 'en' });
   authContainer.id ||= `card-challenge-${crypto.randomUUID()}`;
-  // The frame cannot see the theme's variables.
+  // The frame cannot see the theme's variables. The SDK's type for these styles contradicts itself
+  // on pseudo-classes, hence the cast.
+  const base = {
+    color: dark ? '#f5f5f7' : '#111114',
+    fontSize: '17px',
+    '::placeholder': { color: dark ? '#a6a6ad' : '#5c5c64' },
+  } as unknown as Airwallex.Payment.InputStyle['base'];
   const card = await sdk.createElement('card', {
     authFormContainer: authContainer.id,
-    style: {
-      base: {
-        color: dark ? '#f5f5f7' : '#111114',
-        fontSize: '17px',
-        '::placeholder': { color: dark ? '#a6a6ad' : '#5c5c64' },
-      },
-      invalid: { color: dark ? '#ff8a85' : '#b3121b' },
-    },
+    style: { base, invalid: { color: dark ? '#ff8a85' : '#b3121b' } },
   });
   if (!card) throw new Error('The SDK made no card element');
   return card;
