@@ -72,9 +72,8 @@ function checkPreconditions(standing: Standing, nowMs: number): void {
 
 /** What the session keeps, whatever happens to the vehicle, the profile or the rates later. */
 function termsOf(request: Activation, standing: Standing): Omit<NewSession, 'state'> {
-  const { hourlyRateMinor, dailyCapMinor, currency, type, make, model, plate, vin } = found(
-    standing.vehicle,
-  );
+  const vehicle = found(standing.vehicle);
+  const { hourlyRateMinor, dailyCapMinor, currency, type, make, model, plate, vin } = vehicle;
   const { holder, termsVersion } = standing;
   if (hourlyRateMinor === null || dailyCapMinor === null || termsVersion === null) {
     throw new Refusal('vehicle_pending');
@@ -92,6 +91,7 @@ function termsOf(request: Activation, standing: Standing): Omit<NewSession, 'sta
     model,
     plate,
     plateKey: comparisonKey(plate),
+    registrationPhotoId: vehicle.registrationPhotoId,
     vin,
     hourlyRateMinor,
     dailyCapMinor,

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { isLate } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { transitions, type SessionRow } from '../db/schema/sessions';
+import { sessions, transitions, type SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { found } from '../refusal';
 import { closeSession } from './close';
@@ -25,8 +25,11 @@ export async function applyOff(
   if (row.state === 'failed') return;
   const offAtMs = Math.min((deviceEndedAt ?? receivedAt).getTime(), receivedAt.getTime());
   const ending = endingAt(row, offAtMs);
-  const isEarlier = row.endedAt === null || ending.endedAt < row.endedAt;
-  if (!isEarlier) return;
+  const times = { deviceEndedAt, endReceivedAt: receivedAt, abandonedAt };
+  if (row.endedAt !== null && ending.endedAt >= row.endedAt) {
+    if (!row.endReceivedAt) await tx.update(sessions).set(times).where(eq(sessions.id, row.id));
+    return;
+  }
   // Were a rider's off not final, any past trip could be shortened for a refund once safely over.
   if (row.endReason === 'rider') return noteOverruledOff(tx, row, ending.endedAt, receivedAt);
 
@@ -34,9 +37,7 @@ export async function applyOff(
   const event = row.state === 'ended' ? 'rebilled' : byRider ? 'ended' : 'auto_off';
   await closeSession(ctx, tx, row, event, {
     ...ending,
-    deviceEndedAt,
-    endReceivedAt: receivedAt,
-    abandonedAt,
+    ...times,
     late: byRider && isLate(ending.endedAt.getTime(), receivedAt.getTime()),
   });
 }

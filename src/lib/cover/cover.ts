@@ -111,7 +111,11 @@ export function createCover(options: CoverOptions): Cover {
       failedVehicleIds: [],
       receipts: [],
     });
-    await cleared;
+    reportedSeen.clear();
+    const reports = store
+      .get()
+      .queue.filter(({ kind }) => kind === 'seen' || kind === 'auto-off-notice');
+    await Promise.all([cleared, ...reports.map((entry) => queue.remove(entry))]);
   }
 
   return {
@@ -136,6 +140,7 @@ export function createCover(options: CoverOptions): Cover {
       store.update({ phase: 'signed_in' });
     },
     async tick() {
+      void queue.load();
       const { failure, fresh, home, offKeys } = store.get();
       ticksSinceRefresh += 1;
       const unsettled = failure !== null || !fresh || home?.debts.some((debt) => debt.retrying);

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from './ports';
 import { findQueued, message, type Message, type Queued, type Store } from './state';
-import { orElse, readJson, writeJson } from './stored';
+import { orElse, READ_TIMEOUT_MS, writeJson } from './stored';
 
 const PREFIX = 'queue:';
 
@@ -9,8 +9,9 @@ type Identity = Pick<Message, 'kind' | 'sessionId'>;
 /** One key to a message, so that no write can lose another. */
 export const keyOf = ({ kind, sessionId }: Identity): string => `${PREFIX}${kind}:${sessionId}`;
 
-/** Messages in the order they were made, in memory and, as far as it allows, in storage. */
+/** Messages for the server, in memory and, as far as it allows, in storage. */
 export interface Queue {
+  /** Does nothing once it has succeeded. Until then, call it again. */
   load(): Promise<void>;
   /** Resolves to whether it was stored. Either way it is queued, and a repeat changes nothing. */
   add(message: Message): Promise<boolean>;
@@ -21,6 +22,17 @@ export interface Queue {
 }
 
 export function createQueue(store: Store, storage: KeyValueStore): Queue {
+  let loaded = false;
+
+  async function readAll(): Promise<Queued[]> {
+    const keys = (await storage.keys()).filter((key) => key.startsWith(PREFIX));
+    const texts = await Promise.all(keys.map((key) => storage.get(key)));
+    return texts.flatMap((text): Queued[] => {
+      const { data } = message.safeParse(JSON.parse(text ?? 'null'));
+      return data ? [{ ...data, storage: 'saved', failure: null }] : [];
+    });
+  }
+
   const annotate: Queue['annotate'] = (target, change) =>
     store.update({
       queue: store
@@ -35,12 +47,13 @@ export function createQueue(store: Store, storage: KeyValueStore): Queue {
     annotate,
     forget,
     async load() {
-      const keys = (await orElse(storage.keys(), [])).filter((key) => key.startsWith(PREFIX));
-      const stored = await Promise.all(keys.map((key) => readJson(storage, key, message)));
-      const queue = stored.flatMap((entry): Queued[] =>
-        entry ? [{ ...entry, storage: 'saved', failure: null }] : [],
-      );
-      store.update({ queue });
+      const stored = loaded ? null : await orElse(readAll(), null, READ_TIMEOUT_MS);
+      if (!stored) return;
+      loaded = true;
+      // A stored off is the earlier one, so it replaces any made while storage could not be read.
+      const storedKeys = stored.map(keyOf);
+      const others = store.get().queue.filter((entry) => !storedKeys.includes(keyOf(entry)));
+      store.update({ queue: [...stored, ...others] });
     },
     async add(added) {
       const first = findQueued(store.get(), added.kind, added.sessionId);

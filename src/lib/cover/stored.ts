@@ -1,13 +1,19 @@
 import type * as z from 'zod/mini';
 import type { KeyValueStore } from './ports';
 
-/** A store that takes longer than this has hung, and nothing a rider does may wait on it. */
-const STORE_TIMEOUT_MS = 2000;
+/** A write that takes longer than this has hung, and nothing a rider does may wait on it. */
+const WRITE_TIMEOUT_MS = 2000;
+/** Reads happen at launch, when a slow phone is busiest, and are worth waiting for. */
+export const READ_TIMEOUT_MS = 8000;
 
 /** The result of a storage call, or `fallback` when it fails or hangs. */
-export function orElse<Value>(call: Promise<Value>, fallback: Value): Promise<Value> {
+export function orElse<Value>(
+  call: Promise<Value>,
+  fallback: Value,
+  timeoutMs = WRITE_TIMEOUT_MS,
+): Promise<Value> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(fallback), STORE_TIMEOUT_MS);
+    const timer = setTimeout(() => resolve(fallback), timeoutMs);
     void call.then(resolve, () => resolve(fallback)).finally(() => clearTimeout(timer));
   });
 }
@@ -19,7 +25,7 @@ export function readJson<Value>(
 ): Promise<Value | null> {
   const parse = (text: string | null): Value | null =>
     text ? schema.parse(JSON.parse(text)) : null;
-  return orElse(store.get(key).then(parse), null);
+  return orElse(store.get(key).then(parse), null, READ_TIMEOUT_MS);
 }
 
 /** Resolves to whether the value was stored. */

@@ -50,8 +50,8 @@ function bareNumber(typed: string, currency: string, locale: string): string {
 
 function readWith(decimalMark: Mark, text: string, currency: string): Money | null {
   const [whole = '', fraction, ...rest] = text.split(decimalMark);
-  // Groups of two are India's lakhs and crores.
-  const wellGrouped = /^(\d+|[1-9]\d{0,2}([., ]\d{2,3})*[., ]\d{3})$/.test(whole);
+  // One mark throughout. Groups of two are India's lakhs and crores.
+  const wellGrouped = /^(\d+|[1-9]\d{0,2}([., ])(\d{2,3}\2)*\d{3})$/.test(whole);
   if (!wellGrouped || rest.length > 0) return null;
   return parseDecimal(whole.replace(/\D/g, '') + (fraction ? `.${fraction}` : ''), currency);
 }

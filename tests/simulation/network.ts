@@ -1,0 +1,105 @@
+import { setImmediate } from 'node:timers/promises';
+import type { HttpReply, HttpRequest } from '../../src/lib/api/ports';
+import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
+
+export const CALLS = ['start', 'end', 'abandon', 'seen', 'home'] as const;
+export type Call = (typeof CALLS)[number];
+
+export const FATES = [
+  'lose_request',
+  'lose_reply',
+  /** It arrives now, and a copy arrives at the next release. */
+  'duplicate',
+  /** The phone times out, and the request arrives at the next release. */
+  'late_request',
+  /** The server acts now, and the phone hears at the next release. */
+  'late_reply',
+  /** A proxy answers 502, without or after passing it on. */
+  'error_before',
+  'error_after',
+] as const;
+export type Fate = (typeof FATES)[number] | 'ok';
+
+/** What becomes of each kind of call. It does not depend on timing, so a seed replays. */
+export type Weather = Partial<Record<Call, Fate>>;
+
+export interface Exchange {
+  call: Call;
+  sessionId: string | undefined;
+  status: number;
+  text: string;
+}
+
+export interface Network {
+  carry(
+    request: HttpRequest,
+    weather: Weather,
+    heard: (reply: Exchange) => void,
+  ): Promise<HttpReply>;
+  /** Lets everything that was held back arrive, in the order sent or the reverse. */
+  release(reversed: boolean): Promise<void>;
+  /** Resolves once no request is with the server and the phones have acted on every reply. */
+  quiet(): Promise<void>;
+}
+
+function identify({ url, body }: HttpRequest): Pick<Exchange, 'call' | 'sessionId'> {
+  if (body instanceof FormData) return { call: 'start', sessionId: body.get('id') as string };
+  const [, sessionId, verb] = /sessions\/([^/]+)\/(end|abandon|seen)$/.exec(url) ?? [];
+  return { call: (verb ?? 'home') as Call, sessionId };
+}
+
+/** Unlike a real Blob, this reads without leaving the current turn, which `quiet` relies on. */
+const bodyOf = (text: string): Blob => ({ text: async () => text }) as Blob;
+
+export function createNetwork(served: (exchange: Exchange) => void): Network {
+  let busy = 0;
+  let held: (() => unknown)[] = [];
+
+  async function serve(request: HttpRequest): Promise<Exchange & HttpReply> {
+    busy += 1;
+    try {
+      const response = await fetch(request.url, request);
+      const text = await response.text();
+      const exchange = { ...identify(request), status: response.status, text };
+      served(exchange);
+      return {
+        ...exchange,
+        serverTime: response.headers.get(SERVER_TIME_HEADER),
+        body: bodyOf(text),
+      };
+    } finally {
+      busy -= 1;
+    }
+  }
+
+  async function quiet(): Promise<void> {
+    for (let idleTurns = 0; idleTurns < 2; idleTurns = busy > 0 ? 0 : idleTurns + 1) {
+      await (busy > 0 ? new Promise((resolve) => setTimeout(resolve, 1)) : setImmediate());
+    }
+  }
+
+  return {
+    quiet,
+    async carry(request, weather, heard) {
+      const fate = weather[identify(request).call] ?? 'ok';
+      const badGateway = { status: 502, serverTime: null, body: bodyOf('<h1>Bad Gateway</h1>') };
+      if (fate === 'late_request' || fate === 'duplicate') held.push(() => serve(request));
+      if (fate === 'late_request' || fate === 'lose_request') throw new Error('Timed out');
+      if (fate === 'error_before') return badGateway;
+      const reply = await serve(request);
+      if (fate === 'lose_reply') throw new Error('Timed out');
+      if (fate === 'error_after') return badGateway;
+      if (fate === 'late_reply') await new Promise((resolve) => held.push(() => resolve(null)));
+      heard(reply);
+      return reply;
+    },
+    async release(reversed) {
+      const arrivals = reversed ? held.reverse() : held;
+      held = [];
+      for (const arrive of arrivals) {
+        await arrive();
+        await quiet();
+      }
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { CALLS, FATES, type Weather } from './network';
+
+const phone = fc.oneof(
+  { weight: 3, arbitrary: fc.constant(0) },
+  { weight: 1, arbitrary: fc.constant(1) },
+);
+const vehicle = fc.nat(1);
+const skewMs = fc.constantFrom(0, -5 * HOUR_MS, 9 * HOUR_MS, -400 * HOUR_MS, 90_000);
+
+const fate = fc.oneof(
+  { weight: 2, arbitrary: fc.constant('ok' as const) },
+  { weight: 1, arbitrary: fc.constantFrom(...FATES) },
+);
+const offline: Weather = Object.fromEntries(CALLS.map((call) => [call, 'lose_request']));
+const weather = fc.oneof(
+  { weight: 2, arbitrary: fc.constant<Weather>({}) },
+  { weight: 1, arbitrary: fc.constant(offline) },
+  { weight: 5, arbitrary: fc.record(Object.fromEntries(CALLS.map((call) => [call, fate]))) },
+);
+
+/** Most taps are survived. After the others the app dies at its first, second, third… write. */
+const writesToLive = fc.oneof(
+  { weight: 5, arbitrary: fc.constant(Infinity) },
+  { weight: 1, arbitrary: fc.integer({ min: 1, max: 4 }) },
+);
+
+const seconds = fc.oneof(
+  { weight: 2, arbitrary: fc.integer({ min: 30, max: 4 * 3600 }) },
+  { weight: 1, arbitrary: fc.constantFrom(3595, 24 * 3600, 30 * 3600, 72 * 3600, 100 * 3600) },
+);
+
+const rates = fc.constantFrom(
+  { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' },
+  { hourlyRate: '7.35', dailyCap: '49.99', currency: 'USD' },
+  { hourlyRate: '700', dailyCap: '8000', currency: 'JPY' },
+  { hourlyRate: '1.505', dailyCap: '20.125', currency: 'KWD' },
+);
+
+function step<Kind extends string, Fields>(
+  weight: number,
+  kind: Kind,
+  fields: { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> },
+): { weight: number; arbitrary: fc.Arbitrary<Fields & { kind: Kind }> } {
+  const arbitrary = fc.record(fields).map((values) => ({ kind, ...(values as Fields) }));
+  return { weight, arbitrary };
+}
+
+const anyStep = fc.oneof(
+  step(130, 'tap', { phone, vehicle, weather, writesToLive }),
+  step(40, 'wait', { seconds, jobsRun: fc.boolean() }),
+  step(24, 'reconnect', { phone }),
+  step(10, 'tick', { phone }),
+  step(24, 'release', { reversed: fc.boolean() }),
+  step(12, 'relaunch', { phone }),
+  step(4, 'set_clock', { phone, skewMs, whileClosed: fc.boolean() }),
+  step(3, 'fill_storage', { phone }),
+  step(3, 'sign_out', { phone, how: fc.constantFrom('chosen' as const, 'forced' as const) }),
+  step(10, 'change_rates', { vehicle, rates }),
+  step(7, 'payments', {
+    mode: fc.constantFrom(
+      'decline' as const,
+      'unreachable' as const,
+      'lose_reply' as const,
+      'lose_reply' as const,
+    ),
+  }),
+  step(3, 'webhooks', {
+    mode: fc.constantFrom(
+      'prompt' as const,
+      'doubled' as const,
+      'reordered' as const,
+      'late' as const,
+      'absent' as const,
+    ),
+  }),
+  step(12, 'fix_card', { addNew: fc.boolean() }),
+  step(1, 'restart_server', {}),
+);
+
+/** One rider with two phones and two vehicles, over some days. */
+export const scenario = fc.record({
+  skewsMs: fc.tuple(skewMs, skewMs),
+  rates: fc.tuple(rates, rates),
+  repeats: fc.constantFrom('reject' as const, 'replay' as const),
+  steps: fc.array(anyStep, { maxLength: 160, size: 'max' }),
+});
+
+type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+export type Scenario = ValueOf<typeof scenario>;
+export type Step = ValueOf<typeof anyStep>;
