@@ -53,8 +53,11 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
     tripPhotos(sessions.registrationPhotoId),
     tx.select({ id: vehicles.registrationPhotoId }).from(vehicles).where(ownVehicle),
   );
+  // One that is already marked may be mid-upload. Removing its row now would orphan the file.
   await tx
     .update(photos)
     .set({ discardAt: now })
-    .where(and(eq(photos.userId, userId), notInArray(photos.id, evidence)));
+    .where(
+      and(eq(photos.userId, userId), isNull(photos.discardAt), notInArray(photos.id, evidence)),
+    );
 }
