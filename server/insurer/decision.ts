@@ -32,7 +32,7 @@ export const decisionInput = z.discriminatedUnion(
   ],
   'Choose approved, rejected or suspended.',
 );
-export type Decision = z.output<typeof decisionInput>;
+type Decision = z.output<typeof decisionInput>;
 
 /** A running session has its own copy of the rates, so no decision touches it. */
 export async function decide(
