@@ -52,9 +52,13 @@ export async function signInByCode(services: Services, email: string): Promise<s
 }
 
 /** Takes a new address through sign-up, the profile and a card, and resolves to an ID token. */
-export async function onboardRider(services: Services, email: string): Promise<string> {
+export async function onboardRider(
+  services: Services,
+  email: string,
+  signedIn?: string,
+): Promise<string> {
   const api = services.origin + API_PREFIX;
-  const token = await signInByCode(services, email);
+  const token = signedIn ?? (await signInByCode(services, email));
   const serial = randomInt(10 ** 11, 10 ** 12);
   const profile = {
     fullName: 'Sample Rider',

@@ -44,11 +44,11 @@ export function serverControls(
   async function tokenFor(email: string): Promise<string> {
     const { ctx } = server();
     const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
-    if (!user) return onboardRider(services, email);
     // Minted here, since asking for a code each time would meet the limit on codes.
-    return exchangeCustomToken(services.origin, await grantSignIn(ctx, email));
+    const token = await exchangeCustomToken(services.origin, await grantSignIn(ctx, email));
+    return user ? token : onboardRider(services, email, token);
   }
-  // Callers who ask for one new address at once would spoil each other's codes.
+  // Callers who ask for one new address at once all wait until it has its profile and card.
   const underWay = new Map<string, Promise<string>>();
   controls.post('/riders', { schema: { body: codeRequest } }, async ({ body: { email } }) => {
     const token = underWay.get(email) ?? tokenFor(email).finally(() => underWay.delete(email));

@@ -41,6 +41,16 @@ async function checkAll(uploads: PhotoToSave[]): Promise<Buffer[]> {
   return jpegs;
 }
 
+async function store(ctx: Context, userId: string, uploads: PhotoToSave[]): Promise<string[]> {
+  const files = (await checkAll(uploads)).map((jpeg) => ({ id: randomUUID(), jpeg }));
+  const discardAt = new Date(ctx.clock.now() + UNCLAIMED_LIFETIME_MS);
+  await ctx.db.insert(photos).values(files.map(({ id }) => ({ id, userId, discardAt })));
+  // A write that timed out may yet land, so after a failure the rows wait for the sweep.
+  const writes = files.map(({ id, jpeg }) => ctx.photoStore.put(id, jpeg));
+  await Promise.all(writes).catch(refuseOutage(ctx, 'photo store'));
+  return files.map(({ id }) => id);
+}
+
 /**
  * Checks and stores photos, then runs `attach` in a transaction. They are removed again unless
  * `attach` called `keep` and its transaction committed.
@@ -51,19 +61,8 @@ export async function savePhotos<Result>(
   uploads: PhotoToSave[],
   attach: (tx: Db, stored: StoredPhotos) => Promise<Result>,
 ): Promise<Result> {
-  const ids: string[] = [];
+  const ids = await inMemory(() => store(ctx, userId, uploads));
   let kept = false;
-
-  async function store(): Promise<void> {
-    const files = (await checkAll(uploads)).map((jpeg) => ({ id: randomUUID(), jpeg }));
-    ids.push(...files.map(({ id }) => id));
-    const discardAt = new Date(ctx.clock.now() + UNCLAIMED_LIFETIME_MS);
-    await ctx.db.insert(photos).values(ids.map((id) => ({ id, userId, discardAt })));
-    const writes = files.map(({ id, jpeg }) => ctx.photoStore.put(id, jpeg));
-    // A write still under way when another fails would land after the clean-up.
-    await Promise.allSettled(writes);
-    await Promise.all(writes).catch(refuseOutage(ctx, 'photo store'));
-  }
 
   async function keep(tx: Db): Promise<void> {
     const claimed = await tx
@@ -76,14 +75,13 @@ export async function savePhotos<Result>(
   }
 
   try {
-    await inMemory(store);
     return await ctx.db.transaction((tx) => attach(tx, { ids, keep: () => keep(tx) }));
   } catch (error) {
     kept = false;
     throw error;
   } finally {
     // The rows decide, because a commit whose reply was lost has still kept its photos.
-    if (!kept && ids.length > 0) {
+    if (!kept) {
       await removePhotos(ctx, and(inArray(photos.id, ids), isNotNull(photos.discardAt))).catch(
         (err: unknown) => ctx.log.warn({ err }, 'Unused photos were left for the sweep'),
       );

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
-import { PHOTO_MAX_BYTES } from '../../src/lib/domain/photo';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 import { freePorts, startProgram } from './program';
 
@@ -41,9 +40,9 @@ export async function startSeaweed() {
     ],
     async isReady() {
       await s3.fetch(bucketUrl, { method: 'PUT' });
-      // The gateway answers some 15 s before it can take a write as large as a photo.
-      const body = new Uint8Array(PHOTO_MAX_BYTES);
-      return (await s3.fetch(`${bucketUrl}/ready`, { method: 'PUT', body })).ok;
+      const write = () => s3.fetch(`${bucketUrl}/ready`, { method: 'PUT', body: randomUUID() });
+      // The first write can slip through, and the master then holds the next for its 15 s warm-up.
+      return (await write()).ok && (await write()).ok;
     },
   });
   return {
