@@ -9,6 +9,8 @@ const firstSeed = Number(process.env.SEED ?? 1);
 const replaying = process.env.SEED !== undefined && process.env.TRIPS === undefined;
 const wanted = Number(process.env.TRIPS ?? 120);
 
+const SHRINK_FOR_MS = 120_000;
+
 let world;
 beforeAll(async () => void (world = await startWorld()));
 afterAll(() => world.close());
@@ -25,7 +27,14 @@ test('the three promises hold under faults', { timeout: 0 }, async () => {
       tally.autoOffs += sessions.filter(({ endReason }) => endReason === 'auto_off').length;
       tally.refunds += sessions.filter(({ refund }) => refund).length;
     });
-    await fc.assert(promisesHold, { seed, numRuns: 1, unbiased: true, endOnFailure: !replaying });
+    await fc.assert(promisesHold, {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+      endOnFailure: !replaying,
+      interruptAfterTimeLimit: SHRINK_FOR_MS,
+      markInterruptAsFailure: true,
+    });
   } while (!replaying && tally.trips < wanted);
 
   console.info(JSON.stringify(tally));

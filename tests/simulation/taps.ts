@@ -55,6 +55,7 @@ async function switchOff(
   const trip = witness.trip(id);
   const tap = { atMs: trueNow(), clockKnown: phone.clockKnown, promised: false };
   trip.taps.push(tap);
+  trip.shownOnBy.add(phone);
   void phone.cover.switchOff(id);
   await network.quiet();
   if (!phone.alive) return;

@@ -2,6 +2,7 @@ import type { SessionUpload } from '../api/api';
 import { ApiError, toApiError } from '../api/api-error';
 import type { Session } from '../contract/session';
 import type { Delivery } from './delivery';
+import { isRunning } from './displayed';
 import type { Parts } from './parts';
 import { findQueued, type Message } from './state';
 
@@ -25,7 +26,7 @@ export interface Activation {
 }
 
 export function createActivation(
-  { api, store, queue, snapshot }: Parts,
+  { api, clock, store, queue, snapshot }: Parts,
   delivery: Delivery,
   newId: () => string,
 ): Activation {
@@ -60,7 +61,7 @@ export function createActivation(
     const session = await api.startSession({ ...request, id: sessionId }, (progress) => {
       if (sessionId in store.get().uploads) setUpload(sessionId, progress);
     });
-    if (session.state !== 'active') throw new ApiError('internal');
+    if (!isRunning(session, clock.now())) throw new ApiError('internal');
     if (store.get().home?.user.id !== userId) throw new ApiError('unauthorized');
     return session;
   }
@@ -118,7 +119,9 @@ export function createActivation(
       await Promise.all(
         open.map((attempt) => {
           const { sessionId } = attempt;
-          const isOn = state.home?.activeSessions.some(({ id }) => id === sessionId);
+          const isOn = state.home?.activeSessions.some(
+            (session) => session.id === sessionId && isRunning(session, clock.now()),
+          );
           // One that is not running may still be arriving, or may have run to auto-off unseen.
           return isOn && !findQueued(state, 'abandon', sessionId)
             ? queue.remove(attempt)

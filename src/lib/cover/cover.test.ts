@@ -46,6 +46,7 @@ async function setUp() {
   };
   return {
     phone,
+    network,
     settled,
     activate: () => phone.cover.activate(request),
     shown: () => phone.switchOf(vehicle.id),
@@ -87,6 +88,17 @@ test('killed during activation, the app is checking until the server answers', a
   expect(shown().state).toBe('checking');
   await reconnect();
   expect(shown().state).toBe('on');
+});
+
+test('an activation whose reply is only read after auto-off is failed, and costs nothing', async () => {
+  const { phone, network, activate, settled, sessions } = await setUp();
+  phone.weather = { start: 'late_reply' };
+  const outcome = activate();
+  await network.quiet();
+  await world.advance(100 * 3600);
+  await settled(network.release(false));
+  expect((await outcome).kind).toBe('failed');
+  expect(await sessions()).toMatchObject([{ state: 'failed', amount: '0.00' }]);
 });
 
 test('an off that cannot be stored says so, and is still sent', async () => {

@@ -4,6 +4,7 @@ import type { Session } from '../contract/session';
 import { SECOND_MS } from '../domain/time';
 import { createActivation, type ActivationOutcome, type ActivationRequest } from './activation';
 import { createDelivery } from './delivery';
+import { isRunning } from './displayed';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
 import type { ServerClock } from './server-clock';
@@ -52,7 +53,7 @@ export function createCover(options: CoverOptions): Cover {
   const store = createStore();
   const queue = createQueue(store, options.queueStore);
   const snapshot = createSnapshot(store, options.secureStore);
-  const parts = { api, store, queue, snapshot };
+  const parts = { api, clock, store, queue, snapshot };
   const delivery = createDelivery(parts);
   const activation = createActivation(parts, delivery, () => options.newId());
   const reportedSeen = new Set<string>();
@@ -62,7 +63,8 @@ export function createCover(options: CoverOptions): Cover {
   /** Tells the server of each session that this phone shows as on, once a launch. */
   async function reportSeen(): Promise<void> {
     const state = store.get();
-    for (const { id: sessionId, userId } of state.home?.activeSessions ?? []) {
+    const running = state.home?.activeSessions.filter((each) => isRunning(each, clock.now()));
+    for (const { id: sessionId, userId } of running ?? []) {
       const hidden =
         findQueued(state, 'attempt', sessionId) ?? findQueued(state, 'abandon', sessionId);
       if (hidden || reportedSeen.has(sessionId)) continue;

@@ -35,6 +35,11 @@ export type DisplayedCover =
   | ({ state: 'on'; confirmedAtMs: number } & Running)
   | (Ending & Running);
 
+/** A reply can be read days after it was sent, if the app was suspended in between. */
+export function isRunning({ state, startedAt }: Session, nowMs: number): boolean {
+  return state === 'active' && startedAt !== null && !hasRunOut(Date.parse(startedAt), nowMs);
+}
+
 function endingOf(state: CoverState, sessionId: string, startedAtMs: number): Ending | null {
   const off = findQueued(state, 'off', sessionId);
   if (!off || off.storage === 'saving') return null;
@@ -86,7 +91,7 @@ export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: numbe
     const running = { session, startedAtMs: Date.parse(session.startedAt) };
     const ending = endingOf(state, session.id, running.startedAtMs);
     if (ending) return { ...ending, ...running };
-    if (!hasRunOut(running.startedAtMs, nowMs)) {
+    if (isRunning(session, nowMs)) {
       const confirmedAtMs = Math.max(Date.parse(home.asOf), running.startedAtMs);
       return { state: 'on', confirmedAtMs, ...running };
     }

@@ -1,11 +1,13 @@
 import type { Api } from '../api/api';
 import type { Queue } from './queue';
+import type { ServerClock } from './server-clock';
 import type { Snapshot } from './snapshot';
 import type { Store } from './state';
 
 /** What activation, delivery and refreshing share. */
 export interface Parts {
   api: Api;
+  clock: ServerClock;
   store: Store;
   queue: Queue;
   snapshot: Snapshot;
