@@ -1,5 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss, type Clock, type Job, type JobResult } from 'pg-boss';
+import {
+  fromDrizzle,
+  PgBoss,
+  type Clock,
+  type DrizzleTransactionLike,
+  type Job,
+  type JobResult,
+} from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Connection, Db } from '../db/database';
 import { summariseError } from '../log';
@@ -83,7 +90,8 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
 
   return {
     async enqueue(tx, name, data, startAfter) {
-      await boss.send(name, data, { db: fromDrizzle(tx, sql), ...(startAfter && { startAfter }) });
+      const db = fromDrizzle(tx as DrizzleTransactionLike, sql);
+      await boss.send(name, data, { db, ...(startAfter && { startAfter }) });
       if (!startAfter) wakeSoon(name);
     },
     async work(handlers, sweeps) {
@@ -91,7 +99,8 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
       running = sweeps.map((sweep) => startSweep(sweep, log));
     },
     async runDue() {
-      // Frees the jobs that a dead instance held past their expiry.
+      // After the clock has jumped, supervision would take our own running jobs for a dead instance's.
+      await boss.drain();
       await boss.supervise();
       for (const sweep of running) await sweep.runNow();
       await boss.drain();
