@@ -12,6 +12,12 @@ import { isProcessorError, type Intent } from './processor';
 // paid only once, and it is replaced only after the processor has shown it cancelled. Each intent
 // gets one attempt, so any attempt found on it is the answer to our one confirm.
 
+/**
+ * An id that is refused as used, with nothing to show for it, may be another worker's in flight or
+ * be missing from a lagging list. If that lasts, a request that failed has used it up.
+ */
+const SETBACKS_BEFORE_NEW_ID = 2;
+
 export function intentIdOf({ intentId }: ChargeRow): string {
   if (intentId === null) throw new Error('This step needs an intent');
   return intentId;
@@ -64,10 +70,15 @@ function adopt(ctx: Context, { id: intentId, amountMinor, state }: Intent): Chan
   };
 }
 
-async function findLiveIntent(ctx: Context, sessionId: string): Promise<Intent | undefined> {
-  const intents = await ctx.processor.findIntents(sessionId);
-  const live = intents.filter(({ state }) => state !== 'cancelled');
-  return live.find(({ state }) => state === 'paid' || state === 'processing') ?? live[0];
+/** A list may lag, and show as live an intent that has been cancelled. Each is read to be sure. */
+async function findLiveIntent(
+  { processor }: Context,
+  sessionId: string,
+): Promise<Intent | undefined> {
+  const isLive = ({ state }: Intent): boolean => state !== 'cancelled';
+  const listed = (await processor.findIntents(sessionId)).filter(isLive);
+  const live = (await Promise.all(listed.map(({ id }) => processor.readIntent(id)))).filter(isLive);
+  return live.find(({ state }) => state !== 'open') ?? live[0];
 }
 
 export const createIntent: Step = async (ctx, charge, unsent) => {
@@ -90,6 +101,7 @@ export const createIntent: Step = async (ctx, charge, unsent) => {
     if (!isProcessorError(error, 'conflict')) throw error;
     const made = await findLiveIntent(ctx, sessionId);
     if (made) return adopt(ctx, made);
+    if (charge.setbacks < SETBACKS_BEFORE_NEW_ID) throw error;
     return async (tx, current) => startOver(tx, await recordSetback(ctx, tx, current, error.code));
   }
 };
@@ -126,8 +138,7 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
     const { chargeable } = await processor.readConsent(payer.consentId);
     if (!(await payerIfCurrent(ctx.db, charge))) return toCancel;
     if (!chargeable) return toDeclined(ctx, 'consent_unusable');
-    // At first the id may be another worker's, in flight. Later, a failed request has used it up.
-    if (error.kind === 'rejected' || charge.setbacks === 0) throw error;
+    if (error.kind === 'rejected' || charge.setbacks < SETBACKS_BEFORE_NEW_ID) throw error;
     return async (tx, current) => toCancel(tx, await recordSetback(ctx, tx, current, error.code));
   }
 };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS } from '../../src/lib/domain/time';
+import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ChargeRow } from '../db/schema/billing';
@@ -9,6 +9,8 @@ import { payerOf } from './payer';
 
 /** A refund takes days to settle and can fail until it has, perhaps with no webhook to say so. */
 const REFUND_WATCH_MS = HOUR_MS;
+/** After this only a webhook is heeded, so that a refund left unsettled cannot hold up an erasure. */
+const REFUND_WATCH_LIMIT_MS = 14 * DAY_MS;
 
 /** Stores the next request. It is sent only after this has committed. */
 export function begin(
@@ -29,7 +31,9 @@ async function rest(ctx: Context, tx: Db, charge: ChargeRow): Promise<ChargeRow>
   }
   const waived = charge.status !== 'paid' && charge.dueMinor === 0;
   if (waived) await note(ctx, tx, charge, { subject: 'charge', event: 'waived', minor: 0 });
-  const watching = charge.refunds.some(({ status }) => status === 'accepted');
+  const watching = charge.refunds.some(
+    ({ status, atMs }) => status === 'accepted' && nowMs - atMs < REFUND_WATCH_LIMIT_MS,
+  );
   return saveCharge(tx, charge, {
     ...(waived && { status: 'paid' }),
     unsettledSince: null,

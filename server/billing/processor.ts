@@ -22,7 +22,7 @@ export interface Consent {
   card: { methodId: string; brand: string; last4: string } | null;
 }
 
-export interface ProcessorRefund extends Refund {
+export interface ProcessorRefund extends Omit<Refund, 'atMs'> {
   requestId: string | null;
 }
 

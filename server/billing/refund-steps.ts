@@ -2,7 +2,7 @@ import { money } from '../../src/lib/domain/money';
 import { DAY_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { ChargeRow, Refund } from '../db/schema/billing';
+import type { ChargeRow } from '../db/schema/billing';
 import { IDLE, note, saveCharge, withCharge } from './charge-record';
 import { intentIdOf } from './intent-steps';
 import type { Change, Step } from './plan';
@@ -17,9 +17,11 @@ async function recordRefund(
   ctx: Context,
   tx: Db,
   charge: ChargeRow,
-  { id, minor, status }: Refund,
+  { id, minor, status }: ProcessorRefund,
 ): Promise<ChargeRow> {
-  const refunds = [...charge.refunds.filter((known) => known.id !== id), { id, minor, status }];
+  const nowMs = ctx.clock.now();
+  const others = charge.refunds.filter((known) => known.id !== id);
+  const refunds = [...others, { id, minor, status, atMs: nowMs }];
   const standing = refunds.filter((refund) => refund.status !== 'failed');
   const refundedMinor = standing.reduce((sum, refund) => sum + refund.minor, 0);
   await note(ctx, tx, charge, {
@@ -32,7 +34,6 @@ async function recordRefund(
 
   const { sessionId, intentId } = charge;
   ctx.log.error({ sessionId, intentId, refundId: id }, 'A refund failed');
-  const nowMs = ctx.clock.now();
   const retryAt = new Date(nowMs + retryDelayMs(refunds.length - standing.length));
   const unsettledSince = charge.unsettledSince ?? new Date(nowMs);
   return saveCharge(tx, charge, {
@@ -44,10 +45,12 @@ async function recordRefund(
   });
 }
 
-function toRefunded(ctx: Context, refund: Refund): Change {
+function toRefunded(ctx: Context, refund: ProcessorRefund): Change {
   return async (tx, charge) => {
     // The rider has already been told of a refund that is only being made again.
-    const repeated = charge.refunds.some(({ status }) => status === 'failed');
+    const repeated = charge.refunds.some(
+      ({ status, minor }) => status === 'failed' && minor === refund.minor,
+    );
     if (refund.status !== 'failed' && !repeated) {
       await ctx.jobs.enqueue(tx, 'rider-mail', { kind: 'refunded', sessionId: charge.sessionId });
     }

@@ -65,6 +65,8 @@ export interface Refund {
   id: string;
   minor: number;
   status: 'accepted' | 'settled' | 'failed';
+  /** When that status was learnt. */
+  atMs: number;
 }
 
 /** One per session that has ended: what it should cost, and what has moved so far. */
