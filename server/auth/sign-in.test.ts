@@ -70,6 +70,11 @@ test.each([
 
 test('a code works once, even when sent ten times at once', async () => {
   const { email, code } = await mailedCode();
+  // Holds each call until all ten have been found to carry the right code.
+  const mint = vi.spyOn(world.ctx.identity, 'mintCustomToken').mockImplementation(async () => {
+    await vi.waitUntil(() => mint.mock.calls.length === 10, { timeout: 20_000 });
+    return 'token';
+  });
   const statuses = await times(10, async () => (await verify(email, code)).status);
   expect(howMany(statuses, 200)).toBe(1);
   expect((await verify(email, code)).status).not.toBe(200);
