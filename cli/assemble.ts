@@ -30,6 +30,19 @@ export interface Server {
 
 /** With the drain before it and the jobs after, shutdown fits an orchestrator's usual 30 s. */
 const REQUEST_GRACE_MS = 8000;
+const IDLE_CHECK_MS = 100;
+
+/** Node closes only the connections that are idle to begin with, and would wait for the rest. */
+async function closeApp(app: FastifyInstance): Promise<void> {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), REQUEST_GRACE_MS);
+  try {
+    await app.close();
+  } finally {
+    clearInterval(closeIdle);
+    clearTimeout(cutOff);
+  }
+}
 
 /** The one place where the server meets its adapters. Background work starts at once. */
 export function assemble(config: Config, clock: Clock, log: Logger): Promise<Server> {
@@ -60,10 +73,7 @@ export function assemble(config: Config, clock: Clock, log: Logger): Promise<Ser
     const { registry, observeRequest } = createMetrics(ctx);
     const draining = new AbortController();
     const app = await buildApp(ctx, observeRequest, draining.signal);
-    teardown.add(async () => {
-      const cutOff = setTimeout(() => app.server.closeAllConnections(), REQUEST_GRACE_MS);
-      await app.close().finally(() => clearTimeout(cutOff));
-    });
+    teardown.add(() => closeApp(app));
     await app.ready();
     await startWork(ctx);
     return {
