@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath, launchOptions } from './tests/support/chromium';
 
+/** Set by .ci/run, which adds the reports up. */
+const reports = process.env.TEST_REPORTS_DIR;
+
 export default defineConfig({
   testDir: 'tests',
   testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts', 'card-form/*.spec.ts'],
@@ -9,7 +12,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,
   expect: { timeout: 10_000 },
-  reporter: 'list',
+  reporter: reports ? [['list'], ['json', { outputFile: `${reports}/playwright.json` }]] : 'list',
   use: {
     browserName: 'chromium',
     // The full browser, since the headless shell has no camera.

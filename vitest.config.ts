@@ -2,12 +2,15 @@ import { defineConfig } from 'vitest/config';
 
 const NEEDS_POSTGRES = ['tests/{crash,production}/**/*.test.ts'];
 const NEEDS_REGISTRY = ['tests/package/**/*.test.ts'];
+/** Set by .ci/run, which adds the reports up. */
+const reports = process.env.TEST_REPORTS_DIR;
 
 export default defineConfig({
   test: {
     // Most tests start a database and a server of their own.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    ...(reports && { reporters: ['default', ['json', { outputFile: `${reports}/vitest.json` }]] }),
     projects: [
       {
         extends: true,
