@@ -31,7 +31,7 @@ export async function serveWebApp(pages: FastifyInstance, mode: Config['mode']):
     etag: false,
     lastModified: false,
     setHeaders: (reply, path) =>
-      reply.header('cache-control', path.startsWith(HASHED) ? FOR_EVER : 'no-cache'),
+      void reply.header('cache-control', path.startsWith(HASHED) ? FOR_EVER : 'no-cache'),
   });
   pages.setNotFoundHandler((request, reply) => {
     if (!opensScreen(request)) throw new Refusal('not_found');
