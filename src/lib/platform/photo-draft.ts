@@ -16,7 +16,7 @@ let opened: Promise<Storage> | undefined;
 const storage = () => (opened ??= new Storage({ name: 'photos' }).create());
 
 /** A photo from the future means that the clock was changed, so its age is unknown. */
-function isFresh(takenAtMs: number): boolean {
+export function isFresh(takenAtMs: number): boolean {
   const ageMs = Date.now() - takenAtMs;
   return ageMs >= 0 && ageMs <= PHOTO_MAX_AGE_MS;
 }

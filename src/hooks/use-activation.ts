@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { hasCode, type ApiError } from '../lib/api/api-error';
+import type { Quote } from '../lib/contract/session';
+import type { Vehicle } from '../lib/contract/vehicle';
+import { isSameQuote, quoteOf } from '../lib/display/quote';
+import { PHOTO_VIEWS, type PhotoView } from '../lib/domain/photo';
+import { switchFeedback } from '../lib/platform/haptics';
+import { useServices } from './use-services';
+import type { TripPhotos } from './use-trip-photos';
+
+const FIELDS: Record<PhotoView, string> = { front: 'photoFront', rear: 'photoRear' };
+
+export interface Activation {
+  quote: Quote | null;
+  /** The terms are ticked, for the very quote that is on screen. */
+  agreed: boolean;
+  quoteChanged: boolean;
+  sending: boolean;
+  failure: ApiError | null;
+  agree: (agreed: boolean) => void;
+  confirm: () => void;
+}
+
+function refusedViews(error: ApiError): readonly PhotoView[] {
+  if (error.code === 'photo_reused') return PHOTO_VIEWS;
+  return PHOTO_VIEWS.filter((view) => error.issues.some(({ field }) => field === FIELDS[view]));
+}
+
+export function useActivation(vehicle: Vehicle, trip: TripPhotos): Activation {
+  const { cover } = useServices();
+  const [accepted, setAccepted] = useState<Quote | null>(null);
+  const [sending, setSending] = useState(false);
+  const [failure, setFailure] = useState<ApiError | null>(null);
+  const quote = quoteOf(vehicle);
+  const agreed = accepted !== null && quote !== null && isSameQuote(accepted, quote);
+
+  async function send(): Promise<void> {
+    const { front, rear } = trip.photos;
+    if (!agreed || !front || !rear || trip.dropExpired()) return;
+    setFailure(null);
+    setSending(true);
+    const outcome = await cover.activate({
+      ...accepted,
+      vehicleId: vehicle.id,
+      photoFront: front.jpeg,
+      photoRear: rear.jpeg,
+    });
+    switchFeedback(outcome.kind === 'on' ? 'on' : 'refused');
+    if (outcome.kind === 'failed') {
+      if (hasCode(outcome.error, 'quote_changed')) {
+        await cover.refresh();
+        setAccepted(null);
+      }
+      trip.drop(refusedViews(outcome.error));
+      setFailure(outcome.error);
+    }
+    setSending(false);
+  }
+
+  return {
+    quote,
+    agreed,
+    quoteChanged: accepted !== null && quote !== null && !agreed && !sending,
+    sending,
+    failure,
+    agree(isAgreed) {
+      setAccepted(isAgreed ? quote : null);
+      if (hasCode(failure, 'quote_changed')) setFailure(null);
+    },
+    confirm: () => void send(),
+  };
+}

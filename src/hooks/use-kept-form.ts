@@ -1,0 +1,101 @@
+import { use, useEffect, useState, type SubmitEvent } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { toApiError } from '../lib/api/api-error';
+import type { Reading } from '../lib/forms/reading';
+import { FormDraftsContext } from '../providers/RiderProvider';
+
+interface Options<Values, Input> {
+  /** What the typed text is remembered by, if the rider leaves without being asked. */
+  name: string;
+  initial: Values;
+  read: (values: Values) => Reading<Input>;
+  save: (input: Input) => Promise<unknown>;
+  onSaved: () => void;
+}
+
+export interface KeptForm<Values extends FieldValues, Input> {
+  form: UseFormReturn<Values, unknown, Input>;
+  submit: (event: SubmitEvent) => void;
+  discard: () => void;
+  /** A failed save that no one field explains. */
+  failure: string | null;
+}
+
+/** A form whose text survives a failed save, a swipe back and a change of tab. */
+export function useKeptForm<Values extends FieldValues, Input>({
+  name,
+  initial,
+  read,
+  save,
+  onSaved,
+}: Options<Values, Input>): KeptForm<Values, Input> {
+  const drafts = use(FormDraftsContext);
+  const [failure, setFailure] = useState<string | null>(null);
+  const form = useForm<Values, unknown, Input>({
+    defaultValues: initial as DefaultValues<Values>,
+    resolver(values) {
+      const reading = read(values);
+      if ('input' in reading) return { values: reading.input, errors: {} };
+      const errors = reading.issues.map(({ field, message }) => [field, { type: 'rule', message }]);
+      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+    },
+  });
+
+  useEffect(() => {
+    if (drafts.has(name)) form.reset(drafts.get(name) as Values, { keepDefaultValues: true });
+    return form.subscribe({
+      formState: { values: true, isDirty: true },
+      callback: ({ values, isDirty }) => (isDirty ? drafts.set(name, values) : drafts.delete(name)),
+    });
+  }, [drafts, form, name]);
+
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    if (!isDirty) return;
+    const ask = (event: Event) => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [isDirty]);
+
+  function showFailure(error: unknown): void {
+    const { issues, message } = toApiError(error);
+    const own = issues.filter(({ field }) => field in initial);
+    own.forEach(({ field, message }, index) =>
+      form.setError(field as Path<Values>, { message }, { shouldFocus: index === 0 }),
+    );
+    if (own.length === 0) setFailure(message);
+  }
+
+  function forget(values?: Values): void {
+    form.reset(values);
+    drafts.delete(name);
+  }
+
+  async function send(input: Input): Promise<void> {
+    setFailure(null);
+    try {
+      await save(input);
+    } catch (error) {
+      return showFailure(error);
+    }
+    forget(form.getValues());
+    onSaved();
+  }
+
+  return {
+    form,
+    failure,
+    discard: () => forget(),
+    submit(event) {
+      event.preventDefault();
+      if (!form.formState.isSubmitting) void form.handleSubmit(send)(event);
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { PaymentMethod } from '../contract/account';
+import { PROBLEMS, type ProblemCode } from '../contract/problems';
+import { formatMoney, fromDecimal } from '../domain/money';
+import { AUTO_OFF_AFTER_MS } from '../domain/session';
+import { HOUR_MS } from '../domain/time';
+import type { VehicleType } from '../domain/vehicle';
+
+export const AUTO_OFF_HOURS = AUTO_OFF_AFTER_MS / HOUR_MS;
+
+export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
+  motorcycle: 'Motorcycle',
+  classic_car: 'Classic car',
+};
+
+const BRAND_NAMES: Record<string, string> = {
+  amex: 'American Express',
+  jcb: 'JCB',
+  unionpay: 'UnionPay',
+};
+
+export function problemText(code: ProblemCode): string {
+  return PROBLEMS[code][1];
+}
+
+export function count(amount: number, noun: string): string {
+  return `${amount} ${noun}${amount === 1 ? '' : 's'}`;
+}
+
+/** An amount as the API writes it. */
+export function formatAmount(amount: string, currency: string): string {
+  return formatMoney(fromDecimal(amount, currency));
+}
+
+export function vehicleName({ make, model }: { make: string; model: string }): string {
+  return `${make} ${model}`;
+}
+
+export function cardName({ brand, last4 }: PaymentMethod): string {
+  const name = BRAND_NAMES[brand.toLowerCase()] ?? brand.charAt(0).toUpperCase() + brand.slice(1);
+  return `${name} ending ${last4}`;
+}

@@ -1,0 +1,10 @@
+.card {
+  padding: 14px var(--inset) 2px;
+}
+
+.actions {
+  display: flex;
+  flex-wrap: wrap;
+  margin-inline: -12px;
+  font-size: var(--small);
+}

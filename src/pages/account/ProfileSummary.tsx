@@ -1,0 +1,49 @@
+import { useIonViewWillLeave } from '@ionic/react';
+import { Eye, EyeOff, Pencil } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useNavigation } from '../../hooks/use-navigation';
+import { useProfile } from '../../hooks/use-queries';
+import { useOnResume } from '../../hooks/use-view';
+import { formatCalendarDate } from '../../lib/display/time';
+import { ActionRow, Fact, Group } from '../../ui/Group';
+import { LoadFailure } from '../../ui/LoadFailure';
+import { Loading } from '../../ui/Spinner';
+
+const MASK = (
+  <span role="img" aria-label="Hidden">
+    ••••••••
+  </span>
+);
+
+export function ProfileSummary({ editable }: { editable: boolean }): ReactNode {
+  const { open } = useNavigation();
+  const { data: profile, error, isPending, refetch } = useProfile();
+  const [revealed, setRevealed] = useState(false);
+  useIonViewWillLeave(() => setRevealed(false));
+  useOnResume(() => setRevealed(false));
+
+  return (
+    <Group title="Profile">
+      {isPending && <Loading>Loading your profile…</Loading>}
+      {error && !profile && <LoadFailure what="Your profile" error={error} onRetry={refetch} />}
+      {profile && (
+        <>
+          <Fact label="Name">{profile.fullName}</Fact>
+          <Fact label="Date of birth">{formatCalendarDate(profile.birthDate)}</Fact>
+          <Fact label="Phone">{profile.phone}</Fact>
+          <Fact label="National ID">{revealed ? profile.nationalId : MASK}</Fact>
+          <Fact label="Licence number">{revealed ? profile.licenceNumber : MASK}</Fact>
+          <Fact label="Licence expiry">{formatCalendarDate(profile.licenceExpiry)}</Fact>
+          <ActionRow icon={revealed ? EyeOff : Eye} onClick={() => setRevealed(!revealed)}>
+            {revealed ? 'Hide numbers' : 'Show numbers'}
+          </ActionRow>
+        </>
+      )}
+      {editable && profile !== undefined && (
+        <ActionRow icon={Pencil} onClick={() => open('profile')}>
+          {profile ? 'Edit profile' : 'Complete your profile'}
+        </ActionRow>
+      )}
+    </Group>
+  );
+}

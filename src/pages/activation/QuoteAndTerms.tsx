@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTerms } from '../../hooks/use-queries';
+import type { Quote } from '../../lib/contract/session';
+import { AUTO_OFF_HOURS, formatAmount } from '../../lib/display/words';
+import { Disclosure } from '../../ui/Disclosure';
+import { Checkbox } from '../../ui/Field';
+import { Fact, Group } from '../../ui/Group';
+import { LoadFailure } from '../../ui/LoadFailure';
+import { Loading } from '../../ui/Spinner';
+import { TermsList } from '../../ui/TermsList';
+
+interface Props {
+  quote: Quote;
+  agreed: boolean;
+  locked: boolean;
+  onAgree: (agreed: boolean) => void;
+}
+
+export function QuoteAndTerms({ quote, agreed, locked, onAgree }: Props): ReactNode {
+  const terms = useTerms(quote.termsVersion);
+  return (
+    <>
+      <Group
+        title="Rate"
+        note={`Each hour or part of one is billed. Cover switches itself off after ${AUTO_OFF_HOURS} hours.`}
+      >
+        <Fact label="Hourly rate" strong>
+          {formatAmount(quote.hourlyRate, quote.currency)}
+        </Fact>
+        <Fact label="Daily cap">{formatAmount(quote.dailyCap, quote.currency)}</Fact>
+      </Group>
+      {terms.error && <LoadFailure what="The terms" error={terms.error} onRetry={terms.refetch} />}
+      <Group title="Terms">
+        {terms.isPending && <Loading>Loading the terms…</Loading>}
+        {terms.data && (
+          <>
+            <TermsList {...terms.data} />
+            <Disclosure label="Read the full terms">{terms.data.text}</Disclosure>
+          </>
+        )}
+        <Checkbox
+          checked={agreed}
+          disabled={locked || !terms.data}
+          onChange={({ target }) => onAgree(target.checked)}
+        >
+          I accept the terms and this rate
+        </Checkbox>
+      </Group>
+    </>
+  );
+}

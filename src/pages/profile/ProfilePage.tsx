@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useNavigation } from '../../hooks/use-navigation';
+import { useProfileForm } from '../../hooks/use-profile-form';
+import { useProfile } from '../../hooks/use-queries';
+import { useToast } from '../../hooks/use-toast';
+import type { Profile } from '../../lib/contract/account';
+import { Button } from '../../ui/Button';
+import { LoadFailure } from '../../ui/LoadFailure';
+import { Screen } from '../../ui/Screen';
+import { Loading } from '../../ui/Spinner';
+import { Lead } from '../../ui/Text';
+import { FormScreen } from '../shared/FormScreen';
+import { ProfileForm } from './ProfileForm';
+
+const TITLE = 'Edit profile';
+
+/** Onboarding moves on by itself once Home shows the profile. */
+export function ProfileStep({ onSkip }: { onSkip: () => void }): ReactNode {
+  const kept = useProfileForm(null, () => undefined);
+  return (
+    <Screen title="Profile setup" action={<Button onClick={onSkip}>Later</Button>}>
+      <Lead>Step 1 of 2. The insurer needs to know who it is covering.</Lead>
+      <ProfileForm kept={kept} submitLabel="Save and continue" />
+    </Screen>
+  );
+}
+
+function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
+  const { back } = useNavigation();
+  const toast = useToast();
+  const kept = useProfileForm(profile, () => {
+    toast('Profile saved');
+    back();
+  });
+  return (
+    <FormScreen
+      title={TITLE}
+      dirty={kept.form.formState.isDirty}
+      onDiscard={kept.discard}
+      onBack={back}
+    >
+      <ProfileForm kept={kept} submitLabel="Save" />
+    </FormScreen>
+  );
+}
+
+export function ProfilePage(): ReactNode {
+  const { back } = useNavigation();
+  const { data, error, refetch } = useProfile();
+  if (data !== undefined) return <EditProfile profile={data} />;
+  return (
+    <Screen title={TITLE} onBack={back}>
+      {error ? (
+        <LoadFailure what="Your profile" error={error} onRetry={refetch} />
+      ) : (
+        <Loading>Loading your profile…</Loading>
+      )}
+    </Screen>
+  );
+}

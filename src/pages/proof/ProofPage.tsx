@@ -1,0 +1,77 @@
+import { Phone } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useDisplayedCover, useHome, useVehicle } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import type { Vehicle } from '../../lib/contract/vehicle';
+import { formatDateTime } from '../../lib/display/time';
+import { AUTO_OFF_HOURS, vehicleName } from '../../lib/display/words';
+import { AUTO_OFF_AFTER_MS, referenceOf } from '../../lib/domain/session';
+import { CallButton } from '../../ui/Button';
+import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
+import { Fact, Group } from '../../ui/Group';
+import { Screen } from '../../ui/Screen';
+import { TermsList } from '../../ui/TermsList';
+import { VehicleHeading } from '../../ui/VehicleHeading';
+import { EndingNotice } from '../shared/EndingNotice';
+import { VehicleGone } from '../shared/VehicleGone';
+
+function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { insurer, terms } = useHome();
+  const { shown, nowMs } = useDisplayedCover(vehicle);
+  const on = shown.state === 'on' ? shown : null;
+  // What is insured is the vehicle as it was when cover started.
+  const insured = on?.session ?? vehicle;
+  const summary = terms.find(({ version }) => version === on?.session.termsVersion);
+  const name = vehicleName(insured);
+
+  return (
+    <>
+      <CoverPanel
+        state={shown.state}
+        label={name}
+        heading={<VehicleHeading type={vehicle.type} name={name} plate={insured.plate} />}
+      >
+        <PanelDetails>
+          {on && <p>Last confirmed {formatDateTime(on.confirmedAtMs)}</p>}
+          {shown.state === 'ending' && <EndingNotice ending={shown} nowMs={nowMs} />}
+          {shown.state === 'off' && (
+            <p>Cover is off for this vehicle. Past trips are in History.</p>
+          )}
+        </PanelDetails>
+      </CoverPanel>
+      {insurer.claimsPhone && (
+        <CallButton phone={insurer.claimsPhone}>
+          <Phone />
+          <span>
+            Call claims: <bdi dir="ltr">{insurer.claimsPhone}</bdi>
+          </span>
+        </CallButton>
+      )}
+      {on && (
+        <Group note={`Cover ends when it is switched off, or after ${AUTO_OFF_HOURS} hours.`}>
+          <Fact label="Holder">{on.session.holderName}</Fact>
+          <Fact label="Insurer">{insurer.name}</Fact>
+          <Fact label="Reference">{referenceOf(on.session.id)}</Fact>
+          <Fact label="Frame number">{on.session.vin}</Fact>
+          <Fact label="Started">{formatDateTime(on.startedAtMs)}</Fact>
+          <Fact label="Latest end">{formatDateTime(on.startedAtMs + AUTO_OFF_AFTER_MS)}</Fact>
+        </Group>
+      )}
+      {summary && (
+        <Group title="What the cover includes" note={`Terms version ${summary.version}`}>
+          <TermsList {...summary} />
+        </Group>
+      )}
+    </>
+  );
+}
+
+/** Drawn from the stored Home alone, so it needs no signal. */
+export function ProofPage({ id }: { id: string }): ReactNode {
+  const vehicle = useVehicle(id);
+  return (
+    <Screen title="Proof of cover" onBack={useNavigation().back}>
+      {vehicle ? <Proof vehicle={vehicle} /> : <VehicleGone />}
+    </Screen>
+  );
+}

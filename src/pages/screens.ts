@@ -1,0 +1,47 @@
+import type { FunctionComponent } from 'react';
+import { onDemand } from '../ui/on-demand';
+import { UnavailablePage, UnavailableSheet } from './launch/Unavailable';
+
+// Home, the proof of cover and all that switches off are in the first chunk, to work with no signal.
+
+const preloads: (() => unknown)[] = [];
+
+function screen<Props extends object>(
+  load: () => Promise<FunctionComponent<Props>>,
+  Unavailable: FunctionComponent<Props> = UnavailablePage,
+): FunctionComponent<Props> {
+  const part = onDemand(load, Unavailable);
+  preloads.push(part.preload);
+  return part;
+}
+
+export function preloadScreens(): void {
+  for (const preload of preloads) preload();
+}
+
+export const ActivationSheet = screen(
+  async () => (await import('./activation/ActivationSheet')).ActivationSheet,
+  UnavailableSheet,
+);
+export const ReceiptPage = screen(async () => (await import('./receipt/ReceiptPage')).ReceiptPage);
+export const SignInPage = screen(async () => (await import('./sign-in/SignInPage')).SignInPage);
+export const VehiclesPage = screen(
+  async () => (await import('./vehicles/VehiclesPage')).VehiclesPage,
+);
+export const VehiclePage = screen(async () => (await import('./vehicle/VehiclePage')).VehiclePage);
+export const VehicleFormPage = screen(
+  async () => (await import('./vehicle-form/VehicleFormPage')).VehicleFormPage,
+);
+export const HistoryPage = screen(async () => (await import('./history/HistoryPage')).HistoryPage);
+export const AccountPage = screen(async () => (await import('./account/AccountPage')).AccountPage);
+export const DeletionPage = screen(
+  async () => (await import('./account/DeletionPage')).DeletionPage,
+);
+export const ProfilePage = screen(async () => (await import('./profile/ProfilePage')).ProfilePage);
+export const ProfileStep = screen(async () => (await import('./profile/ProfilePage')).ProfileStep);
+export const AddCardPage = screen(async () => (await import('./card/AddCardPage')).AddCardPage);
+export const AddCardStep = screen(async () => (await import('./card/AddCardPage')).AddCardStep);
+export const BrowserCardPage = onDemand(
+  async () => (await import('./card/BrowserCardPage')).BrowserCardPage,
+  UnavailablePage,
+);

@@ -1,0 +1,21 @@
+import { WifiOff } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useCoverState, useHome, useNow } from '../../hooks/use-cover';
+import { formatWhen } from '../../lib/display/time';
+import { Notice } from '../../ui/Notice';
+
+/** Says that a screen drawn from the stored Home may be out of date. */
+export function StaleNotice(): ReactNode {
+  const failure = useCoverState((state) => state.failure?.code);
+  const { asOf } = useHome();
+  const nowMs = useNow();
+  return (
+    failure && (
+      <Notice
+        tone="waiting"
+        icon={WifiOff}
+        title={`${failure === 'offline' ? 'No connection' : 'The service is not answering'}. Updated ${formatWhen(Date.parse(asOf), nowMs)}.`}
+      />
+    )
+  );
+}

@@ -1,0 +1,55 @@
+import { Camera, ImageUp } from 'lucide-react';
+import { useId, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useDocumentPhoto } from '../../hooks/use-document-photo';
+import type { VehicleSubmission, VehicleValues } from '../../lib/forms/vehicle-form';
+import { FieldError } from '../../ui/Field';
+import { ActionRow, Group } from '../../ui/Group';
+import { Spinner } from '../../ui/Spinner';
+import { DocumentPhoto, StoredDocument } from '../shared/StoredDocument';
+import styles from './VehicleForm.module.css';
+
+interface Props {
+  control: Control<VehicleValues, unknown, VehicleSubmission>;
+  storedUrl?: string;
+}
+
+export function RegistrationField({ control, storedUrl }: Props): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'registrationPhoto' });
+  const photo = useDocumentPhoto(onChange);
+  const errorId = useId();
+  const error = photo.problem ?? fieldState.error?.message;
+
+  return (
+    <Group title="Registration document" note="Lay it flat, with all of its text readable.">
+      {value ? <DocumentPhoto jpeg={value} /> : storedUrl && <StoredDocument url={storedUrl} />}
+      {photo.take && (
+        <ActionRow icon={Camera} onClick={photo.take}>
+          Take a photo
+        </ActionRow>
+      )}
+      <div className={styles.upload}>
+        <label>
+          {photo.preparing ? <Spinner /> : <ImageUp />}
+          {value || storedUrl ? 'Replace registration photo' : 'Choose registration photo'}
+          <input
+            ref={ref}
+            type="file"
+            accept="image/*"
+            aria-describedby={error && errorId}
+            onChange={({ target }) => {
+              const file = target.files?.[0];
+              if (file) photo.choose(file);
+              // Or choosing the same file again would do nothing.
+              target.value = '';
+            }}
+          />
+        </label>
+        <FieldError id={errorId}>{error}</FieldError>
+      </div>
+    </Group>
+  );
+}

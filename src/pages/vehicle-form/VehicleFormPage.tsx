@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useVehicle } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import { Screen } from '../../ui/Screen';
+import { VehicleGone } from '../shared/VehicleGone';
+import { VehicleForm } from './VehicleForm';
+
+/** Adds a vehicle when `id` is empty. */
+export function VehicleFormPage({ id }: { id: string }): ReactNode {
+  const vehicle = useVehicle(id);
+  const { back } = useNavigation();
+  return id && !vehicle ? (
+    <Screen title="Edit vehicle" onBack={back}>
+      <VehicleGone />
+    </Screen>
+  ) : (
+    <VehicleForm vehicle={vehicle ?? null} />
+  );
+}

@@ -1,0 +1,83 @@
+import { createContext } from 'react';
+import { createApi, type Api } from '../lib/api/api';
+import { xhrTransport } from '../lib/api/xhr-transport';
+import type { DeletionRequest } from '../lib/contract/account';
+import type { AppConfig } from '../lib/contract/app-config';
+import { createCover, type Cover } from '../lib/cover/cover';
+import { createServerClock, type ServerClock } from '../lib/cover/server-clock';
+import { clearDraft } from '../lib/platform/photo-draft';
+import { queueStore } from '../lib/platform/queue-store';
+import { secureStore } from '../lib/platform/secure-store';
+import { serverUrl } from '../lib/platform/server-url';
+import { createSignIn } from '../lib/platform/sign-in';
+
+export type SignOutReason =
+  { kind: 'chosen' | 'forced' } | { kind: 'deletion'; request: DeletionRequest };
+
+export interface Services {
+  api: Api;
+  cover: Cover;
+  clock: ServerClock;
+  loadConfig: () => Promise<AppConfig>;
+  start: () => Promise<void>;
+  signIn: (customToken: string) => Promise<void>;
+  signOut: (reason: SignOutReason) => Promise<void>;
+  /** Why the last rider was signed out in this launch, for the sign-in screen to say. */
+  signOutReason: () => SignOutReason | null;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function createServices(): Services {
+  let config: Promise<AppConfig> | undefined;
+  let signOutReason: SignOutReason | null = null;
+
+  function loadConfig(): Promise<AppConfig> {
+    return (config ??= api.config().catch((error: unknown) => {
+      config = undefined;
+      throw error;
+    }));
+  }
+
+  async function signOut(reason: SignOutReason): Promise<void> {
+    signOutReason = reason;
+    const forgotten = cover.signOut(reason.kind === 'forced' ? 'forced' : 'chosen');
+    history.replaceState(null, '', '/');
+    await Promise.allSettled([forgotten, tokens.signOut(), clearDraft()]);
+  }
+
+  const device = { wallMs: () => Date.now(), monotonicMs: () => performance.now() };
+  const clock = createServerClock(device, queueStore);
+  const tokens = createSignIn({ store: secureStore, loadConfig, serverUrl });
+  const api = createApi({
+    serverUrl,
+    transport: xhrTransport,
+    tokens,
+    clock,
+    onUnauthorized() {
+      if (cover.getState().phase === 'signed_in') void signOut({ kind: 'forced' });
+    },
+  });
+  const newId = () => crypto.randomUUID();
+  const cover = createCover({ api, clock, queueStore, secureStore, newId });
+
+  return {
+    api,
+    cover,
+    clock,
+    loadConfig,
+    signOut,
+    signOutReason: () => signOutReason,
+    async start() {
+      await cover.start(tokens.restore());
+      if (cover.getState().phase === 'signed_out') void clearDraft();
+      await cover.sync();
+    },
+    async signIn(customToken) {
+      await tokens.signIn(customToken);
+      signOutReason = null;
+      cover.signIn();
+      void cover.sync();
+    },
+  };
+}

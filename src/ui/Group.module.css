@@ -1,0 +1,103 @@
+.title,
+.note {
+  padding: 0 var(--inset);
+  color: var(--secondary);
+  font-size: var(--note);
+}
+
+.title {
+  margin-bottom: 8px;
+  font-weight: 600;
+}
+
+:global(.md) .title {
+  color: var(--tint);
+  font-size: 0.875rem;
+}
+
+.note {
+  margin-top: 8px;
+}
+
+.rows {
+  overflow: hidden;
+  border-radius: var(--corner);
+  background: var(--surface);
+}
+
+.rows > * {
+  position: relative;
+}
+
+.rows > * + *::before {
+  content: '';
+  position: absolute;
+  inset: 0 0 auto var(--inset);
+  border-top: var(--hairline);
+}
+
+.rows :focus-visible {
+  outline-offset: -2px;
+}
+
+.cell {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+  padding: 12px var(--inset);
+}
+
+.row {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  width: 100%;
+  min-height: 48px;
+  padding: 12px var(--inset);
+  text-align: start;
+}
+
+button.row:active {
+  background: var(--pressed);
+}
+
+.fact {
+  flex-wrap: wrap;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 2px 16px;
+}
+
+.fact dt {
+  color: var(--secondary);
+}
+
+.fact dd {
+  font-variant-numeric: tabular-nums;
+}
+
+.strong,
+.strong dt {
+  color: var(--text);
+  font-weight: 600;
+}
+
+.content {
+  flex: 1;
+  min-width: 0;
+}
+
+.row .chevron {
+  width: 20px;
+  height: 20px;
+  margin-inline-end: -6px;
+  color: var(--outline);
+}
+
+.action {
+  color: var(--tint);
+}
+
+.destructive {
+  color: var(--problem);
+}

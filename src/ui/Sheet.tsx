@@ -1,0 +1,47 @@
+import { IonContent, IonModal } from '@ionic/react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { Button } from './Button';
+import styles from './Sheet.module.css';
+
+const BREAKPOINTS = [0, 1];
+
+interface Props {
+  title: string;
+  isOpen: boolean;
+  closeLabel: string;
+  footer: ReactNode;
+  /** Called once it has gone, however it was closed. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: Props): ReactNode {
+  const modal = useRef<HTMLIonModalElement>(null);
+  useLayoutEffect(() => {
+    const element = modal.current;
+    return () => void element?.dismiss();
+  }, []);
+
+  return (
+    <IonModal
+      ref={modal}
+      className={styles.sheet}
+      aria-label={title}
+      isOpen={isOpen}
+      breakpoints={BREAKPOINTS}
+      initialBreakpoint={1}
+      expandToScroll={false}
+      handle={false}
+      onDidDismiss={onClose}
+    >
+      <div className={styles.bar}>
+        <h1 className={styles.title}>{title}</h1>
+        <Button onClick={() => void modal.current?.dismiss()}>{closeLabel}</Button>
+      </div>
+      <IonContent role="region" aria-label={title}>
+        <div className={styles.body}>{children}</div>
+      </IonContent>
+      <div className={styles.footer}>{footer}</div>
+    </IonModal>
+  );
+}

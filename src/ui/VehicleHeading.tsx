@@ -1,0 +1,39 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import type { VehicleType } from '../lib/domain/vehicle';
+import { VehicleDrawing } from './VehicleDrawing';
+import styles from './VehicleHeading.module.css';
+
+export function Plate({ children }: { children: string }): ReactNode {
+  return <bdi className={styles.plate}>{children}</bdi>;
+}
+
+interface Props {
+  type: VehicleType;
+  name: string;
+  plate: string;
+  /** `row` is for inside a button, which may hold no heading. */
+  look?: 'card' | 'row' | 'hero';
+  /** Shown beside the plate. */
+  children?: ReactNode;
+}
+
+/** A vehicle's drawing, name and plate. */
+export function VehicleHeading({ type, name, plate, look = 'card', children }: Props): ReactNode {
+  const [Box, Name] = look === 'row' ? (['span', 'span'] as const) : (['div', 'h2'] as const);
+  return (
+    <Box className={clsx(styles.heading, styles[look])}>
+      <span className={styles.drawing}>
+        <VehicleDrawing type={type} />
+      </span>
+      <Box className={styles.words}>
+        <Name className={styles.name}>
+          <bdi>{name}</bdi>
+        </Name>{' '}
+        <span className={styles.marks}>
+          <Plate>{plate}</Plate> {children}
+        </span>
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,35 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+import { nativeBuild } from './scripts/native/vite-plugin.ts';
+import { splitIonic } from './scripts/split-ionic.ts';
+
+/** Lets the web app open with no network. A phone build carries its files with it. */
+const offlineWebApp = () =>
+  VitePWA({
+    // The app registers it, once the first screen is up.
+    injectRegister: false,
+    manifest: {
+      name: 'Pay Per Use Vehicle',
+      short_name: 'Pay Per Use',
+      description: 'Vehicle insurance that you switch on and off.',
+      theme_color: '#f2f2f7',
+      background_color: '#f2f2f7',
+      icons: [
+        { src: '/icon-192.png', sizes: '192x192', type: 'image/png' },
+        { src: '/icon-512.png', sizes: '512x512', type: 'image/png' },
+        { src: '/icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
+      ],
+    },
+    workbox: {
+      clientsClaim: true,
+      inlineWorkboxRuntime: true,
+      // The app's own screens and nothing else: the API, the sandbox and Firebase share its origin.
+      navigateFallbackAllowlist: [/^\/(home|vehicles|history|account)?([/?]|$)/],
+    },
+  });
+
+export default defineConfig(({ mode }) => ({
+  plugins: [react(), splitIonic(), nativeBuild(), mode !== 'native' && offlineWebApp()],
+  build: { outDir: 'dist/app', chunkSizeWarningLimit: 700 },
+}));
