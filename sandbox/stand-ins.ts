@@ -42,7 +42,7 @@ export async function startStandIns(
     return join(directory, name);
   }
 
-  const app = Fastify({
+  const app: FastifyInstance = Fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
   });
