@@ -4,7 +4,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Connection, Db } from './database';
 
-const POOL_SIZE = 16;
+export const POOL_SIZE = 16;
 const JOB_POOL_SIZE = 4;
 /** A request that cannot get a connection by then is told to try again, rather than left hanging. */
 const CONNECT_TIMEOUT_MS = 10_000;

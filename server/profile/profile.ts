@@ -15,7 +15,7 @@ type ProfileRow = typeof profiles.$inferSelect;
 
 const RESEAL_BATCH_SIZE = 500;
 
-function sealNumbers(
+export function sealNumbers(
   { keyring }: Pick<Context, 'keyring'>,
   userId: string,
   numbers: Pick<Profile, 'nationalId' | 'licenceNumber'>,
