@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import type { Logger } from 'pino';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Config } from '../server/config';
 import { API_PREFIX } from '../src/lib/contract/common';
 import { airwallexStandIn } from './airwallex/stand-in';
@@ -30,7 +29,7 @@ const randomHex = (): string => randomBytes(32).toString('hex');
 export async function startStandIns(
   directory: string,
   origin: string,
-  log: Logger,
+  log: FastifyBaseLogger,
 ): Promise<StandIns> {
   const secrets = openMemo(join(directory, 'secrets.json'), () => ({
     secret: randomHex(),
@@ -42,7 +41,7 @@ export async function startStandIns(
     return join(directory, name);
   }
 
-  const app: FastifyInstance = Fastify({
+  const app = Fastify({
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
   });
