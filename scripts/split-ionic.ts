@@ -30,46 +30,51 @@ function split(path: string): Map<string, string> {
   const { program } = parseSync(path, code);
   const text = (statements: Statement[]) =>
     statements.map(({ start, end }) => code.slice(start, end)).join('\n');
-  const from = (part: string) => `from ${JSON.stringify(`${path}?part=${part}`)};`;
 
   const imports = program.body.filter((node) => node.type === 'ImportDeclaration');
   const exports = program.body.filter((node) => node.type === 'ExportNamedDeclaration');
   const body = program.body
     .filter(({ type }) => type !== 'ImportDeclaration' && type !== 'ExportNamedDeclaration')
     .map((node) => ({ node, name: declaredBy(node), uses: namesIn(program, node) }));
-  const leaves = body.filter(
-    (own) => own.name && !body.some((other) => other !== own && other.uses.has(own.name ?? '')),
-  );
-  const shared = body.filter((statement) => !leaves.includes(statement));
-  const sharedNames = shared.flatMap(({ name }) => name ?? []).join(', ');
-  const importShared = `import { ${sharedNames} } ${from(SHARED)}`;
 
+  // Last first, so that what only one part uses can follow it there.
+  const partOf = new Map<(typeof body)[number], string>();
+  let following = SHARED;
+  for (const own of body.toReversed()) {
+    const users = body.filter((other) => other !== own && other.uses.has(own.name ?? ''));
+    const [part = own.name, ...others] = new Set(users.map((user) => partOf.get(user) ?? SHARED));
+    // A bare statement belongs to what follows it. One defines a dummy <ion-tabs> if it runs early.
+    if (part) following = others.length === 0 ? part : SHARED;
+    partOf.set(own, following);
+  }
+
+  const members = (part: string) => body.filter((own) => partOf.get(own) === part);
+  const names = (part: string) =>
+    `{ ${members(part)
+      .flatMap(({ name }) => name ?? [])
+      .join(', ')} }`;
+  const importOf = (part: string) =>
+    `import ${names(part)} from ${JSON.stringify(`${path}?part=${part}`)};`;
+  function codeOf(part: string): string {
+    const own = members(part);
+    const needed = imports.filter(({ specifiers }) =>
+      specifiers.some(({ local }) => own.some(({ uses }) => uses.has(local.name))),
+    );
+    const statements = text([...needed, ...own.map(({ node }) => node)]);
+    return `${part === SHARED ? '' : importOf(SHARED)}\n${statements}\nexport ${names(part)};`;
+  }
+
+  const parts = [...new Set(partOf.values())];
   return new Map([
-    [
-      '',
-      [
-        importShared,
-        ...leaves.map(({ name = '' }) => `import { ${name} } ${from(name)}`),
-        text(exports),
-      ].join('\n'),
-    ],
-    [
-      SHARED,
-      `${text([...imports, ...shared.map(({ node }) => node)])}\nexport { ${sharedNames} };`,
-    ],
-    ...leaves.map(({ name = '', node, uses }): [string, string] => {
-      const needed = imports.filter(({ specifiers }) =>
-        specifiers.some(({ local }) => uses.has(local.name)),
-      );
-      return [name, `${text(needed)}\n${importShared}\nexport ${text([node])}`];
-    }),
+    ['', [...parts.map(importOf), text(exports)].join('\n')],
+    ...parts.map((part) => [part, codeOf(part)] as const),
   ]);
 }
 
 /**
  * `@ionic/react` is one module, and a bundler puts a module in one chunk, so every component that
- * any screen uses would load with the first. This gives each declaration that no other depends on
- * a module of its own, which then follows the screens that import it.
+ * any screen uses would load with the first. This gives each component a module of its own, which
+ * then follows the screens that import it.
  */
 export function splitIonic(): Plugin {
   let parts: Map<string, string> | undefined;

@@ -5,11 +5,22 @@ import { useCoverState } from './hooks/use-cover';
 import { CARD_PAGE_PATH, readCardLink, type CardLink } from './lib/navigation/card-link';
 import { CrashPage } from './pages/launch/CrashPage';
 import { LaunchPage } from './pages/launch/LaunchPage';
-import { SignedIn } from './pages/launch/SignedIn';
 import { BrowserCardPage, SignInPage } from './pages/screens';
 import { CoverProvider } from './providers/CoverProvider';
 import { RiderProvider } from './providers/RiderProvider';
 import { ErrorBoundary } from './ui/ErrorBoundary';
+import { onDemand } from './ui/on-demand';
+
+function Crash(): ReactNode {
+  return (
+    <IonPage>
+      <CrashPage />
+    </IonPage>
+  );
+}
+
+// Signing in needs neither the router nor the tabs, and a signed-in rider needs no form.
+const SignedIn = onDemand(async () => (await import('./pages/launch/SignedIn')).SignedIn, Crash);
 
 /** Undefined on every other page. The link's secret is taken out of the browser's history at once. */
 function takeCardLink(): CardLink | null | undefined {
@@ -58,13 +69,7 @@ export function App(): ReactNode {
   return (
     <CoverProvider>
       <IonApp>
-        <ErrorBoundary
-          fallback={
-            <IonPage>
-              <CrashPage />
-            </IonPage>
-          }
-        >
+        <ErrorBoundary fallback={<Crash />}>
           <Root />
         </ErrorBoundary>
       </IonApp>

@@ -1,8 +1,9 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../lib/api/api';
 import type { ProfileInput } from '../lib/contract/profile-input';
 import type { VehicleSubmission } from '../lib/forms/vehicle-form';
 import { PROFILE_KEY } from './use-queries';
+import { useRiderQueries } from './use-rider-queries';
 import { useServices } from './use-services';
 
 type Change<Input> = UseMutationResult<unknown, Error, Input>;
@@ -10,15 +11,18 @@ type Change<Input> = UseMutationResult<unknown, Error, Input>;
 /** Home is fetched again whatever the outcome: a call with no reply may still have been made. */
 function useChange<Input>(call: (api: Api, input: Input) => Promise<unknown>): Change<Input> {
   const { api, cover } = useServices();
-  return useMutation({
-    mutationFn: (input: Input) => call(api, input),
-    onSuccess: () => cover.refresh(),
-    onError: () => void cover.refresh(),
-  });
+  return useMutation(
+    {
+      mutationFn: (input: Input) => call(api, input),
+      onSuccess: () => cover.refresh(),
+      onError: () => void cover.refresh(),
+    },
+    useRiderQueries(),
+  );
 }
 
 export function useSaveProfile(): Change<ProfileInput> {
-  const queries = useQueryClient();
+  const queries = useRiderQueries();
   return useChange(async (api, input) => {
     queries.setQueryData(PROFILE_KEY, await api.saveProfile(input));
   });

@@ -1,4 +1,4 @@
-import { use, useEffect, useState, type SubmitEvent } from 'react';
+import { useEffect, useState, type SubmitEvent } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import { toApiError } from '../lib/api/api-error';
 import type { Reading } from '../lib/forms/reading';
-import { FormDraftsContext } from '../providers/RiderProvider';
+import { useRiderMemory } from './use-rider-memory';
 
 interface Options<Values, Input> {
   /** What the typed text is remembered by, if the rider leaves without being asked. */
@@ -36,7 +36,7 @@ export function useKeptForm<Values extends FieldValues, Input>({
   save,
   onSaved,
 }: Options<Values, Input>): KeptForm<Values, Input> {
-  const drafts = use(FormDraftsContext);
+  const drafts = useRiderMemory().formDrafts;
   const [failure, setFailure] = useState<string | null>(null);
   const form = useForm<Values, unknown, Input>({
     defaultValues: initial as DefaultValues<Values>,

@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
@@ -13,6 +12,7 @@ import type { Session } from '../lib/contract/session';
 import { tripStatus, tripsVersion, type TripStatus } from '../lib/display/status';
 import { SECOND_MS } from '../lib/domain/time';
 import { useCoverState } from './use-cover';
+import { useRiderQueries } from './use-rider-queries';
 import { useServices } from './use-services';
 import { useIsShowing, useOnReturn } from './use-view';
 
@@ -40,17 +40,20 @@ export function useHistory(vehicleId: string | undefined): {
   refresh: () => Promise<unknown>;
 } {
   const { api } = useServices();
-  const queries = useQueryClient();
+  const queries = useRiderQueries();
   const queryKey = ['history', vehicleId, useCoverState(tripsVersion)];
-  const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => api.sessions({ vehicleId, cursor: pageParam, limit: PAGE_SIZE }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    // The old list stays up while a new trip is fetched, but never under another vehicle's name.
-    placeholderData: (previous, last) => (last?.queryKey[1] === vehicleId ? previous : undefined),
-    gcTime: 0,
-  });
+  const query = useInfiniteQuery(
+    {
+      queryKey,
+      queryFn: ({ pageParam }) => api.sessions({ vehicleId, cursor: pageParam, limit: PAGE_SIZE }),
+      initialPageParam: undefined as string | undefined,
+      getNextPageParam: (page) => page.nextCursor,
+      // The old list stays up while a new trip is fetched, but never under another vehicle's name.
+      placeholderData: (previous, last) => (last?.queryKey[1] === vehicleId ? previous : undefined),
+      gcTime: 0,
+    },
+    queries,
+  );
   useOnReturn(() => {
     if ((query.data?.pages.length ?? 0) <= MAX_PAGES_REFRESHED) void query.refetch();
   });
@@ -67,11 +70,14 @@ export function useHistory(vehicleId: string | undefined): {
 
 export function useRecentTrips(vehicleId: string): UseQueryResult<Page<Session>> {
   const { api } = useServices();
-  const query = useQuery({
-    queryKey: ['recent-trips', vehicleId, useCoverState(tripsVersion)],
-    queryFn: () => api.sessions({ vehicleId, limit: RECENT_TRIPS }),
-    placeholderData: keepPreviousData,
-  });
+  const query = useQuery(
+    {
+      queryKey: ['recent-trips', vehicleId, useCoverState(tripsVersion)],
+      queryFn: () => api.sessions({ vehicleId, limit: RECENT_TRIPS }),
+      placeholderData: keepPreviousData,
+    },
+    useRiderQueries(),
+  );
   useOnReturn(() => void query.refetch());
   return query;
 }
@@ -87,15 +93,18 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
       (session) => session.id === id,
     );
   });
-  const query = useQuery({
-    queryKey: ['trip', id],
-    queryFn: () => api.session(id),
-    gcTime: 0,
-    refetchInterval({ state: { data = held, dataUpdateCount } }) {
-      if (!showing || !data || isSettled(data)) return false;
-      return Math.min(FIRST_POLL_MS * Math.max(1, dataUpdateCount / 2), LONGEST_POLL_MS);
+  const query = useQuery(
+    {
+      queryKey: ['trip', id],
+      queryFn: () => api.session(id),
+      gcTime: 0,
+      refetchInterval({ state: { data = held, dataUpdateCount } }) {
+        if (!showing || !data || isSettled(data)) return false;
+        return Math.min(FIRST_POLL_MS * Math.max(1, dataUpdateCount / 2), LONGEST_POLL_MS);
+      },
     },
-  });
+    useRiderQueries(),
+  );
   useOnReturn(() => void query.refetch());
 
   const session = query.data ?? held;

@@ -2,7 +2,7 @@ import type { FunctionComponent } from 'react';
 import { onDemand } from '../ui/on-demand';
 import { UnavailablePage, UnavailableSheet } from './launch/Unavailable';
 
-// Home, the proof of cover and all that switches off are in the first chunk, to work with no signal.
+// Home, the proof of cover and all that switches off are not here: they load with the tabs.
 
 const preloads: (() => unknown)[] = [];
 

@@ -1,28 +1,27 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 
-/** Forms that were left unsaved, by name. */
-export const FormDraftsContext = createContext(new Map<string, unknown>());
+export interface RiderMemory {
+  /** Forms that were left unsaved, by name. */
+  formDrafts: Map<string, unknown>;
+  /** Made by the first screen that asks, so that Home does not wait for TanStack Query to load. */
+  queries: (create: () => QueryClient) => QueryClient;
+}
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    defaultOptions: {
-      // The browser's word on the network is only a hint, and screens refresh as they are entered.
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
-      mutations: { networkMode: 'always' },
-    },
-  });
+export const RiderContext = createContext<RiderMemory | null>(null);
+
+function createMemory(): RiderMemory & { clear: () => void } {
+  let client: QueryClient | undefined;
+  return {
+    formDrafts: new Map(),
+    queries: (create) => (client ??= create()),
+    clear: () => client?.clear(),
+  };
 }
 
 /** Holds what is in memory about one rider. It goes when they sign out and this unmounts. */
 export function RiderProvider({ children }: { children: ReactNode }): ReactNode {
-  const [queries] = useState(createQueryClient);
-  const [drafts] = useState(() => new Map<string, unknown>());
-  useEffect(() => () => queries.clear(), [queries]);
-
-  return (
-    <QueryClientProvider client={queries}>
-      <FormDraftsContext value={drafts}>{children}</FormDraftsContext>
-    </QueryClientProvider>
-  );
+  const [memory] = useState(createMemory);
+  useEffect(() => memory.clear, [memory]);
+  return <RiderContext value={memory}>{children}</RiderContext>;
 }

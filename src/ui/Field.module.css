@@ -9,16 +9,15 @@
 }
 
 .field:has(input:focus) {
-  box-shadow: inset 3px 0 var(--tint);
+  box-shadow: inset 0 -2px var(--tint);
 }
 
-.field:has(input:focus) > label {
+.field:not(.invalid):has(input:focus) > label {
   color: var(--tint);
 }
 
-.invalid,
 .invalid:has(input:focus) {
-  box-shadow: inset 3px 0 var(--problem);
+  box-shadow: inset 0 -2px var(--problem);
 }
 
 /* The input reaches up behind its label, so that the whole row takes a tap. */

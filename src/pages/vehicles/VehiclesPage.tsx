@@ -36,7 +36,7 @@ export function VehiclesPage(): ReactNode {
       {deletionRequest && <DeletionNotice request={deletionRequest} />}
       {vehicles.length === 0 ? (
         <EmptyState title="No vehicles yet" action={add('filled')}>
-          We cover high-end motorcycles and classic cars. Have the registration document to hand.
+          We cover high-end motorcycles and classic cars. Add one with its registration document.
         </EmptyState>
       ) : (
         <Group>
