@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, SERVER_TIME_HEADER } from '../src/lib/contract/common';
 import { riderAuthenticator } from './auth/authenticate';
@@ -75,8 +75,9 @@ export async function buildApp(
   draining: AbortSignal,
 ): Promise<FastifyInstance> {
   const { mode, tls, trustedProxies } = ctx.config;
+  const loggerInstance: FastifyBaseLogger = ctx.log;
   const app: FastifyInstance = Fastify({
-    loggerInstance: ctx.log,
+    loggerInstance,
     // Fastify's own lines hold the query string and the client's address.
     logController: new LogController({ disableRequestLogging: true }),
     https: tls ?? null,
