@@ -1,5 +1,5 @@
-import { useIonViewWillEnter, useIonViewWillLeave } from '@ionic/react';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useLocation, useResolvedPath } from 'react-router-dom';
 import { onResume } from '../lib/platform/lifecycle';
 
 export function useOnResume(listener: () => void): void {
@@ -7,29 +7,24 @@ export function useOnResume(listener: () => void): void {
   useEffect(() => onResume(() => resumed()), []);
 }
 
-/** Ionic keeps a screen mounted after the rider has left it. */
+/**
+ * Ionic keeps a screen mounted after the rider has left it. This goes by the address, since Ionic's
+ * own view events can be skipped when a tab is tapped during a transition.
+ */
 export function useIsShowing(): boolean {
-  const [showing, setShowing] = useState(true);
-  useIonViewWillEnter(() => setShowing(true));
-  useIonViewWillLeave(() => setShowing(false));
-  return showing;
+  return useResolvedPath('.').pathname === useLocation().pathname;
 }
 
 /** Called when the rider comes back to this screen, from another one or from another app. */
 export function useOnReturn(listener: () => void): void {
-  const latest = useRef(listener);
-  const hasLeft = useRef(false);
-  useLayoutEffect(() => {
-    latest.current = listener;
-  });
-  useIonViewWillLeave(() => {
-    hasLeft.current = true;
-  });
-  useIonViewWillEnter(() => {
-    if (hasLeft.current) latest.current();
-    hasLeft.current = false;
-  });
+  const showing = useIsShowing();
+  const wasShowing = useRef(showing);
+  const returned = useEffectEvent(listener);
+  useEffect(() => {
+    if (showing && !wasShowing.current) returned();
+    wasShowing.current = showing;
+  }, [showing]);
   useOnResume(() => {
-    if (!hasLeft.current) listener();
+    if (showing) listener();
   });
 }

@@ -1,9 +1,8 @@
-import { useIonViewWillLeave } from '@ionic/react';
 import { Eye, EyeOff, Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useProfile } from '../../hooks/use-queries';
-import { useOnResume } from '../../hooks/use-view';
+import { useOnReturn } from '../../hooks/use-view';
 import { formatCalendarDate } from '../../lib/display/time';
 import { ActionRow, Fact, Group } from '../../ui/Group';
 import { LoadFailure } from '../../ui/LoadFailure';
@@ -19,8 +18,7 @@ export function ProfileSummary({ editable }: { editable: boolean }): ReactNode {
   const { open } = useNavigation();
   const { data: profile, error, isPending, refetch } = useProfile();
   const [revealed, setRevealed] = useState(false);
-  useIonViewWillLeave(() => setRevealed(false));
-  useOnResume(() => setRevealed(false));
+  useOnReturn(() => setRevealed(false));
 
   return (
     <Group title="Profile">
