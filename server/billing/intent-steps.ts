@@ -81,9 +81,10 @@ async function findLiveIntent(
   return live.find(({ state }) => state !== 'open') ?? live[0];
 }
 
-export const createIntent: Step = async (ctx, charge, unsent) => {
+export const createIntent: Step = async (ctx, charge) => {
   const { sessionId, requestId, requestMinor, currency } = charge;
-  const earlier = unsent ? undefined : await findLiveIntent(ctx, sessionId);
+  // Even a first request looks: a database restored from a backup has forgotten what it charged.
+  const earlier = await findLiveIntent(ctx, sessionId);
   if (earlier) return adopt(ctx, earlier);
 
   // Starting over is safe: should the request still arrive, its intent is never confirmed.

@@ -16,13 +16,13 @@ import { oldestUnsettledAt } from './unsettled';
 
 useBillingWorld();
 
-test('a trip is charged once, in two calls, and the rider gets a receipt', async () => {
+test('a trip is charged once, in three calls, and the rider gets a receipt', async () => {
   const trip = await startTrip();
   const calls = mishaps();
   await trip.finish();
 
   expect(trip.moved()).toEqual(['charge 5.00']);
-  expect(calls.map(({ name }) => name)).toEqual(['createIntent', 'confirmIntent']);
+  expect(calls.map(({ name }) => name)).toEqual(['listIntents', 'createIntent', 'confirmIntent']);
   expect((await trip.rider.get(`/sessions/${trip.id}`)).body).toMatchObject({
     chargeStatus: 'paid',
     chargeId: world.airwallex.intentsOf(trip.id)[0].id,

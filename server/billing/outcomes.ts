@@ -37,6 +37,9 @@ export async function recordPaid(
   if (cardId && cardId === retryCardId && !(await hasDeclinedCharge(tx, userId))) {
     await markCard(tx, cardId, 'valid');
   }
+  if (capturedMinor < charge.dueMinor) {
+    ctx.log.error({ sessionId, intentId }, 'A trip had already been charged for less');
+  }
   const detail = { intentId };
   await note(ctx, tx, charge, { subject: 'charge', event: 'paid', minor: capturedMinor, detail });
   if (charge.dueMinor > 0) await ctx.jobs.enqueue(tx, 'rider-mail', { kind: 'receipt', sessionId });

@@ -69,8 +69,8 @@ async function findRefund(ctx: Context, charge: ChargeRow): Promise<ProcessorRef
 }
 
 /** Part of a payment can be refunded twice, so a refund's request id is never replaced unanswered. */
-export const createRefund: Step = async (ctx, charge, unsent) => {
-  const earlier = unsent ? undefined : await findRefund(ctx, charge);
+export const createRefund: Step = async (ctx, charge) => {
+  const earlier = await findRefund(ctx, charge);
   if (earlier) return toRefunded(ctx, earlier);
   try {
     const refund = await ctx.processor.createRefund({

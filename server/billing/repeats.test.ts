@@ -1,6 +1,8 @@
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import {
   answerWith,
+  errorsAbout,
   HOUR_S,
   loseReply,
   loseRequest,
@@ -11,6 +13,7 @@ import {
   world,
 } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { charges } from '../db/schema/billing';
 import { settleCharge } from './settle';
 
 useBillingWorld();
@@ -66,10 +69,9 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
     mishaps(
       ['createIntent', loseReply],
       ['createRefund', loseReply],
-      ...['listIntents', 'listIntents', 'listRefunds', 'listRefunds'].map((name) => [
-        name,
-        emptyList,
-      ]),
+      ...['listIntents', 'listRefunds']
+        .flatMap((name) => [name, name, name])
+        .map((name) => [name, emptyList]),
     );
     await finish();
     for (let round = 0; round < 2; round += 1) await world.advance(HOUR_S);
@@ -118,6 +120,23 @@ test.each([
   expect(trip.moved()).toEqual(['charge 5.00']);
 });
 
+test('a database restored from before a charge or a refund repeats neither', async () => {
+  const trip = await startTrip();
+  const forget = () => world.ctx.db.delete(charges).where(eq(charges.sessionId, trip.id));
+  await trip.finish();
+  await forget();
+  await trip.lowerTo('180.00');
+  await world.advance(0);
+  expect(errorsAbout(trip)).toEqual(['A trip had already been charged for less']);
+
+  for (let restore = 0; restore < 2; restore += 1) {
+    await forget();
+    await trip.lowerTo('4.00');
+    await world.advance(0);
+    expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  }
+});
+
 test('an old decline that a lagging list shows is not held against the new card', async () => {
   const trip = await startTrip();
   await world.faults({ payments: 'decline' });
@@ -128,7 +147,7 @@ test('an old decline that a lagging list shows is not held against the new card'
     Promise.resolve({ status: 200, body: { has_more: false, items: [stale] } });
   const setup = await succeeded(trip.rider.post('/card-setups', {}));
   await world.airwallex.confirmCardSetup(setup.intentId, setup.clientSecret);
-  mishaps(['createIntent', loseRequest], ['listIntents', staleList]);
+  mishaps(['createIntent', loseRequest], ['listIntents', staleList], ['listIntents', staleList]);
   await trip.rider.post(`/card-setups/${setup.id}/complete`, {});
   await world.advance(0);
   await world.advance(HOUR_S);

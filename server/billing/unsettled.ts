@@ -25,6 +25,12 @@ export function hasUnsettledCharges(db: Db, userId: string): Promise<boolean> {
   return anyCharge(db, and(eq(charges.userId, userId), isNotNull(charges.checkAt)));
 }
 
+/** Money has still to be taken. A refund needs no card, and may be retried for ever. */
+export function needsCard(db: Db, userId: string): Promise<boolean> {
+  const uncaptured = and(isNotNull(charges.checkAt), eq(charges.capturedMinor, 0));
+  return anyCharge(db, and(eq(charges.userId, userId), uncaptured));
+}
+
 export async function oldestUnsettledAt(db: Db): Promise<Date | null> {
   const [row] = await db
     .select({ oldest: min(charges.unsettledSince) })
