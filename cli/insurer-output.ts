@@ -33,6 +33,7 @@ export async function report<Result>(
 
 const FLAGS: Record<ReviewedVehicle['flags'][number], string> = {
   frame_held_by_another_rider: 'another rider holds this make and frame number',
+  frame_was_suspended: 'a vehicle with this make and frame number was suspended',
   national_id_matches_debt: 'this national ID matches an unpaid debt',
 };
 

@@ -41,12 +41,18 @@ export function serverControls(
     return { now: now() };
   });
 
+  // Addresses whose set-up a fault has interrupted. Asking again finishes it.
+  const unfinished = new Set<string>();
   async function tokenFor(email: string): Promise<string> {
     const { ctx } = server();
     const [user] = await ctx.db.select().from(users).where(eq(users.email, email));
     // Minted here, since asking for a code each time would meet the limit on codes.
     const token = await exchangeCustomToken(services.origin, await grantSignIn(ctx, email));
-    return user ? token : onboardRider(services, email, token);
+    if (user && !unfinished.has(email)) return token;
+    unfinished.add(email);
+    await onboardRider(services, email, token);
+    unfinished.delete(email);
+    return token;
   }
   // Callers who ask for one new address at once all wait until it has its profile and card.
   const underWay = new Map<string, Promise<string>>();

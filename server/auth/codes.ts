@@ -4,9 +4,9 @@ import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { counters, signInCodes } from '../db/schema/sign-in';
 import { networkDigest, spend } from '../http/rate-limit';
-import type { Mail } from '../mail/mailer';
+import { isRefusedForGood, type Mail } from '../mail/mailer';
 import { refuseOutage } from '../outage';
-import { Refusal } from '../refusal';
+import { Refusal, refuseIssues } from '../refusal';
 import { addressDigest } from './forget-address';
 import { grantSignIn } from './grant';
 import { judgeGuess } from './guesses';
@@ -36,6 +36,11 @@ export async function sendCode(ctx: Context, email: string): Promise<void> {
 
   // Mailed before it is stored: an outage costs neither the earlier code nor the allowance.
   await ctx.mailer.send(codeMail(email, code)).catch(async (err: unknown) => {
+    if (isRefusedForGood(err)) {
+      refuseIssues([
+        { field: 'email', message: 'Mail cannot be delivered there. Check the address.' },
+      ]);
+    }
     await ctx.db
       .update(counters)
       .set({ count: sql`${counters.count} - 1` })

@@ -168,6 +168,16 @@ test('a mail outage is a 503 that costs neither the earlier code nor the allowan
   expect((await ask(email)).status).toBe(200);
 });
 
+test('an address that the mail server refuses for good is the rider’s to correct', async () => {
+  const refused = Object.assign(new Error('No such user'), {
+    responseCode: 550,
+    command: 'RCPT TO',
+  });
+  vi.spyOn(world.ctx.mailer, 'send').mockRejectedValueOnce(refused);
+  const { status, body } = await ask('mistyped@example.com');
+  expect([status, body.errors[0].field]).toEqual([422, 'email']);
+});
+
 test('a Firebase outage is a 503 that leaves the code usable', async () => {
   const { email, code } = await mailedCode();
   vi.spyOn(world.ctx.identity, 'mintCustomToken').mockRejectedValueOnce(new Error('Down'));

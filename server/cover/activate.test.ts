@@ -162,7 +162,8 @@ test('history is paged newest first, and filters by vehicle', async () => {
     const { items, nextCursor } = await succeeded(rider.get(`/sessions?${query}`));
     return [items.map(({ id }) => id), nextCursor];
   };
-  expect(await list('vehicleId=&limit=3')).toEqual([ids.slice(0, 3), ids[2]]);
-  expect(await list(`limit=3&cursor=${ids[2]}`)).toEqual([[ids[3]], null]);
+  const [firstPage, cursor] = await list('vehicleId=&cursor=&limit=3');
+  expect(firstPage).toEqual(ids.slice(0, 3));
+  expect(await list(`limit=3&cursor=${cursor}`)).toEqual([[ids[3]], null]);
   expect(await list(`vehicleId=${other.id}`)).toEqual([[ids[2]], null]);
 });

@@ -58,6 +58,32 @@ describe('switching off', () => {
     expect((await untimed.tell('end')).billedHours).toBe(2);
   });
 
+  test.each([
+    ['0001-01-01T00:00:00Z', 1],
+    ['9999-12-31T23:59:59-05:00', 2],
+  ])('a phone that says %s still switches off', async (time, billedHours) => {
+    const trip = await startTrip();
+    await world.advance(1.5 * HOUR_S);
+    expect((await end(trip.rider, trip.id, time)).body).toMatchObject({
+      state: 'ended',
+      billedHours,
+    });
+  });
+
+  test.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'an empty %s body switches off',
+    async (type) => {
+      const trip = await startTrip();
+      const headers = { authorization: `Bearer ${trip.endToken}`, 'content-type': type };
+      await fetch(`${world.url}/api/v1/sessions/${trip.id}/end`, {
+        method: 'POST',
+        headers,
+        body: '',
+      });
+      expect((await trip.read()).state).toBe('ended');
+    },
+  );
+
   test('a time that cannot be read is refused by name, and ends nothing', async () => {
     const trip = await startTrip();
     const { status, body } = await end(trip.rider, trip.id, 'yesterday');

@@ -3,6 +3,7 @@ import type { Session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
+import type { Sequenced } from '../db/paging';
 import { charges } from '../db/schema/billing';
 import { sessions, type SessionRow } from '../db/schema/sessions';
 import { found } from '../refusal';
@@ -14,7 +15,7 @@ export async function findSessions(
   userId: string,
   where: SQL | undefined,
   limit: number,
-): Promise<Session[]> {
+): Promise<Sequenced<Session>[]> {
   const nowMs = ctx.clock.now();
   const rows = await ctx.db
     .select({ session: sessions, charge: charges })
@@ -23,7 +24,10 @@ export async function findSessions(
     .where(and(eq(sessions.userId, userId), where))
     .orderBy(desc(sessions.seq))
     .limit(limit);
-  return rows.map(({ session, charge }) => toSession(ctx, asOf(session, nowMs), charge));
+  return rows.map(({ session, charge }) => ({
+    ...toSession(ctx, asOf(session, nowMs), charge),
+    seq: session.seq,
+  }));
 }
 
 export async function findSession(ctx: Context, userId: string, id: string): Promise<Session> {

@@ -23,13 +23,13 @@ const activation = z.object({ id, vehicleId: id, ...quote.shape });
 const TIME_MESSAGE = 'Give a time in ISO 8601, such as 2027-05-01T09:30:00Z.';
 const off = z.nullish(
   z.object({
-    deviceEndedAt: z.nullish(
-      z.iso
-        .datetime({ offset: true, error: TIME_MESSAGE })
-        .check(z.refine((time) => time >= '1970', TIME_MESSAGE)),
-    ),
+    deviceEndedAt: z.nullish(z.iso.datetime({ offset: true, error: TIME_MESSAGE })),
   }),
 );
+
+/** No clock is wrong enough to stop an off, so a time that the database cannot hold is cut to fit. */
+const toStorable = (time: string): Date =>
+  new Date(Math.min(Math.max(Date.parse(time), 0), Date.UTC(9999, 0)));
 
 export function coverRoutes(api: Api, ctx: Context): void {
   api.post(
@@ -71,7 +71,7 @@ export function coverRoutes(api: Api, ctx: Context): void {
     async (request) => {
       const { params, body } = request;
       await endSession(ctx, riderId(request), params.id, {
-        deviceEndedAt: body?.deviceEndedAt ? new Date(body.deviceEndedAt) : null,
+        deviceEndedAt: body?.deviceEndedAt ? toStorable(body.deviceEndedAt) : null,
         receivedAt: new Date(ctx.clock.now()),
       });
       return findSession(ctx, riderId(request), params.id);
@@ -97,7 +97,7 @@ export function coverRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'The rider’s sessions, newest first',
         querystring: z.object({
-          vehicleId: z.optional(z.union([id, z.literal('')])),
+          vehicleId: z.optional(id),
           ...pageQuery,
         }),
         response: { 200: pageOf(session) },

@@ -37,17 +37,33 @@ test('the queue shows a vehicle with its holder until it is decided', async () =
   expect((await rider.get(`/vehicles/${vehicle.id}`)).body).toMatchObject(APPROVAL);
 });
 
-test('the queue is paged oldest first', async () => {
+test('the queue is paged oldest first, past a vehicle deleted meanwhile', async () => {
   const rider = await world.rider();
   const [first, second, third] = [
     await addVehicle(rider),
     await addVehicle(rider),
     await addVehicle(rider),
   ];
-  const page = async (cursor) =>
-    (await world.insurer.get(`/insurer/vehicles?status=pending&limit=1&cursor=${cursor}`)).body;
-  expect(await page(first.id)).toMatchObject({ items: [{ id: second.id }], nextCursor: second.id });
-  expect(await page(second.id)).toMatchObject({ items: [{ id: third.id }], nextCursor: null });
+  const page = async (query) =>
+    (await world.insurer.get(`/insurer/vehicles?status=pending&${query}`)).body;
+  const opening = await page(`limit=${(await page('limit=200')).items.length - 2}`);
+  expect(opening.items.at(-1).id).toBe(first.id);
+  await rider.delete(`/vehicles/${first.id}`);
+  expect(await page(`cursor=${opening.nextCursor}`)).toMatchObject({
+    items: [{ id: second.id }, { id: third.id }],
+    nextCursor: null,
+  });
+});
+
+test('a suspended vehicle that is deleted and added again is flagged', async () => {
+  const rider = await world.rider();
+  const vehicle = await approvedVehicle(world, rider);
+  await end(rider, (await activate(rider, vehicle)).body.id);
+  await decide(vehicle, { status: 'suspended', reason: 'Under review' });
+  await rider.delete(`/vehicles/${vehicle.id}`);
+  expect((await queued(await addVehicle(rider, { vin: vehicle.vin }))).flags).toEqual([
+    'frame_was_suspended',
+  ]);
 });
 
 test('the same make and frame number under another rider is flagged while both hold it', async () => {

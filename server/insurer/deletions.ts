@@ -3,6 +3,7 @@ import * as z from 'zod/mini';
 import { deletionRequest } from '../../src/lib/contract/account';
 import { instant } from '../../src/lib/contract/common';
 import type { Db } from '../db/database';
+import type { Sequenced } from '../db/paging';
 import { deletionRequests } from '../db/schema/privacy';
 import { toDeletionRequest } from '../privacy/deletion-view';
 
@@ -18,7 +19,7 @@ export async function readDeletions(
   db: Db,
   where: SQL | undefined,
   limit: number,
-): Promise<z.infer<typeof trackedDeletion>[]> {
+): Promise<Sequenced<z.infer<typeof trackedDeletion>>[]> {
   const rows = await db
     .select()
     .from(deletionRequests)
@@ -27,6 +28,7 @@ export async function readDeletions(
     .limit(limit);
   return rows.map((row) => ({
     ...toDeletionRequest(row),
+    seq: row.seq,
     erasedAt: row.erasedAt?.toISOString() ?? null,
     recordsKept: row.recordsKept,
   }));

@@ -4,14 +4,19 @@ import * as z from 'zod/mini';
 import { instant } from '../../src/lib/contract/common';
 import { vehicle } from '../../src/lib/contract/vehicle';
 import type { Context } from '../context';
+import type { Sequenced } from '../db/paging';
 import { charges } from '../db/schema/billing';
-import { profiles, users } from '../db/schema/riders';
+import { pastProfiles, profiles, users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import { readPolicy } from '../policy/policy';
 import { toVehicle } from '../vehicles/vehicle-view';
 import { holder, toHolder } from './holder';
 
-const FLAGS = ['frame_held_by_another_rider', 'national_id_matches_debt'] as const;
+const FLAGS = [
+  'frame_held_by_another_rider',
+  'frame_was_suspended',
+  'national_id_matches_debt',
+] as const;
 
 export const reviewedVehicle = z.object({
   ...vehicle.shape,
@@ -28,31 +33,31 @@ export async function readVehicles(
   ctx: Context,
   where: SQL | undefined,
   limit: number,
-): Promise<ReviewedVehicle[]> {
+): Promise<Sequenced<ReviewedVehicle>[]> {
   const twin = alias(vehicles, 'twin');
-  const debtor = alias(profiles, 'debtor');
-  const twins = ctx.db
-    .select({ id: twin.id })
-    .from(twin)
-    .where(
-      and(
-        eq(twin.frameKey, vehicles.frameKey),
-        ne(twin.userId, vehicles.userId),
-        isNull(twin.deletedAt),
-      ),
-    )
-    .limit(1);
-  const debts = ctx.db
-    .select({ id: charges.sessionId })
-    .from(debtor)
-    .innerJoin(charges, and(eq(charges.userId, debtor.userId), sql`${charges.isDebt}`))
-    .where(
-      and(
-        eq(debtor.nationalIdDigest, profiles.nationalIdDigest),
-        ne(debtor.userId, vehicles.userId),
-      ),
-    )
-    .limit(1);
+  const twins = (where: SQL | undefined) =>
+    ctx.db
+      .select({ id: twin.id })
+      .from(twin)
+      .where(and(eq(twin.frameKey, vehicles.frameKey), where))
+      .limit(1);
+  const heldByAnother = twins(and(ne(twin.userId, vehicles.userId), isNull(twin.deletedAt)));
+  // Deleted ones count, or adding a vehicle again would wipe its suspension.
+  const suspended = twins(and(ne(twin.id, vehicles.id), sql`${twin.status} = 'suspended'`));
+  const debtsOf = (table: typeof profiles | typeof pastProfiles) => {
+    const debtor = alias(table, 'debtor');
+    return ctx.db
+      .select({ id: charges.sessionId })
+      .from(debtor)
+      .innerJoin(charges, and(eq(charges.userId, debtor.userId), sql`${charges.isDebt}`))
+      .where(
+        and(
+          eq(debtor.nationalIdDigest, profiles.nationalIdDigest),
+          ne(debtor.userId, vehicles.userId),
+        ),
+      )
+      .limit(1);
+  };
 
   const policy = await readPolicy(ctx.db);
   const rows = await ctx.db
@@ -61,8 +66,9 @@ export async function readVehicles(
       profile: profiles,
       email: users.email,
       // Scalar subqueries are probed for each row, where EXISTS may be planned as a hash of the table.
-      frame_held_by_another_rider: sql<boolean>`${twins} is not null`,
-      national_id_matches_debt: sql<boolean>`${debts} is not null`,
+      frame_held_by_another_rider: sql<boolean>`${heldByAnother} is not null`,
+      frame_was_suspended: sql<boolean>`${suspended} is not null`,
+      national_id_matches_debt: sql<boolean>`coalesce(${debtsOf(profiles)}, ${debtsOf(pastProfiles)}) is not null`,
     })
     .from(vehicles)
     .innerJoin(users, eq(users.id, vehicles.userId))
@@ -73,6 +79,7 @@ export async function readVehicles(
 
   return rows.map((row) => ({
     ...toVehicle(row.vehicle, policy),
+    seq: row.vehicle.seq,
     submittedAt: row.vehicle.submittedAt.toISOString(),
     deletedAt: row.vehicle.deletedAt?.toISOString() ?? null,
     holder: toHolder(ctx, row.profile, row.email),

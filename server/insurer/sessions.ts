@@ -4,10 +4,12 @@ import { instant } from '../../src/lib/contract/common';
 import { session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import { asOf, toSession } from '../cover/session-view';
+import type { Sequenced } from '../db/paging';
 import { charges } from '../db/schema/billing';
 import { profiles, users } from '../db/schema/riders';
 import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
+import { pastProfileOf } from '../profile/past-profiles';
 import { holder, toHolder } from './holder';
 
 /** Without the `endToken`: only a rider may switch their cover off. */
@@ -21,10 +23,11 @@ export const insuredSession = z.object({
   abandonedAt: z.nullable(instant),
   late: z.boolean(),
 });
-type InsuredSession = z.infer<typeof insuredSession>;
+type InsuredSession = Sequenced<z.infer<typeof insuredSession>>;
 
 export const sessionRecord = z.object({
   ...insuredSession.shape,
+  /** As they were when the session started, with today's e-mail and phone. */
   holder: z.nullable(holder),
   transitions: z.array(
     z.object({
@@ -54,6 +57,7 @@ export async function readSessions(
     .limit(limit);
   return rows.map(({ row, charge }) => ({
     ...toSession(ctx, asOf(row, nowMs), charge),
+    seq: row.seq,
     endToken: undefined,
     registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
     seenAt: iso(row.seenAt),
@@ -78,6 +82,7 @@ export async function toSessionRecord(
     .from(users)
     .innerJoin(profiles, eq(profiles.userId, users.id))
     .where(eq(users.id, insured.userId));
+  const asStarted = await pastProfileOf(ctx.db, insured.userId, insured.seq);
   const history = await ctx.db
     .select()
     .from(transitions)
@@ -85,7 +90,7 @@ export async function toSessionRecord(
     .orderBy(transitions.seq);
   return {
     ...insured,
-    holder: rider ? toHolder(ctx, rider.profile, rider.email) : null,
+    holder: rider ? toHolder(ctx, { ...rider.profile, ...asStarted }, rider.email) : null,
     transitions: history.map((transition) => ({ ...transition, at: transition.at.toISOString() })),
   };
 }

@@ -7,14 +7,9 @@ import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
 import type { Handlers } from '../jobs/jobs';
 import { deletionLetter } from './deletion-letter';
+import { isRefusedForGood } from './mailer';
 import { TRIP_LETTERS } from './trip-letters';
 import type { Letter } from './wording';
-
-/** A 5xx to the recipient or the message. One to our sign-in or sender is the operator's to mend. */
-function isRefusedForGood(error: unknown): boolean {
-  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
-  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
-}
 
 export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'deletion-mail'> {
   /** An erased rider has no address. */

@@ -48,6 +48,7 @@ async function storedPhotos(urls: string[]): Promise<string[]> {
 /** A rider whose every value is their own, with a vehicle that was never covered. */
 async function markedRider() {
   const rider = await world.rider();
+  await world.signIn(rider.email);
   const { db } = world.ctx;
   const profile = {
     fullName: serial('Test Rider '),

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { forgetAddress } from '../auth/forget-address';
 import { forgetCards } from '../billing/forget-cards';
-import { hasUnsettledCharges } from '../billing/unsettled';
+import { hasUnsettledCharges, needsCard } from '../billing/unsettled';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
@@ -15,7 +15,7 @@ import { hasSessions, keepOnlyEvidence } from './records';
 function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
   return ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
-    if (await hasUnsettledCharges(tx, userId)) return null;
+    if (await needsCard(tx, userId)) return null;
     const user = found((await tx.select().from(users).where(eq(users.id, userId)))[0]);
     if (user.email) await forgetAddress(ctx, tx, user.email);
     await tx
@@ -33,8 +33,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
     and(eq(deletionRequests.userId, userId), eq(deletionRequests.status, status));
   await ctx.db.update(deletionRequests).set({ status: 'processing' }).where(inStatus('received'));
 
-  // A pending charge still needs its card.
-  if (await hasUnsettledCharges(ctx.db, userId)) return;
+  if (await needsCard(ctx.db, userId)) return;
   await forgetCards(ctx, userId);
 
   // The account is shut before the Firebase user goes, because a sign-in would make that user again.

@@ -6,6 +6,7 @@ import { photos } from '../db/schema/photos';
 import { profiles } from '../db/schema/riders';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import { vehicles } from '../db/schema/vehicles';
+import { dropUnusedPastProfiles } from '../profile/past-profiles';
 
 export async function hasSessions(db: Db, userId: string): Promise<boolean> {
   const own = eq(sessions.userId, userId);
@@ -41,6 +42,7 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
   if (await hasSessions(tx, userId))
     await tx.update(profiles).set({ phone: null }).where(ownProfile);
   else await tx.delete(profiles).where(ownProfile);
+  await dropUnusedPastProfiles(tx, userId);
 
   const tripPhotos = (column: PgColumn) =>
     tx

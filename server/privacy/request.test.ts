@@ -103,3 +103,22 @@ test('erasure waits out the period, then for a pending charge, and holds up nobo
   const paid = (await world.payments()).filter(({ sessionId }) => sessionId === session.id);
   expect(paid).toMatchObject([{ kind: 'charge', amount: '5.00' }]);
 });
+
+test('a refund that keeps failing does not hold erasure up, and is still made afterwards', async () => {
+  const rider = await world.rider();
+  const { body: trip } = await activate(rider, await approvedVehicle(world, rider));
+  await world.advance(73 * 3600);
+  world.airwallex.setRefunds('FAILED');
+  await end(rider, trip.id, trip.startedAt);
+  const { body: request } = await rider.post('/deletion-requests', {});
+  await world.advance(8 * 86_400);
+  const { items } = (await world.insurer.get('/insurer/deletion-requests?status=done')).body;
+  expect(items.map(({ id }) => id)).toContain(request.id);
+
+  world.airwallex.setRefunds('SETTLED');
+  await world.advance(86_400);
+  expect((await world.insurer.get(`/insurer/sessions/${trip.id}`)).body.refund).toEqual({
+    amount: '175.00',
+    status: 'refunded',
+  });
+});

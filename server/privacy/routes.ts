@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { deletionRequest } from '../../src/lib/contract/account';
-import { empty, pageOf } from '../../src/lib/contract/common';
+import { pageOf } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import { riderId } from '../http/access';
 import type { Api } from '../http/routes';
@@ -17,7 +17,6 @@ export function privacyRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'Ask for the rider’s data to be deleted, and sign out every phone',
-        body: empty,
         response: { 200: deletionRequest, 201: deletionRequest },
       },
     },

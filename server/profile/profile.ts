@@ -1,4 +1,4 @@
-import { and, eq, gt, notLike, or } from 'drizzle-orm';
+import { and, eq, gte, notLike, or } from 'drizzle-orm';
 import type { Profile } from '../../src/lib/contract/account';
 import type { ProfileInput } from '../../src/lib/contract/profile-input';
 import { profileIssues } from '../../src/lib/domain/profile';
@@ -6,10 +6,11 @@ import { comparisonKey } from '../../src/lib/domain/text';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { profiles } from '../db/schema/riders';
+import { pastProfiles, profiles } from '../db/schema/riders';
 import { readPolicy } from '../policy/policy';
 import { refuseIssues } from '../refusal';
 import { lockOpenAccount } from './lock-account';
+import { archiveProfile } from './past-profiles';
 
 type ProfileRow = typeof profiles.$inferSelect;
 
@@ -56,6 +57,7 @@ export function saveProfile(ctx: Context, userId: string, input: ProfileInput): 
     await lockOpenAccount(tx, userId);
     const { timeZone } = await readPolicy(tx);
     refuseIssues(profileIssues(input, calendarDateAt(ctx.clock.now(), timeZone)));
+    await archiveProfile(tx, userId);
     await tx
       .insert(profiles)
       .values({ userId, ...values })
@@ -64,34 +66,46 @@ export function saveProfile(ctx: Context, userId: string, input: ProfileInput): 
   });
 }
 
-/** Seals again whatever an older data key sealed, and resolves to how many profiles that was. */
-export async function resealProfiles(ctx: Pick<Context, 'db' | 'keyring'>): Promise<number> {
+async function resealTable(
+  ctx: Pick<Context, 'db' | 'keyring'>,
+  table: typeof profiles | typeof pastProfiles,
+): Promise<number> {
   const current = `${ctx.keyring.currentPrefix}%`;
   const stale = or(
-    notLike(profiles.nationalIdSealed, current),
-    notLike(profiles.licenceNumberSealed, current),
+    notLike(table.nationalIdSealed, current),
+    notLike(table.licenceNumberSealed, current),
   );
-  const resealAfter = (last: string | undefined): Promise<ProfileRow[]> =>
+  const resealFrom = (userId: string | undefined): Promise<{ userId: string }[]> =>
     ctx.db.transaction(async (tx) => {
       const rows = await tx
         .select()
-        .from(profiles)
-        .where(and(stale, last === undefined ? undefined : gt(profiles.userId, last)))
-        .orderBy(profiles.userId)
+        .from(table)
+        .where(and(stale, userId === undefined ? undefined : gte(table.userId, userId)))
+        .orderBy(table.userId)
         .limit(RESEAL_BATCH_SIZE)
         .for('no key update');
       for (const row of rows) {
-        const sealed = sealNumbers(ctx, row.userId, toProfile(ctx, row));
-        await tx.update(profiles).set(sealed).where(eq(profiles.userId, row.userId));
+        const sealed = sealNumbers(ctx, row.userId, toProfile(ctx, { ...row, phone: null }));
+        const same = and(
+          eq(table.userId, row.userId),
+          eq(table.nationalIdSealed, row.nationalIdSealed),
+        );
+        await tx.update(table).set(sealed).where(same);
       }
       return rows;
     });
 
   let count = 0;
-  let rows: ProfileRow[] = [];
+  let rows: { userId: string }[] = [];
   do {
-    rows = await resealAfter(rows.at(-1)?.userId);
+    rows = await resealFrom(rows.at(-1)?.userId);
     count += rows.length;
   } while (rows.length > 0);
   return count;
+}
+
+/** Seals again whatever an older data key sealed, and resolves to how many profiles that was. */
+export async function resealProfiles(ctx: Pick<Context, 'db' | 'keyring'>): Promise<number> {
+  // Past ones last, so that a profile archived meanwhile is not missed.
+  return (await resealTable(ctx, profiles)) + (await resealTable(ctx, pastProfiles));
 }

@@ -59,7 +59,7 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
         .where(and(heldBy(riderId(request)), afterCursor(vehicles, cursor, 'oldest')))
         .orderBy(vehicles.seq)
         .limit(limit + 1);
-      const items = rows.map((row) => toVehicle(row, policy));
+      const items = rows.map((row) => ({ ...toVehicle(row, policy), seq: row.seq }));
       return toPage(items, limit);
     },
   );

@@ -118,15 +118,28 @@ CREATE TABLE "deletion_requests" (
 	"records_kept" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE "profiles" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
+CREATE TABLE "past_profiles" (
+	"user_id" uuid NOT NULL,
 	"full_name" text NOT NULL,
 	"national_id_sealed" text NOT NULL,
 	"national_id_digest" text NOT NULL,
 	"birth_date" date NOT NULL,
-	"phone" text,
 	"licence_number_sealed" text NOT NULL,
-	"licence_expiry" date NOT NULL
+	"licence_expiry" date NOT NULL,
+	"last_session_seq" bigint NOT NULL,
+	CONSTRAINT "past_profiles_user_id_last_session_seq_pk" PRIMARY KEY("user_id","last_session_seq")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"user_id" uuid NOT NULL,
+	"full_name" text NOT NULL,
+	"national_id_sealed" text NOT NULL,
+	"national_id_digest" text NOT NULL,
+	"birth_date" date NOT NULL,
+	"licence_number_sealed" text NOT NULL,
+	"licence_expiry" date NOT NULL,
+	"phone" text,
+	CONSTRAINT "profiles_user_id_pk" PRIMARY KEY("user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -244,6 +257,7 @@ ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_f
 ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policy" ADD CONSTRAINT "policy_terms_version_terms_version_fk" FOREIGN KEY ("terms_version") REFERENCES "public"."terms"("version") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "past_profiles" ADD CONSTRAINT "past_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "early_abandons" ADD CONSTRAINT "early_abandons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photo_claims" ADD CONSTRAINT "photo_claims_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -268,6 +282,7 @@ CREATE UNIQUE INDEX "deletion_requests_user" ON "deletion_requests" USING btree 
 CREATE UNIQUE INDEX "deletion_requests_seq" ON "deletion_requests" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "deletion_requests_status" ON "deletion_requests" USING btree ("status","seq");--> statement-breakpoint
 CREATE INDEX "deletion_requests_kept" ON "deletion_requests" USING btree ("erased_at") WHERE "deletion_requests"."records_kept";--> statement-breakpoint
+CREATE INDEX "past_profiles_national_id" ON "past_profiles" USING btree ("national_id_digest");--> statement-breakpoint
 CREATE INDEX "profiles_national_id" ON "profiles" USING btree ("national_id_digest");--> statement-breakpoint
 CREATE INDEX "photo_claims_session" ON "photo_claims" USING btree ("session_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_open_per_vehicle" ON "sessions" USING btree ("vehicle_id") WHERE "sessions"."state" = 'active';--> statement-breakpoint
@@ -283,6 +298,7 @@ CREATE INDEX "transitions_session" ON "transitions" USING btree ("session_id","s
 CREATE INDEX "counters_expiry" ON "counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expiry" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_frame_per_rider" ON "vehicles" USING btree ("frame_key","user_id") WHERE "vehicles"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "vehicles_suspended_frames" ON "vehicles" USING btree ("frame_key") WHERE "vehicles"."status" = 'suspended';--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_seq" ON "vehicles" USING btree ("seq");--> statement-breakpoint
 CREATE INDEX "vehicles_user" ON "vehicles" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "vehicles_status" ON "vehicles" USING btree ("status","seq") WHERE "vehicles"."deleted_at" is null;

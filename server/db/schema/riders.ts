@@ -1,4 +1,4 @@
-import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
 export const users = pgTable('users', {
@@ -11,21 +11,38 @@ export const users = pgTable('users', {
   createdAt: moment().notNull(),
 });
 
+const identity = () => ({
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  fullName: text().notNull(),
+  nationalIdSealed: text().notNull(),
+  /** A keyed digest, for matching an applicant against kept debts. */
+  nationalIdDigest: text().notNull(),
+  birthDate: date().notNull(),
+  licenceNumberSealed: text().notNull(),
+  licenceExpiry: date().notNull(),
+});
+
 export const profiles = pgTable(
   'profiles',
   {
-    userId: uuid()
-      .primaryKey()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    fullName: text().notNull(),
-    nationalIdSealed: text().notNull(),
-    /** A keyed digest, for matching an applicant against kept debts. */
-    nationalIdDigest: text().notNull(),
-    birthDate: date().notNull(),
+    ...identity(),
     /** Null once the rider has been erased. */
     phone: text(),
-    licenceNumberSealed: text().notNull(),
-    licenceExpiry: date().notNull(),
   },
-  (table) => [index('profiles_national_id').on(table.nationalIdDigest)],
+  (table) => [
+    primaryKey({ columns: [table.userId] }),
+    index('profiles_national_id').on(table.nationalIdDigest),
+  ],
+);
+
+/** Who the rider said they were for their sessions up to `lastSessionSeq`, since the row before. */
+export const pastProfiles = pgTable(
+  'past_profiles',
+  { ...identity(), lastSessionSeq: bigint({ mode: 'number' }).notNull() },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.lastSessionSeq] }),
+    index('past_profiles_national_id').on(table.nationalIdDigest),
+  ],
 );

@@ -37,6 +37,9 @@ export const vehicles = pgTable(
     uniqueIndex('vehicles_frame_per_rider')
       .on(table.frameKey, table.userId)
       .where(sql`${table.deletedAt} is null`),
+    index('vehicles_suspended_frames')
+      .on(table.frameKey)
+      .where(sql`${table.status} = 'suspended'`),
     uniqueIndex('vehicles_seq').on(table.seq),
     index('vehicles_user').on(table.userId, table.seq),
     index('vehicles_status')

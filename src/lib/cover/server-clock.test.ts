@@ -82,3 +82,14 @@ test('a reply that was held up for hours does not set the clock back', async () 
   finish(stampedMs);
   expect(clock.now()).toBe(time.trueMs);
 });
+
+test('nor does it when it shows the clock to be a little fast', async () => {
+  const { time, launch, pass } = phone(100);
+  const clock = await launch();
+  const finish = clock.startSample();
+  pass(60);
+  const stampedMs = time.trueMs;
+  pass(10 * HOUR_MS, true);
+  finish(stampedMs);
+  expect(clock.now() - time.trueMs).toBe(60);
+});

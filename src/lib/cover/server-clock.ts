@@ -45,10 +45,11 @@ export function createServerClock(device: DeviceClock, store: KeyValueStore): Se
       const sentMs = steadyMs();
       return (serverTimeMs) => {
         // The reply was stamped at some point in the round trip, so a slow one proves little.
-        const receivedMs = steadyMs();
-        const aheadMs = receivedMs + offsetMs - serverTimeMs;
-        if (aheadMs < 0 || aheadMs > receivedMs - sentMs) offsetMs -= aheadMs;
-        trusted = sampled = true;
+        const roundTripMs = steadyMs() - sentMs;
+        const aheadMs = sentMs + roundTripMs + offsetMs - serverTimeMs;
+        offsetMs += Math.min(Math.max(aheadMs, 0), roundTripMs) - aheadMs;
+        if (roundTripMs < WOUND_BACK_MS) trusted = true;
+        sampled = true;
       };
     },
     async load() {
