@@ -19,4 +19,4 @@ fi
 for copy in "${copies[@]}"; do cmp dist/native/index.html "$copy/index.html"; done
 # The root plugin asks for Capacitor 7, which would not resolve had the sync not rewritten it.
 grep -q 'capacitor-swift-pm.git", from: "8' node_modules/@capgo/capacitor-is-root/Package.swift
-npx vitest run tests/native
+npx vitest run --project main tests/native

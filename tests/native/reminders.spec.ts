@@ -1,0 +1,79 @@
+import { expect } from '@playwright/test';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { activate, end } from '../support/trips';
+import { onPhones, test } from './fixtures';
+import type { Phone } from './phone/phone';
+
+/** When each is due, in tenths of an hour from `fromMs` on the phone's clock. */
+const hoursUntilDue = (phone: Phone, fromMs = Date.now()) =>
+  phone.notifications.pending.map(
+    ({ schedule }) => Math.round((10 * (Date.parse(schedule.at) - fromMs)) / HOUR_MS) / 10,
+  );
+
+onPhones(() => {
+  test('on schedules three reminders, and off clears them even offline', async ({
+    phone,
+    rider,
+    app,
+  }) => {
+    const { notifications } = phone;
+    await expect(app.coverSwitch).toBeVisible();
+    expect(notifications.permission).toBe('prompt');
+
+    await app.switchOn();
+    await expect.poll(() => hoursUntilDue(phone)).toEqual([3, 71, 72]);
+    expect(notifications.openedAlarmSettings).toBe(false);
+    const { make, plate } = rider.vehicle;
+    expect(JSON.stringify(notifications.pending)).not.toMatch(new RegExp(`${make}|${plate}`));
+
+    notifications.deliverNext();
+    await phone.setConnected(false);
+    await app.switchOff();
+    await expect.poll(() => [...notifications.pending, ...notifications.delivered]).toEqual([]);
+  });
+
+  test('refusing notifications stops nothing, and is not asked about again', async ({
+    phone,
+    app,
+  }) => {
+    phone.notifications.allowsWhenAsked = false;
+    await app.switchOn();
+    const calls = (method: string) => phone.bridge.callsTo(`LocalNotifications.${method}`).length;
+    await expect.poll(() => calls('requestPermissions')).toBe(1);
+
+    const checksBefore = calls('checkPermissions');
+    await phone.leaveAndReturn();
+    await expect.poll(() => calls('checkPermissions')).toBeGreaterThan(checksBefore);
+    await app.switchOff();
+    await expect(app.button('Back to Home')).toBeVisible();
+    expect(calls('requestPermissions')).toBe(1);
+    expect(calls('schedule')).toBe(0);
+  });
+});
+
+test('reminders follow another phone, on a clock that is five hours fast', async ({
+  page,
+  phone,
+  sandbox,
+  rider,
+  app,
+}) => {
+  const { body: session } = await activate(rider, rider.vehicle);
+  await sandbox.advance(3600);
+  const phoneNowMs = Date.now() + 5 * HOUR_MS;
+  await page.clock.setSystemTime(phoneNowMs);
+  await phone.launch();
+  await expect(app.coverSwitch).toBeChecked();
+  await expect.poll(() => hoursUntilDue(phone, phoneNowMs)).toEqual([2, 70, 71]);
+
+  await phone.leaveAndReturn(() => end(rider, session.id));
+  await expect.poll(() => phone.notifications.pending).toEqual([]);
+});
+
+test('signing out cancels the reminders', async ({ phone, app }) => {
+  await app.switchOn();
+  await expect.poll(() => phone.notifications.pending).toHaveLength(3);
+  await app.signOut();
+  await app.button('Sign out anyway').click();
+  await expect.poll(() => phone.notifications.pending).toEqual([]);
+});
