@@ -1,5 +1,5 @@
 import { authSweeps } from './auth/sweeps';
-import { billingHandlers, billingSweeps } from './billing/work';
+import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
 import type { Context } from './context';
 import { coverSweeps } from './cover/auto-off';
 import { webhookHandlers } from './insurer/webhooks';
@@ -9,8 +9,9 @@ import { privacyHandlers } from './privacy/revoke';
 import { privacySweeps } from './privacy/sweeps';
 
 /** Starts everything that the server does without being asked. */
-export function startWork(ctx: Context): Promise<void> {
-  return ctx.jobs.work(
+export async function startWork(ctx: Context): Promise<void> {
+  await resumeCharges(ctx);
+  await ctx.jobs.work(
     {
       ...billingHandlers(ctx),
       ...mailHandlers(ctx),

@@ -1,4 +1,4 @@
-import { inArray, lte } from 'drizzle-orm';
+import { and, inArray, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { charges } from '../db/schema/billing';
@@ -39,6 +39,22 @@ function queueDueCharges(ctx: Context): Promise<boolean> {
     for (const data of due) await ctx.jobs.enqueue(tx, 'settle-charge', data);
     return due.length === BATCH_SIZE;
   });
+}
+
+/** At start: the last run may have died holding charges, whose jobs take minutes to expire. */
+export async function resumeCharges({ db, clock }: Context): Promise<void> {
+  const now = new Date(clock.now());
+  const interrupted = db
+    .select({ sessionId: charges.sessionId })
+    .from(charges)
+    .where(
+      and(
+        isNotNull(charges.unsettledSince),
+        or(isNull(charges.retryAt), lte(charges.retryAt, now)),
+      ),
+    )
+    .for('no key update', { skipLocked: true });
+  await db.update(charges).set({ checkAt: now }).where(inArray(charges.sessionId, interrupted));
 }
 
 export function billingSweeps(ctx: Context): Sweep[] {

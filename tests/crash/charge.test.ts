@@ -59,9 +59,10 @@ async function killAt(call, moment, cause) {
   await cluster.servers[0].kill();
 }
 
+/** The dead server's job has not expired yet, and the new one does not wait for it to. */
 async function recover() {
   await cluster.startServer();
-  await cluster.advance(HOUR_S);
+  await cluster.advance(0);
 }
 
 async function startTrip(by = rider) {
