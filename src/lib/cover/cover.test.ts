@@ -149,7 +149,7 @@ test('cover runs out offline too, and the notice is given once', async () => {
   const { phone, id, shown, settled, reconnect } = await covered();
   const notices = () => autoOffNotices(phone.cover.getState()).map((session) => session.id);
   await world.advance(72 * 3600);
-  expect(shown()).toMatchObject({ state: 'off', note: 'ran_out' });
+  expect(shown()).toMatchObject({ state: 'off', note: 'ran_out', ranOutSessionId: id });
   await reconnect();
   expect(notices()).toEqual([id]);
 

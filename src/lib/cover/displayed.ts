@@ -29,6 +29,8 @@ export type DisplayedCover =
       state: 'off';
       blocker: ActivationBlocker | null;
       note: 'activation_failed' | 'ran_out' | null;
+      /** Run out by this phone's clock alone. That clock may be wrong, so off stays on offer. */
+      ranOutSessionId: string | null;
     }
   | { state: 'activating'; progress: number }
   | { state: 'checking'; sessionId: string }
@@ -101,6 +103,7 @@ export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: numbe
     state: 'off',
     blocker: home && blockerOf(home, vehicle, nowMs),
     note: failed ? 'activation_failed' : session ? 'ran_out' : null,
+    ranOutSessionId: session?.id ?? null,
   };
 }
 
