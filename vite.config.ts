@@ -29,7 +29,33 @@ const offlineWebApp = () =>
     },
   });
 
+const EVERY_LAUNCH = [
+  'src/main.tsx',
+  // Plugins whose own lazy halves are needed at once.
+  '@aparajita/capacitor-secure-storage/',
+  '@capacitor/app/',
+  '@capacitor/network/',
+  // Signing in shares these, or their imports, with the tabs, and must not have to load those.
+  'src/ui/Group.tsx',
+  'src/pages/shared/DeletionNotice.tsx',
+  'ion-router-outlet.js',
+];
+
+/**
+ * Each takes in what its modules import. Left alone, Home comes as two dozen files, which compress
+ * worse and are found one round trip after another.
+ */
+const FIRST_CHUNKS = [
+  { name: 'app', priority: 1, test: (id: string) => EVERY_LAUNCH.some((own) => id.includes(own)) },
+  { name: 'tabs', test: /src\/pages\/launch\/SignedIn\.tsx/ },
+];
+
 export default defineConfig(({ mode }) => ({
   plugins: [react(), splitIonic(), nativeBuild(), mode !== 'native' && offlineWebApp()],
-  build: { outDir: 'dist/app', chunkSizeWarningLimit: 700 },
+  build: {
+    outDir: 'dist/app',
+    modulePreload: { polyfill: false },
+    chunkSizeWarningLimit: 600,
+    rolldownOptions: { output: { codeSplitting: { groups: FIRST_CHUNKS } } },
+  },
 }));

@@ -1,11 +1,11 @@
 import { IonApp, IonPage } from '@ionic/react';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useExitOnBack } from './hooks/use-back-button';
 import { useCoverState } from './hooks/use-cover';
 import { CARD_PAGE_PATH, readCardLink, type CardLink } from './lib/navigation/card-link';
 import { CrashPage } from './pages/launch/CrashPage';
 import { LaunchPage } from './pages/launch/LaunchPage';
-import { BrowserCardPage, SignInPage } from './pages/screens';
+import { BrowserCardPage, preloadScreens, SignInPage } from './pages/screens';
 import { CoverProvider } from './providers/CoverProvider';
 import { RiderProvider } from './providers/RiderProvider';
 import { ErrorBoundary } from './ui/ErrorBoundary';
@@ -30,11 +30,29 @@ function takeCardLink(): CardLink | null | undefined {
   return link;
 }
 
+/** The rest of the app is fetched this long after its first screen, so as not to slow that. */
+const REST_AFTER_MS = 1000;
+
+function fetchTheRest(): void {
+  preloadScreens();
+  void SignedIn.preload();
+  if (import.meta.env.MODE === 'production' && 'serviceWorker' in navigator) {
+    // Without it the app still works, but cannot be opened offline.
+    navigator.serviceWorker.register('/sw.js').catch(() => undefined);
+  }
+}
+
 function Root(): ReactNode {
   const [cardLink] = useState(takeCardLink);
   const phase = useCoverState((state) => state.phase);
   const userId = useCoverState((state) => state.home?.user.id);
   useExitOnBack();
+
+  useEffect(() => {
+    if (phase === 'starting' || cardLink !== undefined) return;
+    const first = phase === 'signed_in' ? SignedIn : SignInPage;
+    void first.preload().then(() => setTimeout(fetchTheRest, REST_AFTER_MS));
+  }, [phase, cardLink]);
 
   if (cardLink !== undefined) {
     return (

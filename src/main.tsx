@@ -3,10 +3,6 @@ import { createRoot } from 'react-dom/client';
 // Before the components, whose styles build on it.
 import './ui/theme.css';
 import { App } from './App';
-import { preloadScreens } from './pages/screens';
-
-/** The rest of the app is fetched this long after it starts, so as not to slow its first screen. */
-const PRELOAD_AFTER_MS = 1500;
 
 setupIonicReact({
   animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
@@ -18,11 +14,3 @@ setupIonicReact({
 });
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);
-
-setTimeout(() => {
-  preloadScreens();
-  if (import.meta.env.MODE === 'production' && 'serviceWorker' in navigator) {
-    // Without it the app still works, but cannot be opened offline.
-    navigator.serviceWorker.register('/sw.js').catch(() => undefined);
-  }
-}, PRELOAD_AFTER_MS);

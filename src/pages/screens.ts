@@ -1,5 +1,5 @@
 import type { FunctionComponent } from 'react';
-import { onDemand } from '../ui/on-demand';
+import { onDemand, type OnDemand } from '../ui/on-demand';
 import { UnavailablePage, UnavailableSheet } from './launch/Unavailable';
 
 // Home, the proof of cover and all that switches off are not here: they load with the tabs.
@@ -9,7 +9,7 @@ const preloads: (() => unknown)[] = [];
 function screen<Props extends object>(
   load: () => Promise<FunctionComponent<Props>>,
   Unavailable: FunctionComponent<Props> = UnavailablePage,
-): FunctionComponent<Props> {
+): OnDemand<Props> {
   const part = onDemand(load, Unavailable);
   preloads.push(part.preload);
   return part;

@@ -37,3 +37,16 @@ html ion-alert:is(.ios, .md) .alert-button-role-destructive {
   color: var(--problem);
   font-weight: 600;
 }
+
+/* The second tap of a double tap must not answer a question that has not been read. */
+ion-alert .alert-button,
+ion-alert ion-backdrop {
+  animation: ignore-taps 300ms;
+}
+
+@keyframes ignore-taps {
+  from,
+  to {
+    pointer-events: none;
+  }
+}

@@ -5,7 +5,7 @@
   grid-template-columns: minmax(0, 1fr);
   gap: 12px;
   padding: var(--inset);
-  overflow: hidden;
+  contain: content;
   border-radius: var(--corner);
   background: var(--surface);
 }

@@ -80,6 +80,11 @@
   cursor: pointer;
 }
 
+.bare > label {
+  margin: -4px 0 -4px -12px;
+  padding: 0;
+}
+
 .check span {
   padding: 8px 0;
 }

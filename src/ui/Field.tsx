@@ -46,14 +46,16 @@ export function Field({ label, hint, error, children, ...input }: FieldProps): R
   );
 }
 
-export function Checkbox({
-  error,
-  children,
-  ...input
-}: ComponentProps<'input'> & { error?: string | null }): ReactNode {
+interface CheckboxProps extends ComponentProps<'input'> {
+  /** Outside a group, with no inset of its own. */
+  bare?: boolean;
+  error?: string | null;
+}
+
+export function Checkbox({ bare, error, children, ...input }: CheckboxProps): ReactNode {
   const id = useId();
   return (
-    <div className={styles.check}>
+    <div className={clsx(styles.check, bare && styles.bare)}>
       <label>
         <input type="checkbox" aria-describedby={error ? id : undefined} {...input} />
         <span>{children}</span>

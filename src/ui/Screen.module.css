@@ -1,16 +1,5 @@
-.header {
-  border-bottom: 1px solid transparent;
-}
-
-.scrolled {
-  border-bottom-color: var(--separator);
-}
-
-.header .toolbar {
-  --padding-top: 0;
-  --padding-bottom: 0;
-  --padding-start: 4px;
-  --padding-end: 4px;
+.scrolled .bar {
+  box-shadow: 0 1px var(--separator);
 }
 
 /* The bar grows a little with the rider's text size, and leaves the rest to the content. */
@@ -18,7 +7,11 @@
   display: grid;
   grid-template-columns: minmax(max-content, 1fr) auto minmax(max-content, 1fr);
   align-items: center;
+  box-sizing: content-box;
   min-height: var(--target);
+  padding: var(--ion-safe-area-top, 0px) max(4px, var(--ion-safe-area-right, 0px)) 0
+    max(4px, var(--ion-safe-area-left, 0px));
+  background: var(--ground);
   --body: min(1.0625rem, 22px);
   font-size: var(--body);
 }

@@ -1,4 +1,4 @@
-import { IonContent, IonHeader, IonToolbar } from '@ionic/react';
+import { IonContent, IonHeader } from '@ionic/react';
 import { clsx } from 'clsx';
 import { ArrowLeft, ChevronLeft } from 'lucide-react';
 import { useState, type ReactNode, type Ref } from 'react';
@@ -29,25 +29,23 @@ export function Screen({
   const [scrolled, setScrolled] = useState(false);
   return (
     <>
-      <IonHeader className={clsx('ion-no-border', styles.header, scrolled && styles.scrolled)}>
-        <IonToolbar className={styles.toolbar}>
-          <div className={styles.bar}>
-            <div className={styles.start}>
-              {onBack && (
-                <button type="button" className={styles.back} aria-label="Back" onClick={onBack}>
-                  <ChevronLeft className={styles.iosOnly} />
-                  <ArrowLeft className={styles.mdOnly} />
-                </button>
-              )}
-            </div>
-            {onBack ? (
-              <h1 className={styles.title}>{title}</h1>
-            ) : (
-              <span className={clsx(styles.title, styles.echo)} data-title={title} aria-hidden />
+      <IonHeader className={clsx('ion-no-border', scrolled && styles.scrolled)}>
+        <div className={styles.bar}>
+          <div className={styles.start}>
+            {onBack && (
+              <button type="button" className={styles.back} aria-label="Back" onClick={onBack}>
+                <ChevronLeft className={styles.iosOnly} />
+                <ArrowLeft className={styles.mdOnly} />
+              </button>
             )}
-            <div className={styles.end}>{action}</div>
           </div>
-        </IonToolbar>
+          {onBack ? (
+            <h1 className={styles.title}>{title}</h1>
+          ) : (
+            <span className={clsx(styles.title, styles.echo)} data-title={title} aria-hidden />
+          )}
+          <div className={styles.end}>{action}</div>
+        </div>
       </IonHeader>
       <IonContent
         ref={contentRef}

@@ -38,7 +38,6 @@
   --ion-color-primary: var(--tint);
   --ion-color-danger: var(--problem);
   --ion-border-color: var(--separator);
-  --ion-toolbar-background: var(--ground);
   --ion-tab-bar-background: var(--surface);
   --ion-tab-bar-color: var(--secondary);
   --ion-tab-bar-color-selected: var(--tint);

@@ -7,11 +7,11 @@ import { problemText, vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
-import { Inline, Note } from '../../ui/Text';
+import { Inline } from '../../ui/Text';
 import { Plate } from '../../ui/VehicleHeading';
 import { UploadProgress } from '../shared/UploadProgress';
 import { PhotoSteps } from './PhotoSteps';
-import { QuoteAndTerms } from './QuoteAndTerms';
+import { Agreement, QuoteAndTerms } from './QuoteAndTerms';
 
 interface Props {
   vehicle: Vehicle;
@@ -38,18 +38,15 @@ export function ActivationSheet({ vehicle, draft, rooted, onClose }: Props): Rea
     <>
       {shown.state === 'activating' ? (
         <UploadProgress fraction={shown.progress} />
-      ) : refusal ? (
-        <Notice tone="problem" title={refusal}>
-          Cover is off, and nothing has been charged.
-        </Notice>
       ) : (
-        <Note centred>
-          {!hasPhotos
-            ? 'Take both photos to continue.'
-            : agreed
-              ? 'Cover starts once we have confirmed it.'
-              : 'Accept the terms to continue.'}
-        </Note>
+        <>
+          {refusal && (
+            <Notice tone="problem" title={refusal}>
+              Cover is off, and nothing has been charged.
+            </Notice>
+          )}
+          {quote && <Agreement quote={quote} agreed={agreed} onAgree={activation.agree} />}
+        </>
       )}
       <Button
         look="filled"
@@ -76,9 +73,7 @@ export function ActivationSheet({ vehicle, draft, rooted, onClose }: Props): Rea
         <Plate>{vehicle.plate}</Plate>
       </Inline>
       <PhotoSteps type={vehicle.type} trip={trip} locked={sending} />
-      {quote && (
-        <QuoteAndTerms quote={quote} agreed={agreed} locked={sending} onAgree={activation.agree} />
-      )}
+      {quote && <QuoteAndTerms quote={quote} />}
     </Sheet>
   );
 }

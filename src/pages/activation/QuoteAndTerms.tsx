@@ -9,14 +9,7 @@ import { LoadFailure } from '../../ui/LoadFailure';
 import { Loading } from '../../ui/Spinner';
 import { TermsList } from '../../ui/TermsList';
 
-interface Props {
-  quote: Quote;
-  agreed: boolean;
-  locked: boolean;
-  onAgree: (agreed: boolean) => void;
-}
-
-export function QuoteAndTerms({ quote, agreed, locked, onAgree }: Props): ReactNode {
+export function QuoteAndTerms({ quote }: { quote: Quote }): ReactNode {
   const terms = useTerms(quote.termsVersion);
   return (
     <>
@@ -29,8 +22,10 @@ export function QuoteAndTerms({ quote, agreed, locked, onAgree }: Props): ReactN
         </Fact>
         <Fact label="Daily cap">{formatAmount(quote.dailyCap, quote.currency)}</Fact>
       </Group>
-      {terms.error && <LoadFailure what="The terms" error={terms.error} onRetry={terms.refetch} />}
       <Group title="Terms">
+        {terms.error && (
+          <LoadFailure what="The terms" error={terms.error} onRetry={terms.refetch} />
+        )}
         {terms.isPending && <Loading>Loading the terms…</Loading>}
         {terms.data && (
           <>
@@ -38,14 +33,27 @@ export function QuoteAndTerms({ quote, agreed, locked, onAgree }: Props): ReactN
             <Disclosure label="Read the full terms">{terms.data.text}</Disclosure>
           </>
         )}
-        <Checkbox
-          checked={agreed}
-          disabled={locked || !terms.data}
-          onChange={({ target }) => onAgree(target.checked)}
-        >
-          I accept the terms and this rate
-        </Checkbox>
       </Group>
     </>
+  );
+}
+
+interface AgreementProps {
+  quote: Quote;
+  agreed: boolean;
+  onAgree: (agreed: boolean) => void;
+}
+
+/** Terms that cannot be read cannot be accepted. */
+export function Agreement({ quote, agreed, onAgree }: AgreementProps): ReactNode {
+  return (
+    <Checkbox
+      bare
+      checked={agreed}
+      disabled={!useTerms(quote.termsVersion).data}
+      onChange={({ target }) => onAgree(target.checked)}
+    >
+      I accept the terms and this rate
+    </Checkbox>
   );
 }

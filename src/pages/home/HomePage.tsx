@@ -5,6 +5,7 @@ import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useRooted } from '../../hooks/use-rooted';
 import { useSwitchOff } from '../../hooks/use-switch-off';
+import type { Vehicle } from '../../lib/contract/vehicle';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -25,10 +26,8 @@ export function HomePage(): ReactNode {
   const content = useRef<HTMLIonContentElement>(null);
 
   const running = new Set(activeSessions.map(({ vehicleId }) => vehicleId));
-  const ordered = [
-    ...vehicles.filter(({ id }) => running.has(id)),
-    ...vehicles.filter(({ id }) => !running.has(id)),
-  ];
+  const rank = ({ id, status }: Vehicle) => (running.has(id) ? 0 : status === 'approved' ? 1 : 2);
+  const ordered = [...vehicles].sort((first, second) => rank(first) - rank(second));
   const sheetVehicle = vehicles.find(({ id }) => id === activating.draft?.vehicleId);
 
   // A vehicle moves to the top as its cover starts, and the rider must see it there.

@@ -69,17 +69,19 @@ function TabbedRoutes(): ReactNode {
         {ROUTES}
         <Route path="*" element={<Navigate to={pathTo('home')} replace />} />
       </IonRouterOutlet>
-      <IonTabBar slot="bottom">
-        {TABS.map((tab) => {
-          const [label, Icon] = ROOTS[tab];
-          return (
-            <IonTabButton key={tab} tab={tab} href={pathTo(tab)}>
-              <Icon />
-              {label}
-            </IonTabButton>
-          );
-        })}
-      </IonTabBar>
+      <nav slot="bottom" aria-label="Main">
+        <IonTabBar>
+          {TABS.map((tab) => {
+            const [label, Icon] = ROOTS[tab];
+            return (
+              <IonTabButton key={tab} tab={tab} href={pathTo(tab)}>
+                <Icon />
+                {label}
+              </IonTabButton>
+            );
+          })}
+        </IonTabBar>
+      </nav>
     </IonTabs>
   );
 }
