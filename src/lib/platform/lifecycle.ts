@@ -6,10 +6,6 @@ export function onResume(listener: () => void): () => void {
   return unsubscriber(App.addListener('resume', listener));
 }
 
-export function onPause(listener: () => void): () => void {
-  return unsubscriber(App.addListener('pause', listener));
-}
-
 /** For Android's back button on a first screen. Nothing else lets an app close itself. */
 export function exitApp(): void {
   if (isNative && !isIos) void App.exitApp();
