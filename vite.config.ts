@@ -39,6 +39,7 @@ const EVERY_LAUNCH = [
   'src/ui/Group.tsx',
   'src/pages/shared/DeletionNotice.tsx',
   'ion-router-outlet.js',
+  'ion-tab-bar.js',
 ];
 
 /**

@@ -1,6 +1,7 @@
 import { IonAlert } from '@ionic/react';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import './Confirm.css';
+import { useOverlayRef } from './use-overlay-ref';
 
 interface Props {
   title: string;
@@ -22,14 +23,8 @@ export function Confirm({
   onConfirm,
   onClose,
 }: Props): ReactNode {
-  const alert = useRef<HTMLIonAlertElement>(null);
+  const alert = useOverlayRef<HTMLIonAlertElement>();
   const answered = useRef(false);
-
-  // Ionic hides the page behind it from screen readers until it is dismissed, not just removed.
-  useLayoutEffect(() => {
-    const element = alert.current;
-    return () => void element?.dismiss();
-  }, []);
 
   function confirm(): void {
     if (!answered.current) onConfirm();

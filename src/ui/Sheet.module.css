@@ -59,5 +59,6 @@
   padding: 10px var(--inset) calc(12px + var(--ion-safe-area-bottom, 0px));
   overflow-y: auto;
   border-top: var(--hairline);
-  --small: min(0.9375rem, 20px);
+  font-size: min(1.0625rem, 24px);
+  --small: min(0.9375rem, 18px);
 }

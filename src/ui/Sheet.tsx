@@ -1,7 +1,8 @@
 import { IonContent, IonModal } from '@ionic/react';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Button } from './Button';
 import styles from './Sheet.module.css';
+import { useOverlayRef } from './use-overlay-ref';
 
 const BREAKPOINTS = [0, 1];
 
@@ -16,11 +17,7 @@ interface Props {
 }
 
 export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: Props): ReactNode {
-  const modal = useRef<HTMLIonModalElement>(null);
-  useLayoutEffect(() => {
-    const element = modal.current;
-    return () => void element?.dismiss();
-  }, []);
+  const modal = useOverlayRef<HTMLIonModalElement>();
 
   return (
     <IonModal

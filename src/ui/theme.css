@@ -168,3 +168,9 @@ ion-toast::part(wrapper) {
     transition-duration: 0s !important;
   }
 }
+
+/* Ionic lets taps through a fading overlay, where they would ask for one that is about to close. */
+ion-alert,
+ion-modal {
+  pointer-events: auto !important;
+}

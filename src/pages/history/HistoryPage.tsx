@@ -1,6 +1,6 @@
 import { IonInfiniteScroll } from '@ionic/react';
 import { ReceiptText } from 'lucide-react';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type CSSProperties, type ReactNode } from 'react';
 import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useHistory } from '../../hooks/use-trips';
@@ -15,7 +15,18 @@ import { LoadFailure } from '../../ui/LoadFailure';
 import { Refresher } from '../../ui/Refresher';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
+import { Stack } from '../../ui/Text';
 import { TripRow } from '../shared/TripRow';
+
+const ROW_HEIGHT_REM = 4.5;
+
+/** Spares the browser laying out years of trips that are off screen. */
+function drawnWhenNear(rows: number): CSSProperties {
+  return {
+    contentVisibility: 'auto',
+    containIntrinsicBlockSize: `auto ${rows * ROW_HEIGHT_REM}rem`,
+  };
+}
 
 function byMonth(sessions: Session[]): [month: string, sessions: Session[]][] {
   const months = new Map<string, Session[]>();
@@ -68,26 +79,28 @@ export function HistoryPage(): ReactNode {
         </EmptyState>
       )}
       {months.map(([month, sessions]) => (
-        <Group key={month} title={month}>
-          {sessions.map((session) => (
-            <TripRow key={session.id} session={session} onOpen={openReceipt} />
-          ))}
-        </Group>
+        <div key={month} style={drawnWhenNear(sessions.length)}>
+          <Group title={month}>
+            {sessions.map((session) => (
+              <TripRow key={session.id} session={session} onOpen={openReceipt} />
+            ))}
+          </Group>
+        </div>
       ))}
-      {error && query.isFetchNextPageError ? (
+      {error && query.isFetchNextPageError && (
         <LoadFailure what="Earlier trips" error={error} onRetry={loadMore} />
-      ) : (
-        query.hasNextPage && (
-          <Button busy={query.isFetchingNextPage} onClick={() => void loadMore()}>
-            Show earlier trips
-          </Button>
-        )
       )}
       <IonInfiniteScroll
         threshold="800px"
-        disabled={!query.hasNextPage || query.isError}
+        disabled={!query.hasNextPage || query.isFetchNextPageError}
         onIonInfinite={({ target }) => void loadMore().then(() => target.complete())}
-      />
+      >
+        <Stack>
+          <Button busy={query.isFetchingNextPage} onClick={() => void loadMore()}>
+            Show earlier trips
+          </Button>
+        </Stack>
+      </IonInfiniteScroll>
     </Screen>
   );
 }

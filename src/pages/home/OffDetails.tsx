@@ -51,10 +51,12 @@ interface Props {
   rooted: boolean;
   /** Why the last tap could not reach the server. */
   failure: ApiError | null;
+  onSwitchOff: (sessionId: string) => void;
 }
 
-export function OffDetails({ vehicle, off, rooted, failure }: Props): ReactNode {
+export function OffDetails({ vehicle, off, rooted, failure, onSwitchOff }: Props): ReactNode {
   const quote = quoteOf(vehicle);
+  const { note, ranOutSessionId } = off;
   return (
     <>
       {quote && (
@@ -65,12 +67,21 @@ export function OffDetails({ vehicle, off, rooted, failure }: Props): ReactNode 
       )}
       {off.blocker && <Blocker blocker={off.blocker} vehicleId={vehicle.id} />}
       {!off.blocker && rooted && <p>Cover cannot be switched on from this phone.</p>}
-      {failure ? (
+      {failure && (
         <Notice tone="problem" icon={WifiOff} title={failure.message}>
           Cover stays off. Try again where there is a signal.
         </Notice>
-      ) : (
-        off.note && <Notice tone="waiting" title={NOTES[off.note]} />
+      )}
+      {note && (
+        <Notice
+          tone="waiting"
+          title={NOTES[note]}
+          actions={
+            ranOutSessionId && (
+              <Button onClick={() => onSwitchOff(ranOutSessionId)}>Switch off to be sure</Button>
+            )
+          }
+        />
       )}
     </>
   );

@@ -46,7 +46,13 @@ function Card({ vehicle, rooted, onSwitchOn, onSwitchOff }: Props): ReactNode {
     >
       {shown.state === 'off' && (
         <PanelDetails id={detailsId}>
-          <OffDetails vehicle={vehicle} off={shown} rooted={rooted} failure={switchOn.failure} />
+          <OffDetails
+            vehicle={vehicle}
+            off={shown}
+            rooted={rooted}
+            failure={switchOn.failure}
+            onSwitchOff={onSwitchOff}
+          />
         </PanelDetails>
       )}
       {shown.state === 'activating' && (

@@ -8,7 +8,7 @@ import {
 } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
 import { CircleUserRound, History, House, Motorbike, type LucideIcon } from 'lucide-react';
-import { useState, type FunctionComponent, type ReactNode } from 'react';
+import { useEffect, useState, type FunctionComponent, type ReactNode } from 'react';
 import { Navigate, Route, useParams } from 'react-router-dom';
 import { useBackButton } from '../../hooks/use-back-button';
 import { useNavigation } from '../../hooks/use-navigation';
@@ -43,6 +43,10 @@ function RoutedPage({ page: Content }: { page: Page }): ReactNode {
   const { cover } = useServices();
   const { id = '' } = useParams();
   useOnReturn(() => void cover.refresh());
+  useEffect(() => {
+    // Until then, the launch's own call is still under way or being retried.
+    if (cover.getState().fresh) void cover.refresh();
+  }, [cover]);
   return (
     <IonPage>
       <Content key={id} id={id} />

@@ -30,3 +30,11 @@
   color: var(--secondary);
   font-size: var(--small);
 }
+
+.pinned {
+  position: sticky;
+  bottom: 0;
+  margin: auto -1px -24px;
+  padding: 10px 1px 12px;
+  background: var(--ground);
+}

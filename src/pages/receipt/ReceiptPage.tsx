@@ -6,6 +6,7 @@ import { LoadFailure } from '../../ui/LoadFailure';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
 import { Receipt } from './Receipt';
+import styles from './Receipt.module.css';
 
 export function ReceiptPage({ id }: { id: string }): ReactNode {
   const { back, home } = useNavigation();
@@ -20,9 +21,11 @@ export function ReceiptPage({ id }: { id: string }): ReactNode {
         />
       )}
       {session ? <Receipt session={session} /> : !query.error && <Loading>Loading…</Loading>}
-      <Button look="filled" onClick={home}>
-        Back to Home
-      </Button>
+      <div className={styles.pinned}>
+        <Button look="filled" onClick={home}>
+          Back to Home
+        </Button>
+      </div>
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useBackButton } from '../../hooks/use-back-button';
+import { useCoverState } from '../../hooks/use-cover';
 import { useServices } from '../../hooks/use-services';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -12,7 +13,8 @@ import { EmailForm } from './EmailForm';
 import styles from './SignInPage.module.css';
 
 export function SignInPage(): ReactNode {
-  const reason = useServices().signOutReason();
+  // A refused poll can sign the rider out just before the reply to their deletion request arrives.
+  const reason = useCoverState(useServices().signOutReason);
   const [email, setEmail] = useState('');
   const [sent, setSent] = useState(false);
   const changeEmail = () => setSent(false);
