@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, SERVER_TIME_HEADER } from '../src/lib/contract/common';
-import { riderAuthenticator } from './auth/authenticate';
+import { riderAuthenticators } from './auth/authenticate';
 import { authRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import type { Context } from './context';
@@ -10,10 +10,12 @@ import { endTokenAuthenticator } from './cover/end-token';
 import { coverRoutes } from './cover/routes';
 import { homeRoutes } from './home/routes';
 import { guardAccess } from './http/access';
+import { ignoreBlanks } from './http/blanks';
 import { allowAppOrigins } from './http/cross-origin';
 import { replyWithProblem } from './http/errors';
 import { healthRoutes } from './http/health';
 import { describeApi } from './http/openapi';
+import { checkReplies } from './http/replies';
 import { logRequests, type RequestSummary } from './http/request-log';
 import type { Api } from './http/routes';
 import { addCommonHeaders } from './http/security-headers';
@@ -54,8 +56,9 @@ async function serveApi(api: Api, ctx: Context): Promise<void> {
     globalDecompression: false,
   });
   await acceptUploads(api);
+  ignoreBlanks(api);
   guardAccess(api, {
-    rider: riderAuthenticator(ctx),
+    ...riderAuthenticators(ctx),
     insurer: insurerAuthenticator(ctx),
     'end-token': endTokenAuthenticator(ctx),
   });
@@ -89,7 +92,7 @@ export async function buildApp(
     frameworkErrors: replyWithProblem,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(checkReplies);
   app.setErrorHandler(replyWithProblem);
   logRequests(app, observeRequest);
   addCommonHeaders(app, mode);

@@ -9,7 +9,12 @@ const world = await startWorld();
 afterAll(() => world.close());
 afterEach(() => vi.restoreAllMocks());
 
-const statusWith = async (token) => (await world.client(token).get('/vehicles')).status;
+/** Home checks a token inside its own query, and must agree with every other route. */
+async function statusWith(token) {
+  const { status } = await world.client(token).get('/vehicles');
+  if (status !== 503) expect((await world.client(token).get('/home')).status).toBe(status);
+  return status;
+}
 const changed = (rider, claims) => unsignedToken({ ...claimsOf(rider.token), ...claims });
 
 test.each([
@@ -41,7 +46,12 @@ test('a remembered token is refused once it expires', async () => {
 
 test('a token that is not a rider’s is a 401', async () => {
   const rider = await world.signIn();
-  const strangers = [changed(rider, { sub: 'nobody' }), changed(rider, { sub: '\0' })];
+  const strangers = [
+    changed(rider, { sub: 'nobody' }),
+    changed(rider, { sub: '\0' }),
+    changed(rider, { tokenGeneration: 0.5 }),
+    changed(rider, { tokenGeneration: 1e12 }),
+  ];
   for (const token of [...strangers, 'nonsense', 'a.b.c', world.insurerKey]) {
     expect(await statusWith(token)).toBe(401);
   }

@@ -1,7 +1,9 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
+import { prepared, type Slots } from '../db/prepared';
 import { users } from '../db/schema/riders';
 import type { Authenticator } from '../http/access';
 import { refuseOutage } from '../outage';
@@ -11,16 +13,28 @@ import type { VerifiedToken } from './identity';
 const REMEMBER_MS = 5 * MINUTE_MS;
 const REMEMBERED_TOKENS = 20_000;
 
-export function riderAuthenticator(ctx: Context): Authenticator {
+export type Claim = Pick<VerifiedToken, 'authId' | 'tokenGeneration'>;
+
+/** Picks the token's user, unless the token has been revoked. */
+export function signedInBy({ authId, tokenGeneration }: Slots<Claim>): SQL | undefined {
+  // Compared as any number, so that one which the column cannot hold is a refusal and no error.
+  return and(eq(users.authId, authId), eq(users.tokenGeneration, sql`${tokenGeneration}::numeric`));
+}
+
+export function claimOf({ principal }: FastifyRequest): Claim {
+  if (principal?.kind !== 'rider-claim') throw new Error('This route takes no claim');
+  return { authId: principal.authId, tokenGeneration: principal.tokenGeneration };
+}
+
+const findRider = prepared((db, claim: Slots<Claim>) =>
+  db.select({ id: users.id }).from(users).where(signedInBy(claim)),
+);
+
+export function riderAuthenticators(ctx: Context): Record<'rider' | 'rider-claim', Authenticator> {
   const remembered = new LRUCache<string, VerifiedToken>({
     max: REMEMBERED_TOKENS,
     ttl: REMEMBER_MS,
   });
-  const findRider = ctx.db
-    .select({ id: users.id, tokenGeneration: users.tokenGeneration })
-    .from(users)
-    .where(eq(users.authId, sql.placeholder('authId')))
-    .prepare('rider_by_auth_id');
 
   async function verify(token: string): Promise<VerifiedToken | null> {
     const known = remembered.get(token);
@@ -30,11 +44,15 @@ export function riderAuthenticator(ctx: Context): Authenticator {
     return verified;
   }
 
-  return async (token) => {
-    const verified = await verify(token);
-    if (!verified) return null;
-    const [rider] = await findRider.execute({ authId: verified.authId });
-    if (rider?.tokenGeneration !== verified.tokenGeneration) return null;
-    return { kind: 'rider', userId: rider.id };
+  return {
+    async rider(token) {
+      const verified = await verify(token);
+      const [rider] = verified ? await findRider(ctx.db, verified) : [];
+      return rider ? { kind: 'rider', userId: rider.id } : null;
+    },
+    async 'rider-claim'(token) {
+      const verified = await verify(token);
+      return verified && { kind: 'rider-claim', ...verified };
+    },
   };
 }

@@ -1,8 +1,13 @@
 import type { Money } from '../../src/lib/domain/money';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared, type Slots } from '../db/prepared';
 import { charges } from '../db/schema/billing';
 import { note, readCharge, saveCharge, wake } from './charge-record';
+
+const insertCharge = prepared((db, row: Slots<typeof charges.$inferInsert>) =>
+  db.insert(charges).values(row),
+);
 
 /**
  * Sets or lowers what a session costs, under the rider's lock. A job then charges, cancels or
@@ -26,7 +31,7 @@ export async function setAmountDue(
       ...(forgiven && { isDebt: false, status: 'pending' }),
     });
   } else {
-    await tx.insert(charges).values({
+    await insertCharge(tx, {
       ...woken,
       sessionId,
       userId,

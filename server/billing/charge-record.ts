@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
+import { prepared, preparedUpdate, type Slots } from '../db/prepared';
 import { charges, type ChargeRow } from '../db/schema/billing';
 import { recordTransition, type Transition } from '../db/transitions';
 
@@ -12,9 +13,13 @@ export const JOB_LEASE_MS = 10 * MINUTE_MS;
 
 export const IDLE = { step: 'idle', requestId: null } as const;
 
+const select = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
+  db.select().from(charges).where(eq(charges.sessionId, sessionId)),
+);
+const update = preparedUpdate(charges, charges.sessionId);
+
 export async function readCharge(db: Db, sessionId: string): Promise<ChargeRow | undefined> {
-  const [charge] = await db.select().from(charges).where(eq(charges.sessionId, sessionId));
-  return charge;
+  return (await select(db, { sessionId }))[0];
 }
 
 /** Changes a charge under its rider's lock. */
@@ -23,7 +28,7 @@ export async function saveCharge(
   charge: ChargeRow,
   changes: Partial<ChargeRow>,
 ): Promise<ChargeRow> {
-  await tx.update(charges).set(changes).where(eq(charges.sessionId, charge.sessionId));
+  await update(tx, charge.sessionId, changes);
   return { ...charge, ...changes };
 }
 

@@ -10,11 +10,27 @@ import { settleCharge } from './settle';
 
 const BATCH_SIZE = 100;
 
+/**
+ * Settles each charge one job at a time. A webhook's job that overtook the one it is about would be
+ * safe, but would spend Airwallex's allowance on the same calls and might miss its own news.
+ */
+function settlingInTurn(ctx: Context): Handlers['settle-charge'] {
+  const latest = new Map<string, Promise<void>>();
+  return ({ sessionId }) => {
+    const settle = (): Promise<void> => settleCharge(ctx, sessionId);
+    const turn = latest.get(sessionId)?.then(settle, settle) ?? settle();
+    latest.set(sessionId, turn);
+    return turn.finally(() => {
+      if (latest.get(sessionId) === turn) latest.delete(sessionId);
+    });
+  };
+}
+
 export function billingHandlers(
   ctx: Context,
 ): Pick<Handlers, 'settle-charge' | 'disable-card' | 'withdraw-card-setup'> {
   return {
-    'settle-charge': ({ sessionId }) => settleCharge(ctx, sessionId),
+    'settle-charge': settlingInTurn(ctx),
     'disable-card': ({ paymentMethodId }) => disableCard(ctx, paymentMethodId),
     'withdraw-card-setup': ({ setupId }) => withdrawSetup(ctx, setupId),
   };

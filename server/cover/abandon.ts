@@ -11,6 +11,7 @@ import { found, Refusal } from '../refusal';
 import { closeSession } from './close';
 import { applyOff } from './end';
 import { lockSession } from './find-sessions';
+import { saveSession } from './save-session';
 import { startOf } from './session-view';
 
 const SUSPENSION_REASON =
@@ -100,7 +101,7 @@ export function markSeen(ctx: Context, userId: string, id: string): Promise<void
     const row = found(await lockSession(tx, userId, id));
     if (row.seenAt || row.state === 'failed') return;
     const at = new Date(ctx.clock.now());
-    await tx.update(sessions).set({ seenAt: at }).where(eq(sessions.id, id));
+    await saveSession(tx, id, { seenAt: at });
     await recordTransition(tx, { sessionId: id, at, subject: 'session', event: 'seen' });
   });
 }

@@ -6,6 +6,7 @@ import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
+import { prepared, type Slots } from '../db/prepared';
 import { photoClaims, sessions, type SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { savePhotos } from '../photos/save';
@@ -109,9 +110,13 @@ function checkQuote(quote: Quote, terms: Omit<NewSession, 'state'>): void {
   if (!unchanged) throw new Refusal('quote_changed');
 }
 
+const insertSession = prepared((db, session: Slots<NewSession>) =>
+  db.insert(sessions).values(session).onConflictDoNothing().returning(),
+);
+
 async function open(ctx: Context, tx: Db, session: NewSession, at: Date): Promise<SessionRow> {
   // Under the rider's lock, the only conflict left is another rider sending the same id.
-  const [row] = await tx.insert(sessions).values(session).onConflictDoNothing().returning();
+  const [row] = await insertSession(tx, session);
   if (!row) throw new Refusal('session_id_taken');
   const started = row.state === 'active';
   await recordTransition(tx, {

@@ -3,18 +3,21 @@ import pLimit from 'p-limit';
 import {
   AUTO_OFF_AFTER_MS,
   AUTO_OFF_WARNING_MS,
+  hasRunOut,
   LATE_ABANDON_WINDOW_MS,
 } from '../../src/lib/domain/session';
 import { HOUR_MS, SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
+import { prepared, type Slots } from '../db/prepared';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import type { Sweep } from '../jobs/sweep';
 import { found } from '../refusal';
 import { closeSession } from './close';
 import { lockSession } from './find-sessions';
-import { endingAt } from './session-view';
+import { saveSession } from './save-session';
+import { endingAt, startOf } from './session-view';
 
 const BATCH_SIZE = 200;
 /** Leaves most of the pool to riders while a backlog clears. */
@@ -29,13 +32,18 @@ function runningFor(durationMs: number, nowMs: number): SQL | undefined {
   );
 }
 
+const selectRunning = prepared((db, { userId }: Slots<{ userId: string }>) =>
+  db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), sql`${sessions.state} = 'active'`)),
+);
+
 /** Writes the auto-offs that are due for one rider, whose lock the caller holds. */
 export async function closeOverdue(ctx: Context, tx: Db, userId: string): Promise<void> {
   const nowMs = ctx.clock.now();
-  const overdue = await tx
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.userId, userId), runningFor(AUTO_OFF_AFTER_MS, nowMs)));
+  const running = await selectRunning(tx, { userId });
+  const overdue = running.filter((row) => hasRunOut(startOf(row), nowMs));
   for (const row of overdue) await closeSession(ctx, tx, row, 'auto_off', endingAt(row, nowMs));
 }
 
@@ -44,7 +52,7 @@ export function acknowledgeAutoOff(ctx: Context, userId: string, id: string): Pr
     found(await lockSession(tx, userId, id));
     // The notice can be read before the sweep has run, which would then raise it again.
     await closeOverdue(ctx, tx, userId);
-    await tx.update(sessions).set({ autoOffNoticeDue: false }).where(eq(sessions.id, id));
+    await saveSession(tx, id, { autoOffNoticeDue: false });
   });
 }
 

@@ -1,10 +1,10 @@
-import { eq } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { setAmountDue } from '../billing/amount-due';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { sessions, type SessionRow } from '../db/schema/sessions';
+import type { SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
+import { saveSession } from './save-session';
 
 type Closing = Partial<Omit<SessionRow, 'seq'>> & Pick<SessionRow, 'state' | 'amountMinor'>;
 
@@ -22,7 +22,7 @@ export async function closeSession(
   const at = new Date(ctx.clock.now());
   const closed = { ...row, ...closing };
   const due = money(closed.amountMinor, row.currency);
-  await tx.update(sessions).set(closing).where(eq(sessions.id, row.id));
+  await saveSession(tx, row.id, closing);
   await recordTransition(tx, {
     sessionId: row.id,
     at,

@@ -2,11 +2,12 @@ import { and, eq } from 'drizzle-orm';
 import { isLate } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { sessions, transitions, type SessionRow } from '../db/schema/sessions';
+import { transitions, type SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { found } from '../refusal';
 import { closeSession } from './close';
 import { lockSession } from './find-sessions';
+import { saveSession } from './save-session';
 import { endingAt } from './session-view';
 
 export interface Off {
@@ -27,7 +28,7 @@ export async function applyOff(
   const ending = endingAt(row, offAtMs);
   const times = { deviceEndedAt, endReceivedAt: receivedAt, abandonedAt };
   if (row.endedAt !== null && ending.endedAt >= row.endedAt) {
-    if (!row.endReceivedAt) await tx.update(sessions).set(times).where(eq(sessions.id, row.id));
+    if (!row.endReceivedAt) await saveSession(tx, row.id, times);
     return;
   }
   // Were a rider's off not final, any past trip could be shortened for a refund once safely over.

@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import type { Sequenced } from '../db/paging';
+import { prepared, type Slots } from '../db/prepared';
 import { charges } from '../db/schema/billing';
 import { sessions, type SessionRow } from '../db/schema/sessions';
 import { found } from '../refusal';
@@ -34,6 +35,13 @@ export async function findSession(ctx: Context, userId: string, id: string): Pro
   return found((await findSessions(ctx, userId, eq(sessions.id, id), 1))[0]);
 }
 
+const selectSession = prepared((db, { id, userId }: Slots<{ id: string; userId: string }>) =>
+  db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.id, id), eq(sessions.userId, userId))),
+);
+
 /** Takes the rider's lock, then reads their session. */
 export async function lockSession(
   tx: Db,
@@ -41,9 +49,5 @@ export async function lockSession(
   id: string,
 ): Promise<SessionRow | undefined> {
   await lockRider(tx, userId);
-  const [row] = await tx
-    .select()
-    .from(sessions)
-    .where(and(eq(sessions.id, id), eq(sessions.userId, userId)));
-  return row;
+  return (await selectSession(tx, { id, userId }))[0];
 }

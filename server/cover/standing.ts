@@ -2,6 +2,7 @@ import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { nestedRows } from '../db/nested-rows';
+import { prepared, type Slots } from '../db/prepared';
 import { charges, paymentMethods } from '../db/schema/billing';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
@@ -27,12 +28,14 @@ function anyRow(table: PgTable, ...conditions: SQL[]): SQL<boolean> {
   return sql<boolean>`exists (select from ${table} where ${and(...conditions)})`;
 }
 
-/** One statement, because the rider's lock is held while it runs. */
-export async function readStanding(
-  tx: Db,
-  { userId, vehicleId, sessionId }: { userId: string; vehicleId: string; sessionId: string },
-): Promise<Standing | undefined> {
-  const [standing] = await tx
+interface Subject {
+  userId: string;
+  vehicleId: string;
+  sessionId: string;
+}
+
+const selectStanding = prepared((db, { userId, vehicleId, sessionId }: Slots<Subject>) =>
+  db
     .select({
       timeZone: policy.timeZone,
       termsVersion: policy.termsVersion,
@@ -60,6 +63,10 @@ export async function readStanding(
       vehicles,
       and(eq(vehicles.id, vehicleId), eq(vehicles.userId, userId), isNull(vehicles.deletedAt)),
     )
-    .leftJoin(profiles, eq(profiles.userId, userId));
-  return standing;
+    .leftJoin(profiles, eq(profiles.userId, userId)),
+);
+
+/** One statement, because the rider's lock is held while it runs. */
+export async function readStanding(tx: Db, subject: Subject): Promise<Standing | undefined> {
+  return (await selectStanding(tx, subject))[0];
 }

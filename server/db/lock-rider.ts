@@ -1,11 +1,16 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from './database';
+import { prepared, type Slots } from './prepared';
 import { users } from './schema/riders';
+
+const lock = prepared((db, { userId }: Slots<{ userId: string }>) =>
+  db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update'),
+);
 
 /**
  * The first statement of every transaction that changes a rider's sessions, charges, cards,
  * vehicles or account. One lock, always taken first, orders them without deadlocks.
  */
 export async function lockRider(tx: Db, userId: string): Promise<void> {
-  await tx.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
+  await lock(tx, { userId });
 }

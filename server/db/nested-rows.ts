@@ -1,23 +1,23 @@
 import { getTableColumns, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 /** A table's matching rows as one column of an outer query, so that many tables take one round trip. */
-export function nestedRows<Table extends PgTable>(
-  table: Table,
-  where: SQL | undefined,
-): SQL<InferSelectModel<Table>[]> {
-  const columns = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => [key, toSnakeCase(key), column] as const,
+export function nestedRows<
+  Table extends PgTable,
+  Key extends keyof InferSelectModel<Table> = keyof InferSelectModel<Table>,
+>(table: Table, where: SQL | undefined, only?: Key[]): SQL<Pick<InferSelectModel<Table>, Key>[]> {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([key]) => only?.includes(key as Key) ?? true,
   );
-  const toRow = (json: Record<string, unknown>): InferSelectModel<Table> => {
+  const toRow = (values: unknown[]): Pick<InferSelectModel<Table>, Key> => {
     const row: Record<string, unknown> = {};
-    for (const [key, name, column] of columns) {
-      row[key] = json[name] === null ? null : column.mapFromDriverValue(json[name]);
-    }
-    return row as InferSelectModel<Table>;
+    columns.forEach(([key, column], at) => {
+      row[key] = values[at] === null ? null : column.mapFromDriverValue(values[at]);
+    });
+    return row as Pick<InferSelectModel<Table>, Key>;
   };
-  return sql`(select coalesce(json_agg(${table}), '[]') from ${table} where ${where ?? sql`true`})`.mapWith(
-    (rows: Record<string, unknown>[]) => rows.map(toRow),
+  const values = sql`json_build_array${columns.map(([, column]) => column)}`;
+  return sql`(select coalesce(json_agg(${values}), '[]') from ${table} where ${where ?? sql`true`})`.mapWith(
+    (rows: unknown[][]) => rows.map(toRow),
   );
 }

@@ -3,6 +3,8 @@ import { Refusal } from '../refusal';
 
 export type Principal =
   | { kind: 'rider'; userId: string }
+  /** A genuine token that may have been revoked. The route's own query must apply `signedInBy`. */
+  | { kind: 'rider-claim'; authId: string; tokenGeneration: number }
   | { kind: 'insurer'; keyId: string }
   /** The holder of the end token of the session in the route's `id`. */
   | { kind: 'end-token'; userId: string };
@@ -41,6 +43,6 @@ export function guardAccess(
 
 /** The rider whom the request acts for. */
 export function riderId({ principal }: FastifyRequest): string {
-  if (!principal || principal.kind === 'insurer') throw new Error('This route has no rider');
+  if (!principal || !('userId' in principal)) throw new Error('This route has no rider');
   return principal.userId;
 }

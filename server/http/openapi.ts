@@ -14,7 +14,9 @@ const bearer = (description: string): OpenAPIV3_1.HttpSecurityScheme => ({
   description,
 });
 
-const SECURITY_SCHEMES: Record<Principal['kind'], OpenAPIV3_1.HttpSecurityScheme> = {
+type Scheme = Exclude<Principal['kind'], 'rider-claim'>;
+
+const SECURITY_SCHEMES: Record<Scheme, OpenAPIV3_1.HttpSecurityScheme> = {
   rider: bearer('A Firebase ID token'),
   insurer: bearer('An insurer key'),
   'end-token': bearer('The `endToken` of the session in the path'),
@@ -34,7 +36,8 @@ const PROBLEM_RESPONSE = {
 };
 
 function securityOf({ access = DEFAULT_ACCESS }: FastifyContextConfig): Record<string, []>[] {
-  return access === 'public' ? [] : access.map((kind) => ({ [kind]: [] }));
+  if (access === 'public') return [];
+  return access.map((kind) => ({ [kind === 'rider-claim' ? 'rider' : kind]: [] }));
 }
 
 /** Call before adding routes. It describes those of `api` from their schemas. */

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared, type Slots } from '../db/prepared';
 import { counters } from '../db/schema/sign-in';
 import { Refusal } from '../refusal';
 import { riderId } from './access';
@@ -20,28 +21,38 @@ interface Count {
   expiresAt: Date;
 }
 
-/** Adds one use in a single statement, so that parallel calls each get a count of their own. */
-export async function countUse(
-  db: Db,
-  subject: string,
-  rule: RateRule,
-  nowMs: number,
-): Promise<Count> {
-  const expiresAt = new Date(nowMs + rule.windowMs);
-  const live = sql`${counters.expiresAt} > ${new Date(nowMs).toISOString()}`;
-  const [row] = await db
+interface Use {
+  subject: string;
+  name: string;
+  now: Date;
+  expiresAt: Date;
+  sliding: boolean;
+}
+
+const addUse = prepared((db, { subject, name, now, expiresAt, sliding }: Slots<Use>) => {
+  const live = sql`${counters.expiresAt} > ${now}`;
+  return db
     .insert(counters)
-    .values({ subject, name: rule.name, count: 1, expiresAt })
+    .values({ subject, name, count: 1, expiresAt })
     .onConflictDoUpdate({
       target: [counters.subject, counters.name],
       set: {
         count: sql`case when ${live} then ${counters.count} + 1 else 1 end`,
-        expiresAt: rule.sliding
-          ? expiresAt
-          : sql`case when ${live} then ${counters.expiresAt} else excluded.expires_at end`,
+        expiresAt: sql`case when ${live} and not ${sliding} then ${counters.expiresAt} else excluded.expires_at end`,
       },
     })
     .returning({ count: counters.count, expiresAt: counters.expiresAt });
+});
+
+/** Adds one use in a single statement, so that parallel calls each get a count of their own. */
+export async function countUse(
+  db: Db,
+  subject: string,
+  { name, windowMs, sliding = false }: RateRule,
+  nowMs: number,
+): Promise<Count> {
+  const [now, expiresAt] = [new Date(nowMs), new Date(nowMs + windowMs)];
+  const [row] = await addUse(db, { subject, name, now, expiresAt, sliding });
   if (!row) throw new Error('An upsert returned no row');
   return row;
 }

@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { id as idSchema } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared, type Slots } from '../db/prepared';
 import { insurerKeys } from '../db/schema/insurer';
 import type { Authenticator } from '../http/access';
 import { found } from '../refusal';
@@ -46,16 +47,18 @@ export async function revokeInsurerKey(db: Db, id: string, now: Date): Promise<b
   return revoked.length > 0;
 }
 
-/** Nothing is cached, so that revoking a key stops it on every instance at once. */
-export function insurerAuthenticator(ctx: Context): Authenticator {
-  const query = ctx.db
+const findLiveKey = prepared((db, key: Slots<{ sha256: string }>) =>
+  db
     .select({ id: insurerKeys.id })
     .from(insurerKeys)
-    .where(and(eq(insurerKeys.sha256, sql.placeholder('sha256')), isNull(insurerKeys.revokedAt)))
-    .prepare('insurer_key');
+    .where(and(eq(insurerKeys.sha256, key.sha256), isNull(insurerKeys.revokedAt))),
+);
+
+/** Nothing is cached, so that revoking a key stops it on every instance at once. */
+export function insurerAuthenticator(ctx: Context): Authenticator {
   return async (token) => {
     if (!token.startsWith(PREFIX)) return null;
-    const [key] = await query.execute({ sha256: sha256(token) });
+    const [key] = await findLiveKey(ctx.db, { sha256: sha256(token) });
     return key ? { kind: 'insurer', keyId: key.id } : null;
   };
 }

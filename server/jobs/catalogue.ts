@@ -45,3 +45,11 @@ export const QUEUES: Record<JobName, QueueOptions> = {
   'revoke-sign-in': retried(1000),
   'insurer-webhook': retried(80),
 };
+
+/** Queues that every trip uses, and that wait on somebody else's server. The rest have one worker. */
+export const WORKERS: Partial<Record<JobName, number>> = {
+  // Forty charges at once can use all of Airwallex’s 20 a second when each takes two seconds.
+  'settle-charge': 4,
+  'rider-mail': 2,
+  'insurer-webhook': 4,
+};

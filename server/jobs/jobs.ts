@@ -1,17 +1,9 @@
-import { sql } from 'drizzle-orm';
-import {
-  fromDrizzle,
-  PgBoss,
-  type Clock,
-  type DrizzleTransactionLike,
-  type Job,
-  type JobResult,
-} from 'pg-boss';
+import { PgBoss, type Clock, type Db as JobDb } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Connection, Db } from '../db/database';
-import { summariseError } from '../log';
-import { QUEUES, type JobData, type JobName } from './catalogue';
+import { QUEUES, WORKERS, type JobData, type JobName } from './catalogue';
 import { startSweep, type RunningSweep, type Sweep } from './sweep';
+import { startWorkers } from './workers';
 
 /** A handler may run more than once for a job, and throws to have it retried. */
 export type Handlers = {
@@ -32,12 +24,18 @@ export interface Jobs {
   stop(): Promise<void>;
 }
 
-const BATCH_SIZE = 10;
-const POLL_SECONDS = 2;
-/** Long enough for the enqueuing transaction to commit. If it has not, the next poll finds the job. */
-const WAKE_DELAY_MS = 25;
 /** Leaves time to close the database inside an orchestrator's usual 30 s. */
 const STOP_TIMEOUT_MS = 15_000;
+
+/** Runs pg-boss's insert, which takes longer to plan than to run, in `tx` and as a prepared statement. */
+function inserterIn(tx: Db, name: JobName): JobDb {
+  return {
+    executeSql: (sql, params = []) =>
+      tx._.session
+        .prepareQuery({ sql, params }, undefined, `enqueue_${name}`, false)
+        .execute() as ReturnType<JobDb['executeSql']>,
+  };
+}
 
 export async function openJobs(connection: Connection, clock: Clock, log: Logger): Promise<Jobs> {
   const boss = new PgBoss({ ...connection.jobOptions, clock, schedule: false });
@@ -50,52 +48,18 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
     await boss.findJobs(name, { limit: 1 });
   }
 
-  const workerIds = new Map<JobName, string>();
-  const waking = new Set<JobName>();
+  const wakers = new Map<JobName, () => void>();
   let running: RunningSweep[] = [];
-
-  function wakeSoon(name: JobName): void {
-    const workerId = workerIds.get(name);
-    if (!workerId || waking.has(name)) return;
-    waking.add(name);
-    setTimeout(() => {
-      waking.delete(name);
-      boss.notifyWorker(workerId);
-    }, WAKE_DELAY_MS).unref();
-  }
-
-  async function startWorker<Name extends JobName>(
-    name: Name,
-    handle: Handlers[Name],
-  ): Promise<void> {
-    const attempt = async ({ id, data }: Job<JobData[Name]>): Promise<JobResult> => {
-      try {
-        await handle(data, id);
-        return { id, status: 'completed' };
-      } catch (err) {
-        log.warn({ err, job: name, jobId: id }, 'A job failed');
-        return { id, status: 'failed', output: summariseError(err) };
-      }
-    };
-    const options = {
-      batchSize: BATCH_SIZE,
-      burstWhenBatchFull: true,
-      pollingIntervalSeconds: POLL_SECONDS,
-      perJobResults: true,
-    } as const;
-    const handleBatch = (jobs: Job<JobData[Name]>[]): Promise<JobResult[]> =>
-      Promise.all(jobs.map(attempt));
-    workerIds.set(name, await boss.work(name, options, handleBatch));
-  }
 
   return {
     async enqueue(tx, name, data, startAfter) {
-      const db = fromDrizzle(tx as DrizzleTransactionLike, sql);
-      await boss.send(name, data, { db, ...(startAfter && { startAfter }) });
-      if (!startAfter) wakeSoon(name);
+      await boss.send(name, data, { db: inserterIn(tx, name), ...(startAfter && { startAfter }) });
+      if (!startAfter) wakers.get(name)?.();
     },
     async work(handlers, sweeps) {
-      for (const name of names) await startWorker(name, handlers[name]);
+      const start = <Name extends JobName>(name: Name): Promise<() => void> =>
+        startWorkers<JobData[Name]>(boss, log, { name, count: WORKERS[name] ?? 1 }, handlers[name]);
+      for (const name of names) wakers.set(name, await start(name));
       running = sweeps.map((sweep) => startSweep(sweep, log));
     },
     async runDue() {

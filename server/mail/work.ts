@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { prepared, type Slots } from '../db/prepared';
 import { charges } from '../db/schema/billing';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
@@ -10,6 +11,16 @@ import { deletionLetter } from './deletion-letter';
 import { isRefusedForGood } from './mailer';
 import { TRIP_LETTERS } from './trip-letters';
 import type { Letter } from './wording';
+
+const selectTrip = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
+  db
+    .select({ email: users.email, session: sessions, charge: charges, policy })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(charges, eq(charges.sessionId, sessions.id))
+    .crossJoin(policy)
+    .where(eq(sessions.id, sessionId)),
+);
 
 export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'deletion-mail'> {
   /** An erased rider has no address. */
@@ -25,13 +36,7 @@ export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'delet
 
   return {
     async 'rider-mail'({ kind, sessionId }, jobId) {
-      const [row] = await ctx.db
-        .select({ email: users.email, session: sessions, charge: charges, policy })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .leftJoin(charges, eq(charges.sessionId, sessions.id))
-        .crossJoin(policy)
-        .where(eq(sessions.id, sessionId));
+      const [row] = await selectTrip(ctx.db, { sessionId });
       if (row) await send(row.email, TRIP_LETTERS[kind]({ ...row, nowMs: ctx.clock.now() }), jobId);
     },
 
