@@ -11,8 +11,7 @@ import { secureStore } from '../lib/platform/secure-store';
 import { serverUrl } from '../lib/platform/server-url';
 import { createSignIn } from '../lib/platform/sign-in';
 
-export type SignOutReason =
-  { kind: 'chosen' | 'forced' } | { kind: 'deletion'; request: DeletionRequest };
+type SignOutReason = { kind: 'chosen' | 'forced' } | { kind: 'deletion'; request: DeletionRequest };
 
 export interface Services {
   api: Api;

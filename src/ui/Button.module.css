@@ -14,6 +14,10 @@
   user-select: none;
 }
 
+.button :global(.lucide) {
+  max-width: 26px;
+}
+
 .filled,
 .tinted {
   width: 100%;

@@ -42,10 +42,6 @@
   scroll-margin: 48px 0 72px;
 }
 
-.field > input::placeholder {
-  color: var(--secondary);
-}
-
 .field > input::-webkit-date-and-time-value {
   text-align: start;
 }

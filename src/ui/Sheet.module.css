@@ -60,5 +60,5 @@
   overflow-y: auto;
   border-top: var(--hairline);
   font-size: min(1.0625rem, 24px);
-  --small: min(0.9375rem, 18px);
+  --small: min(0.9375rem, 22px);
 }

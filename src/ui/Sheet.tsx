@@ -1,10 +1,12 @@
 import { IonContent, IonModal } from '@ionic/react';
-import { type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Button } from './Button';
 import styles from './Sheet.module.css';
 import { useOverlayRef } from './use-overlay-ref';
 
 const BREAKPOINTS = [0, 1];
+/** Longer than the sheet takes to slide away. */
+const CLOSING_MS = 800;
 
 interface Props {
   title: string;
@@ -18,6 +20,14 @@ interface Props {
 
 export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: Props): ReactNode {
   const modal = useOverlayRef<HTMLIonModalElement>();
+
+  // Ionic reports no dismissal for a sheet that was closed before it had opened.
+  const closed = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isOpen) return;
+    const timer = setTimeout(() => closed(), CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [isOpen]);
 
   return (
     <IonModal

@@ -42,7 +42,7 @@ export function ActivationSheet({ vehicle, draft, rooted, onClose }: Props): Rea
         <>
           {refusal && (
             <Notice tone="problem" title={refusal}>
-              Cover is off, and nothing has been charged.
+              {failure?.code !== 'already_covered' && 'Cover is off, and nothing has been charged.'}
             </Notice>
           )}
           {quote && <Agreement quote={quote} agreed={agreed} onAgree={activation.agree} />}

@@ -69,7 +69,7 @@ export function OffDetails({ vehicle, off, rooted, failure, onSwitchOff }: Props
       {!off.blocker && rooted && <p>Cover cannot be switched on from this phone.</p>}
       {failure && (
         <Notice tone="problem" icon={WifiOff} title={failure.message}>
-          Cover stays off. Try again where there is a signal.
+          Cover stays off.{failure.code === 'offline' && ' Try again where there is a signal.'}
         </Notice>
       )}
       {note && (

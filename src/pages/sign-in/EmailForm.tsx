@@ -44,7 +44,6 @@ export function EmailForm({ initial, onSent }: Props): ReactNode {
           autoCorrect="off"
           spellCheck={false}
           enterKeyHint="send"
-          placeholder="name@example.com"
           error={errors.email?.message}
           {...register('email')}
         />
