@@ -9,6 +9,7 @@
   overflow: auto;
   border-radius: var(--corner);
   background: #ffffff;
+  color: #111114;
   color-scheme: light;
 }
 
