@@ -51,12 +51,20 @@ export function times(amount: Money, count: number): Money {
   return money(amount.minor * count, amount.currency);
 }
 
+/** Making a formatter takes far longer than using one. */
+const formatters = new Map<string, Intl.NumberFormat>();
+
 export function formatMoney(amount: Money, locale?: string): string {
   const digits = exponentOf(amount.currency);
-  return new Intl.NumberFormat(locale, {
-    style: 'currency',
-    currency: amount.currency,
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  }).format(toDecimal(amount) as `${number}`);
+  const key = `${amount.currency} ${locale}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency: amount.currency,
+      minimumFractionDigits: digits,
+      maximumFractionDigits: digits,
+    });
+  formatters.set(key, formatter);
+  return formatter.format(toDecimal(amount) as `${number}`);
 }
