@@ -18,13 +18,11 @@
 }
 
 .waiting {
-  background: var(--waiting-ground);
-  color: var(--waiting);
+  composes: waiting from './tone.module.css';
 }
 
 .problem {
-  background: var(--problem-ground);
-  color: var(--problem);
+  composes: problem from './tone.module.css';
 }
 
 .words {
