@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { compileAtLoad } from './scripts/compile-at-load.ts';
 import { nativeBuild } from './scripts/native/vite-plugin.ts';
 import { splitIonic } from './scripts/split-ionic.ts';
 
@@ -52,7 +53,13 @@ const FIRST_CHUNKS = [
 ];
 
 export default defineConfig(({ mode }) => ({
-  plugins: [react(), splitIonic(), nativeBuild(), mode !== 'native' && offlineWebApp()],
+  plugins: [
+    react(),
+    splitIonic(),
+    compileAtLoad(FIRST_CHUNKS.map(({ name }) => name)),
+    nativeBuild(),
+    mode !== 'native' && offlineWebApp(),
+  ],
   build: {
     outDir: 'dist/app',
     modulePreload: { polyfill: false },
