@@ -4,6 +4,7 @@ import { id, pageOf } from '../../src/lib/contract/common';
 import { line } from '../../src/lib/contract/fields';
 import { AUTO_OFF_AFTER_MS } from '../../src/lib/domain/session';
 import { comparisonKey } from '../../src/lib/domain/text';
+import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { sessions, type SessionRow } from '../db/schema/sessions';
@@ -40,10 +41,13 @@ const sessionsQuery = z.object({
 /** A session that has run out counts as ended, even before the sweep has written that. */
 function inState(state: SessionRow['state'], nowMs: number): SQL | undefined {
   const stored = eq(sessions.state, state);
-  const runOutIfStartedBy = new Date(nowMs - AUTO_OFF_AFTER_MS);
+  // As a sum, which no index answers. Given `started_at` itself, PostgreSQL takes few sessions to be
+  // that recent, and sorts every running one to find a page.
+  const autoOffAt = sql`${sessions.startedAt} + make_interval(secs => ${AUTO_OFF_AFTER_MS / SECOND_MS})`;
+  const now = new Date(nowMs).toISOString();
   if (state === 'failed') return stored;
-  if (state === 'active') return and(stored, gt(sessions.startedAt, runOutIfStartedBy));
-  return or(stored, and(eq(sessions.state, 'active'), lte(sessions.startedAt, runOutIfStartedBy)));
+  if (state === 'active') return and(stored, gt(autoOffAt, now));
+  return or(stored, and(eq(sessions.state, 'active'), lte(autoOffAt, now)));
 }
 
 export function sessionLookUpRoutes(api: Api, ctx: Context): void {
