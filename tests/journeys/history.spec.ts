@@ -1,0 +1,60 @@
+import { expect } from '@playwright/test';
+import { referenceOf } from '../../src/lib/domain/session';
+import { succeeded } from '../support/client';
+import { activate, approvedVehicle, end } from '../support/trips';
+import { test } from './fixtures';
+import { E_TYPE } from './forms';
+
+const PAGE = 50;
+
+test('History says when it cannot load, and when there is nothing in it', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await page.route('**/api/v1/sessions?*', (route) => route.abort());
+  await app.openTab('History');
+  await expect(app.text('Your latest trips could not be loaded.')).toBeVisible();
+  await expect(app.text('No trips covered yet.')).toBeHidden();
+
+  await page.unrouteAll();
+  await app.button('Try again').click();
+  await expect(app.text('No trips covered yet.')).toBeVisible();
+});
+
+test('History pages from the newest trip back, and filters by vehicle', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  vehicle,
+}) => {
+  test.slow();
+  const car = await approvedVehicle(sandbox, rider, E_TYPE);
+  const ids: string[] = [];
+  for (const driven of [car, ...Array<typeof vehicle>(PAGE + 1).fill(vehicle)]) {
+    const { id } = await succeeded(activate(rider, driven));
+    await succeeded(end(rider, id));
+    ids.push(id);
+  }
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  const rows = app.button(/^(Ducati|Jaguar)/);
+  await expect(rows).toHaveCount(PAGE);
+  await rows.last().scrollIntoViewIfNeeded();
+  await expect(rows).toHaveCount(PAGE + 2);
+  await expect(rows.last()).toContainText('Jaguar E-type');
+  await expect(app.button('Show earlier trips')).toBeHidden();
+
+  await rows.first().click();
+  await expect(app.fact('Reference')).toHaveText(referenceOf(ids.at(-1)!));
+  await app.shows('Receipt');
+  await app.open('Back', 'History');
+  await page.getByRole('combobox', { name: 'Vehicle' }).selectOption('Jaguar E-type, JAG 65E');
+  await expect(rows).toHaveText([/^Jaguar E-type \$5\.00/]);
+
+  await app.openTab('Vehicles');
+  await app.open(/Panigale V4/, 'Vehicle');
+  await expect(rows).toHaveCount(5);
+});

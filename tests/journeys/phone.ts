@@ -1,0 +1,58 @@
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+import type { Controls } from '../support/controls';
+
+/**
+ * Chromium's test pattern repeats from one launch to the next, and the server refuses a photo that
+ * it has seen. The sandbox's frames never repeat, so here they play the phone's own camera.
+ */
+export function fitCamera(context: BrowserContext) {
+  return context.addInitScript(`if (navigator.mediaDevices) navigator.mediaDevices.getUserMedia =
+    async () => (await import('/sandbox/modules/camera.js')).openCamera();`);
+}
+
+/** Losing it waits for the app to have stored itself, so the test needs `serviceWorkers: 'allow'`. */
+export function signalOf(page: Page, sandbox: Controls) {
+  return {
+    async lose() {
+      await expect.poll(() => page.evaluate(() => !!navigator.serviceWorker.controller)).toBe(true);
+      await page.context().setOffline(true);
+      // Chromium's offline mode can let a request through while one page replaces another.
+      await sandbox.faults({ unavailable: true });
+    },
+    async regain() {
+      await sandbox.faults({});
+      await page.context().setOffline(false);
+    },
+  };
+}
+
+/** What a browser tells a page that the rider has come back to. */
+export function resume(page: Page) {
+  return page.evaluate(() => void document.dispatchEvent(new Event('visibilitychange')));
+}
+
+/** Kills the app, and starts it again once `meanwhile` has run. */
+export async function relaunch(page: Page, meanwhile?: () => Promise<unknown>) {
+  await page.goto('about:blank');
+  await meanwhile?.();
+  await page.goto('/');
+}
+
+export interface Hold {
+  /** Resolves once something is being held. */
+  reached: Promise<void>;
+  release(): Promise<void>;
+}
+
+/**
+ * Keeps matching calls waiting: before the server sees them, or after it has answered. Playwright's
+ * own routes cannot do the second for an upload, whose files they are not given.
+ */
+export async function hold(page: Page, stage: 'Request' | 'Response', path: string): Promise<Hold> {
+  const devtools = await page.context().newCDPSession(page);
+  const reached = new Promise<void>((done) => devtools.once('Fetch.requestPaused', () => done()));
+  await devtools.send('Fetch.enable', {
+    patterns: [{ urlPattern: `*/api/v1${path}`, requestStage: stage }],
+  });
+  return { reached, release: async () => void (await devtools.send('Fetch.disable')) };
+}

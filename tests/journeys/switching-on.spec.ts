@@ -1,0 +1,186 @@
+import { expect, type Page } from '@playwright/test';
+import { booksFor, decide, HOUR, sessionsOf, test as base } from './fixtures';
+import { hold, relaunch } from './phone';
+
+/** Resolves to a function that says whether a switch has been on at any moment, in any launch. */
+async function watchSwitch(page: Page) {
+  let wasOn = false;
+  await page.exposeFunction('switchWasOn', () => (wasOn = true));
+  await page.addInitScript(`new MutationObserver((changes) => {
+    const passed = changes.some(({ oldValue }) => oldValue === 'true');
+    if (passed || document.querySelector('[role=switch][aria-checked=true]')) switchWasOn();
+  }).observe(document, {
+    subtree: true, childList: true, attributeFilter: ['aria-checked'], attributeOldValue: true,
+  });`);
+  await page.reload();
+  // The round trip lets a report that is on its way arrive first.
+  return () => page.evaluate('null').then(() => wasOn);
+}
+
+const test = base.extend<{ wasEverOn: () => Promise<boolean> }>({
+  /** Signs in too, with the watch already running. */
+  async wasEverOn({ page, app, rider, vehicle }, use) {
+    const wasEverOn = await watchSwitch(page);
+    await app.signIn(rider.email);
+    await expect(app.text(vehicle.plate)).toBeVisible();
+    await use(wasEverOn);
+  },
+});
+
+const NOT_STARTED = 'Cover did not start, and nothing was charged.';
+
+test('the switch stays off through a drag, a double tap, a cancelled sheet and a 503', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  wasEverOn,
+}) => {
+  const { x, y, width, height } = (await app.coverSwitch.boundingBox())!;
+  await page.mouse.move(x + 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 5, y + height / 2, { steps: 5 });
+  await page.mouse.up();
+  await app.takePhotos();
+  await app.terms.check();
+  await app.open('Cancel', 'Home');
+  expect(await wasEverOn(), 'after a drag and a cancelled sheet').toBe(false);
+
+  // Held, so that both taps land on the switch however slow the machine is.
+  const check = await hold(page, 'Request', '/home');
+  await app.coverSwitch.dblclick();
+  await check.release();
+  await app.takePhotos();
+  await expect(app.sheet).toHaveCount(1);
+  expect(await wasEverOn(), 'after a double tap').toBe(false);
+
+  await app.terms.check();
+  await sandbox.faults({ unavailable: true });
+  await app.button('Confirm').click();
+  await expect(app.text('Cover is off, and nothing has been charged.')).toBeVisible();
+  expect(await wasEverOn(), 'after a 503').toBe(false);
+
+  await sandbox.faults({});
+  const reply = await hold(page, 'Response', '/sessions');
+  await app.button('Confirm').dblclick();
+  await reply.reached;
+  expect(await wasEverOn(), 'before the reply has arrived').toBe(false);
+
+  await reply.release();
+  await expect(app.coverSwitch).toBeChecked();
+  expect(await wasEverOn()).toBe(true);
+  expect((await sessionsOf(rider)).filter(({ state }) => state !== 'failed')).toHaveLength(1);
+});
+
+test('an activation whose reply is lost is never shown as on, and costs nothing', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  wasEverOn,
+}) => {
+  await app.prepareActivation();
+  const abandon = await hold(page, 'Request', '/sessions/*/abandon');
+  await sandbox.faults({ loseReplies: true });
+  await app.button('Confirm').click();
+  await expect(app.text('Cover is off, and nothing has been charged.')).toBeVisible();
+  await sandbox.faults({});
+  expect(await sessionsOf(rider)).toMatchObject([{ state: 'active' }]);
+
+  // The server now says "active" to a phone that has said "failed", across a restart as well.
+  const home = page.waitForResponse('**/api/v1/home');
+  await relaunch(page);
+  await home;
+  await expect(app.text('Not insured')).toBeVisible();
+  await abandon.release();
+  await expect.poll(() => sessionsOf(rider)).toMatchObject([{ state: 'failed', amount: '0.00' }]);
+  await sandbox.advance(73 * HOUR);
+  await booksFor(sandbox, (await sessionsOf(rider))[0]!).toEqual([]);
+  expect(await wasEverOn()).toBe(false);
+});
+
+test('killed after the server has started cover, the app checks before it says so', async ({
+  page,
+  app,
+  rider,
+  wasEverOn,
+}) => {
+  await app.prepareActivation();
+  const reply = await hold(page, 'Response', '/sessions');
+  const answer = await hold(page, 'Request', '/home');
+  await app.button('Confirm').click();
+  await reply.reached;
+  await relaunch(page);
+  await expect(app.text('Checking cover')).toBeVisible();
+  await expect(app.coverSwitch).toBeDisabled();
+  expect(await wasEverOn()).toBe(false);
+
+  await answer.release();
+  await expect(app.coverSwitch).toBeChecked();
+  expect(await sessionsOf(rider)).toMatchObject([{ state: 'active' }]);
+});
+
+test('killed before the upload has arrived, the app checks and stays off', async ({
+  page,
+  app,
+  rider,
+  wasEverOn,
+}) => {
+  await app.prepareActivation();
+  const upload = await hold(page, 'Request', '/sessions');
+  const answer = await hold(page, 'Request', '/home');
+  await app.button('Confirm').click();
+  await upload.reached;
+  await relaunch(page);
+  await expect(app.text('Checking cover')).toBeVisible();
+
+  await answer.release();
+  await expect(app.text(NOT_STARTED)).toBeVisible();
+  await expect(app.coverSwitch).toBeEnabled();
+  expect((await sessionsOf(rider)).filter(({ state }) => state !== 'failed')).toEqual([]);
+  expect(await wasEverOn()).toBe(false);
+});
+
+test('a rate that changes at Confirm is refused, shown, and must be accepted again', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  vehicle,
+  wasEverOn,
+}) => {
+  await app.prepareActivation();
+  await expect(app.fact('Hourly rate')).toHaveText('$5.00');
+  const upload = await hold(page, 'Request', '/sessions');
+  await app.button('Confirm').click();
+  await upload.reached;
+  const rates = { hourlyRate: '7.50', dailyCap: '80.00', currency: 'USD' };
+  await decide(sandbox, vehicle, { status: 'approved', ...rates });
+  await upload.release();
+
+  await expect(app.text(/^The rate or the terms have changed/)).toBeVisible();
+  await expect(app.fact('Hourly rate')).toHaveText('$7.50');
+  await expect(app.fact('Daily cap')).toHaveText('$80.00');
+  await expect(app.terms).not.toBeChecked();
+  await expect(app.button('Confirm')).toBeDisabled();
+  expect(await wasEverOn()).toBe(false);
+
+  await app.confirm();
+  expect(await sessionsOf(rider)).toContainEqual(
+    expect.objectContaining({ state: 'active', ...rates }),
+  );
+});
+
+test('a vehicle that the server says is suspended is not switched on', async ({
+  app,
+  sandbox,
+  wasEverOn,
+}) => {
+  await app.prepareActivation();
+  await sandbox.faults({ vehicleSuspended: true });
+  await app.button('Confirm').click();
+  await expect(app.text('Suspended by the insurer')).toBeVisible();
+  await app.open('Cancel', 'Home');
+  await expect(app.text('Not insured')).toBeVisible();
+  expect(await wasEverOn()).toBe(false);
+});
