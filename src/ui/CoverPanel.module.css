@@ -10,6 +10,12 @@
   background: var(--surface);
 }
 
+/* A collector's later vehicles are laid out only as they are scrolled to. */
+.panel:nth-of-type(n + 6) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 9rem;
+}
+
 .on {
   --quiet: var(--on-covered);
   --rule: rgb(255 255 255 / 28%);

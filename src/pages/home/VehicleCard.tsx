@@ -83,4 +83,11 @@ function Card({ vehicle, rooted, onSwitchOn, onSwitchOff }: Props): ReactNode {
   );
 }
 
-export const VehicleCard = memo(Card);
+/** Each refresh of Home brings new objects for the same vehicles, and a collector has dozens. */
+export const VehicleCard = memo(Card, (before, now) =>
+  (Object.keys(now) as (keyof Props)[]).every((key) =>
+    key === 'vehicle'
+      ? JSON.stringify(before.vehicle) === JSON.stringify(now.vehicle)
+      : before[key] === now[key],
+  ),
+);
