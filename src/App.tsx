@@ -3,9 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useExitOnBack } from './hooks/use-back-button';
 import { useCoverState } from './hooks/use-cover';
 import { CARD_PAGE_PATH, readCardLink, type CardLink } from './lib/navigation/card-link';
+import { isReplacedTab } from './lib/platform/only-tab';
 import { CrashPage } from './pages/launch/CrashPage';
 import { LaunchPage } from './pages/launch/LaunchPage';
-import { BrowserCardPage, preloadScreens, SignInPage } from './pages/screens';
+import { BrowserCardPage, preloadScreens, ReplacedPage, SignInPage } from './pages/screens';
 import { CoverProvider } from './providers/CoverProvider';
 import { RiderProvider } from './providers/RiderProvider';
 import { ErrorBoundary } from './ui/ErrorBoundary';
@@ -49,15 +50,15 @@ function Root(): ReactNode {
   useExitOnBack();
 
   useEffect(() => {
-    if (phase === 'starting' || cardLink !== undefined) return;
+    if (phase === 'starting') return;
     const first = phase === 'signed_in' ? SignedIn : SignInPage;
     void first.preload().then(() => setTimeout(fetchTheRest, REST_AFTER_MS));
-  }, [phase, cardLink]);
+  }, [phase]);
 
-  if (cardLink !== undefined) {
+  if (cardLink !== undefined || isReplacedTab) {
     return (
       <IonPage>
-        <BrowserCardPage link={cardLink} />
+        {cardLink === undefined ? <ReplacedPage /> : <BrowserCardPage link={cardLink} />}
       </IonPage>
     );
   }

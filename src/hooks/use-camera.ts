@@ -10,6 +10,9 @@ import { useOnResume } from './use-view';
 
 type CameraStatus = 'opening' | 'ready' | 'denied' | 'no_camera';
 
+/** The same button takes the next view, so a double tap must not reach it. */
+const SHUTTER_REST_MS = 700;
+
 export interface Camera {
   status: CameraStatus;
   /** Whether the picture is shown in the page, rather than by the phone's own camera screen. */
@@ -71,7 +74,7 @@ export function useCamera(): Camera {
     const shot: Shot | undefined = await (inPage
       ? viewfinder.current?.capture()
       : takeNativePhoto());
-    setTaking(false);
+    setTimeout(setTaking, inPage ? SHUTTER_REST_MS : 0, false);
     setRetakeReason(shot?.kind === 'retake' ? shot.reason : null);
     if (shot?.kind === 'denied' || shot?.kind === 'no_camera') setStatus(shot.kind);
     // A picture that froze may come back when the camera is opened again.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { takeNativePhoto, type Shot } from '../lib/platform/camera';
 import { isNative } from '../lib/platform/host';
-import { preparePhoto } from '../lib/platform/prepare-photo';
+import { preparePhoto, UNREADABLE } from '../lib/platform/prepare-photo';
 
 export interface DocumentPhoto {
   preparing: boolean;
@@ -12,6 +12,7 @@ export interface DocumentPhoto {
 }
 
 function problemWith(shot: Shot): string | null {
+  if (shot === UNREADABLE) return 'That could not be read as a picture. Use a JPEG or a PNG.';
   if (shot.kind === 'retake') return shot.reason;
   if (shot.kind === 'denied') return 'Allow the camera in your phone’s settings, or choose a file.';
   return shot.kind === 'no_camera' ? 'No camera was found. Choose a file instead.' : null;

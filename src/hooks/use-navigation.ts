@@ -1,4 +1,6 @@
 import { useIonRouter } from '@ionic/react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useResolvedPath } from 'react-router-dom';
 import { pathTo, tabOf, type Destination } from '../lib/navigation/paths';
 
 export interface Navigation {
@@ -29,4 +31,15 @@ export function useNavigation(): Navigation {
       else router.push(pathTo('home'), 'back', 'pop');
     },
   };
+}
+
+/** Leaves a screen whose work is done: at once, or on the rider's return if they are on another tab. */
+export function useLeaveWhenDone(): () => void {
+  const leave = useEffectEvent(useNavigation().back);
+  const showing = useIonRouter().routeInfo.pathname === useResolvedPath('.').pathname;
+  const [done, setDone] = useState(false);
+  useEffect(() => {
+    if (done && showing) leave();
+  }, [done, showing]);
+  return () => setDone(true);
 }

@@ -87,7 +87,7 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   const { api, cover } = useServices();
   const showing = useIsShowing();
   // What the phone already holds is shown at once, and is all there is when the signal has gone.
-  const [held] = useState(() => {
+  const [held, setHeld] = useState(() => {
     const { receipts, home } = cover.getState();
     return [...receipts, ...(home?.autoOffNotices ?? []), ...(home?.activeSessions ?? [])].find(
       (session) => session.id === id,
@@ -95,7 +95,7 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   });
   const query = useQuery(
     {
-      queryKey: ['trip', id],
+      queryKey: ['trip', id, useCoverState(tripsVersion)],
       queryFn: () => api.session(id),
       gcTime: 0,
       refetchInterval({ state: { data = held, dataUpdateCount } }) {
@@ -108,6 +108,7 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   useOnReturn(() => void query.refetch());
 
   const session = query.data ?? held;
+  if (session !== held) setHeld(session);
   const hasEnded = session?.state === 'ended';
   const chargeStatus = session?.chargeStatus;
   useEffect(() => {

@@ -45,3 +45,7 @@ export const BrowserCardPage = onDemand(
   async () => (await import('./card/BrowserCardPage')).BrowserCardPage,
   UnavailablePage,
 );
+export const ReplacedPage = onDemand(
+  async () => (await import('./launch/ReplacedPage')).ReplacedPage,
+  UnavailablePage,
+);

@@ -2,9 +2,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { TICK_MS } from '../lib/cover/cover';
 import { signedOutCover } from '../lib/cover/displayed';
 import { MINUTE_MS } from '../lib/domain/time';
+import { CARD_PAGE_PATH } from '../lib/navigation/card-link';
 import { setUpKeyboard } from '../lib/platform/keyboard';
 import { onResume } from '../lib/platform/lifecycle';
 import { onDisconnect, onReconnect } from '../lib/platform/network';
+import { becomeOnlyTab, isReplacedTab } from '../lib/platform/only-tab';
 import { syncReminders } from '../lib/platform/reminders';
 import { followColourScheme } from '../lib/platform/status-bar';
 import { createServices, ServicesContext, type Services } from './services';
@@ -38,6 +40,9 @@ export function CoverProvider({ children }: { children: ReactNode }): ReactNode 
   const [services] = useState(createServices);
 
   useEffect(() => {
+    // Neither of these pages has a rider, and both may be open beside the app itself.
+    if (isReplacedTab || location.pathname === CARD_PAGE_PATH) return;
+    becomeOnlyTab();
     const stops = [...keepInSync(services), ...keepReminding(services), followColourScheme()];
     setUpKeyboard();
     void services.start();

@@ -62,3 +62,20 @@
   font-size: min(1.0625rem, 24px);
   --small: min(0.9375rem, 22px);
 }
+
+/* The second half of a double tap on the switch lands here, and must not close the sheet. */
+.sheet::part(backdrop) {
+  pointer-events: none !important;
+}
+
+@media (max-height: 480px) and (min-width: 560px) {
+  .footer {
+    grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
+    align-items: center;
+    padding-block: 4px calc(4px + var(--ion-safe-area-bottom, 0px));
+  }
+
+  .footer > :last-child {
+    grid-area: 1 / 2;
+  }
+}

@@ -21,6 +21,8 @@ export interface Activation {
   activate(request: ActivationRequest): Promise<ActivationOutcome>;
   /** Gives an attempt up. Resolves to whether that is safely stored. */
   abandon(sessionId: string): Promise<boolean>;
+  /** Takes back the word that a vehicle's activation failed, once it has cover after all. */
+  forgetFailure(vehicleId: string): void;
   /** Decides attempts that an earlier launch left open. Call it just after Home has been fetched. */
   resolveInterrupted(): Promise<void>;
 }
@@ -90,6 +92,7 @@ export function createActivation(
 
   return {
     abandon,
+    forgetFailure: (vehicleId) => markFailed(vehicleId, false),
     activate(request) {
       const { vehicleId } = request;
       const userId = store.get().home?.user.id;

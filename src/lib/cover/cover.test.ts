@@ -73,6 +73,14 @@ test('a double tap makes one request, and the switch is on only once it is answe
   expect([shown().state, (await sessions()).length]).toEqual(['on', 1]);
 });
 
+test('an activation refused because cover is already on leaves no word of failure after the trip', async () => {
+  const { phone, id, activate, settled, shown, reconnect } = await covered();
+  await reconnect();
+  await settled(activate());
+  await settled(phone.cover.switchOff(id));
+  expect(shown()).toMatchObject({ state: 'off', note: null });
+});
+
 test('an activation that cannot be stored is never sent', async () => {
   const { phone, activate, sessions } = await setUp();
   phone.queueStorage.full = true;

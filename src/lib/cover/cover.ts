@@ -64,10 +64,12 @@ export function createCover(options: CoverOptions): Cover {
   async function reportSeen(): Promise<void> {
     const state = store.get();
     const running = state.home?.activeSessions.filter((each) => isRunning(each, clock.now()));
-    for (const { id: sessionId, userId } of running ?? []) {
+    for (const { id: sessionId, userId, vehicleId } of running ?? []) {
       const hidden =
         findQueued(state, 'attempt', sessionId) ?? findQueued(state, 'abandon', sessionId);
-      if (hidden || reportedSeen.has(sessionId)) continue;
+      if (hidden) continue;
+      activation.forgetFailure(vehicleId);
+      if (reportedSeen.has(sessionId)) continue;
       reportedSeen.add(sessionId);
       await queue.add({ kind: 'seen', sessionId, userId });
     }

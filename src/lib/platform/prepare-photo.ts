@@ -32,7 +32,8 @@ export async function encodePhoto(
   size: { width: number; height: number },
   use: PhotoUse,
 ): Promise<Shot> {
-  if (!isLargeEnough(size)) return TOO_SMALL;
+  // Whether a small document can be read is for the insurer to judge.
+  if (use === 'trip' && !isLargeEnough(size)) return TOO_SMALL;
   const { longSidePx, qualities, budgetBytes } = USES[use];
   const scale = Math.min(1, longSidePx / Math.max(size.width, size.height));
   const canvas = document.createElement('canvas');

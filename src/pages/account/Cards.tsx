@@ -17,6 +17,9 @@ function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal })
   const choice = useMakeDefaultCard();
   const name = cardName(card);
   const failed = card.status === 'failed';
+  const { debts } = useHome();
+  const trying = card.isDefault && debts.some(({ retrying }) => retrying);
+  const declinedAgain = choice.isSuccess && failed && card.isDefault && !trying;
   const chooseLabel = failed ? 'Retry this card' : 'Make default';
   return (
     <div className={styles.card} role="group" aria-label={name}>
@@ -32,15 +35,19 @@ function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal })
       </Inline>
       <div className={styles.actions}>
         {(failed || !card.isDefault) && (
-          <Button busy={choice.isPending} onClick={() => choice.mutate(card.id)}>
-            {chooseLabel}
+          <Button busy={choice.isPending || trying} onClick={() => choice.mutate(card.id)}>
+            {trying ? 'Trying this card…' : chooseLabel}
           </Button>
         )}
         <Button look="destructive" busy={onRemove.busy} onClick={onRemove.ask}>
           Remove
         </Button>
       </div>
-      <FieldError>{onRemove.failure ?? choice.error?.message}</FieldError>
+      <FieldError>
+        {onRemove.failure ??
+          choice.error?.message ??
+          (declinedAgain ? 'Declined again. Add another card.' : undefined)}
+      </FieldError>
     </div>
   );
 }

@@ -95,3 +95,22 @@
   width: 1em;
   height: 1em;
 }
+
+/* A phone on its side: the shutter goes beside the picture, so that both are in view. */
+@media (max-height: 480px) and (min-width: 560px) {
+  .stage:not([hidden]) {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .stage .frame {
+    height: 100%;
+    max-height: none;
+    aspect-ratio: auto;
+  }
+
+  .words {
+    gap: 6px;
+    padding-block: 6px 8px;
+  }
+}

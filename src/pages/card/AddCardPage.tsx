@@ -2,7 +2,7 @@ import { ExternalLink } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useAddCard } from '../../hooks/use-add-card';
 import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useLeaveWhenDone, useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -41,6 +41,7 @@ export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
 export function AddCardPage(): ReactNode {
   const { back } = useNavigation();
   const { debts } = useHome();
+  const leave = useLeaveWhenDone();
   const toast = useToast();
   return (
     <Screen title={TITLE} onBack={back}>
@@ -52,7 +53,7 @@ export function AddCardPage(): ReactNode {
       <AddCard
         onAdded={() => {
           toast('Card saved');
-          back();
+          leave();
         }}
       />
     </Screen>

@@ -1,6 +1,14 @@
 import { IonInfiniteScroll } from '@ionic/react';
 import { ReceiptText } from 'lucide-react';
-import { useMemo, useState, type CSSProperties, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
 import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useHistory } from '../../hooks/use-trips';
@@ -43,7 +51,9 @@ export function HistoryPage(): ReactNode {
   const { vehicles } = useHome();
   const { open } = useNavigation();
   // The same function for as long as the screen lives, so that thousands of rows are drawn once.
-  const [openReceipt] = useState(() => (id: string) => open('receipt', id));
+  const latestOpen = useRef(open);
+  useEffect(() => void (latestOpen.current = open));
+  const openReceipt = useCallback((id: string) => latestOpen.current('receipt', id), []);
   const [chosen, setChosen] = useState('');
   const vehicleId = vehicles.find(({ id }) => id === chosen)?.id;
   const { query, refresh } = useHistory(vehicleId);

@@ -5,6 +5,7 @@ import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useRooted } from '../../hooks/use-rooted';
 import { useSwitchOff } from '../../hooks/use-switch-off';
+import { useIsShowing } from '../../hooks/use-view';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -24,6 +25,10 @@ export function HomePage(): ReactNode {
   /** The off whose receipt is about to open by itself, and so needs no notice. */
   const [awaited, setAwaited] = useState<string | null>(null);
   const content = useRef<HTMLIonContentElement>(null);
+
+  // A browser's Back button changes the page under a sheet or a question, which must go with it.
+  const showing = useIsShowing();
+  if (!showing && asking) setAsking(null);
 
   const running = new Set(activeSessions.map(({ vehicleId }) => vehicleId));
   const rank = ({ id, status }: Vehicle) => (running.has(id) ? 0 : status === 'approved' ? 1 : 2);
@@ -82,7 +87,7 @@ export function HomePage(): ReactNode {
           onClose={() => setAsking(null)}
         />
       )}
-      {activating.draft && sheetVehicle && (
+      {showing && activating.draft && sheetVehicle && (
         <ActivationSheet
           vehicle={sheetVehicle}
           draft={activating.draft}

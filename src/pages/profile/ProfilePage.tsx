@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useLeaveWhenDone, useNavigation } from '../../hooks/use-navigation';
 import { useProfileForm } from '../../hooks/use-profile-form';
 import { useProfile } from '../../hooks/use-queries';
 import { useToast } from '../../hooks/use-toast';
@@ -27,10 +27,11 @@ export function ProfileStep({ onSkip }: { onSkip: () => void }): ReactNode {
 
 function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
   const { back } = useNavigation();
+  const leave = useLeaveWhenDone();
   const toast = useToast();
   const kept = useProfileForm(profile, () => {
     toast('Profile saved');
-    back();
+    leave();
   });
   return (
     <FormScreen

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useTripStatus } from '../../hooks/use-trips';
 import type { Session } from '../../lib/contract/session';
-import type { TripStatus } from '../../lib/display/status';
+import { billedEndOf, type TripStatus } from '../../lib/display/status';
 import { formatDateTime, formatDuration } from '../../lib/display/time';
 import { AUTO_OFF_HOURS, count, formatAmount, vehicleName } from '../../lib/display/words';
 import { billFor, ratesOf } from '../../lib/domain/billing';
@@ -56,7 +56,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
   const status = useTripStatus(session);
   const { refund, currency } = session;
   const startMs = Date.parse(session.startedAt ?? session.requestedAt);
-  const endMs = session.state === 'ended' && session.endedAt ? Date.parse(session.endedAt) : null;
+  const endMs = billedEndOf(session, status);
 
   return (
     <>
@@ -67,7 +67,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           plate={session.plate}
         />
         <div className={styles.total}>
-          {session.state !== 'active' && (
+          {(endMs !== null || status === 'failed') && (
             <p className={styles.amount}>{formatAmount(session.amount, currency)}</p>
           )}
           <p role="status">

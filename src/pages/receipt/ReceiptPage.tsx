@@ -1,7 +1,10 @@
+import { SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useTrip } from '../../hooks/use-trips';
+import { hasCode } from '../../lib/api/api-error';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { LoadFailure } from '../../ui/LoadFailure';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
@@ -11,9 +14,15 @@ import styles from './Receipt.module.css';
 export function ReceiptPage({ id }: { id: string }): ReactNode {
   const { back, home } = useNavigation();
   const { session, query } = useTrip(id);
+  const missing = hasCode(query.error, 'not_found', 'invalid_input');
   return (
     <Screen title="Receipt" onBack={back}>
-      {query.error && (
+      {missing && (
+        <EmptyState icon={SearchX} title="No such trip">
+          Your trips are in History.
+        </EmptyState>
+      )}
+      {query.error && !missing && (
         <LoadFailure
           what={session ? 'The latest on this trip' : 'This receipt'}
           error={query.error}

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTripStatus } from '../../hooks/use-trips';
 import type { Session } from '../../lib/contract/session';
+import { billedEndOf } from '../../lib/display/status';
 import { formatDuration, formatShortDateTime } from '../../lib/display/time';
 import { formatAmount, vehicleName } from '../../lib/display/words';
 import { Badge } from '../../ui/Badge';
@@ -16,7 +17,7 @@ interface Props {
 export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactNode {
   const status = useTripStatus(session);
   const startMs = Date.parse(session.startedAt ?? session.requestedAt);
-  const endMs = session.state === 'ended' && session.endedAt ? Date.parse(session.endedAt) : null;
+  const endMs = billedEndOf(session, status);
   return (
     <LinkRow onClick={() => onOpen(session.id)}>
       <span className={styles.line}>
@@ -27,7 +28,7 @@ export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactN
       </span>{' '}
       <span className={styles.line}>
         <span className={styles.when}>
-          {formatShortDateTime(startMs)}
+          <bdi>{formatShortDateTime(startMs)}</bdi>
           {endMs !== null && ` · ${formatDuration(endMs - startMs)}`}
         </span>{' '}
         <Badge {...TRIP_BADGES[status]} />

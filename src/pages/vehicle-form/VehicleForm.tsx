@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useSaveVehicle } from '../../hooks/use-changes';
 import { useHome, useToday } from '../../hooks/use-cover';
 import { useKeptForm } from '../../hooks/use-kept-form';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useLeaveWhenDone, useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { readVehicle, vehicleValues, type VehicleValues } from '../../lib/forms/vehicle-form';
@@ -19,6 +19,7 @@ import { TypeField } from './TypeField';
 export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactNode {
   const { insurer } = useHome();
   const { back } = useNavigation();
+  const leave = useLeaveWhenDone();
   const toast = useToast();
   const locale = navigator.language;
   const context = { insurer, today: useToday(), locale, hasPhoto: vehicle !== null };
@@ -29,7 +30,7 @@ export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactNode
     save: useSaveVehicle(vehicle?.id).mutateAsync,
     onSaved() {
       toast('Submitted for approval');
-      back();
+      leave();
     },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
