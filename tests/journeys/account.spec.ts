@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { booksFor, HOUR, sandboxDate, sessionsOf, test } from './fixtures';
 import { saveCard, SECOND_CARD } from './forms';
-import { relaunch } from './phone';
+import { hold, relaunch, resume } from './phone';
 
 test('cards are added, chosen and removed, but the last stays while cover runs', async ({
   page,
@@ -138,4 +138,23 @@ test('deletion waits for cover to be off, and its status shows on signing in aga
     .poll(async () => (await sandbox.insurer.get('/insurer/deletion-requests')).body.items)
     .toContainEqual(expect.objectContaining({ userId: rider.userId, status: 'done' }));
   await app.signIn(rider.email, 'Profile setup');
+});
+
+test('deletion is confirmed even when its own revocation signs the rider out first', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Request data deletion', 'Delete your data');
+  await app.fill({ 'Type DELETE to confirm': 'DELETE' });
+  const reply = await hold(page, 'Response', '/deletion-requests');
+  await app.button('Delete my data').click();
+  await reply.reached;
+  await resume(page);
+  await app.shows('Sign in');
+
+  await reply.release();
+  await expect(app.text('Deletion request received')).toBeVisible();
 });

@@ -1,8 +1,11 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browser';
 import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
 import { activate, addVehicle, approvedVehicle, end } from '../support/trips';
+import { test } from './fixtures';
+
+// The console lists only the first page of decided vehicles.
+test.use({ sandboxName: 'console' });
 
 test.beforeEach(({ page }) => page.goto('/sandbox/'));
 

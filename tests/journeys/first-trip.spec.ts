@@ -2,8 +2,9 @@ import { expect } from '@playwright/test';
 import { freshEmail } from '../support/controls';
 import { test } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE, PROFILE } from './forms';
+import { resume } from './phone';
 
-test.use({ camera: 'browser', permissions: [], serviceWorkers: 'allow' });
+test.use({ sandboxName: 'newcomer', camera: 'browser', permissions: [], serviceWorkers: 'allow' });
 
 test('a newcomer gets a receipt with the app and the console alone, and a restart keeps it', async ({
   page,
@@ -15,6 +16,13 @@ test('a newcomer gets a receipt with the app and the console alone, and a restar
   const email = freshEmail();
   const desk = await context.newPage();
   await desk.goto('/sandbox/');
+  await page.bringToFront();
+  async function atDesk(act: () => Promise<void>) {
+    await desk.bringToFront();
+    await act();
+    await page.bringToFront();
+    await resume(page);
+  }
 
   await test.step('sign up', async () => {
     await app.fill({ 'E-mail': email });
@@ -32,13 +40,16 @@ test('a newcomer gets a receipt with the app and the console alone, and a restar
 
   await test.step('add a vehicle and approve it', async () => {
     await app.open('Add vehicle', 'Add vehicle');
-    await app.fill({ ...MOTORCYCLE, Model: 'Diavel' });
+    await app.fill(MOTORCYCLE);
     await chooseRegistrationPhoto(page);
     await app.open('Submit for approval', 'Vehicles');
-    await expect(app.button(/Ducati Diavel.*Pending/)).toBeVisible();
-    const review = desk.getByRole('article', { name: 'Ducati Diavel' });
-    await review.getByRole('button', { name: 'Approve' }).click();
-    await expect(review.getByRole('button', { name: 'Suspend' })).toBeVisible();
+    await expect(app.button(/Ducati Panigale V4.*Pending/)).toBeVisible();
+    const review = desk.getByRole('article', { name: 'Ducati Panigale V4' });
+    await atDesk(async () => {
+      await review.getByRole('button', { name: 'Approve' }).click();
+      await expect(review.getByRole('button', { name: 'Approve' })).toBeHidden();
+    });
+    await expect(app.button(/Ducati Panigale V4.*Approved/)).toBeVisible();
   });
 
   await test.step('ride', async () => {
@@ -47,7 +58,11 @@ test('a newcomer gets a receipt with the app and the console alone, and a restar
     await app.button('Use the simulated camera').click();
     await app.takePhotos();
     await app.confirm();
-    await desk.getByRole('button', { name: '+ 1 hour' }).click();
+    await atDesk(async () => {
+      const moved = desk.waitForResponse('**/sandbox/clock');
+      await desk.getByRole('button', { name: '+ 1 hour' }).click();
+      await moved;
+    });
     await expect(app.timer).toHaveText(/^01:/);
     await app.switchOff();
     await app.shows('Receipt');
@@ -68,7 +83,7 @@ test('a newcomer gets a receipt with the app and the console alone, and a restar
     await expect(app.fact('Name')).toHaveText('Test Rider');
     await expect(app.text('Visa ending 0008')).toBeVisible();
     await app.openTab('Vehicles');
-    await app.open(/Ducati Diavel.*Approved/, 'Vehicle');
+    await app.open(/Ducati Panigale V4.*Approved/, 'Vehicle');
     const document = page.getByRole('img', { name: 'Registration document' });
     await expect(document).toHaveJSProperty('naturalWidth', 1600);
     await app.open(/\$10\.00.*Paid/, 'Receipt');

@@ -29,7 +29,13 @@ interface Fixtures {
   app: App;
 }
 
-export const test = withSandbox.extend<Fixtures>({
+interface WorkerOptions {
+  /** Tests that give another name get another worker, and so a sandbox that the rest never touch. */
+  sandboxName: string;
+}
+
+export const test = withSandbox.extend<Fixtures, WorkerOptions>({
+  sandboxName: ['shared', { option: true, scope: 'worker' }],
   camera: ['fitted', { option: true }],
   permissions: ['camera'],
   // It would take over at a moment of its own choosing, so only tests that need it have it.

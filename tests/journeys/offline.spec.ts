@@ -178,3 +178,21 @@ test('Proof of cover does not say covered once the rider has switched off', asyn
   await signal.regain();
   await expect(app.text('Not insured')).toBeVisible();
 });
+
+test('cover that has run out only by the phone’s clock can still be switched off', async ({
+  page,
+  app,
+  signal,
+  sandbox,
+  trip,
+}) => {
+  await signal.lose();
+  await relaunch(page, () => page.clock.setSystemTime(Date.now() + 100 * HOUR_MS));
+  await expect(app.text('Not insured')).toBeVisible();
+  await app.button('Switch off to be sure').click();
+  await app.answer('Switch off');
+  await expect(app.text('Switch-off not sent yet')).toBeVisible();
+
+  await signal.regain();
+  await booksFor(sandbox, trip).toEqual(['charge 10.00 USD']);
+});

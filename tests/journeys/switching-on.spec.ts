@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { booksFor, decide, HOUR, sessionsOf, test as base } from './fixtures';
-import { hold, relaunch } from './phone';
+import { hold, relaunch, resume } from './phone';
 
 /** Resolves to a function that says whether a switch has been on at any moment, in any launch. */
 async function watchSwitch(page: Page) {
@@ -88,9 +88,11 @@ test('an activation whose reply is lost is never shown as on, and costs nothing'
   expect(await sessionsOf(rider)).toMatchObject([{ state: 'active' }]);
 
   // The server now says "active" to a phone that has said "failed", across a restart as well.
-  const home = page.waitForResponse('**/api/v1/home');
-  await relaunch(page);
-  await home;
+  await relaunch(page, () => sandbox.faults({ unavailable: true }));
+  await expect(app.text(/^The service is not answering/)).toBeVisible();
+  await sandbox.faults({});
+  await resume(page);
+  await expect(app.text(/^The service is not answering/)).toBeHidden();
   await expect(app.text('Not insured')).toBeVisible();
   await abandon.release();
   await expect.poll(() => sessionsOf(rider)).toMatchObject([{ state: 'failed', amount: '0.00' }]);

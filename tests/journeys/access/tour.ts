@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type { App } from '../../support/app';
 import { succeeded } from '../../support/client';
 import { freshEmail, type Controls } from '../../support/controls';
