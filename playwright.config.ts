@@ -6,7 +6,7 @@ const reports = process.env.TEST_REPORTS_DIR;
 
 export default defineConfig({
   testDir: 'tests',
-  testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts', 'card-form/*.spec.ts'],
+  testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts', 'card-form/*.spec.ts', 'size/*.spec.ts'],
   // Each worker has a sandbox of its own, so tests can run in any order and on any worker.
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
