@@ -4,7 +4,7 @@ import { asciiDigits, tidy } from '../domain/text';
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
 const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
 
-export const email = z.string(EMAIL_MESSAGE).check(
+const email = z.string(EMAIL_MESSAGE).check(
   z.overwrite((typed) => tidy(typed).toLowerCase()),
   z.maxLength(254, { error: EMAIL_MESSAGE, abort: true }),
   // One mailbox in any script: nothing that a mail header could read as a list or a display name.
