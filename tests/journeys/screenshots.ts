@@ -48,6 +48,7 @@ async function takeTrip(sandbox: Controls): Promise<Buffer[]> {
   await carSwitch.click();
   await app.takePhotos();
   await app.terms.check();
+  await expect(app.button('Retake rear photo')).toBeEnabled();
   const sheet = await shoot();
 
   await app.button('Confirm').click();
