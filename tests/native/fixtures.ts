@@ -1,7 +1,9 @@
 import { join } from 'node:path';
-import { devices, expect, type Page } from '@playwright/test';
+import { devices, expect } from '@playwright/test';
+import { appOn, type App } from '../support/app';
 import { test as withSandbox } from '../support/browser';
 import type { Controls } from '../support/controls';
+import { watchPageFaults } from '../support/page-faults';
 import { approvedVehicle } from '../support/trips';
 import { Phone } from './phone/phone';
 import type { Os } from './phone/plugin';
@@ -9,47 +11,6 @@ import { buildPhoneApp } from './phone/web-view';
 
 const BUILD_TIMEOUT_MS = 120_000;
 const DEVICES = { android: devices['Pixel 7'], ios: devices['iPhone 14'] };
-
-/** The app as its rider works it. */
-export function appOn(page: Page, sandbox: Controls) {
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
-  const app = {
-    button,
-    coverSwitch: page.getByRole('switch'),
-    photo: (view: 'Front' | 'Rear') => page.getByRole('img', { name: `${view} photo` }),
-    openTab: (name: string) => page.getByRole('tab', { name }).click(),
-    async signIn(email: string) {
-      await page.getByLabel('E-mail').fill(email);
-      await button('Send code').click();
-      await page.getByLabel('Code').waitFor();
-      const code = async () => /\b\d{6}\b/.exec((await sandbox.mail(email))[0]?.text ?? '')?.[0];
-      await expect.poll(code).toBeDefined();
-      await page.getByLabel('Code').fill((await code())!);
-      await button('Sign in').click();
-      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
-    },
-    async confirm() {
-      await page.getByRole('checkbox', { name: 'I accept the terms' }).check();
-      await button('Confirm').click();
-      await expect(app.coverSwitch).toBeChecked();
-    },
-    async switchOn() {
-      await app.coverSwitch.click();
-      await button('Take front photo').click();
-      await button('Take rear photo').click();
-      await app.confirm();
-    },
-    async switchOff() {
-      await app.coverSwitch.click();
-      await button('Switch off').click();
-    },
-    async signOut() {
-      await app.openTab('Account');
-      await button('Sign out').click();
-    },
-  };
-  return app;
-}
 
 async function riderWithVehicle(sandbox: Controls) {
   const rider = await sandbox.rider();
@@ -62,7 +23,7 @@ interface Fixtures {
   /** Signed in on the phone, with one approved vehicle. */
   rider: Awaited<ReturnType<typeof riderWithVehicle>>;
   /** On Home, with `rider` signed in. */
-  app: ReturnType<typeof appOn>;
+  app: App;
 }
 
 export const test = withSandbox.extend<Fixtures, { build: string }>({
@@ -83,11 +44,7 @@ export const test = withSandbox.extend<Fixtures, { build: string }>({
 
   async phone({ page, os, build, sandbox }, use) {
     const phone = new Phone(page, os);
-    const faults: string[] = [];
-    page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-    page.on('console', (message) => {
-      if (message.text().includes('Content Security Policy')) faults.push(message.text());
-    });
+    const faults = await watchPageFaults(page.context());
     await phone.install(build, sandbox.url);
     await use(phone);
     expect([...faults, ...phone.bridge.unanswered]).toEqual([]);

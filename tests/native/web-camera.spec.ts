@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { appOn, test } from './fixtures';
+import { appOn } from '../support/app';
+import { test } from './fixtures';
 
 declare global {
   interface Window {

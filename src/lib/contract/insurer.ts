@@ -20,7 +20,6 @@ export const termsSummary = z.object({
   covered: z.array(z.string()),
   notCovered: z.array(z.string()),
 });
-export type TermsSummary = z.infer<typeof termsSummary>;
 
 export const terms = z.object({ ...termsSummary.shape, text: z.string() });
 export type Terms = z.infer<typeof terms>;

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { webStorage } from '../../support/web-storage';
 import { Bridge } from './bridge';
 import { Camera } from './camera';
 import { Files } from './files';
@@ -91,23 +92,7 @@ export class Phone {
     }
   }
 
-  /** Every key and value in localStorage and IndexedDB, with binary data as `[bytes]`. */
-  webStorage(): Promise<string> {
-    return this.page.evaluate(async () => {
-      const result = <T>(request: IDBRequest<T>) =>
-        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
-      const found: unknown[] = [{ ...localStorage }, { ...sessionStorage }];
-      for (const { name } of await indexedDB.databases()) {
-        const database = await result(indexedDB.open(name!));
-        for (const store of Array.from(database.objectStoreNames)) {
-          const rows = () => database.transaction(store).objectStore(store);
-          found.push(await result(rows().getAllKeys()), await result(rows().getAll()));
-        }
-        database.close();
-      }
-      return JSON.stringify(found, (_key, value) =>
-        value instanceof ArrayBuffer || value instanceof Blob ? '[bytes]' : value,
-      );
-    });
+  webStorage() {
+    return webStorage(this.page);
   }
 }
