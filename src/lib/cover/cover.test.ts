@@ -3,7 +3,7 @@ import { createNetwork } from '../../../tests/simulation/network';
 import { Phone } from '../../../tests/simulation/phone';
 import { succeeded } from '../../../tests/support/client';
 import { jpeg } from '../../../tests/support/photos';
-import { approvedVehicle } from '../../../tests/support/trips';
+import { activate as activateElsewhere, approvedVehicle } from '../../../tests/support/trips';
 import { startWorld } from '../../../tests/support/world';
 import { HOUR_MS } from '../domain/time';
 import { autoOffNotices, signedOutCover } from './displayed';
@@ -46,6 +46,8 @@ async function setUp() {
   };
   return {
     phone,
+    rider,
+    vehicle,
     network,
     settled,
     activate: () => phone.cover.activate(request),
@@ -107,6 +109,19 @@ test('an activation whose reply is only read after auto-off is failed, and costs
   await settled(network.release(false));
   expect((await outcome).kind).toBe('failed');
   expect(await sessions()).toMatchObject([{ state: 'failed', amount: '0.00' }]);
+});
+
+test('cover is not reported as seen while the switch shows this phone’s own activation', async () => {
+  const { phone, rider, vehicle, network, activate, settled, shown, sessions } = await setUp();
+  const elsewhere = await succeeded(activateElsewhere(rider, vehicle));
+  phone.weather = { start: 'late_reply' };
+  await settled(void activate());
+  await settled(phone.cover.sync());
+  expect(shown().state).toBe('activating');
+
+  await succeeded(rider.post(`/sessions/${elsewhere.id}/abandon`, {}));
+  expect(await sessions()).toMatchObject([{ state: 'failed' }]);
+  await network.release(false);
 });
 
 test('an off that cannot be stored says so, and is still sent', async () => {

@@ -4,12 +4,12 @@ import type { Session } from '../contract/session';
 import { SECOND_MS } from '../domain/time';
 import { createActivation, type ActivationOutcome, type ActivationRequest } from './activation';
 import { createDelivery } from './delivery';
-import { isRunning } from './displayed';
+import { displayedCover } from './displayed';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
 import type { ServerClock } from './server-clock';
 import { createSnapshot } from './snapshot';
-import { createStore, findQueued, type CoverState, type Queued } from './state';
+import { createStore, type CoverState, type Queued } from './state';
 
 /** How often `tick` is to be called while the app is open. */
 export const TICK_MS = 5 * SECOND_MS;
@@ -63,11 +63,11 @@ export function createCover(options: CoverOptions): Cover {
   /** Tells the server of each session that this phone shows as on, once a launch. */
   async function reportSeen(): Promise<void> {
     const state = store.get();
-    const running = state.home?.activeSessions.filter((each) => isRunning(each, clock.now()));
-    for (const { id: sessionId, userId, vehicleId } of running ?? []) {
-      const hidden =
-        findQueued(state, 'attempt', sessionId) ?? findQueued(state, 'abandon', sessionId);
-      if (hidden) continue;
+    const { vehicles = [], activeSessions = [] } = state.home ?? {};
+    for (const { id: sessionId, userId, vehicleId } of activeSessions) {
+      const vehicle = vehicles.find(({ id }) => id === vehicleId);
+      const shown = vehicle && displayedCover(state, vehicle, clock.now());
+      if (shown?.state !== 'on') continue;
       activation.forgetFailure(vehicleId);
       if (reportedSeen.has(sessionId)) continue;
       reportedSeen.add(sessionId);
