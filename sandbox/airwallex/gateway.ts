@@ -61,6 +61,9 @@ export function requireStatus(intent: Intent, ...statuses: string[]): void {
   if (!statuses.includes(intent.status)) throw new ApiError(400, 'invalid_status_for_operation');
 }
 
+/** An attempt names these as they are, and gives any other reason only in its details. */
+const OWN_FAILURE_CODES = ['provider_unavailable', 'system_unavailable'];
+
 export function recordAttempt(gateway: Gateway, intent: Intent, verdict: Verdict): Intent {
   const { status, attemptStatus, failureCode, error } = verdict;
   const paid = status === 'SUCCEEDED';
@@ -69,7 +72,10 @@ export function recordAttempt(gateway: Gateway, intent: Intent, verdict: Verdict
     id: newId('att'),
     payment_intent_id: intent.id,
     status: attemptStatus,
-    failure_code: failureCode,
+    ...(failureCode && {
+      failure_code: OWN_FAILURE_CODES.includes(failureCode) ? failureCode : 'authorization_failed',
+      failure_details: { code: failureCode },
+    }),
     provider_original_response_code: responseCode,
   };
   const challenge = { type: 'redirect_iframe', method: 'POST', url: 'https://bank.example/3ds' };

@@ -29,6 +29,7 @@ export interface Attempt {
   payment_intent_id: string;
   status: string;
   failure_code?: string;
+  failure_details?: { code: string };
   provider_original_response_code?: string;
 }
 

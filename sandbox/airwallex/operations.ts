@@ -12,7 +12,7 @@ import {
   saveRefund,
   type Gateway,
 } from './gateway';
-import { ApiError, newId, timestamp } from './objects';
+import { ApiError, newId, timestamp, type Intent } from './objects';
 import { TEST_CARDS } from './test-cards';
 
 export interface Operation {
@@ -44,6 +44,12 @@ function read(path: string, kind: 'intent' | 'consent' | 'method'): Operation {
   return operation(`GET /${path}/:id`, {}, ({ account }, _query, id) => account.get(kind, id));
 }
 
+/** A list gives no more of an intent's attempt than its id. */
+function asListed(object: object): object {
+  const attempt = (object as Partial<Intent>).latest_payment_attempt;
+  return attempt ? { ...object, latest_payment_attempt: { id: attempt.id } } : object;
+}
+
 /** Lists need their filter here, where Airwallex would list everything. */
 function list(path: string, kind: 'customer' | 'intent' | 'refund', filter: string): Operation {
   const shape = {
@@ -56,7 +62,7 @@ function list(path: string, kind: 'customer' | 'intent' | 'refund', filter: stri
       const { page_num: page, page_size: size } = parse(z.object(shape), query);
       const all = account.list(kind, parse(z.object({ [filter]: reference }), query)[filter] ?? '');
       const end = (page + 1) * size;
-      return { has_more: all.length > end, items: all.slice(end - size, end) };
+      return { has_more: all.length > end, items: all.slice(end - size, end).map(asListed) };
     },
   };
 }

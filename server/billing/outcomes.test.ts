@@ -138,7 +138,7 @@ describe('no decline', () => {
     expect(errorsAbout(trip)).toEqual([]);
   });
 
-  test.each(['provider_unavailable', 'system_unavailable'])(
+  test.each(['provider_unavailable', 'system_unavailable', 'issuer_unavailable'])(
     'is an attempt that failed with %s',
     async (code) => {
       const trip = await startTrip();

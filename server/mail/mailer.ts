@@ -10,8 +10,15 @@ export interface Mailer {
   close(): void;
 }
 
-/** A 5xx to the recipient or the message. One to our sign-in or sender is the operator's to mend. */
+/**
+ * A 5xx to the recipient's mailbox. Any other is the operator's to mend: relays refuse on policy
+ * with 5.7.x, and some report an unverified sender only after the message has been sent.
+ */
 export function isRefusedForGood(error: unknown): boolean {
-  const { responseCode = 0, command } = error as { responseCode?: number; command?: string };
-  return responseCode >= 500 && (command === 'RCPT TO' || command === 'DATA');
+  const {
+    responseCode = 0,
+    command,
+    response = '',
+  } = error as { responseCode?: number; command?: string; response?: string };
+  return responseCode >= 500 && command === 'RCPT TO' && !/\b5\.7\.\d/.test(response);
 }

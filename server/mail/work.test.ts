@@ -103,17 +103,21 @@ test('a job that runs late says nothing that is no longer true, and nothing to a
 });
 
 test.each([
-  ['onRcptTo', 550, 'dropped'],
-  ['onRcptTo', 451, 'retried'],
-  ['onMailFrom', 550, 'retried'],
-])('mail refused at %s with %i is %s', async (step, responseCode, outcome) => {
+  ['onRcptTo', 550, '5.1.1', 'dropped'],
+  ['onRcptTo', 554, '5.7.1', 'retried'],
+  ['onRcptTo', 451, '4.3.0', 'retried'],
+  ['onMailFrom', 550, '5.1.8', 'retried'],
+  ['onData', 554, '5.6.0', 'retried'],
+])('mail refused at %s with %i %s is %s', async (step, responseCode, status, outcome) => {
   const { rider, runAgain } = await startTrip();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
-    [step]: (_address, _session, done) =>
-      done(Object.assign(new Error(`<${rider.email}> refused`), { responseCode })),
+    [step](subject, _session, done) {
+      subject.resume?.();
+      done(Object.assign(new Error(`${status} <${rider.email}> refused`), { responseCode }));
+    },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`;

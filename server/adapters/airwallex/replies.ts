@@ -16,15 +16,24 @@ const rawIntent = z.object({
   currency: z.string(),
   payment_consent_id: z.nullish(z.string()),
   latest_payment_attempt: z.nullish(
-    z.object({ status: z.string(), failure_code: z.nullish(z.string()) }),
+    // A list gives only the attempt's id. Such an intent reads as processing until it is read alone.
+    z.object({
+      status: z.nullish(z.string()),
+      failure_code: z.nullish(z.string()),
+      failure_details: z.nullish(z.object({ code: z.nullish(z.string()) })),
+    }),
   ),
 });
 
 function outcomeOf(raw: z.infer<typeof rawIntent>): Pick<Intent, 'state' | 'declineCode'> {
   const attempt = raw.latest_payment_attempt;
   const failed = attempt?.status === 'FAILED' || attempt?.status === 'EXPIRED';
-  const code = attempt?.failure_code ?? 'attempt_failed';
-  const declineCode = failed && !OUTAGES.has(code) ? code : null;
+  // `failure_code` has only six values, and an issuer's outage is not one of them.
+  const codes = [attempt?.failure_details?.code, attempt?.failure_code].flatMap(
+    (code) => code ?? [],
+  );
+  const outage = codes.some((code) => OUTAGES.has(code));
+  const declineCode = failed && !outage ? (codes[0] ?? 'attempt_failed') : null;
   switch (raw.status) {
     case 'SUCCEEDED':
       return { state: 'paid', declineCode: null };
