@@ -9,6 +9,7 @@ const firstSeed = Number(process.env.SEED ?? 1);
 const replaying = process.env.SEED !== undefined && process.env.TRIPS === undefined;
 const wanted = Number(process.env.TRIPS ?? 120);
 
+const GIVE_UP_AFTER_SEEDS = 100;
 const SHRINK_FOR_MS = 120_000;
 
 let world;
@@ -17,6 +18,10 @@ afterAll(() => world.close());
 
 test('the three promises hold under faults', { timeout: 0 }, async () => {
   const tally = { seeds: 0, trips: 0, failed: 0, autoOffs: 0, refunds: 0 };
+  // A run that met none of the hard cases would prove little, so it goes on until it has.
+  const metEveryCase = () => Math.min(...Object.values(tally)) > 0;
+  const isEnough = () =>
+    tally.trips >= wanted && (metEveryCase() || tally.seeds >= GIVE_UP_AFTER_SEEDS);
   do {
     const seed = firstSeed + tally.seeds++;
     const promisesHold = fc.asyncProperty(scenario, async (played) => {
@@ -35,9 +40,8 @@ test('the three promises hold under faults', { timeout: 0 }, async () => {
       interruptAfterTimeLimit: SHRINK_FOR_MS,
       markInterruptAsFailure: true,
     });
-  } while (!replaying && tally.trips < wanted);
+  } while (!replaying && !isEnough());
 
   console.info(JSON.stringify(tally));
-  // A run that met none of the hard cases would prove little.
-  if (!replaying) expect(Math.min(...Object.values(tally))).toBeGreaterThan(0);
+  if (!replaying) expect(metEveryCase()).toBe(true);
 });
