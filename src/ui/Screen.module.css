@@ -97,7 +97,7 @@
 }
 
 .large {
-  margin: -6px 0 -6px;
+  margin: 0 0 -6px;
   font-size: min(2.125rem, 14vw);
   font-weight: 700;
   letter-spacing: -0.02em;

@@ -139,3 +139,29 @@ test('on its side, the phone shows the picture and the shutter together', async 
   await expect(app.button('Take front photo')).toBeInViewport({ ratio: 1 });
   await expect(page.getByLabel('Camera view')).toBeInViewport({ ratio: 0.95 });
 });
+
+test('a stray second tap neither closes the sheet nor takes the rear photo', async ({
+  page,
+  app,
+  rider,
+  vehicle,
+}) => {
+  await app.signIn(rider.email);
+  await expect(app.text(vehicle.plate)).toBeVisible();
+  await app.coverSwitch.click();
+  await app.button('Take front photo').click({ trial: true });
+  await page.mouse.click(195, 2);
+
+  // Made in the page, the moment that the button offers the next view.
+  await app.button('Take front photo').evaluate((shutter: HTMLElement) => {
+    new MutationObserver((_changes, observer) => {
+      if (!shutter.textContent.includes('rear')) return;
+      observer.disconnect();
+      shutter.click();
+    }).observe(shutter, { subtree: true, characterData: true, childList: true });
+  });
+  await app.button('Take front photo').click();
+  await expect(app.button('Take rear photo')).toBeEnabled();
+  await expect(app.photo('Front')).toBeVisible();
+  await expect(app.photo('Rear')).toHaveCount(0);
+});
