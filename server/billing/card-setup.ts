@@ -5,7 +5,7 @@ import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
-import { cardSetups, customers, paymentMethods, type PaymentMethodRow } from '../db/schema/billing';
+import { cardSetups, customers, paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { deletionRequests } from '../db/schema/privacy';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';

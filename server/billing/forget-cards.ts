@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
-import { cardSetups, customers, paymentMethods } from '../db/schema/billing';
+import { cardSetups, customers, paymentMethods } from '../db/schema/cards';
 import { listCards } from './cards';
 import { isProcessorError } from './processor';
 

@@ -1,7 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
-import { customers, paymentMethods, type ChargeRow } from '../db/schema/billing';
+import { type ChargeRow } from '../db/schema/billing';
+import { customers, paymentMethods } from '../db/schema/cards';
 
 export interface Payer {
   cardId: string;

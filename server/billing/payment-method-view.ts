@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '../../src/lib/contract/account';
-import type { PaymentMethodRow } from '../db/schema/billing';
+import type { PaymentMethodRow } from '../db/schema/cards';
 
 /** The processor's ids stay on the server. */
 export function toPaymentMethod(row: PaymentMethodRow): PaymentMethod {

@@ -8,9 +8,8 @@ import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
 import type { Handlers } from '../jobs/jobs';
 import { deletionLetter } from './deletion-letter';
-import { isRefusedForGood } from './mailer';
+import { deliver } from './deliver';
 import { TRIP_LETTERS } from './trip-letters';
-import type { Letter } from './wording';
 
 const selectTrip = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
   db
@@ -23,21 +22,16 @@ const selectTrip = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
 );
 
 export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'deletion-mail'> {
-  /** An erased rider has no address. */
-  async function send(to: string | null, letter: Letter | null, jobId: string): Promise<void> {
-    if (!to || !letter) return;
-    try {
-      await ctx.mailer.send({ to, ...letter });
-    } catch (err) {
-      if (!isRefusedForGood(err)) throw err;
-      ctx.log.warn({ err, jobId }, 'An e-mail was refused for good');
-    }
-  }
-
   return {
     async 'rider-mail'({ kind, sessionId }, jobId) {
       const [row] = await selectTrip(ctx.db, { sessionId });
-      if (row) await send(row.email, TRIP_LETTERS[kind]({ ...row, nowMs: ctx.clock.now() }), jobId);
+      if (row)
+        await deliver(
+          ctx,
+          row.email,
+          TRIP_LETTERS[kind]({ ...row, nowMs: ctx.clock.now() }),
+          jobId,
+        );
     },
 
     async 'deletion-mail'({ deletionRequestId }, jobId) {
@@ -47,7 +41,7 @@ export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'delet
         .innerJoin(users, eq(users.id, deletionRequests.userId))
         .crossJoin(policy)
         .where(eq(deletionRequests.id, deletionRequestId));
-      if (row) await send(row.email, deletionLetter(row.request, row.policy), jobId);
+      if (row) await deliver(ctx, row.email, deletionLetter(row.request, row.policy), jobId);
     },
   };
 }

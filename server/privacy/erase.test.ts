@@ -6,7 +6,7 @@ import { succeeded } from '../../tests/support/client';
 import { activate, addVehicle, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
 import { addressDigest } from '../auth/forget-address';
-import { customers, paymentMethods } from '../db/schema/billing';
+import { customers, paymentMethods } from '../db/schema/cards';
 import { profiles, users } from '../db/schema/riders';
 import { eraseRider } from './erase';
 
