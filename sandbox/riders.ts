@@ -7,7 +7,8 @@ import { SKIP_FAULTS_HEADER } from './paths';
 /** What a rider's phone and mailbox can reach. */
 export interface Services {
   origin: string;
-  latestMail(to: string): Promise<{ text: string } | undefined>;
+  /** Newest first. */
+  inbox(to: string): Promise<{ subject: string }[]>;
   /** What the framed card form does when the rider saves a card. */
   confirmCardSetup(intentId: string, clientSecret: string): unknown;
 }
@@ -42,11 +43,18 @@ export async function exchangeCustomToken(origin: string, token: string): Promis
   return (reply as { idToken: string }).idToken;
 }
 
+/** The latest code in an inbox. Other letters are sent by jobs, and may arrive after it. */
+export function latestCode(inbox: { subject: string }[]): string {
+  const [code] = inbox.flatMap(({ subject }) => /^\d{6}\b/.exec(subject) ?? []);
+  if (!code) throw new Error('No code has been mailed');
+  return code;
+}
+
 /** Signs in with the e-mailed code, and resolves to an ID token. */
 export async function signInByCode(services: Services, email: string): Promise<string> {
   const api = services.origin + API_PREFIX;
   await call('POST', `${api}/auth/code`, { email });
-  const code = /\b\d{6}\b/.exec((await services.latestMail(email))?.text ?? '')?.[0];
+  const code = latestCode(await services.inbox(email));
   const grant = signInGrant.parse(await call('POST', `${api}/auth/verify`, { email, code }));
   return exchangeCustomToken(services.origin, grant.customToken);
 }

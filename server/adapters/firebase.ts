@@ -49,14 +49,19 @@ export function createFirebaseIdentity(config: Config['firebase']): Identity {
   const auth = getAuth(app);
 
   return {
-    mintCustomToken: ({ authId, tokenGeneration }) =>
-      auth.createCustomToken(authId, { tokenGeneration }),
+    mintCustomToken: ({ authId, ...claims }) => auth.createCustomToken(authId, claims),
     async verifyIdToken(token) {
       try {
         const claims = await auth.verifyIdToken(token);
         const tokenGeneration: unknown = claims.tokenGeneration;
         if (typeof tokenGeneration !== 'number') return null;
-        return { authId: claims.uid, tokenGeneration, expiresAtMs: claims.exp * SECOND_MS };
+        const signedInAtMs = claims.signedInAtMs as number | undefined;
+        return {
+          authId: claims.uid,
+          tokenGeneration,
+          signedInAtMs,
+          expiresAtMs: claims.exp * SECOND_MS,
+        };
       } catch (error) {
         if (isAboutTheToken(error)) return null;
         throw error;
@@ -64,6 +69,11 @@ export function createFirebaseIdentity(config: Config['firebase']): Identity {
     },
     revoke: (authId) => auth.revokeRefreshTokens(authId).catch(ignoreUnknownUser),
     deleteUser: (authId) => auth.deleteUser(authId).catch(ignoreUnknownUser),
+    async probe() {
+      const nobody = randomUUID();
+      await auth.createCustomToken(nobody);
+      await auth.getUser(nobody).catch(ignoreUnknownUser);
+    },
     close: () => deleteApp(app),
   };
 }

@@ -47,8 +47,10 @@ export function riderAuthenticators(ctx: Context): Record<'rider' | 'rider-claim
   return {
     async rider(token) {
       const verified = await verify(token);
-      const [rider] = verified ? await findRider(ctx.db, verified) : [];
-      return rider ? { kind: 'rider', userId: rider.id } : null;
+      if (!verified) return null;
+      const { authId, tokenGeneration, signedInAtMs } = verified;
+      const [rider] = await findRider(ctx.db, { authId, tokenGeneration });
+      return rider ? { kind: 'rider', userId: rider.id, signedInAtMs } : null;
     },
     async 'rider-claim'(token) {
       const verified = await verify(token);

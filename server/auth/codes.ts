@@ -1,5 +1,6 @@
-import { randomInt } from 'node:crypto';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { randomInt, randomUUID } from 'node:crypto';
+import { and, desc, eq, gt, isNull, ne, notInArray, or, sql } from 'drizzle-orm';
+import { CODE_LIFETIME_MINUTES } from '../../src/lib/contract/auth';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { counters, signInCodes } from '../db/schema/sign-in';
@@ -7,35 +8,73 @@ import { networkDigest, spend } from '../http/rate-limit';
 import { isRefusedForGood, type Mail } from '../mail/mailer';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
+import { canonicalAddress } from './address';
 import { addressDigest } from './forget-address';
 import { grantSignIn } from './grant';
-import { judgeGuess } from './guesses';
+import { judgeGuess, lockAddress } from './guesses';
 
-const CODE_LIFETIME_MINUTES = 10;
 /** Keeps a stranger from flooding someone's inbox. */
 const MAILS_PER_ADDRESS = { name: 'codes-mailed', max: 10, windowMs: HOUR_MS };
+/** Mail can be slow, so asking again leaves the codes before it working. */
+const LIVE_CODES_PER_ADDRESS = 3;
 
-const codeDigest = (ctx: Context, email: string, code: string): string =>
-  ctx.keyring.digest('sign-in-code', `${email}\n${code}`);
+/** What a code is for. It works for nothing else. */
+export interface CodeUse {
+  /** Goes into the code's digest. */
+  scope: string;
+  /** Completes "Your code to …". */
+  action: string;
+}
 
-const codeMail = (to: string, code: string): Mail => ({
-  to,
+const SIGN_IN: CodeUse = { scope: 'sign-in-code', action: 'sign in' };
+
+export interface Guess {
+  email: string;
+  code: string;
+  ip: string;
+  /** A secret of the phone's. With it, repeating a call whose reply was lost is the same use. */
+  attemptId?: string;
+}
+
+const codeDigest = (ctx: Context, email: string, code: string, use: CodeUse): string =>
+  ctx.keyring.digest(use.scope, `${canonicalAddress(email)}\n${code}`);
+
+const codeMail = (email: string, code: string, use: CodeUse): Mail => ({
+  to: canonicalAddress(email),
   subject: `${code} is your Pay Per Use Vehicle code`,
   text: [
-    `Your sign-in code is ${code}.`,
+    `Your code to ${use.action} is ${code}.`,
     `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Never give it to anyone.`,
     'If you did not ask for it, you can ignore this message.',
   ].join('\n\n'),
 });
 
+function storeCode(ctx: Context, address: string, digest: string): Promise<void> {
+  const expiresAt = new Date(ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS);
+  const ofAddress = eq(signInCodes.addressDigest, address);
+  return ctx.db.transaction(async (tx) => {
+    await lockAddress(tx, address);
+    const stillLive = tx
+      .select({ codeDigest: signInCodes.codeDigest })
+      .from(signInCodes)
+      .where(and(ofAddress, ne(signInCodes.codeDigest, digest)))
+      .orderBy(desc(signInCodes.expiresAt))
+      .limit(LIVE_CODES_PER_ADDRESS - 1);
+    await tx
+      .delete(signInCodes)
+      .where(and(ofAddress, notInArray(signInCodes.codeDigest, stillLive)));
+    await tx.insert(signInCodes).values({ addressDigest: address, codeDigest: digest, expiresAt });
+  });
+}
+
 /** Never looks at the users, so neither its reply nor its timing tells who has an account. */
-export async function sendCode(ctx: Context, email: string): Promise<void> {
+export async function sendCode(ctx: Context, email: string, use = SIGN_IN): Promise<void> {
   const address = addressDigest(ctx, email);
   await spend(ctx, address, MAILS_PER_ADDRESS);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
 
-  // Mailed before it is stored: an outage costs neither the earlier code nor the allowance.
-  await ctx.mailer.send(codeMail(email, code)).catch(async (err: unknown) => {
+  // Mailed before it is stored: an outage costs neither an earlier code nor the allowance.
+  await ctx.mailer.send(codeMail(email, code, use)).catch(async (err: unknown) => {
     if (isRefusedForGood(err)) {
       refuseIssues([
         { field: 'email', message: 'Mail cannot be delivered there. Check the address.' },
@@ -47,26 +86,27 @@ export async function sendCode(ctx: Context, email: string): Promise<void> {
       .where(and(eq(counters.subject, address), eq(counters.name, MAILS_PER_ADDRESS.name)));
     refuseOutage(ctx, 'mail')(err);
   });
-  const live = {
-    codeDigest: codeDigest(ctx, email, code),
-    expiresAt: new Date(ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS),
-  };
-  await ctx.db
-    .insert(signInCodes)
-    .values({ addressDigest: address, ...live })
-    .onConflictDoUpdate({ target: signInCodes.addressDigest, set: live });
+  await storeCode(ctx, address, codeDigest(ctx, email, code, use));
 }
 
-/** Exchanges a code for a custom token. */
-export async function redeemCode(
+/**
+ * Refuses a wrong code. For a right one it resolves to a function that spends it, with the address's
+ * other codes. Of parallel uses, that refuses all but one.
+ */
+export async function checkCode(
   ctx: Context,
-  { email, code, ip }: { email: string; code: string; ip: string },
-): Promise<string> {
+  { email, code, ip, attemptId = randomUUID() }: Guess,
+  use: CodeUse,
+): Promise<() => Promise<void>> {
   const address = addressDigest(ctx, email);
+  const digest = codeDigest(ctx, email, code, use);
+  const usedBy = ctx.keyring.digest('attempt', attemptId);
+  const ofAddress = eq(signInCodes.addressDigest, address);
   const matching = and(
-    eq(signInCodes.addressDigest, address),
-    eq(signInCodes.codeDigest, codeDigest(ctx, email, code)),
+    ofAddress,
+    eq(signInCodes.codeDigest, digest),
     gt(signInCodes.expiresAt, new Date(ctx.clock.now())),
+    or(isNull(signInCodes.usedBy), eq(signInCodes.usedBy, usedBy)),
   );
   await judgeGuess(
     ctx,
@@ -74,9 +114,20 @@ export async function redeemCode(
     async (tx) => (await tx.$count(signInCodes, matching)) > 0,
   );
 
-  // The code is spent last, so that it survives an outage. Of parallel uses, one deletes the row.
-  const customToken = await grantSignIn(ctx, email);
-  const spent = await ctx.db.delete(signInCodes).where(matching).returning();
-  if (spent.length === 0) throw new Refusal('code_invalid');
+  return () =>
+    ctx.db.transaction(async (tx) => {
+      await lockAddress(tx, address);
+      const spent = await tx.update(signInCodes).set({ usedBy }).where(matching).returning();
+      if (spent.length === 0) throw new Refusal('code_invalid');
+      await tx.delete(signInCodes).where(and(ofAddress, ne(signInCodes.codeDigest, digest)));
+    });
+}
+
+/** Exchanges a code for a custom token. */
+export async function redeemCode(ctx: Context, guess: Guess, use = SIGN_IN): Promise<string> {
+  const spendCode = await checkCode(ctx, guess, use);
+  // The code is spent last, so that it survives an outage.
+  const customToken = await grantSignIn(ctx, guess.email);
+  await spendCode();
   return customToken;
 }

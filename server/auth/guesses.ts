@@ -1,8 +1,8 @@
-import { and, eq, gt, gte, or, sql } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
-import { counters } from '../db/schema/sign-in';
 import type { Db } from '../db/database';
+import { counters } from '../db/schema/sign-in';
 import { countUse, Throttled, type RateRule } from '../http/rate-limit';
 import { Refusal } from '../refusal';
 
@@ -12,15 +12,48 @@ interface Guesser {
   network: string;
 }
 
-function limitsFor({ address, network }: Guesser): (RateRule & { subject: string })[] {
+type Limit = RateRule & { subject: string };
+
+/**
+ * A network past its own limit may be trying a few codes at each of many addresses. It may also be
+ * a carrier with thousands of riders behind it, so it is left this many tries at each, not none.
+ */
+const TRIES_FROM_NOISY_NETWORK = 2;
+
+function limitsFor({ address, network }: Guesser): Record<'here' | 'anywhere' | 'noise', Limit> {
   const windowMs = HOUR_MS;
-  return [
-    { subject: address, name: `wrong-codes:${network}`, max: 5, windowMs, sliding: true },
-    { subject: address, name: 'wrong-codes', max: 20, windowMs, sliding: true },
-    // Stops one network from trying a few codes at each of many addresses. A carrier's riders
-    // share an IP, so it is far above what their slips add up to.
-    { subject: network, name: 'wrong-codes', max: 200, windowMs },
-  ];
+  return {
+    here: { subject: address, name: `wrong-codes:${network}`, max: 5, windowMs, sliding: true },
+    anywhere: { subject: address, name: 'wrong-codes', max: 20, windowMs, sliding: true },
+    noise: { subject: network, name: 'wrong-codes', max: 200, windowMs },
+  };
+}
+
+/** Work on one address's codes takes turns, so that parallel guesses cannot outrun the count. */
+export async function lockAddress(tx: Db, address: string): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${address}, 0))`);
+}
+
+/** When this guesser may next try. A time that has passed means now. */
+async function lockedUntilMs(tx: Db, guesser: Guesser, nowMs: number): Promise<number> {
+  const { here, anywhere, noise } = limitsFor(guesser);
+  const named = [here, anywhere, noise].map(({ subject, name }) =>
+    and(eq(counters.subject, subject), eq(counters.name, name)),
+  );
+  const counts = await tx
+    .select()
+    .from(counters)
+    .where(and(or(...named), gt(counters.expiresAt, new Date(nowMs))));
+  const reachedUntilMs = ({ subject, name, max }: Limit): number =>
+    counts
+      .find((row) => row.subject === subject && row.name === name && row.count >= max)
+      ?.expiresAt.getTime() ?? 0;
+
+  return Math.max(
+    reachedUntilMs(here),
+    reachedUntilMs(anywhere),
+    Math.min(reachedUntilMs(noise), reachedUntilMs({ ...here, max: TRIES_FROM_NOISY_NETWORK })),
+  );
 }
 
 /**
@@ -32,23 +65,16 @@ export async function judgeGuess(
   guesser: Guesser,
   isRight: (tx: Db) => Promise<boolean>,
 ): Promise<void> {
-  const limits = limitsFor(guesser);
   const right = await ctx.db.transaction(async (tx) => {
-    // Guesses at one address take turns, so that parallel ones cannot outrun the count.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${guesser.address}, 0))`);
+    await lockAddress(tx, guesser.address);
     const nowMs = ctx.clock.now();
-    const reached = limits.map(({ subject, name, max }) =>
-      and(eq(counters.subject, subject), eq(counters.name, name), gte(counters.count, max)),
-    );
-    const [lock] = await tx
-      .select({ until: counters.expiresAt })
-      .from(counters)
-      .where(and(or(...reached), gt(counters.expiresAt, new Date(nowMs))))
-      .orderBy(sql`${counters.expiresAt} desc`);
-    if (lock) throw new Throttled('code_locked', lock.until, nowMs);
+    const untilMs = await lockedUntilMs(tx, guesser, nowMs);
+    if (untilMs > nowMs) throw new Throttled('code_locked', new Date(untilMs), nowMs);
 
     if (await isRight(tx)) return true;
-    for (const limit of limits) await countUse(tx, limit.subject, limit, nowMs);
+    for (const limit of Object.values(limitsFor(guesser))) {
+      await countUse(tx, limit.subject, limit, nowMs);
+    }
     return false;
   });
   if (!right) throw new Refusal('code_invalid');

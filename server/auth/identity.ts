@@ -2,6 +2,8 @@ export interface TokenClaims {
   authId: string;
   /** The rider's `tokenGeneration` when they signed in. Refreshing a token keeps it. */
   tokenGeneration: number;
+  /** By the server's clock, which Firebase's own `auth_time` is not. Older tokens have none. */
+  signedInAtMs?: number;
 }
 
 export interface VerifiedToken extends TokenClaims {
@@ -18,5 +20,7 @@ export interface Identity {
   revoke(authId: string): Promise<void>;
   /** Safe to repeat. */
   deleteUser(authId: string): Promise<void>;
+  /** Tries the credentials and changes nothing. It throws what Firebase answers. */
+  probe(): Promise<void>;
   close(): Promise<void>;
 }

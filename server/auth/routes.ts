@@ -5,12 +5,15 @@ import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { limitRate } from '../http/rate-limit';
 import type { Api } from '../http/routes';
+import { accountRoutes } from './account-routes';
 import { redeemCode, sendCode } from './codes';
 
 /** High, because a mobile carrier puts thousands of phones behind one address. */
 const CODES_PER_NETWORK = { name: 'codes-asked', max: 600, windowMs: 10 * MINUTE_MS };
 
 export function authRoutes(api: Api, ctx: Context): void {
+  accountRoutes(api, ctx);
+
   api.post(
     '/auth/code',
     {

@@ -1,18 +1,19 @@
 import { and, eq, gte, notLike, or } from 'drizzle-orm';
 import type { Profile } from '../../src/lib/contract/account';
-import type { ProfileInput } from '../../src/lib/contract/profile-input';
-import { profileIssues } from '../../src/lib/domain/profile';
+import { profileInput, type ProfileInput } from '../../src/lib/contract/profile-input';
+import { changesIdentity, profileIssues } from '../../src/lib/domain/profile';
 import { comparisonKey } from '../../src/lib/domain/text';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { pastProfiles, profiles } from '../db/schema/riders';
 import { readPolicy } from '../policy/policy';
-import { refuseIssues } from '../refusal';
+import { Refusal, refuseIssues } from '../refusal';
+import { reviewVehiclesAgain } from '../vehicles/review-again';
 import { lockOpenAccount } from './lock-account';
 import { archiveProfile } from './past-profiles';
 
-type ProfileRow = typeof profiles.$inferSelect;
+type ProfileRow = Omit<typeof profiles.$inferSelect, 'identityChangedAt' | 'warnedOfExpiry'>;
 
 const RESEAL_BATCH_SIZE = 500;
 
@@ -46,23 +47,40 @@ export async function readProfile(ctx: Context, db: Db, userId: string): Promise
   return row ? toProfile(ctx, row) : null;
 }
 
-export function saveProfile(ctx: Context, userId: string, input: ProfileInput): Promise<Profile> {
-  const { nationalId, licenceNumber, ...plain } = input;
-  const values = {
-    ...plain,
-    ...sealNumbers(ctx, userId, { nationalId, licenceNumber }),
-    nationalIdDigest: ctx.keyring.digest('national-id', comparisonKey(nationalId)),
-  };
+/** Saves the fields given, and judges only those. A rider's first save must hold them all. */
+export function saveProfile(
+  ctx: Context,
+  userId: string,
+  changes: Partial<ProfileInput>,
+): Promise<Profile> {
   return ctx.db.transaction(async (tx) => {
     await lockOpenAccount(tx, userId);
-    const { timeZone } = await readPolicy(tx);
-    refuseIssues(profileIssues(input, calendarDateAt(ctx.clock.now(), timeZone)));
+    const saved = await readProfile(ctx, tx, userId);
+    if (!saved && !profileInput.safeParse(changes).success) throw new Refusal('profile_incomplete');
+    const profile = { userId, completed: true, ...saved, ...changes } as Profile;
+
+    const nowMs = ctx.clock.now();
+    const today = calendarDateAt(nowMs, (await readPolicy(tx)).timeZone);
+    refuseIssues(profileIssues(profile, today).filter(({ field }) => field in changes));
+
+    const isAnotherPerson = saved !== null && changesIdentity(saved, changes);
+    const { fullName, birthDate, phone, licenceExpiry, nationalId } = profile;
+    const values = {
+      fullName,
+      birthDate,
+      phone,
+      licenceExpiry,
+      ...sealNumbers(ctx, userId, profile),
+      nationalIdDigest: ctx.keyring.digest('national-id', comparisonKey(nationalId)),
+      ...(isAnotherPerson && { identityChangedAt: new Date(nowMs) }),
+    };
     await archiveProfile(tx, userId);
     await tx
       .insert(profiles)
       .values({ userId, ...values })
       .onConflictDoUpdate({ target: profiles.userId, set: values });
-    return toProfile(ctx, { userId, ...values });
+    if (isAnotherPerson) await reviewVehiclesAgain(ctx, tx, userId);
+    return profile;
   });
 }
 

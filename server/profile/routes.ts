@@ -1,5 +1,5 @@
 import { profile } from '../../src/lib/contract/account';
-import { profileInput } from '../../src/lib/contract/profile-input';
+import { profileChanges, profileInput } from '../../src/lib/contract/profile-input';
 import type { Context } from '../context';
 import { riderId } from '../http/access';
 import type { Api } from '../http/routes';
@@ -16,6 +16,18 @@ export function profileRoutes(api: Api, ctx: Context): void {
   api.put(
     '/profile',
     { schema: { summary: 'Save the profile', body: profileInput, response: { 200: profile } } },
+    (request) => saveProfile(ctx, riderId(request), request.body),
+  );
+
+  api.patch(
+    '/profile',
+    {
+      schema: {
+        summary: 'Change some fields of the profile',
+        body: profileChanges,
+        response: { 200: profile },
+      },
+    },
     (request) => saveProfile(ctx, riderId(request), request.body),
   );
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
@@ -10,6 +11,21 @@ export const users = pgTable('users', {
   tokenGeneration: integer().notNull().default(0),
   createdAt: moment().notNull(),
 });
+
+/** A former address, held only until it has been told of the change. */
+export const addressChanges = pgTable(
+  'address_changes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    oldEmail: text().notNull(),
+    changedBy: text({ enum: ['rider', 'insurer'] }).notNull(),
+    changedAt: moment().notNull(),
+  },
+  (table) => [index('address_changes_user').on(table.userId)],
+);
 
 const identity = () => ({
   userId: uuid()
@@ -30,10 +46,17 @@ export const profiles = pgTable(
     ...identity(),
     /** Null once the rider has been erased. */
     phone: text(),
+    /** When the name, birth date or national id last became another. */
+    identityChangedAt: moment(),
+    /** The licence expiry that the rider has been written to about. */
+    warnedOfExpiry: date(),
   },
   (table) => [
     primaryKey({ columns: [table.userId] }),
     index('profiles_national_id').on(table.nationalIdDigest),
+    index('profiles_unwarned')
+      .on(table.licenceExpiry)
+      .where(sql`${table.warnedOfExpiry} is distinct from ${table.licenceExpiry}`),
   ],
 );
 

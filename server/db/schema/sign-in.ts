@@ -1,15 +1,20 @@
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
-/** The one live code of an address. Both are held as keyed digests. */
+/** The latest codes mailed to each address. All three texts are keyed digests. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
-    addressDigest: text().primaryKey(),
+    addressDigest: text().notNull(),
     codeDigest: text().notNull(),
+    /** The attempt that spent the code, which alone may repeat it. */
+    usedBy: text(),
     expiresAt: moment().notNull(),
   },
-  (table) => [index('sign_in_codes_expiry').on(table.expiresAt)],
+  (table) => [
+    primaryKey({ columns: [table.addressDigest, table.codeDigest] }),
+    index('sign_in_codes_expiry').on(table.expiresAt),
+  ],
 );
 
 /** What rate limits and sign-in locks count, shared by every instance. */

@@ -1,10 +1,11 @@
 import type { FieldIssue } from './field-issue';
+import { comparisonKey, tidy } from './text';
 import { daysBetween, yearOf, type CalendarDate } from './time';
 
 const MINIMUM_AGE = 18;
 /** Anything older is a slip in the year. */
 const MAXIMUM_AGE = 120;
-const LICENCE_WARNING_DAYS = 30;
+export const LICENCE_WARNING_DAYS = 30;
 
 /** Someone born on 29 February turns a year older on 1 March in common years. */
 export function ageOn(birthDate: CalendarDate, today: CalendarDate): number {
@@ -18,6 +19,34 @@ export function isLicenceValid(expiry: CalendarDate, today: CalendarDate): boole
 
 export function licenceExpiresSoon(expiry: CalendarDate, today: CalendarDate): boolean {
   return isLicenceValid(expiry, today) && daysBetween(today, expiry) <= LICENCE_WARNING_DAYS;
+}
+
+interface Identity {
+  fullName: string;
+  birthDate: CalendarDate;
+  nationalId: string;
+}
+
+/** Upper case first, so that "ß" equals "SS". A Turkish "İ" leaves a dot behind in lower case. */
+const nameKey = (name: string): string =>
+  tidy(name)
+    .toUpperCase()
+    .toLowerCase()
+    .normalize('NFC')
+    .replace(/[ \u0307]/g, '');
+
+/** Whether the insurer must review the rider again. Case and spacing change nobody. */
+export function changesIdentity(saved: Identity, changes: Partial<Identity>): boolean {
+  const {
+    fullName = saved.fullName,
+    birthDate = saved.birthDate,
+    nationalId = saved.nationalId,
+  } = changes;
+  return (
+    birthDate !== saved.birthDate ||
+    nameKey(fullName) !== nameKey(saved.fullName) ||
+    comparisonKey(tidy(nationalId)) !== comparisonKey(tidy(saved.nationalId))
+  );
 }
 
 export function profileIssues(

@@ -1,11 +1,12 @@
-// Zero-width spaces and direction marks ride along when text is pasted. The joiners are kept,
-// because Persian and Indic names need them.
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// Invisible characters ride along when text is pasted. Joiners and variation selectors are kept
+// where they shape what they follow: Persian, Indic, Mongolian and Japanese names need them.
+const INVISIBLE =
+  /((?![\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{Lm}\p{DI}])[\p{L}\p{M}\p{ExtPict}][\p{Join_C}\p{VS}]+)|\p{DI}/gu;
 const DIGIT = /\p{Nd}/u;
 
 /** One line of text as its writer meant it: composed, trimmed and singly spaced. */
 export function tidy(text: string): string {
-  return text.replace(INVISIBLE, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.replace(INVISIBLE, '$1').normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
 /** Rewrites every script's digits as 0 to 9. */

@@ -1,0 +1,79 @@
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { lockRider } from '../db/lock-rider';
+import { addressChanges, users } from '../db/schema/riders';
+import { found, Refusal, refuseIssues } from '../refusal';
+import { addressSpellings, canonicalAddress } from './address';
+import { checkCode, sendCode, type CodeUse, type Guess } from './codes';
+import { addressDigest, forgetAddress } from './forget-address';
+import { lockAddress } from './guesses';
+import { readUser, type User } from './read-user';
+import { signOutEverywhere } from './sign-out';
+
+interface EmailChange {
+  userId: string;
+  /** As `emailAddress` parses it. */
+  email: string;
+  by: 'rider' | 'insurer';
+}
+
+const holds = (user: User, email: string): boolean =>
+  canonicalAddress(user.email) === canonicalAddress(email);
+
+/**
+ * Moves the account to an address, and writes to the old one. Safe to repeat. The insurer does this
+ * for a rider whose mailbox is lost or stolen, so its change also signs out every phone.
+ */
+export async function changeEmail(
+  ctx: Context,
+  tx: Db,
+  { userId, email, by }: EmailChange,
+): Promise<void> {
+  await lockRider(tx, userId);
+  const user = await readUser(tx, userId);
+  if (holds(user, email)) return;
+  await lockAddress(tx, addressDigest(ctx, email));
+  const others = and(inArray(users.email, addressSpellings(email)), ne(users.id, userId));
+  if ((await tx.$count(users, others)) > 0) throw new Refusal('email_taken');
+
+  await forgetAddress(ctx, tx, user.email);
+  await tx
+    .update(users)
+    .set({ email: canonicalAddress(email) })
+    .where(eq(users.id, userId));
+  if (by === 'insurer') await signOutEverywhere(ctx, tx, userId);
+  const [change] = await tx
+    .insert(addressChanges)
+    .values({ userId, oldEmail: user.email, changedBy: by, changedAt: new Date(ctx.clock.now()) })
+    .returning();
+  await ctx.jobs.enqueue(tx, 'address-mail', { addressChangeId: found(change).id });
+}
+
+/** Signing out everywhere raises the generation, and so voids a change that was under way. */
+const moveOf = ({ id, tokenGeneration }: User): CodeUse => ({
+  scope: `new-address-code/${id}/${tokenGeneration}`,
+  action: 'move your account to this address',
+});
+
+/** Mails an address that has an account too: only someone who can read it learns that. */
+export async function sendNewAddressCode(
+  ctx: Context,
+  userId: string,
+  email: string,
+): Promise<void> {
+  const user = await readUser(ctx.db, userId);
+  if (holds(user, email))
+    refuseIssues([{ field: 'email', message: 'That is your address already.' }]);
+  await sendCode(ctx, email, moveOf(user));
+}
+
+export async function confirmNewAddress(ctx: Context, userId: string, guess: Guess): Promise<void> {
+  const user = await readUser(ctx.db, userId);
+  if (holds(user, guess.email)) return;
+  const spendCode = await checkCode(ctx, guess, moveOf(user));
+  await ctx.db.transaction((tx) =>
+    changeEmail(ctx, tx, { userId, email: guess.email, by: 'rider' }),
+  );
+  await spendCode();
+}

@@ -1,0 +1,38 @@
+import type { FastifyRequest } from 'fastify';
+import { MINUTE_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import { redeemCode, sendCode, type CodeUse, type Guess } from './codes';
+import { readUser } from './read-user';
+
+/** After this, the phone may be in other hands. */
+const RECENT_MS = 10 * MINUTE_MS;
+
+/** An `onRequest` hook for what a borrowed phone must not do: take the account, or all its data. */
+export function needRecentSignIn(ctx: Context): (request: FastifyRequest) => Promise<void> {
+  return ({ principal }) => {
+    const signedInAtMs = principal?.kind === 'rider' ? principal.signedInAtMs : undefined;
+    const isRecent = signedInAtMs !== undefined && ctx.clock.now() - signedInAtMs <= RECENT_MS;
+    return isRecent ? Promise.resolve() : Promise.reject(new Refusal('confirmation_required'));
+  };
+}
+
+const confirmationOf = (userId: string): CodeUse => ({
+  scope: `confirmation-code/${userId}`,
+  action: 'confirm that it is you',
+});
+
+export async function sendConfirmationCode(ctx: Context, userId: string): Promise<void> {
+  const { email } = await readUser(ctx.db, userId);
+  await sendCode(ctx, email, confirmationOf(userId));
+}
+
+/** A custom token for the same rider, which counts as a sign-in made now. */
+export async function redeemConfirmationCode(
+  ctx: Context,
+  userId: string,
+  guess: Omit<Guess, 'email'>,
+): Promise<string> {
+  const { email } = await readUser(ctx.db, userId);
+  return redeemCode(ctx, { ...guess, email }, confirmationOf(userId));
+}

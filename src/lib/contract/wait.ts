@@ -1,0 +1,18 @@
+import type { Problem } from './problems';
+
+const UNITS = [
+  { name: 'hour', seconds: 3600, from: 2 * 3600 },
+  { name: 'minute', seconds: 60, from: 60 },
+];
+
+/** Rounded up, so that a rider who waits as told is never refused again. */
+function inWords(seconds: number): string {
+  const unit = UNITS.find(({ from }) => seconds >= from) ?? { name: 'second', seconds: 1 };
+  const amount = Math.ceil(seconds / unit.seconds);
+  return `${amount} ${unit.name}${amount === 1 ? '' : 's'}`;
+}
+
+/** A refusal for rate that says how long it lasts. The app shows its `detail`. */
+export function withWait(problem: Problem, seconds: number): Problem {
+  return { ...problem, detail: `${problem.title} Try again in ${inWords(seconds)}.` };
+}
