@@ -58,7 +58,7 @@ export function startSandbox({
     };
     const services: Services = {
       origin: door.origin,
-      latestMail: (to) => Promise.resolve(standIns.mail.list(to)[0]),
+      inbox: (to) => Promise.resolve(standIns.mail.list(to)),
       confirmCardSetup: (intentId, secret) => standIns.airwallex.confirmCardSetup(intentId, secret),
     };
 

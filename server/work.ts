@@ -1,3 +1,4 @@
+import { addressHandlers } from './auth/address-letter';
 import { authSweeps } from './auth/sweeps';
 import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
 import type { Context } from './context';
@@ -7,6 +8,7 @@ import { mailHandlers } from './mail/work';
 import { photoSweeps } from './photos/sweeps';
 import { privacyHandlers } from './privacy/revoke';
 import { privacySweeps } from './privacy/sweeps';
+import { licenceHandlers, licenceSweeps } from './profile/licence-letter';
 
 /** Starts everything that the server does without being asked. */
 export async function startWork(ctx: Context): Promise<void> {
@@ -17,6 +19,8 @@ export async function startWork(ctx: Context): Promise<void> {
       ...mailHandlers(ctx),
       ...webhookHandlers(ctx),
       ...privacyHandlers(ctx),
+      ...addressHandlers(ctx),
+      ...licenceHandlers(ctx),
     },
     [
       ...coverSweeps(ctx),
@@ -24,6 +28,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...privacySweeps(ctx),
       ...photoSweeps(ctx),
       ...authSweeps(ctx),
+      ...licenceSweeps(ctx),
     ],
   );
 }

@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 
 export type Principal =
-  | { kind: 'rider'; userId: string }
+  | { kind: 'rider'; userId: string; signedInAtMs?: number }
   /** A genuine token that may have been revoked. The route's own query must apply `signedInBy`. */
   | { kind: 'rider-claim'; authId: string; tokenGeneration: number }
   | { kind: 'insurer'; keyId: string }

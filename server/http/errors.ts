@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { problemFor, type Problem, type ProblemCode } from '../../src/lib/contract/problems';
+import { withWait } from '../../src/lib/contract/wait';
 import { isOutage } from '../db/outage';
 import { Refusal } from '../refusal';
 import { Throttled } from './rate-limit';
@@ -13,6 +14,7 @@ const CODES_BY_STATUS: Record<number, ProblemCode> = {
 };
 
 function toProblem(error: FastifyError | Refusal, request: FastifyRequest): Problem {
+  if (error instanceof Throttled) return withWait(problemFor(error.code), error.retryAfterSeconds);
   if (error instanceof Refusal) return problemFor(error.code, error.issues);
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.map(({ instancePath, message = 'Not valid.' }) => ({

@@ -18,6 +18,8 @@ export interface JobData {
     sessionId: string;
   };
   'deletion-mail': { deletionRequestId: string };
+  'address-mail': { addressChangeId: string };
+  'licence-mail': { userId: string };
   'revoke-sign-in': { deletionRequestId: string };
   /** `subjectId` is the vehicle's, the session's or the deletion request's. */
   'insurer-webhook': { type: InsurerEventType; subjectId: string; at: string };
@@ -42,6 +44,8 @@ export const QUEUES: Record<JobName, QueueOptions> = {
   'withdraw-card-setup': retried(1000),
   'rider-mail': retried(30),
   'deletion-mail': retried(30),
+  'address-mail': retried(30),
+  'licence-mail': retried(30),
   'revoke-sign-in': retried(1000),
   'insurer-webhook': retried(80),
 };

@@ -34,6 +34,7 @@ export const VehicleFormPage = screen(
 );
 export const HistoryPage = screen(async () => (await import('./history/HistoryPage')).HistoryPage);
 export const AccountPage = screen(async () => (await import('./account/AccountPage')).AccountPage);
+export const HelpPage = screen(async () => (await import('./help/HelpPage')).HelpPage);
 export const DeletionPage = screen(
   async () => (await import('./account/DeletionPage')).DeletionPage,
 );

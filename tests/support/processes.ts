@@ -114,7 +114,7 @@ export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
     const controls = controlsAt(url, (await callLive<string>('seed'))[0]!);
     const services: Services = {
       origin: url,
-      latestMail: async (to) => (await controls.mail(to))[0],
+      inbox: (to) => controls.mail(to),
       confirmCardSetup: (...args) => standIns.call('airwallex', 'confirmCardSetup', ...args),
     };
     return {

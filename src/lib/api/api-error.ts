@@ -22,9 +22,10 @@ export class ApiError extends Error {
   readonly issues: FieldIssue[];
 
   constructor(failure: FailureCode | Problem) {
-    const { code, detail, errors }: Partial<Problem> & { code: string } =
+    const { code, status, detail, errors }: Partial<Problem> & { code: string } =
       typeof failure === 'string' ? { code: failure } : failure;
-    super(WORDING[code] ?? detail);
+    // Only the server knows how long a refusal for rate lasts.
+    super(status === 429 ? detail : (WORDING[code] ?? detail));
     this.code = code as FailureCode;
     this.issues = errors ?? [];
   }

@@ -46,6 +46,7 @@ export interface Api {
   home(): Promise<Home>;
   profile(): Promise<Profile>;
   saveProfile(input: ProfileInput): Promise<Profile>;
+  changeProfile(changes: Partial<ProfileInput>): Promise<Profile>;
   addVehicle(input: VehicleInput & { registrationPhoto: Blob }): Promise<Vehicle>;
   editVehicle(id: string, input: VehicleInput & { registrationPhoto?: Blob }): Promise<Vehicle>;
   deleteVehicle(id: string): Promise<unknown>;
@@ -101,6 +102,7 @@ export function createApi(options: ClientOptions): Api {
     home: () => client.call('GET', '/home', home),
     profile: () => client.call('GET', '/profile', profile),
     saveProfile: (body) => client.call('PUT', '/profile', profile, { body }),
+    changeProfile: (body) => client.call('PATCH', '/profile', profile, { body }),
     addVehicle: (input) => client.call('POST', '/vehicles', vehicle, upload(input)),
     editVehicle: (id, input) => client.call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
     deleteVehicle: (id) => client.call('DELETE', `/vehicles/${at(id)}`, empty),

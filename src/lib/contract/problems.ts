@@ -9,12 +9,15 @@ export const PROBLEMS = {
   too_large: [413, 'That is too large to send.'],
   unsupported_media_type: [415, 'That content type is not accepted here.'],
   invalid_input: [422, 'Some details need correcting.'],
-  rate_limited: [429, 'Too many attempts. Wait a little, then try again.'],
+  rate_limited: [429, 'Too many attempts.'],
   internal: [500, 'Something went wrong on our side. Try again.'],
   unavailable: [503, 'The service is unavailable right now. Try again in a moment.'],
 
   code_invalid: [400, 'That code is wrong or has expired.'],
-  code_locked: [429, 'Too many wrong codes. Try again in an hour.'],
+  code_locked: [429, 'Too many wrong codes.'],
+  confirmation_required: [403, 'Confirm that it is you, with a code by e-mail.'],
+  email_taken: [409, 'That address has an account of its own. Use another address.'],
+  deletion_begun: [409, 'Erasure has begun, and can no longer be stopped.'],
 
   vehicle_duplicate: [409, 'You already have a vehicle of this make with this frame number.'],
   vehicle_limit: [409, 'You have reached the limit of vehicles. Remove one first.'],

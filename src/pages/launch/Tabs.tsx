@@ -33,6 +33,7 @@ const PUSHED: Record<string, Page> = {
   'add-card': screens.AddCardPage,
   'add-vehicle': screens.VehicleFormPage,
   delete: screens.DeletionPage,
+  help: screens.HelpPage,
   'vehicle/:id': screens.VehiclePage,
   'edit-vehicle/:id': screens.VehicleFormPage,
   'proof/:id': ProofPage,
