@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { deletionRequest, paymentMethod } from './account';
 import { calendarDate, currencyCode, decimal, id, instant } from './common';
 import { insurer, termsSummary } from './insurer';
-import { session } from './session';
+import { quote, session } from './session';
 import { vehicle } from './vehicle';
 
 /** All that Home and the proof of cover show, in one reply. Phones keep the last one. */
@@ -18,11 +18,18 @@ export const home = z.object({
   ),
   vehicles: z.array(vehicle),
   activeSessions: z.array(session),
-  /** Sessions that ran to auto-off, until the rider acknowledges each. */
+  /** Renewals that have yet to start, each with its end token. */
+  renewals: z._default(z.array(session), []),
+  /** Sessions that ran to auto-off unrenewed, until the rider acknowledges each. */
   autoOffNotices: z.array(session),
+  /** Sessions that the insurer ended, until the rider acknowledges each. */
+  insurerEndNotices: z._default(z.array(session), []),
+  /** What each vehicle's latest trip ran under. */
+  lastQuotes: z._default(z.array(z.object({ vehicleId: id, ...quote.shape })), []),
+  hold: z._default(z.nullable(z.object({ reason: z.string() })), null),
   deletionRequest: z.nullable(deletionRequest),
   insurer,
-  /** The current terms, and those of each active session. */
+  /** The current terms, and those of each active session and renewal. */
   terms: z.array(termsSummary),
 });
 export type Home = z.infer<typeof home>;

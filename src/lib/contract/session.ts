@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { CHARGE_STATUSES, END_REASONS, SESSION_STATES } from '../domain/session';
+import { CHARGE_STATUSES, END_REASONS, LATE_OFF_STATUSES, SESSION_STATES } from '../domain/session';
 import { VEHICLE_TYPES } from '../domain/vehicle';
 import { currencyCode, decimal, id, instant } from './common';
 
@@ -22,6 +22,21 @@ export const session = z.object({
   endedAt: z.nullable(instant),
   autoOffAt: z.nullable(instant),
   endReason: z.nullable(z.enum(END_REASONS)),
+  /** Why the insurer ended this cover, or cancelled this renewal. */
+  insurerReason: z._default(z.nullable(z.string()), null),
+  /** False until a phone has shown the cover as on or switched it off, and again after a restore. */
+  confirmed: z._default(z.boolean(), true),
+  /** It ended unconfirmed, so `amount` is zero until a phone or the insurer has it billed. */
+  billWithheld: z._default(z.boolean(), false),
+  /** The session that takes over at `autoOffAt`, or took over then. */
+  renewal: z._default(z.nullable(z.object({ id, startsAt: instant })), null),
+  /** The session that this one renews. A renewal that is `failed` was cancelled. */
+  renewalOf: z._default(z.nullable(id), null),
+  /** An earlier off that came too late, or during a hold, to change the trip by itself. */
+  lateOff: z._default(
+    z.nullable(z.object({ offAt: instant, status: z.enum(LATE_OFF_STATUSES) })),
+    null,
+  ),
   /** Null for an activation that was abandoned before its upload arrived. */
   photoFrontUrl: z.nullable(z.string()),
   photoRearUrl: z.nullable(z.string()),
@@ -44,3 +59,12 @@ export const session = z.object({
   endToken: z.nullable(z.string()),
 });
 export type Session = z.infer<typeof session>;
+
+/** The reply to a seen or an abandon. Null if no upload with that id has arrived, and none will start. */
+export const reportedSession = z.object({ session: z.nullable(session) });
+
+/** The running session after a request to renew it, with the whole of the session that follows. */
+export const renewedSession = z.object({
+  ...session.shape,
+  renewalSession: z._default(z.nullable(session), null),
+});

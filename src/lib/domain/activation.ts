@@ -10,12 +10,14 @@ export interface ActivationFacts {
   hasValidDefaultCard: boolean;
   owesMoney: boolean;
   deletionRequested: boolean;
+  onHold?: boolean;
   alreadyCovered: boolean;
 }
 
 export type ActivationBlocker =
   | 'deletion_requested'
   | 'already_covered'
+  | 'on_hold'
   | `vehicle_${Exclude<VehicleStatus, 'approved'>}`
   | 'profile_incomplete'
   | 'licence_expired'
@@ -26,6 +28,7 @@ export type ActivationBlocker =
 export function activationBlocker(facts: ActivationFacts): ActivationBlocker | null {
   if (facts.deletionRequested) return 'deletion_requested';
   if (facts.alreadyCovered) return 'already_covered';
+  if (facts.onHold) return 'on_hold';
   if (facts.vehicleStatus !== 'approved') return `vehicle_${facts.vehicleStatus}`;
   if (facts.licenceExpiry === null) return 'profile_incomplete';
   if (!isLicenceValid(facts.licenceExpiry, facts.today)) return 'licence_expired';

@@ -1,8 +1,19 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
-/** `activating` and `ending` exist only on a phone, while it waits for the server. */
-export const SESSION_STATES = ['activating', 'active', 'ending', 'ended', 'failed'] as const;
-export const END_REASONS = ['rider', 'auto_off'] as const;
+/**
+ * `activating` and `ending` exist only on a phone, while it waits for the server. `scheduled` is a
+ * renewal that has yet to start.
+ */
+export const SESSION_STATES = [
+  'activating',
+  'scheduled',
+  'active',
+  'ending',
+  'ended',
+  'failed',
+] as const;
+export const END_REASONS = ['rider', 'auto_off', 'insurer'] as const;
+export const LATE_OFF_STATUSES = ['in_review', 'refused'] as const;
 export const CHARGE_STATUSES = ['pending', 'paid', 'declined'] as const;
 
 export const AUTO_OFF_AFTER_MS = 72 * HOUR_MS;
