@@ -72,6 +72,12 @@ export class Account {
     return [...(this.#lists.get(`${kind} ${key}`) ?? [])].map((id) => this.get(kind, id));
   }
 
+  all<K extends Kind>(kind: K): Kinds[K][] {
+    return [...this.everything()].flatMap(([its, object]) =>
+      its === kind ? [object as Kinds[K]] : [],
+    );
+  }
+
   /** Oldest first. */
   everything(): Iterable<Entry> {
     return this.#entries.values();

@@ -12,7 +12,7 @@ export interface Method {
   customer_id: string;
   type: 'card';
   status: 'CREATED' | 'DISABLED';
-  card: { brand: string; bin: string; last4: string };
+  card: { brand: string; bin: string; last4: string; expiry_month?: string; expiry_year?: string };
 }
 
 export interface Consent {

@@ -50,7 +50,6 @@ function asListed(object: object): object {
   return attempt ? { ...object, latest_payment_attempt: { id: attempt.id } } : object;
 }
 
-/** Lists need their filter here, where Airwallex would list everything. */
 function list(path: string, kind: 'customer' | 'intent' | 'refund', filter: string): Operation {
   const shape = {
     page_num: z._default(z.coerce.number(), 0),
@@ -60,7 +59,8 @@ function list(path: string, kind: 'customer' | 'intent' | 'refund', filter: stri
     route: `GET /${path}`,
     run({ account }, query) {
       const { page_num: page, page_size: size } = parse(z.object(shape), query);
-      const all = account.list(kind, parse(z.object({ [filter]: reference }), query)[filter] ?? '');
+      const key = parse(z.object({ [filter]: z.optional(reference) }), query)[filter];
+      const all = key === undefined ? account.all(kind) : account.list(kind, key);
       const end = (page + 1) * size;
       return { has_more: all.length > end, items: all.slice(end - size, end).map(asListed) };
     },

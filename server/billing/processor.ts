@@ -19,7 +19,13 @@ export interface Consent {
   customerId: string;
   /** Verified, and given for charges that the merchant starts. */
   chargeable: boolean;
-  card: { methodId: string; brand: string; last4: string } | null;
+  card: {
+    methodId: string;
+    brand: string;
+    last4: string;
+    /** The last month in which it works, as `YYYY-MM`. Null when the processor does not say. */
+    expiry: string | null;
+  } | null;
 }
 
 export interface ProcessorRefund extends Omit<Refund, 'atMs'> {
@@ -27,10 +33,9 @@ export interface ProcessorRefund extends Omit<Refund, 'atMs'> {
 }
 
 /** What a verified webhook is about. It is only ever a reason to read the processor's record. */
-export interface Cue {
-  intentId: string;
-  about: 'payment' | 'refund';
-}
+export type WebhookTopic =
+  | { about: 'payment' | 'refund' | 'dispute'; intentId: string }
+  | { about: 'consent'; consentId: string; customerId: string };
 
 /**
  * `unknown`: no verdict came, so the request may or may not have taken effect.
@@ -58,6 +63,8 @@ export function isProcessorError(
 export interface Processor {
   /** The same processor, with its calls put ahead of background work because a rider is waiting. */
   urgent(): Processor;
+  /** Signs in and reads one intent, to show that the keys work. It changes nothing. */
+  probe(): Promise<void>;
   /** Finds or makes the rider's customer, and resolves to its id. */
   ensureCustomer(userId: string): Promise<string>;
   createSetupIntent(setup: {
@@ -95,5 +102,5 @@ export interface Processor {
   findRefunds(intentId: string): Promise<ProcessorRefund[]>;
 
   /** `forged` when the signature or the age is wrong, null for an event that needs no action. */
-  readWebhook(headers: IncomingHttpHeaders, rawBody: Buffer): Cue | 'forged' | null;
+  readWebhook(headers: IncomingHttpHeaders, rawBody: Buffer): WebhookTopic | 'forged' | null;
 }

@@ -16,6 +16,9 @@ export function owesMoney(db: Db, userId: string): Promise<boolean> {
   return anyCharge(db, unpaidBy(userId));
 }
 
+/** Any trip is pending or declined. */
+export const hasUnpaidTrips = owesMoney;
+
 export function hasDeclinedCharge(db: Db, userId: string): Promise<boolean> {
   return anyCharge(db, and(eq(charges.userId, userId), eq(charges.status, 'declined')));
 }

@@ -4,10 +4,12 @@ import type { Context } from '../context';
 import { charges } from '../db/schema/billing';
 import type { Api } from '../http/routes';
 import { Refusal } from '../refusal';
-import type { Cue } from './processor';
+import type { WebhookTopic } from './processor';
 
 /** A cue only starts a job that reads the processor, so a late, doubled or stale one is harmless. */
-async function actOn(ctx: Context, { intentId, about }: Cue): Promise<void> {
+async function actOn(ctx: Context, topic: WebhookTopic): Promise<void> {
+  if (topic.about === 'consent') return;
+  const { intentId, about } = topic;
   const outstanding = isNotNull(charges.checkAt);
   const refunded = gt(charges.refundedMinor, 0);
   const [charge] = await ctx.db

@@ -8,6 +8,8 @@ const DECLINES = new Set([
   '3ds_not_supported',
   'no_3ds_liability_shift',
   'card_brand_not_supported',
+  'rejected_by_routing_rules',
+  'operation_above_limit',
 ]);
 
 /** Codes, of errors and of failed attempts alike, that say nothing about the card. */

@@ -45,6 +45,11 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
   return {
     urgent: () => processorOver(client, webhookSecret, true),
 
+    async probe() {
+      const reply = z.object({ has_more: z.boolean() });
+      await call({ path: '/payment_intents', query: { page_size: '1' }, reply });
+    },
+
     // Customers cannot be deleted, so Airwallex is told nothing but our own id for the rider.
     async ensureCustomer(userId) {
       const identity = { merchant_customer_id: userId };

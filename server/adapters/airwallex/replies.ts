@@ -63,6 +63,20 @@ export const intent = z.pipe(
   })),
 );
 
+const card = z.pipe(
+  z.object({
+    brand: z.string(),
+    last4: z.string(),
+    expiry_month: z.nullish(z.string()),
+    expiry_year: z.nullish(z.string()),
+  }),
+  z.transform(({ brand, last4, expiry_month: month, expiry_year: year }) => ({
+    brand,
+    last4,
+    expiry: month && year ? `${year}-${month.padStart(2, '0')}` : null,
+  })),
+);
+
 export const consent = z.pipe(
   z.object({
     status: z.string(),
@@ -71,7 +85,7 @@ export const consent = z.pipe(
     payment_method: z.nullish(
       z.object({
         id: z.nullish(z.string()),
-        card: z.nullish(z.object({ brand: z.string(), last4: z.string() })),
+        card: z.nullish(card),
       }),
     ),
   }),

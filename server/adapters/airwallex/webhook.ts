@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import * as z from 'zod/mini';
 import { MINUTE_MS } from '../../../src/lib/domain/time';
-import type { Cue } from '../../billing/processor';
+import type { WebhookTopic } from '../../billing/processor';
 import { parseJson } from './client';
 
 /** Allows for slow delivery and for clocks that differ, and no more. */
@@ -14,7 +14,11 @@ const ECHOES = /^(payment_intent\.(created|updated|requires_payment_method)|refu
 const event = z.object({
   name: z.string(),
   data: z.object({
-    object: z.object({ id: z.string(), payment_intent_id: z.nullish(z.string()) }),
+    object: z.object({
+      id: z.string(),
+      payment_intent_id: z.nullish(z.string()),
+      customer_id: z.nullish(z.string()),
+    }),
   }),
 });
 
@@ -33,13 +37,17 @@ export function readWebhook(
   secret: string,
   headers: IncomingHttpHeaders,
   rawBody: Buffer,
-): Cue | 'forged' | null {
+): WebhookTopic | 'forged' | null {
   if (!isGenuine(secret, headers, rawBody)) return 'forged';
   const parsed = parseJson(event, rawBody.toString());
   if (!parsed || ECHOES.test(parsed.name)) return null;
-  const { id, payment_intent_id: parentId } = parsed.data.object;
+  const { id, payment_intent_id: parentId, customer_id: customerId } = parsed.data.object;
   const [resource] = parsed.name.split('.');
   if (resource === 'payment_intent') return { about: 'payment', intentId: id };
+  if (resource === 'payment_consent') {
+    return customerId ? { about: 'consent', consentId: id, customerId } : null;
+  }
   if (!parentId) return null;
+  if (resource === 'payment_dispute') return { about: 'dispute', intentId: parentId };
   return { about: resource === 'refund' ? 'refund' : 'payment', intentId: parentId };
 }
