@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 const NEEDS_POSTGRES = ['tests/{crash,production}/**/*.test.ts'];
 const NEEDS_REGISTRY = ['tests/package/**/*.test.ts'];
+const NEEDS_WEBKIT = ['tests/webkit/**/*.test.ts'];
 /** Set by .ci/run, which adds the reports up. */
 const reports = process.env.TEST_REPORTS_DIR;
 
@@ -17,11 +18,12 @@ export default defineConfig({
         test: {
           name: 'main',
           include: ['{src,server,sandbox,cli,scripts,tests}/**/*.test.ts'],
-          exclude: [...NEEDS_POSTGRES, ...NEEDS_REGISTRY],
+          exclude: [...NEEDS_POSTGRES, ...NEEDS_REGISTRY, ...NEEDS_WEBKIT],
         },
       },
       { extends: true, test: { name: 'postgres', include: NEEDS_POSTGRES } },
       { extends: true, test: { name: 'package', include: NEEDS_REGISTRY, testTimeout: 600_000 } },
+      { extends: true, test: { name: 'webkit', include: NEEDS_WEBKIT, testTimeout: 300_000 } },
     ],
   },
 });
