@@ -1,9 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { parseSync, Visitor, type ESTree, type Plugin } from 'vite';
 
 const ENTRY = /\/@ionic\/react\/dist\/index\.js(\?part=\w+)?$/;
 const ELEMENTS = /\/(@ionic\/core|ionicons)\/components\//;
 const SHARED = 'shared';
+/** The split reads the package's own code, so each new version needs the browser tests run on it. */
+const TRIED_VERSIONS = ['9.0.4'];
 
 type Statement = ESTree.Program['body'][number];
 
@@ -25,7 +28,14 @@ function namesIn(program: ESTree.Program, statement: Statement): Set<string> {
 }
 
 /** The module's code by part. The part named '' is what remains at its own address. */
-function split(path: string): Map<string, string> {
+export function splitIntoParts(path: string): Map<string, string> {
+  const manifest = readFileSync(join(path, '../../package.json'), 'utf8');
+  const { version } = JSON.parse(manifest) as { version: string };
+  if (!TRIED_VERSIONS.includes(version)) {
+    throw new Error(
+      `Splitting @ionic/react ${version} has not been tried. Add it to TRIED_VERSIONS in scripts/split-ionic.ts, then run npm test.`,
+    );
+  }
   const code = readFileSync(path, 'utf8');
   const { program } = parseSync(path, code);
   const text = (statements: Statement[]) =>
@@ -86,7 +96,7 @@ export function splitIonic(): Plugin {
       filter: { id: ENTRY },
       handler(id) {
         const [path = '', part = ''] = id.split('?part=');
-        parts ??= split(path);
+        parts ??= splitIntoParts(path);
         return { code: parts.get(part) ?? '', moduleSideEffects: false };
       },
     },
