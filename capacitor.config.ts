@@ -6,6 +6,9 @@ const config: CapacitorConfig = {
   webDir: 'dist/native',
   // A debug build would otherwise print every plugin call, tokens included, to the system log.
   loggingBehavior: 'none',
+  // The oldest WebView that the build's syntax and CSS run on. An older one gets the error page.
+  android: { minWebViewVersion: 111 },
+  server: { errorPath: 'cannot-start.html' },
   plugins: {
     SystemBars: { insetsHandling: 'css', initialViewportFitValueHint: 'cover' },
     Keyboard: { autoBackdropColor: 'dom' },

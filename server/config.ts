@@ -14,6 +14,8 @@ export interface Config {
   /** 32-byte keys for data at rest. The first seals; all of them open. */
   dataKeys: Buffer[];
   app: AppConfig;
+  /** An older app cannot start cover, and tells its rider to update. */
+  minAppVersion?: string;
   firebase: {
     projectId: string;
     /** A service account in production; the stand-in's `host:port` in the sandbox. */

@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
+import { APP_VERSION_HEADER } from '../../src/lib/contract/app-version';
 import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
 
 /** Where Capacitor serves the app from, on iOS and on Android. The web app shares our origin. */
@@ -12,8 +13,8 @@ export async function allowAppOrigins(app: FastifyInstance): Promise<void> {
   await app.register(cors, {
     origin: APP_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    allowedHeaders: ['authorization', 'content-type'],
-    exposedHeaders: [SERVER_TIME_HEADER, 'retry-after'],
+    allowedHeaders: ['authorization', 'content-type', 'if-none-match', APP_VERSION_HEADER],
+    exposedHeaders: [SERVER_TIME_HEADER, 'etag', 'retry-after'],
     maxAge: PREFLIGHT_CACHE_SECONDS,
     strictPreflight: false,
   });

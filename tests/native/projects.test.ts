@@ -4,6 +4,7 @@ import plist from 'plist';
 import { describe, expect, test } from 'vitest';
 import config from '../../capacitor.config';
 import { serverOrigin } from '../../scripts/native/vite-plugin';
+import { APP_VERSION } from '../../src/lib/contract/app-version';
 
 const text = (path: string) => readFileSync(path, 'utf8');
 const xml = (path: string) =>
@@ -41,8 +42,22 @@ describe('the Android project', () => {
 
   test('allows no cleartext traffic', () => {
     expect(application.getAttribute('android:usesCleartextTraffic')).toBe('false');
-    expect(config.server).toBeUndefined();
+    expect(Object.keys(config.server!)).toEqual(['errorPath']);
     expect(config.android?.allowMixedContent).toBeUndefined();
+  });
+
+  test('tells a WebView that is too old what to update, without a script', () => {
+    const page = text(`public/${config.server!.errorPath}`);
+    expect(page).toContain(`version ${config.android!.minWebViewVersion} or newer`);
+    expect(page).not.toContain('<script');
+  });
+
+  test('carries the version that the app reports, as the iOS project does', () => {
+    expect(text('android/app/build.gradle')).toContain(`versionName "${APP_VERSION}"`);
+    const ios = text('ios/App/App.xcodeproj/project.pbxproj').match(
+      /(?<=MARKETING_VERSION = )[^;]+/g,
+    );
+    expect(ios).toEqual([APP_VERSION, APP_VERSION]);
   });
 
   test('keeps its data out of backups and transfers', () => {

@@ -1,3 +1,4 @@
+import { APP_VERSION, APP_VERSION_HEADER } from '../contract/app-version';
 import { SERVER_TIME_HEADER } from '../contract/common';
 import type { Transport } from './ports';
 
@@ -8,6 +9,7 @@ export const xhrTransport: Transport = ({ method, url, headers, body, timeoutMs,
     xhr.open(method, url);
     xhr.responseType = 'blob';
     xhr.timeout = timeoutMs;
+    xhr.setRequestHeader(APP_VERSION_HEADER, APP_VERSION);
     for (const [name, value] of Object.entries(headers)) xhr.setRequestHeader(name, value);
     if (onProgress)
       xhr.upload.onprogress = ({ loaded, total }) => onProgress(total && loaded / total);

@@ -35,6 +35,7 @@ export const PROBLEMS = {
   payment_declined: [409, 'A payment was declined. Update your card.'],
   card_required: [409, 'Add a payment method'],
   deletion_requested: [409, 'Your data is being deleted'],
+  app_outdated: [409, 'Update the app to switch cover on.'],
   already_covered: [409, 'Cover is already on for this vehicle.'],
   on_hold: [409, 'Your account is on hold. Contact the insurer.'],
   cover_not_running: [409, 'This cover is no longer on. Switch it on again.'],
