@@ -10,7 +10,7 @@ import { createSmtpMailer } from '../server/adapters/smtp';
 import { buildApp } from '../server/app';
 import type { Config } from '../server/config';
 import type { Context } from '../server/context';
-import { openDatabase } from '../server/db/database';
+import { openDatabase } from '../server/db/open';
 import { openJobs } from '../server/jobs/jobs';
 import { createKeyring } from '../server/keyring';
 import { createMetrics } from '../server/metrics';
@@ -51,7 +51,7 @@ export function assemble(config: Config, clock: Clock, log: Logger): Promise<Ser
     teardown.add(() => connection.close());
     const identity = createFirebaseIdentity(config.firebase);
     teardown.add(() => identity.close());
-    const mailer = createSmtpMailer(config.mail);
+    const mailer = createSmtpMailer(config.mail, config.publicUrl);
     teardown.add(() => mailer.close());
     const jobs = await openJobs(connection, clock, log);
     teardown.add(() => jobs.stop());
@@ -65,7 +65,7 @@ export function assemble(config: Config, clock: Clock, log: Logger): Promise<Ser
       jobs,
       identity,
       mailer,
-      keyring: createKeyring(config.secret, config.dataKeys),
+      keyring: createKeyring(config.secret, config.dataKeys, config.otherSecrets),
       processor: createAirwallexProcessor(config.airwallex),
       photoStore: 'directory' in photos ? createDiskStore(photos.directory) : createS3Store(photos),
     };

@@ -37,8 +37,11 @@ export function list<Item>(item: z.ZodMiniType<Item, string>): z.ZodMiniType<Ite
 
 const HOW_TO_MAKE = 'as made by `openssl rand -base64 32`';
 
+const secret = required.check(z.minLength(32, `must have 32 characters or more, ${HOW_TO_MAKE}`));
+
 export const keySettings = {
-  APP_SECRET: required.check(z.minLength(32, `must have 32 characters or more, ${HOW_TO_MAKE}`)),
+  APP_SECRET: secret,
+  OTHER_APP_SECRET: z.optional(secret),
   DATA_KEYS: list(
     z.pipe(
       required.check(z.regex(/^[\w+/-]{43}=?$/, `must hold 32-byte keys, ${HOW_TO_MAKE}`)),

@@ -136,6 +136,7 @@ export function readProductionSettings(environment: Environment): ProductionSett
       trustedProxies: env.TRUSTED_PROXIES,
       database: { url: env.DATABASE_URL },
       secret: env.APP_SECRET,
+      otherSecrets: env.OTHER_APP_SECRET ? [env.OTHER_APP_SECRET] : [],
       dataKeys: env.DATA_KEYS,
       app: {
         firebase: { apiKey: env.FIREBASE_API_KEY, projectId },

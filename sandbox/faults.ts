@@ -15,6 +15,7 @@ export const faults = z.strictObject({
   unavailable: z.optional(z.boolean()),
   vehicleSuspended: z.optional(z.boolean()),
   loseReplies: z.optional(z.boolean()),
+  mailDown: z.optional(z.boolean()),
   payments: z.optional(z.enum(['succeed', 'decline', 'unreachable', 'lose_reply'])),
 });
 export type Faults = z.infer<typeof faults>;

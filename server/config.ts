@@ -11,6 +11,8 @@ export interface Config {
   database: { url: string } | { directory: string };
   /** Keys digests and end tokens. */
   secret: string;
+  /** During a rotation, the secret that is being brought in or retired. Its digests still match. */
+  otherSecrets?: string[];
   /** 32-byte keys for data at rest. The first seals; all of them open. */
   dataKeys: Buffer[];
   app: AppConfig;

@@ -10,6 +10,9 @@ import {
 export interface Keyring {
   /** A keyed hash. `purpose` keeps one use's digests from being valid for another. */
   digest(purpose: string, value: string): string;
+  /** Under every secret, the current one first: for finding what was stored before a rotation. */
+  digests(purpose: string, value: string): string[];
+  /** Whether it is one of `digests`. */
   matches(purpose: string, value: string, digest: string): boolean;
   /** Encrypts with the current key. `owner` binds the result to its row and column. */
   seal(owner: string, plain: string): string;
@@ -24,21 +27,31 @@ const TAG_BYTES = 16;
 
 const keyId = (key: Buffer): string => createHash('sha256').update(key).digest('hex').slice(0, 8);
 
+const digestWith = (secret: string, purpose: string, value: string): string =>
+  createHmac('sha256', secret).update(`${purpose}\n${value}`).digest('base64url');
+
 /** A sealed value is `<key id>.<base64url of nonce, tag and ciphertext>`. */
-export function createKeyring(secret: string, dataKeys: Buffer[]): Keyring {
+export function createKeyring(
+  secret: string,
+  dataKeys: Buffer[],
+  otherSecrets: string[] = [],
+): Keyring {
   const [current] = dataKeys;
   if (!current) throw new Error('A data key is needed');
   const keysById = new Map(dataKeys.map((key) => [keyId(key), key]));
   const currentPrefix = `${keyId(current)}.`;
-  const digest = (purpose: string, value: string): string =>
-    createHmac('sha256', secret).update(`${purpose}\n${value}`).digest('base64url');
+  const digests = (purpose: string, value: string): string[] =>
+    [secret, ...otherSecrets].map((key) => digestWith(key, purpose, value));
 
   return {
     currentPrefix,
-    digest,
+    digest: (purpose, value) => digestWith(secret, purpose, value),
+    digests,
     matches(purpose, value, claimed) {
-      const [expected, given] = [Buffer.from(digest(purpose, value)), Buffer.from(claimed)];
-      return expected.length === given.length && timingSafeEqual(expected, given);
+      const given = Buffer.from(claimed);
+      return digests(purpose, value).some(
+        (digest) => digest.length === given.length && timingSafeEqual(Buffer.from(digest), given),
+      );
     },
     seal(owner, plain) {
       const nonce = randomBytes(NONCE_BYTES);

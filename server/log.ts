@@ -10,9 +10,14 @@ export interface ErrorSummary {
   cause?: ErrorSummary;
 }
 
+/** pg-boss reports a plain copy of the error that it met. */
+function isErrorLike(value: unknown): value is Error {
+  return typeof (value as Partial<Error> | null | undefined)?.message === 'string';
+}
+
 /** An error without the values that libraries put in theirs: query parameters and addresses. */
 export function summariseError(error: unknown): ErrorSummary {
-  if (!(error instanceof Error)) return { type: typeof error, message: 'Not an Error' };
+  if (!isErrorLike(error)) return { type: typeof error, message: 'Not an Error' };
   const { code, constraint } = error as { code?: string; constraint?: string };
   const message =
     error instanceof DrizzleQueryError

@@ -3,6 +3,8 @@ import { SECOND_MS } from '../src/lib/domain/time';
 import { oldestUnsettledAt } from './billing/unsettled';
 import type { Context } from './context';
 import type { RequestSummary } from './http/request-log';
+import { readBacklog } from './jobs/backlog';
+import { JOB_NAMES } from './jobs/queues';
 
 export interface Metrics {
   registry: Registry;
@@ -32,6 +34,25 @@ export function createMetrics(ctx: Context): Metrics {
       this.set(await oldestUnsettledAt(ctx.db).then(ageInSeconds, () => NaN));
     },
   });
+
+  const backlogGauges = [
+    ['oldestWaitSeconds', 'ppuv_oldest_job_age_seconds', 'How long the oldest job has been due'],
+    ['givenUp', 'ppuv_jobs_given_up', 'Jobs that have used up their retries'],
+  ] as const;
+  for (const [figure, name, help] of backlogGauges) {
+    new Gauge({
+      name,
+      help,
+      labelNames: ['queue'],
+      registers,
+      async collect() {
+        const backlog = await readBacklog(ctx.db, ctx.clock.now()).catch(() => []);
+        for (const queue of JOB_NAMES) {
+          this.set({ queue }, backlog.find((row) => row.queue === queue)?.[figure] ?? NaN);
+        }
+      },
+    });
+  }
 
   return {
     registry,

@@ -6,7 +6,10 @@ import { startMailStandIn } from './stand-in';
 async function start() {
   const directory = await temporaryDirectory();
   const standIn = await startMailStandIn({ directory });
-  const mailer = createSmtpMailer({ smtpUrl: standIn.smtpUrl, from: 'cover@insurer.example' });
+  const mailer = createSmtpMailer(
+    { smtpUrl: standIn.smtpUrl, from: 'cover@insurer.example' },
+    'https://cover.example.com',
+  );
   onTestFinished(async () => {
     mailer.close();
     await standIn.close();

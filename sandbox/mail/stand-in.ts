@@ -10,6 +10,8 @@ export interface MailStandIn {
   smtpUrl: string;
   /** Newest first: all that one address was sent, or the latest to anyone. */
   list(to?: string): Mail[];
+  /** While down, it turns every sender away as a server in trouble does. */
+  setDown(down: boolean): void;
   close(): Promise<void>;
 }
 
@@ -39,10 +41,16 @@ export async function startMailStandIn(options: { directory: string }): Promise<
     }
   }
 
+  let isDown = false;
+  const unavailable = Object.assign(new Error('4.3.2 Service not available'), {
+    responseCode: 451,
+  });
+
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: CLOSE_TIMEOUT_MS,
+    onMailFrom: (_address, _session, done) => done(isDown ? unavailable : null),
     onData: (stream, session, done) => void receive(stream, session).then(() => done(), done),
   });
   // A sender that is killed mid-message is reported here, and is no fault of the listener's.
@@ -53,6 +61,7 @@ export async function startMailStandIn(options: { directory: string }): Promise<
   return {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
     list: (to) => (to ? (inboxes.get(to.trim().toLowerCase()) ?? []) : latest).toReversed(),
+    setDown: (down) => void (isDown = down),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };
 }

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
 import { isLoopback } from '../loopback';
@@ -7,9 +8,18 @@ import type { Mailer } from '../mail/mailer';
 const CONNECT_TIMEOUT_MS = 5000;
 const SILENCE_TIMEOUT_MS = 10_000;
 
-export function createSmtpMailer({ smtpUrl, from }: Config['mail']): Mailer {
+/** An address in a greeting goes in brackets (RFC 5321, 4.1.3). */
+function greetingName(publicUrl: string): string {
+  const { hostname } = new URL(publicUrl);
+  if (hostname.startsWith('[')) return `[IPv6:${hostname.slice(1)}`;
+  return isIP(hostname) ? `[${hostname}]` : hostname;
+}
+
+export function createSmtpMailer({ smtpUrl, from }: Config['mail'], publicUrl: string): Mailer {
   const transport = createTransport({
     url: smtpUrl,
+    // Left alone, a container greets as [127.0.0.1], which relays refuse.
+    name: greetingName(publicUrl),
     pool: true,
     maxConnections: 10,
     maxRequeues: 1,

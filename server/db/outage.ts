@@ -1,6 +1,6 @@
-/** The network's errors, then PostgreSQL's: connection failures, shutdowns and a full server. */
+/** The network's errors, then PostgreSQL's: connection failures, shutdowns, a transaction left idle and a full server. */
 const CODES =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08...|57P0[123]|53300)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08...|57P0[123]|25P03|53300)$/;
 /** node-postgres gives these no code. */
 const MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;

@@ -1,6 +1,7 @@
 import { eq, sql, type Placeholder } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
+import { connectionOf } from './pooled';
 
 /** Each value's place in a statement. One that is null or left out is so here too. */
 export type Slots<Values> = {
@@ -21,7 +22,7 @@ export function prepared<Values extends object, Result>(
   build: (db: Db, slots: Slots<Values>) => { prepare(name: string): Statement<Result> },
 ): (db: Db, values: Values) => Promise<Result> {
   const names = new Map<string, string>();
-  const bySession = new WeakMap<object, Map<string, Statement<Result>>>();
+  const byConnection = new WeakMap<Db, Map<string, Statement<Result>>>();
 
   function prepare(db: Db, shape: string, given: [string, unknown][]): Statement<Result> {
     const name = names.get(shape) ?? `statement_${(statementCount += 1)}`;
@@ -29,15 +30,16 @@ export function prepared<Values extends object, Result>(
     // Drizzle's columns cannot encode a null that arrives through a placeholder.
     const slots = given.map(([key, value]) => [key, value === null ? null : sql.placeholder(key)]);
     const statement = build(db, Object.fromEntries(slots) as Slots<Values>).prepare(name);
-    const statements = bySession.get(db._.session) ?? new Map<string, Statement<Result>>();
-    bySession.set(db._.session, statements.set(shape, statement));
+    const statements = byConnection.get(db) ?? new Map<string, Statement<Result>>();
+    byConnection.set(db, statements.set(shape, statement));
     return statement;
   }
 
   return (db, values) => {
     const given = Object.entries(values).filter(([, value]) => value !== undefined);
     const shape = given.map(([key, value]) => (value === null ? `${key}=null` : key)).join();
-    const statement = bySession.get(db._.session)?.get(shape) ?? prepare(db, shape, given);
+    const connection = connectionOf(db);
+    const statement = byConnection.get(connection)?.get(shape) ?? prepare(connection, shape, given);
     return statement.execute(values as Record<string, unknown>);
   };
 }
