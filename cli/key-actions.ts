@@ -1,4 +1,5 @@
-import { openDatabase, type Db } from '../server/db/database';
+import type { Db } from '../server/db/database';
+import { openDatabase } from '../server/db/open';
 import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/insurer/keys';
 import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
 import { createKeyring } from '../server/keyring';

@@ -17,6 +17,7 @@ export function standInControls(controls: Api, standIns: StandIns, door: Door): 
   controls.get('/faults', () => door.faults);
   controls.put('/faults', { schema: { body: faults } }, ({ body }) => {
     standIns.airwallex.setPayments(body.payments ?? 'succeed');
+    standIns.mail.setDown(body.mailDown ?? false);
     return (door.faults = body);
   });
 

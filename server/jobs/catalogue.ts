@@ -1,4 +1,5 @@
 import type { QueueOptions } from 'pg-boss';
+import { retried } from './retries';
 
 export type InsurerEventType =
   | 'vehicle.submitted'
@@ -26,26 +27,14 @@ export interface JobData {
 }
 export type JobName = keyof JobData;
 
-const HOUR_S = 3600;
-
-/** Retries back off from 5 s to an hour. A job whose instance died is retried after two minutes. */
-const retried = (retryLimit: number): QueueOptions => ({
-  retryLimit,
-  retryDelay: 5,
-  retryBackoff: true,
-  retryDelayMax: HOUR_S,
-  expireInSeconds: 120,
-  deleteAfterSeconds: 24 * HOUR_S,
-});
-
 export const QUEUES: Record<JobName, QueueOptions> = {
   'settle-charge': retried(1000),
   'disable-card': retried(1000),
   'withdraw-card-setup': retried(1000),
-  'rider-mail': retried(30),
-  'deletion-mail': retried(30),
-  'address-mail': retried(30),
-  'licence-mail': retried(30),
+  'rider-mail': retried(),
+  'deletion-mail': retried(),
+  'address-mail': retried(),
+  'licence-mail': retried(),
   'revoke-sign-in': retried(1000),
   'insurer-webhook': retried(80),
 };

@@ -121,7 +121,7 @@ test.each([
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const smtpUrl = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  const mailer = createSmtpMailer({ ...world.ctx.config.mail, smtpUrl });
+  const mailer = createSmtpMailer({ ...world.ctx.config.mail, smtpUrl }, world.url);
 
   const result = await runAgain('started', { ...world.ctx, mailer }).then(
     () => 'dropped',

@@ -4,7 +4,7 @@ import { cp, mkdir, mkdtemp, readdir, readFile, rename, rm } from 'node:fs/promi
 import { join } from 'node:path';
 import pg from 'pg';
 import { systemClock } from 'pg-boss';
-import { openDatabase } from '../../server/db/database';
+import { openDatabase } from '../../server/db/open';
 import { openJobs } from '../../server/jobs/jobs';
 import { createLog } from '../../server/log';
 import { packagePath } from '../../server/package-root';
