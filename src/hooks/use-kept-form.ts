@@ -9,11 +9,8 @@ import {
 } from 'react-hook-form';
 import { toApiError } from '../lib/api/api-error';
 import type { Reading } from '../lib/forms/reading';
-import { useRiderMemory } from './use-rider-memory';
 
 interface Options<Values, Input> {
-  /** What the typed text is remembered by, if the rider leaves without being asked. */
-  name: string;
   initial: Values;
   read: (values: Values) => Reading<Input>;
   save: (input: Input) => Promise<unknown>;
@@ -28,15 +25,13 @@ export interface KeptForm<Values extends FieldValues, Input> {
   failure: string | null;
 }
 
-/** A form whose text survives a failed save, a swipe back and a change of tab. */
+/** A form whose text survives a failed save and a change of tab. */
 export function useKeptForm<Values extends FieldValues, Input>({
-  name,
   initial,
   read,
   save,
   onSaved,
 }: Options<Values, Input>): KeptForm<Values, Input> {
-  const drafts = useRiderMemory().formDrafts;
   const [failure, setFailure] = useState<string | null>(null);
   const form = useForm<Values, unknown, Input>({
     defaultValues: initial as DefaultValues<Values>,
@@ -47,14 +42,6 @@ export function useKeptForm<Values extends FieldValues, Input>({
       return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
     },
   });
-
-  useEffect(() => {
-    if (drafts.has(name)) form.reset(drafts.get(name) as Values, { keepDefaultValues: true });
-    return form.subscribe({
-      formState: { values: true, isDirty: true },
-      callback: ({ values, isDirty }) => (isDirty ? drafts.set(name, values) : drafts.delete(name)),
-    });
-  }, [drafts, form, name]);
 
   const { isDirty } = form.formState;
   useEffect(() => {
@@ -75,7 +62,6 @@ export function useKeptForm<Values extends FieldValues, Input>({
 
   function forget(values?: Values): void {
     form.reset(values);
-    drafts.delete(name);
   }
 
   async function send(input: Input): Promise<void> {

@@ -1,7 +1,8 @@
 import { useIonRouter } from '@ionic/react';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useResolvedPath } from 'react-router-dom';
+import { use, useEffect, useRef } from 'react';
 import { pathTo, tabOf, type Destination } from '../lib/navigation/paths';
+import { pathBack } from '../lib/navigation/visits';
+import { VisitsContext } from '../providers/RiderProvider';
 
 export interface Navigation {
   open: (...destination: Destination) => void;
@@ -12,34 +13,32 @@ export interface Navigation {
 /** Each does nothing if the rider has moved on, as they may while a call is under way. */
 export function useNavigation(): Navigation {
   const router = useIonRouter();
+  const [visits] = use(VisitsContext);
   const { pathname, pushedByRoute } = router.routeInfo;
   const tab = tabOf(pathname) ?? 'home';
   const isHere = () => location.pathname === pathname;
+
+  /** The browser goes back a moment later, and a second tap meanwhile must not go back again. */
+  const leaving = useRef(false);
+  useEffect(() => {
+    leaving.current = false;
+  }, [pathname]);
+
+  function backTo(path: string): void {
+    if (!isHere() || leaving.current || path === pathname) return;
+    leaving.current = true;
+    if (pushedByRoute === path) router.goBack();
+    else router.push(path, 'back', 'pop');
+  }
 
   return {
     open(...destination) {
       if (isHere()) router.push(pathTo(tab, ...destination));
     },
-    back() {
-      if (!isHere()) return;
-      if (pushedByRoute) router.goBack();
-      else router.push(pathTo(tab), 'back', 'pop');
-    },
+    back: () => backTo(pathBack(visits)),
     home() {
-      if (tab !== 'home') router.push(pathTo('home'), 'none');
-      else if (pushedByRoute === pathTo('home')) router.goBack();
-      else router.push(pathTo('home'), 'back', 'pop');
+      if (tab === 'home') backTo(pathTo('home'));
+      else if (isHere()) router.push(pathTo('home'), 'none');
     },
   };
-}
-
-/** Leaves a screen whose work is done: at once, or on the rider's return if they are on another tab. */
-export function useLeaveWhenDone(): () => void {
-  const leave = useEffectEvent(useNavigation().back);
-  const showing = useIonRouter().routeInfo.pathname === useResolvedPath('.').pathname;
-  const [done, setDone] = useState(false);
-  useEffect(() => {
-    if (done && showing) leave();
-  }, [done, showing]);
-  return () => setDone(true);
 }

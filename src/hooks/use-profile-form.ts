@@ -10,7 +10,6 @@ export type ProfileFormState = KeptForm<ProfileValues, ProfileInput>;
 export function useProfileForm(profile: Profile | null, onSaved: () => void): ProfileFormState {
   const today = useToday();
   return useKeptForm({
-    name: 'profile',
     initial: profileValues(profile),
     read: (values) => readProfile(values, today),
     save: useSaveProfile().mutateAsync,

@@ -2,47 +2,35 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { hasCode } from '../lib/api/api-error';
 import type { Profile } from '../lib/contract/account';
 import type { Terms } from '../lib/contract/insurer';
-import { useRiderQueries } from './use-rider-queries';
 import { useServices } from './use-services';
-import { useOnReturn } from './use-view';
-
-export const PROFILE_KEY = ['profile'];
+import { useVisit } from './use-visit';
 
 /** The data is null for a rider who has no profile yet. */
 export function useProfile(): UseQueryResult<Profile | null> {
   const { api } = useServices();
-  const query = useQuery(
-    {
-      queryKey: PROFILE_KEY,
-      queryFn: () =>
-        api.profile().catch((error: unknown) => {
-          if (hasCode(error, 'not_found')) return null;
-          throw error;
-        }),
-    },
-    useRiderQueries(),
-  );
-  useOnReturn(() => void query.refetch());
+  const query = useQuery({
+    queryKey: ['profile'],
+    queryFn: () =>
+      api.profile().catch((error: unknown) => {
+        if (hasCode(error, 'not_found')) return null;
+        throw error;
+      }),
+  });
+  useVisit({ onReturn: () => void query.refetch() });
   return query;
 }
 
 export function useTerms(version: string): UseQueryResult<Terms> {
   const { api } = useServices();
   // Published terms never change.
-  return useQuery(
-    {
-      queryKey: ['terms', version],
-      queryFn: () => api.terms(version),
-      staleTime: Infinity,
-    },
-    useRiderQueries(),
-  );
+  return useQuery({
+    queryKey: ['terms', version],
+    queryFn: () => api.terms(version),
+    staleTime: Infinity,
+  });
 }
 
 export function usePhoto(url: string): UseQueryResult<Blob> {
   const { api } = useServices();
-  return useQuery(
-    { queryKey: ['photo', url], queryFn: () => api.photo(url), staleTime: Infinity },
-    useRiderQueries(),
-  );
+  return useQuery({ queryKey: ['photo', url], queryFn: () => api.photo(url), staleTime: Infinity });
 }

@@ -1,27 +1,41 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { createContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
+import { NO_VISITS, type Visits } from '../lib/navigation/visits';
 
-export interface RiderMemory {
-  /** Forms that were left unsaved, by name. */
-  formDrafts: Map<string, unknown>;
-  /** Made by the first screen that asks, so that Home does not wait for TanStack Query to load. */
-  queries: (create: () => QueryClient) => QueryClient;
+export interface RiderQueries {
+  client: QueryClient;
+  stop: () => void;
 }
 
-export const RiderContext = createContext<RiderMemory | null>(null);
+/** Made by the first screen that asks, so that Home does not wait for TanStack Query to load. */
+type QueriesSlot = (create: () => RiderQueries) => QueryClient;
 
-function createMemory(): RiderMemory & { clear: () => void } {
-  let client: QueryClient | undefined;
-  return {
-    formDrafts: new Map(),
-    queries: (create) => (client ??= create()),
-    clear: () => client?.clear(),
-  };
+export const QueriesSlotContext = createContext<QueriesSlot | null>(null);
+
+export const VisitsContext = createContext<[Visits, Dispatch<SetStateAction<Visits>>]>([
+  NO_VISITS,
+  () => undefined,
+]);
+
+function createSlot(): { take: QueriesSlot; stop: () => void } {
+  let queries: RiderQueries | undefined;
+  return { take: (create) => (queries ??= create()).client, stop: () => queries?.stop() };
 }
 
 /** Holds what is in memory about one rider. It goes when they sign out and this unmounts. */
 export function RiderProvider({ children }: { children: ReactNode }): ReactNode {
-  const [memory] = useState(createMemory);
-  useEffect(() => memory.clear, [memory]);
-  return <RiderContext value={memory}>{children}</RiderContext>;
+  const [slot] = useState(createSlot);
+  useEffect(() => slot.stop, [slot]);
+  return (
+    <QueriesSlotContext value={slot.take}>
+      <VisitsContext value={useState(NO_VISITS)}>{children}</VisitsContext>
+    </QueriesSlotContext>
+  );
 }

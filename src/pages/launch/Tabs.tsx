@@ -1,25 +1,17 @@
-import {
-  IonPage,
-  IonRouterOutlet,
-  IonTabBar,
-  IonTabButton,
-  IonTabs,
-  useIonRouter,
-} from '@ionic/react';
+import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, useIonRouter } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
 import { CircleUserRound, History, House, Motorbike, type LucideIcon } from 'lucide-react';
-import { useEffect, useState, type FunctionComponent, type ReactNode } from 'react';
-import { Navigate, Route, useParams } from 'react-router-dom';
+import { useState, type ComponentPropsWithoutRef, type ReactNode } from 'react';
+import { Navigate, Route } from 'react-router-dom';
 import { useBackButton } from '../../hooks/use-back-button';
 import { useNavigation } from '../../hooks/use-navigation';
-import { useServices } from '../../hooks/use-services';
-import { useOnReturn } from '../../hooks/use-view';
+import { useFollowAddress } from '../../hooks/use-visit';
 import { pathTo, TABS, type Tab } from '../../lib/navigation/paths';
+import { pathToResume } from '../../lib/navigation/visits';
 import { HomePage } from '../home/HomePage';
 import { ProofPage } from '../proof/ProofPage';
 import * as screens from '../screens';
-
-type Page = FunctionComponent<{ id: string }>;
+import { VisitedPage, type Page } from './VisitedPage';
 
 const ROOTS: Record<Tab, [label: string, icon: LucideIcon, page: Page]> = {
   home: ['Home', House, HomePage],
@@ -40,29 +32,25 @@ const PUSHED: Record<string, Page> = {
   'receipt/:id': screens.ReceiptPage,
 };
 
-function RoutedPage({ page: Content }: { page: Page }): ReactNode {
-  const { cover } = useServices();
-  const { id = '' } = useParams();
-  useOnReturn(() => void cover.refresh());
-  useEffect(() => {
-    // Until then, the launch's own call is still under way or being retried.
-    if (cover.getState().fresh) void cover.refresh();
-  }, [cover]);
-  return (
-    <IonPage>
-      <Content key={id} id={id} />
-    </IonPage>
-  );
-}
-
 const ROUTES = TABS.flatMap((tab) =>
   [
     [pathTo(tab), ROOTS[tab][2]] as const,
     ...Object.entries(PUSHED).map(([path, page]) => [`${pathTo(tab)}/${path}`, page] as const),
-  ].map(([path, page]) => <Route key={path} path={path} element={<RoutedPage page={page} />} />),
+  ].map(([path, page]) => <Route key={path} path={path} element={<VisitedPage page={page} />} />),
 );
 
+/** Left alone, the bar would reopen a tab on its last address, even if that visit has ended. */
+function TabButton({
+  to,
+  ...button
+}: ComponentPropsWithoutRef<typeof IonTabButton> & { to: string }): ReactNode {
+  return <IonTabButton {...button} href={to} />;
+}
+// How the bar knows its buttons.
+TabButton.isTabButton = true;
+
 function TabbedRoutes(): ReactNode {
+  const visits = useFollowAddress();
   const { pathname } = useIonRouter().routeInfo;
   const { back } = useNavigation();
   const isRoot = TABS.some((tab) => pathTo(tab) === pathname);
@@ -79,10 +67,10 @@ function TabbedRoutes(): ReactNode {
           {TABS.map((tab) => {
             const [label, Icon] = ROOTS[tab];
             return (
-              <IonTabButton key={tab} tab={tab} href={pathTo(tab)}>
+              <TabButton key={tab} tab={tab} href={pathTo(tab)} to={pathToResume(visits, tab)}>
                 <Icon />
                 {label}
-              </IonTabButton>
+              </TabButton>
             );
           })}
         </IonTabBar>

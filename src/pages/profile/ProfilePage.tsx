@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useLeaveWhenDone, useNavigation } from '../../hooks/use-navigation';
+import { useNavigation } from '../../hooks/use-navigation';
 import { useProfileForm } from '../../hooks/use-profile-form';
 import { useProfile } from '../../hooks/use-queries';
 import { useToast } from '../../hooks/use-toast';
+import { useVisit } from '../../hooks/use-visit';
 import type { Profile } from '../../lib/contract/account';
 import { Button } from '../../ui/Button';
 import { LoadFailure } from '../../ui/LoadFailure';
@@ -27,11 +28,11 @@ export function ProfileStep({ onSkip }: { onSkip: () => void }): ReactNode {
 
 function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
   const { back } = useNavigation();
-  const leave = useLeaveWhenDone();
+  const { finish } = useVisit();
   const toast = useToast();
   const kept = useProfileForm(profile, () => {
     toast('Profile saved');
-    leave();
+    finish();
   });
   return (
     <FormScreen

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useBackButton } from '../../hooks/use-back-button';
-import { useIsShowing } from '../../hooks/use-view';
+import { useVisit } from '../../hooks/use-visit';
 import { Confirm } from '../../ui/Confirm';
 import { Screen } from '../../ui/Screen';
 
@@ -16,7 +16,7 @@ interface Props {
 export function FormScreen({ title, dirty, onDiscard, onBack, children }: Props): ReactNode {
   const [asking, setAsking] = useState(false);
   const leave = dirty ? () => setAsking(true) : onBack;
-  useBackButton('screen', useIsShowing() ? leave : null);
+  useBackButton('screen', useVisit().showing ? leave : null);
   return (
     <Screen title={title} onBack={leave}>
       {children}

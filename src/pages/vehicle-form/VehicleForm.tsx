@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useSaveVehicle } from '../../hooks/use-changes';
 import { useHome, useToday } from '../../hooks/use-cover';
 import { useKeptForm } from '../../hooks/use-kept-form';
-import { useLeaveWhenDone, useNavigation } from '../../hooks/use-navigation';
+import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
+import { useVisit } from '../../hooks/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { readVehicle, vehicleValues, type VehicleValues } from '../../lib/forms/vehicle-form';
 import { Button } from '../../ui/Button';
@@ -19,18 +20,17 @@ import { TypeField } from './TypeField';
 export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactNode {
   const { insurer } = useHome();
   const { back } = useNavigation();
-  const leave = useLeaveWhenDone();
+  const { finish } = useVisit();
   const toast = useToast();
   const locale = navigator.language;
   const context = { insurer, today: useToday(), locale, hasPhoto: vehicle !== null };
   const { form, submit, discard, failure } = useKeptForm({
-    name: `vehicle:${vehicle?.id ?? 'new'}`,
     initial: vehicleValues(vehicle, context),
     read: (values) => readVehicle(values, context),
     save: useSaveVehicle(vehicle?.id).mutateAsync,
     onSaved() {
       toast('Submitted for approval');
-      leave();
+      finish();
     },
   });
   const { errors, isDirty, isSubmitting } = form.formState;
