@@ -6,17 +6,21 @@ import { UnavailablePage, UnavailableSheet } from './launch/Unavailable';
 
 const preloads: (() => unknown)[] = [];
 
+/** A signed-in rider's screen, which may use queries. */
 function screen<Props extends object>(
   load: () => Promise<FunctionComponent<Props>>,
   Unavailable: FunctionComponent<Props> = UnavailablePage,
 ): OnDemand<Props> {
-  const part = onDemand(load, Unavailable);
+  const part = onDemand(async () => {
+    const [View, { withQueries }] = await Promise.all([load(), import('../hooks/with-queries')]);
+    return withQueries(View);
+  }, Unavailable);
   preloads.push(part.preload);
   return part;
 }
 
 export function preloadScreens(): void {
-  for (const preload of preloads) preload();
+  for (const preload of [SignInPage.preload, ...preloads]) preload();
 }
 
 export const ActivationSheet = screen(
@@ -24,7 +28,10 @@ export const ActivationSheet = screen(
   UnavailableSheet,
 );
 export const ReceiptPage = screen(async () => (await import('./receipt/ReceiptPage')).ReceiptPage);
-export const SignInPage = screen(async () => (await import('./sign-in/SignInPage')).SignInPage);
+export const SignInPage = onDemand(
+  async () => (await import('./sign-in/SignInPage')).SignInPage,
+  UnavailablePage,
+);
 export const VehiclesPage = screen(
   async () => (await import('./vehicles/VehiclesPage')).VehiclesPage,
 );

@@ -2,8 +2,9 @@ import { ExternalLink } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useAddCard } from '../../hooks/use-add-card';
 import { useHome } from '../../hooks/use-cover';
-import { useLeaveWhenDone, useNavigation } from '../../hooks/use-navigation';
+import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
+import { useVisit } from '../../hooks/use-visit';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -41,7 +42,7 @@ export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
 export function AddCardPage(): ReactNode {
   const { back } = useNavigation();
   const { debts } = useHome();
-  const leave = useLeaveWhenDone();
+  const { finish } = useVisit();
   const toast = useToast();
   return (
     <Screen title={TITLE} onBack={back}>
@@ -53,7 +54,7 @@ export function AddCardPage(): ReactNode {
       <AddCard
         onAdded={() => {
           toast('Card saved');
-          leave();
+          finish();
         }}
       />
     </Screen>
