@@ -13,11 +13,15 @@ import { parse } from './operations';
 import { CHALLENGE_CODE, isCardNumber, TEST_CARDS } from './test-cards';
 
 const SECRET_LIFETIME_MS = HOUR_MS;
+/** For cards saved with no form, so that they outlast any move of the sandbox's clock. */
+const DISTANT_EXPIRY = '1299';
 
 const submission = z.object({
   intent_id: z.string(),
   client_secret: z.string(),
   number: z.string().check(z.refine(isCardNumber)),
+  /** As the form has it: `MMYY`. */
+  expiry: z.optional(z.string().check(z.regex(/^(0[1-9]|1[0-2])\d\d$/))),
   payment_consent: z.object({
     next_triggered_by: z.enum(['merchant', 'customer']),
     merchant_trigger_reason: z.optional(z.string()),
@@ -46,7 +50,7 @@ function verdictFor(number: string, code: string | undefined): Verdict {
 /** What the framed form does: confirms a zero-amount intent, which leaves a consent. */
 export function saveCard(gateway: Gateway, input: unknown): Intent {
   const { account, webhooks } = gateway;
-  const { number, ...form } = parse(submission, input);
+  const { number, expiry = DISTANT_EXPIRY, ...form } = parse(submission, input);
   const intent = account.get('intent', form.intent_id);
   const expired = Date.now() - Date.parse(intent.created_at) > SECRET_LIFETIME_MS;
   if (form.client_secret !== intent.client_secret || expired)
@@ -56,7 +60,13 @@ export function saveCard(gateway: Gateway, input: unknown): Intent {
 
   const verdict = verdictFor(number, form.challenge_code);
   // Not even the stand-in keeps the number.
-  const card = { brand: brandOf(number), bin: number.slice(0, 6), last4: number.slice(-4) };
+  const card = {
+    brand: brandOf(number),
+    bin: number.slice(0, 6),
+    last4: number.slice(-4),
+    expiry_month: expiry.slice(0, 2),
+    expiry_year: `20${expiry.slice(2)}`,
+  };
   const method = { id: newId('mtd'), type: 'card', card } as const;
   account.put('method', { ...method, customer_id, status: 'CREATED' });
   const consent = account.put('consent', {

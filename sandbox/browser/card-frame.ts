@@ -58,12 +58,12 @@ async function confirm(request: ToFrame): Promise<{ ok: boolean; body: object }>
   if (FIELDS.some(({ input, problem }) => problem(digitsOf(input.value)))) {
     return { ok: false, body: { code: 'invalid', message: 'The card is incomplete' } };
   }
-  const number = digitsOf(FIELDS[0]?.input.value ?? '');
+  const [number, expiry] = FIELDS.map(({ input }) => digitsOf(input.value));
   try {
     const response = await fetch('frame/confirm', {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
-      body: JSON.stringify({ ...request, number }),
+      body: JSON.stringify({ ...request, number, expiry }),
     });
     return { ok: response.ok, body: (await response.json()) as object };
   } catch {

@@ -1,13 +1,14 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { isCardExpired, isCardUsable } from '../../src/lib/domain/card';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
-import { charges } from '../db/schema/billing';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { sessions } from '../db/schema/sessions';
 import { found, Refusal } from '../refusal';
-import { note, saveCharge, wake } from './charge-record';
-import { owesMoney, unpaidBy } from './unsettled';
+import { insurersToday } from './card-rules';
+import { retryUnpaidTrips } from './retry';
+import { hasUnpaidTrips } from './unsettled';
 
 /** The rider's cards, oldest first. There are never more than a few. */
 export function listCards(db: Db, userId: string): Promise<PaymentMethodRow[]> {
@@ -18,7 +19,7 @@ export function listCards(db: Db, userId: string): Promise<PaymentMethodRow[]> {
     .orderBy(paymentMethods.seq);
 }
 
-async function setDefault(tx: Db, card: PaymentMethodRow): Promise<void> {
+export async function setDefault(tx: Db, card: PaymentMethodRow): Promise<void> {
   const owned = eq(paymentMethods.userId, card.userId);
   await tx.update(paymentMethods).set({ isDefault: false }).where(owned);
   await tx
@@ -34,18 +35,7 @@ export async function payWith(
   card: PaymentMethodRow,
 ): Promise<PaymentMethodRow> {
   await setDefault(tx, card);
-  for (const charge of await tx.select().from(charges).where(unpaidBy(card.userId))) {
-    const woken = await wake(ctx, tx, charge);
-    await saveCharge(tx, charge, {
-      ...woken,
-      status: 'pending',
-      retryCardId: card.id,
-      retryAt: null,
-    });
-    if (charge.status === 'declined') {
-      await note(ctx, tx, charge, { subject: 'charge', event: 'retried', minor: charge.dueMinor });
-    }
-  }
+  await retryUnpaidTrips(ctx, tx, card);
   return { ...card, isDefault: true };
 }
 
@@ -58,9 +48,11 @@ export async function chooseDefaultCard(
   const readCard = async (db: Db): Promise<PaymentMethodRow> =>
     found((await listCards(db, userId)).find((card) => card.id === id));
 
+  const chosen = await readCard(ctx.db);
+  if (isCardExpired(chosen, await insurersToday(ctx, ctx.db))) throw new Refusal('card_expired');
   // With nothing to pay, it is judged as a new card would be: by its consent.
-  const { status, consentId } = await readCard(ctx.db);
-  const byConsent = status === 'failed' && !(await owesMoney(ctx.db, userId));
+  const { status, consentId } = chosen;
+  const byConsent = status === 'failed' && !(await hasUnpaidTrips(ctx.db, userId));
   if (byConsent && !(await ctx.processor.urgent().readConsent(consentId)).chargeable) {
     throw new Refusal('card_not_verified');
   }
@@ -82,11 +74,12 @@ export function removeCard(ctx: Context, userId: string, id: string): Promise<vo
     const cards = await listCards(tx, userId);
     const card = found(cards.find((candidate) => candidate.id === id));
     const others = cards.filter((other) => other !== card);
-    const valid = others.findLast(({ status }) => status === 'valid');
+    const today = await insurersToday(ctx, tx);
+    const valid = others.findLast((other) => isCardUsable(other, today));
     const successor = valid ?? others.at(-1);
-    // Failed cards are no substitute for the last one that works.
-    const isLast = card.status === 'valid' ? !valid : !successor;
-    if (isLast && ((await isCovered(tx, userId)) || (await owesMoney(tx, userId)))) {
+    // Failed and expired cards are no substitute for the last one that works.
+    const isLast = isCardUsable(card, today) ? !valid : !successor;
+    if (isLast && ((await isCovered(tx, userId)) || (await hasUnpaidTrips(tx, userId)))) {
       throw new Refusal('last_card');
     }
 

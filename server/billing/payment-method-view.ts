@@ -3,6 +3,6 @@ import type { PaymentMethodRow } from '../db/schema/cards';
 
 /** The processor's ids stay on the server. */
 export function toPaymentMethod(row: PaymentMethodRow): PaymentMethod {
-  const { id, userId, brand, last4, isDefault, status } = row;
-  return { id, userId, brand, last4, isDefault, status };
+  const { id, userId, brand, last4, isDefault, status, expiresOn } = row;
+  return { id, userId, brand, last4, isDefault, status, expiresOn };
 }

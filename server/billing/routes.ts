@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { cardSetup, paymentMethod } from '../../src/lib/contract/account';
 import { empty, pageOf } from '../../src/lib/contract/common';
 import { HOUR_MS } from '../../src/lib/domain/time';
@@ -11,6 +12,13 @@ import { chooseDefaultCard, listCards, removeCard } from './cards';
 import { toPaymentMethod } from './payment-method-view';
 import { ProcessorError } from './processor';
 import { webhookRoutes } from './webhook-routes';
+
+const cardSetupRequest = z.nullish(
+  z.object({
+    /** False saves the card without charging it for what the rider owes. */
+    paysDebts: z.optional(z.boolean()),
+  }),
+);
 
 export function billingRoutes(api: Api, ctx: Context): void {
   // Each of these calls spends the account's allowance, and could be used to test stolen cards.
@@ -35,10 +43,15 @@ export function billingRoutes(api: Api, ctx: Context): void {
     '/card-setups',
     {
       preHandler: hourly('card-setup', 20),
-      schema: { summary: 'Begin saving a card in the hosted form', response: { 201: cardSetup } },
+      schema: {
+        summary: 'Begin saving a card in the hosted form',
+        body: cardSetupRequest,
+        response: { 201: cardSetup },
+      },
     },
     async (request, reply) => {
-      const setup = await beginCardSetup(ctx, riderId(request)).catch(unavailable);
+      const paysDebts = request.body?.paysDebts ?? true;
+      const setup = await beginCardSetup(ctx, riderId(request), paysDebts).catch(unavailable);
       return reply.code(201).send(setup);
     },
   );

@@ -7,6 +7,12 @@ const HSTS = `max-age=${2 * 365 * 86_400}; includeSubDomains`;
 const FIREBASE = ['https://identitytoolkit.googleapis.com', 'https://securetoken.googleapis.com'];
 /** Its SDK loads scripts, frames and telemetry from a changing set of hosts under this domain. */
 const AIRWALLEX = ['https://*.airwallex.com'];
+/** The fraud checks that the SDK loads, as the policy of Airwallex's Magento plugin lists them. */
+const FRAUD_CHECKS = [
+  'https://*.online-metrix.net',
+  'https://cdn-scripts.signifyd.com',
+  'https://imgs.signifyd.com',
+];
 
 /** For every reply. The rest matter only to pages, and would double the size of a short reply. */
 export function addCommonHeaders(app: FastifyInstance, mode: Config['mode']): void {
@@ -20,7 +26,7 @@ export function addCommonHeaders(app: FastifyInstance, mode: Config['mode']): vo
 /** The sandbox's stand-ins share its origin, so its pages may reach nothing else. */
 export async function addPageHeaders(pages: FastifyInstance, mode: Config['mode']): Promise<void> {
   const live = mode === 'production';
-  const [firebase, airwallex] = live ? [FIREBASE, AIRWALLEX] : [[], []];
+  const [firebase, airwallex] = live ? [FIREBASE, [...AIRWALLEX, ...FRAUD_CHECKS]] : [[], []];
   await pages.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -34,7 +40,7 @@ export async function addPageHeaders(pages: FastifyInstance, mode: Config['mode'
         frameSrc: live ? airwallex : ["'self'"],
         objectSrc: ["'none'"],
         baseUri: ["'self'"],
-        formAction: ["'self'", ...airwallex],
+        formAction: ["'self'", ...(live ? AIRWALLEX : [])],
         frameAncestors: ["'none'"],
       },
     },

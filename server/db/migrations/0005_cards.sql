@@ -25,5 +25,7 @@ CREATE INDEX "card_setups_intent" ON "card_setups" USING btree ("intent_id");
 --> statement-breakpoint
 CREATE INDEX "payment_methods_review" ON "payment_methods" USING btree ("review_on") WHERE "payment_methods"."review_on" is not null;
 --> statement-breakpoint
+CREATE INDEX "customers_customer" ON "customers" USING btree ("customer_id");
+--> statement-breakpoint
 -- Cards saved until now have no expiry here. The first sweep reads each from the processor.
 UPDATE "payment_methods" SET "review_on" = '2000-01-01' WHERE "removed_at" IS NULL;

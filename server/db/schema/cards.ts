@@ -9,10 +9,11 @@ const userId = () =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
-export const customers = pgTable('customers', {
-  userId: userId().primaryKey(),
-  customerId: text().notNull(),
-});
+export const customers = pgTable(
+  'customers',
+  { userId: userId().primaryKey(), customerId: text().notNull() },
+  (table) => [index('customers_customer').on(table.customerId)],
+);
 
 /** A card form that was opened and not yet completed. Its id becomes the card's. */
 export const cardSetups = pgTable(

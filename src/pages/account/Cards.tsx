@@ -4,7 +4,7 @@ import { useMakeDefaultCard, useRemoveCard } from '../../hooks/use-changes';
 import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import type { PaymentMethod } from '../../lib/contract/account';
-import { cardName } from '../../lib/display/words';
+import { cardName } from '../../lib/domain/card';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
