@@ -1,5 +1,6 @@
 import { addressHandlers } from './auth/address-letter';
 import { authSweeps } from './auth/sweeps';
+import { cardHandlers, cardSweeps } from './billing/card-work';
 import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
 import type { Context } from './context';
 import { coverSweeps } from './cover/auto-off';
@@ -16,6 +17,7 @@ export async function startWork(ctx: Context): Promise<void> {
   await ctx.jobs.work(
     {
       ...billingHandlers(ctx),
+      ...cardHandlers(ctx),
       ...mailHandlers(ctx),
       ...webhookHandlers(ctx),
       ...privacyHandlers(ctx),
@@ -25,6 +27,7 @@ export async function startWork(ctx: Context): Promise<void> {
     [
       ...coverSweeps(ctx),
       ...billingSweeps(ctx),
+      ...cardSweeps(ctx),
       ...privacySweeps(ctx),
       ...photoSweeps(ctx),
       ...authSweeps(ctx),

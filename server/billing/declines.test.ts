@@ -84,11 +84,15 @@ test('a card that pays one debt and not the other stays failed', async () => {
   expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'failed' }]);
 });
 
-test('a card added while a decline is in flight pays the debt', async () => {
+test('a card added while a decline is in flight pays the debt only once it is chosen', async () => {
   const trip = await startTrip();
   world.airwallex.script(trip.id, DECLINED);
   mishaps(['confirmIntent', (perform) => addCard(trip.rider).then(perform)]);
   await trip.finish();
+  expect(trip.moved()).toEqual([]);
+  const [, added] = await cardsOf(trip.rider);
+  await trip.rider.put(`/payment-methods/${added.id}/default`, {});
+  await world.advance(0);
   expect(trip.moved()).toEqual(['charge 5.00']);
   expect(await cardsOf(trip.rider)).toMatchObject([
     { status: 'failed', isDefault: false },

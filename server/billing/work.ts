@@ -5,7 +5,6 @@ import { charges } from '../db/schema/billing';
 import type { Handlers } from '../jobs/jobs';
 import type { Sweep } from '../jobs/sweep';
 import { JOB_LEASE_MS } from './charge-record';
-import { disableCard, withdrawSetup } from './forget-cards';
 import { settleCharge } from './settle';
 
 const BATCH_SIZE = 100;
@@ -26,13 +25,9 @@ function settlingInTurn(ctx: Context): Handlers['settle-charge'] {
   };
 }
 
-export function billingHandlers(
-  ctx: Context,
-): Pick<Handlers, 'settle-charge' | 'disable-card' | 'withdraw-card-setup'> {
+export function billingHandlers(ctx: Context): Pick<Handlers, 'settle-charge'> {
   return {
     'settle-charge': settlingInTurn(ctx),
-    'disable-card': ({ paymentMethodId }) => disableCard(ctx, paymentMethodId),
-    'withdraw-card-setup': ({ setupId }) => withdrawSetup(ctx, setupId),
   };
 }
 

@@ -13,7 +13,10 @@ export type InsurerEventType =
 export interface JobData {
   'settle-charge': { sessionId: string };
   'disable-card': { paymentMethodId: string };
+  'finish-card-setup': { setupId: string };
   'withdraw-card-setup': { setupId: string };
+  'review-card': { paymentMethodId: string };
+  'card-expiry-mail': { paymentMethodId: string };
   'rider-mail': {
     kind: 'started' | 'auto_off_warning' | 'receipt' | 'declined' | 'refunded';
     sessionId: string;
@@ -30,7 +33,10 @@ export type JobName = keyof JobData;
 export const QUEUES: Record<JobName, QueueOptions> = {
   'settle-charge': retried(1000),
   'disable-card': retried(1000),
+  'finish-card-setup': retried(1000),
   'withdraw-card-setup': retried(1000),
+  'review-card': retried(1000),
+  'card-expiry-mail': retried(1000),
   'rider-mail': retried(),
   'deletion-mail': retried(),
   'address-mail': retried(),

@@ -24,6 +24,8 @@ export const paymentMethod = z.object({
   last4: z.string(),
   isDefault: z.boolean(),
   status: z.enum(CARD_STATUSES),
+  /** The card's last good day. After it the card cannot be used, whatever its `status`. */
+  expiresOn: z._default(z.nullable(calendarDate), null),
 });
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 

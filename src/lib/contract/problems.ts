@@ -47,6 +47,7 @@ export const PROBLEMS = {
   session_id_taken: [409, 'This session id was already used for something else.'],
 
   card_not_verified: [409, 'The card could not be verified. Try again, or use another card.'],
+  card_expired: [409, 'This card has expired. Use another card.'],
   card_limit: [409, 'You have reached the limit of cards. Remove one first.'],
   last_card: [409, 'Add another card first: cover is running or a payment is due.'],
   cover_running: [409, 'Switch cover off first.'],

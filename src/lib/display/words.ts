@@ -1,4 +1,3 @@
-import type { PaymentMethod } from '../contract/account';
 import { PROBLEMS, type ProblemCode } from '../contract/problems';
 import { formatMoney, fromDecimal } from '../domain/money';
 import { AUTO_OFF_AFTER_MS } from '../domain/session';
@@ -10,12 +9,6 @@ export const AUTO_OFF_HOURS = AUTO_OFF_AFTER_MS / HOUR_MS;
 export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
   motorcycle: 'Motorcycle',
   classic_car: 'Classic car',
-};
-
-const BRAND_NAMES: Record<string, string> = {
-  amex: 'American Express',
-  jcb: 'JCB',
-  unionpay: 'UnionPay',
 };
 
 export function problemText(code: ProblemCode): string {
@@ -33,9 +26,4 @@ export function formatAmount(amount: string, currency: string): string {
 
 export function vehicleName({ make, model }: { make: string; model: string }): string {
   return `${make} ${model}`;
-}
-
-export function cardName({ brand, last4 }: PaymentMethod): string {
-  const name = BRAND_NAMES[brand.toLowerCase()] ?? brand.charAt(0).toUpperCase() + brand.slice(1);
-  return `${name} ending ${last4}`;
 }
