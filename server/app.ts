@@ -11,6 +11,7 @@ import { coverRoutes } from './cover/routes';
 import { homeRoutes } from './home/routes';
 import { guardAccess } from './http/access';
 import { ignoreBlanks } from './http/blanks';
+import { isAmong } from './http/client-address';
 import { allowAppOrigins } from './http/cross-origin';
 import { replyWithProblem } from './http/errors';
 import { healthRoutes } from './http/health';
@@ -84,7 +85,7 @@ export async function buildApp(
     // Fastify's own lines hold the query string and the client's address.
     logController: new LogController({ disableRequestLogging: true }),
     https: tls ?? null,
-    trustProxy: trustedProxies ?? false,
+    trustProxy: trustedProxies ? isAmong(trustedProxies) : false,
     bodyLimit: JSON_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     // A request that arrives during shutdown is still answered: it may be a rider's off.

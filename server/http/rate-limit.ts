@@ -7,6 +7,7 @@ import { prepared, type Slots } from '../db/prepared';
 import { counters } from '../db/schema/sign-in';
 import { Refusal } from '../refusal';
 import { riderId } from './access';
+import { networkOf } from './client-address';
 
 export interface RateRule {
   name: string;
@@ -71,17 +72,6 @@ export async function spend(ctx: Context, subject: string, rule: RateRule): Prom
   const nowMs = ctx.clock.now();
   const { count, expiresAt } = await countUse(ctx.db, subject, rule, nowMs);
   if (count > rule.max) throw new Throttled('rate_limited', expiresAt, nowMs);
-}
-
-/** An IPv4 address, or the /64 of an IPv6 one: a subscriber is given the whole of that. */
-function networkOf(ip: string): string {
-  if (!ip.includes(':') || ip.includes('.')) return ip.slice(ip.lastIndexOf(':') + 1);
-  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
-  const zeros = Array<string>(Math.max(0, 8 - head.length - tail.length)).fill('0');
-  return [...head, ...zeros, ...tail]
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16))
-    .join(':');
 }
 
 export function networkDigest(ctx: Context, ip: string): string {

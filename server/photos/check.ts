@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import {
   isLargeEnough,
   PHOTO_MAX_PIXELS,
@@ -7,41 +7,82 @@ import {
 } from '../../src/lib/domain/photo';
 import { stripJpeg } from './strip-jpeg';
 
-export type Checked = { jpeg: Buffer } | { problem: string };
+/** A photo whose header is in order, and whose pixels have not been looked at. */
+export interface Undecoded {
+  stripped: Buffer;
+  height: number;
+  /** EXIF's: 1 is upright. */
+  orientation: number;
+  /** Decoding it takes much memory or time, whatever the size of its file. */
+  isCostly: boolean;
+}
+
+export interface Refused {
+  problem: string;
+}
 
 const NOT_A_JPEG = { problem: 'This is not a complete JPEG photo.' };
-const ROTATED_QUALITY = 85;
+const TURNED_QUALITY = 85;
+/** Above these a photo is costly. One that is progressive or has to be turned is held whole. */
+const ORDINARY_PIXELS = { streamed: 13e6, heldWhole: 3e6 };
+
+/** By orientation. sharp mirrors first, and turns afterwards. */
+const UPRIGHT: Record<number, (image: Sharp) => Sharp> = {
+  2: (image) => image.flop(),
+  3: (image) => image.rotate(180),
+  4: (image) => image.flip(),
+  5: (image) => image.flip().rotate(90),
+  6: (image) => image.rotate(90),
+  7: (image) => image.flop().rotate(90),
+  8: (image) => image.rotate(270),
+};
 
 // No image is read twice, so libvips's cache would only hold on to memory.
 sharp.cache(false);
 /** Decoding shares Node's four worker threads with file I/O, which is left one of them. */
 const decoding = pLimit(3);
 
-async function decode(sent: Buffer, stripped: Buffer, isDocument: boolean): Promise<Checked> {
-  const { width, height, orientation } = await sharp(sent, { limitInputPixels: false }).metadata();
+/** Refuses what can be refused without decoding. */
+export async function inspectPhoto(
+  sent: Buffer,
+  isDocument: boolean,
+): Promise<Undecoded | Refused> {
+  // First, so that none of libvips's other decoders is ever given an upload.
+  const stripped = stripJpeg(sent);
+  if (!stripped) return NOT_A_JPEG;
+  const header = await sharp(sent, { limitInputPixels: false })
+    .metadata()
+    .catch(() => null);
+  if (!header) return NOT_A_JPEG;
+  const { width, height, orientation = 1, isProgressive } = header;
   if (width * height > PHOTO_MAX_PIXELS) {
     return { problem: `A photo can have at most ${PHOTO_MAX_PIXELS / 1e6} megapixels.` };
   }
   if (!isDocument && !isLargeEnough({ width, height })) {
     return { problem: `A photo needs at least ${PHOTO_MIN_LONG_SIDE_PX} px on its long side.` };
   }
-  if (orientation !== undefined && orientation > 1) {
-    const upright = sharp(sent).autoOrient().keepIccProfile();
-    return { jpeg: await upright.jpeg({ quality: ROTATED_QUALITY }).toBuffer() };
-  }
+  const read = isProgressive || orientation in UPRIGHT ? 'heldWhole' : 'streamed';
+  return { stripped, height, orientation, isCostly: width * height > ORDINARY_PIXELS[read] };
+}
+
+async function decode({ stripped, height, orientation }: Undecoded): Promise<Buffer> {
+  const upright = UPRIGHT[orientation]?.(sharp(stripped));
+  // Optimised coding would hold a second copy of the whole picture.
+  const encoding = { quality: TURNED_QUALITY, optimiseCoding: false };
+  if (upright) return upright.keepIccProfile().jpeg(encoding).toBuffer();
   // A damaged JPEG's header reads well. Asking for a pixel of the last row decodes every row and
-  // keeps none. Shrink-on-load is a little cheaper, but overlooks damage in the last 64 rows.
+  // keeps none. Shrink-on-load is cheaper, but overlooks damage in the last 64 rows.
   await sharp(stripped, { ignoreIcc: true })
     .extract({ left: 0, top: height - 1, width: 1, height: 1 })
     .raw()
     .toBuffer();
-  return { jpeg: stripped };
+  return stripped;
 }
 
 /** The photo as it is stored, upright and without metadata, or why it is refused. */
-export async function checkPhoto(sent: Buffer, isDocument: boolean): Promise<Checked> {
-  // First, so that none of libvips's other decoders is ever given an upload.
-  const stripped = stripJpeg(sent);
-  if (!stripped) return NOT_A_JPEG;
-  return decoding(() => decode(sent, stripped, isDocument)).catch(() => NOT_A_JPEG);
+export function decodePhoto(photo: Undecoded): Promise<{ jpeg: Buffer } | Refused> {
+  return decoding(() => decode(photo)).then(
+    (jpeg) => ({ jpeg }),
+    () => NOT_A_JPEG,
+  );
 }

@@ -23,6 +23,14 @@ const cut = (bytes, missing) => Buffer.concat([bytes.subarray(0, -missing), END_
 const paddedTo = (size, bytes) => Buffer.concat([bytes], size);
 const pixelsOf = (bytes) => sharp(bytes).raw().toBuffer();
 
+/** As some Samsung phones write it: the scan's header gives 0 for its last spectral index. */
+function fromSamsung(bytes) {
+  const copy = Buffer.from(bytes);
+  const scan = copy.lastIndexOf(Buffer.from([0xff, 0xda]));
+  copy[scan + copy.readUInt16BE(scan + 2)] = 0;
+  return copy;
+}
+
 /** Takes a trip with this as its front photo, and resolves to the photo as it was stored. */
 async function stored(photoFront) {
   const session = await succeeded(activate(rider, vehicle, { photoFront }));
@@ -45,6 +53,7 @@ test.each([
   ['half a JPEG with an end marker', cut(whole, whole.length >> 1), 422],
   ['a JPEG without its last rows', cut(whole, 300), 422],
   ['a progressive JPEG cut short', cut(progressive, 300), 422],
+  ['a Samsung JPEG without its last rows', cut(fromSamsung(whole), 300), 422],
   ['a long side of 1279 px', await jpeg({ width: 1279, height: 1279 }), 422],
   ['over 25 megapixels', await jpeg({ width: 5001, height: 5000 }), 422],
   ['a byte over 2 MiB', paddedTo(PHOTO_MAX_BYTES + 1, whole), 413],
@@ -65,6 +74,18 @@ test.each([
   ['CMYK', await sharp(grain).toColourspace('cmyk').jpeg().toBuffer()],
 ])('a photo that is %s is stored with the same pixels', async (_, photo) => {
   expect((await pixelsOf(await stored(photo))).equals(await pixelsOf(photo))).toBe(true);
+});
+
+test('a Samsung phone’s photo is stored mended', async () => {
+  await expect(pixelsOf(fromSamsung(whole))).rejects.toThrow('Invalid SOS parameters');
+  expect((await stored(fromSamsung(whole))).equals(whole)).toBe(true);
+});
+
+test.each([2, 3, 4, 5, 6, 7, 8])('one with orientation %i is turned as EXIF says', async (turn) => {
+  const photo = await sharp(grain).withMetadata({ orientation: turn }).jpeg().toBuffer();
+  const upright = sharp(photo).autoOrient().keepIccProfile().jpeg({ quality: 85 });
+  const expected = await pixelsOf(await upright.toBuffer());
+  expect((await pixelsOf(await stored(fromSamsung(photo)))).equals(expected)).toBe(true);
 });
 
 test('a photo of exactly 25 megapixels is accepted', async () => {

@@ -11,7 +11,7 @@ const LIMITS = {
 };
 const ECHOED_NAME_LENGTH = 60;
 
-export interface Parts<Field extends string, Values = Record<string, unknown>> {
+export interface UploadBody<Field extends string, Values = Record<string, unknown>> {
   values: Values;
   photos: Partial<Record<Field, UploadedPhoto>>;
 }
@@ -23,8 +23,8 @@ async function collect<Field extends string>(
   request: FastifyRequest,
   textFields: string[],
   photoFields: readonly Field[],
-): Promise<Parts<Field>> {
-  const parts: Parts<Field> = { values: {}, photos: {} };
+): Promise<UploadBody<Field>> {
+  const body: UploadBody<Field> = { values: {}, photos: {} };
   const seen = new Set<string>();
   for await (const part of request.parts({ limits: LIMITS })) {
     const name = String(part.fieldname);
@@ -36,15 +36,15 @@ async function collect<Field extends string>(
       if (part.type !== 'file') throw refusePart(name, 'Send this as a file.');
       const photo = await spool(request, name, part.file);
       // A browser sends an empty part for a file input that was left alone.
-      if (photo.sizeBytes > 0) parts.photos[photoField] = photo;
+      if (photo.sizeBytes > 0) body.photos[photoField] = photo;
     } else {
       if (!textFields.includes(name)) throw refusePart(name, 'This call has no such field.');
       if (part.type !== 'field') throw refusePart(name, 'Send this as text.');
       if (part.valueTruncated) throw refusePart(name, 'This is too long.');
-      parts.values[name] = part.value;
+      body.values[name] = part.value;
     }
   }
-  return parts;
+  return body;
 }
 
 /** Reads a multipart body, in which each of the named parts may come once and no other may. */
@@ -52,7 +52,7 @@ export async function readParts<Field extends string>(
   request: FastifyRequest,
   textFields: string[],
   photoFields: readonly Field[],
-): Promise<Parts<Field>> {
+): Promise<UploadBody<Field>> {
   if (!request.isMultipart()) throw new Refusal('unsupported_media_type');
   // The parser would wait for ever on a phone that hung up while it was being authenticated.
   if (request.raw.destroyed) throw new Refusal('bad_request');
@@ -61,7 +61,10 @@ export async function readParts<Field extends string>(
   } catch (error) {
     // A browser reads no reply until it has sent everything, so the rest is taken and dropped.
     request.raw.unpipe().resume();
-    const isOurDisk = error instanceof Error && 'syscall' in error;
-    throw error instanceof Refusal || isOurDisk ? error : new Refusal('bad_request');
+    if (error instanceof Refusal) throw error;
+    const isOurDisk = error instanceof Error && 'syscall' in error && !request.raw.errored;
+    if (!isOurDisk) throw new Refusal('bad_request');
+    request.log.error({ err: error }, 'The temporary directory cannot hold an upload');
+    throw new Refusal('unavailable');
   }
 }

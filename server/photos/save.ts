@@ -8,12 +8,14 @@ import type { Db } from '../db/database';
 import { photos } from '../db/schema/photos';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
-import { checkPhoto } from './check';
+import { decodePhoto, inspectPhoto, type Refused, type Undecoded } from './check';
 import { removePhotos } from './discard';
 import type { UploadedPhoto } from './spool';
 
 /** A document has no smallest size, since the app has shrunk it. */
 type PhotoToSave = UploadedPhoto & { isDocument?: boolean };
+
+type Inspected = { field: string } & (Undecoded | Refused);
 
 interface StoredPhotos {
   /** In the order that the photos were given. */
@@ -23,32 +25,55 @@ interface StoredPhotos {
 
 /** Longer than any request lasts. After it, the sweep removes what a killed server left behind. */
 const UNCLAIMED_LIFETIME_MS = HOUR_MS;
-/** Only this many uploads are in memory at once. The others wait on disk. */
-const inMemory = pLimit(12);
+/** Only this many uploads are being checked and stored at once. */
+const ordinaryLane = pLimit(12);
+/** One costly photo can take 300 MB and a second. They go singly, and hold up no other upload. */
+const costlyLane = pLimit(1);
 
-async function checkAll(uploads: PhotoToSave[]): Promise<Buffer[]> {
+async function inspect(upload: PhotoToSave, all: PhotoToSave[]): Promise<Inspected> {
+  const { field, isDocument = false } = upload;
+  if (all.find(({ sha256 }) => sha256 === upload.sha256) !== upload) {
+    return { field, problem: 'Take a different photo for each view.' };
+  }
+  return { field, ...(await inspectPhoto(await upload.read(), isDocument)) };
+}
+
+async function decodeAll(inspected: Inspected[]): Promise<Buffer[]> {
   const issues: FieldIssue[] = [];
   const jpegs: Buffer[] = [];
-  for (const upload of uploads) {
-    const checked =
-      uploads.find(({ sha256 }) => sha256 === upload.sha256) === upload
-        ? await checkPhoto(await upload.read(), upload.isDocument ?? false)
-        : { problem: 'Take a different photo for each view.' };
+  for (const photo of inspected) {
+    const checked = 'problem' in photo ? photo : await decodePhoto(photo);
     if ('jpeg' in checked) jpegs.push(checked.jpeg);
-    else issues.push({ field: upload.field, message: checked.problem });
+    else issues.push({ field: photo.field, message: checked.problem });
   }
   refuseIssues(issues);
   return jpegs;
 }
 
-async function store(ctx: Context, userId: string, uploads: PhotoToSave[]): Promise<string[]> {
-  const files = (await checkAll(uploads)).map((jpeg) => ({ id: randomUUID(), jpeg }));
+async function store(ctx: Context, userId: string, inspected: Inspected[]): Promise<string[]> {
+  const files = (await decodeAll(inspected)).map((jpeg) => ({ id: randomUUID(), jpeg }));
   const discardAt = new Date(ctx.clock.now() + UNCLAIMED_LIFETIME_MS);
   await ctx.db.insert(photos).values(files.map(({ id }) => ({ id, userId, discardAt })));
   // A write that timed out may yet land, so after a failure the rows wait for the sweep.
   const writes = files.map(({ id, jpeg }) => ctx.photoStore.put(id, jpeg));
   await Promise.all(writes).catch(refuseOutage(ctx, 'photo store'));
   return files.map(({ id }) => id);
+}
+
+async function storeInTurn(
+  ctx: Context,
+  userId: string,
+  uploads: PhotoToSave[],
+): Promise<string[]> {
+  const inspectAll = (): Promise<Inspected[]> =>
+    Promise.all(uploads.map((upload) => inspect(upload, uploads)));
+  const ids = await ordinaryLane(async () => {
+    const inspected = await inspectAll();
+    const isCostly = inspected.some((photo) => 'isCostly' in photo && photo.isCostly);
+    return isCostly ? null : store(ctx, userId, inspected);
+  });
+  // Read again, so that no copy is held during the wait.
+  return ids ?? costlyLane(async () => store(ctx, userId, await inspectAll()));
 }
 
 /**
@@ -61,7 +86,7 @@ export async function savePhotos<Result>(
   uploads: PhotoToSave[],
   attach: (tx: Db, stored: StoredPhotos) => Promise<Result>,
 ): Promise<Result> {
-  const ids = await inMemory(() => store(ctx, userId, uploads));
+  const ids = await storeInTurn(ctx, userId, uploads);
   let kept = false;
 
   async function keep(tx: Db): Promise<void> {

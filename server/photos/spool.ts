@@ -15,20 +15,65 @@ export interface UploadedPhoto {
   read(): Promise<Buffer>;
 }
 
-const openFiles = new WeakMap<FastifyRequest, FileHandle[]>();
+interface Holder {
+  append(chunk: Buffer): unknown;
+  read(sizeBytes: number): Promise<Buffer>;
+}
 
-/** Holds a part on disk rather than in memory, since slow phones keep many uploads open at once. */
+/** What one request holds: its share of the memory, or else a file for each photo. */
+interface Holdings {
+  memoryBytes: number;
+  files: FileHandle[];
+}
+
+/** Room for hundreds of the app's uploads. Slow phones can keep more open, and those go to disk. */
+const MEMORY_BYTES = 48 * 2 ** 20;
+let freeBytes = MEMORY_BYTES;
+const holdings = new WeakMap<FastifyRequest, Holdings>();
+
+function holdingsOf(request: FastifyRequest): Holdings {
+  const existing = holdings.get(request);
+  if (existing) return existing;
+  // Node delivers no more of a body than its stated length.
+  const length = Number(request.headers['content-length']);
+  const fresh = { memoryBytes: length <= freeBytes ? length : 0, files: [] };
+  freeBytes -= fresh.memoryBytes;
+  holdings.set(request, fresh);
+  return fresh;
+}
+
+function inMemory(capacityBytes: number): Holder {
+  const buffer = Buffer.allocUnsafeSlow(Math.min(capacityBytes, PHOTO_MAX_BYTES));
+  let filled = 0;
+  return {
+    append: (chunk) => (filled += chunk.copy(buffer, filled)),
+    read: (sizeBytes) => Promise.resolve(buffer.subarray(0, sizeBytes)),
+  };
+}
+
+async function onDisk(files: FileHandle[]): Promise<Holder> {
+  const path = join(tmpdir(), `upload-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  files.push(file);
+  // A file without a name goes when it is closed, or with the process if that is killed.
+  await unlink(path);
+  return {
+    append: (chunk) => file.appendFile(chunk),
+    async read(sizeBytes) {
+      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(sizeBytes), 0, sizeBytes, 0);
+      return buffer.subarray(0, bytesRead);
+    },
+  };
+}
+
+/** Takes in one part of an upload, and holds it until `releaseSpooled`. */
 export async function spool(
   request: FastifyRequest,
   field: string,
   chunks: AsyncIterable<Buffer>,
 ): Promise<UploadedPhoto> {
-  const path = join(tmpdir(), `upload-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
-  openFiles.set(request, [...(openFiles.get(request) ?? []), file]);
-  // A file without a name goes when it is closed, or with the process if that is killed.
-  await unlink(path);
-
+  const { memoryBytes, files } = holdingsOf(request);
+  const holder = memoryBytes > 0 ? inMemory(memoryBytes) : await onDisk(files);
   const hash = createHash('sha256');
   let sizeBytes = 0;
   for await (const chunk of chunks) {
@@ -38,19 +83,13 @@ export async function spool(
       throw new Refusal('too_large', [{ field, message }]);
     }
     hash.update(chunk);
-    await file.appendFile(chunk);
+    await holder.append(chunk);
   }
-  return {
-    field,
-    sha256: hash.digest('hex'),
-    sizeBytes,
-    async read() {
-      const { buffer, bytesRead } = await file.read(Buffer.allocUnsafe(sizeBytes), 0, sizeBytes, 0);
-      return buffer.subarray(0, bytesRead);
-    },
-  };
+  return { field, sha256: hash.digest('hex'), sizeBytes, read: () => holder.read(sizeBytes) };
 }
 
 export async function releaseSpooled(request: FastifyRequest): Promise<void> {
-  await Promise.all((openFiles.get(request) ?? []).map((file) => file.close()));
+  const { memoryBytes = 0, files = [] } = holdings.get(request) ?? {};
+  freeBytes += memoryBytes;
+  await Promise.all(files.map((file) => file.close()));
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { jpeg, withSegment } from '../../tests/support/photos';
-import { checkPhoto } from './check';
+import { decodePhoto, inspectPhoto } from './check';
 import { stripJpeg } from './strip-jpeg';
 
 const picture = stripJpeg(await jpeg({ width: 64, height: 48 }));
@@ -29,7 +29,9 @@ test('a damaged JPEG is accepted or refused, and never throws', async () => {
   const property = fc.asyncProperty(damage, async (changes) => {
     const damaged = Buffer.from(picture);
     for (const [at, value] of changes) damaged[at] = value;
-    expect(Object.keys(await checkPhoto(damaged, true)).join()).toMatch(/^(jpeg|problem)$/);
+    const inspected = await inspectPhoto(damaged, true);
+    const checked = 'problem' in inspected ? inspected : await decodePhoto(inspected);
+    expect(Object.keys(checked).join()).toMatch(/^(jpeg|problem)$/);
   });
   await fc.assert(property, options);
 });

@@ -3,6 +3,9 @@ const END_OF_IMAGE = 0xd9;
 const START_OF_SCAN = 0xda;
 const COMMENT = 0xfe;
 const APP0 = 0xe0;
+const SEQUENTIAL_FRAMES = [0xc0, 0xc1];
+/** How a sequential scan's header ends: coefficients 0 to 63, all of their bits. */
+const WHOLE_SPECTRUM = Buffer.from([0, 63, 0]);
 
 /** The application segments that say how to read the colours, by marker. */
 const COLOUR_SEGMENTS: Record<number, { label: string; maxBytes: number }> = {
@@ -14,6 +17,8 @@ const COLOUR_SEGMENTS: Record<number, { label: string; maxBytes: number }> = {
 
 /** A camera writes a few dozen. This bounds the work on a file made of nothing but segments. */
 const MAX_SEGMENTS = 1000;
+/** Encoders write about ten. A decoder goes over the whole picture for each, however short it is. */
+const MAX_SCANS = 50;
 
 function isPartOfPicture(marker: number, segment: Buffer): boolean {
   if (marker < APP0 || marker > COMMENT) return true;
@@ -31,6 +36,17 @@ function endOfScan(jpeg: Buffer, start: number): number {
   return jpeg.length;
 }
 
+/** Some Samsung phones end the header with zeros. Decoders ignore those bytes, but ours warns. */
+function withWholeSpectrum(scan: Buffer): Buffer {
+  const at = 2 + scan.readUInt16BE(2) - WHOLE_SPECTRUM.length;
+  if (at < 4 || WHOLE_SPECTRUM.equals(scan.subarray(at, at + WHOLE_SPECTRUM.length))) return scan;
+  return Buffer.concat([
+    scan.subarray(0, at),
+    WHOLE_SPECTRUM,
+    scan.subarray(at + WHOLE_SPECTRUM.length),
+  ]);
+}
+
 /**
  * The same picture, not re-encoded, without EXIF, XMP, IPTC, comments, thumbnails or whatever
  * follows its end, where phones put further images and video. Null unless it is a whole JPEG.
@@ -39,19 +55,22 @@ export function stripJpeg(jpeg: Buffer): Buffer | null {
   if (jpeg.length < 4 || jpeg.readUInt16BE(0) !== START_OF_IMAGE) return null;
   const kept = [jpeg.subarray(0, 2)];
   let at = 2;
+  let scans = 0;
+  let isSequential = false;
   for (let count = 0; count < MAX_SEGMENTS && jpeg[at] === 0xff; count += 1) {
     while (jpeg[at + 1] === 0xff) at += 1;
     const marker = jpeg[at + 1] ?? 0;
-    if (marker === END_OF_IMAGE) {
-      kept.push(jpeg.subarray(at, at + 2));
-      const keptBytes = kept.reduce((sum, { length }) => sum + length, 0);
-      return keptBytes === jpeg.length ? jpeg : Buffer.concat(kept);
-    }
+    if (marker === END_OF_IMAGE) return Buffer.concat([...kept, jpeg.subarray(at, at + 2)]);
     if (at + 4 > jpeg.length) return null;
     let end = at + 2 + jpeg.readUInt16BE(at + 2);
-    if (marker === START_OF_SCAN) end = endOfScan(jpeg, end);
+    if (marker === START_OF_SCAN) {
+      if (end < at + 4 || (scans += 1) > MAX_SCANS) return null;
+      end = endOfScan(jpeg, end);
+    }
     const segment = jpeg.subarray(at, end);
-    if (isPartOfPicture(marker, segment)) kept.push(segment);
+    isSequential ||= SEQUENTIAL_FRAMES.includes(marker);
+    if (marker === START_OF_SCAN && isSequential) kept.push(withWholeSpectrum(segment));
+    else if (isPartOfPicture(marker, segment)) kept.push(segment);
     at = end;
   }
   return null;

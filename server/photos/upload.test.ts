@@ -1,6 +1,6 @@
 import { open } from 'node:fs/promises';
 import { request } from 'node:http';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { jpeg } from '../../tests/support/photos';
 import { storedPhotos } from '../../tests/support/stored-photos';
 import { form, submitVehicle } from '../../tests/support/trips';
@@ -77,6 +77,23 @@ test('an upload that is cut off leaves nothing', async () => {
   upload.on('error', () => undefined).write(photoPart);
   await expect.poll(async () => (await spooledFiles()).length).toBe(before + 1);
   upload.destroy();
+});
+
+test.each([
+  ['a photo that fits in memory does not need it', true, 422],
+  ['one that does not is told to try again', false, 503],
+])('when the temporary directory is full, %s', async (_, statesLength, status) => {
+  const real = await vi.importActual('node:fs/promises');
+  const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
+  vi.mocked(open).mockImplementation(async (...args) =>
+    Object.assign(await real.open(...args), { appendFile: () => Promise.reject(full) }),
+  );
+  onTestFinished(() => vi.mocked(open).mockImplementation(real.open));
+  const whole = new Blob([photoPart, '\r\n--b--']);
+  const body = statesLength ? whole : whole.stream();
+  const options = { method: 'POST', headers: headers(MULTIPART), body, duplex: 'half' };
+  expect((await fetch(`${world.url}/api/v1/vehicles`, options)).status).toBe(status);
+  expect(world.logs.join().includes('ENOSPC')).toBe(!statesLength);
 });
 
 test('a photo store that fails is a 503, and a write that lands late is swept away', async () => {
