@@ -9,7 +9,7 @@ import { vehicles } from '../db/schema/vehicles';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
-import { readParts, type Parts } from '../photos/parts';
+import { readParts, type UploadBody } from '../photos/parts';
 import { parseFields, readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
 import { readPolicy } from '../policy/policy';
 import { refuseIssues } from '../refusal';
@@ -87,7 +87,7 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request) => {
-      const { values, photos }: Parts<'registrationPhoto', unknown> = request.isMultipart()
+      const { values, photos }: UploadBody<'registrationPhoto', unknown> = request.isMultipart()
         ? await readParts(request, Object.keys(vehicleChanges.shape), PHOTO_FIELDS)
         : { values: request.body, photos: {} };
       const changes = parseFields(vehicleChanges, values);
