@@ -17,7 +17,10 @@ export interface WebKit {
   close(): Promise<void>;
 }
 
-/** Debian's WebKitGTK on a display of its own, with `home` for whatever it stores. */
+/**
+ * Debian's WebKitGTK on a display of its own, with `home` for whatever it stores. Without
+ * GStreamer's GL plugin, or with compositing off, it freezes every canvas stream on its first frame.
+ */
 export async function startWebKit(home: string): Promise<WebKit> {
   const [port] = await freePorts(1);
   const driver = spawn('xvfb-run', ['-a', 'dbus-run-session', 'WebKitWebDriver', `--port=${port}`], {

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { MOTORCYCLE, PROFILE } from '../journeys/forms';
 import { succeeded } from '../support/client';
@@ -110,6 +111,14 @@ test('a newcomer signs up and takes a first trip', async () => {
   await app.look('receipt');
   await charges().toEqual(['5.00']);
   await app.tap(/^Back to Home$/);
+});
+
+test('both photos show what the camera saw', async () => {
+  const [trip] = (await succeeded(sandbox.insurer.get('/insurer/sessions'))).items;
+  for (const url of [trip.photoFrontUrl, trip.photoRearUrl]) {
+    const { channels } = await sharp(await succeeded(sandbox.insurer.get(url))).stats();
+    for (const { stdev } of channels) expect(stdev).toBeGreaterThan(20);
+  }
 });
 
 test('an off with no server outlives a reload, and is billed to the tap', async () => {
