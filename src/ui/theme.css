@@ -170,7 +170,6 @@ ion-toast::part(wrapper) {
 }
 
 /* Ionic lets taps through a fading overlay, where they would ask for one that is about to close. */
-ion-alert,
 ion-modal {
   pointer-events: auto !important;
 }

@@ -38,7 +38,7 @@ export function appOn(page: Page, sandbox: Controls) {
     },
     async answer(name: string) {
       await app.question.getByRole('button', { name, exact: true }).click();
-      await expect(page.locator('ion-alert')).toHaveCount(0);
+      await expect(page.locator('dialog[role=alertdialog]')).toHaveCount(0);
     },
     async fill(values: Record<string, string>) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);

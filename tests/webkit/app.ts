@@ -11,7 +11,7 @@ const CONTROLS = 'button, a, input, ion-tab-button';
 function findControl(selector: string, pattern: string) {
   const nameOf = (element: HTMLElement) =>
     element.ariaLabel ?? (element as HTMLInputElement).labels?.[0]?.innerText ?? element.innerText;
-  const dialog = [...document.querySelectorAll('ion-modal, ion-alert')].at(-1);
+  const dialog = [...document.querySelectorAll('ion-modal, dialog')].at(-1);
   const found = [...(dialog ?? document).querySelectorAll<HTMLElement>(selector)].filter(
     (element) =>
       element.getClientRects().length > 0 &&
