@@ -1,5 +1,5 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { and, desc, eq, gt, isNull, ne, notInArray, or, sql } from 'drizzle-orm';
+import { hash, randomInt, randomUUID } from 'node:crypto';
+import { and, desc, eq, gt, inArray, isNull, ne, not, notInArray, or, sql } from 'drizzle-orm';
 import { CODE_LIFETIME_MINUTES } from '../../src/lib/contract/auth';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
@@ -9,7 +9,7 @@ import { isRefusedForGood, type Mail } from '../mail/mailer';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
 import { canonicalAddress } from './address';
-import { addressDigest } from './forget-address';
+import { addressDigest, codesOf } from './forget-address';
 import { grantSignIn } from './grant';
 import { judgeGuess, lockAddress } from './guesses';
 
@@ -36,8 +36,7 @@ export interface Guess {
   attemptId?: string;
 }
 
-const codeDigest = (ctx: Context, email: string, code: string, use: CodeUse): string =>
-  ctx.keyring.digest(use.scope, `${canonicalAddress(email)}\n${code}`);
+const addressed = (email: string, code: string): string => `${canonicalAddress(email)}\n${code}`;
 
 const codeMail = (email: string, code: string, use: CodeUse): Mail => ({
   to: canonicalAddress(email),
@@ -49,9 +48,10 @@ const codeMail = (email: string, code: string, use: CodeUse): Mail => ({
   ].join('\n\n'),
 });
 
-function storeCode(ctx: Context, address: string, digest: string): Promise<void> {
+function storeCode(ctx: Context, email: string, digest: string): Promise<void> {
+  const address = addressDigest(ctx, email);
   const expiresAt = new Date(ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS);
-  const ofAddress = eq(signInCodes.addressDigest, address);
+  const ofAddress = codesOf(ctx, email);
   return ctx.db.transaction(async (tx) => {
     await lockAddress(tx, address);
     const stillLive = tx
@@ -86,7 +86,7 @@ export async function sendCode(ctx: Context, email: string, use = SIGN_IN): Prom
       .where(and(eq(counters.subject, address), eq(counters.name, MAILS_PER_ADDRESS.name)));
     refuseOutage(ctx, 'mail')(err);
   });
-  await storeCode(ctx, address, codeDigest(ctx, email, code, use));
+  await storeCode(ctx, email, ctx.keyring.digest(use.scope, addressed(email, code)));
 }
 
 /**
@@ -99,12 +99,15 @@ export async function checkCode(
   use: CodeUse,
 ): Promise<() => Promise<void>> {
   const address = addressDigest(ctx, email);
-  const digest = codeDigest(ctx, email, code, use);
-  const usedBy = ctx.keyring.digest('attempt', attemptId);
-  const ofAddress = eq(signInCodes.addressDigest, address);
+  const isThisCode = inArray(
+    signInCodes.codeDigest,
+    ctx.keyring.digests(use.scope, addressed(email, code)),
+  );
+  const usedBy = hash('sha256', attemptId);
+  const ofAddress = codesOf(ctx, email);
   const matching = and(
     ofAddress,
-    eq(signInCodes.codeDigest, digest),
+    isThisCode,
     gt(signInCodes.expiresAt, new Date(ctx.clock.now())),
     or(isNull(signInCodes.usedBy), eq(signInCodes.usedBy, usedBy)),
   );
@@ -119,7 +122,7 @@ export async function checkCode(
       await lockAddress(tx, address);
       const spent = await tx.update(signInCodes).set({ usedBy }).where(matching).returning();
       if (spent.length === 0) throw new Refusal('code_invalid');
-      await tx.delete(signInCodes).where(and(ofAddress, ne(signInCodes.codeDigest, digest)));
+      await tx.delete(signInCodes).where(and(ofAddress, not(isThisCode)));
     });
 }
 

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { counters, signInCodes } from '../db/schema/sign-in';
@@ -8,12 +8,20 @@ export function addressDigest(ctx: Context, email: string): string {
   return ctx.keyring.digest('address', canonicalAddress(email));
 }
 
+/** Also as an earlier secret wrote it. */
+const addressDigests = (ctx: Context, email: string): string[] =>
+  ctx.keyring.digests('address', canonicalAddress(email));
+
+export function codesOf(ctx: Context, email: string): SQL {
+  return inArray(signInCodes.addressDigest, addressDigests(ctx, email));
+}
+
 export async function voidCodes(ctx: Context, tx: Db, email: string): Promise<void> {
-  await tx.delete(signInCodes).where(eq(signInCodes.addressDigest, addressDigest(ctx, email)));
+  await tx.delete(signInCodes).where(codesOf(ctx, email));
 }
 
 /** Erases an address's codes and everything counted against it. */
 export async function forgetAddress(ctx: Context, tx: Db, email: string): Promise<void> {
   await voidCodes(ctx, tx, email);
-  await tx.delete(counters).where(eq(counters.subject, addressDigest(ctx, email)));
+  await tx.delete(counters).where(inArray(counters.subject, addressDigests(ctx, email)));
 }

@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { claimsOf } from '../../sandbox/firebase/tokens';
+import { latestCode } from '../../sandbox/riders';
 import { freshEmail } from '../../tests/support/controls';
 import { startWorld } from '../../tests/support/world';
 import { counters, signInCodes } from '../db/schema/sign-in';
+import { createKeyring } from '../keyring';
 import { redeemCode } from './codes';
 import { addressDigest, forgetAddress } from './forget-address';
 
@@ -18,8 +21,9 @@ const howMany = (outcomes, wanted) => outcomes.filter((outcome) => outcome === w
 
 async function mailedCode(email = freshEmail()) {
   expect((await ask(email)).status).toBe(200);
-  const [mail] = await world.mail(email);
-  return { email, mail, code: /\d{6}/.exec(mail.text)[0] };
+  const inbox = await world.mail(email);
+  const code = latestCode(inbox);
+  return { email, code, mail: inbox.find(({ subject }) => subject.startsWith(code)) };
 }
 const outcomeFrom = (ip, email, code) =>
   redeemCode(world.ctx, { email, code, ip }).then(
@@ -45,7 +49,7 @@ test('neither the code nor the address is stored or logged before sign-in', asyn
 test('an address ignores case and outer spaces, and a pasted code may hold spaces', async () => {
   const { email, userId } = await world.signIn();
   await ask(`  ${email.toUpperCase()}\n`);
-  const code = /\d{6}/.exec((await world.mail(email))[0].text)[0];
+  const code = latestCode(await world.mail(email));
   const pasted = ` ${code.slice(0, 3)}\u00a0${code.slice(3)} `;
   expect((await verify(` ${email.toUpperCase()}`, pasted)).status).toBe(200);
   expect((await world.signIn(email)).userId).toBe(userId);
@@ -88,12 +92,39 @@ test('a code lasts ten minutes', async () => {
   expect((await verify(late.email, late.code)).body.code).toBe('code_invalid');
 });
 
-test('a code is for its own address, until a new one replaces it', async () => {
-  const first = await mailedCode();
-  expect((await verify(freshEmail(), first.code)).body.code).toBe('code_invalid');
-  const second = await mailedCode(first.email);
-  expect((await verify(first.email, first.code)).body.code).toBe('code_invalid');
-  expect((await verify(first.email, second.code)).status).toBe(200);
+test('a code is for its own address, and outlives two resends but not a third', async () => {
+  const { email, code } = await mailedCode();
+  expect((await verify(freshEmail(), code)).body.code).toBe('code_invalid');
+  const [second, , last] = [
+    await mailedCode(email),
+    await mailedCode(email),
+    await mailedCode(email),
+  ];
+  expect((await verify(email, code)).body.code).toBe('code_invalid');
+  expect((await verify(email, second.code)).status).toBe(200);
+  expect((await verify(email, last.code)).body.code).toBe('code_invalid');
+});
+
+test('a spent code works again for the attempt that spent it, and for no other', async () => {
+  const { email, code } = await mailedCode();
+  const attempt = (attemptId) => world.anonymous.post('/auth/verify', { email, code, attemptId });
+  const own = randomUUID();
+  await world.faults({ loseReplies: true });
+  await expect(attempt(own)).rejects.toThrow();
+  await world.faults({});
+  expect([(await attempt(randomUUID())).status, (await attempt()).status]).toEqual([400, 400]);
+  expect((await attempt(own)).status).toBe(200);
+});
+
+test('a letter that lands after the code does not stand in for it', async () => {
+  const email = freshEmail();
+  const { mailer } = world.ctx;
+  const send = mailer.send.bind(mailer);
+  vi.spyOn(mailer, 'send').mockImplementationOnce(async (mail) => {
+    await send(mail);
+    await send({ to: email, subject: 'Your receipt', text: 'Plate 123456' });
+  });
+  expect((await world.signIn(email)).email).toBe(email);
 });
 
 test('five wrong tries lock the address for that IP, through a resend and a restart', async () => {
@@ -125,7 +156,9 @@ test('twenty wrong tries lock the address everywhere, for an hour from the last'
 
   await world.advance(58 * 60);
   const { code } = await mailedCode(email);
-  expect((await verify(email, code)).body.code).toBe('code_locked');
+  expect((await verify(email, code)).body.detail).toBe(
+    'Too many wrong codes. Try again in 2 minutes.',
+  );
   await world.advance(2 * 60);
   expect((await verify(email, code)).status).toBe(200);
 });
@@ -137,9 +170,27 @@ test('the addresses of one IPv6 network count as one IP', async () => {
   expect(await outcomeFrom('2001:db8:0:1::1', email, code)).toBe('signed_in');
 });
 
-test('one network cannot go on guessing at address after address', async () => {
-  for (let n = 0; n < 200; n += 1) await outcomeFrom('203.0.113.9', freshEmail(), '000000');
-  expect(await outcomeFrom('203.0.113.9', freshEmail(), '000000')).toBe('code_locked');
+test('after 200 wrong codes from a network its riders still sign in, with two tries each', async () => {
+  const from = (email, code) => outcomeFrom('203.0.113.9', email, code);
+  for (let n = 0; n < 200; n += 1) await from(freshEmail(), '000000');
+
+  const rider = await mailedCode();
+  expect(await from(rider.email, otherThan(rider.code))).toBe('code_invalid');
+  expect(await from(rider.email, rider.code)).toBe('signed_in');
+
+  const { email, code } = await mailedCode();
+  const guesses = await times(6, () => from(email, otherThan(code)));
+  expect([howMany(guesses, 'code_invalid'), howMany(guesses, 'code_locked')]).toEqual([2, 4]);
+  expect(await from(email, code)).toBe('code_locked');
+  expect(await outcomeFrom('192.0.2.1', email, code)).toBe('signed_in');
+});
+
+test('a code that was mailed before the secret was rotated still signs in', async () => {
+  const { email, code } = await mailedCode();
+  const { secret, dataKeys } = world.ctx.config;
+  const rotated = { ...world.ctx, keyring: createKeyring('the next secret', dataKeys, [secret]) };
+  await expect(redeemCode(rotated, { email, code, ip: '192.0.2.1' })).resolves.toMatch(/^ey/);
+  expect((await verify(email, code)).body.code).toBe('code_invalid');
 });
 
 test('replies are the same whether or not the account exists', async () => {

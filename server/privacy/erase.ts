@@ -1,11 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { forgetAddress } from '../auth/forget-address';
 import { forgetCards } from '../billing/forget-cards';
 import { hasUnsettledCharges, needsCard } from '../billing/unsettled';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
-import { users } from '../db/schema/riders';
+import { addressChanges, users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
 import { removeDiscarded } from '../photos/discard';
 import { found } from '../refusal';
@@ -17,7 +17,14 @@ function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | 
     await lockRider(tx, userId);
     if (await needsCard(tx, userId)) return null;
     const user = found((await tx.select().from(users).where(eq(users.id, userId)))[0]);
-    if (user.email) await forgetAddress(ctx, tx, user.email);
+    if (user.email) {
+      await forgetAddress(ctx, tx, user.email);
+      await tx
+        .update(deletionRequests)
+        .set({ lastLetterTo: user.email })
+        .where(eq(deletionRequests.userId, userId));
+    }
+    await tx.delete(addressChanges).where(eq(addressChanges.userId, userId));
     await tx
       .update(users)
       .set({ email: null, tokenGeneration: sql`${users.tokenGeneration} + 1` })
@@ -27,12 +34,25 @@ function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | 
   });
 }
 
+const inStatus = (userId: string, status: 'received' | 'processing') =>
+  and(eq(deletionRequests.userId, userId), eq(deletionRequests.status, status));
+
+/** Resolves to whether erasure is under way. The request may have been withdrawn a moment ago. */
+function beginErasure(ctx: Context, userId: string): Promise<boolean> {
+  const isDue = lte(deletionRequests.processAfter, new Date(ctx.clock.now()));
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    await tx
+      .update(deletionRequests)
+      .set({ status: 'processing' })
+      .where(and(inStatus(userId, 'received'), isDue));
+    return (await tx.$count(deletionRequests, inStatus(userId, 'processing'))) > 0;
+  });
+}
+
 /** Takes a due request as far as it can go. Any step may be repeated, or run twice at once. */
 export async function eraseRider(ctx: Context, userId: string): Promise<void> {
-  const inStatus = (status: 'received' | 'processing') =>
-    and(eq(deletionRequests.userId, userId), eq(deletionRequests.status, status));
-  await ctx.db.update(deletionRequests).set({ status: 'processing' }).where(inStatus('received'));
-
+  if (!(await beginErasure(ctx, userId))) return;
   if (await needsCard(ctx.db, userId)) return;
   await forgetCards(ctx, userId);
 
@@ -45,14 +65,16 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
   await ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
     await tx.update(users).set({ authId: null }).where(eq(users.id, userId));
-    await tx
+    const [done] = await tx
       .update(deletionRequests)
       .set({
         status: 'done',
         erasedAt: new Date(ctx.clock.now()),
         recordsKept: await hasSessions(tx, userId),
       })
-      .where(inStatus('processing'));
+      .where(inStatus(userId, 'processing'))
+      .returning();
+    if (done) await ctx.jobs.enqueue(tx, 'erasure-mail', { deletionRequestId: done.id });
   });
 }
 

@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { and, eq, isNull } from 'drizzle-orm';
+import { EXPORT_FILE_NAME } from '../../src/lib/contract/account';
 import type { Context } from '../context';
 import { photos } from '../db/schema/photos';
 import { photoUrl } from '../photos/url';
@@ -7,7 +8,7 @@ import { readRiderRecords } from './rider-records';
 
 export const EXPORT_HEADERS = {
   'content-type': 'application/json; charset=utf-8',
-  'content-disposition': 'attachment; filename="pay-per-use-vehicle-data.json"',
+  'content-disposition': `attachment; filename="${EXPORT_FILE_NAME}"`,
 };
 
 async function inBase64(ctx: Context, photoId: string): Promise<string | null> {

@@ -1,7 +1,7 @@
-import { and, eq, gt, isNotNull, isNull, notExists, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, notInArray, sql } from 'drizzle-orm';
 import { unionAll, type PgColumn } from 'drizzle-orm/pg-core';
+import { moneyMovedFor } from '../billing/conditions';
 import type { Db } from '../db/database';
-import { charges } from '../db/schema/billing';
 import { photos } from '../db/schema/photos';
 import { profiles } from '../db/schema/riders';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
@@ -23,13 +23,9 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
   const ownProfile = eq(profiles.userId, userId);
 
   // A failed session was never cover, but money that moved for it has to be accounted for.
-  const moneyMoved = tx
-    .select({ id: charges.sessionId })
-    .from(charges)
-    .where(and(eq(charges.sessionId, sessions.id), gt(charges.capturedMinor, 0)));
   await tx
     .delete(sessions)
-    .where(and(ownSession, eq(sessions.state, 'failed'), notExists(moneyMoved)));
+    .where(and(ownSession, eq(sessions.state, 'failed'), not(moneyMovedFor(sessions.id))));
   await tx.delete(earlyAbandons).where(eq(earlyAbandons.userId, userId));
 
   const covered = tx.select({ id: sessions.vehicleId }).from(sessions).where(ownSession);

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { succeeded } from '../../tests/support/client';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
+import { eraseRider } from './erase';
 
 let world: World;
 beforeAll(async () => {
@@ -17,6 +20,10 @@ const statusOf = async ({ userId }) =>
   ).status;
 const confirmations = async ({ email }) =>
   (await world.mail(email)).filter(({ subject }) => subject.includes('delete your data'));
+
+const withdraw = (rider) => rider.post('/deletion-requests/withdrawal', {});
+const lettersAbout = async ({ email }, words) =>
+  (await world.mail(email)).filter(({ subject }) => subject.includes(words));
 
 test('a request signs out every phone at once and is confirmed by e-mail', async () => {
   const rider = await world.rider();
@@ -121,4 +128,67 @@ test('a refund that keeps failing does not hold erasure up, and is still made af
     amount: '175.00',
     status: 'refunded',
   });
+});
+
+test('a phone whose reply was lost reads the status with its receipt, to the very end', async () => {
+  const rider = await world.rider();
+  const receipt = randomUUID();
+  const progress = () => world.anonymous.get(`/deletion-receipts/${receipt}`);
+  expect((await progress()).status).toBe(404);
+  await world.faults({ loseReplies: true });
+  await expect(rider.post('/deletion-requests', { receipt })).rejects.toThrow();
+  await world.faults({});
+  expect((await progress()).body).toEqual({ status: 'received', processAfter: expect.any(String) });
+
+  await world.advance(7 * DAY_S);
+  await world.advance(DAY_S);
+  expect((await progress()).body.status).toBe('done');
+  expect(await lettersAbout(rider, 'has been erased')).toMatchObject([
+    { text: expect.stringContaining('nothing personal') },
+  ]);
+});
+
+test('a withdrawn request erases nothing, even in a sweep that had already picked it', async () => {
+  const rider = await world.rider();
+  const vehicle = await approvedVehicle(world, rider);
+  await requestDeletion(rider);
+  await world.advance(6 * DAY_S);
+  const back = await world.rider(rider.email);
+  expect([(await withdraw(back)).status, (await withdraw(back)).status]).toEqual([200, 200]);
+  await world.advance(2 * DAY_S);
+  await eraseRider(world.ctx, rider.userId);
+
+  expect((await back.get('/home')).body.deletionRequest).toBeNull();
+  expect(await lettersAbout(rider, 'withdrawn')).toHaveLength(1);
+  await succeeded(end(back, (await succeeded(activate(back, vehicle))).id));
+  await requestDeletion(back);
+  await eraseRider(world.ctx, rider.userId);
+  expect(await statusOf(rider)).toBe('received');
+});
+
+test('once erasure has begun, a request cannot be withdrawn', async () => {
+  const rider = await world.rider();
+  await requestDeletion(rider);
+  vi.spyOn(world.ctx.processor, 'disableConsent').mockRejectedValue(new Error('Outage'));
+  await world.advance(7 * DAY_S);
+  expect((await withdraw(await world.rider(rider.email))).body.code).toBe('deletion_begun');
+});
+
+test('both letters name a debt, and the last waits out a mail outage', async () => {
+  const rider = await world.rider();
+  const trip = await succeeded(activate(rider, await approvedVehicle(world, rider)));
+  await world.faults({ payments: 'decline' });
+  await end(rider, trip.id);
+  await world.advance(0);
+  await requestDeletion(rider);
+  await world.advance(0);
+  await world.faults({ mailDown: true });
+  await world.advance(7 * DAY_S);
+  expect(await statusOf(rider)).toBe('done');
+  await world.faults({});
+  await world.advance(DAY_S);
+
+  const owing = [{ text: expect.stringMatching(/You still owe US\$5\.00/) }];
+  expect(await confirmations(rider)).toMatchObject(owing);
+  expect(await lettersAbout(rider, 'has been erased')).toMatchObject(owing);
 });

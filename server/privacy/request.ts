@@ -1,11 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { and, eq } from 'drizzle-orm';
 import { DAY_MS } from '../../src/lib/domain/time';
+import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
 import { closeOverdue } from '../cover/auto-off';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';
-import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
@@ -21,10 +22,21 @@ export async function readDeletionRequest(
   return (await db.select().from(deletionRequests).where(eq(deletionRequests.userId, userId)))[0];
 }
 
+export async function findByReceipt(
+  db: Db,
+  receipt: string,
+): Promise<DeletionRequestRow | undefined> {
+  const matching = eq(deletionRequests.receiptSha256, hash('sha256', receipt));
+  return (
+    await db.select().from(deletionRequests).where(matching).orderBy(deletionRequests.seq)
+  )[0];
+}
+
 /** Asking again returns the first request, so the waiting period never starts over. */
 export function requestDeletion(
   ctx: Context,
   userId: string,
+  receipt: string | undefined,
 ): Promise<{ row: DeletionRequestRow; isNew: boolean }> {
   return ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
@@ -42,15 +54,13 @@ export function requestDeletion(
       .values({
         userId,
         status: 'received',
+        receiptSha256: receipt && hash('sha256', receipt),
         requestedAt: new Date(nowMs),
         processAfter: new Date(nowMs + deletionWaitDays * DAY_MS),
       })
       .returning();
     const row = found(inserted);
-    await tx
-      .update(users)
-      .set({ tokenGeneration: sql`${users.tokenGeneration} + 1` })
-      .where(eq(users.id, userId));
+    await signOutEverywhere(ctx, tx, userId);
 
     const job = { deletionRequestId: row.id };
     await ctx.jobs.enqueue(tx, 'revoke-sign-in', job, new Date(nowMs + REVOKE_BACKSTOP_MS));

@@ -1,15 +1,24 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { deletionRequest } from '../../src/lib/contract/account';
-import { pageOf } from '../../src/lib/contract/common';
+import * as z from 'zod/mini';
+import { deletionProgress, deletionRequest } from '../../src/lib/contract/account';
+import { empty, id, pageOf } from '../../src/lib/contract/common';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { needRecentSignIn } from '../auth/recent-sign-in';
 import type { Context } from '../context';
 import { riderId } from '../http/access';
-import type { Api } from '../http/routes';
+import { limitRate } from '../http/rate-limit';
+import { idParams, type Api } from '../http/routes';
+import { found } from '../refusal';
 import { toDeletionRequest } from './deletion-view';
-import { readDeletionRequest, requestDeletion } from './request';
+import { EXPORT_HEADERS, exportRider } from './export';
+import { findByReceipt, readDeletionRequest, requestDeletion } from './request';
 import { revokeAtFirebase } from './revoke';
+import { withdrawDeletion } from './withdraw';
 
 /** Our own check already refuses the rider's tokens, so a slow Firebase need not hold the reply. */
 const REVOKE_WAIT_MS = 2000;
+/** Each reads all of a rider's photos. */
+const EXPORTS = { name: 'exports', max: 5, windowMs: HOUR_MS };
 
 export function privacyRoutes(api: Api, ctx: Context): void {
   api.post(
@@ -17,11 +26,12 @@ export function privacyRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'Ask for the rider’s data to be deleted, and sign out every phone',
+        body: z.nullish(z.object({ receipt: z.optional(id.check(z.toLowerCase())) })),
         response: { 200: deletionRequest, 201: deletionRequest },
       },
     },
     async (request, reply) => {
-      const { row, isNew } = await requestDeletion(ctx, riderId(request));
+      const { row, isNew } = await requestDeletion(ctx, riderId(request), request.body?.receipt);
       if (isNew) {
         const revoked = revokeAtFirebase(ctx, row.id).catch((err: unknown) => {
           request.log.warn({ err }, 'Revoking at Firebase is left to its job');
@@ -43,6 +53,56 @@ export function privacyRoutes(api: Api, ctx: Context): void {
     async (request) => {
       const row = await readDeletionRequest(ctx.db, riderId(request));
       return { items: row ? [toDeletionRequest(row)] : [], nextCursor: null };
+    },
+  );
+
+  api.post(
+    '/deletion-requests/withdrawal',
+    {
+      schema: {
+        summary: 'Withdraw the request while it is only `received`. Safe to repeat',
+        response: { 200: empty },
+      },
+    },
+    async (request) => {
+      await withdrawDeletion(ctx, riderId(request));
+      return {};
+    },
+  );
+
+  api.get(
+    '/deletion-receipts/:id',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'The status of the request that was made with this random `receipt`',
+        params: idParams,
+        response: { 200: deletionProgress },
+      },
+    },
+    async ({ params }) => {
+      const { status, processAfter } = toDeletionRequest(
+        found(await findByReceipt(ctx.db, params.id)),
+      );
+      return { status, processAfter };
+    },
+  );
+
+  api.get(
+    '/account/export',
+    {
+      onRequest: needRecentSignIn(ctx),
+      preHandler: limitRate(ctx, EXPORTS),
+      schema: {
+        summary:
+          'All that is held on the rider, as a JSON file. It needs a sign-in within the last ten minutes',
+        querystring: z.object({ photos: z.optional(z.enum(['included', 'listed'])) }),
+      },
+    },
+    async (request, reply) => {
+      const withPhotos = request.query.photos !== 'listed';
+      const file = await exportRider(ctx, riderId(request), { withPhotos });
+      return reply.headers(EXPORT_HEADERS).send(file);
     },
   );
 }

@@ -1,5 +1,5 @@
-import { and, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
-import { DAY_MS, MINUTE_MS } from '../../src/lib/domain/time';
+import { and, gt, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { deletionRequests } from '../db/schema/privacy';
 import type { Sweep } from '../jobs/sweep';
@@ -7,6 +7,8 @@ import { readPolicy } from '../policy/policy';
 import { eraseRider, purgeRider } from './erase';
 
 const BATCH_SIZE = 20;
+/** An erased rider's address is not held for ever for a letter that cannot be sent. */
+const LAST_LETTER_WAIT_MS = 30 * DAY_MS;
 
 /** Each pass walks through every due request once, so one that is stuck holds up no other. */
 function sweepRequests(
@@ -37,6 +39,15 @@ function sweepRequests(
   };
 }
 
+async function giveUpLastLetters(ctx: Context): Promise<boolean> {
+  const erasedBy = new Date(ctx.clock.now() - LAST_LETTER_WAIT_MS);
+  await ctx.db
+    .update(deletionRequests)
+    .set({ lastLetterTo: null })
+    .where(and(isNotNull(deletionRequests.lastLetterTo), lte(deletionRequests.erasedAt, erasedBy)));
+  return false;
+}
+
 export function privacySweeps(ctx: Context): Sweep[] {
   const pastWaiting = () =>
     and(
@@ -52,5 +63,6 @@ export function privacySweeps(ctx: Context): Sweep[] {
   return [
     sweepRequests(ctx, 'erasure', pastWaiting, eraseRider),
     sweepRequests(ctx, 'purge', pastRetention, purgeRider),
+    { name: 'last-letters', everyMs: HOUR_MS, run: () => giveUpLastLetters(ctx) },
   ];
 }

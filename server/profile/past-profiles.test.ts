@@ -26,7 +26,6 @@ const archived = (rider) =>
 
 test('each trip keeps the identity that it started with, and erasure keeps no other', async () => {
   const rider = await world.rider();
-  const vehicle = await approvedVehicle(world, rider);
   const trips = [];
   for (const [nationalId, verb] of [
     ['A1', 'end'],
@@ -36,7 +35,7 @@ test('each trip keeps the identity that it started with, and erasure keeps no ot
   ]) {
     await becomes(rider, 'never used');
     await becomes(rider, nationalId);
-    trips.push(await succeeded(activate(rider, vehicle)));
+    trips.push(await succeeded(activate(rider, await approvedVehicle(world, rider))));
     await succeeded(rider.post(`/sessions/${trips.at(-1).id}/${verb}`, {}));
   }
   expect(await Promise.all(trips.map(idOnTrip))).toEqual(['A1', 'B2', 'C3', 'D4']);

@@ -5,13 +5,16 @@ import type { DeletionRequest } from '../lib/contract/account';
 import type { AppConfig } from '../lib/contract/app-config';
 import { createCover, type Cover } from '../lib/cover/cover';
 import { createServerClock, type ServerClock } from '../lib/cover/server-clock';
+import { isNative } from '../lib/platform/host';
+import { loadKeptTerms } from '../lib/platform/kept-terms';
 import { clearDraft } from '../lib/platform/photo-draft';
 import { queueStore } from '../lib/platform/queue-store';
 import { secureStore } from '../lib/platform/secure-store';
 import { serverUrl } from '../lib/platform/server-url';
 import { createSignIn } from '../lib/platform/sign-in';
 
-type SignOutReason = { kind: 'chosen' | 'forced' } | { kind: 'deletion'; request: DeletionRequest };
+type SignOutReason =
+  { kind: 'chosen' | 'forced' | 'everywhere' } | { kind: 'deletion'; request: DeletionRequest };
 
 export interface Services {
   api: Api;
@@ -20,10 +23,16 @@ export interface Services {
   loadConfig: () => Promise<AppConfig>;
   start: () => Promise<void>;
   signIn: (customToken: string) => Promise<void>;
+  /** For a custom token of the rider who is signed in already. */
+  renewSignIn: (customToken: string) => Promise<void>;
   signOut: (reason: SignOutReason) => Promise<void>;
   /** Why the last rider was signed out in this launch, for the sign-in screen to say. */
   signOutReason: () => SignOutReason | null;
 }
+
+const deleteExports = async (): Promise<void> => {
+  if (isNative) await (await import('../lib/platform/share')).deleteSharedFiles();
+};
 
 export const ServicesContext = createContext<Services | null>(null);
 
@@ -40,9 +49,11 @@ export function createServices(): Services {
 
   async function signOut(reason: SignOutReason): Promise<void> {
     signOutReason = reason;
-    const forgotten = cover.signOut(reason.kind === 'forced' ? 'forced' : 'chosen');
+    // No other phone is left to switch off from, so this one goes on offering it.
+    const keepsOff = reason.kind === 'forced' || reason.kind === 'everywhere';
+    const forgotten = cover.signOut(keepsOff ? 'forced' : 'chosen');
     history.replaceState(null, '', '/');
-    await Promise.allSettled([forgotten, tokens.signOut(), clearDraft()]);
+    await Promise.allSettled([forgotten, tokens.signOut(), clearDraft(), deleteExports()]);
   }
 
   const device = { wallMs: () => Date.now(), monotonicMs: () => performance.now() };
@@ -60,6 +71,13 @@ export function createServices(): Services {
   const newId = () => crypto.randomUUID();
   const cover = createCover({ api, clock, queueStore, secureStore, newId });
 
+  /** Help shows the terms with no signal, so they are fetched while there is one. */
+  async function syncAll(): Promise<void> {
+    await cover.sync();
+    const version = cover.getState().home?.insurer.termsVersion;
+    if (version) loadKeptTerms(api, version).catch(() => undefined);
+  }
+
   return {
     api,
     cover,
@@ -67,16 +85,17 @@ export function createServices(): Services {
     loadConfig,
     signOut,
     signOutReason: () => signOutReason,
+    renewSignIn: (customToken) => tokens.renew(customToken),
     async start() {
       await cover.start(tokens.restore());
       if (cover.getState().phase === 'signed_out') void clearDraft();
-      await cover.sync();
+      await syncAll();
     },
     async signIn(customToken) {
       await tokens.signIn(customToken);
       signOutReason = null;
       cover.signIn();
-      void cover.sync();
+      void syncAll();
     },
   };
 }

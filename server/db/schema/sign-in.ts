@@ -1,13 +1,13 @@
 import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
-/** The latest codes mailed to each address. All three texts are keyed digests. */
+/** The latest codes mailed to each address. Both are held as keyed digests. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
     addressDigest: text().notNull(),
     codeDigest: text().notNull(),
-    /** The attempt that spent the code, which alone may repeat it. */
+    /** A hash of the attempt that spent the code, which alone may repeat it. */
     usedBy: text(),
     expiresAt: moment().notNull(),
   },

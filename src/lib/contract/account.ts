@@ -49,3 +49,9 @@ export const deletionRequest = z.object({
   processAfter: instant,
 });
 export type DeletionRequest = z.infer<typeof deletionRequest>;
+
+/** All that the holder of a request's receipt is told. */
+export const deletionProgress = z.pick(deletionRequest, { status: true, processAfter: true });
+export type DeletionProgress = z.infer<typeof deletionProgress>;
+
+export const EXPORT_FILE_NAME = 'pay-per-use-vehicle-data.json';

@@ -21,6 +21,8 @@ export interface SignIn extends Tokens {
   /** Whether somebody is signed in, from storage alone. */
   restore(): Promise<boolean>;
   signIn(customToken: string): Promise<void>;
+  /** Gives the rider who is signed in newer tokens, and leaves their calls undisturbed. */
+  renew(customToken: string): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -69,6 +71,14 @@ export function createSignIn({ store, loadConfig, serverUrl }: SignInOptions): S
     await save(user).catch(() => undefined);
   }
 
+  const exchange = (customToken: string): Promise<StoredUser> =>
+    orOffline(
+      loadFirebase().then(([{ signInUser }, config]) =>
+        signInUser(config.firebase, serverUrl, customToken),
+      ),
+      SIGN_IN_TIMEOUT_MS,
+    );
+
   return {
     restore: async () => (await signedIn().user) !== null,
 
@@ -88,18 +98,23 @@ export function createSignIn({ store, loadConfig, serverUrl }: SignInOptions): S
     },
 
     async signIn(customToken) {
-      const user = await orOffline(
-        loadFirebase().then(([{ signInUser }, config]) =>
-          signInUser(config.firebase, serverUrl, customToken),
-        ),
-        SIGN_IN_TIMEOUT_MS,
-      );
+      const user = await exchange(customToken);
       // From here on, the last rider's refresh can no longer write.
       current = { user: Promise.resolve(null) };
       await save(user).catch(() => {
         throw new ApiError('storage_failed');
       });
       current = { user: Promise.resolve(user) };
+    },
+
+    async renew(customToken) {
+      const rider = signedIn();
+      const user = await exchange(customToken);
+      await rider.refreshing?.catch(() => undefined);
+      if (rider !== current) return;
+      rider.user = Promise.resolve(user);
+      // The stored tokens still work, so a write that fails costs only another code.
+      await save(user).catch(() => undefined);
     },
 
     async signOut() {

@@ -1,26 +1,28 @@
 import { useState, type ReactNode, type SubmitEvent } from 'react';
-import { useRequestDeletion } from '../../hooks/use-changes';
+import { useRequestDeletion } from '../../hooks/use-account';
 import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
-import { count, problemText } from '../../lib/display/words';
+import { hasCode } from '../../lib/api/api-error';
+import { count, formatAmount, problemText } from '../../lib/display/words';
 import { comparisonKey } from '../../lib/domain/text';
 import { Button } from '../../ui/Button';
 import { Field, Form } from '../../ui/Field';
 import { Cell, Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { DeletionNotice } from '../shared/DeletionNotice';
 import { IDENTIFIER_KEYBOARD } from '../shared/keyboards';
 import { RunningCover } from '../shared/RunningCover';
+import { DeletionStatus } from './DeletionStatus';
 
 const WORD = 'DELETE';
 
 export function DeletionPage(): ReactNode {
-  const { activeSessions, insurer, deletionRequest } = useHome();
-  const { back } = useNavigation();
+  const { activeSessions, renewals, debts, insurer, deletionRequest } = useHome();
+  const { back, open } = useNavigation();
   const deletion = useRequestDeletion();
   const [typed, setTyped] = useState('');
-  const covered = activeSessions.length > 0;
+  const covered = activeSessions.length + renewals.length > 0;
+  const owed = debts.map(({ amount, currency }) => formatAmount(amount, currency)).join(' + ');
   const ready = !covered && comparisonKey(typed) === WORD;
 
   function submit(event: SubmitEvent): void {
@@ -32,15 +34,30 @@ export function DeletionPage(): ReactNode {
     <Screen title="Delete your data" onBack={back}>
       {covered && (
         <Notice tone="problem" title={problemText('cover_running')}>
-          Your data cannot be deleted while a vehicle is insured.
+          Your data cannot be deleted while a vehicle is insured or a renewal is waiting.
         </Notice>
       )}
       <RunningCover />
+      {owed && (
+        <Notice
+          tone="problem"
+          title={`You owe ${owed}`}
+          actions={
+            !deletionRequest && (
+              <Button onClick={() => open('add-card')}>Pay with another card</Button>
+            )
+          }
+        >
+          Deletion does not cancel a debt. The insurer keeps it, with who you are, and can still ask
+          you to pay.
+        </Notice>
+      )}
       <Group title="What happens">
         <Cell>You are signed out everywhere, and cover can no longer be switched on.</Cell>
         <Cell>
           After {count(insurer.deletionWaitDays, 'day')}, your profile, cards, vehicles and photos
-          are erased. This cannot be undone.
+          are erased, and we e-mail you when that is done. Until erasure begins, you can sign in and
+          withdraw the request.
         </Cell>
         <Cell>
           If you have had cover, the insurer keeps what the law requires: your trips, charges and
@@ -48,18 +65,25 @@ export function DeletionPage(): ReactNode {
         </Cell>
       </Group>
       {deletionRequest ? (
-        <DeletionNotice request={deletionRequest} />
+        <DeletionStatus request={deletionRequest} />
       ) : (
         <Form onSubmit={submit}>
           <Group>
             <Field
               label={`Type ${WORD} to confirm`}
+              placeholder={WORD}
+              translate="no"
               {...IDENTIFIER_KEYBOARD}
               value={typed}
               onChange={({ target }) => setTyped(target.value)}
             />
           </Group>
-          {deletion.error && <Notice tone="problem" title={deletion.error.message} />}
+          {deletion.error && (
+            <Notice tone="problem" title={deletion.error.message}>
+              {hasCode(deletion.error, 'offline') &&
+                'The request may have arrived. If it did, you will be signed out once there is a connection. Sending it again is safe.'}
+            </Notice>
+          )}
           <Button look="destructive" type="submit" disabled={!ready} busy={deletion.isPending}>
             Delete my data
           </Button>

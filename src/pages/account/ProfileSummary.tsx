@@ -2,7 +2,7 @@ import { Eye, EyeOff, Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useProfile } from '../../hooks/use-queries';
-import { useOnReturn } from '../../hooks/use-view';
+import { useVisit } from '../../hooks/use-visit';
 import { formatCalendarDate } from '../../lib/display/time';
 import { ActionRow, Fact, Group } from '../../ui/Group';
 import { LoadFailure } from '../../ui/LoadFailure';
@@ -18,7 +18,7 @@ export function ProfileSummary({ editable }: { editable: boolean }): ReactNode {
   const { open } = useNavigation();
   const { data: profile, error, isPending, refetch } = useProfile();
   const [revealed, setRevealed] = useState(false);
-  useOnReturn(() => setRevealed(false));
+  useVisit({ onReturn: () => setRevealed(false) });
 
   return (
     <Group title="Profile">

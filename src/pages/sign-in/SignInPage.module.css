@@ -10,10 +10,3 @@
   font-size: 1.375rem;
   font-weight: 700;
 }
-
-input.code {
-  font-size: 1.75rem;
-  font-variant-numeric: tabular-nums;
-  font-weight: 600;
-  letter-spacing: 0.2em;
-}

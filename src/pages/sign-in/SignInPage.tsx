@@ -1,45 +1,49 @@
 import { useState, type ReactNode } from 'react';
 import { useBackButton } from '../../hooks/use-back-button';
-import { useCoverState } from '../../hooks/use-cover';
-import { useServices } from '../../hooks/use-services';
-import { Notice } from '../../ui/Notice';
+import { useSignIn } from '../../hooks/use-sign-in';
 import { Screen } from '../../ui/Screen';
 import { Lead } from '../../ui/Text';
 import { Garage } from '../../ui/VehicleDrawing';
-import { DeletionNotice } from '../shared/DeletionNotice';
+import { CodeForm } from '../shared/CodeForm';
+import { EmailForm } from '../shared/EmailForm';
 import { RunningCover } from '../shared/RunningCover';
-import { CodeForm } from './CodeForm';
-import { EmailForm } from './EmailForm';
 import styles from './SignInPage.module.css';
+import { WhySignedOut } from './WhySignedOut';
 
 export function SignInPage(): ReactNode {
-  // A refused poll can sign the rider out just before the reply to their deletion request arrives.
-  const reason = useCoverState(useServices().signOutReason);
-  const [email, setEmail] = useState('');
-  const [sent, setSent] = useState(false);
-  const changeEmail = () => setSent(false);
-  useBackButton('screen', sent ? changeEmail : null);
+  const { sentTo, requestCode, verify, startOver } = useSignIn();
+  const [lastTried, setLastTried] = useState('');
+  function changeEmail(): void {
+    setLastTried(sentTo ?? '');
+    startOver();
+  }
+  useBackButton('screen', sentTo ? changeEmail : null);
 
   return (
     <Screen title="Sign in">
       <RunningCover />
-      {sent ? (
-        <CodeForm email={email} onChangeEmail={changeEmail} />
+      {sentTo ? (
+        <CodeForm
+          email={sentTo}
+          submitLabel="Sign in"
+          cancelLabel="Use another address"
+          onSubmit={verify}
+          onResend={() => requestCode(sentTo)}
+          onCancel={changeEmail}
+        />
       ) : (
         <>
-          {reason?.kind === 'deletion' && <DeletionNotice request={reason.request} />}
-          {reason?.kind === 'forced' && <Notice title="You have been signed out" />}
+          <WhySignedOut />
           <div className={styles.brand}>
             <Garage />
             <h2>Pay Per Use Vehicle</h2>
             <Lead>Insurance for fine motorcycles and classic cars. Pay only while it is on.</Lead>
           </div>
           <EmailForm
-            initial={email}
-            onSent={(address) => {
-              setEmail(address);
-              setSent(true);
-            }}
+            label="E-mail"
+            note="New here? The same code creates your account."
+            initial={lastTried}
+            onSubmit={requestCode}
           />
         </>
       )}

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSignIn } from '../../hooks/use-sign-in';
 import { toApiError } from '../../lib/api/api-error';
 import { codeRequest } from '../../lib/contract/auth';
 import { Button } from '../../ui/Button';
@@ -10,12 +9,14 @@ import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 
 interface Props {
+  label: string;
+  note: string;
   initial: string;
-  onSent: (email: string) => void;
+  onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailForm({ initial, onSent }: Props): ReactNode {
-  const { requestCode } = useSignIn();
+/** Asks for an address to send a code to. */
+export function EmailForm({ label, note, initial, onSubmit }: Props): ReactNode {
   const { register, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initial },
     resolver: standardSchemaResolver(codeRequest),
@@ -24,8 +25,7 @@ export function EmailForm({ initial, onSent }: Props): ReactNode {
 
   const submit = handleSubmit(async ({ email }) => {
     try {
-      await requestCode(email);
-      onSent(email);
+      await onSubmit(email);
     } catch (error) {
       const { issues, message } = toApiError(error);
       setError(issues[0] ? 'email' : 'root', { message: issues[0]?.message ?? message });
@@ -34,10 +34,10 @@ export function EmailForm({ initial, onSent }: Props): ReactNode {
 
   return (
     <Form onSubmit={(event) => void submit(event)}>
-      <Group note="New here? The same code creates your account.">
+      <Group note={note}>
         {/* Not type="email", with which browsers rewrite or refuse addresses in other scripts. */}
         <Field
-          label="E-mail"
+          label={label}
           inputMode="email"
           autoComplete="email"
           autoCapitalize="none"

@@ -2,27 +2,37 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { MailCheck } from 'lucide-react';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSignIn } from '../../hooks/use-sign-in';
 import { hasCode, toApiError } from '../../lib/api/api-error';
-import { verifyRequest } from '../../lib/contract/auth';
+import { confirmationRequest } from '../../lib/contract/auth';
 import { Button } from '../../ui/Button';
 import { Field, Form } from '../../ui/Field';
 import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Lead, Stack } from '../../ui/Text';
-import styles from './SignInPage.module.css';
+import styles from './CodeForm.module.css';
 
 interface Props {
   email: string;
-  onChangeEmail: () => void;
+  submitLabel: string;
+  cancelLabel: string;
+  onSubmit: (code: string) => Promise<unknown>;
+  onResend: () => Promise<unknown>;
+  onCancel: () => void;
 }
 
-export function CodeForm({ email, onChangeEmail }: Props): ReactNode {
-  const { requestCode, verify } = useSignIn();
+/** Asks for the code that was mailed to `email`, and shows why a call was refused. */
+export function CodeForm({
+  email,
+  submitLabel,
+  cancelLabel,
+  onSubmit,
+  onResend,
+  onCancel,
+}: Props): ReactNode {
   const [resend, setResend] = useState<'sending' | 'sent' | null>(null);
-  const { register, handleSubmit, setError, setFocus, reset, formState } = useForm({
-    defaultValues: { email, code: '' },
-    resolver: standardSchemaResolver(verifyRequest),
+  const { register, handleSubmit, setError, clearErrors, setFocus, formState } = useForm({
+    defaultValues: { code: '' },
+    resolver: standardSchemaResolver(confirmationRequest),
   });
   const { errors, isSubmitting } = formState;
   useEffect(() => setFocus('code'), [setFocus]);
@@ -30,18 +40,17 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactNode {
   function show(error: unknown): void {
     setResend(null);
     const field = hasCode(error, 'code_invalid', 'code_locked') ? 'code' : 'root';
-    setError(field, { message: toApiError(error).message }, { shouldFocus: true });
+    const { issues, message } = toApiError(error);
+    setError(field, { message: issues[0]?.message ?? message }, { shouldFocus: true });
   }
 
   function sendAgain(): void {
+    clearErrors();
     setResend('sending');
-    requestCode(email).then(() => {
-      reset();
-      setResend('sent');
-    }, show);
+    onResend().then(() => setResend('sent'), show);
   }
 
-  const submit = handleSubmit(({ code }) => verify(email, code).catch(show));
+  const submit = handleSubmit(({ code }) => onSubmit(code).catch(show));
 
   return (
     <Form onSubmit={(event) => void submit(event)}>
@@ -63,12 +72,12 @@ export function CodeForm({ email, onChangeEmail }: Props): ReactNode {
       {resend === 'sent' && <Notice icon={MailCheck} title="A new code is on its way" />}
       <Stack>
         <Button look="filled" type="submit" busy={isSubmitting}>
-          Sign in
+          {submitLabel}
         </Button>
         <Button busy={resend === 'sending'} onClick={sendAgain}>
           Send a new code
         </Button>
-        <Button onClick={onChangeEmail}>Use another address</Button>
+        <Button onClick={onCancel}>{cancelLabel}</Button>
       </Stack>
     </Form>
   );

@@ -1,0 +1,19 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import { lockRider } from '../db/lock-rider';
+import { deletionRequests } from '../db/schema/privacy';
+import { Refusal } from '../refusal';
+import { readDeletionRequest } from './request';
+
+/** Leaves the account as if deletion had never been asked for. Safe to repeat. */
+export function withdrawDeletion(ctx: Context, userId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    const request = await readDeletionRequest(tx, userId);
+    if (!request) return;
+    if (request.status !== 'received') throw new Refusal('deletion_begun');
+
+    await tx.delete(deletionRequests).where(eq(deletionRequests.id, request.id));
+    await ctx.jobs.enqueue(tx, 'withdrawal-mail', { userId });
+  });
+}

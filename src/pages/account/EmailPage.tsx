@@ -1,0 +1,68 @@
+import { MailCheck } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useHome } from '../../hooks/use-cover';
+import { useEmailChange } from '../../hooks/use-email-change';
+import { useNavigation } from '../../hooks/use-navigation';
+import { Button } from '../../ui/Button';
+import { Fact, Group } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { CodeForm } from '../shared/CodeForm';
+import { EmailForm } from '../shared/EmailForm';
+import { ConfirmationForm } from './ConfirmationForm';
+
+export function EmailPage(): ReactNode {
+  const { user } = useHome();
+  const { back } = useNavigation();
+  const { confirmation, address, isSent, requestCode, verify, startOver } = useEmailChange();
+  const [oldEmail] = useState(user.email);
+  const [isConfirmed, setConfirmed] = useState(false);
+
+  function step(): ReactNode {
+    // Home can bring the news before the reply does, or when the reply is lost.
+    if (isConfirmed || user.email !== oldEmail) {
+      return (
+        <>
+          <Notice icon={MailCheck} title="Your address has been changed">
+            Codes and letters now go to <bdi>{user.email === oldEmail ? address : user.email}</bdi>.
+          </Notice>
+          <Button look="filled" onClick={back}>
+            Done
+          </Button>
+        </>
+      );
+    }
+    if (confirmation.isAsking) return <ConfirmationForm confirmation={confirmation} />;
+    if (isSent) {
+      return (
+        <CodeForm
+          email={address}
+          submitLabel="Change address"
+          cancelLabel="Use another address"
+          onSubmit={(code) => verify(code).then(() => setConfirmed(true))}
+          onResend={() => requestCode(address)}
+          onCancel={startOver}
+        />
+      );
+    }
+    return (
+      <>
+        <Group>
+          <Fact label="Present address">{user.email}</Fact>
+        </Group>
+        <EmailForm
+          label="New e-mail"
+          note="We send a code to the new address, and tell the present one once it has been changed."
+          initial={address}
+          onSubmit={requestCode}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen title="Change e-mail" onBack={back}>
+      {step()}
+    </Screen>
+  );
+}

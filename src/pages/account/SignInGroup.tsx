@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+import { useSignOutEverywhere } from '../../hooks/use-account';
+import { useCoverState, useHome } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import { useServices } from '../../hooks/use-services';
+import { hasCode } from '../../lib/api/api-error';
+import { signOutWarning } from '../../lib/cover/sign-out-warning';
+import { Confirm } from '../../ui/Confirm';
+import { ActionRow, Fact, Group, LinkRow } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
+import { Loading } from '../../ui/Spinner';
+
+const EVERYWHERE =
+  'Every phone and browser is signed out, this one too. Signing in again takes a new code.';
+
+export function SignInGroup(): ReactNode {
+  const { signOut } = useServices();
+  const { user } = useHome();
+  const { open } = useNavigation();
+  const everywhere = useSignOutEverywhere();
+  const warning = useCoverState(signOutWarning);
+  const [asked, setAsked] = useState<{ where: 'here' | 'everywhere'; message: string } | null>(
+    null,
+  );
+  const leave = () => void signOut({ kind: 'chosen' });
+  const askEverywhere = () =>
+    setAsked({ where: 'everywhere', message: warning ? `${EVERYWHERE} ${warning}` : EVERYWHERE });
+
+  return (
+    <>
+      <Group title="Sign-in">
+        <Fact label="E-mail">{user.email}</Fact>
+        <LinkRow onClick={() => open('email')}>Change e-mail</LinkRow>
+        <ActionRow onClick={warning ? () => setAsked({ where: 'here', message: warning }) : leave}>
+          Sign out
+        </ActionRow>
+        {everywhere.isPending ? (
+          <Loading>Signing out everywhere…</Loading>
+        ) : (
+          <ActionRow onClick={askEverywhere}>Sign out everywhere</ActionRow>
+        )}
+      </Group>
+      {everywhere.error && (
+        <Notice tone="problem" title={everywhere.error.message}>
+          {hasCode(everywhere.error, 'offline') &&
+            'Your other devices may still be signed in. Try again.'}
+        </Notice>
+      )}
+      {asked && (
+        <Confirm
+          title={asked.where === 'here' ? 'Sign out?' : 'Sign out everywhere?'}
+          message={asked.message}
+          confirmLabel={asked.where === 'here' ? 'Sign out anyway' : 'Sign out everywhere'}
+          cancelLabel="Stay signed in"
+          onConfirm={asked.where === 'here' ? leave : () => everywhere.mutate()}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </>
+  );
+}
