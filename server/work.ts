@@ -7,6 +7,7 @@ import { coverSweeps } from './cover/auto-off';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
 import { photoSweeps } from './photos/sweeps';
+import { deletionMailHandlers } from './privacy/letters';
 import { privacyHandlers } from './privacy/revoke';
 import { privacySweeps } from './privacy/sweeps';
 import { licenceHandlers, licenceSweeps } from './profile/licence-letter';
@@ -21,6 +22,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...mailHandlers(ctx),
       ...webhookHandlers(ctx),
       ...privacyHandlers(ctx),
+      ...deletionMailHandlers(ctx),
       ...addressHandlers(ctx),
       ...licenceHandlers(ctx),
     },

@@ -67,6 +67,26 @@ const ATTEMPTS: Record<string, [number, (stranger: Client) => Promise<Reply>]> =
   'POST /sessions/{id}/seen': [404, (s) => s.post(session('/seen'), {})],
   'POST /sessions/{id}/abandon': [404, (s) => s.post(session('/abandon'), {})],
   'POST /sessions/{id}/auto-off-notice': [404, (s) => s.post(session('/auto-off-notice'), {})],
+  'PATCH /profile': [200, (s) => s.patch('/profile', { userId: owner.userId, fullName: 'B' })],
+  'GET /account/export': [200, (s) => s.get(`/account/export?userId=${owner.userId}`)],
+  'POST /account/sign-out-everywhere': [
+    200,
+    (s) => s.post('/account/sign-out-everywhere', { userId: owner.userId }),
+  ],
+  'POST /account/confirmation/code': [200, (s) => s.post('/account/confirmation/code', {})],
+  'POST /account/confirmation/verify': [
+    400,
+    (s) => s.post('/account/confirmation/verify', { code: '000000' }),
+  ],
+  'POST /account/email/code': [200, (s) => s.post('/account/email/code', { email: owner.email })],
+  'POST /account/email/verify': [
+    400,
+    (s) => s.post('/account/email/verify', { email: owner.email, code: '000000' }),
+  ],
+  'POST /deletion-requests/withdrawal': [
+    200,
+    (s) => s.post('/deletion-requests/withdrawal', { userId: owner.userId }),
+  ],
   'GET /deletion-requests': [200, (s) => s.get('/deletion-requests')],
   'POST /deletion-requests': [201, (s) => s.post('/deletion-requests', { userId: owner.userId })],
 };
@@ -88,6 +108,7 @@ test('only these routes are public', () => {
   const open = operations.filter(({ schemes }) => schemes.length === 0);
   expect(open.map(({ name }) => name).sort()).toEqual([
     'GET /config',
+    'GET /deletion-receipts/{id}',
     'GET /terms/{version}',
     'POST /auth/code',
     'POST /auth/verify',

@@ -22,6 +22,8 @@ export interface JobData {
     sessionId: string;
   };
   'deletion-mail': { deletionRequestId: string };
+  'erasure-mail': { deletionRequestId: string };
+  'withdrawal-mail': { userId: string };
   'address-mail': { addressChangeId: string };
   'licence-mail': { userId: string };
   'revoke-sign-in': { deletionRequestId: string };
@@ -39,6 +41,8 @@ export const QUEUES: Record<JobName, QueueOptions> = {
   'card-expiry-mail': retried(1000),
   'rider-mail': retried(),
   'deletion-mail': retried(),
+  'erasure-mail': retried(),
+  'withdrawal-mail': retried(),
   'address-mail': retried(),
   'licence-mail': retried(),
   'revoke-sign-in': retried(1000),

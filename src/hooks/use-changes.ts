@@ -1,7 +1,6 @@
 import type { ProfileInput } from '../lib/contract/profile-input';
 import type { VehicleSubmission } from '../lib/forms/vehicle-form';
 import { useChange, type Change } from './use-change';
-import { useServices } from './use-services';
 
 export function useSaveProfile(): Change<ProfileInput> {
   return useChange({
@@ -36,14 +35,4 @@ export function useMakeDefaultCard(): Change<string> {
 
 export function useRemoveCard(): Change<string> {
   return useChange({ call: (api, id) => api.removeCard(id), invalidates: ['home'] });
-}
-
-export function useRequestDeletion(): Change<void> {
-  const { signOut } = useServices();
-  return useChange({
-    invalidates: ['home'],
-    call: async (api) => {
-      await signOut({ kind: 'deletion', request: await api.requestDeletion() });
-    },
-  });
 }

@@ -42,6 +42,8 @@ export const VehicleFormPage = screen(
 export const HistoryPage = screen(async () => (await import('./history/HistoryPage')).HistoryPage);
 export const AccountPage = screen(async () => (await import('./account/AccountPage')).AccountPage);
 export const HelpPage = screen(async () => (await import('./help/HelpPage')).HelpPage);
+export const EmailPage = screen(async () => (await import('./account/EmailPage')).EmailPage);
+export const ExportPage = screen(async () => (await import('./account/ExportPage')).ExportPage);
 export const DeletionPage = screen(
   async () => (await import('./account/DeletionPage')).DeletionPage,
 );

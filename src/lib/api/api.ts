@@ -1,16 +1,18 @@
 import {
   cardSetup,
+  deletionProgress,
   deletionRequest,
   paymentMethod,
   profile,
   signInGrant,
   type CardSetup,
+  type DeletionProgress,
   type DeletionRequest,
   type PaymentMethod,
   type Profile,
 } from '../contract/account';
 import { appConfig, type AppConfig } from '../contract/app-config';
-import { empty, pageOf, type Page } from '../contract/common';
+import { API_PREFIX, empty, pageOf, type Page } from '../contract/common';
 import { home, type Home } from '../contract/home';
 import { terms, type Terms } from '../contract/insurer';
 import type { ProfileInput } from '../contract/profile-input';
@@ -23,6 +25,8 @@ import { createClient, type ClientOptions } from './client';
 const UPLOAD_TIMEOUT_MS = 60_000;
 /** For calls that wait on the mail server or on Airwallex. */
 const RELAYED_TIMEOUT_MS = 30_000;
+/** A season's photos arrive in this time at 1 Mbit/s. */
+const EXPORT_TIMEOUT_MS = 300_000;
 
 export interface SessionUpload extends Quote {
   id: string;
@@ -42,7 +46,13 @@ export interface Api {
   config(): Promise<AppConfig>;
   terms(version: string): Promise<Terms>;
   requestCode(email: string): Promise<unknown>;
-  verifyCode(email: string, code: string): Promise<{ customToken: string }>;
+  verifyCode(email: string, code: string, attemptId: string): Promise<{ customToken: string }>;
+  requestConfirmationCode(): Promise<unknown>;
+  verifyConfirmationCode(code: string, attemptId: string): Promise<{ customToken: string }>;
+  requestNewAddressCode(email: string): Promise<unknown>;
+  verifyNewAddress(email: string, code: string): Promise<unknown>;
+  signOutEverywhere(): Promise<unknown>;
+  exportData(withPhotos: boolean): Promise<Blob>;
   home(): Promise<Home>;
   profile(): Promise<Profile>;
   saveProfile(input: ProfileInput): Promise<Profile>;
@@ -63,7 +73,9 @@ export interface Api {
   reportSeen(id: string): Promise<unknown>;
   abandonSession(id: string): Promise<unknown>;
   acknowledgeAutoOff(id: string): Promise<unknown>;
-  requestDeletion(): Promise<DeletionRequest>;
+  requestDeletion(receipt: string): Promise<DeletionRequest>;
+  deletionProgress(receipt: string): Promise<DeletionProgress>;
+  withdrawDeletion(): Promise<unknown>;
 }
 
 /** Text first, so that the server can read the fields before the files arrive. */
@@ -97,8 +109,28 @@ export function createApi(options: ClientOptions): Api {
     terms: (version) => client.call('GET', `/terms/${at(version)}`, terms, { bearer: null }),
     requestCode: (email) =>
       client.call('POST', '/auth/code', empty, { ...relayed, body: { email }, bearer: null }),
-    verifyCode: (email, code) =>
-      client.call('POST', '/auth/verify', signInGrant, { body: { email, code }, bearer: null }),
+    verifyCode: (email, code, attemptId) =>
+      client.call('POST', '/auth/verify', signInGrant, {
+        body: { email, code, attemptId },
+        bearer: null,
+      }),
+    requestConfirmationCode: () =>
+      client.call('POST', '/account/confirmation/code', empty, relayed),
+    verifyConfirmationCode: (code, attemptId) =>
+      client.call('POST', '/account/confirmation/verify', signInGrant, {
+        body: { code, attemptId },
+      }),
+    requestNewAddressCode: (email) =>
+      client.call('POST', '/account/email/code', empty, { ...relayed, body: { email } }),
+    verifyNewAddress: (email, code) =>
+      client.call('POST', '/account/email/verify', empty, { body: { email, code } }),
+    signOutEverywhere: () =>
+      client.call('POST', '/account/sign-out-everywhere', empty, { body: {} }),
+    exportData: (withPhotos) =>
+      client.download(
+        `${API_PREFIX}/account/export?photos=${withPhotos ? 'included' : 'listed'}`,
+        EXPORT_TIMEOUT_MS,
+      ),
     home: () => client.call('GET', '/home', home),
     profile: () => client.call('GET', '/profile', profile),
     saveProfile: (body) => client.call('PUT', '/profile', profile, { body }),
@@ -122,6 +154,11 @@ export function createApi(options: ClientOptions): Api {
     reportSeen: (id) => tell(id, 'seen'),
     abandonSession: (id) => tell(id, 'abandon'),
     acknowledgeAutoOff: (id) => tell(id, 'auto-off-notice'),
-    requestDeletion: () => client.call('POST', '/deletion-requests', deletionRequest, relayed),
+    requestDeletion: (receipt) =>
+      client.call('POST', '/deletion-requests', deletionRequest, { ...relayed, body: { receipt } }),
+    deletionProgress: (receipt) =>
+      client.call('GET', `/deletion-receipts/${at(receipt)}`, deletionProgress, { bearer: null }),
+    withdrawDeletion: () =>
+      client.call('POST', '/deletion-requests/withdrawal', empty, { body: {} }),
   };
 }

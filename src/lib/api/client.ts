@@ -31,7 +31,7 @@ export interface Client {
     options?: CallOptions,
   ): Promise<Reply>;
   /** `url` is a path on the server, as the API gave it. */
-  download(url: string): Promise<Blob>;
+  download(url: string, timeoutMs?: number): Promise<Blob>;
 }
 
 async function read<Value>(reply: HttpReply, schema: z.ZodMiniType<Value>): Promise<Value | null> {
@@ -97,6 +97,6 @@ export function createClient(options: ClientOptions): Client {
       if (value === null) throw new ApiError('bad_reply');
       return value;
     },
-    download: async (url) => (await authorised('GET', url, {})).body,
+    download: async (url, timeoutMs) => (await authorised('GET', url, { timeoutMs })).body,
   };
 }

@@ -3,7 +3,7 @@ export type Tab = (typeof TABS)[number];
 
 /** Any tab can open these, on its own stack, so that Back returns to where the rider was. */
 export type Destination =
-  | [screen: 'profile' | 'add-card' | 'add-vehicle' | 'delete' | 'help']
+  | [screen: 'profile' | 'add-card' | 'add-vehicle' | 'delete' | 'help' | 'email' | 'export']
   | [screen: 'vehicle' | 'edit-vehicle' | 'proof' | 'receipt', id: string];
 
 export function tabOf(pathname: string): Tab | undefined {

@@ -26,6 +26,8 @@ const PUSHED: Record<string, Page> = {
   'add-vehicle': screens.VehicleFormPage,
   delete: screens.DeletionPage,
   help: screens.HelpPage,
+  email: screens.EmailPage,
+  export: screens.ExportPage,
   'vehicle/:id': screens.VehiclePage,
   'edit-vehicle/:id': screens.VehicleFormPage,
   'proof/:id': ProofPage,
