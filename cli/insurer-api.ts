@@ -33,7 +33,7 @@ function readTarget(): { origin: string; key: string } {
 
 /** Calls `path` under `/api/v1/insurer`. */
 export async function callInsurerApi<Reply>(
-  method: 'GET' | 'POST' | 'PATCH',
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
   path: string,
   body?: object,
 ): Promise<Reply> {

@@ -3,7 +3,8 @@ import type { ReviewedVehicle } from '../server/insurer/review';
 import type { Page } from '../src/lib/contract/common';
 import { VEHICLE_STATUSES, type VehicleStatus } from '../src/lib/domain/vehicle';
 import { callInsurerApi, EXIT, usageError } from './insurer-api';
-import { addConfigureCommand, wholeNumberOption } from './insurer-configure';
+import { wholeNumberOption } from './insurer-arguments';
+import { addConfigureCommand } from './insurer-configure';
 import { report, vehicleLines } from './insurer-output';
 
 const HELP = `

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { InvalidArgumentError, type Command } from 'commander';
+import type { Command } from 'commander';
 import type { Configuration } from '../server/insurer/configuration';
 import { callInsurerApi, usageError } from './insurer-api';
+import { wholeNumberOption } from './insurer-arguments';
 import { configurationLines, report } from './insurer-output';
 
 interface ConfigureOptions {
@@ -11,11 +12,6 @@ interface ConfigureOptions {
   termsVersion?: string;
   covered?: string[];
   notCovered?: string[];
-}
-
-export function wholeNumberOption(text: string): number {
-  if (!/^\d{1,9}$/.test(text)) throw new InvalidArgumentError('Use a whole number.');
-  return Number(text);
 }
 
 async function readTerms(options: ConfigureOptions): Promise<object | undefined> {

@@ -1,7 +1,10 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../server/context';
+import { insurerKeys } from '../server/db/schema/insurer';
 import { configureInsurer } from '../server/insurer/configuration';
 import { createInsurerKey, listInsurerKeys } from '../server/insurer/keys';
 import { readPolicy } from '../server/policy/policy';
+import { SCOPES } from '../src/lib/contract/back-office';
 import type { Memo } from './memo';
 
 export type StoredKey = { id: string; key: string } | null;
@@ -10,6 +13,16 @@ const SAMPLE_INSURER = {
   name: 'Sample Insurer',
   // 555-01xx is set aside for fiction.
   claimsPhone: '+12025550100',
+  supportPhone: '+12025550101',
+  supportEmail: 'support@insurer.example',
+  accidentSteps: [
+    'Get to a safe place. If anyone is hurt, call the emergency services.',
+    'Leave cover on until the vehicle is parked or recovered.',
+    'Take the other party’s name, plate and insurer. Do not admit fault.',
+    'Photograph the scene and the damage.',
+    'Call the claims line, and give the reference on your proof of cover.',
+  ],
+  privacyNoticeUrl: 'https://insurer.example/privacy',
   currency: 'USD',
   timeZone: 'UTC',
   threshold: '15000.00',
@@ -25,15 +38,21 @@ const SAMPLE_INSURER = {
   },
 };
 
-/** Gives a new database its insurer, and resolves to a live key for the insurer's API. */
+/** Gives a new database its insurer, and resolves to a live key that has every scope. */
 export async function seedInsurer(ctx: Context, stored: Memo<StoredKey>): Promise<string> {
   const { termsVersion } = await readPolicy(ctx.db);
   if (termsVersion === null) await configureInsurer(ctx, SAMPLE_INSURER);
 
   const known = stored.get();
   const keys = await listInsurerKeys(ctx.db);
-  if (known && keys.some(({ id, revokedAt }) => id === known.id && !revokedAt)) return known.key;
-  const created = await createInsurerKey(ctx.db, 'Sandbox', new Date(ctx.clock.now()));
+  if (known && keys.some(({ id, revokedAt }) => id === known.id && !revokedAt)) {
+    await ctx.db
+      .update(insurerKeys)
+      .set({ scopes: [...SCOPES] })
+      .where(eq(insurerKeys.id, known.id));
+    return known.key;
+  }
+  const created = await createInsurerKey(ctx.db, 'Sandbox', new Date(ctx.clock.now()), SCOPES);
   stored.set(created);
   return created.key;
 }

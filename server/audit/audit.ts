@@ -4,7 +4,7 @@ import { auditLog } from '../db/schema/audit';
 /** Call this in the transaction that makes the change. No free text, and nothing personal. */
 export async function recordAudit(
   db: Db,
-  entry: Omit<typeof auditLog.$inferInsert, 'id' | 'seq'>,
+  ...entries: Omit<typeof auditLog.$inferInsert, 'id' | 'seq'>[]
 ): Promise<void> {
-  await db.insert(auditLog).values(entry);
+  await db.insert(auditLog).values(entries);
 }

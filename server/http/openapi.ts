@@ -18,7 +18,7 @@ type Scheme = Exclude<Principal['kind'], 'rider-claim'>;
 
 const SECURITY_SCHEMES: Record<Scheme, OpenAPIV3_1.HttpSecurityScheme> = {
   rider: bearer('A Firebase ID token'),
-  insurer: bearer('An insurer key'),
+  insurer: bearer('An insurer key, with the scope that the call names'),
   'end-token': bearer('The `endToken` of the session in the path'),
 };
 
@@ -35,9 +35,14 @@ const PROBLEM_RESPONSE = {
   content: { 'application/problem+json': { schema: { $ref: '#/components/schemas/Problem' } } },
 };
 
-function securityOf({ access = DEFAULT_ACCESS }: FastifyContextConfig): Record<string, []>[] {
+function securityOf({
+  access = DEFAULT_ACCESS,
+  scope = 'read',
+}: FastifyContextConfig): Record<string, string[]>[] {
   if (access === 'public') return [];
-  return access.map((kind) => ({ [kind === 'rider-claim' ? 'rider' : kind]: [] }));
+  return access.map((kind) => ({
+    [kind === 'rider-claim' ? 'rider' : kind]: kind === 'insurer' ? [scope] : [],
+  }));
 }
 
 /** Call before adding routes. It describes those of `api` from their schemas. */

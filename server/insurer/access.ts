@@ -1,6 +1,11 @@
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
+import type { Scope } from '../../src/lib/contract/back-office';
 
-export const insurerOnly: FastifyContextConfig = { access: ['insurer'] };
+/** The config of a route that only a key with this scope may call. */
+export const needs = (scope: Scope): FastifyContextConfig => ({ access: ['insurer'], scope });
+
+/** For routes that change nothing. Every key may read. */
+export const insurerOnly = needs('read');
 
 /** The key that the request was made with, for the audit log. */
 export function keyIdOf({ principal }: FastifyRequest): string {

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { decimal } from '../../src/lib/contract/common';
 import { line } from '../../src/lib/contract/fields';
+import { tidy } from '../../src/lib/domain/text';
 import { isoCurrency } from './amounts';
 
 const MAX_TERMS_LENGTH = 50_000;
@@ -28,6 +29,17 @@ const points = z
   .array(line('a short statement', 200), 'Give a list of short statements.')
   .check(z.maxLength(MAX_POINTS, `Give at most ${MAX_POINTS}.`));
 
+const phone = z
+  .string(PHONE_MESSAGE)
+  .check(z.overwrite(tidy), z.regex(/^\+?\(?\d[\d ().-]{1,28}\d$/, PHONE_MESSAGE));
+
+const supportEmail = z.pipe(line('an e-mail address', 254), z.email('Enter an e-mail address.'));
+
+const httpsUrl = z.pipe(
+  line('an https address', 2000),
+  z.url({ protocol: /^https$/, normalize: true, error: 'Enter an https address.' }),
+);
+
 const termsInput = z.object(
   {
     version: z.string(VERSION_MESSAGE).check(z.regex(/^[a-z\d][\w.-]{0,39}$/i, VERSION_MESSAGE)),
@@ -52,11 +64,11 @@ export const configurationChanges = z.partial(
   z.strictObject(
     {
       name: line('the insurer’s name', 100),
-      claimsPhone: z.nullable(
-        z
-          .string(PHONE_MESSAGE)
-          .check(z.trim(), z.regex(/^\+?\(?\d[\d ().-]{1,28}\d$/, PHONE_MESSAGE)),
-      ),
+      claimsPhone: z.nullable(phone),
+      supportPhone: z.nullable(phone),
+      supportEmail: z.nullable(supportEmail),
+      accidentSteps: points,
+      privacyNoticeUrl: z.nullable(httpsUrl),
       currency: isoCurrency,
       threshold: decimal,
       timeZone: z.string(ZONE_MESSAGE).check(z.refine(isTimeZone, ZONE_MESSAGE)),

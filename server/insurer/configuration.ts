@@ -6,6 +6,7 @@ import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { policy, terms } from '../db/schema/policy';
+import { announceTerms } from '../notices/announce-terms';
 import { toInsurer } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 import { readMinorUnits } from './amounts';
@@ -54,6 +55,9 @@ export function configureInsurer(
       throw new Refusal('invalid_input', [{ field: 'threshold', message }]);
     }
     if (newTerms) await publishTerms(tx, newTerms, now);
+    if (newTerms && current.termsVersion && newTerms.version !== current.termsVersion) {
+      await announceTerms(ctx, tx);
+    }
     await tx.update(policy).set({
       ...settings,
       currency,

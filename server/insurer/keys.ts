@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
+import { SCOPES, type Scope } from '../../src/lib/contract/back-office';
 import { id as idSchema } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -15,25 +16,30 @@ const KEY_BYTES = 32;
 /** A key is 256 random bits, so a fast hash with no salt is as good as a slow one. */
 const sha256 = (key: string): string => createHash('sha256').update(key).digest('hex');
 
-/** The only time that the key itself can be read. */
+/** Moving money and acting on riders is given only by name. */
+const DEFAULT_SCOPES: Scope[] = ['underwrite', 'administer'];
+
+/** Every key may read. This is the only time that the key itself can be read. */
 export async function createInsurerKey(
   db: Db,
   name: string,
   now: Date,
-): Promise<{ id: string; key: string }> {
+  wanted: readonly Scope[] = DEFAULT_SCOPES,
+): Promise<{ id: string; key: string; scopes: Scope[] }> {
+  const scopes = SCOPES.filter((scope) => scope === 'read' || wanted.includes(scope));
   const key = PREFIX + randomBytes(KEY_BYTES).toString('base64url');
   const [row] = await db
     .insert(insurerKeys)
-    .values({ name, sha256: sha256(key), createdAt: now })
+    .values({ name, scopes, sha256: sha256(key), createdAt: now })
     .returning({ id: insurerKeys.id });
-  return { id: found(row).id, key };
+  return { id: found(row).id, key, scopes };
 }
 
 export function listInsurerKeys(
   db: Db,
-): Promise<{ id: string; name: string; createdAt: Date; revokedAt: Date | null }[]> {
-  const { id, name, createdAt, revokedAt } = insurerKeys;
-  return db.select({ id, name, createdAt, revokedAt }).from(insurerKeys).orderBy(createdAt);
+): Promise<Omit<typeof insurerKeys.$inferSelect, 'sha256'>[]> {
+  const { id, name, scopes, createdAt, revokedAt } = insurerKeys;
+  return db.select({ id, name, scopes, createdAt, revokedAt }).from(insurerKeys).orderBy(createdAt);
 }
 
 /** Resolves to false when no live key has this id. */
@@ -49,7 +55,7 @@ export async function revokeInsurerKey(db: Db, id: string, now: Date): Promise<b
 
 const findLiveKey = prepared((db, key: Slots<{ sha256: string }>) =>
   db
-    .select({ id: insurerKeys.id })
+    .select({ keyId: insurerKeys.id, scopes: insurerKeys.scopes })
     .from(insurerKeys)
     .where(and(eq(insurerKeys.sha256, key.sha256), isNull(insurerKeys.revokedAt))),
 );
@@ -59,6 +65,6 @@ export function insurerAuthenticator(ctx: Context): Authenticator {
   return async (token) => {
     if (!token.startsWith(PREFIX)) return null;
     const [key] = await findLiveKey(ctx.db, { sha256: sha256(token) });
-    return key ? { kind: 'insurer', keyId: key.id } : null;
+    return key ? { kind: 'insurer', ...key } : null;
   };
 }

@@ -1,25 +1,14 @@
 import { and, desc, eq } from 'drizzle-orm';
 import * as z from 'zod/mini';
-import { DELETION_STATUSES } from '../../src/lib/contract/account';
-import { id, instant, pageOf } from '../../src/lib/contract/common';
+import { auditEntry, deletionStatus, trackedDeletion } from '../../src/lib/contract/back-office';
+import { id, pageOf } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
-import { AUDIT_ACTIONS, auditLog } from '../db/schema/audit';
+import { auditLog } from '../db/schema/audit';
 import { deletionRequests } from '../db/schema/privacy';
 import type { Api } from '../http/routes';
 import { insurerOnly } from './access';
-import { readDeletions, trackedDeletion } from './deletions';
-
-const deletionStatus = z.enum(DELETION_STATUSES, 'Use received, processing or done.');
-
-const auditEntry = z.object({
-  id,
-  at: instant,
-  keyId: id,
-  action: z.enum(AUDIT_ACTIONS),
-  subjectId: z.nullable(id),
-  detail: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
-});
+import { readDeletions } from './deletions';
 
 export function recordRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -46,7 +35,7 @@ export function recordRoutes(api: Api, ctx: Context): void {
     {
       config: insurerOnly,
       schema: {
-        summary: 'Decisions, changes of configuration and photo reads, newest first',
+        summary: 'Every write, and every read of an identity or a photo, newest first',
         querystring: z.object({ subjectId: z.optional(id), keyId: z.optional(id), ...pageQuery }),
         response: { 200: pageOf(auditEntry) },
       },

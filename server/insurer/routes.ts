@@ -1,13 +1,21 @@
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
+import { auditIdentityReads, refuseUnknownFilters, requireWriteScopes } from './guards';
 import { recordRoutes } from './record-routes';
 import { sessionLookUpRoutes } from './session-routes';
 import { settingsRoutes } from './settings-routes';
 import { vehicleReviewRoutes } from './vehicle-routes';
 
-export function insurerRoutes(api: Api, ctx: Context): void {
-  vehicleReviewRoutes(api, ctx);
-  sessionLookUpRoutes(api, ctx);
-  settingsRoutes(api, ctx);
-  recordRoutes(api, ctx);
+export function insurerRoutes(parent: Api, ctx: Context): void {
+  void parent.register((api: Api, _options, done) => {
+    requireWriteScopes(api);
+    refuseUnknownFilters(api);
+    auditIdentityReads(api, ctx);
+
+    vehicleReviewRoutes(api, ctx);
+    sessionLookUpRoutes(api, ctx);
+    settingsRoutes(api, ctx);
+    recordRoutes(api, ctx);
+    done();
+  });
 }

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { empty } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
-import { insurerOnly, keyIdOf } from './access';
+import { insurerOnly, keyIdOf, needs } from './access';
 import { configuration, configureInsurer, readConfiguration } from './configuration';
 import { configurationChanges } from './configuration-input';
 import { endpointInput, readEndpoint, removeEndpoint, setEndpoint } from './webhook-endpoint';
@@ -20,7 +20,7 @@ export function settingsRoutes(api: Api, ctx: Context): void {
   api.patch(
     '/insurer/config',
     {
-      config: insurerOnly,
+      config: needs('administer'),
       schema: {
         summary: 'Change settings or publish terms',
         body: configurationChanges,
@@ -45,7 +45,7 @@ export function settingsRoutes(api: Api, ctx: Context): void {
   api.put(
     '/insurer/webhook',
     {
-      config: insurerOnly,
+      config: needs('administer'),
       schema: {
         summary: 'Set the webhook endpoint. Only this reply shows its secret',
         body: endpointInput,
@@ -57,7 +57,10 @@ export function settingsRoutes(api: Api, ctx: Context): void {
 
   api.delete(
     '/insurer/webhook',
-    { config: insurerOnly, schema: { summary: 'Stop sending webhooks', response: { 200: empty } } },
+    {
+      config: needs('administer'),
+      schema: { summary: 'Stop sending webhooks', response: { 200: empty } },
+    },
     async (request) => {
       await removeEndpoint(ctx, keyIdOf(request));
       return {};

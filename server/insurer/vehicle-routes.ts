@@ -7,7 +7,7 @@ import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { vehicles } from '../db/schema/vehicles';
 import { idParams, type Api } from '../http/routes';
 import { found } from '../refusal';
-import { insurerOnly, keyIdOf } from './access';
+import { insurerOnly, keyIdOf, needs } from './access';
 import { decide, decisionInput } from './decision';
 import { readVehicle, readVehicles, reviewedVehicle } from './review';
 
@@ -50,7 +50,7 @@ export function vehicleReviewRoutes(api: Api, ctx: Context): void {
   api.post(
     '/insurer/vehicles/:id/decision',
     {
-      config: insurerOnly,
+      config: needs('underwrite'),
       schema: {
         summary: 'Approve a vehicle, change its rates, reject it or suspend it',
         params: idParams,

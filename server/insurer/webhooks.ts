@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
 import type { Context } from '../context';
 import { deletionRequests } from '../db/schema/privacy';
-import type { InsurerEventType } from '../jobs/catalogue';
+import type { EventType } from '../../src/lib/contract/back-office';
 import type { Handlers } from '../jobs/jobs';
 import { readDeletions } from './deletions';
 import { readVehicle } from './review';
@@ -13,11 +13,7 @@ import { readEndpoint } from './webhook-endpoint';
 const DELIVERY_TIMEOUT_MS = 15_000;
 
 /** The subject as it stands now, or undefined if it has been erased. */
-async function readSubject(
-  ctx: Context,
-  type: InsurerEventType,
-  id: string,
-): Promise<object | undefined> {
+async function readSubject(ctx: Context, type: EventType, id: string): Promise<object | undefined> {
   switch (type) {
     case 'vehicle.submitted': {
       const vehicle = await readVehicle(ctx, id);
@@ -31,6 +27,8 @@ async function readSubject(
     case 'session.failed':
     case 'charge.settled':
       return readSession(ctx, id);
+    default:
+      return undefined;
   }
 }
 

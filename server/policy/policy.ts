@@ -13,10 +13,22 @@ export function toInsurer(row: PolicyRow): Insurer {
   return {
     name: row.insurerName,
     claimsPhone: row.claimsPhone,
+    supportPhone: row.supportPhone,
+    supportEmail: row.supportEmail,
+    accidentSteps: row.accidentSteps,
+    privacyNoticeUrl: row.privacyNoticeUrl,
     currency: row.currency,
     timeZone: row.timeZone,
     threshold: toDecimal(money(row.thresholdMinor, row.currency)),
     termsVersion: row.termsVersion,
     deletionWaitDays: row.deletionWaitDays,
   };
+}
+
+/** Completes "Contact …" in a letter. */
+export function whomToContact({ supportPhone, supportEmail, claimsPhone }: PolicyRow): string {
+  const ways = [supportPhone && `on ${supportPhone}`, supportEmail && `at ${supportEmail}`];
+  const support = ways.filter(Boolean).join(' or ');
+  if (support) return `us ${support}`;
+  return claimsPhone ? `us on ${claimsPhone}` : 'us';
 }

@@ -2,11 +2,12 @@ import { eq } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { appConfig } from '../../src/lib/contract/app-config';
 import { line } from '../../src/lib/contract/fields';
-import { terms } from '../../src/lib/contract/insurer';
+import { insurer, terms } from '../../src/lib/contract/insurer';
 import type { Context } from '../context';
 import { terms as termsTable } from '../db/schema/policy';
 import type { Api } from '../http/routes';
 import { found } from '../refusal';
+import { readPolicy, toInsurer } from './policy';
 
 export function policyRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -16,6 +17,18 @@ export function policyRoutes(api: Api, ctx: Context): void {
       schema: { summary: 'What the app needs before sign-in', response: { 200: appConfig } },
     },
     () => ctx.config.app,
+  );
+
+  api.get(
+    '/help',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'The insurer’s contacts, advice after an accident and privacy notice',
+        response: { 200: insurer },
+      },
+    },
+    async () => toInsurer(await readPolicy(ctx.db)),
   );
 
   api.get(

@@ -1,16 +1,7 @@
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { AUDIT_ACTIONS } from '../../../src/lib/contract/back-office';
 import { moment, sequence } from './columns';
 import { insurerKeys } from './insurer';
-
-export const AUDIT_ACTIONS = [
-  'vehicle.approved',
-  'vehicle.rejected',
-  'vehicle.suspended',
-  'photo.read',
-  'config.changed',
-  'webhook.set',
-  'webhook.removed',
-] as const;
 
 /** What the insurer's keys did. A trigger keeps it append-only, so it outlives every erasure. */
 export const auditLog = pgTable(
@@ -23,7 +14,7 @@ export const auditLog = pgTable(
       .notNull()
       .references(() => insurerKeys.id),
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
-    /** The vehicle or the photo. */
+    /** Of what the action begins with. An identity goes by its rider's id. */
     subjectId: uuid(),
     detail: jsonb().$type<Record<string, string | number | null>>().notNull().default({}),
   },

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { SCOPES } from '../../../src/lib/contract/back-office';
 import { moment } from './columns';
 
 /** A revoked key keeps its row, because the audit log names it. */
@@ -7,6 +8,7 @@ export const insurerKeys = pgTable('insurer_keys', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
   sha256: text().notNull().unique('insurer_keys_sha256'),
+  scopes: text({ enum: SCOPES }).array().notNull(),
   createdAt: moment().notNull(),
   revokedAt: moment(),
 });

@@ -1,0 +1,63 @@
+import * as z from 'zod/mini';
+import { id, instant } from './common';
+import { line } from './fields';
+
+/** Each kind of case, and what each of its outcomes does. */
+export const CASE_OUTCOMES = {
+  doubts: {
+    dismiss: 'Restarts the count, and lifts a hold that the doubts caused.',
+    hold: 'Restarts the count, and puts or keeps the rider on hold.',
+  },
+  unconfirmed_cover: {
+    bill: 'The trip counts as cover, and is charged.',
+    waive: 'The trip is not charged.',
+  },
+  late_off: {
+    accept: 'The earlier time stands: the trip is billed again, and the difference refunded.',
+    refuse: 'The trip and its bill stay as they are.',
+  },
+  chargeback: {
+    release: 'Lifts a hold that a chargeback caused, unless another chargeback’s case is open.',
+    hold: 'Puts or keeps the rider on hold.',
+  },
+  charge_rejected: {
+    retry: 'Tries the charge again now. If it is still rejected, a new case opens.',
+    write_off: 'Credits what is left to pay.',
+  },
+} as const;
+export type CaseKind = keyof typeof CASE_OUTCOMES;
+export type CaseOutcome<Kind extends CaseKind> = keyof (typeof CASE_OUTCOMES)[Kind];
+
+export const CASE_KINDS = Object.keys(CASE_OUTCOMES) as [CaseKind, ...CaseKind[]];
+export const CASE_STATUSES = ['open', 'resolved'] as const;
+
+/** The outcome of a case whose cause went away before anyone resolved it. */
+export const LAPSED = 'lapsed';
+
+const fact = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+const evidence = z.record(z.string(), z.union([fact, z.array(z.record(z.string(), fact))]));
+export type Evidence = z.infer<typeof evidence>;
+
+export const insurerCase = z.object({
+  id,
+  kind: z.enum(CASE_KINDS),
+  userId: id,
+  sessionId: z.nullable(id),
+  openedAt: instant,
+  status: z.enum(CASE_STATUSES),
+  /** When somebody else stops waiting for an answer, such as a bank. */
+  dueAt: z.nullable(instant),
+  evidence,
+  /** Those that a case of this kind can be given. */
+  outcomes: z.array(z.string()),
+  outcome: z.nullable(z.string()),
+  note: z.nullable(z.string()),
+  resolvedAt: z.nullable(instant),
+});
+export type InsurerCase = z.infer<typeof insurerCase>;
+
+export const resolutionInput = z.object({
+  outcome: z.string('Give one of the case’s outcomes.'),
+  note: line('a note', 1000),
+});
+export type Resolution = z.output<typeof resolutionInput>;
