@@ -6,6 +6,7 @@ import type { Context } from './context';
 import { coverSweeps } from './cover/auto-off';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
+import { noticeHandlers } from './notices/work';
 import { photoSweeps } from './photos/sweeps';
 import { deletionMailHandlers } from './privacy/letters';
 import { privacyHandlers } from './privacy/revoke';
@@ -20,6 +21,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...billingHandlers(ctx),
       ...cardHandlers(ctx),
       ...mailHandlers(ctx),
+      ...noticeHandlers(ctx),
       ...webhookHandlers(ctx),
       ...privacyHandlers(ctx),
       ...deletionMailHandlers(ctx),

@@ -1,13 +1,6 @@
 import type { QueueOptions } from 'pg-boss';
+import type { EventType } from '../../src/lib/contract/back-office';
 import { retried } from './retries';
-
-export type InsurerEventType =
-  | 'vehicle.submitted'
-  | 'session.started'
-  | 'session.ended'
-  | 'session.failed'
-  | 'charge.settled'
-  | 'deletion.requested';
 
 /** Each job's data. Ids only: jobs outlive a rider's erasure, so they hold nothing personal. */
 export interface JobData {
@@ -27,26 +20,32 @@ export interface JobData {
   'address-mail': { addressChangeId: string };
   'licence-mail': { userId: string };
   'revoke-sign-in': { deletionRequestId: string };
-  /** `subjectId` is the vehicle's, the session's or the deletion request's. */
-  'insurer-webhook': { type: InsurerEventType; subjectId: string; at: string };
+  /** A job that was queued before events were listed has no `eventId`. */
+  'insurer-webhook': { eventId?: string; type: EventType; subjectId: string; at: string };
+  'notice-mail': { noticeId: string };
+  'terms-mail': { noticeId: string };
+  'terms-announcement': Record<string, never>;
 }
 export type JobName = keyof JobData;
 
 export const QUEUES: Record<JobName, QueueOptions> = {
-  'settle-charge': retried(1000),
-  'disable-card': retried(1000),
-  'finish-card-setup': retried(1000),
-  'withdraw-card-setup': retried(1000),
-  'review-card': retried(1000),
-  'card-expiry-mail': retried(1000),
+  'settle-charge': retried(),
+  'disable-card': retried(),
+  'finish-card-setup': retried(),
+  'withdraw-card-setup': retried(),
+  'review-card': retried(),
+  'card-expiry-mail': retried(),
   'rider-mail': retried(),
   'deletion-mail': retried(),
   'erasure-mail': retried(),
   'withdrawal-mail': retried(),
   'address-mail': retried(),
   'licence-mail': retried(),
-  'revoke-sign-in': retried(1000),
+  'revoke-sign-in': retried(),
   'insurer-webhook': retried(80),
+  'notice-mail': retried(),
+  'terms-mail': retried(),
+  'terms-announcement': retried(),
 };
 
 /** Queues that every trip uses, and that wait on somebody else's server. The rest have one worker. */

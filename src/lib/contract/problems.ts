@@ -5,6 +5,7 @@ import type { FieldIssue } from '../domain/field-issue';
 export const PROBLEMS = {
   bad_request: [400, 'The request could not be read.'],
   unauthorized: [401, 'Sign in again to continue.'],
+  scope_missing: [403, 'This key may not do that.'],
   not_found: [404, 'That could not be found.'],
   too_large: [413, 'That is too large to send.'],
   unsupported_media_type: [415, 'That content type is not accepted here.'],
@@ -23,7 +24,9 @@ export const PROBLEMS = {
   vehicle_limit: [409, 'You have reached the limit of vehicles. Remove one first.'],
   vehicle_not_editable: [409, 'A vehicle can be edited only while it is pending or rejected.'],
   vehicle_covered: [409, 'Switch this vehicle’s cover off first.'],
-  vehicle_changed: [409, 'The vehicle was edited after you read it. Review it again.'],
+  vehicle_changed: [409, 'The vehicle changed after you read it. Review it again.'],
+  case_resolved: [409, 'This case is already resolved, with another outcome.'],
+  rider_erased: [409, 'This rider’s account has been erased.'],
   terms_missing: [409, 'Publish the terms before approving a vehicle.'],
   terms_published: [409, 'That version of the terms is published. Give changed terms a new one.'],
 
