@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 // Before the components, whose styles build on it.
 import './ui/theme.css';
 import { App } from './App';
+import { surviveTranslation } from './lib/platform/translation';
 
 setupIonicReact({
   animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
@@ -13,4 +14,5 @@ setupIonicReact({
     (options.mode === 'ios' ? iosTransitionAnimation : mdTransitionAnimation)(outlet, options),
 });
 
+surviveTranslation();
 createRoot(document.getElementById('root') as HTMLElement).render(<App />);

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Vehicle } from '../../src/lib/contract/vehicle';
-import type { VehicleInput } from '../../src/lib/contract/vehicle-input';
+import type { NewVehicle, VehicleEdit } from '../../src/lib/contract/vehicle-input';
 import { isEditable, MAX_VEHICLES } from '../../src/lib/domain/vehicle';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -14,7 +14,7 @@ import { lockOpenAccount } from '../profile/lock-account';
 import { found, Refusal } from '../refusal';
 import { findVehicle, heldBy } from './find-vehicle';
 import { hasHistory, refuseWhileCovered, releaseRegistrationPhoto } from './history';
-import { toSubmission, withChanges } from './submission';
+import { hasSameDetails, toSubmission, withChanges, type Submission } from './submission';
 import { toVehicle } from './vehicle-view';
 
 interface OwnVehicle {
@@ -45,17 +45,28 @@ async function submit(
   return toVehicle(row, policy);
 }
 
+/** A registration photo that is stored, and is removed again unless `keep` is called. */
+interface Document {
+  digest: string;
+  /** Resolves to the vehicle's columns for it. */
+  keep: () => Promise<{ registrationPhotoId: string; registrationDigest: string }>;
+}
+
 function withDocument<Result>(
   ctx: Context,
   userId: string,
   photo: UploadedPhoto,
-  attach: (tx: Db, photoId: string) => Promise<Result>,
+  attach: (tx: Db, document: Document) => Promise<Result>,
 ): Promise<Result> {
-  return savePhotos(ctx, userId, [{ ...photo, isDocument: true }], async (tx, stored) => {
-    const result = await attach(tx, found(stored.ids[0]));
-    await stored.keep();
-    return result;
-  });
+  return savePhotos(ctx, userId, [{ ...photo, isDocument: true }], (tx, stored) =>
+    attach(tx, {
+      digest: photo.sha256,
+      async keep() {
+        await stored.keep();
+        return { registrationPhotoId: found(stored.ids[0]), registrationDigest: photo.sha256 };
+      },
+    }),
+  );
 }
 
 /** The change has been made by now, so a store that is down only leaves work for the sweep. */
@@ -64,20 +75,57 @@ const removeReleasedPhoto = (ctx: Context, userId: string): Promise<void> =>
     ctx.log.warn({ err }, 'A discarded photo was left for the sweep'),
   );
 
+async function refuseUnlessEditable(ctx: Context, tx: Db, row: VehicleRow): Promise<void> {
+  if (!isEditable(row.status)) throw new Refusal('vehicle_not_editable');
+  await refuseWhileCovered(tx, row.id, ctx.clock.now());
+}
+
+/** The columns that submit `row` again, as its next revision. */
+async function revised(tx: Db, row: VehicleRow, submission: Submission, document?: Document) {
+  if (document) await releaseRegistrationPhoto(tx, row, submission.submittedAt);
+  return {
+    ...submission,
+    ...(await document?.keep()),
+    repeatsFrame: row.repeatsFrame && row.frameKey === submission.frameKey,
+    revision: row.revision + 1,
+  };
+}
+
+/** Sent again with the same `id`, it changes nothing, or edits the vehicle if anything differs. */
 export async function addVehicle(
   ctx: Context,
   userId: string,
-  input: VehicleInput,
+  { id, ...input }: NewVehicle,
   photo: UploadedPhoto,
 ): Promise<Vehicle> {
   const policy = await readPolicy(ctx.db);
   const submission = toSubmission(input, policy, ctx.clock.now());
-  return withDocument(ctx, userId, photo, async (tx, registrationPhotoId) => {
+
+  async function repeat(tx: Db, row: VehicleRow, document: Document): Promise<Vehicle> {
+    if (row.userId !== userId || row.deletedAt) {
+      throw new Refusal('invalid_input', [{ field: 'id', message: 'This id has been used.' }]);
+    }
+    if (hasSameDetails(row, submission) && row.registrationDigest === document.digest) {
+      return toVehicle(row, policy);
+    }
+    await refuseUnlessEditable(ctx, tx, row);
+    const values = await revised(tx, row, submission, document);
+    return submit(
+      ctx,
+      tx,
+      policy,
+      tx.update(vehicles).set(values).where(eq(vehicles.id, row.id)).returning(),
+    );
+  }
+
+  return withDocument(ctx, userId, photo, async (tx, document) => {
     await lockOpenAccount(tx, userId);
+    const [earlier] = id ? await tx.select().from(vehicles).where(eq(vehicles.id, id)) : [];
+    if (earlier) return repeat(tx, earlier, document);
     if ((await tx.$count(vehicles, heldBy(userId))) >= MAX_VEHICLES) {
       throw new Refusal('vehicle_limit');
     }
-    const values = { ...submission, userId, registrationPhotoId };
+    const values = { ...submission, ...(await document.keep()), id, userId };
     return submit(ctx, tx, policy, tx.insert(vehicles).values(values).returning());
   });
 }
@@ -85,20 +133,19 @@ export async function addVehicle(
 export async function editVehicle(
   ctx: Context,
   { userId, id }: OwnVehicle,
-  changes: Partial<VehicleInput>,
+  { seenStatus, ...changes }: VehicleEdit,
   photo: UploadedPhoto | undefined,
 ): Promise<Vehicle> {
-  async function edit(tx: Db, registrationPhotoId?: string): Promise<Vehicle> {
+  async function edit(tx: Db, document?: Document): Promise<Vehicle> {
     await lockOpenAccount(tx, userId);
-    const nowMs = ctx.clock.now();
     const row = await findVehicle(tx, userId, id);
-    if (!isEditable(row.status)) throw new Refusal('vehicle_not_editable');
-    await refuseWhileCovered(tx, id, nowMs);
+    await refuseUnlessEditable(ctx, tx, row);
+    if (seenStatus === 'pending' && row.status === 'rejected')
+      throw new Refusal('vehicle_rejected');
 
     const policy = await readPolicy(tx);
-    const submission = toSubmission(withChanges(row, changes, policy), policy, nowMs);
-    if (registrationPhotoId) await releaseRegistrationPhoto(tx, row, new Date(nowMs));
-    const values = { ...submission, registrationPhotoId, revision: row.revision + 1 };
+    const submission = toSubmission(withChanges(row, changes, policy), policy, ctx.clock.now());
+    const values = await revised(tx, row, submission, document);
     const update = tx.update(vehicles).set(values).where(eq(vehicles.id, id)).returning();
     return submit(ctx, tx, policy, update);
   }
@@ -115,8 +162,10 @@ export async function deleteVehicle(ctx: Context, { userId, id }: OwnVehicle): P
     const now = new Date(ctx.clock.now());
     const row = await findVehicle(tx, userId, id);
     await refuseWhileCovered(tx, id, now.getTime());
-    await releaseRegistrationPhoto(tx, row, now);
-    if (await hasHistory(tx, id)) {
+    // A suspension is kept with its evidence, or adding the vehicle again would wipe it.
+    const suspended = row.status === 'suspended';
+    if (!suspended) await releaseRegistrationPhoto(tx, row, now);
+    if (suspended || (await hasHistory(tx, id))) {
       await tx.update(vehicles).set({ deletedAt: now }).where(eq(vehicles.id, id));
     } else {
       await tx.delete(vehicles).where(eq(vehicles.id, id));

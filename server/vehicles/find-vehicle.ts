@@ -3,7 +3,7 @@ import type { Db } from '../db/database';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
 import { found } from '../refusal';
 
-/** A rider's vehicles, without those that are deleted and kept only for their history. */
+/** A rider's vehicles, without those that are deleted and kept only for their history or suspension. */
 export function heldBy(userId: string): SQL | undefined {
   return and(eq(vehicles.userId, userId), isNull(vehicles.deletedAt));
 }

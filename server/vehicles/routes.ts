@@ -2,7 +2,7 @@ import { and } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { empty, pageOf } from '../../src/lib/contract/common';
 import { vehicle } from '../../src/lib/contract/vehicle';
-import { vehicleInput } from '../../src/lib/contract/vehicle-input';
+import { newVehicle, vehicleEdit } from '../../src/lib/contract/vehicle-input';
 import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { vehicles } from '../db/schema/vehicles';
@@ -18,7 +18,6 @@ import { findVehicle, heldBy } from './find-vehicle';
 import { toVehicle } from './vehicle-view';
 
 const PHOTO_FIELDS = ['registrationPhoto'] as const;
-const vehicleChanges = z.partial(vehicleInput);
 
 export function vehicleRoutes(api: Api, ctx: Context): void {
   const limitUploads = limitRate(ctx, UPLOADS_PER_RIDER);
@@ -28,13 +27,13 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
     {
       onRequest: limitUploads,
       schema: {
-        summary: 'Submit a vehicle for approval',
-        ...uploadSchema(vehicleInput, PHOTO_FIELDS),
+        summary: 'Submit a vehicle for approval. With an `id`, it is safe to repeat',
+        ...uploadSchema(newVehicle, PHOTO_FIELDS),
         response: { 201: vehicle },
       },
     },
     async (request, reply) => {
-      const { fields, photos } = await readUpload(request, vehicleInput, PHOTO_FIELDS);
+      const { fields, photos } = await readUpload(request, newVehicle, PHOTO_FIELDS);
       const added = await addVehicle(ctx, riderId(request), fields, photos.registrationPhoto);
       reply.code(201);
       return added;
@@ -73,7 +72,7 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
     },
   );
 
-  const editSchema = uploadSchema(vehicleChanges, PHOTO_FIELDS, 'optional');
+  const editSchema = uploadSchema(vehicleEdit, PHOTO_FIELDS, 'optional');
   api.patch(
     '/vehicles/:id',
     {
@@ -88,9 +87,9 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
     },
     async (request) => {
       const { values, photos }: UploadBody<'registrationPhoto', unknown> = request.isMultipart()
-        ? await readParts(request, Object.keys(vehicleChanges.shape), PHOTO_FIELDS)
+        ? await readParts(request, Object.keys(vehicleEdit.shape), PHOTO_FIELDS)
         : { values: request.body, photos: {} };
-      const changes = parseFields(vehicleChanges, values);
+      const changes = parseFields(vehicleEdit, values);
       if (Object.keys(changes).length === 0 && !photos.registrationPhoto) {
         refuseIssues([{ field: 'body', message: 'Send at least one change.' }]);
       }

@@ -1,15 +1,22 @@
 import type { VehicleInput } from '../../src/lib/contract/vehicle-input';
 import { money, parseDecimal, toDecimal } from '../../src/lib/domain/money';
-import { comparisonKey } from '../../src/lib/domain/text';
+import { plateKey } from '../../src/lib/domain/plate';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import { eligibilityIssues } from '../../src/lib/domain/vehicle';
 import type { PolicyRow } from '../db/schema/policy';
 import type { VehicleRow } from '../db/schema/vehicles';
 import { Refusal, refuseIssues } from '../refusal';
 
-type Submission = Omit<
+export type Submission = Omit<
   VehicleRow,
-  'id' | 'seq' | 'userId' | 'registrationPhotoId' | 'revision' | 'deletedAt'
+  | 'id'
+  | 'seq'
+  | 'userId'
+  | 'registrationPhotoId'
+  | 'registrationDigest'
+  | 'repeatsFrame'
+  | 'revision'
+  | 'deletedAt'
 >;
 
 function refuseValue({ currency, thresholdMinor }: PolicyRow): Refusal {
@@ -32,7 +39,8 @@ export function toSubmission(input: VehicleInput, policy: PolicyRow, nowMs: numb
   );
   return {
     ...details,
-    frameKey: `${comparisonKey(details.make)}/${comparisonKey(details.vin)}`,
+    plateKey: plateKey(details.plate),
+    frameKey: `${plateKey(details.make)}/${plateKey(details.vin)}`,
     declaredValueMinor: declaredValue.minor,
     declaredValueCurrency: policy.currency,
     status: 'pending',
@@ -57,4 +65,19 @@ export function withChanges(
   const { type, make, model, year, plate, vin, engineCc } = row;
   const declaredValue = toDecimal(money(row.declaredValueMinor, row.declaredValueCurrency));
   return { type, make, model, year, plate, vin, engineCc, declaredValue, ...changes };
+}
+
+const DETAILS = [
+  'type',
+  'make',
+  'model',
+  'year',
+  'plate',
+  'vin',
+  'engineCc',
+  'declaredValueMinor',
+] as const;
+
+export function hasSameDetails(row: VehicleRow, submission: Submission): boolean {
+  return DETAILS.every((detail) => row[detail] === submission[detail]);
 }

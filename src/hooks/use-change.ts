@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../lib/api/api';
+import { hasCode } from '../lib/api/api-error';
 import { useServices } from './use-services';
-
-export type Change<Input, Result = unknown> = UseMutationResult<Result, Error, Input>;
 
 /** Home, or the first part of the keys of some queries. */
 type Held = 'home' | 'profile' | 'trips';
@@ -10,24 +9,48 @@ type Held = 'home' | 'profile' | 'trips';
 interface Options<Input, Result> {
   call: (api: Api, input: Input) => Promise<Result>;
   invalidates: Held[];
+  /** Whether what has been fetched again shows the change. If so, a lost reply is a success. */
+  wasMade?: (input: Input) => boolean;
+}
+
+/** A change whose reply was lost has no result. */
+export type Change<Input, Result = unknown> = UseMutationResult<
+  Result | undefined,
+  Error,
+  Input
+> & { wasMade: (input: Input) => boolean };
+
+/** The server may or may not have acted. */
+export function isUnanswered(error: unknown): boolean {
+  return hasCode(error, 'offline', 'unavailable', 'bad_reply', 'internal');
 }
 
 /** What it invalidates is fetched again whatever the outcome: a call with no reply may have been made. */
-export function useChange<Input = void, Result = unknown>({
-  call,
-  invalidates,
-}: Options<Input, Result>): Change<Input, Result> {
+export function useChange<Input = void, Result = unknown>(
+  options: Options<Input, Result>,
+): Change<Input, Result> {
   const { api, cover } = useServices();
   const queries = useQueryClient();
   const fetchAgain = () =>
     Promise.all(
-      invalidates.map((held) =>
+      options.invalidates.map((held) =>
         held === 'home' ? cover.refresh() : queries.invalidateQueries({ queryKey: [held] }),
       ),
     );
-  return useMutation({
-    mutationFn: (input: Input) => call(api, input),
-    onSuccess: fetchAgain,
-    onError: () => void fetchAgain(),
-  });
+  // While the server is out of reach, what the phone holds proves nothing.
+  const wasMade = (input: Input) => !cover.getState().failure && Boolean(options.wasMade?.(input));
+
+  async function change(input: Input): Promise<Result | undefined> {
+    try {
+      const result = await options.call(api, input);
+      await fetchAgain();
+      return result;
+    } catch (error) {
+      const fetched = fetchAgain();
+      if (!options.wasMade || !isUnanswered(error)) throw error;
+      await fetched;
+      if (!wasMade(input)) throw error;
+    }
+  }
+  return { ...useMutation({ mutationFn: change }), wasMade };
 }

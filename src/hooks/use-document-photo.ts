@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { takeNativePhoto, type Shot } from '../lib/platform/camera';
 import { isNative } from '../lib/platform/host';
 import { preparePhoto, UNREADABLE } from '../lib/platform/prepare-photo';
@@ -9,6 +9,8 @@ export interface DocumentPhoto {
   choose: (file: Blob) => void;
   /** Null on the web, where the file chooser offers the camera itself. */
   take: (() => void) | null;
+  /** Resolves once no photo is being prepared: to false if the one waited for came to nothing. */
+  ready: () => Promise<boolean>;
 }
 
 function problemWith(shot: Shot): string | null {
@@ -21,19 +23,28 @@ function problemWith(shot: Shot): string | null {
 export function useDocumentPhoto(onPhoto: (jpeg: Blob) => void): DocumentPhoto {
   const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);
+  /** The photo chosen last. An earlier, larger one may be prepared after it, and is dropped. */
+  const latest = useRef<Promise<boolean>>(null);
 
-  async function accept(pending: Promise<Shot>): Promise<void> {
+  function accept(pending: Promise<Shot>): void {
     setPreparing(true);
-    const shot = await pending;
-    setPreparing(false);
-    setProblem(problemWith(shot));
-    if (shot.kind === 'photo') onPhoto(shot.jpeg);
+    setProblem(null);
+    const accepted: Promise<boolean> = pending.then((shot) => {
+      if (latest.current !== accepted) return latest.current ?? true;
+      latest.current = null;
+      setPreparing(false);
+      setProblem(problemWith(shot));
+      if (shot.kind === 'photo') onPhoto(shot.jpeg);
+      return shot.kind === 'photo';
+    });
+    latest.current = accepted;
   }
 
   return {
     preparing,
     problem,
-    choose: (file) => void accept(preparePhoto(file, 'document')),
-    take: isNative ? () => void accept(takeNativePhoto('document')) : null,
+    choose: (file) => accept(preparePhoto(file, 'document')),
+    take: isNative ? () => accept(takeNativePhoto('document')) : null,
+    ready: async () => latest.current ?? true,
   };
 }

@@ -5,7 +5,11 @@ import { VehicleDrawing } from './VehicleDrawing';
 import styles from './VehicleHeading.module.css';
 
 export function Plate({ children }: { children: string }): ReactNode {
-  return <bdi className={styles.plate}>{children}</bdi>;
+  return (
+    <bdi className={styles.plate} translate="no">
+      {children}
+    </bdi>
+  );
 }
 
 interface Props {

@@ -56,3 +56,39 @@ export async function hold(page: Page, stage: 'Request' | 'Response', path: stri
   });
   return { reached, release: async () => void (await devtools.send('Fetch.disable')) };
 }
+
+/** The server acts on matching calls, and their replies never arrive. Resolves to what stops that. */
+export async function loseReplies(page: Page, path: string): Promise<() => Promise<unknown>> {
+  const devtools = await page.context().newCDPSession(page);
+  devtools.on('Fetch.requestPaused', ({ requestId }) => {
+    const lost = devtools.send('Fetch.failRequest', { requestId, errorReason: 'ConnectionReset' });
+    // The page may have closed meanwhile.
+    lost.catch(() => undefined);
+  });
+  await devtools.send('Fetch.enable', {
+    patterns: [{ urlPattern: `*/api/v1${path}`, requestStage: 'Response' }],
+  });
+  return () => devtools.send('Fetch.disable');
+}
+
+/** Does to the page what a browser's translator does, now and to all text that appears later. */
+export function translate(page: Page, how: 'replacing' | 'inserting' = 'replacing') {
+  return page.evaluate(`{
+    const swap = () => {
+      const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+      const texts = [];
+      while (walker.nextNode()) texts.push(walker.currentNode);
+      for (const text of texts) {
+        const parent = text.parentElement;
+        if (!text.data.trim() || parent.closest('font, style, script, option')) continue;
+        const font = document.createElement('font');
+        font.append(document.createElement('font'));
+        font.firstChild.append(text.data);
+        if (${how === 'replacing'}) parent.replaceChild(font, text);
+        else parent.removeChild(parent.insertBefore(font, text).nextSibling);
+      }
+    };
+    swap();
+    new MutationObserver(swap).observe(document.body, { childList: true, subtree: true });
+  }`);
+}

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { VEHICLE_STATUSES, VEHICLE_TYPES } from '../../../src/lib/domain/vehicle';
 import { minorUnits, moment, sequence } from './columns';
 import { users } from './riders';
@@ -17,13 +17,19 @@ export const vehicles = pgTable(
     model: text().notNull(),
     year: integer().notNull(),
     plate: text().notNull(),
+    /** As `plateKey` writes it. */
+    plateKey: text().notNull().default(''),
     vin: text().notNull(),
-    /** The make and frame number as `comparisonKey` writes them. */
+    /** The make and frame number as `plateKey` writes them. */
     frameKey: text().notNull(),
+    /** A rider's second vehicle with this key, accepted when look-alike letters still differed. */
+    repeatsFrame: boolean().notNull().default(false),
     engineCc: integer().notNull(),
     declaredValueMinor: minorUnits().notNull(),
     declaredValueCurrency: text().notNull(),
     registrationPhotoId: uuid().notNull(),
+    /** Of the photo as it was sent, by which a repeated request is known. */
+    registrationDigest: text(),
     status: text({ enum: VEHICLE_STATUSES }).notNull(),
     rejectionReason: text(),
     hourlyRateMinor: minorUnits(),
@@ -36,7 +42,9 @@ export const vehicles = pgTable(
   (table) => [
     uniqueIndex('vehicles_frame_per_rider')
       .on(table.frameKey, table.userId)
-      .where(sql`${table.deletedAt} is null`),
+      .where(sql`${table.deletedAt} is null and not ${table.repeatsFrame}`),
+    index('vehicles_frame').on(table.frameKey),
+    index('vehicles_plate').on(table.plateKey, table.seq),
     index('vehicles_suspended_frames')
       .on(table.frameKey)
       .where(sql`${table.status} = 'suspended'`),

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { VEHICLE_TYPES } from '../domain/vehicle';
-import { decimal } from './common';
+import { VEHICLE_STATUSES, VEHICLE_TYPES } from '../domain/vehicle';
+import { decimal, id } from './common';
 import { identifier, line, wholeNumber } from './fields';
 
 /** The shape of a vehicle. The rules that depend on the insurer are `eligibilityIssues`. */
@@ -16,3 +16,13 @@ export const vehicleInput = z.object({
   declaredValue: z.pipe(z.string('Enter the declared value.').check(z.trim()), decimal),
 });
 export type VehicleInput = z.output<typeof vehicleInput>;
+
+/** With an `id` of the caller's making, sending it again cannot add the vehicle twice. */
+export const newVehicle = z.extend(vehicleInput, { id: z.optional(id) });
+export type NewVehicle = z.output<typeof newVehicle>;
+
+export const vehicleEdit = z.extend(z.partial(vehicleInput), {
+  /** The status that the rider saw. An edit then cannot wipe a rejection that they have not read. */
+  seenStatus: z.optional(z.enum(VEHICLE_STATUSES)),
+});
+export type VehicleEdit = z.output<typeof vehicleEdit>;

@@ -24,7 +24,7 @@ export const vehicle = z.object({
   currency: currencyCode,
   /** Null unless the vehicle is approved. */
   termsVersion: z.nullable(z.string()),
-  /** Rises with each edit. */
+  /** Rises with each edit and each decision. */
   revision: z.int(),
 });
 export type Vehicle = z.infer<typeof vehicle>;

@@ -10,10 +10,10 @@ const context = {
   insurer: { currency: 'USD', threshold: '15000.00' },
   today,
   locale: 'en-US',
-  hasPhoto: true,
+  vehicle: null,
 };
 const bike = {
-  ...vehicleValues(null, context),
+  ...vehicleValues(context),
   make: 'Ducati',
   model: 'Monster',
   year: '2020',
@@ -21,6 +21,7 @@ const bike = {
   plate: 'AB 12',
   vin: 'ZDM1',
   declaredValue: '15,000.01',
+  registrationPhoto: new Blob(),
 };
 const messagesFor = (reading, field) =>
   reading.issues.filter((issue) => issue.field === field).map(({ message }) => message);
@@ -31,6 +32,17 @@ describe('the profile form', () => {
     expect(messagesFor(reading, 'birthDate')).toEqual(['You must be 18 or older.']);
   });
 
+  it('judges and sends only what was changed', () => {
+    const values = {
+      ...profileValues(null),
+      licenceExpiry: '2020-01-01',
+      phone: '+44 7700 900123',
+    };
+    expect(readProfile(values, today, ['phone'])).toEqual({
+      input: { kind: 'changes', details: { phone: '+447700900123' } },
+    });
+  });
+
   it('asks for a missing date rather than judging it', () => {
     const reading = readProfile(profileValues(null), today);
     expect(messagesFor(reading, 'licenceExpiry')).toEqual(['Enter a real date.']);
@@ -39,11 +51,11 @@ describe('the profile form', () => {
 
 describe('the vehicle form', () => {
   it('sends the declared value as the API writes it', () => {
-    expect(readVehicle(bike, context).input).toMatchObject({ declaredValue: '15000.01' });
+    expect(readVehicle(bike, context).input.details).toMatchObject({ declaredValue: '15000.01' });
   });
 
   it('gives the classic rule while other fields are still empty', () => {
-    const car = { ...vehicleValues(null, context), type: 'classic_car', year: '2017' };
+    const car = { ...vehicleValues(context), type: 'classic_car', year: '2017' };
     expect(messagesFor(readVehicle(car, context), 'year')[0]).toContain('at least 30 years old');
   });
 
@@ -55,7 +67,7 @@ describe('the vehicle form', () => {
   });
 
   it('needs a photo for a new vehicle', () => {
-    const { issues } = readVehicle(bike, { ...context, hasPhoto: false });
+    const { issues } = readVehicle({ ...bike, registrationPhoto: null }, context);
     expect(issues.map(({ field }) => field)).toEqual(['registrationPhoto']);
   });
 

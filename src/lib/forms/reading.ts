@@ -19,3 +19,15 @@ export function reading<Input>(
     issues: all.filter(({ field }, at) => all.findIndex((issue) => issue.field === field) === at),
   };
 }
+
+export function pick<Whole extends object>(whole: Whole, keys: PropertyKey[]): Partial<Whole> {
+  return Object.fromEntries(
+    Object.entries(whole).filter(([key]) => keys.includes(key)),
+  ) as Partial<Whole>;
+}
+
+/** Whether `held` has each of these values. */
+export function hasAll(held: object | null | undefined, details: object): boolean {
+  const entries = new Map(Object.entries(held ?? {}));
+  return Object.entries(details).every(([key, value]) => entries.get(key) === value);
+}

@@ -5,21 +5,24 @@ import { formatMoney, fromDecimal, money, toDecimal, type Money } from '../domai
 import type { CalendarDate } from '../domain/time';
 import { readTypedAmount } from '../domain/typed-amount';
 import { eligibilityIssues, type VehicleType } from '../domain/vehicle';
-import { reading, type Reading } from './reading';
+import { hasAll, pick, reading, type Reading } from './reading';
 
 export type VehicleValues = Record<Exclude<keyof VehicleInput, 'type'>, string> & {
   type: VehicleType;
   registrationPhoto: Blob | null;
 };
 
-export type VehicleSubmission = VehicleInput & { registrationPhoto: Blob | null };
+type Details = VehicleInput & { registrationPhoto: Blob };
+
+export type VehicleSubmission =
+  { kind: 'add'; details: Details } | { kind: 'edit'; details: Partial<Details>; before: Vehicle };
 
 export interface VehicleFormContext {
   insurer: Insurer;
   today: CalendarDate;
   locale: string;
-  /** An edit may keep the photo that the vehicle already has. */
-  hasPhoto: boolean;
+  /** The one being edited. */
+  vehicle: Vehicle | null;
 }
 
 /** An amount as text that `readTypedAmount` can read in only one way. */
@@ -31,10 +34,11 @@ export function typedForm(amount: Money, locale: string): string {
   }).format(toDecimal(amount) as `${number}`);
 }
 
-export function vehicleValues(
-  vehicle: Vehicle | null,
-  { insurer: { currency }, locale }: VehicleFormContext,
-): VehicleValues {
+export function vehicleValues({
+  vehicle,
+  insurer: { currency },
+  locale,
+}: VehicleFormContext): VehicleValues {
   return {
     type: vehicle?.type ?? 'motorcycle',
     make: vehicle?.make ?? '',
@@ -52,10 +56,12 @@ export function vehicleValues(
   };
 }
 
+/** An edit holds only what was `changed`. A rejected vehicle may be submitted again as it is. */
 export function readVehicle(
   values: VehicleValues,
-  { insurer: { currency, threshold }, today, locale, hasPhoto }: VehicleFormContext,
-): Reading<VehicleSubmission> {
+  { insurer: { currency, threshold }, today, locale, vehicle }: VehicleFormContext,
+  changed: string[],
+): Reading<VehicleSubmission | null> {
   const typed = readTypedAmount(values.declaredValue, currency, locale);
   const declaredValue = typed.kind === 'amount' ? typed.amount : money(0, currency);
   const engineCc = vehicleInput.shape.engineCc.safeParse(values.engineCc).data;
@@ -78,7 +84,7 @@ export function readVehicle(
         : `Enter the declared value in ${currency}, such as 18500.`;
     issues.push({ field: 'declaredValue', message });
   }
-  if (!hasPhoto && !values.registrationPhoto) {
+  if (!vehicle && !values.registrationPhoto) {
     issues.push({
       field: 'registrationPhoto',
       message: 'Add a photo of the registration document.',
@@ -89,7 +95,24 @@ export function readVehicle(
     vehicleInput.safeParse({ ...values, declaredValue: toDecimal(declaredValue) }),
     issues,
   );
-  return 'input' in read
-    ? { input: { ...read.input, registrationPhoto: values.registrationPhoto } }
-    : read;
+  if (!('input' in read)) return read;
+  const { registrationPhoto } = values;
+  if (!vehicle) {
+    return {
+      input: registrationPhoto && { kind: 'add', details: { ...read.input, registrationPhoto } },
+    };
+  }
+  if (changed.length === 0 && vehicle.status === 'pending') return { input: null };
+  const details = { ...pick(read.input, changed), ...(registrationPhoto && { registrationPhoto }) };
+  return { input: { kind: 'edit', details, before: vehicle } };
+}
+
+/** Whether the vehicle, as the server now has it, is what this submission would have made it. */
+export function showsSubmission(held: Vehicle | undefined, submission: VehicleSubmission): boolean {
+  const { registrationPhoto, ...fields } = submission.details;
+  if (!held || !hasAll(held, fields)) return false;
+  if (submission.kind === 'add') return true;
+  const { revision, registrationPhotoUrl } = submission.before;
+  const hasPhoto = !registrationPhoto || held.registrationPhotoUrl !== registrationPhotoUrl;
+  return hasPhoto && held.revision > revision;
 }

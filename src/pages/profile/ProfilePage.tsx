@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useProfileForm } from '../../hooks/use-profile-form';
 import { useProfile } from '../../hooks/use-queries';
@@ -10,6 +11,7 @@ import { LoadFailure } from '../../ui/LoadFailure';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
 import { Lead } from '../../ui/Text';
+import { DeletionNotice } from '../shared/DeletionNotice';
 import { FormScreen } from '../shared/FormScreen';
 import { ProfileForm } from './ProfileForm';
 
@@ -21,13 +23,12 @@ export function ProfileStep({ onSkip }: { onSkip: () => void }): ReactNode {
   return (
     <Screen title="Profile setup" action={<Button onClick={onSkip}>Later</Button>}>
       <Lead>Step 1 of 2. The insurer needs to know who it is covering.</Lead>
-      <ProfileForm kept={kept} submitLabel="Save and continue" />
+      <ProfileForm kept={kept} saved={null} submitLabel="Save and continue" />
     </Screen>
   );
 }
 
 function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
-  const { back } = useNavigation();
   const { finish } = useVisit();
   const toast = useToast();
   const kept = useProfileForm(profile, () => {
@@ -35,13 +36,8 @@ function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
     finish();
   });
   return (
-    <FormScreen
-      title={TITLE}
-      dirty={kept.form.formState.isDirty}
-      onDiscard={kept.discard}
-      onBack={back}
-    >
-      <ProfileForm kept={kept} submitLabel="Save" />
+    <FormScreen title={TITLE} stage={kept.stage}>
+      <ProfileForm kept={kept} saved={profile} submitLabel="Save" />
     </FormScreen>
   );
 }
@@ -49,10 +45,13 @@ function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
 export function ProfilePage(): ReactNode {
   const { back } = useNavigation();
   const { data, error, refetch } = useProfile();
-  if (data !== undefined) return <EditProfile profile={data} />;
+  const { deletionRequest } = useHome();
+  if (data !== undefined && !deletionRequest) return <EditProfile profile={data} />;
   return (
     <Screen title={TITLE} onBack={back}>
-      {error ? (
+      {deletionRequest ? (
+        <DeletionNotice request={deletionRequest} />
+      ) : error ? (
         <LoadFailure what="Your profile" error={error} onRetry={refetch} />
       ) : (
         <Loading>Loading your profile…</Loading>

@@ -1,38 +1,64 @@
 import { useState, type ReactNode } from 'react';
 import { useBackButton } from '../../hooks/use-back-button';
+import type { FormStage, KeptForm } from '../../hooks/use-kept-form';
+import { useNavigation } from '../../hooks/use-navigation';
 import { useVisit } from '../../hooks/use-visit';
 import { Confirm } from '../../ui/Confirm';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+
+const QUESTIONS = {
+  edited: {
+    title: 'Discard your changes?',
+    message: 'What you have typed has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
+  sending: {
+    title: 'Leave while this is being sent?',
+    message: 'Sending cannot be taken back. It goes on, and you will be told how it ends.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Wait',
+  },
+  unanswered: {
+    title: 'Leave without trying again?',
+    message: 'No answer came, so what you sent may have been saved. Anything else is discarded.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Keep editing',
+  },
+};
 
 interface Props {
   title: string;
-  dirty: boolean;
-  onDiscard: () => void;
-  onBack: () => void;
+  stage: FormStage;
   children: ReactNode;
 }
 
 /** A screen that asks before Back throws typed text away. */
-export function FormScreen({ title, dirty, onDiscard, onBack, children }: Props): ReactNode {
-  const [asking, setAsking] = useState(false);
-  const leave = dirty ? () => setAsking(true) : onBack;
-  useBackButton('screen', useVisit().showing ? leave : null);
+export function FormScreen({ title, stage, children }: Props): ReactNode {
+  const { back } = useNavigation();
+  const { showing } = useVisit();
+  // A question is about one stage, and goes with it.
+  const [askedAt, setAskedAt] = useState<keyof typeof QUESTIONS | null>(null);
+  if (askedAt && (askedAt !== stage || !showing)) setAskedAt(null);
+  const leave = stage === 'clean' ? back : () => setAskedAt(stage);
+  useBackButton('screen', showing ? leave : null);
   return (
     <Screen title={title} onBack={leave}>
       {children}
-      {asking && (
-        <Confirm
-          title="Discard your changes?"
-          message="What you have typed has not been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={() => {
-            onDiscard();
-            onBack();
-          }}
-          onClose={() => setAsking(false)}
-        />
+      {askedAt && (
+        <Confirm {...QUESTIONS[askedAt]} onConfirm={back} onClose={() => setAskedAt(null)} />
       )}
     </Screen>
+  );
+}
+
+export function SaveFailure({ failure }: Pick<KeptForm<never, never>, 'failure'>): ReactNode {
+  return (
+    failure && (
+      <Notice tone="problem" title={failure.title}>
+        {failure.advice}
+      </Notice>
+    )
   );
 }

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 
 interface Props {
-  form: UseFormReturn<VehicleValues, unknown, VehicleSubmission>;
+  form: UseFormReturn<VehicleValues, unknown, VehicleSubmission | null>;
   currency: string;
   locale: string;
 }
@@ -21,7 +21,6 @@ export function DeclaredValueField({ form, currency, locale }: Props): ReactNode
   const { field, fieldState } = useController({
     control: form.control,
     name: 'declaredValue',
-    rules: { deps: ['engineCc'] },
   });
   const typed = readTypedAmount(field.value, currency, locale);
   return (

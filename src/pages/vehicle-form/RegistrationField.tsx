@@ -1,7 +1,7 @@
 import { Camera, ImageUp } from 'lucide-react';
 import { useId, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useDocumentPhoto } from '../../hooks/use-document-photo';
+import type { DocumentPhoto as PhotoChoice } from '../../hooks/use-document-photo';
 import type { VehicleSubmission, VehicleValues } from '../../lib/forms/vehicle-form';
 import { FieldError } from '../../ui/Field';
 import { ActionRow, Group } from '../../ui/Group';
@@ -10,16 +10,16 @@ import { DocumentPhoto, StoredDocument } from '../shared/StoredDocument';
 import styles from './VehicleForm.module.css';
 
 interface Props {
-  control: Control<VehicleValues, unknown, VehicleSubmission>;
+  control: Control<VehicleValues, unknown, VehicleSubmission | null>;
+  photo: PhotoChoice;
   storedUrl?: string;
 }
 
-export function RegistrationField({ control, storedUrl }: Props): ReactNode {
+export function RegistrationField({ control, photo, storedUrl }: Props): ReactNode {
   const {
-    field: { ref, value, onChange },
+    field: { ref, value },
     fieldState,
   } = useController({ control, name: 'registrationPhoto' });
-  const photo = useDocumentPhoto(onChange);
   const errorId = useId();
   const error = photo.problem ?? fieldState.error?.message;
 

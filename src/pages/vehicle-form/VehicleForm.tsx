@@ -1,55 +1,64 @@
-import type { ReactNode } from 'react';
-import { useSaveVehicle } from '../../hooks/use-changes';
+import { useState, type ReactNode } from 'react';
 import { useHome, useToday } from '../../hooks/use-cover';
+import { useDocumentPhoto } from '../../hooks/use-document-photo';
 import { useKeptForm } from '../../hooks/use-kept-form';
-import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
+import { useSubmitVehicle } from '../../hooks/use-vehicle-changes';
 import { useVisit } from '../../hooks/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
+import { problemText } from '../../lib/display/words';
 import { readVehicle, vehicleValues, type VehicleValues } from '../../lib/forms/vehicle-form';
 import { Button } from '../../ui/Button';
 import { Field, Form } from '../../ui/Field';
 import { Group } from '../../ui/Group';
-import { Notice } from '../../ui/Notice';
-import { FormScreen } from '../shared/FormScreen';
+import { FormScreen, SaveFailure } from '../shared/FormScreen';
 import { IDENTIFIER_KEYBOARD, NAME_KEYBOARD } from '../shared/keyboards';
 import { DeclaredValueField } from './DeclaredValueField';
 import { RegistrationField } from './RegistrationField';
+import { Rejection } from './Rejection';
 import { TypeField } from './TypeField';
 
-export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactNode {
+interface Props {
+  title: string;
+  id: string;
+  /** Null for a new one. */
+  vehicle: Vehicle | null;
+}
+
+export function VehicleForm({ title, id, vehicle }: Props): ReactNode {
   const { insurer } = useHome();
-  const { back } = useNavigation();
   const { finish } = useVisit();
   const toast = useToast();
   const locale = navigator.language;
-  const context = { insurer, today: useToday(), locale, hasPhoto: vehicle !== null };
-  const { form, submit, discard, failure } = useKeptForm({
-    initial: vehicleValues(vehicle, context),
-    read: (values) => readVehicle(values, context),
-    save: useSaveVehicle(vehicle?.id).mutateAsync,
+  const context = { insurer, today: useToday(), locale, vehicle };
+  const { form, submit, stage, failure } = useKeptForm({
+    saved: vehicleValues(context),
+    read: (values, changed) => readVehicle(values, context, changed),
+    save: useSubmitVehicle(id),
     onSaved() {
       toast('Submitted for approval');
       finish();
     },
+    subject: 'Your vehicle',
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  // Eligibility hangs on several fields, so a change to one can answer another's error.
-  const rechecked = { deps: ['year', 'engineCc'] satisfies (keyof VehicleValues)[] };
+  const { errors, isSubmitted } = form.formState;
+  const photo = useDocumentPhoto((jpeg) =>
+    form.setValue('registrationPhoto', jpeg, { shouldDirty: true, shouldValidate: isSubmitted }),
+  );
+  const reason = vehicle?.status === 'rejected' ? vehicle.rejectionReason : null;
+  const [reasonAtOpening] = useState(reason);
   const field = (name: keyof VehicleValues) => ({
     ...form.register(name),
     error: errors[name]?.message,
   });
 
   return (
-    <FormScreen
-      title={vehicle ? 'Edit vehicle' : 'Add vehicle'}
-      dirty={isDirty}
-      onDiscard={discard}
-      onBack={back}
-    >
-      <Form onSubmit={submit}>
-        <TypeField {...form.register('type', rechecked)} />
+    <FormScreen title={title} stage={stage === 'clean' && photo.preparing ? 'edited' : stage}>
+      {reason && reason === reasonAtOpening && (
+        <Rejection title={problemText('vehicle_rejected')} reason={reason} />
+      )}
+      <Form onSubmit={(event) => submit(event, photo.ready())}>
+        <TypeField {...form.register('type')} />
         <Group>
           <Field label="Make" {...NAME_KEYBOARD} autoComplete="off" {...field('make')} />
           <Field label="Model" {...NAME_KEYBOARD} autoComplete="off" {...field('model')} />
@@ -67,9 +76,16 @@ export function VehicleForm({ vehicle }: { vehicle: Vehicle | null }): ReactNode
           <Field label="Plate" {...IDENTIFIER_KEYBOARD} {...field('plate')} />
           <Field label="VIN or frame number" {...IDENTIFIER_KEYBOARD} {...field('vin')} />
         </Group>
-        <RegistrationField control={form.control} storedUrl={vehicle?.registrationPhotoUrl} />
-        {failure && <Notice tone="problem" title={failure} />}
-        <Button look="filled" type="submit" busy={isSubmitting}>
+        <RegistrationField
+          control={form.control}
+          photo={photo}
+          storedUrl={vehicle?.registrationPhotoUrl}
+        />
+        {reason && reason !== reasonAtOpening && (
+          <Rejection title="Rejected while this form was open" reason={reason} />
+        )}
+        <SaveFailure failure={failure} />
+        <Button look="filled" type="submit" busy={stage === 'sending'}>
           Submit for approval
         </Button>
       </Form>

@@ -1,22 +1,50 @@
-import type { ReactNode } from 'react';
-import { useVehicle } from '../../hooks/use-cover';
+import { useState, type ReactNode } from 'react';
+import { useHome, useVehicle } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { problemText } from '../../lib/display/words';
-import { isEditable } from '../../lib/domain/vehicle';
+import { isEditable, MAX_VEHICLES } from '../../lib/domain/vehicle';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { DeletionNotice } from '../shared/DeletionNotice';
 import { VehicleGone } from '../shared/VehicleGone';
 import { VehicleForm } from './VehicleForm';
 
-/** Adds a vehicle when `id` is empty. */
+/** Adds a vehicle when `id` is empty. A form that could not be saved gives way to the reason. */
 export function VehicleFormPage({ id }: { id: string }): ReactNode {
-  const vehicle = useVehicle(id);
+  const { vehicles, activeSessions, deletionRequest } = useHome();
   const { back } = useNavigation();
-  return id && !(vehicle && isEditable(vehicle.status)) ? (
-    <Screen title="Edit vehicle" onBack={back}>
-      {vehicle ? <Notice title={problemText('vehicle_not_editable')} /> : <VehicleGone />}
+  const vehicle = useVehicle(id);
+  const [newId] = useState(() => crypto.randomUUID());
+  const [openedAs] = useState(vehicle?.status);
+
+  function obstacle(): ReactNode {
+    if (deletionRequest) return <DeletionNotice request={deletionRequest} />;
+    if (!id) {
+      const others = vehicles.filter((held) => held.id !== newId);
+      return others.length >= MAX_VEHICLES && <Notice title={problemText('vehicle_limit')} />;
+    }
+    if (!vehicle) return <VehicleGone />;
+    if (!isEditable(vehicle.status)) {
+      return openedAs && isEditable(openedAs) ? (
+        <Notice tone="problem" title={`The insurer has ${vehicle.status} this vehicle`}>
+          That happened while this form was open, and it can no longer be edited. Go back to see the
+          details that stand.
+        </Notice>
+      ) : (
+        <Notice title={problemText('vehicle_not_editable')} />
+      );
+    }
+    const covered = activeSessions.some(({ vehicleId }) => vehicleId === id);
+    return covered && <Notice title={problemText('vehicle_covered')} />;
+  }
+
+  const title = id ? 'Edit vehicle' : 'Add vehicle';
+  const reason = obstacle();
+  return reason ? (
+    <Screen title={title} onBack={back}>
+      {reason}
     </Screen>
   ) : (
-    <VehicleForm vehicle={vehicle ?? null} />
+    <VehicleForm title={title} id={id || newId} vehicle={vehicle ?? null} />
   );
 }

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useDeleteVehicle } from '../../hooks/use-changes';
 import { useHome, useVehicle } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
+import { useDeleteVehicle } from '../../hooks/use-vehicle-changes';
+import { useVisit } from '../../hooks/use-visit';
+import { hasCode } from '../../lib/api/api-error';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import {
   formatAmount,
@@ -11,7 +13,6 @@ import {
   vehicleName,
 } from '../../lib/display/words';
 import { isEditable } from '../../lib/domain/vehicle';
-import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Fact, Group } from '../../ui/Group';
@@ -19,9 +20,9 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Note, Stack } from '../../ui/Text';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { VEHICLE_BADGES } from '../shared/badges';
 import { StaleNotice } from '../shared/StaleNotice';
 import { StoredDocument } from '../shared/StoredDocument';
+import { VehicleBadges } from '../shared/VehicleBadges';
 import { VehicleGone } from '../shared/VehicleGone';
 import { RecentTrips } from './RecentTrips';
 
@@ -50,7 +51,7 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactNode {
         name={vehicleName(vehicle)}
         plate={vehicle.plate}
       >
-        <Badge {...VEHICLE_BADGES[vehicle.status]} />
+        <VehicleBadges vehicle={vehicle} />
       </VehicleHeading>
       <Decision vehicle={vehicle} />
       {hourlyRate && dailyCap && (
@@ -78,18 +79,24 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactNode {
 
 export function VehiclePage({ id }: { id: string }): ReactNode {
   const vehicle = useVehicle(id);
-  const covered = useHome().activeSessions.some(({ vehicleId }) => vehicleId === id);
+  const { activeSessions, deletionRequest } = useHome();
+  const covered = activeSessions.some(({ vehicleId }) => vehicleId === id);
   const { open, back } = useNavigation();
   const toast = useToast();
-  const removal = useDeleteVehicle();
+  const removal = useDeleteVehicle(id);
   const [asking, setAsking] = useState(false);
+  const { showing, finish } = useVisit({ onReturn: () => removal.isError && removal.reset() });
+  if (asking && !(showing && vehicle)) setAsking(false);
 
   function onDeleted(): void {
     toast('Vehicle deleted');
-    back();
+    finish();
   }
 
-  const canEdit = vehicle && isEditable(vehicle.status) && !covered;
+  /** The notice is at the foot of a page that the rider may have left. */
+  const onFailed = ({ message }: Error) => toast(message);
+
+  const canEdit = vehicle && isEditable(vehicle.status) && !covered && !deletionRequest;
   return (
     <Screen
       title="Vehicle"
@@ -101,15 +108,20 @@ export function VehiclePage({ id }: { id: string }): ReactNode {
         <>
           <Details vehicle={vehicle} />
           <Stack>
-            {removal.error && <Notice tone="problem" title={removal.error.message} />}
+            {removal.error && !hasCode(removal.error, 'vehicle_covered') && (
+              <Notice tone="problem" title="Deleting it could not be confirmed">
+                {removal.error.message}
+              </Notice>
+            )}
             <Button
               look="destructive"
-              disabled={covered}
+              disabled={covered || deletionRequest !== null}
               busy={removal.isPending}
               onClick={() => setAsking(true)}
             >
               Delete vehicle
             </Button>
+            {deletionRequest && <Note centred>{problemText('deletion_requested')}</Note>}
             {covered && <Note centred>{problemText('vehicle_covered')}</Note>}
           </Stack>
         </>
@@ -121,7 +133,7 @@ export function VehiclePage({ id }: { id: string }): ReactNode {
           title="Delete this vehicle?"
           message="Its trips stay in History. To cover it again, you would add it and wait for approval."
           confirmLabel="Delete"
-          onConfirm={() => removal.mutate(id, { onSuccess: onDeleted })}
+          onConfirm={() => void removal.mutateAsync().then(onDeleted, onFailed)}
           onClose={() => setAsking(false)}
         />
       )}

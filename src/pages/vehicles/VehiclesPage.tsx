@@ -1,24 +1,35 @@
 import { Plus } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { vehicleName } from '../../lib/display/words';
-import { Badge } from '../../ui/Badge';
+import { useVisit } from '../../hooks/use-visit';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Group, LinkRow } from '../../ui/Group';
 import { Refresher } from '../../ui/Refresher';
 import { Screen } from '../../ui/Screen';
-import { VehicleHeading } from '../../ui/VehicleHeading';
-import { VEHICLE_BADGES } from '../shared/badges';
 import { DeletionNotice } from '../shared/DeletionNotice';
 import { StaleNotice } from '../shared/StaleNotice';
+import { VehicleList } from './VehicleList';
 
 export function VehiclesPage(): ReactNode {
   const { cover } = useServices();
   const { vehicles, deletionRequest } = useHome();
   const { open } = useNavigation();
+  // A new vehicle comes first, so the search is cleared for it and the list goes to its top.
+  const [[count, additions], setSeen] = useState([vehicles.length, 0] as [number, number]);
+  if (count !== vehicles.length) {
+    setSeen([vehicles.length, additions + Number(vehicles.length > count)]);
+  }
+  const content = useRef<HTMLIonContentElement>(null);
+  const scrolledFor = useRef(0);
+  const { showing } = useVisit();
+  useEffect(() => {
+    if (!showing || scrolledFor.current === additions) return;
+    scrolledFor.current = additions;
+    void content.current?.scrollToTop();
+  }, [showing, additions]);
+
   const add = (look: 'filled' | 'plain'): ReactNode =>
     !deletionRequest && (
       <Button look={look} icon={Plus} onClick={() => open('add-vehicle')}>
@@ -29,6 +40,7 @@ export function VehiclesPage(): ReactNode {
   return (
     <Screen
       title="Vehicles"
+      contentRef={content}
       action={vehicles.length > 0 && add('plain')}
       refresher={<Refresher onRefresh={() => cover.refresh()} />}
     >
@@ -39,20 +51,7 @@ export function VehiclesPage(): ReactNode {
           We cover high-end motorcycles and classic cars. Add one with its registration document.
         </EmptyState>
       ) : (
-        <Group>
-          {vehicles.map((vehicle) => (
-            <LinkRow key={vehicle.id} onClick={() => open('vehicle', vehicle.id)}>
-              <VehicleHeading
-                look="row"
-                type={vehicle.type}
-                name={vehicleName(vehicle)}
-                plate={vehicle.plate}
-              >
-                <Badge {...VEHICLE_BADGES[vehicle.status]} />
-              </VehicleHeading>
-            </LinkRow>
-          ))}
-        </Group>
+        <VehicleList key={additions} vehicles={vehicles} />
       )}
     </Screen>
   );

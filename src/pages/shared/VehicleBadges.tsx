@@ -1,0 +1,24 @@
+import { Clock, ShieldCheck } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useDisplayedCover } from '../../hooks/use-cover';
+import type { Vehicle } from '../../lib/contract/vehicle';
+import { Badge, type BadgeProps } from '../../ui/Badge';
+import { VEHICLE_BADGES } from './badges';
+
+const COVER_BADGES = {
+  on: { label: 'Covered', tone: 'covered', icon: ShieldCheck },
+  activating: { label: 'Activating', tone: 'waiting', icon: Clock },
+  checking: { label: 'Checking cover', tone: 'waiting', icon: Clock },
+  ending: { label: 'Ending', tone: 'waiting', icon: Clock },
+} satisfies Record<string, BadgeProps>;
+
+/** The insurer's decision, and what the vehicle's switch shows unless that is off. */
+export function VehicleBadges({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const { state } = useDisplayedCover(vehicle).shown;
+  return (
+    <>
+      <Badge {...VEHICLE_BADGES[vehicle.status]} />{' '}
+      {state !== 'off' && <Badge {...COVER_BADGES[state]} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { Search } from 'lucide-react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useNavigation } from '../../hooks/use-navigation';
+import type { Vehicle } from '../../lib/contract/vehicle';
+import { searchVehicles } from '../../lib/display/vehicle-search';
+import { vehicleName } from '../../lib/display/words';
+import { EmptyState } from '../../ui/EmptyState';
+import { Field } from '../../ui/Field';
+import { Group, LinkRow } from '../../ui/Group';
+import { VehicleHeading } from '../../ui/VehicleHeading';
+import { IDENTIFIER_KEYBOARD } from '../shared/keyboards';
+import { VehicleBadges } from '../shared/VehicleBadges';
+
+/** As many rows as the tallest phone shows. With more than these, the list has a search. */
+const SCREENFUL = 8;
+/** The rest are drawn this long after those, so that a large garage opens as fast as a small one. */
+const REST_AFTER_MS = 150;
+
+/** Newest first, so that one just added is in sight. */
+export function VehicleList({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
+  const { open } = useNavigation();
+  const [typed, setTyped] = useState('');
+  const [drawn, setDrawn] = useState(SCREENFUL);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(Infinity), REST_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  const found = searchVehicles([...vehicles].reverse(), typed);
+
+  return (
+    <>
+      {(vehicles.length > SCREENFUL || typed) && (
+        <Group>
+          <Field
+            label="Search by make, model, plate or frame number"
+            type="search"
+            enterKeyHint="search"
+            {...IDENTIFIER_KEYBOARD}
+            value={typed}
+            onChange={({ target }) => setTyped(target.value)}
+          />
+        </Group>
+      )}
+      {found.length === 0 ? (
+        <EmptyState icon={Search} title="No vehicle matches">
+          Check the spelling, or try a part of its plate.
+        </EmptyState>
+      ) : (
+        <Group>
+          {found.slice(0, drawn).map((vehicle) => (
+            <LinkRow key={vehicle.id} onClick={() => open('vehicle', vehicle.id)}>
+              <VehicleHeading
+                look="row"
+                type={vehicle.type}
+                name={vehicleName(vehicle)}
+                plate={vehicle.plate}
+              >
+                <VehicleBadges vehicle={vehicle} />
+              </VehicleHeading>
+            </LinkRow>
+          ))}
+        </Group>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { expect } from '@playwright/test';
+import { succeeded } from '../support/client';
+import { end } from '../support/trips';
+import { test } from './fixtures';
+import { chooseRegistrationPhoto, MOTORCYCLE, saveCard, SECOND_CARD } from './forms';
+
+test('one vehicle after another can be added, each from an empty form', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Vehicles');
+  for (const frame of ['FRAME1', 'FRAME2']) {
+    await app.open('Add vehicle', 'Add vehicle');
+    await expect(app.field('Make')).toHaveValue('');
+    await app.fill({ ...MOTORCYCLE, 'VIN or frame number': frame });
+    await chooseRegistrationPhoto(page);
+    await app.open('Submit for approval', 'Vehicles');
+  }
+  await expect(app.text('Pending')).toHaveCount(2);
+});
+
+test('the profile can be edited, and a card added, twice in a row', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  for (const phone of ['+447700900123', '+447700900124']) {
+    await app.open('Edit profile', 'Edit profile');
+    await app.fill({ Phone: phone });
+    await app.open('Save', 'Account');
+    await expect(app.text(phone)).toBeVisible();
+  }
+  await app.open('Add card', 'Add payment method');
+  await saveCard(page, SECOND_CARD);
+  await app.shows('Account');
+  await app.open('Add card', 'Add payment method');
+  await expect(page.getByRole('checkbox', { name: /^I agree/ })).not.toBeChecked();
+});
+
+test('what was typed survives a change of tab, and nothing else', async ({ page, app, rider }) => {
+  const word = page.getByRole('textbox', { name: /DELETE/ });
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Request data deletion', 'Delete your data');
+  await word.fill('DELETE');
+  await app.openTab('History');
+  await page.getByRole('tab', { name: 'Account' }).click();
+  await expect(word).toHaveValue('DELETE');
+  await app.open('Back', 'Account');
+  await app.open('Request data deletion', 'Delete your data');
+  await expect(word).toHaveValue('');
+});
+
+test('a fresh vehicle form shows none of the last one’s errors', async ({ app, rider }) => {
+  await app.signIn(rider.email);
+  await app.open('Add vehicle', 'Add vehicle');
+  await app.button('Submit for approval').click();
+  await expect(app.text('Enter the make.')).toBeVisible();
+  await app.open('Back', 'Home');
+  await app.open('Add vehicle', 'Add vehicle');
+  await expect(app.text('Enter the make.')).toHaveCount(0);
+});
+
+test('a tab does not reopen on an old receipt', async ({ page, app, rider, trip }) => {
+  await succeeded(end(rider, trip.id));
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  await app.open(/Panigale/, 'Receipt');
+  await app.open('Back to Home', 'Home');
+  await app.openTab('History');
+  await app.open(/Panigale/, 'Receipt');
+  await app.openTab('Account');
+  await app.openTab('History');
+  await expect(page).toHaveURL(/\/history$/);
+});
+
+test('a link to a form that cannot be saved says why', async ({ page, app, rider }) => {
+  await succeeded(rider.post('/deletion-requests', {}));
+  await app.signIn(rider.email);
+  for (const [path, title] of [
+    ['/vehicles/add-vehicle', 'Add vehicle'],
+    ['/account/profile', 'Edit profile'],
+  ] as const) {
+    await page.goto(path);
+    await app.shows(title);
+    await expect(page.getByRole('status').filter({ hasText: /delet/i })).toBeVisible();
+    await expect(page.getByRole('textbox')).toHaveCount(0);
+  }
+});
