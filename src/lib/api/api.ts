@@ -18,7 +18,7 @@ import { terms, type Terms } from '../contract/insurer';
 import type { ProfileInput } from '../contract/profile-input';
 import { session, type Quote, type Session } from '../contract/session';
 import { vehicle, type Vehicle } from '../contract/vehicle';
-import type { VehicleInput } from '../contract/vehicle-input';
+import type { NewVehicle, VehicleEdit } from '../contract/vehicle-input';
 import { createClient, type ClientOptions } from './client';
 
 /** The app's photos get through in this time at 50 kbit/s. */
@@ -57,8 +57,8 @@ export interface Api {
   profile(): Promise<Profile>;
   saveProfile(input: ProfileInput): Promise<Profile>;
   changeProfile(changes: Partial<ProfileInput>): Promise<Profile>;
-  addVehicle(input: VehicleInput & { registrationPhoto: Blob }): Promise<Vehicle>;
-  editVehicle(id: string, input: VehicleInput & { registrationPhoto?: Blob }): Promise<Vehicle>;
+  addVehicle(input: NewVehicle & { registrationPhoto: Blob }): Promise<Vehicle>;
+  editVehicle(id: string, input: VehicleEdit & { registrationPhoto?: Blob }): Promise<Vehicle>;
   deleteVehicle(id: string): Promise<unknown>;
   photo(url: string): Promise<Blob>;
   startCardSetup(): Promise<CardSetup>;
