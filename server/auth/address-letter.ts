@@ -5,14 +5,14 @@ import { addressChanges, users } from '../db/schema/riders';
 import type { Handlers } from '../jobs/jobs';
 import { deliver } from '../mail/deliver';
 import { formatMoment, letter, type Letter } from '../mail/wording';
-import { readPolicy } from '../policy/policy';
+import { readPolicy, whomToContact } from '../policy/policy';
 
 /** It does not name the new address, since a stranger may be reading the old mailbox. */
 function addressLetter(change: typeof addressChanges.$inferSelect, policy: PolicyRow): Letter {
   const how = change.changedBy === 'rider' ? 'in the app' : 'by our support team';
   return letter(policy, 'Your e-mail address has been changed', [
     `On ${formatMoment(change.changedAt, policy)} your account was moved to another e-mail address, ${how}. Sign-in codes and letters now go there, and this address no longer opens the account.`,
-    'If you did not ask for this, contact us now: someone else may be using your account.',
+    `If you did not ask for this, someone else may be using your account. Contact ${whomToContact(policy)} now.`,
   ]);
 }
 

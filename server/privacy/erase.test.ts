@@ -224,6 +224,9 @@ test.each([
     outage.mockRestore();
     await Promise.all([eraseRider(world.ctx, rider.userId), eraseRider(world.ctx, rider.userId)]);
     expect((await requestOf(rider)).status).toBe('done');
+    await world.advance(0);
+    const told = (await world.mail(rider.email)).filter(({ subject }) => /erased/.test(subject));
+    expect(told).toHaveLength(1);
     expect(await traces({ ...identity, ...erased })).toEqual([]);
     expect(await storedPhotos(erasedPhotos)).toEqual([]);
   },

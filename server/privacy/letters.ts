@@ -9,10 +9,11 @@ import { users } from '../db/schema/riders';
 import type { Handlers } from '../jobs/jobs';
 import { deliver } from '../mail/deliver';
 import { formatMoment, letter, type Letter } from '../mail/wording';
-import { readPolicy } from '../policy/policy';
+import { readPolicy, whomToContact } from '../policy/policy';
 
-const NOT_YOU =
-  'If you did not ask for this, contact us now: someone else may be able to read your e-mail.';
+const ifNotYou = (policy: PolicyRow): string =>
+  `If you did not ask for this, someone else may be able to read your e-mail. Contact ${whomToContact(policy)} now.`;
+const payByContact = (policy: PolicyRow): string => `To pay it, contact ${whomToContact(policy)}.`;
 
 function debtParagraphs(debts: Debt[], advice: string): string[] {
   const owed = debts.map(({ amount, currency }) =>
@@ -32,22 +33,20 @@ function receivedLetter(request: DeletionRequestRow, debts: Debt[], policy: Poli
       : 'Erasure has begun. We will write again when it is done.',
     ...debtParagraphs(
       debts,
-      canWithdraw
-        ? 'To pay it, withdraw the request and update your card.'
-        : 'Contact us to pay it.',
+      canWithdraw ? 'To pay it, withdraw the request and update your card.' : payByContact(policy),
     ),
     'If you had cover, the law requires us to keep those trips, their charges and any debt, with the identity, vehicle and photos that evidence them. Everything else is erased.',
-    NOT_YOU,
+    ifNotYou(policy),
   ]);
 }
 
 function doneLetter({ recordsKept }: DeletionRequestRow, debts: Debt[], policy: PolicyRow): Letter {
   return letter(policy, 'Your data has been erased', [
-    'Your account is closed and its cards can no longer be charged. Once this letter is sent, we no longer hold your e-mail address for it.',
+    'Your account is closed and its cards can no longer be charged. This is our last letter about it, and we then forget its address.',
     recordsKept
       ? 'As the law requires, we keep your trips and their charges, with the identity, vehicles and photos that evidence them. Everything else has been erased.'
       : 'We have kept nothing personal.',
-    ...debtParagraphs(debts, 'Contact us to pay it.'),
+    ...debtParagraphs(debts, payByContact(policy)),
     'You can sign in with this address at any time, to start afresh.',
   ]);
 }
@@ -55,7 +54,7 @@ function doneLetter({ recordsKept }: DeletionRequestRow, debts: Debt[], policy: 
 const withdrawnLetter = (policy: PolicyRow): Letter =>
   letter(policy, 'Your deletion request has been withdrawn', [
     'Nothing will be erased, and your account is as it was before the request. You can ask again at any time, in Account.',
-    NOT_YOU,
+    ifNotYou(policy),
   ]);
 
 const selectRiders = ({ db }: Context) =>

@@ -8,6 +8,7 @@ import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';
 import { sessions } from '../db/schema/sessions';
+import { recordEvent } from '../events/events';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 
@@ -65,11 +66,7 @@ export function requestDeletion(
     const job = { deletionRequestId: row.id };
     await ctx.jobs.enqueue(tx, 'revoke-sign-in', job, new Date(nowMs + REVOKE_BACKSTOP_MS));
     await ctx.jobs.enqueue(tx, 'deletion-mail', job);
-    await ctx.jobs.enqueue(tx, 'insurer-webhook', {
-      type: 'deletion.requested',
-      subjectId: row.id,
-      at: row.requestedAt.toISOString(),
-    });
+    await recordEvent(ctx, tx, { type: 'deletion.requested', subjectId: row.id });
     return { row, isNew: true };
   });
 }

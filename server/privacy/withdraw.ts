@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
+import { recordEvent } from '../events/events';
 import { Refusal } from '../refusal';
 import { readDeletionRequest } from './request';
 
@@ -13,6 +14,7 @@ export function withdrawDeletion(ctx: Context, userId: string): Promise<void> {
     if (!request) return;
     if (request.status !== 'received') throw new Refusal('deletion_begun');
 
+    await recordEvent(ctx, tx, { type: 'deletion.withdrawn', subjectId: request.id });
     await tx.delete(deletionRequests).where(eq(deletionRequests.id, request.id));
     await ctx.jobs.enqueue(tx, 'withdrawal-mail', { userId });
   });

@@ -2,6 +2,7 @@ import { and, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { vehicles } from '../db/schema/vehicles';
+import { recordEvent } from '../events/events';
 import { heldBy } from './find-vehicle';
 
 /**
@@ -20,10 +21,6 @@ export async function reviewVehiclesAgain(ctx: Context, tx: Db, userId: string):
     .where(and(heldBy(userId), inArray(vehicles.status, ['approved', 'pending'])))
     .returning({ id: vehicles.id });
   for (const { id } of resubmitted) {
-    await ctx.jobs.enqueue(tx, 'insurer-webhook', {
-      type: 'vehicle.submitted',
-      subjectId: id,
-      at: submittedAt.toISOString(),
-    });
+    await recordEvent(ctx, tx, { type: 'vehicle.submitted', subjectId: id });
   }
 }

@@ -185,7 +185,7 @@ test.describe(() => {
     const { insurer } = await succeeded(rider.get('/home'));
     const terms = await succeeded(sandbox.anonymous.get(`/terms/${insurer.termsVersion}`));
     const link = (name: string | RegExp) => page.getByRole('link', { name });
-    await expect(link('Privacy notice')).toHaveAttribute('href', insurer.privacyUrl);
+    await expect(link('Privacy notice')).toHaveAttribute('href', insurer.privacyNoticeUrl);
     const kept = page.waitForResponse(/\/terms\//);
     await app.signIn(rider.email);
     await kept;
@@ -193,11 +193,14 @@ test.describe(() => {
     await relaunch(page);
 
     await app.openTab('Account');
-    await expect(link('Privacy notice')).toHaveAttribute('href', insurer.privacyUrl);
+    await expect(link('Privacy notice')).toHaveAttribute('href', insurer.privacyNoticeUrl);
     await app.open('Help', 'Help');
     await expect(link(/Call claims/)).toHaveAttribute('href', /^tel:\+\d+$/);
     await expect(link(/Call support/)).toHaveAttribute('href', /^tel:\+\d+$/);
-    await expect(link(/E-mail support/)).toHaveAttribute('href', `mailto:${insurer.supportEmail}`);
+    await expect(link(/Write to support/)).toHaveAttribute(
+      'href',
+      `mailto:${insurer.supportEmail}`,
+    );
     await expect(page.getByRole('heading', { name: 'After an accident' })).toBeVisible();
     await app.text('Read the full terms').click();
     await expect(app.text(terms.text)).toBeVisible();

@@ -5,6 +5,7 @@ import { ActionRow, Group, LinkRow } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
 import { Note } from '../../ui/Text';
 import { DebtNotice } from '../shared/DebtNotice';
+import { PrivacyNoticeRow } from '../shared/InsurerRows';
 import { Cards } from './Cards';
 import { DeletionStatus } from './DeletionStatus';
 import { ProfileSummary } from './ProfileSummary';
@@ -25,6 +26,7 @@ export function AccountPage(): ReactNode {
       <Cards editable={!deletionRequest} />
       <SignInGroup />
       <Group title="Privacy">
+        <PrivacyNoticeRow insurer={insurer} />
         <LinkRow onClick={() => open('export')}>Download my data</LinkRow>
         {!deletionRequest && (
           <ActionRow destructive onClick={() => open('delete')}>

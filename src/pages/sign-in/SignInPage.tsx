@@ -7,6 +7,7 @@ import { Garage } from '../../ui/VehicleDrawing';
 import { CodeForm } from '../shared/CodeForm';
 import { EmailForm } from '../shared/EmailForm';
 import { RunningCover } from '../shared/RunningCover';
+import { InsurerLinks } from './InsurerLinks';
 import styles from './SignInPage.module.css';
 import { WhySignedOut } from './WhySignedOut';
 
@@ -47,6 +48,7 @@ export function SignInPage(): ReactNode {
           />
         </>
       )}
+      <InsurerLinks isAwaitingCode={sentTo !== null} />
     </Screen>
   );
 }

@@ -10,9 +10,9 @@ export function WhySignedOut(): ReactNode {
   const reason = useCoverState(useServices().signOutReason);
   const progress = useDeletionProgress();
 
-  if (progress && progress !== 'unknown') return <DeletionNotice request={progress} />;
+  if (progress && progress !== 'unanswered') return <DeletionNotice request={progress} />;
   if (reason?.kind === 'deletion') return <DeletionNotice request={reason.request} />;
-  if (progress === 'unknown') {
+  if (progress === 'unanswered') {
     return (
       <Notice tone="waiting" title="Checking your deletion request">
         Its status will show here when there is a connection. If it arrived, an e-mail confirms it.

@@ -1,0 +1,13 @@
+.steps {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 10px;
+  margin: 0;
+  padding-inline-start: 1.5em;
+  list-style: decimal;
+}
+
+.steps li::marker {
+  color: var(--secondary);
+  font-weight: 600;
+}

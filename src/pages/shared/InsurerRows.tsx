@@ -1,0 +1,40 @@
+import { ExternalLink, Mail, Phone } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { Insurer } from '../../lib/contract/insurer';
+import { dialUrl } from '../../lib/display/dial';
+import { OutsideRow } from '../../ui/OutsideRow';
+
+interface Props {
+  insurer: Insurer;
+}
+
+export function SupportRows({ insurer: { supportPhone, supportEmail } }: Props): ReactNode {
+  return (
+    <>
+      {supportPhone && (
+        <OutsideRow icon={Phone} href={dialUrl(supportPhone)} detail={supportPhone}>
+          Call support
+        </OutsideRow>
+      )}
+      {supportEmail && (
+        <OutsideRow
+          icon={Mail}
+          href={`mailto:${supportEmail.split('@').map(encodeURIComponent).join('@')}`}
+          detail={supportEmail}
+        >
+          Write to support
+        </OutsideRow>
+      )}
+    </>
+  );
+}
+
+export function PrivacyNoticeRow({ insurer: { privacyNoticeUrl } }: Props): ReactNode {
+  return (
+    privacyNoticeUrl && (
+      <OutsideRow icon={ExternalLink} href={privacyNoticeUrl}>
+        Privacy notice
+      </OutsideRow>
+    )
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { usePublicAnswer } from '../../hooks/use-public-answer';
+import type { Api } from '../../lib/api/api';
+import { Group } from '../../ui/Group';
+import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';
+
+const askForInsurer = (api: Api) => api.help();
+
+/** The privacy notice before an address is given, and support for a rider whom no code reaches. */
+export function InsurerLinks({ isAwaitingCode }: { isAwaitingCode: boolean }): ReactNode {
+  const insurer = usePublicAnswer(askForInsurer);
+  if (insurer === null || insurer === 'unanswered') return null;
+  if (!isAwaitingCode) {
+    return (
+      insurer.privacyNoticeUrl && (
+        <Group>
+          <PrivacyNoticeRow insurer={insurer} />
+        </Group>
+      )
+    );
+  }
+  return (
+    (insurer.supportPhone ?? insurer.supportEmail) && (
+      <Group title="Lost access to that mailbox?">
+        <SupportRows insurer={insurer} />
+      </Group>
+    )
+  );
+}
