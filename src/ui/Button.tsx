@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react';
 import type { ComponentProps, ReactNode } from 'react';
+import { dialUrl } from '../lib/display/dial';
 import styles from './Button.module.css';
 import { Spinner } from './Spinner';
 
@@ -36,10 +37,8 @@ export function Button({
 }
 
 export function CallButton({ phone, children }: { phone: string; children: ReactNode }): ReactNode {
-  // "+44 (0)20…" is dialled without its bracketed zero.
-  const dialled = phone.replace(/^(\+.*)\(0\)/, '$1').replace(/[^\d+]/g, '');
   return (
-    <a className={clsx(styles.button, styles.filled)} href={`tel:${dialled}`}>
+    <a className={clsx(styles.button, styles.filled)} href={dialUrl(phone)}>
       {children}
     </a>
   );

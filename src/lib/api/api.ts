@@ -14,7 +14,7 @@ import {
 import { appConfig, type AppConfig } from '../contract/app-config';
 import { API_PREFIX, empty, pageOf, type Page } from '../contract/common';
 import { home, type Home } from '../contract/home';
-import { terms, type Terms } from '../contract/insurer';
+import { insurer, terms, type Insurer, type Terms } from '../contract/insurer';
 import type { ProfileInput } from '../contract/profile-input';
 import { session, type Quote, type Session } from '../contract/session';
 import { vehicle, type Vehicle } from '../contract/vehicle';
@@ -44,6 +44,7 @@ export interface SessionQuery {
 /** Each method rejects with an ApiError. */
 export interface Api {
   config(): Promise<AppConfig>;
+  help(): Promise<Insurer>;
   terms(version: string): Promise<Terms>;
   requestCode(email: string): Promise<unknown>;
   verifyCode(email: string, code: string, attemptId: string): Promise<{ customToken: string }>;
@@ -106,6 +107,7 @@ export function createApi(options: ClientOptions): Api {
 
   return {
     config: () => client.call('GET', '/config', appConfig, { bearer: null }),
+    help: () => client.call('GET', '/help', insurer, { bearer: null }),
     terms: (version) => client.call('GET', `/terms/${at(version)}`, terms, { bearer: null }),
     requestCode: (email) =>
       client.call('POST', '/auth/code', empty, { ...relayed, body: { email }, bearer: null }),
