@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { APP_VERSION, isOutdated } from '../src/lib/contract/app-version';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -35,9 +36,21 @@ export function list<Item>(item: z.ZodMiniType<Item, string>): z.ZodMiniType<Ite
   return z.pipe(z.pipe(required, split), z.array(item));
 }
 
+/** One above this release's own would lock out every app, the web app included. */
+export const minAppVersion = z.optional(
+  required.check(
+    z.refine(
+      (text) => /^\d+\.\d+\.\d+$/.test(text) && !isOutdated(APP_VERSION, text),
+      `must be a version with three numbers, and no later than ${APP_VERSION}`,
+    ),
+  ),
+);
+
 const HOW_TO_MAKE = 'as made by `openssl rand -base64 32`';
 
-const secret = required.check(z.minLength(32, `must have 32 characters or more, ${HOW_TO_MAKE}`));
+export const secret = required.check(
+  z.minLength(32, `must have 32 characters or more, ${HOW_TO_MAKE}`),
+);
 
 export const keySettings = {
   APP_SECRET: secret,

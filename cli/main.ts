@@ -1,8 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { packagePath, packageVersion } from '../server/package-root';
+import { describeError } from './describe-error';
 import { addInsurerCommands } from './insurer-commands';
 import type * as KeyActions from './key-actions';
+import { addOperatorCommands } from './operator-commands';
 
 // Each action imports what it needs when it runs, so that --help does not load the server.
 const program = new Command('pay-per-use-vehicle')
@@ -17,10 +19,11 @@ program
     'after',
     `
 Environment:
-  PORT          on 127.0.0.1 (default: 8100)
-  DATA_DIR      where everything is kept (default: ./.data)
-  DATABASE_URL  a PostgreSQL database to use in place of the embedded one
-  LOG_LEVEL     debug, info, warn, error or silent (default: warn)`,
+  PORT             on 127.0.0.1 (default: 8100)
+  DATA_DIR         where everything is kept (default: ./.data)
+  DATABASE_URL     a PostgreSQL database to use in place of the embedded one
+  LOG_LEVEL        debug, info, warn, error or silent (default: warn)
+  MIN_APP_VERSION  the oldest app that may switch cover on`,
   )
   .action(async () => (await import('./run-sandbox')).runSandbox());
 
@@ -58,16 +61,10 @@ addKeyAction(
   'reseal',
 );
 
+addOperatorCommands(program);
 addInsurerCommands(program);
 
-/** A failed query's own message holds its parameters, so its cause speaks for it. */
-function describe(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  if (error instanceof AggregateError) return describe(error.errors[0]);
-  return 'params' in error ? describe(error.cause) : error.message;
-}
-
 await program.parseAsync().catch((error: unknown) => {
-  console.error(describe(error));
+  console.error(describeError(error));
   process.exitCode = 1;
 });

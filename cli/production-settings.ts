@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { createSecureContext } from 'node:tls';
 import * as z from 'zod/mini';
+import type { Bucket } from '../server/adapters/s3-store';
 import type { Config } from '../server/config';
 import { AIRWALLEX_ENVIRONMENTS } from '../src/lib/contract/app-config';
 import {
@@ -11,6 +12,7 @@ import {
   keySettings,
   list,
   logLevel,
+  minAppVersion,
   oneOf,
   port,
   readSettings,
@@ -18,6 +20,8 @@ import {
   wholeNumber,
   type Environment,
 } from './environment';
+
+export type ProductionConfig = Config & { database: { url: string }; photos: Bucket };
 
 export interface ProductionSettings {
   config: Config;
@@ -92,6 +96,7 @@ const SETTINGS = {
   S3_REGION: required,
   S3_ACCESS_KEY_ID: required,
   S3_SECRET_ACCESS_KEY: required,
+  MIN_APP_VERSION: minAppVersion,
   METRICS_HOST: z._default(required, '127.0.0.1'),
   METRICS_PORT: z.optional(port),
   LOG_LEVEL: z._default(logLevel, 'info'),
@@ -117,7 +122,9 @@ function readTls(environment: Environment): { tls?: Config['tls']; fault?: strin
   }
 }
 
-export function readProductionSettings(environment: Environment): ProductionSettings {
+export function readProductionSettings(
+  environment: Environment,
+): ProductionSettings & { config: ProductionConfig } {
   const { tls, fault } = readTls(environment);
   const env = readSettings(SETTINGS, environment, fault ? [fault] : []);
   const projectId = env.FIREBASE_PROJECT_ID;
@@ -138,6 +145,7 @@ export function readProductionSettings(environment: Environment): ProductionSett
       secret: env.APP_SECRET,
       otherSecrets: env.OTHER_APP_SECRET ? [env.OTHER_APP_SECRET] : [],
       dataKeys: env.DATA_KEYS,
+      minAppVersion: env.MIN_APP_VERSION,
       app: {
         firebase: { apiKey: env.FIREBASE_API_KEY, projectId },
         airwallexEnvironment: env.AIRWALLEX_ENVIRONMENT,

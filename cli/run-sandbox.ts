@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { createLog } from '../server/log';
-import { databaseUrl, logLevel, port, readSettings, required } from './environment';
+import { databaseUrl, logLevel, minAppVersion, port, readSettings, required } from './environment';
 import { startSandbox } from './sandbox';
 import { stopSignal } from './stop-signal';
 
@@ -9,6 +9,7 @@ const SETTINGS = {
   PORT: z._default(port, 8100),
   DATA_DIR: z._default(required, '.data'),
   DATABASE_URL: z.optional(databaseUrl),
+  MIN_APP_VERSION: minAppVersion,
   LOG_LEVEL: z._default(logLevel, 'warn'),
 };
 
@@ -21,6 +22,7 @@ export async function runSandbox(): Promise<void> {
     port: env.PORT,
     dataDir,
     databaseUrl: env.DATABASE_URL,
+    minAppVersion: env.MIN_APP_VERSION,
     log: createLog(env.LOG_LEVEL),
   });
   console.log(`

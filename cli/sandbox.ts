@@ -21,6 +21,7 @@ export interface SandboxOptions {
   dataDir: string;
   /** Without it, the database is embedded in `dataDir`. */
   databaseUrl?: string;
+  minAppVersion?: string;
   log: Logger;
 }
 
@@ -39,6 +40,7 @@ export function startSandbox({
   port,
   dataDir,
   databaseUrl,
+  minAppVersion,
   log,
 }: SandboxOptions): Promise<Sandbox> {
   return startInParts(async (teardown) => {
@@ -53,6 +55,7 @@ export function startSandbox({
     const storedKey = openMemo<StoredKey>(join(directory, 'insurer-key.json'), () => null);
     const config: Config = {
       ...standIns.config,
+      minAppVersion,
       database: databaseUrl ? { url: databaseUrl } : { directory: join(dataDir, 'database') },
       photos: { directory: join(dataDir, 'photos') },
     };

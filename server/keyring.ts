@@ -19,6 +19,8 @@ export interface Keyring {
   open(owner: string, sealed: string): string;
   /** How everything sealed with the current key begins. */
   currentPrefix: string;
+  /** Of every key that can open. */
+  keyIds: string[];
 }
 
 const CIPHER = 'aes-256-gcm';
@@ -45,6 +47,7 @@ export function createKeyring(
 
   return {
     currentPrefix,
+    keyIds: [...keysById.keys()],
     digest: (purpose, value) => digestWith(secret, purpose, value),
     digests,
     matches(purpose, value, claimed) {

@@ -4,7 +4,7 @@ import { AwsV4Signer } from 'aws4fetch';
 import type { Config } from '../config';
 import type { PhotoStore } from '../photos/store';
 
-type Bucket = Extract<Config['photos'], { bucketUrl: string }>;
+export type Bucket = Extract<Config['photos'], { bucketUrl: string }>;
 
 /** Three attempts fit inside the time that a phone waits for an activation. */
 const ATTEMPT_TIMEOUT_MS = 5000;
@@ -23,17 +23,23 @@ class S3Error extends Error {
 const isPassing = (error: unknown): boolean =>
   !(error instanceof S3Error) || error.status >= 500 || error.status === 429;
 
-export function createS3Store({ bucketUrl, ...credentials }: Bucket): PhotoStore {
+export const photoUrlIn = ({ bucketUrl }: Bucket, id: string): string =>
+  `${bucketUrl.replace(/\/$/, '')}/${id}.jpg`;
+
+export function createS3Store(bucket: Bucket): PhotoStore {
+  const { region, accessKeyId, secretAccessKey } = bucket;
   const signingKeys = new Map<string, ArrayBuffer>();
 
   /** The reply's body, or null when there is no such photo. */
   async function attempt(method: string, id: string, jpeg?: Buffer): Promise<Buffer | null> {
     const { url, headers } = await new AwsV4Signer({
-      ...credentials,
+      region,
+      accessKeyId,
+      secretAccessKey,
       service: 's3',
       cache: signingKeys,
       method,
-      url: `${bucketUrl.replace(/\/$/, '')}/${id}.jpg`,
+      url: photoUrlIn(bucket, id),
       headers: jpeg && {
         'content-type': 'image/jpeg',
         // The store checks this, so bytes damaged on the way are refused.

@@ -48,15 +48,14 @@ async function backendOf(client: pg.Client): Promise<unknown> {
  * Prepared statements and the migration lock belong to one backend. A pooler that lends backends by
  * the transaction either moves a client from one to the next, or gives two clients the same.
  */
-export async function refuseTransactionPooling(url: string): Promise<void> {
-  const keepsItsOwn = await withClient(targetAt(url), (client) =>
+export function keepsItsBackend(url: string): Promise<boolean> {
+  return withClient(targetAt(url), (client) =>
     withClient(targetAt(url), async (other) => {
       const own = await backendOf(client);
       return own === (await backendOf(client)) && own !== (await backendOf(other));
     }),
   );
-  if (keepsItsOwn) return;
-  throw new Error(
-    'DATABASE_URL leads to a pooler that uses transaction pooling. Use session pooling (in PgBouncer, pool_mode = session), or connect to PostgreSQL directly.',
-  );
 }
+
+export const SESSION_POOLING =
+  'Use session pooling (in PgBouncer, pool_mode = session), or connect to PostgreSQL directly.';

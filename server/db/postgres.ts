@@ -5,7 +5,8 @@ import type { Logger } from 'pino';
 import type { Connection } from './database';
 import { overPool } from './pooled';
 import {
-  refuseTransactionPooling,
+  keepsItsBackend,
+  SESSION_POOLING,
   SILENCE_TIMEOUT_MS,
   targetAt,
   withClient,
@@ -29,7 +30,9 @@ export async function connectPostgres(
   migrationsFolder: string,
   log: Logger,
 ): Promise<Connection> {
-  await refuseTransactionPooling(url);
+  if (!(await keepsItsBackend(url))) {
+    throw new Error(`DATABASE_URL is behind transaction pooling. ${SESSION_POOLING}`);
+  }
   await migrateInTurn(url, migrationsFolder);
 
   // A connection that breaks emits an error, idle or in use, and an unheard one ends the process.

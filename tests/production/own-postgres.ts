@@ -8,20 +8,25 @@ import { removeDirectory, temporaryDirectory } from '../support/temporary';
 const printedBy = (program: string, ...args: string[]): string =>
   execFileSync(program, args, { encoding: 'utf8' }).trim();
 
-/** PostgreSQL refuses to run as root. */
-function account(): { uid: number; gid: number } | undefined {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function account(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined;
   return { uid: +printedBy('id', '-u', 'nobody'), gid: +printedBy('id', '-g', 'nobody') };
 }
 
+export const postgresProgram = (name: string): string =>
+  join(printedBy('pg_config', '--bindir'), name);
+
 /** A PostgreSQL server that a test may crash. Its programs are where `pg_config` says. */
 export async function startOwnPostgres() {
-  const bin = printedBy('pg_config', '--bindir');
   const directory = await temporaryDirectory();
   const owner = account();
   if (owner) await chown(directory, owner.uid, owner.gid);
   const run = (program: string, ...args: string[]) =>
-    promisify(execFile)(join(bin, program), ['-D', 'data', ...args], { cwd: directory, ...owner });
+    promisify(execFile)(postgresProgram(program), ['-D', 'data', ...args], {
+      cwd: directory,
+      ...owner,
+    });
 
   const [port] = await freePorts(1);
   const start = () => run('pg_ctl', 'start', '-l', 'log', '-o', `-h 127.0.0.1 -p ${port} -k ''`);
