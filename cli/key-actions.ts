@@ -1,12 +1,11 @@
 import type { Db } from '../server/db/database';
-import { openDatabase } from '../server/db/open';
 import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/insurer/keys';
 import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
 import { createKeyring } from '../server/keyring';
-import { createLog } from '../server/log';
-import { resealProfiles } from '../server/profile/profile';
+import { resealProfiles } from '../server/profile/reseal';
 import { line } from '../src/lib/contract/fields';
 import { databaseUrl, keySettings, readSettings } from './environment';
+import { withConnection } from './production-database';
 
 export interface Outcome {
   data: object;
@@ -16,11 +15,8 @@ export interface Outcome {
 const DATABASE = { DATABASE_URL: databaseUrl };
 const MAX_NAME_LENGTH = 80;
 
-async function withDatabase<Result>(use: (db: Db) => Promise<Result>): Promise<Result> {
-  const database = { url: readSettings(DATABASE, process.env).DATABASE_URL };
-  const connection = await openDatabase({ database, mode: 'production' }, createLog('silent'));
-  return use(connection.db).finally(() => connection.close());
-}
+const withDatabase = <Result>(use: (db: Db) => Promise<Result>): Promise<Result> =>
+  withConnection(({ db }) => use(db));
 
 export async function createKey(typedName: string): Promise<Outcome> {
   const name = line('a name', MAX_NAME_LENGTH).safeParse(typedName).data;

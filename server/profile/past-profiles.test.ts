@@ -6,7 +6,8 @@ import { activate, addVehicle, approvedVehicle, end } from '../../tests/support/
 import { startWorld } from '../../tests/support/world';
 import { pastProfiles } from '../db/schema/riders';
 import { createKeyring } from '../keyring';
-import { resealProfiles, toProfile } from './profile';
+import { toProfile } from './profile';
+import { resealProfiles } from './reseal';
 
 const WAIT_S = 8 * 86_400;
 

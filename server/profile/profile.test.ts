@@ -5,7 +5,8 @@ import { startWorld } from '../../tests/support/world';
 import { policy } from '../db/schema/policy';
 import { profiles } from '../db/schema/riders';
 import { createKeyring } from '../keyring';
-import { readProfile, resealProfiles } from './profile';
+import { readProfile } from './profile';
+import { resealProfiles } from './reseal';
 
 const world = await startWorld();
 afterAll(() => world.close());

@@ -1,4 +1,4 @@
-import { and, eq, gte, notLike, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Profile } from '../../src/lib/contract/account';
 import { profileInput, type ProfileInput } from '../../src/lib/contract/profile-input';
 import { changesIdentity, profileIssues } from '../../src/lib/domain/profile';
@@ -6,7 +6,7 @@ import { comparisonKey } from '../../src/lib/domain/text';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { pastProfiles, profiles } from '../db/schema/riders';
+import { profiles } from '../db/schema/riders';
 import { readPolicy } from '../policy/policy';
 import { Refusal, refuseIssues } from '../refusal';
 import { reviewVehiclesAgain } from '../vehicles/review-again';
@@ -14,8 +14,6 @@ import { lockOpenAccount } from './lock-account';
 import { archiveProfile } from './past-profiles';
 
 type ProfileRow = Omit<typeof profiles.$inferSelect, 'identityChangedAt' | 'warnedOfExpiry'>;
-
-const RESEAL_BATCH_SIZE = 500;
 
 export function sealNumbers(
   { keyring }: Pick<Context, 'keyring'>,
@@ -82,48 +80,4 @@ export function saveProfile(
     if (isAnotherPerson) await reviewVehiclesAgain(ctx, tx, userId);
     return profile;
   });
-}
-
-async function resealTable(
-  ctx: Pick<Context, 'db' | 'keyring'>,
-  table: typeof profiles | typeof pastProfiles,
-): Promise<number> {
-  const current = `${ctx.keyring.currentPrefix}%`;
-  const stale = or(
-    notLike(table.nationalIdSealed, current),
-    notLike(table.licenceNumberSealed, current),
-  );
-  const resealFrom = (userId: string | undefined): Promise<{ userId: string }[]> =>
-    ctx.db.transaction(async (tx) => {
-      const rows = await tx
-        .select()
-        .from(table)
-        .where(and(stale, userId === undefined ? undefined : gte(table.userId, userId)))
-        .orderBy(table.userId)
-        .limit(RESEAL_BATCH_SIZE)
-        .for('no key update');
-      for (const row of rows) {
-        const sealed = sealNumbers(ctx, row.userId, toProfile(ctx, { ...row, phone: null }));
-        const same = and(
-          eq(table.userId, row.userId),
-          eq(table.nationalIdSealed, row.nationalIdSealed),
-        );
-        await tx.update(table).set(sealed).where(same);
-      }
-      return rows;
-    });
-
-  let count = 0;
-  let rows: { userId: string }[] = [];
-  do {
-    rows = await resealFrom(rows.at(-1)?.userId);
-    count += rows.length;
-  } while (rows.length > 0);
-  return count;
-}
-
-/** Seals again whatever an older data key sealed, and resolves to how many profiles that was. */
-export async function resealProfiles(ctx: Pick<Context, 'db' | 'keyring'>): Promise<number> {
-  // Past ones last, so that a profile archived meanwhile is not missed.
-  return (await resealTable(ctx, profiles)) + (await resealTable(ctx, pastProfiles));
 }
