@@ -68,16 +68,17 @@ export function DeletionPage(): ReactNode {
         <DeletionStatus request={deletionRequest} />
       ) : (
         <Form onSubmit={submit}>
-          <Group>
-            <Field
-              label={`Type ${WORD} to confirm`}
-              placeholder={WORD}
-              translate="no"
-              {...IDENTIFIER_KEYBOARD}
-              value={typed}
-              onChange={({ target }) => setTyped(target.value)}
-            />
-          </Group>
+          {/* A translated label would ask for a word that is not accepted. */}
+          <div translate="no">
+            <Group>
+              <Field
+                label={`Type ${WORD} to confirm`}
+                {...IDENTIFIER_KEYBOARD}
+                value={typed}
+                onChange={({ target }) => setTyped(target.value)}
+              />
+            </Group>
+          </div>
           {deletion.error && (
             <Notice tone="problem" title={deletion.error.message}>
               {hasCode(deletion.error, 'offline') &&
