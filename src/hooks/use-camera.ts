@@ -4,9 +4,8 @@ import { cameraAccess, takeNativePhoto, type Shot } from '../lib/platform/camera
 import { isNative } from '../lib/platform/host';
 import { openAppSettings } from '../lib/platform/settings';
 import { openViewfinder, type Viewfinder } from '../lib/platform/viewfinder';
-import { useRiderQueries } from './use-rider-queries';
+import { useOnResume } from './use-resume';
 import { useServices } from './use-services';
-import { useOnResume } from './use-view';
 
 type CameraStatus = 'opening' | 'ready' | 'denied' | 'no_camera';
 
@@ -32,7 +31,7 @@ export interface Camera {
 /** The camera runs only while a video element is attached, or while the phone's own is open. */
 export function useCamera(): Camera {
   const { loadConfig } = useServices();
-  const config = useQuery({ queryKey: ['config'], queryFn: loadConfig }, useRiderQueries());
+  const config = useQuery({ queryKey: ['config'], queryFn: loadConfig });
   const [status, setStatus] = useState<CameraStatus>('opening');
   const [moduleUrl, setModuleUrl] = useState<string>();
   const [video, attachVideo] = useState<HTMLVideoElement | null>(null);

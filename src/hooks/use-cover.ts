@@ -3,6 +3,7 @@ import type { Home } from '../lib/contract/home';
 import type { Vehicle } from '../lib/contract/vehicle';
 import { displayedCover, type DisplayedCover } from '../lib/cover/displayed';
 import type { CoverState } from '../lib/cover/state';
+import { vehicleStatements, type VehicleStatement } from '../lib/cover/vehicle-statements';
 import { calendarDateAt, SECOND_MS, type CalendarDate } from '../lib/domain/time';
 import { useServices } from './use-services';
 
@@ -43,10 +44,21 @@ export function useNow(sinceMs?: number): number {
   return clock.now();
 }
 
-/** Redraws the caller when this vehicle's switch changes, and each second while its cover runs. */
-export function useDisplayedCover(vehicle: Vehicle): { shown: DisplayedCover; nowMs: number } {
+interface VehicleCover {
+  shown: DisplayedCover;
+  statements: VehicleStatement[];
+}
+
+/** Redraws the caller when what is said of this vehicle changes, and each second while time can change it. */
+export function useDisplayedCover(vehicle: Vehicle): VehicleCover & { nowMs: number } {
   const { cover, clock } = useServices();
-  useCoverState((state) => JSON.stringify(displayedCover(state, vehicle, clock.now())));
-  const shown = displayedCover(cover.getState(), vehicle, clock.now());
-  return { shown, nowMs: useNow('startedAtMs' in shown ? shown.startedAtMs : undefined) };
+  const read = (state: CoverState, nowMs: number): VehicleCover => ({
+    shown: displayedCover(state, vehicle, nowMs),
+    statements: vehicleStatements(state, vehicle, nowMs),
+  });
+  useCoverState((state) => JSON.stringify(read(state, clock.now())));
+  const { shown, statements } = read(cover.getState(), clock.now());
+  const timed = shown.state === 'off' ? shown.ranOut : shown;
+  const sinceMs = timed && ('startedAtMs' in timed ? timed.startedAtMs : 0);
+  return { shown, statements, nowMs: useNow(sinceMs ?? undefined) };
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { PHOTO_VIEWS, type PhotoView } from '../lib/domain/photo';
 import { SECOND_MS } from '../lib/domain/time';
 import { isFresh, saveDraft, type PhotoDraft } from '../lib/platform/photo-draft';
+import type { ChangePhotos } from './use-open-sheet';
 
 export interface TripPhotos {
   photos: PhotoDraft;
@@ -13,8 +14,7 @@ export interface TripPhotos {
   dropExpired: () => boolean;
 }
 
-export function useTripPhotos(draft: PhotoDraft): TripPhotos {
-  const [photos, setPhotos] = useState(draft);
+export function useTripPhotos(photos: PhotoDraft, setPhotos: ChangePhotos): TripPhotos {
   const [expired, setExpired] = useState(false);
 
   function drop(views: readonly PhotoView[]): void {

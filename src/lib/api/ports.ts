@@ -19,6 +19,7 @@ export interface HttpRequest {
 export interface HttpReply {
   status: number;
   serverTime: string | null;
+  etag?: string | null;
   body: Blob;
 }
 

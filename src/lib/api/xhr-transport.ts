@@ -17,6 +17,7 @@ export const xhrTransport: Transport = ({ method, url, headers, body, timeoutMs,
       resolve({
         status: xhr.status,
         serverTime: xhr.getResponseHeader(SERVER_TIME_HEADER),
+        etag: xhr.getResponseHeader('etag'),
         body: xhr.response as Blob,
       });
     xhr.onerror = xhr.ontimeout = xhr.onabort = () => reject(new Error('No reply'));

@@ -1,34 +1,32 @@
 import type { SessionUpload } from '../api/api';
 import { ApiError, toApiError } from '../api/api-error';
 import type { Session } from '../contract/session';
+import type { CoverContext } from './context';
 import type { Delivery } from './delivery';
-import { isRunning } from './displayed';
-import type { Parts } from './parts';
-import { findQueued, type Message } from './state';
+import { findQueued, type FailedAttempt, type Message } from './state';
+import { isOpen } from './trips';
 
 type Attempt = Message & { kind: 'attempt' };
 
-export type ActivationRequest = Omit<SessionUpload, 'id'>;
+/** With `renewalOf`, the new session begins when that one ends. */
+export type ActivationRequest = Omit<SessionUpload, 'id'> & { renewalOf?: string };
 
 export type ActivationOutcome =
   | { kind: 'on'; session: Session }
-  /** Cover is off and nothing will be charged. */
+  /** Nothing has changed, and nothing will be charged for the attempt. */
   | { kind: 'failed'; error: ApiError }
-  /** The phone cannot promise either way yet, and the switch shows "Checking cover". */
+  /** The phone cannot promise either way yet, and says that it is checking. */
   | { kind: 'checking' };
 
 export interface Activation {
   activate(request: ActivationRequest): Promise<ActivationOutcome>;
   /** Gives an attempt up. Resolves to whether that is safely stored. */
   abandon(sessionId: string): Promise<boolean>;
-  /** Takes back the word that a vehicle's activation failed, once it has cover after all. */
-  forgetFailure(vehicleId: string): void;
-  /** Decides attempts that an earlier launch left open. Call it just after Home has been fetched. */
-  resolveInterrupted(): Promise<void>;
+  setFailure(vehicleId: string, failure: FailedAttempt | undefined): void;
 }
 
 export function createActivation(
-  { api, clock, store, queue, snapshot }: Parts,
+  { api, clock, store, queue, snapshot }: CoverContext,
   delivery: Delivery,
   newId: () => string,
 ): Activation {
@@ -40,61 +38,91 @@ export function createActivation(
     store.update({ uploads: Object.fromEntries([...others, ...own]) });
   }
 
-  function markFailed(vehicleId: string, failed: boolean): void {
-    const others = store.get().failedVehicleIds.filter((id) => id !== vehicleId);
-    store.update({ failedVehicleIds: failed ? [...others, vehicleId] : others });
+  function setFailure(vehicleId: string, failure: FailedAttempt | undefined): void {
+    const { failedAttempts } = store.get();
+    if (failedAttempts[vehicleId] === failure) return;
+    store.update({ failedAttempts: { ...failedAttempts, [vehicleId]: failure } });
   }
 
-  async function abandon(sessionId: string): Promise<boolean> {
-    const attempt = findQueued(store.get(), 'attempt', sessionId);
-    if (!attempt) return true;
-    markFailed(attempt.vehicleId, true);
-    const stored = await queue.add({ kind: 'abandon', sessionId, userId: attempt.userId });
+  function markFailed(attempt: Attempt, error: ApiError | null, behindAbandon = false): void {
+    const { sessionId, vehicleId, renewalOf = null } = attempt;
+    setFailure(vehicleId, { sessionId, renewalOf, error, behindAbandon, atMs: clock.now() });
+  }
+
+  async function giveUp(attempt: Attempt): Promise<boolean> {
+    const { sessionId, userId } = attempt;
+    const stored = await queue.add({ kind: 'abandon', sessionId, userId });
     if (stored) await queue.remove(attempt);
     return stored;
   }
 
   async function send(attempt: Attempt, request: ActivationRequest): Promise<Session> {
-    const { sessionId, userId } = attempt;
-    // The server must hear of this rider's last off or failure before it will start new cover.
-    await delivery.flush(
-      (entry) => entry.userId === userId && ['off', 'abandon'].includes(entry.kind),
-    );
-    const session = await api.startSession({ ...request, id: sessionId }, (progress) => {
-      if (sessionId in store.get().uploads) setUpload(sessionId, progress);
-    });
-    if (!isRunning(session, clock.now())) throw new ApiError('internal');
-    if (store.get().home?.user.id !== userId) throw new ApiError('unauthorized');
+    const { sessionId: id, userId } = attempt;
+    const { renewalOf, vehicleId, ...upload } = request;
+    const onProgress = (progress: number): void => {
+      if (id in store.get().uploads) setUpload(id, progress);
+    };
+    const session = await (renewalOf
+      ? api.renewSession(renewalOf, { ...upload, id }, onProgress)
+      : api.startSession({ ...upload, id, vehicleId }, onProgress));
+    const { home, closings } = store.get();
+    if (session?.id !== id || !isOpen(session, clock.now())) throw new ApiError('internal');
+    if (closings.some(({ sessionId }) => sessionId === renewalOf)) {
+      throw new ApiError('cover_not_running');
+    }
+    if (home?.user.id !== userId) throw new ApiError('unauthorized');
     return session;
+  }
+
+  function keep(session: Session): Promise<boolean> {
+    const stays = ({ id, vehicleId }: Session): boolean =>
+      vehicleId !== session.vehicleId || id === session.renewalOf;
+    const own = (state: Session['state']): Session[] => (session.state === state ? [session] : []);
+    return snapshot.amend(
+      (home) => ({
+        activeSessions: [...home.activeSessions.filter(stays), ...own('active')],
+        renewals: [...home.renewals.filter(stays), ...own('scheduled')],
+      }),
+      // Word of this vehicle's last end would read as word of the new cover.
+      store.get().news.filter((each) => each.cause === 'abandon' || stays(each.session)),
+    );
   }
 
   async function run(attempt: Attempt, request: ActivationRequest): Promise<ActivationOutcome> {
     if (!(await queue.add(attempt))) {
+      const error = new ApiError('storage_failed');
+      markFailed(attempt, error);
       await queue.remove(attempt);
-      return { kind: 'failed', error: new ApiError('storage_failed') };
+      return { kind: 'failed', error };
     }
+    // The server must hear of this rider's last off or failure before it will start new cover.
+    const isEarlier = ({ userId, kind }: Message): boolean =>
+      userId === attempt.userId && (kind === 'off' || kind === 'abandon');
+    await delivery.flush(isEarlier);
+    const behindAbandon = store.get().queue.some((sent) => isEarlier(sent) && sent.kind !== 'off');
     try {
       const session = await send(attempt, request);
-      await snapshot.amend((home) => ({
-        activeSessions: [
-          ...home.activeSessions.filter(({ vehicleId }) => vehicleId !== session.vehicleId),
-          session,
-        ],
-      }));
+      await keep(session);
       await queue.remove(attempt);
       return { kind: 'on', session };
-    } catch (error) {
+    } catch (thrown) {
+      const error = toApiError(thrown);
+      markFailed(attempt, error, behindAbandon);
       // Even after a refusal: a copy of the request may still be on its way to the server.
-      const stored = await abandon(attempt.sessionId);
-      return stored ? { kind: 'failed', error: toApiError(error) } : { kind: 'checking' };
+      return (await giveUp(attempt)) ? { kind: 'failed', error } : { kind: 'checking' };
     }
   }
 
   return {
-    abandon,
-    forgetFailure: (vehicleId) => markFailed(vehicleId, false),
+    setFailure,
+    async abandon(sessionId) {
+      const attempt = findQueued(store.get(), 'attempt', sessionId);
+      if (!attempt) return true;
+      if (!findQueued(store.get(), 'abandon', sessionId)) markFailed(attempt, null);
+      return giveUp(attempt);
+    },
     activate(request) {
-      const { vehicleId } = request;
+      const { vehicleId, renewalOf } = request;
       const userId = store.get().home?.user.id;
       if (!userId) return Promise.resolve({ kind: 'failed', error: new ApiError('unauthorized') });
       // A second tap joins the first.
@@ -102,35 +130,15 @@ export function createActivation(
       if (running) return running;
 
       const sessionId = newId();
-      markFailed(vehicleId, false);
+      setFailure(vehicleId, undefined);
       setUpload(sessionId, 0);
-      const outcome = run({ kind: 'attempt', sessionId, userId, vehicleId }, request).finally(
-        () => {
-          byVehicle.delete(vehicleId);
-          setUpload(sessionId, null);
-        },
-      );
+      const attempt: Attempt = { kind: 'attempt', sessionId, userId, vehicleId, renewalOf };
+      const outcome = run(attempt, request).finally(() => {
+        byVehicle.delete(vehicleId);
+        setUpload(sessionId, null);
+      });
       byVehicle.set(vehicleId, outcome);
       return outcome;
-    },
-    async resolveInterrupted() {
-      const state = store.get();
-      const open = state.queue.filter(
-        ({ kind, sessionId, userId }) =>
-          kind === 'attempt' && userId === state.home?.user.id && !(sessionId in state.uploads),
-      );
-      await Promise.all(
-        open.map((attempt) => {
-          const { sessionId } = attempt;
-          const isOn = state.home?.activeSessions.some(
-            (session) => session.id === sessionId && isRunning(session, clock.now()),
-          );
-          // One that is not running may still be arriving, or may have run to auto-off unseen.
-          return isOn && !findQueued(state, 'abandon', sessionId)
-            ? queue.remove(attempt)
-            : abandon(sessionId);
-        }),
-      );
     },
   };
 }

@@ -1,15 +1,19 @@
 import type { Api } from '../api/api';
 import { ApiError, toApiError } from '../api/api-error';
+import type { Tagged } from '../api/client';
+import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import { SECOND_MS } from '../domain/time';
 import { createActivation, type ActivationOutcome, type ActivationRequest } from './activation';
 import { createDelivery } from './delivery';
-import { displayedCover } from './displayed';
+import { newsAfter, rereadNews } from './news';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
+import { createReconciler } from './reconcile';
 import type { ServerClock } from './server-clock';
 import { createSnapshot } from './snapshot';
-import { createStore, type CoverState, type Queued } from './state';
+import { createStore, findQueued, type CoverState, type Queued } from './state';
+import { heldSession } from './trips';
 
 /** How often `tick` is to be called while the app is open. */
 export const TICK_MS = 5 * SECOND_MS;
@@ -20,6 +24,7 @@ export interface CoverOptions {
   api: Api;
   clock: ServerClock;
   queueStore: KeyValueStore;
+  /** Holds the snapshot, and a second copy of the queue, since iOS may take the first away. */
   secureStore: KeyValueStore;
   newId(): string;
 }
@@ -39,60 +44,58 @@ export interface Cover {
   /** Fetches Home alone. Resolves to why that failed, or to null. */
   refresh(): Promise<ApiError | null>;
   tick(): Promise<void>;
+  /** Switches cover on, or renews it. */
   activate(request: ActivationRequest): Promise<ActivationOutcome>;
-  /** Gives up an activation that shows "Checking cover". It works offline. */
+  /** Gives up an activation or a renewal that is being checked. It works offline. */
   cancelActivation(sessionId: string): Promise<void>;
-  /** Resolves after the first try to send it: to the ended session, or to null if it is still queued. */
+  /** Keeps cover that started unseen, to be billed from its start. */
+  keepActivation(sessionId: string): Promise<void>;
+  /** Resolves after the first try to send it: to the session if this off ended it, or else to null. */
   switchOff(sessionId: string): Promise<Session | null>;
-  dismissReceipt(sessionId: string): void;
-  acknowledgeAutoOff(sessionId: string): Promise<void>;
+  /** Does nothing once the renewal has begun. It works offline. */
+  cancelRenewal(sessionId: string): Promise<void>;
+  /** The rider has read what became of a session. */
+  dismissNews(sessionId: string): void;
+  /** The rider has read of an auto-off, or of an end by the insurer. */
+  acknowledgeEnd(sessionId: string): Promise<void>;
+  dismissFailure(vehicleId: string): void;
 }
 
 export function createCover(options: CoverOptions): Cover {
-  const { api, clock } = options;
+  const { api, clock, queueStore, secureStore } = options;
   const store = createStore();
-  const queue = createQueue(store, options.queueStore);
-  const snapshot = createSnapshot(store, options.secureStore);
-  const parts = { api, clock, store, queue, snapshot };
-  const delivery = createDelivery(parts);
-  const activation = createActivation(parts, delivery, () => options.newId());
-  const reportedSeen = new Set<string>();
+  const queue = createQueue(store, [queueStore, secureStore]);
+  const snapshot = createSnapshot(store, secureStore);
+  const context = { api, clock, store, queue, snapshot };
+  const delivery = createDelivery(context);
+  const activation = createActivation(context, delivery, () => options.newId());
+  const reconciler = createReconciler(context, activation, delivery);
+  let lastReply: Tagged<Home> | undefined;
   let refreshing = 0;
   let ticksSinceRefresh = 0;
-
-  /** Tells the server of each session that this phone shows as on, once a launch. */
-  async function reportSeen(): Promise<void> {
-    const state = store.get();
-    const { vehicles = [], activeSessions = [] } = state.home ?? {};
-    for (const { id: sessionId, userId, vehicleId } of activeSessions) {
-      const vehicle = vehicles.find(({ id }) => id === vehicleId);
-      const shown = vehicle && displayedCover(state, vehicle, clock.now());
-      if (shown?.state !== 'on') continue;
-      activation.forgetFailure(vehicleId);
-      if (reportedSeen.has(sessionId)) continue;
-      reportedSeen.add(sessionId);
-      await queue.add({ kind: 'seen', sessionId, userId });
-    }
-  }
 
   async function refresh(): Promise<ApiError | null> {
     if (store.get().phase !== 'signed_in') return new ApiError('unauthorized');
     const version = snapshot.version();
+    const isOvertaken = (): boolean => snapshot.version() !== version;
     ticksSinceRefresh = 0;
     refreshing += 1;
-    const reply = await api.home().catch(toApiError);
+    const reply = await api.home(lastReply).catch(toApiError);
     refreshing -= 1;
 
     if (reply instanceof ApiError) {
-      if (snapshot.version() === version) store.update({ failure: reply });
+      if (!isOvertaken()) store.update({ failure: reply, clockSetBackMs: clock.setBackMs() });
       return reply;
     }
+    if (!isOvertaken()) await reconciler.repeatForgotten(reply.value);
     // What happened here meanwhile may be newer than this reply.
-    if (snapshot.version() !== version) return refresh();
-    const saved = snapshot.replace(reply);
-    store.update({ fresh: true, failure: null });
-    await Promise.all([activation.resolveInterrupted(), clock.save(), saved]);
-    await reportSeen();
+    if (isOvertaken()) return refresh();
+    lastReply = reply;
+    const saved = snapshot.replace(reply.value, newsAfter(store.get(), reply.value));
+    store.update({ fresh: true, failure: null, clockSetBackMs: clock.setBackMs() });
+    await Promise.all([reconciler.decideAttempts(), clock.save(), saved]);
+    await reconciler.confirmShown();
+    void rereadNews(context);
     // A failed message waits for the timer. These are new, or were waiting to learn who is signed in.
     void flush((entry) => entry.failure === null);
     return null;
@@ -108,18 +111,24 @@ export function createCover(options: CoverOptions): Cover {
 
   async function signOut(how: 'chosen' | 'forced'): Promise<void> {
     const cleared = snapshot.clear(how === 'forced');
-    store.update({
-      phase: 'signed_out',
-      fresh: false,
-      failure: null,
-      failedVehicleIds: [],
-      receipts: [],
-    });
-    reportedSeen.clear();
+    store.update({ phase: 'signed_out', fresh: false, failure: null, failedAttempts: {} });
+    lastReply = undefined;
     const reports = store
       .get()
       .queue.filter(({ kind }) => kind === 'seen' || kind === 'auto-off-notice');
     await Promise.all([cleared, ...reports.map((entry) => queue.remove(entry))]);
+  }
+
+  const offKeyOf = (id?: string | null) => store.get().offKeys.find((key) => key.sessionId === id);
+
+  async function sendOff(sessionId: string): Promise<void> {
+    const atMs = clock.isTrusted() ? clock.now() : null;
+    const userId = offKeyOf(sessionId)?.userId ?? store.get().home?.user.id;
+    if (!userId) return;
+    await queue.add({ kind: 'off', sessionId, userId, atMs });
+    if (await delivery.flush((entry) => entry.kind === 'off' && entry.sessionId === sessionId)) {
+      void refresh();
+    }
   }
 
   return {
@@ -128,6 +137,7 @@ export function createCover(options: CoverOptions): Cover {
     sync,
     refresh,
     signOut,
+    dismissFailure: (vehicleId) => activation.setFailure(vehicleId, undefined),
     async start(signedIn) {
       const [isSignedIn] = await Promise.all([
         signedIn,
@@ -135,10 +145,11 @@ export function createCover(options: CoverOptions): Cover {
         snapshot.load(),
         clock.load(),
       ]);
+      store.update({ clockSetBackMs: clock.setBackMs() });
       if (isSignedIn) store.update({ phase: 'signed_in' });
       else if (store.get().home) await signOut('forced');
       else store.update({ phase: 'signed_out' });
-      void reportSeen();
+      void reconciler.confirmShown();
     },
     signIn() {
       store.update({ phase: 'signed_in' });
@@ -153,7 +164,7 @@ export function createCover(options: CoverOptions): Cover {
     },
     async activate(request) {
       const outcome = await activation.activate(request);
-      void reportSeen().then(sync);
+      void reconciler.confirmShown().then(sync);
       return outcome;
     },
     async cancelActivation(sessionId) {
@@ -161,21 +172,29 @@ export function createCover(options: CoverOptions): Cover {
       await activation.abandon(sessionId);
       void flush();
     },
+    async keepActivation(sessionId) {
+      if (sessionId in store.get().uploads || findQueued(store.get(), 'abandon', sessionId)) return;
+      await queue.remove({ kind: 'attempt', sessionId });
+      await reconciler.confirmShown();
+      void flush();
+    },
     async switchOff(sessionId) {
-      const atMs = clock.isTrusted() ? clock.now() : null;
-      const userId = store.get().offKeys.find((key) => key.sessionId === sessionId)?.userId;
-      const owner = userId ?? store.get().home?.user.id;
-      if (!owner) return null;
-      await queue.add({ kind: 'off', sessionId, userId: owner, atMs });
-      if (await delivery.flush((entry) => entry.kind === 'off' && entry.sessionId === sessionId)) {
-        void refresh();
-      }
-      return store.get().receipts.find(({ id }) => id === sessionId) ?? null;
+      const tappedAtMs = clock.now();
+      // Sent to the older of two, it ends whichever the server finds running at that time.
+      await sendOff(offKeyOf(offKeyOf(sessionId)?.renewalOf)?.sessionId ?? sessionId);
+      const session = heldSession(store.get(), sessionId);
+      const endedAtMs = Date.parse(session?.endedAt ?? '');
+      return session?.endReason === 'rider' && endedAtMs > tappedAtMs - TICK_MS ? session : null;
     },
-    dismissReceipt(sessionId) {
-      store.update({ receipts: store.get().receipts.filter(({ id }) => id !== sessionId) });
+    async cancelRenewal(sessionId) {
+      if (clock.now() < (offKeyOf(sessionId)?.startedAtMs ?? 0)) await sendOff(sessionId);
     },
-    async acknowledgeAutoOff(sessionId) {
+    dismissNews(sessionId) {
+      const { news } = store.get();
+      const unread = news.filter(({ session }) => session.id !== sessionId);
+      if (unread.length < news.length) void snapshot.setNews(unread);
+    },
+    async acknowledgeEnd(sessionId) {
       const userId = store.get().home?.user.id;
       if (userId) await queue.add({ kind: 'auto-off-notice', sessionId, userId });
       void flush();

@@ -1,17 +1,21 @@
 import { hasCode, toApiError } from '../api/api-error';
 import type { Session } from '../contract/session';
-import type { Parts } from './parts';
+import type { CoverContext } from './context';
+import { withNews } from './news';
 import { keyOf } from './queue';
 import type { Queued } from './state';
+import { heldSession } from './trips';
 
 type Off = Queued & { kind: 'off' };
 
 export interface Delivery {
   /** Tries once to send each message that can be sent. Resolves to whether cover changed. */
   flush(matching?: (entry: Queued) => boolean): Promise<boolean>;
+  /** Acts on the server's answer to a message, and takes the message off the queue. */
+  settle(entry: Queued, session: Session | null): Promise<void>;
 }
 
-export function createDelivery({ api, store, queue, snapshot }: Parts): Delivery {
+export function createDelivery({ api, clock, store, queue, snapshot }: CoverContext): Delivery {
   const inFlight = new Map<string, Promise<boolean>>();
 
   const isSignedIn = ({ userId }: Queued): boolean => store.get().home?.user.id === userId;
@@ -30,43 +34,73 @@ export function createDelivery({ api, store, queue, snapshot }: Parts): Delivery
     }
   }
 
-  async function send(entry: Queued): Promise<void> {
-    const { sessionId } = entry;
-    if (entry.kind === 'off') {
-      const session = await sendOff(entry);
-      if (!isSignedIn(entry)) return;
-      const others = store.get().receipts.filter(({ id }) => id !== sessionId);
-      store.update({ receipts: [...others, session] });
-    } else if (entry.kind === 'abandon') await api.abandonSession(sessionId);
-    else if (entry.kind === 'seen') await api.reportSeen(sessionId);
-    else await api.acknowledgeAutoOff(sessionId);
+  async function send(entry: Queued): Promise<Session | null> {
+    const { kind, sessionId } = entry;
+    if (kind === 'off') return sendOff(entry);
+    if (kind === 'abandon') return (await api.abandonSession(sessionId)).session;
+    await (kind === 'seen' ? api.reportSeen(sessionId) : api.acknowledgeAutoOff(sessionId));
+    return null;
+  }
+
+  /** The trip that an off ended. The reply to an end token names no person or vehicle. */
+  function endedBy(reply: Session): Session {
+    const { holderName, make, model, plate, vin } = heldSession(store.get(), reply.id) ?? reply;
+    const session = { ...reply, holderName, make, model, plate, vin };
+    if (!reply.renewal || reply.endReason !== 'auto_off' || reply.lateOff) return session;
+    // The off went on to the renewal, whose end is read with the news.
+    return { ...session, id: reply.renewal.id, state: 'active', endedAt: null, endReason: null };
+  }
+
+  function applyOff(off: Off, reply: Session | null): Promise<boolean> {
+    const { news } = store.get();
+    const offAtMs = Math.min(off.atMs ?? Infinity, clock.now());
+    const told = reply && isSignedIn(off) ? withNews(news, 'off', endedBy(reply)) : news;
+    return snapshot.close({ sessionId: off.sessionId, offAtMs }, told);
+  }
+
+  function applyAbandon({ sessionId }: Queued, session: Session | null): Promise<boolean> {
+    const { news, failedAttempts } = store.get();
+    if (!session || session.state === 'failed') {
+      return snapshot.close({ sessionId, offAtMs: null }, news);
+    }
+    store.update({ failedAttempts: { ...failedAttempts, [session.vehicleId]: undefined } });
+    const isOwn = store.get().home?.user.id === session.userId;
+    return snapshot.amend(() => ({}), isOwn ? withNews(news, 'abandon', session) : news);
   }
 
   /** Resolves to whether the snapshot in storage now agrees with the message. */
-  function apply({ kind, sessionId }: Queued): Promise<boolean> {
-    if (kind === 'seen') return Promise.resolve(true);
-    if (kind !== 'auto-off-notice') return snapshot.close(sessionId);
+  function apply(entry: Queued, session: Session | null): Promise<boolean> {
+    if (entry.kind === 'off') return applyOff(entry, session);
+    if (entry.kind === 'abandon') return applyAbandon(entry, session);
+    if (entry.kind === 'seen') return Promise.resolve(true);
+    const isUnread = ({ id }: Session): boolean => id !== entry.sessionId;
     return snapshot.amend((home) => ({
-      autoOffNotices: home.autoOffNotices.filter(({ id }) => id !== sessionId),
+      autoOffNotices: home.autoOffNotices.filter(isUnread),
+      insurerEndNotices: home.insurerEndNotices.filter(isUnread),
     }));
+  }
+
+  async function settle(entry: Queued, session: Session | null): Promise<void> {
+    // The message outlasts the old snapshot, or a restart could show ended cover as on.
+    const applied = await apply(entry, session);
+    if (entry.kind === 'abandon') await queue.remove({ ...entry, kind: 'attempt' });
+    if (applied) await queue.remove(entry);
+    else queue.dropUntilRelaunch(entry);
   }
 
   async function deliver(entry: Queued): Promise<boolean> {
     // Not awaited: a store that hangs must not hold an off back.
     if (entry.storage === 'unsaved') void queue.add(entry);
+    let session: Session | null = null;
     try {
-      await send(entry);
+      session = await send(entry);
     } catch (error) {
       if (!hasCode(error, 'not_found')) {
         queue.annotate(entry, { failure: toApiError(error) });
         return false;
       }
     }
-    // The message outlasts the old snapshot, or a restart could show ended cover as on.
-    const applied = await apply(entry);
-    if (entry.kind === 'abandon') await queue.remove({ ...entry, kind: 'attempt' });
-    if (applied) await queue.remove(entry);
-    else queue.forget(entry);
+    await settle(entry, session);
     return entry.kind === 'off' || entry.kind === 'abandon';
   }
 
@@ -76,6 +110,7 @@ export function createDelivery({ api, store, queue, snapshot }: Parts): Delivery
   }
 
   return {
+    settle,
     async flush(matching = () => true) {
       // Side by side, so that one request that hangs holds up no other.
       const deliveries = store

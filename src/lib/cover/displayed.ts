@@ -1,128 +1,128 @@
-import type { ApiError } from '../api/api-error';
 import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import type { Vehicle } from '../contract/vehicle';
 import { activationBlocker, type ActivationBlocker } from '../domain/activation';
-import { endOfCover, hasRunOut } from '../domain/session';
+import { canRenew, isOver, periodOf, type Period } from '../domain/period';
 import { calendarDateAt } from '../domain/time';
-import { findQueued, type CoverState, type OffKey, type Queued } from './state';
+import { findQueued, type CoverState, type Queued } from './state';
+import { isDisowned, needsRidersChoice, openSessions, phaseOf } from './trips';
+import type { Ending, Phase } from './trips';
 
-/** An off that the server has not confirmed yet. */
-export interface Ending {
-  state: 'ending';
-  /** When cover and billing stop. Null if the phone's clock was wound back: then it is on receipt. */
-  endsAtMs: number | null;
-  /** False when the phone could not store the off, so it is lost if the app closes first. */
-  saved: boolean;
-  /** Why it has not been sent yet, once a try has failed. */
-  failure: ApiError | null;
-}
+type Running = Period & { session: Session };
+type Trip = Running & { phase: Phase };
 
-interface Running {
-  session: Session;
-  startedAtMs: number;
-}
+/** What follows running cover. None of these changes that cover itself. */
+export type DisplayedRenewal =
+  | { state: 'offered'; blocker: ActivationBlocker | null }
+  | { state: 'sending'; progress: number }
+  | { state: 'checking'; sessionId: string }
+  | ({ state: 'booked' } & Running)
+  | { state: 'cancelling'; saved: boolean };
 
 /** What a vehicle's switch shows. Only `on` may be drawn as covered. */
 export type DisplayedCover =
   | {
       state: 'off';
       blocker: ActivationBlocker | null;
-      note: 'activation_failed' | 'ran_out' | null;
       /** Run out by this phone's clock alone. That clock may be wrong, so off stays on offer. */
-      ranOutSessionId: string | null;
+      ranOut: Running | null;
     }
   | { state: 'activating'; progress: number }
-  | { state: 'checking'; sessionId: string }
-  | ({ state: 'on'; confirmedAtMs: number } & Running)
+  /** The app died while switching on, or the clock was changed around the deadline. */
+  | { state: 'checking'; why: 'interrupted' | 'clock'; sessionId: string }
+  /** It had switched on after all, so long ago that the rider must keep it or cancel it. */
+  | ({ state: 'checking'; why: 'choice'; sessionId: string } & Running)
+  | ({ state: 'on'; confirmedAtMs: number; renewal: DisplayedRenewal | null } & Running)
   | (Ending & Running);
 
-/** A reply can be read days after it was sent, if the app was suspended in between. */
-export function isRunning({ state, startedAt }: Session, nowMs: number): boolean {
-  return state === 'active' && startedAt !== null && !hasRunOut(Date.parse(startedAt), nowMs);
-}
-
-function endingOf(state: CoverState, sessionId: string, startedAtMs: number): Ending | null {
-  const off = findQueued(state, 'off', sessionId);
-  if (!off || off.storage === 'saving') return null;
-  return {
-    state: 'ending',
-    endsAtMs: off.atMs === null ? null : endOfCover(startedAtMs, off.atMs),
-    saved: off.storage === 'saved',
-    failure: off.failure,
-  };
-}
-
-/** Until its abandon is safely stored, an attempt may yet turn out to be cover. */
-function isUndecided(state: CoverState, entry: Queued): boolean {
-  return findQueued(state, 'abandon', entry.sessionId)?.storage !== 'saved';
-}
-
-function blockerOf(home: Home, vehicle: Vehicle, nowMs: number): ActivationBlocker | null {
+export function blockerOf(home: Home, vehicle: Vehicle, atMs: number): ActivationBlocker | null {
   return activationBlocker({
     vehicleStatus: vehicle.status,
     licenceExpiry: home.holder?.licenceExpiry ?? null,
-    today: calendarDateAt(nowMs, home.insurer.timeZone),
+    today: calendarDateAt(atMs, home.insurer.timeZone),
     hasValidDefaultCard: home.paymentMethods.some(
       (card) => card.isDefault && card.status === 'valid',
     ),
     owesMoney: home.debts.length > 0,
     deletionRequested: home.deletionRequest !== null,
+    onHold: home.hold !== null,
     alreadyCovered: false,
   });
 }
 
-/** `nowMs` is on the server's scale. */
-export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: number): DisplayedCover {
-  const attempt = state.queue.find(
-    (entry) =>
-      entry.kind === 'attempt' && entry.vehicleId === vehicle.id && isUndecided(state, entry),
-  );
+function tripsOf(state: CoverState, vehicle: Vehicle, nowMs: number): Trip[] {
+  return openSessions(state.home).flatMap((session) => {
+    const period = session.vehicleId === vehicle.id && periodOf(session);
+    if (!period) return [];
+    const trip = { ...period, sessionId: session.id, renewalOf: session.renewalOf };
+    return [{ ...period, session, phase: phaseOf(state, trip, nowMs) }];
+  });
+}
+
+function undecided(
+  state: CoverState,
+  { sessionId }: Queued,
+  trips: Trip[],
+  nowMs: number,
+): DisplayedCover {
+  const progress = state.uploads[sessionId];
+  if (progress !== undefined) return { state: 'activating', progress };
+  const trip = trips.find(({ session, phase }) => session.id === sessionId && phase.state === 'on');
+  return trip && state.fresh && needsRidersChoice(trip.session, nowMs)
+    ? { ...trip, state: 'checking', why: 'choice', sessionId }
+    : { state: 'checking', why: 'interrupted', sessionId };
+}
+
+function renewalOf(state: CoverState, attempt?: Queued, next?: Trip): DisplayedRenewal | null {
   if (attempt) {
     const progress = state.uploads[attempt.sessionId];
     return progress === undefined
       ? { state: 'checking', sessionId: attempt.sessionId }
-      : { state: 'activating', progress };
+      : { state: 'sending', progress };
   }
+  if (next?.phase.state === 'cancelling') return { state: 'cancelling', saved: next.phase.saved };
+  return next ? { ...next, state: 'booked' } : null;
+}
 
+/** `nowMs` is on the server's scale. */
+export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: number): DisplayedCover {
   const { home } = state;
-  const session = home?.activeSessions.find(
-    ({ id, vehicleId }) => vehicleId === vehicle.id && !findQueued(state, 'abandon', id),
+  const trips = tripsOf(state, vehicle, nowMs);
+  const owned = trips.filter(({ session }) => !isDisowned(state, session.id));
+  const isBegun = ({ phase }: Trip) => phase.state !== 'waiting' && phase.state !== 'cancelling';
+  const current = owned.filter(isBegun).at(-1);
+  const attempt = state.queue.find(
+    (entry): entry is Queued & { kind: 'attempt' } =>
+      entry.kind === 'attempt' &&
+      entry.vehicleId === vehicle.id &&
+      // Until its abandon is safely stored, an attempt may yet turn out to be cover.
+      findQueued(state, 'abandon', entry.sessionId)?.storage !== 'saved',
   );
-  if (home && session?.startedAt) {
-    const running = { session, startedAtMs: Date.parse(session.startedAt) };
-    const ending = endingOf(state, session.id, running.startedAtMs);
-    if (ending) return { ...ending, ...running };
-    if (isRunning(session, nowMs)) {
-      const confirmedAtMs = Math.max(Date.parse(home.asOf), running.startedAtMs);
-      return { state: 'on', confirmedAtMs, ...running };
-    }
+
+  const isRenewing = attempt?.renewalOf !== undefined && current && current.phase.state !== 'over';
+  if (attempt && !isRenewing) return undecided(state, attempt, trips, nowMs);
+  if (!home || !current) {
+    return { state: 'off', blocker: home && blockerOf(home, vehicle, nowMs), ranOut: null };
   }
-  const failed = state.failedVehicleIds.includes(vehicle.id);
+
+  const { phase, ...running } = current;
+  if (phase.state === 'ending') return { ...phase, ...running };
+  if (phase.state === 'over') {
+    return isOver(running, nowMs - state.clockSetBackMs)
+      ? { state: 'off', blocker: blockerOf(home, vehicle, nowMs), ranOut: running }
+      : { state: 'checking', why: 'clock', sessionId: running.session.id };
+  }
+  const next = owned.find(({ session }) => session.renewalOf === running.session.id);
+  const offer = (): DisplayedRenewal | null =>
+    canRenew(running, nowMs)
+      ? { state: 'offered', blocker: blockerOf(home, vehicle, running.autoOffAtMs) }
+      : null;
+  // A renewal was confirmed when it was booked, which is before it began.
+  const begunMs = running.session.state === 'active' ? running.startedAtMs : 0;
   return {
-    state: 'off',
-    blocker: home && blockerOf(home, vehicle, nowMs),
-    note: failed ? 'activation_failed' : session ? 'ran_out' : null,
-    ranOutSessionId: session?.id ?? null,
+    ...running,
+    state: 'on',
+    confirmedAtMs: Math.max(Date.parse(home.asOf), begunMs),
+    renewal: renewalOf(state, attempt, next) ?? offer(),
   };
-}
-
-/** Cover that the sign-in screen offers to switch off, or is still switching off. */
-export type SignedOutCover = Pick<OffKey, 'sessionId' | 'startedAtMs'> & ({ state: 'on' } | Ending);
-
-export function signedOutCover(state: CoverState, nowMs: number): SignedOutCover[] {
-  return state.offKeys.flatMap(({ sessionId, startedAtMs }): SignedOutCover[] => {
-    const ending = endingOf(state, sessionId, startedAtMs);
-    const disowned =
-      findQueued(state, 'abandon', sessionId) ?? findQueued(state, 'attempt', sessionId);
-    if (!ending && (disowned || hasRunOut(startedAtMs, nowMs))) return [];
-    return [{ sessionId, startedAtMs, ...(ending ?? { state: 'on' }) }];
-  });
-}
-
-/** Auto-offs to tell the rider about. One that their own off or abandon will overrule is left out. */
-export function autoOffNotices(state: CoverState): Session[] {
-  return (state.home?.autoOffNotices ?? []).filter(
-    ({ id }) => !state.queue.some((entry) => entry.sessionId === id && entry.kind !== 'seen'),
-  );
 }

@@ -9,29 +9,33 @@ type Identity = Pick<Message, 'kind' | 'sessionId'>;
 /** One key to a message, so that no write can lose another. */
 export const keyOf = ({ kind, sessionId }: Identity): string => `${PREFIX}${kind}:${sessionId}`;
 
-/** Messages for the server, in memory and, as far as it allows, in storage. */
+/** Messages for the server, in memory and, as far as they allow, in every one of the storages. */
 export interface Queue {
-  /** Does nothing once it has succeeded. Until then, call it again. */
+  /** Does nothing once every storage has been read. Until then, call it again. */
   load(): Promise<void>;
-  /** Resolves to whether it was stored. Either way it is queued, and a repeat changes nothing. */
+  /** Resolves to whether a copy was stored. Either way it is queued, and a repeat changes nothing. */
   add(message: Message): Promise<boolean>;
   annotate(entry: Identity, change: Partial<Pick<Queued, 'storage' | 'failure'>>): void;
-  /** Drops it from memory alone, so that it is sent again after the next launch. */
-  forget(entry: Identity): void;
+  /** Leaves it in storage, so that it is sent again after the next launch. */
+  dropUntilRelaunch(entry: Identity): void;
   remove(entry: Identity): Promise<void>;
 }
 
-export function createQueue(store: Store, storage: KeyValueStore): Queue {
-  let loaded = false;
+async function readAll(storage: KeyValueStore): Promise<Message[]> {
+  const keys = (await storage.keys()).filter((key) => key.startsWith(PREFIX));
+  const texts = await Promise.all(keys.map((key) => storage.get(key)));
+  return texts.flatMap((text) => message.safeParse(JSON.parse(text ?? 'null')).data ?? []);
+}
 
-  async function readAll(): Promise<Queued[]> {
-    const keys = (await storage.keys()).filter((key) => key.startsWith(PREFIX));
-    const texts = await Promise.all(keys.map((key) => storage.get(key)));
-    return texts.flatMap((text): Queued[] => {
-      const { data } = message.safeParse(JSON.parse(text ?? 'null'));
-      return data ? [{ ...data, storage: 'saved', failure: null }] : [];
-    });
-  }
+const timeOf = (entry: Message): number => (entry.kind === 'off' && entry.atMs) || Infinity;
+
+export function createQueue(store: Store, storages: KeyValueStore[]): Queue {
+  const unread = new Set(storages);
+  /** A storage that is read late must not bring these back. */
+  const finished = new Set<string>();
+
+  const without = (target: Identity): Queued[] =>
+    store.get().queue.filter((entry) => keyOf(entry) !== keyOf(target));
 
   const annotate: Queue['annotate'] = (target, change) =>
     store.update({
@@ -40,20 +44,38 @@ export function createQueue(store: Store, storage: KeyValueStore): Queue {
         .queue.map((entry) => (keyOf(entry) === keyOf(target) ? { ...entry, ...change } : entry)),
     });
 
-  const forget: Queue['forget'] = (target) =>
-    store.update({ queue: store.get().queue.filter((entry) => keyOf(entry) !== keyOf(target)) });
+  function dropUntilRelaunch(target: Identity): void {
+    finished.add(keyOf(target));
+    store.update({ queue: without(target) });
+  }
+
+  /** Resolves with the first copy, so that a storage that hangs holds nothing up. */
+  function write(entry: Message, targets: KeyValueStore[]): Promise<boolean> {
+    const copies = targets.map(async (storage) => {
+      if (!(await writeJson(storage, keyOf(entry), message.parse(entry)))) throw new Error('Lost');
+      return true;
+    });
+    return Promise.any(copies).catch(() => false);
+  }
+
+  async function loadFrom(storage: KeyValueStore): Promise<void> {
+    const stored = await orElse(readAll(storage), null, READ_TIMEOUT_MS);
+    if (!stored || !unread.delete(storage)) return;
+    const others = storages.filter((other) => other !== storage);
+    for (const entry of stored.filter((each) => !finished.has(keyOf(each)))) {
+      // Of two offs for one session, made while a storage could not be read, the earlier stands.
+      const known = findQueued(store.get(), entry.kind, entry.sessionId);
+      if (known?.storage === 'saved' && timeOf(known) <= timeOf(entry)) continue;
+      store.update({ queue: [...without(entry), { ...entry, storage: 'saved', failure: null }] });
+      void write(entry, others);
+    }
+  }
 
   return {
     annotate,
-    forget,
+    dropUntilRelaunch,
     async load() {
-      const stored = loaded ? null : await orElse(readAll(), null, READ_TIMEOUT_MS);
-      if (!stored) return;
-      loaded = true;
-      // A stored off is the earlier one, so it replaces any made while storage could not be read.
-      const storedKeys = stored.map(keyOf);
-      const others = store.get().queue.filter((entry) => !storedKeys.includes(keyOf(entry)));
-      store.update({ queue: [...stored, ...others] });
+      await Promise.all([...unread].map(loadFrom));
     },
     async add(added) {
       const first = findQueued(store.get(), added.kind, added.sessionId);
@@ -63,13 +85,13 @@ export function createQueue(store: Store, storage: KeyValueStore): Queue {
           queue: [...store.get().queue, { ...added, storage: 'saving', failure: null }],
         });
       }
-      const saved = await writeJson(storage, keyOf(added), message.parse(first ?? added));
+      const saved = await write(first ?? added, storages);
       annotate(added, { storage: saved ? 'saved' : 'unsaved' });
       return saved;
     },
     async remove(target) {
-      forget(target);
-      await orElse(storage.remove(keyOf(target)), undefined);
+      dropUntilRelaunch(target);
+      await Promise.all(storages.map((each) => orElse(each.remove(keyOf(target)), undefined)));
     },
   };
 }

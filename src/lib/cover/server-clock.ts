@@ -10,29 +10,54 @@ const JITTER_MS = SECOND_MS;
 /** A phone corrects its own clock by seconds. Minutes mean that it was wound back. */
 const WOUND_BACK_MS = 2 * MINUTE_MS;
 
-const storedClock = z.object({ offsetMs: z.number(), lastMs: z.number(), trusted: z.boolean() });
+const storedClock = z.object({
+  offsetMs: z.number(),
+  lastMs: z.number(),
+  trusted: z.boolean(),
+  leapMs: z._default(z.number(), 0),
+  setBackMs: z._default(z.number(), 0),
+});
 
 /** The server's time as this phone best knows it, whatever the phone's own clock says. */
 export interface ServerClock extends ClockSampler {
   now(): number;
-  /** False from finding the clock wound back across a restart until the server next answers. */
+  /** False from losing track of the time until the server next answers. */
   isTrusted(): boolean;
+  /** How far ahead `now` is if the phone's clock was set back to put it right, and not to cheat. */
+  setBackMs(): number;
   load(): Promise<void>;
   save(): Promise<unknown>;
 }
 
-export function createServerClock(device: DeviceClock, store: KeyValueStore): ServerClock {
+/** It is saved to each of `stores`, and read from the first that has it. */
+export function createServerClock(device: DeviceClock, ...stores: KeyValueStore[]): ServerClock {
   let last = { wallMs: device.wallMs(), monotonicMs: device.monotonicMs() };
   let woundBackMs = 0;
   let offsetMs = 0;
   let trusted = true;
   let sampled = false;
+  /** The last time that passed unseen: the phone slept, or its clock jumped ahead. */
+  let leapMs = 0;
+  let setBackMs = 0;
+
+  /** Takes note of the wall clock's move, and returns how much of it to make up for. */
+  function noteMove(aheadMs: number): number {
+    if (aheadMs >= WOUND_BACK_MS) leapMs = aheadMs;
+    if (aheadMs > -WOUND_BACK_MS) return Math.max(0, -aheadMs);
+    // Going back by just what it leapt, the clock is most likely right again.
+    if (leapMs > 0 && Math.abs(leapMs + aheadMs) < WOUND_BACK_MS) {
+      [leapMs, trusted] = [0, false];
+      return 0;
+    }
+    setBackMs -= aheadMs;
+    return -aheadMs;
+  }
 
   /** The wall clock, which counts sleep, less any winding back that the monotonic clock has seen. */
   function steadyMs(): number {
     const next = { wallMs: device.wallMs(), monotonicMs: device.monotonicMs() };
     const lostMs = next.monotonicMs - last.monotonicMs - (next.wallMs - last.wallMs);
-    if (lostMs > JITTER_MS) woundBackMs += Math.round(lostMs);
+    if (Math.abs(lostMs) > JITTER_MS) woundBackMs += noteMove(-Math.round(lostMs));
     last = next;
     return next.wallMs + woundBackMs;
   }
@@ -40,7 +65,14 @@ export function createServerClock(device: DeviceClock, store: KeyValueStore): Se
 
   return {
     now,
-    isTrusted: () => trusted,
+    isTrusted() {
+      steadyMs();
+      return trusted;
+    },
+    setBackMs() {
+      steadyMs();
+      return setBackMs;
+    },
     startSample() {
       const sentMs = steadyMs();
       return (serverTimeMs) => {
@@ -48,21 +80,23 @@ export function createServerClock(device: DeviceClock, store: KeyValueStore): Se
         const roundTripMs = steadyMs() - sentMs;
         const aheadMs = sentMs + roundTripMs + offsetMs - serverTimeMs;
         offsetMs += Math.min(Math.max(aheadMs, 0), roundTripMs) - aheadMs;
-        if (roundTripMs < WOUND_BACK_MS) trusted = true;
+        if (roundTripMs < WOUND_BACK_MS) [trusted, leapMs, setBackMs] = [true, 0, 0];
         sampled = true;
       };
     },
     async load() {
-      const stored = await readJson(store, KEY, storedClock);
+      const copies = await Promise.all(stores.map((store) => readJson(store, KEY, storedClock)));
+      const stored = copies.find((copy) => copy !== null);
       if (!stored || sampled) return;
-      offsetMs = stored.offsetMs;
-      const behindMs = Math.max(0, stored.lastMs - now());
-      offsetMs += behindMs;
-      trusted = stored.trusted && behindMs < WOUND_BACK_MS;
+      ({ offsetMs, leapMs, setBackMs } = stored);
+      const aheadMs = now() - stored.lastMs;
+      offsetMs += noteMove(aheadMs);
+      trusted = stored.trusted && aheadMs > -WOUND_BACK_MS;
     },
     save() {
       const lastMs = now();
-      return writeJson(store, KEY, { offsetMs: lastMs - last.wallMs, lastMs, trusted });
+      const stored = { offsetMs: lastMs - last.wallMs, lastMs, trusted, leapMs, setBackMs };
+      return Promise.all(stores.map((store) => writeJson(store, KEY, stored)));
     },
   };
 }

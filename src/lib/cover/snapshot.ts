@@ -1,74 +1,131 @@
 import * as z from 'zod/mini';
 import { home as homeSchema, type Home } from '../contract/home';
+import { periodOf } from '../domain/period';
+import { HOUR_MS } from '../domain/time';
 import type { KeyValueStore } from './ports';
-import { findQueued, offKey, type OffKey, type Store } from './state';
+import { closing, findQueued, news, type Closing, type CoverState, type News } from './state';
+import type { OffKey, Store } from './state';
 import { readJson, writeJson } from './stored';
+import { openSessions } from './trips';
 
 const KEY = 'cover';
+/** The first release stored no deadline with a key, and gave every session this long. */
+const FIRST_RELEASE_LIMIT_MS = 72 * HOUR_MS;
+/** More trips than one rider has running when a backup is made. */
+const CLOSINGS_KEPT = 50;
 
-// A Home that this release cannot read is fetched again. It must not take the off keys with it.
-const stored = z.object({ home: z.catch(z.nullable(homeSchema), null), offKeys: z.array(offKey) });
+const storedKey = z.object({
+  sessionId: z.string(),
+  userId: z.string(),
+  endToken: z.string(),
+  startedAtMs: z.number(),
+  autoOffAtMs: z.optional(z.number()),
+  renewalOf: z._default(z.nullable(z.string()), null),
+});
+
+// What this release cannot read is fetched again. It must not take the off keys with it.
+const stored = z.object({
+  home: z.catch(z.nullable(homeSchema), null),
+  offKeys: z.array(storedKey),
+  news: z.catch(z.array(news), []),
+  closings: z.catch(z.array(closing), []),
+});
 
 /** The server's last word, kept in secure storage because it holds tokens and personal data. */
 export interface Snapshot {
   load(): Promise<void>;
-  /** Rises with every change, so that a reply can tell whether it has been overtaken. */
+  /** Rises with every change of cover, so that a reply can tell whether it has been overtaken. */
   version(): number;
   /** These change memory at once, and resolve to whether storage followed. */
-  replace(home: Home): Promise<boolean>;
-  amend(change: (home: Home) => Partial<Home>): Promise<boolean>;
+  replace(home: Home, news?: News[]): Promise<boolean>;
+  amend(change: (home: Home) => Partial<Home>, news?: News[]): Promise<boolean>;
+  setNews(news: News[]): Promise<boolean>;
   /** Forgets the rider. The keys of queued offs always stay. */
   clear(keepRunning: boolean): Promise<boolean>;
-  /** The session is no longer open. */
-  close(sessionId: string): Promise<boolean>;
+  /** The session is no longer open, and nor is its renewal. */
+  close(closed: Closing, news: News[]): Promise<boolean>;
+}
+
+function keysOf(home: Home): OffKey[] {
+  return openSessions(home).flatMap((session) => {
+    const { id: sessionId, userId, endToken, renewalOf } = session;
+    const period = periodOf(session);
+    return period && endToken ? [{ sessionId, userId, endToken, renewalOf, ...period }] : [];
+  });
 }
 
 export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
   let version = 0;
   let lastWrite = Promise.resolve(true);
 
-  function commit(home: Home | null, offKeys: OffKey[]): Promise<boolean> {
-    version += 1;
-    store.update({ home, offKeys });
+  function save(change: Partial<CoverState>): Promise<boolean> {
+    store.update(change);
+    const { home, offKeys, news, closings } = store.get();
     // In turn, so that an older state cannot land on a newer one.
-    return (lastWrite = lastWrite.then(() => writeJson(storage, KEY, { home, offKeys })));
+    return (lastWrite = lastWrite.then(() =>
+      writeJson(storage, KEY, { home, offKeys, news, closings }),
+    ));
   }
 
-  const queuedKeys = (): OffKey[] =>
-    store.get().offKeys.filter(({ sessionId }) => findQueued(store.get(), 'off', sessionId));
+  function commit(change: Partial<CoverState>): Promise<boolean> {
+    version += 1;
+    return save(change);
+  }
 
-  function replace(home: Home): Promise<boolean> {
-    const running = home.activeSessions.flatMap(({ id, userId, startedAt, endToken }) =>
-      startedAt && endToken
-        ? [{ sessionId: id, userId, startedAtMs: Date.parse(startedAt), endToken }]
-        : [],
-    );
-    const waiting = queuedKeys().filter(
-      (key) => !running.some((own) => own.sessionId === key.sessionId),
-    );
-    return commit(home, [...running, ...waiting]);
+  const isQueued = ({ sessionId }: OffKey): boolean => !!findQueued(store.get(), 'off', sessionId);
+
+  function replace(home: Home, news = store.get().news): Promise<boolean> {
+    const open = keysOf(home);
+    const waiting = store
+      .get()
+      .offKeys.filter(
+        (key) => isQueued(key) && !open.some((own) => own.sessionId === key.sessionId),
+      );
+    return commit({ home, news, offKeys: [...open, ...waiting] });
   }
 
   return {
     replace,
     version: () => version,
+    setNews: (news) => save({ news }),
     async load() {
-      store.update((await readJson(storage, KEY, stored)) ?? {});
+      const read = await readJson(storage, KEY, stored);
+      if (!read) return;
+      const offKeys = read.offKeys.map((key) => ({
+        ...key,
+        autoOffAtMs: key.autoOffAtMs ?? key.startedAtMs + FIRST_RELEASE_LIMIT_MS,
+      }));
+      store.update({ ...read, offKeys });
     },
-    amend(change) {
-      const { home, offKeys } = store.get();
-      return home ? replace({ ...home, ...change(home) }) : commit(null, offKeys);
+    amend(change, news) {
+      const { home } = store.get();
+      return home ? replace({ ...home, ...change(home) }, news) : commit({});
     },
-    clear: (keepRunning) => commit(null, keepRunning ? store.get().offKeys : queuedKeys()),
-    close(sessionId) {
-      const { home, offKeys } = store.get();
-      return commit(
-        home && {
+    clear(keepRunning) {
+      const offKeys = store.get().offKeys.filter((key) => keepRunning || isQueued(key));
+      return commit({ home: null, news: [], offKeys });
+    },
+    close(closed, news) {
+      const { home, offKeys, closings } = store.get();
+      const { sessionId } = closed;
+      const stays = ({ id, renewalOf }: { id: string; renewalOf: string | null }): boolean =>
+        id !== sessionId && renewalOf !== sessionId;
+      return commit({
+        news,
+        home: home && {
           ...home,
-          activeSessions: home.activeSessions.filter(({ id }) => id !== sessionId),
+          activeSessions: home.activeSessions.filter(stays),
+          renewals: home.renewals.filter(stays),
+          // What was said of its auto-off no longer holds.
+          autoOffNotices: home.autoOffNotices.filter(stays),
         },
-        offKeys.filter((key) => key.sessionId !== sessionId),
-      );
+        offKeys: offKeys.filter(
+          (key) => key.sessionId !== sessionId && (key.renewalOf !== sessionId || isQueued(key)),
+        ),
+        closings: [...closings.filter((each) => each.sessionId !== sessionId), closed].slice(
+          -CLOSINGS_KEPT,
+        ),
+      });
     },
   };
 }

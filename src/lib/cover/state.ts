@@ -1,14 +1,20 @@
 import * as z from 'zod/mini';
 import type { ApiError } from '../api/api-error';
 import type { Home } from '../contract/home';
-import type { Session } from '../contract/session';
+import { session } from '../contract/session';
+import type { Period } from '../domain/period';
 
 const about = { sessionId: z.string(), userId: z.string() };
 
 /** What the phone must remember about a session until the server has it too. Ids and times only. */
 export const message = z.discriminatedUnion('kind', [
-  /** An activation whose outcome is not known yet. */
-  z.object({ kind: z.literal('attempt'), ...about, vehicleId: z.string() }),
+  /** An activation or a renewal whose outcome is not known yet. */
+  z.object({
+    kind: z.literal('attempt'),
+    ...about,
+    vehicleId: z.string(),
+    renewalOf: z.optional(z.string()),
+  }),
   /** `atMs` is null when the phone's clock could not be trusted. */
   z.object({ kind: z.literal('off'), ...about, atMs: z.nullable(z.number()) }),
   z.object({ kind: z.enum(['abandon', 'seen', 'auto-off-notice']), ...about }),
@@ -22,8 +28,37 @@ export type Queued = Message & {
 };
 
 /** Enough to switch a session off with nobody signed in, and nothing personal. */
-export const offKey = z.object({ ...about, startedAtMs: z.number(), endToken: z.string() });
-export type OffKey = z.infer<typeof offKey>;
+export interface OffKey extends Period {
+  sessionId: string;
+  userId: string;
+  endToken: string;
+  renewalOf: string | null;
+}
+
+/** Something that became of a session, kept until the rider has read it. */
+export const news = z.object({
+  /** This phone's off arrived, its abandon met cover that had started, or the session left Home. */
+  cause: z.enum(['off', 'abandon', 'left_home']),
+  session,
+  /** Whether Home has been fetched since, so that any later trip is known too. */
+  checked: z.boolean(),
+});
+export type News = z.infer<typeof news>;
+
+/** A delivered off, or with no time an abandon. A restored database may have forgotten it. */
+export const closing = z.object({ sessionId: z.string(), offAtMs: z.nullable(z.number()) });
+export type Closing = z.infer<typeof closing>;
+
+/** An attempt that was given up. */
+export interface FailedAttempt {
+  sessionId: string;
+  renewalOf: string | null;
+  atMs: number;
+  /** Null when there was no refusal, or it no longer needs saying. */
+  error: ApiError | null;
+  /** It left while the server had yet to hear of an earlier abandon. */
+  behindAbandon: boolean;
+}
 
 export interface CoverState {
   /** `starting` until storage has been read, which needs no network. */
@@ -38,10 +73,12 @@ export interface CoverState {
   offKeys: OffKey[];
   /** How much has been sent of each upload that this launch is making, by session id. */
   uploads: Record<string, number>;
-  /** Vehicles whose last activation failed. */
-  failedVehicleIds: string[];
-  /** Sessions whose off has reached the server, until the rider has been shown the receipt. */
-  receipts: Session[];
+  /** By vehicle id. */
+  failedAttempts: Record<string, FailedAttempt | undefined>;
+  news: News[];
+  closings: Closing[];
+  /** How far the phone's clock has been set back since the server last gave the time. */
+  clockSetBackMs: number;
 }
 
 export interface Store {
@@ -60,8 +97,10 @@ export function createStore(): Store {
     queue: [],
     offKeys: [],
     uploads: {},
-    failedVehicleIds: [],
-    receipts: [],
+    failedAttempts: {},
+    news: [],
+    closings: [],
+    clockSetBackMs: 0,
   };
   return {
     get: () => state,

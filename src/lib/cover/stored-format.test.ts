@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { phoneStorage } from '../../../tests/support/phone-storage';
 import { createCover } from './cover';
-import { signedOutCover } from './displayed';
+import { signedOutCover } from './trips';
 import { createServerClock } from './server-clock';
 
 // What release 1.0.0 writes. Phones hold this, so never edit it: add the next format beside it.

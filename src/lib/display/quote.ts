@@ -1,11 +1,16 @@
 import type { Quote } from '../contract/session';
 import type { Vehicle } from '../contract/vehicle';
+import { formatAmount } from './words';
 
 /** Null unless the vehicle is approved. */
 export function quoteOf({ hourlyRate, dailyCap, currency, termsVersion }: Vehicle): Quote | null {
   return hourlyRate && dailyCap && termsVersion
     ? { hourlyRate, dailyCap, currency, termsVersion }
     : null;
+}
+
+export function formatRates({ hourlyRate, dailyCap, currency }: Quote): string {
+  return `${formatAmount(hourlyRate, currency)} an hour, at most ${formatAmount(dailyCap, currency)} a day`;
 }
 
 export function isSameQuote(first: Quote, second: Quote): boolean {

@@ -1,6 +1,6 @@
 import type { Session } from '../contract/session';
-import { signedOutCover } from '../cover/displayed';
 import { findQueued, type CoverState } from '../cover/state';
+import { signedOutCover } from '../cover/trips';
 
 export type TripStatus =
   'active' | 'ending' | 'checking' | 'failed' | NonNullable<Session['chargeStatus']>;

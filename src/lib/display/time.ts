@@ -12,6 +12,15 @@ const dayInUtc = formatter({ dateStyle: 'medium', timeZone: 'UTC' });
 export const formatDay = formatter({ dateStyle: 'medium' });
 export const formatMonth = formatter({ month: 'long', year: 'numeric' });
 export const formatDateTime = formatter({ dateStyle: 'medium', timeStyle: 'short' });
+/** For what is read by people in other places. */
+export const formatZonedDateTime = formatter({
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+  timeZoneName: 'short',
+});
 export const formatShortDateTime = formatter({
   month: 'short',
   day: 'numeric',

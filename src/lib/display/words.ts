@@ -27,3 +27,8 @@ export function formatAmount(amount: string, currency: string): string {
 export function vehicleName({ make, model }: { make: string; model: string }): string {
   return `${make} ${model}`;
 }
+
+/** Two of one model differ only by their plates. */
+export function vehicleWithPlate(vehicle: { make: string; model: string; plate: string }): string {
+  return `${vehicleName(vehicle)} (${vehicle.plate})`;
+}

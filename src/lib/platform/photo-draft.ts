@@ -21,6 +21,14 @@ export function isFresh(takenAtMs: number): boolean {
   return ageMs >= 0 && ageMs <= PHOTO_MAX_AGE_MS;
 }
 
+export function freshPhotos<Jpeg>(draft: Draft<Jpeg>): Draft<Jpeg> {
+  const fresh: Draft<Jpeg> = { vehicleId: draft.vehicleId };
+  for (const view of PHOTO_VIEWS) {
+    if (draft[view] && isFresh(draft[view].takenAtMs)) fresh[view] = draft[view];
+  }
+  return fresh;
+}
+
 async function write(draft: PhotoDraft): Promise<void> {
   // Bytes, since a stored Blob is a file of its own that WebViews delete late and sometimes lose.
   const stored: Draft<ArrayBuffer> = { vehicleId: draft.vehicleId };
@@ -36,10 +44,8 @@ async function read(): Promise<PhotoDraft | null> {
   if (!stored) return null;
   const draft: PhotoDraft = { vehicleId: stored.vehicleId };
   for (const view of PHOTO_VIEWS) {
-    const photo = stored[view];
-    if (photo && isFresh(photo.takenAtMs)) {
-      draft[view] = { ...photo, jpeg: new Blob([photo.jpeg], { type: 'image/jpeg' }) };
-    }
+    const photo = freshPhotos(stored)[view];
+    if (photo) draft[view] = { ...photo, jpeg: new Blob([photo.jpeg], { type: 'image/jpeg' }) };
   }
   const hasPhoto = PHOTO_VIEWS.some((view) => draft[view]);
   await (hasPhoto ? write(draft) : erase());

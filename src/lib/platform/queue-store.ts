@@ -1,10 +1,11 @@
-import { Storage } from '@ionic/storage';
+import { Drivers, Storage } from '@ionic/storage';
 import type { KeyValueStore } from '../cover/ports';
 
-const opened = new Storage({ name: 'queue' }).create();
+// Left to choose, it falls back to localStorage, which the next healthy launch does not read.
+const opened = new Storage({ name: 'queue', driverOrder: [Drivers.IndexedDB] }).create();
 
 // The first call is what opens IndexedDB, and a tap on off must not be the one to wait for it.
-// If it fails, so do the calls below, where the rider is told.
+// If it fails, so do the calls below, and the queue rests on its copy in the secure store.
 opened.then((storage) => storage.length()).catch(() => undefined);
 
 export const queueStore: KeyValueStore = {

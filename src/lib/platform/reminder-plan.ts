@@ -1,77 +1,47 @@
-import { AUTO_OFF_AFTER_MS, AUTO_OFF_WARNING_MS } from '../domain/session';
-import { HOUR_MS, MINUTE_MS } from '../domain/time';
+import type { Reminder } from '../cover/reminders';
+import { MINUTE_MS } from '../domain/time';
 
 /** Less than this between two readings of the clocks is network jitter, and moves nothing. */
 const DRIFT_MS = MINUTE_MS;
 
-/**
- * These show on the lock screen, so they name no person or vehicle. Nor do they promise cover,
- * which another phone may have ended.
- */
-const KINDS = [
-  {
-    afterMs: 3 * HOUR_MS,
-    title: 'Still on your trip?',
-    body: 'You switched cover on three hours ago. If you have finished, check that it is off.',
-  },
-  {
-    afterMs: AUTO_OFF_AFTER_MS - AUTO_OFF_WARNING_MS,
-    title: 'Cover is about to run out',
-    body: 'Cover left on switches off within the hour. Open the app to check yours.',
-  },
-  {
-    afterMs: AUTO_OFF_AFTER_MS,
-    title: 'Cover has run out',
-    body: 'Cover switched on three days ago has ended. Switch on again before you set off.',
-  },
+const KINDS: Reminder['kind'][] = [
+  'still_riding',
+  'second_day',
+  'third_day',
+  'auto_off',
+  'ran_out',
+  'unsent_off',
 ];
-
-export interface RunningCover {
-  sessionId: string;
-  /** On the server's scale. */
-  startedAtMs: number;
-}
 
 interface Scheduled {
   id: number;
-  /** On the phone's clock. */
-  atMs: number;
+  /** On the phone's clock. Null for one that repeats. */
+  atMs: number | null;
 }
 
-export type Reminder = Scheduled & { title: string; body: string };
+export type Notification = Scheduled & Pick<Reminder, 'title' | 'body'>;
 
-/** Android's ids are 32-bit integers: the start of the session's id, then the kind. */
-function idOf(sessionId: string, kind: number): number {
-  return parseInt(sessionId.slice(0, 7), 16) * KINDS.length + kind;
+export function notificationsFor(reminders: Reminder[], phoneAheadMs: number): Notification[] {
+  return reminders.map(({ kind, sessionId, atMs, title, body }) => ({
+    // Android's ids are 32-bit integers: the start of the session's id, then the kind.
+    id: parseInt(sessionId.slice(0, 7), 16) * KINDS.length + KINDS.indexOf(kind),
+    atMs: atMs === null ? null : Math.round(atMs + phoneAheadMs),
+    title,
+    body,
+  }));
 }
 
-export function isRunOutNotice(id: number): boolean {
-  return id % KINDS.length === KINDS.length - 1;
-}
-
-export function remindersFor(running: RunningCover[], phoneAheadMs: number): Reminder[] {
-  return running.flatMap(({ sessionId, startedAtMs }) =>
-    KINDS.map(({ afterMs, title, body }, kind) => ({
-      id: idOf(sessionId, kind),
-      atMs: Math.round(startedAtMs + afterMs + phoneAheadMs),
-      title,
-      body,
-    })),
-  );
-}
-
-export function planReminders(
-  wanted: Reminder[],
+export function planNotifications(
+  wanted: Notification[],
   scheduled: Scheduled[],
   phoneNowMs: number,
-): { cancel: Scheduled[]; schedule: Reminder[] } {
+): { cancel: Scheduled[]; schedule: Notification[] } {
   const isAmong = (list: Scheduled[], { id, atMs }: Scheduled) =>
-    list.some((other) => other.id === id && Math.abs(other.atMs - atMs) < DRIFT_MS);
-  // Android delivers late. Cover stops running as it runs out, which must not cancel that news.
-  const isOnItsWay = ({ id, atMs }: Scheduled) =>
-    isRunOutNotice(id) && atMs < phoneNowMs + DRIFT_MS;
+    list.some((other) => other.id === id && Math.abs((other.atMs ?? 0) - (atMs ?? 0)) < DRIFT_MS);
   return {
-    cancel: scheduled.filter((each) => !isAmong(wanted, each) && !isOnItsWay(each)),
-    schedule: wanted.filter((each) => each.atMs > phoneNowMs && !isAmong(scheduled, each)),
+    cancel: scheduled.filter((each) => !isAmong(wanted, each)),
+    schedule: wanted.filter(
+      (each) => (each.atMs ?? Infinity) > phoneNowMs && !isAmong(scheduled, each),
+    ),
   };
 }

@@ -1,25 +1,30 @@
-import { isNative } from './host';
+import { LocalNotifications, type Schedule } from '@capacitor/local-notifications';
+import type { Cover } from '../cover/cover';
+import { remindersFor, type Reminder } from '../cover/reminders';
+import type { ServerClock } from '../cover/server-clock';
+import { MINUTE_MS } from '../domain/time';
 import { createTurns } from './in-turn';
-import type { RunningCover } from './reminder-plan';
+import { onResume } from './lifecycle';
+import { notificationsFor, planNotifications } from './reminder-plan';
+import { unsubscriber } from './subscription';
 
-const inTurn = createTurns();
+/** A closed app sends nothing, so the rider is asked this often until they have opened it. */
+const REPEATING: Schedule = { every: 'minute', count: 30 };
 
-async function sync(running: RunningCover[], phoneAheadMs: number): Promise<void> {
-  const [{ LocalNotifications }, { isRunOutNotice, planReminders, remindersFor }] =
-    await Promise.all([import('@capacitor/local-notifications'), import('./reminder-plan')]);
-  const wanted = remindersFor(running, phoneAheadMs);
+async function sync(reminders: Reminder[], phoneAheadMs: number): Promise<void> {
+  const wanted = notificationsFor(reminders, phoneAheadMs);
   // Each platform reports `schedule.at` in a format of its own, so the time travels in `extra`.
   const scheduled = (await LocalNotifications.getPending()).notifications.map(({ id, extra }) => ({
     id,
-    atMs: Number((extra as { atMs?: number } | undefined)?.atMs),
+    atMs: Number((extra as { atMs?: number } | undefined)?.atMs) || null,
   }));
-  const { cancel, schedule } = planReminders(wanted, scheduled, Date.now());
+  const { cancel, schedule } = planNotifications(wanted, scheduled, Date.now());
   if (cancel.length > 0) {
     await LocalNotifications.cancel({ notifications: cancel.map(({ id }) => ({ id })) });
   }
 
   const outdated = (await LocalNotifications.getDeliveredNotifications()).notifications.filter(
-    ({ id }) => !isRunOutNotice(id) && !wanted.some((reminder) => reminder.id === id),
+    ({ id }) => !wanted.some((reminder) => reminder.id === id),
   );
   if (outdated.length > 0) {
     await LocalNotifications.removeDeliveredNotifications({ notifications: outdated });
@@ -35,8 +40,8 @@ async function sync(running: RunningCover[], phoneAheadMs: number): Promise<void
       id,
       title,
       body,
-      extra: { atMs },
-      schedule: { at: new Date(atMs), allowWhileIdle: true },
+      extra: { atMs: atMs ?? 0 },
+      schedule: atMs === null ? REPEATING : { at: new Date(atMs), allowWhileIdle: true },
       // Without a name iOS is silent. For one that names no file, both play their own sound.
       sound: 'default',
       // Left on, this sends the rider to Android's "Alarms and reminders" settings.
@@ -45,12 +50,27 @@ async function sync(running: RunningCover[], phoneAheadMs: number): Promise<void
   });
 }
 
-/**
- * Makes the phone's reminders those of the cover now running. It never rejects: the server's
- * e-mails say the same things, and the next call puts right whatever this one could not.
- */
-export async function syncReminders(running: RunningCover[], serverNowMs: number): Promise<void> {
-  if (!isNative) return;
-  const phoneAheadMs = Date.now() - serverNowMs;
-  await inTurn(() => sync(running, phoneAheadMs)).catch(() => undefined);
+/** Keeps the phone's notifications those of the cover now running. For phone builds only. */
+export function keepReminding(cover: Cover, clock: ServerClock): () => void {
+  const inTurn = createTurns();
+  let last: string | undefined;
+  function remind(force: boolean): void {
+    const state = cover.getState();
+    if (state.phase === 'starting') return;
+    const reminders = remindersFor(state, clock.now());
+    // Reminders go by the phone's clock, so they move when its distance from the server's does.
+    const phoneAheadMs = Date.now() - clock.now();
+    const wanted = JSON.stringify([reminders, Math.round(phoneAheadMs / MINUTE_MS)]);
+    if (!force && wanted === last) return;
+    last = wanted;
+    // E-mails say the same things, and the next call puts right whatever this one could not.
+    inTurn(() => sync(reminders, phoneAheadMs)).catch(() => undefined);
+  }
+  remind(true);
+  const stops = [cover.subscribe(() => remind(false)), onResume(() => remind(true))];
+  return () => stops.forEach((stop) => stop());
+}
+
+export function onReminderTap(listener: () => void): () => void {
+  return unsubscriber(LocalNotifications.addListener('localNotificationActionPerformed', listener));
 }

@@ -1,58 +1,58 @@
-import type { ReactNode } from 'react';
-import { useActivation } from '../../hooks/use-activation';
-import { useDisplayedCover } from '../../hooks/use-cover';
-import { useTripPhotos, type TripPhotos } from '../../hooks/use-trip-photos';
+import { useState, type ReactNode } from 'react';
+import { useActivationForm } from '../../hooks/use-activation-form';
+import { useCoverState, useDisplayedCover } from '../../hooks/use-cover';
+import type { OpenSheet } from '../../hooks/use-open-sheet';
+import { useTripPhotos } from '../../hooks/use-trip-photos';
 import type { Vehicle } from '../../lib/contract/vehicle';
+import { quoteChanges, sheetStatement } from '../../lib/cover/sheet-statements';
 import { problemText, vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Inline } from '../../ui/Text';
 import { Plate } from '../../ui/VehicleHeading';
+import { StatementNotice } from '../shared/StatementNotice';
 import { UploadProgress } from '../shared/UploadProgress';
 import { PhotoSteps } from './PhotoSteps';
 import { Agreement, QuoteAndTerms } from './QuoteAndTerms';
 
 interface Props {
   vehicle: Vehicle;
-  draft: TripPhotos['photos'];
+  sheet: NonNullable<OpenSheet['sheet']>;
   rooted: boolean;
   onClose: () => void;
 }
 
-export function ActivationSheet({ vehicle, draft, rooted, onClose }: Props): ReactNode {
-  const { shown } = useDisplayedCover(vehicle);
-  const trip = useTripPhotos(draft);
-  const activation = useActivation(vehicle, trip);
-  const { quote, agreed, sending, failure } = activation;
+/** Switches cover on, or renews it. */
+export function ActivationSheet({ vehicle, sheet, rooted, onClose }: Props): ReactNode {
+  const { photos, changePhotos, renewalOf } = sheet;
+  const state = useCoverState((current) => current);
+  const { shown, nowMs } = useDisplayedCover(vehicle);
+  const form = useActivationForm(vehicle, useTripPhotos(photos, changePhotos), renewalOf);
+  const { quote, agreed, sending } = form;
+  const [handoverMs] = useState(shown.state === 'on' ? shown.autoOffAtMs : null);
 
-  const blocker = shown.state === 'off' ? shown.blocker : null;
-  const hasPhotos = Boolean(trip.photos.front && trip.photos.rear);
-  const refusal =
-    (rooted && 'This phone is rooted or jailbroken') ||
-    (blocker && problemText(blocker)) ||
-    (activation.quoteChanged && problemText('quote_changed')) ||
-    (failure && (failure.issues[0]?.message ?? failure.message));
+  const renewing = shown.state === 'on' && shown.session.id === renewalOf ? shown.renewal : null;
+  const subject = renewalOf ? renewing : shown;
+  const upload = subject && 'progress' in subject ? subject : null;
+  const idle = subject && 'blocker' in subject ? subject : null;
+  const isOpen = upload !== null || idle !== null;
+  const obstacle = rooted
+    ? 'This phone is rooted or jailbroken'
+    : form.quoteChanged
+      ? problemText('quote_changed')
+      : undefined;
+  const refusal = idle && sheetStatement(state, vehicle, nowMs, obstacle);
 
   const footer = (
     <>
-      {shown.state === 'activating' ? (
-        <UploadProgress fraction={shown.progress} />
-      ) : (
-        <>
-          {refusal && (
-            <Notice tone="problem" title={refusal}>
-              {failure?.code !== 'already_covered' && 'Cover is off, and nothing has been charged.'}
-            </Notice>
-          )}
-          {quote && <Agreement quote={quote} agreed={agreed} onAgree={activation.agree} />}
-        </>
-      )}
+      {upload && <UploadProgress fraction={upload.progress} renewing={renewalOf !== undefined} />}
+      {refusal && <StatementNotice statement={refusal} />}
+      {!upload && quote && <Agreement quote={quote} agreed={agreed} onAgree={form.agree} />}
       <Button
         look="filled"
-        disabled={!hasPhotos || !agreed || blocker !== null || rooted}
+        disabled={!photos.front || !photos.rear || !agreed || Boolean(idle?.blocker) || rooted}
         busy={sending}
-        onClick={activation.confirm}
+        onClick={form.confirm}
       >
         Confirm
       </Button>
@@ -61,8 +61,8 @@ export function ActivationSheet({ vehicle, draft, rooted, onClose }: Props): Rea
 
   return (
     <Sheet
-      title="Switch cover on"
-      isOpen={shown.state === 'off' || shown.state === 'activating'}
+      title={renewalOf ? 'Keep cover on' : 'Switch cover on'}
+      isOpen={isOpen}
       // An upload cannot be taken back. It goes on, and Home shows it.
       closeLabel={sending ? 'Hide' : 'Cancel'}
       footer={footer}
@@ -72,8 +72,11 @@ export function ActivationSheet({ vehicle, draft, rooted, onClose }: Props): Rea
         <bdi>{vehicleName(vehicle)}</bdi>
         <Plate>{vehicle.plate}</Plate>
       </Inline>
-      <PhotoSteps type={vehicle.type} trip={trip} locked={sending} />
-      {quote && <QuoteAndTerms quote={quote} />}
+      {isOpen && <PhotoSteps type={vehicle.type} trip={form.photos} locked={sending} />}
+      {quoteChanges(state, vehicle).map((change) => (
+        <StatementNotice key={change.kind} statement={change} />
+      ))}
+      {quote && <QuoteAndTerms quote={quote} handoverMs={handoverMs} nowMs={nowMs} />}
     </Sheet>
   );
 }

@@ -96,6 +96,22 @@
   height: 1em;
 }
 
+/* A small phone: the shutter goes right under a smaller picture, so that both are in view. */
+@media (max-height: 700px) {
+  .stage .frame {
+    max-height: 27vh;
+  }
+
+  .words {
+    gap: 8px;
+    padding-block: 8px;
+  }
+
+  .words > button {
+    order: -1;
+  }
+}
+
 /* A phone on its side: the shutter goes beside the picture, so that both are in view. */
 @media (max-height: 480px) and (min-width: 560px) {
   .stage:not([hidden]) {

@@ -1,5 +1,5 @@
 import { Camera, Check, RotateCcw } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useCamera } from '../../hooks/use-camera';
 import type { TripPhotos } from '../../hooks/use-trip-photos';
 import { PHOTO_MAX_AGE_MS, PHOTO_VIEWS, type PhotoView } from '../../lib/domain/photo';
@@ -36,6 +36,12 @@ export function PhotoSteps({ type, trip, locked }: Props): ReactNode {
   const next = PHOTO_VIEWS.find((view) => !trip.photos[view]);
   const inTrouble = camera.status === 'denied' || camera.status === 'no_camera';
 
+  // Retake is below the viewfinder, which must not open out of sight.
+  const stage = useRef<HTMLElement>(null);
+  useEffect(() => {
+    stage.current?.scrollIntoView({ block: 'nearest' });
+  }, [next]);
+
   async function take(view: PhotoView): Promise<void> {
     const jpeg = await camera.take();
     if (jpeg) trip.keep(view, jpeg);
@@ -57,7 +63,7 @@ export function PhotoSteps({ type, trip, locked }: Props): ReactNode {
       {inTrouble && (next || !camera.inPage) && <CameraTrouble camera={camera} />}
       {camera.retakeReason && <Notice tone="problem" title={camera.retakeReason} />}
       {next && (
-        <section className={styles.stage} hidden={inTrouble}>
+        <section ref={stage} className={styles.stage} hidden={inTrouble}>
           <div className={styles.frame}>
             {camera.inPage && <video ref={attachVideo} aria-label="Camera view" />}
             <div className={camera.inPage ? styles.inset : styles.guide}>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTerms } from '../../hooks/use-queries';
 import type { Quote } from '../../lib/contract/session';
-import { AUTO_OFF_HOURS, formatAmount } from '../../lib/display/words';
+import { billingNote } from '../../lib/cover/sheet-statements';
+import { formatAmount } from '../../lib/display/words';
 import { Disclosure } from '../../ui/Disclosure';
 import { Checkbox } from '../../ui/Field';
 import { Fact, Group } from '../../ui/Group';
@@ -9,14 +10,18 @@ import { LoadFailure } from '../../ui/LoadFailure';
 import { Loading } from '../../ui/Spinner';
 import { TermsList } from '../../ui/TermsList';
 
-export function QuoteAndTerms({ quote }: { quote: Quote }): ReactNode {
+interface Props {
+  quote: Quote;
+  /** When a renewal would begin. */
+  handoverMs: number | null;
+  nowMs: number;
+}
+
+export function QuoteAndTerms({ quote, handoverMs, nowMs }: Props): ReactNode {
   const terms = useTerms(quote.termsVersion);
   return (
     <>
-      <Group
-        title="Rate"
-        note={`Each hour or part of one is billed. Cover switches itself off after ${AUTO_OFF_HOURS} hours.`}
-      >
+      <Group title="Rate" note={billingNote(handoverMs, nowMs)}>
         <Fact label="Hourly rate" strong>
           {formatAmount(quote.hourlyRate, quote.currency)}
         </Fact>

@@ -1,45 +1,54 @@
 import { Plus } from 'lucide-react';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useActivating } from '../../hooks/use-activating';
-import { useHome } from '../../hooks/use-cover';
+import { useCoverState, useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
+import { useOpenSheet } from '../../hooks/use-open-sheet';
 import { useRooted } from '../../hooks/use-rooted';
+import { useServices } from '../../hooks/use-services';
 import { useSwitchOff } from '../../hooks/use-switch-off';
-import { useIsShowing } from '../../hooks/use-view';
+import { useVisit } from '../../hooks/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
+import { homeStatements } from '../../lib/cover/home-statements';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { ActivationSheet } from '../screens';
 import { OffConfirmation } from '../shared/OffConfirmation';
-import { HomeNotices } from './HomeNotices';
+import { AccountNotices } from './AccountNotices';
+import { CoverNotices } from './CoverNotices';
 import { VehicleCard } from './VehicleCard';
 
 export function HomePage(): ReactNode {
-  const { vehicles, activeSessions, deletionRequest } = useHome();
+  const { vehicles, activeSessions, debts, deletionRequest } = useHome();
+  const { clock } = useServices();
+  const hasNotices = useCoverState((state) => homeStatements(state, clock.now()).length > 0);
   const { open } = useNavigation();
   const rooted = useRooted();
-  const activating = useActivating();
+  const { sheet, open: openSheet, close: closeSheet } = useOpenSheet();
   const switchOff = useSwitchOff();
   const [asking, setAsking] = useState<string | null>(null);
   /** The off whose receipt is about to open by itself, and so needs no notice. */
   const [awaited, setAwaited] = useState<string | null>(null);
   const content = useRef<HTMLIonContentElement>(null);
 
-  // A browser's Back button changes the page under a sheet or a question, which must go with it.
-  const showing = useIsShowing();
-  if (!showing && asking) setAsking(null);
-
   const running = new Set(activeSessions.map(({ vehicleId }) => vehicleId));
   const rank = ({ id, status }: Vehicle) => (running.has(id) ? 0 : status === 'approved' ? 1 : 2);
   const ordered = [...vehicles].sort((first, second) => rank(first) - rank(second));
-  const sheetVehicle = vehicles.find(({ id }) => id === activating.draft?.vehicleId);
+  const sheetVehicle = vehicles.find(({ id }) => id === sheet?.photos.vehicleId);
 
-  // A vehicle moves to the top as its cover starts, and the rider must see it there.
-  const started = sheetVehicle !== undefined && running.has(sheetVehicle.id);
+  // Running cover and unpaid trips are at the top, where the rider must find them.
+  const toTop = () => void content.current?.scrollToTop();
+  const { showing } = useVisit({
+    onReturn() {
+      if (running.size > 0 || debts.length > 0 || hasNotices) toTop();
+    },
+  });
   useEffect(() => {
-    if (started) void content.current?.scrollToTop();
-  }, [started]);
+    if (running.size > 0) toTop();
+  }, [running.size]);
+
+  // A browser's Back button changes the page under a sheet or a question, which must go with it.
+  if (!showing && asking) setAsking(null);
 
   const attendingTo = useRef<string>(null);
   useEffect(() => {
@@ -55,18 +64,24 @@ export function HomePage(): ReactNode {
     setAwaited(null);
   }
 
+  const cards = ordered.map((vehicle) => (
+    <VehicleCard
+      key={vehicle.id}
+      vehicle={vehicle}
+      rooted={rooted}
+      onSwitchOn={openSheet}
+      onSwitchOff={setAsking}
+    />
+  ));
+
   return (
     <Screen title="Home" contentRef={content}>
-      <HomeNotices rooted={rooted} awaitedReceiptId={awaited} />
-      {ordered.map((vehicle) => (
-        <VehicleCard
-          key={vehicle.id}
-          vehicle={vehicle}
-          rooted={rooted}
-          onSwitchOn={activating.open}
-          onSwitchOff={setAsking}
-        />
-      ))}
+      <CoverNotices awaitedReceiptId={awaited} onSwitchOff={setAsking} />
+      {[
+        ...cards.slice(0, running.size),
+        <AccountNotices key="account" rooted={rooted} />,
+        ...cards.slice(running.size),
+      ]}
       {vehicles.length === 0 && !deletionRequest && (
         <EmptyState
           title="Add your first vehicle"
@@ -87,12 +102,12 @@ export function HomePage(): ReactNode {
           onClose={() => setAsking(null)}
         />
       )}
-      {showing && activating.draft && sheetVehicle && (
+      {showing && sheet && sheetVehicle && (
         <ActivationSheet
           vehicle={sheetVehicle}
-          draft={activating.draft}
+          sheet={sheet}
           rooted={rooted}
-          onClose={activating.close}
+          onClose={closeSheet}
         />
       )}
     </Screen>

@@ -1,26 +1,27 @@
 import type { ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
 import type { DisplayedCover } from '../../lib/cover/displayed';
-import { meterOf } from '../../lib/display/meter';
+import { meterOf } from '../../lib/cover/meter';
 import { formatClock, formatWhen } from '../../lib/display/time';
 import { formatAmount } from '../../lib/display/words';
 import { formatMoney } from '../../lib/domain/money';
-import { AUTO_OFF_AFTER_MS } from '../../lib/domain/session';
 import { PanelDetails, PanelLink, PanelMeter } from '../../ui/CoverPanel';
-import { EndingNotice } from '../shared/EndingNotice';
 import { LastConfirmed } from '../shared/LastConfirmed';
+import { UploadProgress } from '../shared/UploadProgress';
 
 interface Props {
   id: string;
   running: DisplayedCover & { state: 'on' | 'ending' };
   nowMs: number;
+  children: ReactNode;
 }
 
-export function RunningDetails({ id, running, nowMs }: Props): ReactNode {
+export function RunningDetails({ id, running, nowMs, children }: Props): ReactNode {
   const { open } = useNavigation();
-  const { session, startedAtMs } = running;
+  const { session } = running;
+  const on = running.state === 'on' ? running : null;
   const frozenAtMs = running.state === 'ending' ? running.endsAtMs : null;
-  const { elapsedMs, cost, rise } = meterOf(session, startedAtMs, frozenAtMs ?? nowMs);
+  const { elapsedMs, cost, rise } = meterOf(session, running, frozenAtMs ?? nowMs);
 
   return (
     <>
@@ -32,22 +33,19 @@ export function RunningDetails({ id, running, nowMs }: Props): ReactNode {
         ]}
       />
       <PanelDetails id={id}>
-        {running.state === 'ending' ? (
-          <EndingNotice ending={running} nowMs={nowMs} />
-        ) : (
-          <>
-            <p>
-              {rise
-                ? `Rises to ${formatMoney(rise.cost)} ${formatWhen(rise.atMs, nowMs)}`
-                : `Switches itself off ${formatWhen(startedAtMs + AUTO_OFF_AFTER_MS, nowMs)}`}
-            </p>
-            <LastConfirmed atMs={running.confirmedAtMs} nowMs={nowMs} />
-          </>
+        {on && rise && (
+          <p>{`Rises to ${formatMoney(rise.cost)} ${formatWhen(rise.atMs, nowMs)}`}</p>
         )}
+        {on && !rise && !on.renewal && (
+          <p>Switches itself off {formatWhen(on.autoOffAtMs, nowMs)}</p>
+        )}
+        {on && <LastConfirmed atMs={on.confirmedAtMs} nowMs={nowMs} />}
+        {on?.renewal?.state === 'sending' && (
+          <UploadProgress fraction={on.renewal.progress} renewing />
+        )}
+        {children}
       </PanelDetails>
-      {running.state === 'on' && (
-        <PanelLink onClick={() => open('proof', session.vehicleId)}>Proof of cover</PanelLink>
-      )}
+      {on && <PanelLink onClick={() => open('proof', session.vehicleId)}>Proof of cover</PanelLink>}
     </>
   );
 }

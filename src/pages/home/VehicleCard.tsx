@@ -1,17 +1,18 @@
+import { WifiOff } from 'lucide-react';
 import { memo, useId, type ReactNode } from 'react';
 import { useDisplayedCover } from '../../hooks/use-cover';
-import { useServices } from '../../hooks/use-services';
 import { useSwitchOn } from '../../hooks/use-switch-on';
 import type { Vehicle } from '../../lib/contract/vehicle';
+import { connectionStatement } from '../../lib/cover/vehicle-statements';
+import { formatRates, quoteOf } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
-import { Button } from '../../ui/Button';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
 import { CoverSwitch } from '../../ui/CoverSwitch';
-import { Notice } from '../../ui/Notice';
 import { VehicleHeading } from '../../ui/VehicleHeading';
+import { StatementNotice } from '../shared/StatementNotice';
 import { UploadProgress } from '../shared/UploadProgress';
-import { OffDetails } from './OffDetails';
 import { RunningDetails } from './RunningDetails';
+import { VehicleNotices } from './VehicleNotices';
 
 interface Props {
   vehicle: Vehicle;
@@ -21,12 +22,26 @@ interface Props {
 }
 
 function Card({ vehicle, rooted, onSwitchOn, onSwitchOff }: Props): ReactNode {
-  const { cover } = useServices();
-  const { shown, nowMs } = useDisplayedCover(vehicle);
+  const { shown, statements, nowMs } = useDisplayedCover(vehicle);
   const switchOn = useSwitchOn(() => onSwitchOn(vehicle.id));
   const detailsId = useId();
   const name = vehicleName(vehicle);
   const canSwitchOn = shown.state === 'off' && !shown.blocker && !rooted;
+  const quote = quoteOf(vehicle);
+  const connection = switchOn.trouble && connectionStatement(shown, switchOn.trouble);
+  const notices = (
+    <>
+      {connection && <StatementNotice statement={connection} icon={WifiOff} />}
+      {statements.length > 0 && (
+        <VehicleNotices
+          vehicleId={vehicle.id}
+          statements={statements}
+          renew={shown.state === 'on' && !rooted ? switchOn : null}
+          onSwitchOff={onSwitchOff}
+        />
+      )}
+    </>
+  );
 
   return (
     <CoverPanel
@@ -38,46 +53,25 @@ function Card({ vehicle, rooted, onSwitchOn, onSwitchOff }: Props): ReactNode {
           label={`Cover for ${name}, ${vehicle.plate}`}
           on={shown.state === 'on'}
           disabled={shown.state !== 'on' && !canSwitchOn}
-          busy={switchOn.connecting || shown.state === 'activating'}
+          busy={(switchOn.connecting && shown.state === 'off') || shown.state === 'activating'}
           describedBy={detailsId}
           onPress={shown.state === 'on' ? () => onSwitchOff(shown.session.id) : switchOn.begin}
         />
       }
     >
-      {shown.state === 'off' && (
+      {shown.state === 'on' || shown.state === 'ending' ? (
+        <RunningDetails id={detailsId} running={shown} nowMs={nowMs}>
+          {notices}
+        </RunningDetails>
+      ) : (
         <PanelDetails id={detailsId}>
-          <OffDetails
-            vehicle={vehicle}
-            off={shown}
-            rooted={rooted}
-            failure={switchOn.failure}
-            onSwitchOff={onSwitchOff}
-          />
+          {shown.state === 'off' && quote && <p>{formatRates(quote)}</p>}
+          {shown.state === 'off' && !shown.blocker && rooted && (
+            <p>Cover cannot be switched on from this phone.</p>
+          )}
+          {shown.state === 'activating' && <UploadProgress fraction={shown.progress} />}
+          {notices}
         </PanelDetails>
-      )}
-      {shown.state === 'activating' && (
-        <PanelDetails id={detailsId}>
-          <UploadProgress fraction={shown.progress} />
-        </PanelDetails>
-      )}
-      {shown.state === 'checking' && (
-        <PanelDetails id={detailsId}>
-          <Notice
-            tone="waiting"
-            title="Do not rely on cover yet"
-            actions={
-              <Button onClick={() => void cover.cancelActivation(shown.sessionId)}>
-                Cancel activation
-              </Button>
-            }
-          >
-            Switching on was interrupted, and we are asking whether it went through. Cancel it, and
-            nothing is charged.
-          </Notice>
-        </PanelDetails>
-      )}
-      {(shown.state === 'on' || shown.state === 'ending') && (
-        <RunningDetails id={detailsId} running={shown} nowMs={nowMs} />
       )}
     </CoverPanel>
   );

@@ -3,22 +3,23 @@ import type { ReactNode } from 'react';
 import { useDisplayedCover, useHome, useVehicle } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { formatDateTime } from '../../lib/display/time';
-import { AUTO_OFF_HOURS, vehicleName } from '../../lib/display/words';
-import { AUTO_OFF_AFTER_MS, referenceOf } from '../../lib/domain/session';
+import { formatZonedDateTime } from '../../lib/display/time';
+import { vehicleName } from '../../lib/display/words';
+import { referenceOf } from '../../lib/domain/session';
 import { CallButton } from '../../ui/Button';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
 import { Fact, Group } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
 import { TermsList } from '../../ui/TermsList';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { EndingNotice } from '../shared/EndingNotice';
+import { StatementNotice } from '../shared/StatementNotice';
 import { VehicleGone } from '../shared/VehicleGone';
 
 function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { insurer, terms } = useHome();
-  const { shown, nowMs } = useDisplayedCover(vehicle);
+  const { shown, statements } = useDisplayedCover(vehicle);
   const on = shown.state === 'on' ? shown : null;
+  const renewal = on?.renewal?.state === 'booked' ? on.renewal : null;
   // What is insured is the vehicle as it was when cover started.
   const insured = on?.session ?? vehicle;
   const summary = terms.find(({ version }) => version === on?.session.termsVersion);
@@ -32,8 +33,9 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
         heading={<VehicleHeading type={vehicle.type} name={name} plate={insured.plate} />}
       >
         <PanelDetails>
-          {on && <p>Last confirmed {formatDateTime(on.confirmedAtMs)}</p>}
-          {shown.state === 'ending' && <EndingNotice ending={shown} nowMs={nowMs} />}
+          {on && <p>Last confirmed {formatZonedDateTime(on.confirmedAtMs)}</p>}
+          {(shown.state === 'ending' || shown.state === 'checking') &&
+            statements.map((each) => <StatementNotice key={each.kind} statement={each} />)}
           {shown.state === 'off' && (
             <p>Cover is off for this vehicle. Past trips are in History.</p>
           )}
@@ -48,13 +50,14 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
         </CallButton>
       )}
       {on && (
-        <Group note={`Cover ends when it is switched off, or after ${AUTO_OFF_HOURS} hours.`}>
+        <Group note="Cover ends sooner if it is switched off.">
           <Fact label="Holder">{on.session.holderName}</Fact>
           <Fact label="Insurer">{insurer.name}</Fact>
           <Fact label="Reference">{referenceOf(on.session.id)}</Fact>
           <Fact label="Frame number">{on.session.vin}</Fact>
-          <Fact label="Started">{formatDateTime(on.startedAtMs)}</Fact>
-          <Fact label="Latest end">{formatDateTime(on.startedAtMs + AUTO_OFF_AFTER_MS)}</Fact>
+          <Fact label="Started">{formatZonedDateTime(on.startedAtMs)}</Fact>
+          <Fact label="Latest end">{formatZonedDateTime(on.autoOffAtMs)}</Fact>
+          {renewal && <Fact label="Renewed until">{formatZonedDateTime(renewal.autoOffAtMs)}</Fact>}
         </Group>
       )}
       {summary && (

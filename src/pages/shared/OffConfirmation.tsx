@@ -1,9 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useCoverState, useNow } from '../../hooks/use-cover';
 import { useServices } from '../../hooks/use-services';
-import { meterOf } from '../../lib/display/meter';
-import { vehicleName } from '../../lib/display/words';
-import { formatMoney } from '../../lib/domain/money';
+import { offQuestion } from '../../lib/cover/off-statements';
 import { Confirm } from '../../ui/Confirm';
 
 interface Props {
@@ -14,25 +12,18 @@ interface Props {
 
 export function OffConfirmation({ sessionId, onConfirm, onClose }: Props): ReactNode {
   const { cover } = useServices();
-  // With nobody signed in, the phone knows neither the vehicle nor the rate.
-  const session = useCoverState((state) =>
-    state.home?.activeSessions.find(({ id }) => id === sessionId),
-  );
-  const startedAtMs = session?.startedAt ? Date.parse(session.startedAt) : undefined;
-  const nowMs = useNow(startedAtMs);
+  const state = useCoverState((current) => current);
+  const nowMs = useNow(state.offKeys.find((key) => key.sessionId === sessionId)?.startedAtMs);
   // Brings the phone's idea of the time into step. The answer never waits for it.
   useEffect(() => void cover.refresh(), [cover]);
 
-  const message =
-    session && startedAtMs !== undefined
-      ? `${vehicleName(session)} will not be insured. This trip has cost ${formatMoney(meterOf(session, startedAtMs, nowMs).cost)} so far.`
-      : 'The vehicle will not be insured, and the trip will be charged.';
+  const { message, cancelLabel } = offQuestion(state, sessionId, nowMs);
   return (
     <Confirm
       title="Switch cover off?"
       message={message}
       confirmLabel="Switch off"
-      cancelLabel="Keep cover on"
+      cancelLabel={cancelLabel}
       onConfirm={onConfirm}
       onClose={onClose}
     />

@@ -10,49 +10,54 @@ import type { TripPhotos } from './use-trip-photos';
 
 const FIELDS: Record<PhotoView, string> = { front: 'photoFront', rear: 'photoRear' };
 
-export interface Activation {
+export interface ActivationForm {
   quote: Quote | null;
   /** The terms are ticked, for the very quote that is on screen. */
   agreed: boolean;
   quoteChanged: boolean;
   sending: boolean;
-  failure: ApiError | null;
+  photos: TripPhotos;
   agree: (agreed: boolean) => void;
   confirm: () => void;
 }
 
-function refusedViews(error: ApiError): readonly PhotoView[] {
-  if (error.code === 'photo_reused') return PHOTO_VIEWS;
-  return PHOTO_VIEWS.filter((view) => error.issues.some(({ field }) => field === FIELDS[view]));
+function refusedViews(error?: ApiError | null): readonly PhotoView[] {
+  if (error?.code === 'photo_reused') return PHOTO_VIEWS;
+  return PHOTO_VIEWS.filter((view) => error?.issues.some(({ field }) => field === FIELDS[view]));
 }
 
-export function useActivation(vehicle: Vehicle, trip: TripPhotos): Activation {
+/** Switches cover on or, with `renewalOf`, renews it. A refusal goes once its cause is mended. */
+export function useActivationForm(
+  vehicle: Vehicle,
+  trip: TripPhotos,
+  renewalOf?: string,
+): ActivationForm {
   const { cover } = useServices();
   const [accepted, setAccepted] = useState<Quote | null>(null);
   const [sending, setSending] = useState(false);
-  const [failure, setFailure] = useState<ApiError | null>(null);
   const quote = quoteOf(vehicle);
   const agreed = accepted !== null && quote !== null && isSameQuote(accepted, quote);
+  const lastError = () => cover.getState().failedAttempts[vehicle.id]?.error;
 
   async function send(): Promise<void> {
     const { front, rear } = trip.photos;
     if (!agreed || !front || !rear || trip.dropExpired()) return;
-    setFailure(null);
     setSending(true);
     const outcome = await cover.activate({
       ...accepted,
       vehicleId: vehicle.id,
+      renewalOf,
       photoFront: front.jpeg,
       photoRear: rear.jpeg,
     });
     switchFeedback(outcome.kind === 'on' ? 'on' : 'refused');
+    if (outcome.kind === 'on') trip.drop(PHOTO_VIEWS);
     if (outcome.kind === 'failed') {
       if (hasCode(outcome.error, 'quote_changed')) {
         await cover.refresh();
         setAccepted(null);
       }
       trip.drop(refusedViews(outcome.error));
-      setFailure(outcome.error);
     }
     setSending(false);
   }
@@ -62,10 +67,16 @@ export function useActivation(vehicle: Vehicle, trip: TripPhotos): Activation {
     agreed,
     quoteChanged: accepted !== null && quote !== null && !agreed && !sending,
     sending,
-    failure,
+    photos: {
+      ...trip,
+      keep(view, jpeg) {
+        trip.keep(view, jpeg);
+        if (refusedViews(lastError()).includes(view)) cover.dismissFailure(vehicle.id);
+      },
+    },
     agree(isAgreed) {
       setAccepted(isAgreed ? quote : null);
-      if (hasCode(failure, 'quote_changed')) setFailure(null);
+      if (hasCode(lastError(), 'quote_changed')) cover.dismissFailure(vehicle.id);
     },
     confirm: () => void send(),
   };

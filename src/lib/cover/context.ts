@@ -5,7 +5,7 @@ import type { Snapshot } from './snapshot';
 import type { Store } from './state';
 
 /** What activation, delivery and refreshing share. */
-export interface Parts {
+export interface CoverContext {
   api: Api;
   clock: ServerClock;
   store: Store;

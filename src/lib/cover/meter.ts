@@ -1,7 +1,7 @@
 import type { Quote } from '../contract/session';
 import { billFor, nextRise, ratesOf } from '../domain/billing';
 import type { Money } from '../domain/money';
-import { endOfCover } from '../domain/session';
+import { endWithin, type Period } from '../domain/period';
 
 export interface Meter {
   elapsedMs: number;
@@ -11,13 +11,17 @@ export interface Meter {
 }
 
 /** What a trip would cost if it ended at `untilMs`. */
-export function meterOf(quote: Quote, startedAtMs: number, untilMs: number): Meter {
+export function meterOf(quote: Quote, period: Period, untilMs: number): Meter {
+  const { startedAtMs, autoOffAtMs } = period;
   const rates = ratesOf(quote);
-  const elapsedMs = endOfCover(startedAtMs, untilMs) - startedAtMs;
+  const elapsedMs = endWithin(period, untilMs) - startedAtMs;
   const rise = nextRise(rates, elapsedMs);
   return {
     elapsedMs,
     cost: billFor(rates, elapsedMs).amount,
-    rise: rise && { atMs: startedAtMs + rise.afterMs, cost: rise.amount },
+    rise:
+      rise && startedAtMs + rise.afterMs < autoOffAtMs
+        ? { atMs: startedAtMs + rise.afterMs, cost: rise.amount }
+        : null,
   };
 }

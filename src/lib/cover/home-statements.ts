@@ -1,0 +1,167 @@
+import type { Session } from '../contract/session';
+import { formatShortDateTime, formatWhen } from '../display/time';
+import { formatAmount, vehicleWithPlate } from '../display/words';
+import { HOUR_MS } from '../domain/time';
+import { displayedCover } from './displayed';
+import { findQueued, type CoverState, type News } from './state';
+import type { Statement } from './statement';
+
+export type HomeStatement = Statement<
+  | 'still_on'
+  | 'did_start'
+  | 'voided'
+  | 'renewal_cancelled'
+  | 'off_received'
+  | 'off_under_review'
+  | 'ended_elsewhere'
+  | 'auto_off'
+  | 'ended_by_insurer'
+  | 'on_hold'
+> & {
+  /** With it, the notice is put away by `dismissNews`. Other ends are acknowledged to the server. */
+  newsId?: string;
+};
+
+const dateOf = (time: string | null): string => formatShortDateTime(Date.parse(time ?? ''));
+
+function summary(session: Session): string {
+  const cost = session.billWithheld
+    ? 'No phone confirmed it, so it has not been charged. The insurer will review it.'
+    : `The trip cost ${formatAmount(session.amount, session.currency)}.`;
+  return `Cover for ${vehicleWithPlate(session)} ended on ${dateOf(session.endedAt)}. ${cost}`;
+}
+
+function didStart(session: Session): HomeStatement {
+  const name = vehicleWithPlate(session);
+  const words =
+    session.state === 'scheduled'
+      ? {
+          title: 'Your renewal did go through',
+          body: `Another phone showed it for ${name}, so it stands unless you cancel it.`,
+        }
+      : {
+          title: 'Cover did start',
+          body: `Another phone showed it as on, so it was not cancelled. ${session.endedAt ? summary(session) : `${name} is billed from ${dateOf(session.startedAt)} until it is switched off.`}`,
+        };
+  return { kind: 'did_start', tone: 'problem', sessionId: session.id, ...words };
+}
+
+function neverRan(session: Session): HomeStatement {
+  const [sessionId, name] = [session.id, vehicleWithPlate(session)];
+  return session.renewalOf
+    ? {
+        kind: 'renewal_cancelled',
+        tone: 'waiting',
+        sessionId,
+        title: 'The renewal was cancelled',
+        body: `It does not cover ${name}, and nothing is charged for it.`,
+      }
+    : {
+        kind: 'voided',
+        tone: 'problem',
+        sessionId,
+        title: 'Cover was cancelled',
+        body: `The phone that switched it on gave up before we heard that it was in use. That trip does not insure ${name}, and nothing is charged for it.`,
+      };
+}
+
+/** An off that ended one trip, while another on the same vehicle runs on. */
+function stillOn(state: CoverState, ended: Session, nowMs: number): HomeStatement | null {
+  const vehicle = state.home?.vehicles.find(({ id }) => id === ended.vehicleId);
+  const shown = vehicle && displayedCover(state, vehicle, nowMs);
+  if (shown?.state !== 'on' || shown.session.id === ended.renewalOf) return null;
+  return {
+    kind: 'still_on',
+    tone: 'problem',
+    sessionId: shown.session.id,
+    title: `Cover is still on for ${vehicleWithPlate(shown.session)}`,
+    body: `Your switch-off was for an earlier trip. Another began ${formatWhen(shown.startedAtMs, nowMs)}, and is billed until it is switched off.`,
+  };
+}
+
+function worded(
+  state: CoverState,
+  { cause, session, checked }: News,
+  nowMs: number,
+): HomeStatement | null {
+  // Unless Home cannot be had, wait for it: it may hold a later trip.
+  if (!checked && !state.failure) return null;
+  if (findQueued(state, 'off', session.id)) return null;
+  if (cause === 'abandon' && session.state !== 'failed') return didStart(session);
+  const running = cause === 'off' && stillOn(state, session, nowMs);
+  if (running) return running;
+  if (session.state === 'failed') return neverRan(session);
+  if (session.state !== 'ended' || !session.plate) return null;
+
+  const about = { sessionId: session.id, body: summary(session) };
+  if (cause === 'off' && session.lateOff) {
+    const review =
+      session.lateOff.status === 'refused'
+        ? 'The insurer has let that stand.'
+        : 'The insurer will decide whether your earlier time counts.';
+    return {
+      ...about,
+      kind: 'off_under_review',
+      tone: 'waiting',
+      title: 'Your switch-off arrived after the trip had ended',
+      body: `${about.body} ${review}`,
+    };
+  }
+  if (session.endReason !== 'rider') return null;
+  return cause === 'off'
+    ? { ...about, kind: 'off_received', tone: 'neutral', title: 'Your switch-off was received' }
+    : {
+        ...about,
+        kind: 'ended_elsewhere',
+        tone: 'waiting',
+        title: 'Switched off from another phone',
+      };
+}
+
+function endedUnasked(session: Session): HomeStatement {
+  const about = { sessionId: session.id, body: summary(session) };
+  if (session.endReason === 'insurer') {
+    const body = `${about.body} Their reason: ${session.insurerReason ?? 'none was given.'}`;
+    return {
+      ...about,
+      kind: 'ended_by_insurer',
+      tone: 'problem',
+      title: 'The insurer ended your cover',
+      body,
+    };
+  }
+  const hours = (Date.parse(session.endedAt ?? '') - Date.parse(session.startedAt ?? '')) / HOUR_MS;
+  return {
+    ...about,
+    kind: 'auto_off',
+    tone: 'waiting',
+    title: `Switched off automatically after ${Math.round(hours)} hours`,
+  };
+}
+
+/** The notices at the top of Home. */
+export function homeStatements(state: CoverState, nowMs: number): HomeStatement[] {
+  const { home } = state;
+  if (!home) return [];
+  const news = state.news.flatMap((each) => {
+    const statement = worded(state, each, nowMs);
+    return statement ? [{ ...statement, newsId: each.session.id }] : [];
+  });
+  // An end that the rider's own off or abandon is about to overrule is left out.
+  const ends = [...home.insurerEndNotices, ...home.autoOffNotices].filter(
+    ({ id }) =>
+      !state.queue.some((entry) => entry.sessionId === id && entry.kind !== 'seen') &&
+      !news.some(({ sessionId }) => sessionId === id),
+  );
+  const hold: HomeStatement[] = home.hold
+    ? [
+        {
+          kind: 'on_hold',
+          tone: 'problem',
+          title: 'Your account is on hold',
+          body: `Cover cannot be switched on or renewed. Cover that is running carries on. The reason: ${home.hold.reason}`,
+        },
+      ]
+    : [];
+  return [...news, ...ends.map(endedUnasked), ...hold];
+}

@@ -1,0 +1,87 @@
+import type { ApiError } from '../api/api-error';
+import type { Home } from '../contract/home';
+import type { Session } from '../contract/session';
+import { endWithin, isOver, periodOf, type Period } from '../domain/period';
+import { MINUTE_MS } from '../domain/time';
+import { findQueued, type CoverState, type OffKey } from './state';
+
+/** Past this, the rider may have given the trip up, and is asked before being billed for it. */
+const ASK_AFTER_MS = 15 * MINUTE_MS;
+
+/** An off that the server has not confirmed yet. */
+export interface Ending {
+  state: 'ending';
+  /** When cover and billing stop. Null if the phone's clock was wound back: then it is on receipt. */
+  endsAtMs: number | null;
+  /** False when the phone could not store the off, so it is lost if the app closes first. */
+  saved: boolean;
+  /** Why it has not been sent yet, once a try has failed. */
+  failure: ApiError | null;
+}
+
+/** Where an open session stands, by what this phone knows. Only a renewal waits or is cancelled. */
+export type Phase =
+  { state: 'waiting' | 'on' | 'over' } | Ending | (Omit<Ending, 'state'> & { state: 'cancelling' });
+
+/** Running sessions, then the renewals that follow them. */
+export function openSessions(home: Home | null): Session[] {
+  return home ? [...home.activeSessions, ...home.renewals] : [];
+}
+
+/** A reply can be read days after it was sent, if the app was suspended in between. */
+export function isOpen(session: Session, nowMs: number): boolean {
+  const period = periodOf(session);
+  return ['active', 'scheduled'].includes(session.state) && !!period && !isOver(period, nowMs);
+}
+
+export function needsRidersChoice(session: Session, nowMs: number): boolean {
+  return !session.confirmed && nowMs - Date.parse(session.startedAt ?? '') > ASK_AFTER_MS;
+}
+
+/** This phone has yet to learn, or has denied, that the session began. */
+export function isDisowned(state: CoverState, sessionId: string): boolean {
+  return !!(findQueued(state, 'abandon', sessionId) ?? findQueued(state, 'attempt', sessionId));
+}
+
+export function phaseOf(
+  state: CoverState,
+  trip: Period & Pick<OffKey, 'sessionId' | 'renewalOf'>,
+  nowMs: number,
+): Phase {
+  // An off on a session reaches its renewal too.
+  const [off] = [trip.sessionId, trip.renewalOf]
+    .flatMap((id) => (id && findQueued(state, 'off', id)) || [])
+    .filter(({ storage }) => storage !== 'saving')
+    .sort((first, second) => (first.atMs ?? nowMs) - (second.atMs ?? nowMs));
+  const isEarly = trip.renewalOf !== null && (off?.atMs ?? nowMs) < trip.startedAtMs;
+  if (!off) return { state: isEarly ? 'waiting' : isOver(trip, nowMs) ? 'over' : 'on' };
+  return {
+    state: isEarly ? 'cancelling' : 'ending',
+    endsAtMs: off.atMs === null ? null : endWithin(trip, off.atMs),
+    saved: off.storage === 'saved',
+    failure: off.failure,
+  };
+}
+
+/** Cover that the sign-in screen offers to switch off, or is still switching off. */
+export type SignedOutCover = Pick<OffKey, 'sessionId' | 'startedAtMs'> & ({ state: 'on' } | Ending);
+
+export function signedOutCover(state: CoverState, nowMs: number): SignedOutCover[] {
+  const shown = state.offKeys.flatMap((key): (SignedOutCover & OffKey)[] => {
+    const phase = phaseOf(state, key, nowMs);
+    if (phase.state === 'ending') return [{ ...key, ...phase }];
+    return phase.state === 'on' && !isDisowned(state, key.sessionId)
+      ? [{ ...key, state: 'on' }]
+      : [];
+  });
+  return shown.filter(({ sessionId }) => !shown.some(({ renewalOf }) => renewalOf === sessionId));
+}
+
+/** What the phone already knows of a session, without asking. */
+export function heldSession({ home, news }: CoverState, sessionId: string): Session | undefined {
+  return [
+    ...news.map(({ session }) => session).filter(({ endedAt }) => endedAt !== null),
+    ...(home ? [...home.autoOffNotices, ...home.insurerEndNotices] : []),
+    ...openSessions(home),
+  ].find(({ id }) => id === sessionId);
+}

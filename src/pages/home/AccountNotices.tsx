@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useHome, useToday } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import { formatCalendarDate } from '../../lib/display/time';
+import { licenceExpiresSoon } from '../../lib/domain/profile';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { DeletionNotice } from '../shared/DeletionNotice';
+
+/** What stands in the way of switching on, now or soon. It can wait below running cover. */
+export function AccountNotices({ rooted }: { rooted: boolean }): ReactNode {
+  const { holder, deletionRequest } = useHome();
+  const today = useToday();
+  const { open } = useNavigation();
+  return (
+    <>
+      {rooted && (
+        <Notice tone="problem" title="This phone is rooted or jailbroken">
+          Its photos cannot be trusted, so cover cannot be switched on from it. You can still switch
+          off.
+        </Notice>
+      )}
+      {deletionRequest && <DeletionNotice request={deletionRequest} />}
+      {holder && licenceExpiresSoon(holder.licenceExpiry, today) && (
+        <Notice
+          tone="waiting"
+          title={`Your licence expires on ${formatCalendarDate(holder.licenceExpiry)}`}
+          actions={<Button onClick={() => open('profile')}>Edit profile</Button>}
+        >
+          After that day, cover cannot be switched on until you enter your new licence.
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { ReceiptText, ShieldOff, type LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useCoverState, useNow } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import { useServices } from '../../hooks/use-services';
+import { homeStatements, type HomeStatement } from '../../lib/cover/home-statements';
+import { heldSession } from '../../lib/cover/trips';
+import { Button } from '../../ui/Button';
+import { ContactInsurer } from '../shared/ContactInsurer';
+import { DebtNotice } from '../shared/DebtNotice';
+import { StaleNotice } from '../shared/StaleNotice';
+import { StatementNotice } from '../shared/StatementNotice';
+
+const ICONS: Partial<Record<HomeStatement['kind'], LucideIcon>> = {
+  off_received: ReceiptText,
+  auto_off: ShieldOff,
+  ended_elsewhere: ShieldOff,
+};
+
+interface Props {
+  awaitedReceiptId: string | null;
+  onSwitchOff: (sessionId: string) => void;
+}
+
+/** What has become of cover, and what is owed. */
+export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNode {
+  const { cover } = useServices();
+  const state = useCoverState((current) => current);
+  const { open } = useNavigation();
+  const statements = homeStatements(state, useNow());
+
+  function actionsFor({ kind, sessionId, newsId }: HomeStatement): ReactNode {
+    if (!sessionId) return <ContactInsurer />;
+    function putAway(id: string): void {
+      if (newsId) cover.dismissNews(newsId);
+      else void cover.acknowledgeEnd(id);
+    }
+    function openReceipt(id: string): void {
+      open('receipt', id);
+      putAway(id);
+    }
+    const sessionState = heldSession(state, sessionId)?.state;
+    return (
+      <>
+        {(kind === 'still_on' || sessionState === 'active') && (
+          <Button onClick={() => onSwitchOff(sessionId)}>Switch cover off</Button>
+        )}
+        {sessionState === 'ended' && (
+          <Button onClick={() => openReceipt(sessionId)}>View receipt</Button>
+        )}
+        {kind === 'ended_by_insurer' && <ContactInsurer />}
+        <Button onClick={() => putAway(sessionId)}>Dismiss</Button>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <StaleNotice />
+      {statements
+        .filter(({ sessionId }) => sessionId !== awaitedReceiptId)
+        .map((statement) => (
+          <StatementNotice
+            key={statement.newsId ?? statement.sessionId ?? statement.kind}
+            statement={statement}
+            icon={ICONS[statement.kind]}
+            actions={actionsFor(statement)}
+          />
+        ))}
+      <DebtNotice />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { ShieldCheck } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { useNavigation } from '../../hooks/use-navigation';
+import { useServices } from '../../hooks/use-services';
+import type { SwitchOn } from '../../hooks/use-switch-on';
+import type { VehicleStatement } from '../../lib/cover/vehicle-statements';
+import type { Destination } from '../../lib/navigation/paths';
+import { Button } from '../../ui/Button';
+import { Confirm } from '../../ui/Confirm';
+import { StatementNotice } from '../shared/StatementNotice';
+
+type Action = [label: string, act: () => unknown];
+
+interface Props {
+  vehicleId: string;
+  statements: VehicleStatement[];
+  /** Null unless cover is running and this phone could renew it. */
+  renew: SwitchOn | null;
+  onSwitchOff: (sessionId: string) => void;
+}
+
+/** What is said beside a switch, with what the rider can do about each. */
+export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Props): ReactNode {
+  const { cover } = useServices();
+  const { open } = useNavigation();
+  const [cancelling, setCancelling] = useState<string | null>(null);
+  const go = (label: string, ...to: Destination): Action[] => [[label, () => open(...to)]];
+
+  function actionsFor({ kind, sessionId = '' }: VehicleStatement): Action[] {
+    const cancel = () => cover.cancelActivation(sessionId);
+    switch (kind) {
+      case 'vehicle_rejected':
+      case 'vehicle_suspended':
+        return go('See why', 'vehicle', vehicleId);
+      case 'profile_incomplete':
+      case 'licence_expired':
+        return go('Edit profile', 'profile');
+      case 'payment_declined':
+        return go('Update card', 'add-card');
+      case 'card_required':
+        return go('Add card', 'add-card');
+      case 'past_deadline':
+      case 'clock_changed':
+        return [['Switch off to be sure', () => onSwitchOff(sessionId)]];
+      case 'interrupted':
+        return [['Cancel activation', cancel]];
+      case 'keep_or_cancel':
+        return [
+          ['Keep cover', () => cover.keepActivation(sessionId)],
+          ['Cancel activation', cancel],
+        ];
+      case 'renewal_interrupted':
+        return [['Cancel renewal', cancel]];
+      case 'renewal_booked':
+        return [['Cancel renewal', () => setCancelling(sessionId)]];
+      case 'renewal_offered':
+      case 'renewal_failed':
+        return renew ? [['Keep cover on', renew.begin]] : [];
+      default:
+        return [];
+    }
+  }
+
+  return (
+    <>
+      {statements.map((statement) => {
+        const buttons = actionsFor(statement).map(([label, act]) => (
+          <Button
+            key={label}
+            busy={act === renew?.begin && renew.connecting}
+            onClick={() => void act()}
+          >
+            {label}
+          </Button>
+        ));
+        return (
+          <StatementNotice
+            key={statement.kind}
+            statement={statement}
+            icon={statement.kind === 'renewal_booked' ? ShieldCheck : undefined}
+            actions={buttons.length > 0 && buttons}
+          />
+        );
+      })}
+      {statements.some(
+        ({ kind, sessionId }) => kind === 'renewal_booked' && sessionId === cancelling,
+      ) && (
+        <Confirm
+          title="Cancel the renewal?"
+          message="It costs nothing. Your present cover carries on, and then ends by itself."
+          confirmLabel="Cancel renewal"
+          cancelLabel="Keep it"
+          onConfirm={() => void cover.cancelRenewal(cancelling ?? '')}
+          onClose={() => setCancelling(null)}
+        />
+      )}
+    </>
+  );
+}

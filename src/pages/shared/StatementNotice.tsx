@@ -1,0 +1,18 @@
+import type { LucideIcon } from 'lucide-react';
+import type { ReactNode } from 'react';
+import type { Statement } from '../../lib/cover/statement';
+import { Notice } from '../../ui/Notice';
+
+interface Props {
+  statement: Statement;
+  icon?: LucideIcon;
+  actions?: ReactNode;
+}
+
+export function StatementNotice({ statement: { tone, title, body }, ...rest }: Props): ReactNode {
+  return (
+    <Notice tone={tone} title={title} {...rest}>
+      {body}
+    </Notice>
+  );
+}
