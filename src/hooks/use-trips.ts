@@ -9,6 +9,7 @@ import {
 import { useEffect, useState } from 'react';
 import type { Page } from '../lib/contract/common';
 import type { Session } from '../lib/contract/session';
+import { heldSession } from '../lib/cover/trips';
 import { tripStatus, tripsVersion, type TripStatus } from '../lib/display/status';
 import { SECOND_MS } from '../lib/domain/time';
 import { useCoverState } from './use-cover';
@@ -87,12 +88,7 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   const { api, cover } = useServices();
   const showing = useIsShowing();
   // What the phone already holds is shown at once, and is all there is when the signal has gone.
-  const [held, setHeld] = useState(() => {
-    const { receipts, home } = cover.getState();
-    return [...receipts, ...(home?.autoOffNotices ?? []), ...(home?.activeSessions ?? [])].find(
-      (session) => session.id === id,
-    );
-  });
+  const [held, setHeld] = useState(() => heldSession(cover.getState(), id));
   const query = useQuery(
     {
       queryKey: ['trip', id, useCoverState(tripsVersion)],
@@ -112,7 +108,7 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   const hasEnded = session?.state === 'ended';
   const chargeStatus = session?.chargeStatus;
   useEffect(() => {
-    if (hasEnded) cover.dismissReceipt(id);
+    if (hasEnded) cover.dismissNews(id);
   }, [cover, id, hasEnded]);
   // A decline blocks every switch, which Home must know before the rider gets back to it.
   useEffect(() => {

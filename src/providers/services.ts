@@ -57,7 +57,7 @@ export function createServices(): Services {
   }
 
   const device = { wallMs: () => Date.now(), monotonicMs: () => performance.now() };
-  const clock = createServerClock(device, queueStore);
+  const clock = createServerClock(device, queueStore, secureStore);
   const tokens = createSignIn({ store: secureStore, loadConfig, serverUrl });
   const api = createApi({
     serverUrl,

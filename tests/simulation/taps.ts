@@ -1,4 +1,4 @@
-import { signedOutCover } from '../../src/lib/cover/displayed';
+import { signedOutCover } from '../../src/lib/cover/trips';
 import { jpeg } from '../support/photos';
 import type { Network } from './network';
 import type { Phone } from './phone';

@@ -16,10 +16,16 @@ import { API_PREFIX, empty, pageOf, type Page } from '../contract/common';
 import { home, type Home } from '../contract/home';
 import { insurer, terms, type Insurer, type Terms } from '../contract/insurer';
 import type { ProfileInput } from '../contract/profile-input';
-import { session, type Quote, type Session } from '../contract/session';
+import {
+  renewedSession,
+  reportedSession,
+  session,
+  type Quote,
+  type Session,
+} from '../contract/session';
 import { vehicle, type Vehicle } from '../contract/vehicle';
 import type { NewVehicle, VehicleEdit } from '../contract/vehicle-input';
-import { createClient, type ClientOptions } from './client';
+import { createClient, type ClientOptions, type Tagged } from './client';
 
 /** The app's photos get through in this time at 50 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -54,7 +60,7 @@ export interface Api {
   verifyNewAddress(email: string, code: string): Promise<unknown>;
   signOutEverywhere(): Promise<unknown>;
   exportData(withPhotos: boolean): Promise<Blob>;
-  home(): Promise<Home>;
+  home(known?: Tagged<Home>): Promise<Tagged<Home>>;
   profile(): Promise<Profile>;
   saveProfile(input: ProfileInput): Promise<Profile>;
   changeProfile(changes: Partial<ProfileInput>): Promise<Profile>;
@@ -69,10 +75,17 @@ export interface Api {
   sessions(query: SessionQuery): Promise<Page<Session>>;
   session(id: string): Promise<Session>;
   startSession(upload: SessionUpload, onProgress: (fraction: number) => void): Promise<Session>;
+  /** Resolves to the renewal, or to null if it has been abandoned. */
+  renewSession(
+    runningId: string,
+    upload: Omit<SessionUpload, 'vehicleId'>,
+    onProgress: (fraction: number) => void,
+  ): Promise<Session | null>;
   /** With no `deviceEndedAt`, the server ends it on receipt. */
   endSession(id: string, deviceEndedAt: string | null, endToken?: string): Promise<Session>;
   reportSeen(id: string): Promise<unknown>;
-  abandonSession(id: string): Promise<unknown>;
+  /** The session is null if no upload with that id has arrived. */
+  abandonSession(id: string): Promise<{ session: Session | null }>;
   acknowledgeAutoOff(id: string): Promise<unknown>;
   requestDeletion(receipt: string): Promise<DeletionRequest>;
   deletionProgress(receipt: string): Promise<DeletionProgress>;
@@ -133,7 +146,7 @@ export function createApi(options: ClientOptions): Api {
         `${API_PREFIX}/account/export?photos=${withPhotos ? 'included' : 'listed'}`,
         EXPORT_TIMEOUT_MS,
       ),
-    home: () => client.call('GET', '/home', home),
+    home: (known) => client.poll('/home', home, known),
     profile: () => client.call('GET', '/profile', profile),
     saveProfile: (body) => client.call('PUT', '/profile', profile, { body }),
     changeProfile: (body) => client.call('PATCH', '/profile', profile, { body }),
@@ -151,10 +164,18 @@ export function createApi(options: ClientOptions): Api {
     session: (id) => client.call('GET', `/sessions/${at(id)}`, session),
     startSession: (fields, onProgress) =>
       client.call('POST', '/sessions', session, { ...upload(fields), onProgress }),
+    renewSession: (id, fields, onProgress) =>
+      client
+        .call('POST', `/sessions/${at(id)}/renewal`, renewedSession, {
+          ...upload(fields),
+          onProgress,
+        })
+        .then(({ renewalSession }) => renewalSession),
     endSession: (id, deviceEndedAt, bearer) =>
       client.call('POST', `/sessions/${at(id)}/end`, session, { body: { deviceEndedAt }, bearer }),
     reportSeen: (id) => tell(id, 'seen'),
-    abandonSession: (id) => tell(id, 'abandon'),
+    abandonSession: (id) =>
+      client.call('POST', `/sessions/${at(id)}/abandon`, reportedSession, { body: {} }),
     acknowledgeAutoOff: (id) => tell(id, 'auto-off-notice'),
     requestDeletion: (receipt) =>
       client.call('POST', '/deletion-requests', deletionRequest, { ...relayed, body: { receipt } }),
