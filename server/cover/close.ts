@@ -1,31 +1,39 @@
+import { eq } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { setAmountDue } from '../billing/amount-due';
+import { closeCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import type { SessionRow } from '../db/schema/sessions';
+import { photoClaims, type SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
+import { recordEvent } from '../events/events';
+import { mayHaveBeenTold, queueLetter } from './letter-schedule';
 import { saveSession } from './save-session';
+import { billUntil } from './session-state';
 
-type Closing = Partial<Omit<SessionRow, 'seq'>> & Pick<SessionRow, 'state' | 'amountMinor'>;
+type Changes = Partial<Omit<SessionRow, 'seq'>>;
+type Closing = Changes & Pick<SessionRow, 'state' | 'amountMinor'>;
+type Failure = 'abandoned' | 'cancelled';
+type ClosingEvent =
+  'ended' | 'auto_off' | 'ended_by_insurer' | 'rebilled' | 'billed' | 'waived' | Failure;
 
 /**
- * The one way that a session ends, fails or is billed anew: the row, its record, its charge and the
- * insurer's webhook change together or not at all. The caller holds the rider's lock.
+ * The one way that a session ends, fails or is billed anew: the row, its record, its charge, its
+ * cases and the insurer's event change together or not at all. The caller holds the rider's lock.
  */
 export async function closeSession(
   ctx: Context,
   tx: Db,
   row: SessionRow,
-  event: 'ended' | 'auto_off' | 'rebilled' | 'abandoned',
+  event: ClosingEvent,
   closing: Closing,
 ): Promise<void> {
-  const at = new Date(ctx.clock.now());
   const closed = { ...row, ...closing };
   const due = money(closed.amountMinor, row.currency);
-  await saveSession(tx, row.id, closing);
+  await saveSession(tx, row.id, { ...closing, nextLetterAt: null });
   await recordTransition(tx, {
     sessionId: row.id,
-    at,
+    at: new Date(ctx.clock.now()),
     subject: 'session',
     event,
     detail: {
@@ -39,10 +47,58 @@ export async function closeSession(
       amount: toDecimal(due),
     },
   });
-  await setAmountDue(ctx, tx, { sessionId: row.id, userId: row.userId, due });
-  await ctx.jobs.enqueue(tx, 'insurer-webhook', {
-    type: closed.state === 'failed' ? 'session.failed' : 'session.ended',
-    subjectId: row.id,
-    at: at.toISOString(),
+  if (!closed.unbilled) await setAmountDue(ctx, tx, { sessionId: row.id, userId: row.userId, due });
+  const type = closed.state === 'failed' ? 'session.failed' : 'session.ended';
+  await recordEvent(ctx, tx, { type, subjectId: row.id });
+  await updateCases(ctx, tx, row, closed);
+}
+
+async function updateCases(ctx: Context, tx: Db, was: SessionRow, now: SessionRow): Promise<void> {
+  const about = { userId: now.userId, sessionId: now.id };
+  if (now.unbilled === 'withheld' && now.endedAt) {
+    const evidence = {
+      startedAt: now.startedAt?.toISOString() ?? null,
+      endedAt: now.endedAt.toISOString(),
+      endReason: now.endReason,
+      afterRestore: now.restoredAt !== null,
+      amount: toDecimal(billUntil(now, now.endedAt.getTime()).amount),
+      currency: now.currency,
+    };
+    await openCase(ctx, tx, { kind: 'unconfirmed_cover', ...about, evidence });
+  } else if (was.unbilled === 'withheld') {
+    await closeCase(ctx, tx, { kind: 'unconfirmed_cover', ...about });
+  }
+  if (was.lateOffStatus === 'in_review' && !now.lateOffStatus) {
+    await closeCase(ctx, tx, { kind: 'late_off', ...about });
+  }
+}
+
+/** Makes a session one that was never cover, and takes back any word that it was. */
+export async function failSession(
+  ctx: Context,
+  tx: Db,
+  row: SessionRow,
+  event: Failure,
+  changes: Changes = {},
+): Promise<void> {
+  await closeSession(ctx, tx, row, event, {
+    state: 'failed',
+    endedAt: null,
+    endReason: null,
+    insurerReason: null,
+    renewalId: null,
+    lateOffAt: null,
+    lateOffStatus: null,
+    autoOffNoticeDue: false,
+    unbilled: null,
+    billedHours: 0,
+    amountMinor: 0,
+    ...changes,
   });
+  // The rider may try again with the same photos.
+  await tx.delete(photoClaims).where(eq(photoClaims.sessionId, row.id));
+  if (row.renewalOf) await saveSession(tx, row.renewalOf, { renewalId: null });
+  if (changes.insurerReason || mayHaveBeenTold(row, ctx.clock.now())) {
+    await queueLetter(ctx, tx, 'voided', row.id);
+  }
 }

@@ -1,59 +1,94 @@
-import { and, eq } from 'drizzle-orm';
 import { isLate } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { transitions, type SessionRow } from '../db/schema/sessions';
-import { recordTransition } from '../db/transitions';
+import type { SessionRow } from '../db/schema/sessions';
 import { found } from '../refusal';
-import { closeSession } from './close';
-import { lockSession } from './find-sessions';
+import { closeSession, failSession } from './close';
+import { billIfWithheld, confirmSessions } from './confirm';
+import { raiseDoubt } from './doubts';
+import { isPastLimits, recordLateOff } from './late-off';
+import { queueLetter } from './letter-schedule';
+import { costsMinor, effectOf, rewritesThePast } from './off-effects';
 import { saveSession } from './save-session';
-import { endingAt } from './session-view';
+import { endingAt, isOpen } from './session-state';
+import { lockTour, type SessionKey } from './tour';
 
 export interface Off {
   deviceEndedAt: Date | null;
   receivedAt: Date;
 }
 
-/** Applies a rider's off. It refuses nothing: whatever else is wrong, off works. */
-export async function applyOff(
-  ctx: Context,
-  tx: Db,
-  row: SessionRow,
-  { deviceEndedAt, receivedAt }: Off,
-  abandonedAt: Date | null = null,
-): Promise<void> {
-  if (row.state === 'failed') return;
-  const offAtMs = Math.min((deviceEndedAt ?? receivedAt).getTime(), receivedAt.getTime());
-  const ending = endingAt(row, offAtMs);
-  const times = { deviceEndedAt, endReceivedAt: receivedAt, abandonedAt };
-  if (row.endedAt !== null && ending.endedAt >= row.endedAt) {
-    if (!row.endReceivedAt) await saveSession(tx, row.id, times);
-    return;
-  }
-  // Were a rider's off not final, any past trip could be shortened for a refund once safely over.
-  if (row.endReason === 'rider') return noteOverruledOff(tx, row, ending.endedAt, receivedAt);
+/**
+ * Applies a rider's off to a session and to the renewals after it. It refuses nothing: whatever
+ * else is wrong, off works.
+ */
+export function endSession(ctx: Context, key: SessionKey, off: Off): Promise<void> {
+  const nowMs = off.receivedAt.getTime();
+  const offAtMs = Math.min(off.deviceEndedAt?.getTime() ?? nowMs, nowMs);
+  return ctx.db.transaction(async (tx) => {
+    const { earlier, row, later } = found(await lockTour(ctx, tx, key, nowMs));
+    if (row.state === 'failed') return;
+    const rows = [row, ...later];
+    const effects = rows.map((each) => effectOf(each, offAtMs));
 
-  const byRider = ending.endReason === 'rider';
-  const event = row.state === 'ended' ? 'rebilled' : byRider ? 'ended' : 'auto_off';
-  await closeSession(ctx, tx, row, event, {
-    ...ending,
-    ...times,
-    late: byRider && isLate(ending.endedAt.getTime(), receivedAt.getTime()),
+    const rewritten = effects.find((effect) => rewritesThePast(effect, nowMs));
+    if (rewritten && (await isPastLimits(tx, rewritten.row, offAtMs, nowMs))) {
+      await endEach(ctx, tx, rows.filter(isOpen), nowMs, off);
+      return recordLateOff(ctx, tx, rewritten.row, offAtMs, off.receivedAt);
+    }
+
+    if (effects[0]?.kind !== 'cancel') await confirmSessions(ctx, tx, earlier);
+    await endEach(ctx, tx, rows, offAtMs, off);
+
+    const first = effects.find(({ kind }) => kind !== 'none');
+    if (!first || !isLate(first.kind === 'end' ? first.endedAtMs : offAtMs, nowMs)) return;
+    const onReceipt = costsMinor(rows, nowMs);
+    const lowersTheBill = costsMinor(rows, offAtMs).some((cost, at) => cost < (onReceipt[at] ?? 0));
+    if (lowersTheBill) await raiseDoubt(ctx, tx, first.row, 'late_off');
   });
 }
 
-/** Keeps the first earlier off from another phone, so that the insurer can weigh it in a dispute. */
-async function noteOverruledOff(tx: Db, row: SessionRow, offAt: Date, at: Date): Promise<void> {
-  const event = 'earlier_off_received';
-  const noted = and(eq(transitions.sessionId, row.id), eq(transitions.event, event));
-  if ((await tx.$count(transitions, noted)) > 0) return;
-  const detail = { deviceEndedAt: offAt.toISOString() };
-  await recordTransition(tx, { sessionId: row.id, at, subject: 'session', event, detail });
+/** Gives an off dated `offAtMs` its effect on each of `rows`, with no regard to the limits. */
+export async function endEach(
+  ctx: Context,
+  tx: Db,
+  rows: SessionRow[],
+  offAtMs: number,
+  { deviceEndedAt, receivedAt }: Off,
+): Promise<void> {
+  const times = { deviceEndedAt, endReceivedAt: receivedAt };
+  for (const row of rows) {
+    const effect = effectOf(row, offAtMs);
+    if (effect.kind === 'cancel') {
+      const late = isLate(offAtMs, receivedAt.getTime());
+      await failSession(ctx, tx, row, 'cancelled', { ...times, late });
+    } else if (effect.kind === 'end') {
+      await endEarlier(ctx, tx, row, effect.endedAtMs, times);
+    } else if (!row.endReceivedAt) {
+      await saveSession(tx, row.id, times);
+      if (row.lateOffStatus !== 'in_review') await billIfWithheld(ctx, tx, { ...row, ...times });
+    }
+  }
 }
 
-export function endSession(ctx: Context, userId: string, id: string, off: Off): Promise<void> {
-  return ctx.db.transaction(async (tx) =>
-    applyOff(ctx, tx, found(await lockSession(tx, userId, id)), off),
-  );
+async function endEarlier(
+  ctx: Context,
+  tx: Db,
+  row: SessionRow,
+  endedAtMs: number,
+  times: { deviceEndedAt: Date | null; endReceivedAt: Date },
+): Promise<void> {
+  const ending = endingAt(row, endedAtMs, 'rider');
+  const overtaken = row.lateOffAt && row.lateOffAt.getTime() >= endedAtMs;
+  await closeSession(ctx, tx, row, row.state === 'ended' ? 'rebilled' : 'ended', {
+    ...ending,
+    ...times,
+    ...(overtaken && { lateOffAt: null, lateOffStatus: null }),
+    insurerReason: null,
+    late: isLate(endedAtMs, times.endReceivedAt.getTime()),
+  });
+  // A new amount brings a letter of its own, from billing.
+  if (row.state === 'ended' && ending.amountMinor === row.amountMinor) {
+    await queueLetter(ctx, tx, 'end_corrected', row.id);
+  }
 }

@@ -1,14 +1,16 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, type SQL } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
+import { paymentRecordOf } from '../billing/payment-view';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
-import type { Sequenced } from '../db/paging';
+import { afterCursor, type Sequenced } from '../db/paging';
 import { prepared, type Slots } from '../db/prepared';
-import { charges } from '../db/schema/billing';
-import { sessions, type SessionRow } from '../db/schema/sessions';
+import { sessions } from '../db/schema/sessions';
 import { found } from '../refusal';
-import { asOf, toSession } from './session-view';
+import { asOf, inState } from './session-state';
+import { toSession } from './session-view';
+import type { SessionKey } from './tour';
+
+const withPayment = { session: sessions, payment: paymentRecordOf(sessions.id) };
 
 /** A rider's sessions as the API shows them, newest first. */
 export async function findSessions(
@@ -19,35 +21,48 @@ export async function findSessions(
 ): Promise<Sequenced<Session>[]> {
   const nowMs = ctx.clock.now();
   const rows = await ctx.db
-    .select({ session: sessions, charge: charges })
+    .select(withPayment)
     .from(sessions)
-    .leftJoin(charges, eq(charges.sessionId, sessions.id))
     .where(and(eq(sessions.userId, userId), where))
     .orderBy(desc(sessions.seq))
     .limit(limit);
-  return rows.map(({ session, charge }) => ({
-    ...toSession(ctx, asOf(session, nowMs), charge),
+  return rows.map(({ session, payment }) => ({
+    ...toSession(ctx, asOf(session, nowMs), payment),
     seq: session.seq,
   }));
 }
 
-export async function findSession(ctx: Context, userId: string, id: string): Promise<Session> {
-  return found((await findSessions(ctx, userId, eq(sessions.id, id), 1))[0]);
+/** A page of the rider's trips. A renewal joins them when it starts. */
+export function listSessions(
+  ctx: Context,
+  userId: string,
+  { vehicleId, cursor }: { vehicleId?: string; cursor?: string },
+  limit: number,
+): Promise<Sequenced<Session>[]> {
+  const where = and(
+    vehicleId ? eq(sessions.vehicleId, vehicleId) : undefined,
+    not(inState('scheduled', ctx.clock.now())),
+    afterCursor(sessions, cursor, 'newest'),
+  );
+  return findSessions(ctx, userId, where, limit);
 }
 
-const selectSession = prepared((db, { id, userId }: Slots<{ id: string; userId: string }>) =>
+const selectSession = prepared((db, { id, userId }: Slots<SessionKey>) =>
   db
-    .select()
+    .select(withPayment)
     .from(sessions)
     .where(and(eq(sessions.id, id), eq(sessions.userId, userId))),
 );
 
-/** Takes the rider's lock, then reads their session. */
-export async function lockSession(
-  tx: Db,
+export async function findSessionIfAny(
+  ctx: Context,
   userId: string,
   id: string,
-): Promise<SessionRow | undefined> {
-  await lockRider(tx, userId);
-  return (await selectSession(tx, { id, userId }))[0];
+): Promise<Session | null> {
+  const [row] = await selectSession(ctx.db, { id, userId });
+  return row ? toSession(ctx, asOf(row.session, ctx.clock.now()), row.payment) : null;
+}
+
+export async function findSession(ctx: Context, userId: string, id: string): Promise<Session> {
+  return found(await findSessionIfAny(ctx, userId, id));
 }

@@ -1,53 +1,32 @@
-import type { Session } from '../../src/lib/contract/session';
-import { billFor } from '../../src/lib/domain/billing';
+import type { Quote, Session } from '../../src/lib/contract/session';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { AUTO_OFF_AFTER_MS, endOfCover, hasRunOut } from '../../src/lib/domain/session';
+import { toPayment, type PaymentRecord } from '../billing/payment-view';
 import type { Context } from '../context';
-import type { ChargeRow } from '../db/schema/billing';
 import type { SessionRow } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { endTokenOf } from './end-token';
+import { isConfirmed, isOpen } from './session-state';
 
-type Ending = Pick<
+export type QuotedRow = Pick<
   SessionRow,
-  'state' | 'endReason' | 'autoOffNoticeDue' | 'billedHours' | 'amountMinor'
-> & { endedAt: Date };
+  'hourlyRateMinor' | 'dailyCapMinor' | 'currency' | 'termsVersion'
+>;
 
-export function startOf(row: SessionRow): number {
-  if (!row.startedAt) throw new Error('The session never started');
-  return row.startedAt.getTime();
-}
-
-/** How a session ends and what it costs, if it is switched off at `offAtMs`. */
-export function endingAt(row: SessionRow, offAtMs: number): Ending {
-  const startedAtMs = startOf(row);
-  const endedAtMs = endOfCover(startedAtMs, offAtMs);
-  const ranOut = hasRunOut(startedAtMs, endedAtMs);
-  const rates = {
-    hourlyRate: money(row.hourlyRateMinor, row.currency),
-    dailyCap: money(row.dailyCapMinor, row.currency),
-  };
-  const { billedHours, amount } = billFor(rates, endedAtMs - startedAtMs);
+export function toQuote({
+  hourlyRateMinor,
+  dailyCapMinor,
+  currency,
+  termsVersion,
+}: QuotedRow): Quote {
   return {
-    state: 'ended',
-    endedAt: new Date(endedAtMs),
-    endReason: ranOut ? 'auto_off' : 'rider',
-    autoOffNoticeDue: ranOut,
-    billedHours,
-    amountMinor: amount.minor,
+    hourlyRate: toDecimal(money(hourlyRateMinor, currency)),
+    dailyCap: toDecimal(money(dailyCapMinor, currency)),
+    currency,
+    termsVersion,
   };
 }
 
-/** The session as it stands, whether or not its auto-off has been written yet. */
-export function asOf(row: SessionRow, nowMs: number): SessionRow {
-  const overdue = row.state === 'active' && hasRunOut(startOf(row), nowMs);
-  return overdue ? { ...row, ...endingAt(row, nowMs) } : row;
-}
-
-export function toSession(ctx: Context, row: SessionRow, charge: ChargeRow | null): Session {
-  const decimal = (minor: number): string => toDecimal(money(minor, row.currency));
-  const overpaidMinor = (charge?.capturedMinor ?? 0) - row.amountMinor;
-  const repaid = (charge?.refundedMinor ?? 0) >= overpaidMinor;
+export function toSession(ctx: Context, row: SessionRow, payment: PaymentRecord | null): Session {
   return {
     id: row.id,
     vehicleId: row.vehicleId,
@@ -56,34 +35,45 @@ export function toSession(ctx: Context, row: SessionRow, charge: ChargeRow | nul
     requestedAt: row.requestedAt.toISOString(),
     startedAt: row.startedAt?.toISOString() ?? null,
     endedAt: row.endedAt?.toISOString() ?? null,
-    autoOffAt: row.startedAt && new Date(startOf(row) + AUTO_OFF_AFTER_MS).toISOString(),
+    autoOffAt: row.autoOffAt?.toISOString() ?? null,
     endReason: row.endReason,
-    insurerReason: null,
-    confirmed: row.seenAt !== null || row.endReceivedAt !== null,
-    billWithheld: false,
-    renewal: null,
-    renewalOf: null,
-    lateOff: null,
+    insurerReason: row.insurerReason,
+    confirmed: isConfirmed(row),
+    billWithheld: row.unbilled === 'withheld',
+    renewal:
+      row.renewalId && row.autoOffAt
+        ? { id: row.renewalId, startsAt: row.autoOffAt.toISOString() }
+        : null,
+    renewalOf: row.renewalOf,
+    lateOff: row.lateOffAt &&
+      row.lateOffStatus && { offAt: row.lateOffAt.toISOString(), status: row.lateOffStatus },
     photoFrontUrl: row.photoFrontId && photoUrl(row.photoFrontId),
     photoRearUrl: row.photoRearId && photoUrl(row.photoRearId),
-    hourlyRate: decimal(row.hourlyRateMinor),
-    dailyCap: decimal(row.dailyCapMinor),
-    currency: row.currency,
-    termsVersion: row.termsVersion,
+    ...toQuote(row),
     billedHours: row.billedHours,
-    amount: decimal(row.amountMinor),
-    chargeId: charge?.intentId ?? null,
-    chargeStatus: row.state === 'ended' ? (charge?.status ?? 'pending') : null,
-    refund:
-      overpaidMinor > 0
-        ? { amount: decimal(overpaidMinor), status: repaid ? 'refunded' : 'pending' }
-        : null,
+    amount: toDecimal(money(row.amountMinor, row.currency)),
+    ...toPayment(payment, row),
     holderName: row.holderName,
     vehicleType: row.vehicleType,
     make: row.make,
     model: row.model,
     plate: row.plate,
     vin: row.vin,
-    endToken: row.state === 'active' ? endTokenOf(ctx, row.id) : null,
+    endToken: isOpen(row) ? endTokenOf(ctx, row.id) : null,
+  };
+}
+
+/** For the holder of an end token, who may be anybody. The fields stay, since older apps need them. */
+export function withoutPersonalData(session: Session): Session {
+  return {
+    ...session,
+    holderName: '',
+    make: '',
+    model: '',
+    plate: '',
+    vin: '',
+    photoFrontUrl: null,
+    photoRearUrl: null,
+    insurerReason: null,
   };
 }

@@ -1,22 +1,15 @@
-import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { signedInBy, type Claim } from '../auth/authenticate';
+import { debtsOf } from '../billing/payment-view';
+import { homeColumns, termsVersionsOnHome } from '../cover/on-home';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Slots } from '../db/prepared';
-import { charges } from '../db/schema/billing';
 import { paymentMethods } from '../db/schema/cards';
+import { holds } from '../db/schema/holds';
 import { policy, terms } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
 import { profiles, users } from '../db/schema/riders';
-import { sessions } from '../db/schema/sessions';
 import { vehicles } from '../db/schema/vehicles';
-
-const onHome = and(
-  eq(sessions.userId, users.id),
-  sql`(${sessions.state} = 'active' or ${sessions.autoOffNoticeDue})`,
-);
-const fromSessions = (column: PgColumn): SQL =>
-  sql`(select ${column} from ${sessions} where ${onHome})`;
 
 /**
  * One statement, the check of the token included, so that the reply is one consistent moment and
@@ -33,29 +26,22 @@ export const readHome = prepared((db, claim: Slots<Claim>) =>
         paymentMethods,
         and(eq(paymentMethods.userId, users.id), isNull(paymentMethods.removedAt)),
       ),
-      debts: nestedRows(charges, and(eq(charges.userId, users.id), sql`${charges.isDebt}`), [
-        'sessionId',
-        'dueMinor',
-        'currency',
-        'status',
-      ]),
+      hold: { reason: holds.reason },
+      debts: debtsOf(users.id),
       vehicles: nestedRows(
         vehicles,
         and(eq(vehicles.userId, users.id), isNull(vehicles.deletedAt)),
       ),
-      sessions: nestedRows(sessions, onHome),
-      charges: nestedRows(charges, inArray(charges.sessionId, fromSessions(sessions.id))),
+      ...homeColumns,
       terms: nestedRows(
         terms,
-        or(
-          eq(terms.version, policy.termsVersion),
-          inArray(terms.version, fromSessions(sessions.termsVersion)),
-        ),
+        or(eq(terms.version, policy.termsVersion), inArray(terms.version, termsVersionsOnHome)),
         ['version', 'covered', 'notCovered'],
       ),
     })
     .from(users)
     .crossJoin(policy)
     .leftJoin(profiles, eq(profiles.userId, users.id))
+    .leftJoin(holds, eq(holds.userId, users.id))
     .where(signedInBy(claim)),
 );

@@ -1,9 +1,10 @@
+import { createHash } from 'node:crypto';
+import * as z from 'zod/mini';
 import { home, type Home } from '../../src/lib/contract/home';
-import { money, toDecimal } from '../../src/lib/domain/money';
 import { claimOf } from '../auth/authenticate';
 import { toPaymentMethod } from '../billing/payment-method-view';
 import type { Context } from '../context';
-import { asOf, toSession } from '../cover/session-view';
+import { toCoverOnHome } from '../cover/on-home';
 import type { Api } from '../http/routes';
 import { toInsurer } from '../policy/policy';
 import { toDeletionRequest } from '../privacy/deletion-view';
@@ -13,43 +14,43 @@ import { readHome } from './read-home';
 
 const bySeq = (a: { seq: number }, b: { seq: number }): number => a.seq - b.seq;
 
+/** Weak, because `asOf` is left out. A proxy that compresses the reply would make it so anyway. */
+function tagOf(content: Omit<Home, 'asOf'>): string {
+  const digest = createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  return `W/"${digest.slice(0, 22)}"`;
+}
+
 export function homeRoutes(api: Api, ctx: Context): void {
   api.get(
     '/home',
     {
       config: { access: ['rider-claim'] },
-      schema: { summary: 'Everything that Home shows', response: { 200: home } },
+      schema: {
+        summary: 'Everything that Home shows. 304 if If-None-Match has its ETag',
+        response: { 200: home, 304: z.null() },
+      },
     },
-    async (request): Promise<Home> => {
+    async (request, reply) => {
       const nowMs = ctx.clock.now();
       const [row] = await readHome(ctx.db, claimOf(request));
       if (!row) throw new Refusal('unauthorized');
-      const current = row.sessions.sort(bySeq).map((session) => {
-        const charge = row.charges.find(({ sessionId }) => sessionId === session.id) ?? null;
-        return toSession(ctx, asOf(session, nowMs), charge);
-      });
-      return {
-        asOf: new Date(nowMs).toISOString(),
+      const content: Omit<Home, 'asOf'> = {
         user: { id: row.user.id, email: found(row.user.email) },
         holder: row.holder,
         paymentMethods: row.cards.sort(bySeq).map(toPaymentMethod),
-        debts: row.debts.map(({ sessionId, dueMinor, currency, status }) => ({
-          sessionId,
-          amount: toDecimal(money(dueMinor, currency)),
-          currency,
-          retrying: status === 'pending',
-        })),
+        debts: row.debts,
         vehicles: row.vehicles.sort(bySeq).map((vehicle) => toVehicle(vehicle, row.policy)),
-        activeSessions: current.filter(({ state }) => state === 'active'),
-        autoOffNotices: current.filter(({ state }) => state !== 'active'),
-        renewals: [],
-        insurerEndNotices: [],
-        lastQuotes: [],
-        hold: null,
+        ...toCoverOnHome(ctx, row, nowMs),
+        hold: row.hold,
         deletionRequest: row.deletions.map(toDeletionRequest)[0] ?? null,
         insurer: toInsurer(row.policy),
-        terms: row.terms,
+        minAppVersion: ctx.config.minAppVersion ?? null,
+        terms: row.terms.sort((a, b) => (a.version < b.version ? -1 : 1)),
       };
+      const tag = tagOf(content);
+      reply.header('etag', tag);
+      if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send(null);
+      return { asOf: new Date(nowMs).toISOString(), ...content };
     },
   );
 }

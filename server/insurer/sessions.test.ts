@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { AUTO_OFF_AFTER_MS } from '../../src/lib/domain/session';
+import { referenceOf } from '../../src/lib/domain/session';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
-import { sessions } from '../db/schema/sessions';
 
 let world: World;
 beforeAll(async () => {
@@ -35,8 +33,12 @@ test('cover includes its start and excludes its end, however the plate is writte
   const endMs = Date.parse((await end(rider, session.id)).body.endedAt);
   await world.advance(60);
 
-  const yes = { covered: true, sessionId: session.id };
-  const no = { covered: false, sessionId: null };
+  const yes = {
+    covered: true,
+    sessionId: session.id,
+    matches: [{ sessionId: session.id, plate: 'МК-77 ab', confirmed: true }],
+  };
+  const no = { covered: false, sessionId: null, matches: [] };
   const moments = [startMs - 1, startMs, endMs - 1, endMs];
   const answers = await Promise.all(moments.map((ms) => coverage('мк 77AB', iso(ms))));
   expect(answers).toEqual([no, yes, yes, no]);
@@ -66,14 +68,10 @@ test('running cover holds now but promises nothing ahead, and odd moments are no
 
 test('cover stops at 72 hours even before the sweep has ended the session', async () => {
   const { vehicle, session } = await startTrip('OLD 72');
-  const startMs = world.ctx.clock.now() - AUTO_OFF_AFTER_MS - 1000;
-  await world.ctx.db
-    .update(sessions)
-    .set({ startedAt: new Date(startMs) })
-    .where(eq(sessions.id, session.id));
+  await world.ctx.clock.advance(73 * 3_600_000);
 
-  expect((await coverage('OLD 72', iso(startMs + AUTO_OFF_AFTER_MS - 1))).covered).toBe(true);
-  expect((await coverage('OLD 72', iso(startMs + AUTO_OFF_AFTER_MS))).covered).toBe(false);
+  expect((await coverage('OLD 72', iso(Date.parse(session.autoOffAt) - 1))).covered).toBe(true);
+  expect((await coverage('OLD 72', session.autoOffAt)).covered).toBe(false);
   expect(await listed(`vehicleId=${vehicle.id}&state=active`)).toEqual([]);
   expect(await listed(`vehicleId=${vehicle.id}&state=ended`)).toEqual([session.id]);
 });
@@ -137,7 +135,69 @@ test('sessions are filtered, paged newest first, and never carry an end token', 
 
   const record = (await world.insurer.get(`/insurer/sessions/${second.id}`)).body;
   expect(JSON.stringify([page, record])).not.toContain(second.endToken);
-  for (const query of ['limit=201', 'cursor=x', 'state=on', 'vehicleId=1', 'plate=%00']) {
+  for (const query of [
+    'limit=201',
+    'cursor=x',
+    'state=on',
+    'vehicleId=1',
+    'plate=%00',
+    'reference=12',
+    'chargeStatus=free',
+    'form=2030-01-01',
+  ]) {
     expect((await world.insurer.get(`/insurer/sessions?${query}`)).status).toBe(422);
   }
+});
+
+test('sessions are found by their start, their charge and the reference on a receipt', async () => {
+  await world.advance(60);
+  const paid = await startTrip('FIND 1');
+  await end(paid.rider, paid.session.id);
+  await world.advance(60);
+  const declined = await startTrip('FIND 2');
+  await world.faults({ payments: 'decline' });
+  await end(declined.rider, declined.session.id);
+  await world.advance(0);
+  await world.faults({});
+
+  const [first, second] = [paid.session, declined.session];
+  expect(await listed(`from=${first.startedAt}`)).toEqual([second.id, first.id]);
+  expect(await listed(`from=${first.startedAt}&to=${second.startedAt}`)).toEqual([first.id]);
+  expect(await listed('from=2090-01-01')).toEqual([]);
+  expect(await listed('chargeStatus=declined')).toEqual([second.id]);
+  expect(await listed(`chargeStatus=paid&from=${first.startedAt}`)).toEqual([first.id]);
+  const reference = referenceOf(first.id);
+  for (const typed of [reference, ` ${reference.toLowerCase().replace('-', ' ')}`, first.id]) {
+    expect(await listed(`reference=${encodeURIComponent(typed)}`)).toEqual([first.id]);
+  }
+});
+
+test('Cyrillic and Greek letters are read as the Latin ones that they look like', async () => {
+  const { session } = await startTrip('ВС 4821 КА');
+  for (const typed of ['BC4821KA', 'bc-4821-ka', 'ΒC 4821 ΚΑ']) {
+    expect((await coverage(typed)).sessionId).toBe(session.id);
+  }
+});
+
+test('plates that split a run differently differ, and a look-up never picks between them', async () => {
+  const munich = await startTrip('M-AB 123');
+  expect((await coverage('MA-B 123')).covered).toBe(false);
+  expect((await coverage('MAB123')).sessionId).toBe(munich.session.id);
+
+  const mannheim = await startTrip('MA-B 123');
+  expect((await coverage('ma b123')).sessionId).toBe(mannheim.session.id);
+  expect((await coverage('M AB 123')).sessionId).toBe(munich.session.id);
+  expect(await listed('plate=M-AB123')).toEqual([munich.session.id]);
+  expect(await coverage('MAB123')).toMatchObject({ status: 409, code: 'plate_ambiguous' });
+
+  await end(mannheim.rider, mannheim.session.id);
+  expect((await coverage('MAB 123')).detail).toContain('M-AB 123, MA-B 123');
+  await end(munich.rider, munich.session.id);
+  expect((await coverage('MAB123')).covered).toBe(false);
+});
+
+test('one plate that two riders cover has two matches', async () => {
+  const [one, other] = [await startTrip('TWO 22'), await startTrip('TWO22')];
+  const { matches } = await coverage('two 22');
+  expect(matches.map(({ sessionId }) => sessionId)).toEqual([other.session.id, one.session.id]);
 });

@@ -1,10 +1,9 @@
 import { billFor } from '../../src/lib/domain/billing';
 import { formatMoney, money } from '../../src/lib/domain/money';
-import { AUTO_OFF_AFTER_MS, hasRunOut, referenceOf } from '../../src/lib/domain/session';
+import { referenceOf } from '../../src/lib/domain/session';
 import type { ChargeRow } from '../db/schema/billing';
 import type { PolicyRow } from '../db/schema/policy';
 import type { SessionRow } from '../db/schema/sessions';
-import type { JobData } from '../jobs/catalogue';
 import { formatMoment, letter, type Letter } from './wording';
 
 interface Trip {
@@ -23,13 +22,6 @@ const price = ({ session }: Trip, minor: number): string =>
   formatMoney(money(minor, session.currency), 'en-GB');
 const count = (quantity: number, unit: string): string =>
   `${quantity} ${unit}${quantity === 1 ? '' : 's'}`;
-
-/** When cover started, if it is still on. */
-function runningSinceMs({ session, nowMs }: Trip): number | null {
-  const startedAtMs = session.startedAt?.getTime();
-  if (session.state !== 'active' || startedAtMs === undefined) return null;
-  return hasRunOut(startedAtMs, nowMs) ? null : startedAtMs;
-}
 
 /** The trip's times and how its amount came about. */
 function working(trip: Trip): string {
@@ -54,36 +46,10 @@ function working(trip: Trip): string {
 }
 
 /** Each gives null when what it would say has stopped being true since its job was queued. */
-export const TRIP_LETTERS: Record<JobData['rider-mail']['kind'], (trip: Trip) => Letter | null> = {
-  started(trip) {
-    const { session, policy } = trip;
-    const sinceMs = runningSinceMs(trip);
-    if (sinceMs === null) return null;
-    return letter(policy, 'Your cover is on', [
-      `Cover is on for your ${vehicleOf(trip)}.`,
-      [
-        `Started: ${formatMoment(sinceMs, policy)}`,
-        `Switches off by itself: ${formatMoment(sinceMs + AUTO_OFF_AFTER_MS, policy)}`,
-        `Rate: ${price(trip, session.hourlyRateMinor)} an hour, at most ${price(trip, session.dailyCapMinor)} a day`,
-        `Terms: version ${session.termsVersion}`,
-        referenceLine(trip),
-        ...(policy.claimsPhone ? [`Claims: ${policy.claimsPhone}`] : []),
-      ].join('\n'),
-      'Switch cover off in the app when your trip ends. The app always shows whether it is still on.',
-    ]);
-  },
-
-  auto_off_warning(trip) {
-    const sinceMs = runningSinceMs(trip);
-    if (sinceMs === null) return null;
-    const autoOff = formatMoment(sinceMs + AUTO_OFF_AFTER_MS, trip.policy);
-    return letter(trip.policy, 'Your cover switches off within the hour', [
-      `Cover for your ${vehicleOf(trip)} switches off by itself on ${autoOff}. ${NOT_INSURED}`,
-      'To stay covered, stop somewhere safe, switch cover off in the app, then switch it on again.',
-      referenceLine(trip),
-    ]);
-  },
-
+export const TRIP_LETTERS: Record<
+  'receipt' | 'declined' | 'refunded',
+  (trip: Trip) => Letter | null
+> = {
   receipt(trip) {
     if (trip.session.state !== 'ended' || trip.charge?.status !== 'paid') return null;
     return letter(trip.policy, 'Your receipt', [

@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { sendCoverLetter } from '../cover/mail';
 import { prepared, type Slots } from '../db/prepared';
 import { charges } from '../db/schema/billing';
 import { policy } from '../db/schema/policy';
-import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
 import type { Handlers } from '../jobs/jobs';
-import { deletionLetter } from './deletion-letter';
 import { deliver } from './deliver';
 import { TRIP_LETTERS } from './trip-letters';
 
@@ -21,9 +20,12 @@ const selectTrip = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
     .where(eq(sessions.id, sessionId)),
 );
 
-export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'deletion-mail'> {
+export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail'> {
   return {
     async 'rider-mail'({ kind, sessionId }, jobId) {
+      if (kind !== 'receipt' && kind !== 'declined' && kind !== 'refunded') {
+        return sendCoverLetter(ctx, { kind, sessionId }, jobId);
+      }
       const [row] = await selectTrip(ctx.db, { sessionId });
       if (row)
         await deliver(
@@ -32,16 +34,6 @@ export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'delet
           TRIP_LETTERS[kind]({ ...row, nowMs: ctx.clock.now() }),
           jobId,
         );
-    },
-
-    async 'deletion-mail'({ deletionRequestId }, jobId) {
-      const [row] = await ctx.db
-        .select({ email: users.email, request: deletionRequests, policy })
-        .from(deletionRequests)
-        .innerJoin(users, eq(users.id, deletionRequests.userId))
-        .crossJoin(policy)
-        .where(eq(deletionRequests.id, deletionRequestId));
-      if (row) await deliver(ctx, row.email, deletionLetter(row.request, row.policy), jobId);
     },
   };
 }

@@ -54,8 +54,8 @@ export async function approvedVehicle(
   rider: Client,
   { hourlyRate = '5.00', dailyCap = '60.00', currency = 'USD', ...overrides }: Overrides = {},
 ): Promise<Vehicle> {
-  const { id } = await addVehicle(rider, overrides);
-  const decision = { status: 'approved', hourlyRate, dailyCap, currency };
+  const { id, revision } = await addVehicle(rider, overrides);
+  const decision = { status: 'approved', hourlyRate, dailyCap, currency, revision };
   await succeeded(insurer.post(`/insurer/vehicles/${id}/decision`, decision));
   return succeeded(rider.get(`/vehicles/${id}`));
 }
@@ -67,6 +67,17 @@ export async function activate(
 ): Promise<Reply> {
   const fields = { id: randomUUID(), vehicleId, hourlyRate, dailyCap, currency, termsVersion };
   return rider.post('/sessions', await formWith(fields, ['photoFront', 'photoRear'], overrides));
+}
+
+export async function renew(
+  rider: Client,
+  sessionId: string,
+  { hourlyRate, dailyCap, currency, termsVersion }: Vehicle,
+  overrides: Overrides = {},
+): Promise<Reply> {
+  const fields = { id: randomUUID(), hourlyRate, dailyCap, currency, termsVersion };
+  const body = await formWith(fields, ['photoFront', 'photoRear'], overrides);
+  return rider.post(`/sessions/${sessionId}/renewal`, body);
 }
 
 /** Later than any clock, so that the server takes the time of receipt. */

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   index,
@@ -11,7 +12,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { END_REASONS } from '../../../src/lib/domain/session';
+import { DOUBT_KINDS, END_REASONS, LATE_OFF_STATUSES } from '../../../src/lib/domain/session';
 import { VEHICLE_TYPES } from '../../../src/lib/domain/vehicle';
 import { minorUnits, moment, sequence } from './columns';
 import { users } from './riders';
@@ -29,7 +30,12 @@ export const sessions = pgTable(
     vehicleId: uuid()
       .notNull()
       .references(() => vehicles.id),
-    state: text({ enum: ['active', 'ended', 'failed'] }).notNull(),
+    state: text({ enum: ['scheduled', 'active', 'ended', 'failed'] }).notNull(),
+    /** A renewal's place in its tour: the tour's first session, and the one that it follows. */
+    tourId: uuid(),
+    renewalOf: uuid(),
+    /** The session that follows this one, unless it was cancelled. */
+    renewalId: uuid(),
 
     holderName: text().notNull(),
     vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
@@ -49,40 +55,66 @@ export const sessions = pgTable(
 
     requestedAt: moment().notNull(),
     startedAt: moment(),
-    /** When a phone first reported showing the cover as on. */
+    autoOffAt: moment(),
+    /** When a phone first reported showing the cover as on. A restore clears it. */
     seenAt: moment(),
-    autoOffWarnedAt: moment(),
+    /** When the database was found to have lost time while this session was open. */
+    restoredAt: moment(),
+    /** When the next letter of its schedule falls due. */
+    nextLetterAt: moment(),
     endedAt: moment(),
     endReason: text({ enum: END_REASONS }),
+    insurerReason: text(),
     /** The rider's off: the time that the phone gave, and when it reached the server. */
     deviceEndedAt: moment(),
     endReceivedAt: moment(),
     abandonedAt: moment(),
     /** The off or the abandon arrived late enough to have been back-dated. */
     late: boolean().notNull().default(false),
+    /** An earlier off that was past the limits, and so changed nothing. */
+    lateOffAt: moment(),
+    lateOffStatus: text({ enum: LATE_OFF_STATUSES }),
+    /** It ended by itself or by the insurer, and the rider has not read that yet. */
     autoOffNoticeDue: boolean().notNull().default(false),
 
+    /** Why cover that ended unconfirmed costs nothing: for now, or by the insurer's decision. */
+    unbilled: text({ enum: ['withheld', 'waived'] }),
     billedHours: integer().notNull().default(0),
     amountMinor: minorUnits().notNull().default(0),
   },
   (table) => {
     const active = sql`${table.state} = 'active'`;
+    const open = sql`${table.state} in ('active', 'scheduled')`;
     return [
+      uniqueIndex('sessions_one_renewal')
+        .on(table.renewalOf)
+        .where(sql`${table.renewalOf} is not null and ${table.state} <> 'failed'`),
       uniqueIndex('sessions_one_open_per_vehicle').on(table.vehicleId).where(active),
       uniqueIndex('sessions_seq').on(table.seq),
       index('sessions_user').on(table.userId, table.seq),
       index('sessions_vehicle').on(table.vehicleId, table.seq),
       index('sessions_plate').on(table.plateKey, table.startedAt),
-      index('sessions_running').on(table.startedAt).where(active),
+      index('sessions_started').on(table.startedAt),
+      index('sessions_tour')
+        .on(table.tourId)
+        .where(sql`${table.tourId} is not null`),
+      index('sessions_running').on(table.autoOffAt).where(active),
+      index('sessions_letters')
+        .on(table.nextLetterAt)
+        .where(sql`${table.nextLetterAt} is not null`),
       index('sessions_home')
         .on(table.userId)
-        .where(sql`${active} or ${table.autoOffNoticeDue}`),
+        .where(sql`${open} or ${table.autoOffNoticeDue}`),
       index('sessions_not_ended')
         .on(table.state, table.seq)
         .where(sql`${table.state} <> 'ended'`),
       index('sessions_late')
         .on(table.seq)
         .where(sql`${table.late}`),
+      check(
+        'sessions_started_has_deadline',
+        sql`(${table.startedAt} is null) = (${table.autoOffAt} is null)`,
+      ),
       check(
         'sessions_ended_has_times',
         sql`${table.state} <> 'ended' or coalesce(${table.endedAt} >= ${table.startedAt}, false)`,
@@ -129,4 +161,37 @@ export const transitions = pgTable(
     detail: jsonb().$type<Record<string, string | number | boolean | null>>().notNull().default({}),
   },
   (table) => [index('transitions_session').on(table.sessionId, table.seq)],
+);
+
+/** Signs of back-dating. A trip counts once, with its renewals, whatever else it goes on to do. */
+export const doubts = pgTable(
+  'doubts',
+  {
+    tourId: sessionId().primaryKey(),
+    sessionId: uuid().notNull(),
+    userId: uuid().notNull(),
+    kind: text({ enum: DOUBT_KINDS }).notNull(),
+    at: moment().notNull(),
+    /** False once the insurer has resolved a case about it. */
+    counted: boolean().notNull().default(true),
+  },
+  (table) => [index('doubts_user').on(table.userId, table.at)],
+);
+
+/** One row: which database this was when an instance last looked. A restore brings back an old one. */
+export const databaseMark = pgTable(
+  'database_mark',
+  {
+    only: boolean().primaryKey().default(true),
+    /** The cluster's system identifier and the database's OID. */
+    identity: text().notNull(),
+    timeline: integer().notNull(),
+    /** The transaction that wrote this row. Loaded from a dump, the row has another. */
+    writtenIn: text().notNull(),
+    /** Whether commits were waiting for a standby. */
+    synchronous: boolean().notNull(),
+    /** Rises with every look. */
+    beat: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [check('database_mark_one_row', sql`${table.only}`)],
 );

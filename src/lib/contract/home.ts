@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import { deletionRequest, paymentMethod } from './account';
-import { calendarDate, currencyCode, decimal, id, instant } from './common';
+import { calendarDate, id, instant } from './common';
 import { insurer, termsSummary } from './insurer';
+import { debt } from './payment';
 import { quote, session } from './session';
 import { vehicle } from './vehicle';
 
@@ -12,10 +13,7 @@ export const home = z.object({
   /** Null until the profile is complete. Document numbers are left out, as this is cached. */
   holder: z.nullable(z.object({ fullName: z.string(), licenceExpiry: calendarDate })),
   paymentMethods: z.array(paymentMethod),
-  /** Declined charges that are still unpaid. `retrying` while another card is being tried. */
-  debts: z.array(
-    z.object({ sessionId: id, amount: decimal, currency: currencyCode, retrying: z.boolean() }),
-  ),
+  debts: z.array(debt),
   vehicles: z.array(vehicle),
   activeSessions: z.array(session),
   /** Renewals that have yet to start, each with its end token. */
@@ -29,6 +27,8 @@ export const home = z.object({
   hold: z._default(z.nullable(z.object({ reason: z.string() })), null),
   deletionRequest: z.nullable(deletionRequest),
   insurer,
+  /** An older app can switch off and show proof, but not start cover. */
+  minAppVersion: z._default(z.nullable(z.string()), null),
   /** The current terms, and those of each active session and renewal. */
   terms: z.array(termsSummary),
 });

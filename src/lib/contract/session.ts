@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
-import { CHARGE_STATUSES, END_REASONS, LATE_OFF_STATUSES, SESSION_STATES } from '../domain/session';
+import { END_REASONS, LATE_OFF_STATUSES, SESSION_STATES } from '../domain/session';
 import { VEHICLE_TYPES } from '../domain/vehicle';
 import { currencyCode, decimal, id, instant } from './common';
+import { payment } from './payment';
 
 /** What the rider saw on confirming. The session keeps it whatever changes later. */
 export const quote = z.object({
@@ -44,10 +45,7 @@ export const session = z.object({
   /** Zero until the session has ended. */
   billedHours: z.int(),
   amount: decimal,
-  chargeId: z.nullable(z.string()),
-  chargeStatus: z.nullable(z.enum(CHARGE_STATUSES)),
-  /** Money taken beyond `amount`, after a late off or an abandon lowered the bill. */
-  refund: z.nullable(z.object({ amount: decimal, status: z.enum(['pending', 'refunded']) })),
+  ...payment.shape,
   /** The holder and the vehicle as they were when the session started. */
   holderName: z.string(),
   vehicleType: z.enum(VEHICLE_TYPES),

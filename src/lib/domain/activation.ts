@@ -11,12 +11,14 @@ export interface ActivationFacts {
   owesMoney: boolean;
   deletionRequested: boolean;
   onHold?: boolean;
+  appOutdated?: boolean;
   alreadyCovered: boolean;
 }
 
 export type ActivationBlocker =
   | 'deletion_requested'
   | 'already_covered'
+  | 'app_outdated'
   | 'on_hold'
   | `vehicle_${Exclude<VehicleStatus, 'approved'>}`
   | 'profile_incomplete'
@@ -28,6 +30,7 @@ export type ActivationBlocker =
 export function activationBlocker(facts: ActivationFacts): ActivationBlocker | null {
   if (facts.deletionRequested) return 'deletion_requested';
   if (facts.alreadyCovered) return 'already_covered';
+  if (facts.appOutdated) return 'app_outdated';
   if (facts.onHold) return 'on_hold';
   if (facts.vehicleStatus !== 'approved') return `vehicle_${facts.vehicleStatus}`;
   if (facts.licenceExpiry === null) return 'profile_incomplete';

@@ -1,4 +1,5 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+import { comparisonKey } from './text';
+import { HOUR_MS, MINUTE_MS } from './time';
 
 /**
  * `activating` and `ending` exist only on a phone, while it waits for the server. `scheduled` is a
@@ -14,16 +15,15 @@ export const SESSION_STATES = [
 ] as const;
 export const END_REASONS = ['rider', 'auto_off', 'insurer'] as const;
 export const LATE_OFF_STATUSES = ['in_review', 'refused'] as const;
+export const DOUBT_KINDS = ['late_off', 'late_abandon', 'unconfirmed'] as const;
 export const CHARGE_STATUSES = ['pending', 'paid', 'declined'] as const;
 
+/** What a new session is given. One that exists has its own `autoOffAt`. */
 export const AUTO_OFF_AFTER_MS = 72 * HOUR_MS;
 export const AUTO_OFF_WARNING_MS = HOUR_MS;
 
 /** An end or an abandon that arrives later than this could be back-dated. */
 const LATE_AFTER_MS = 15 * MINUTE_MS;
-
-/** A second late abandon within this time suspends the vehicle. */
-export const LATE_ABANDON_WINDOW_MS = 30 * DAY_MS;
 
 export function isLate(effectiveAtMs: number, receivedAtMs: number): boolean {
   return receivedAtMs - effectiveAtMs > LATE_AFTER_MS;
@@ -38,20 +38,14 @@ export function endOfCover(startedAtMs: number, offAtMs: number): number {
   return Math.min(Math.max(offAtMs, startedAtMs), startedAtMs + AUTO_OFF_AFTER_MS);
 }
 
-/** What the server knows of a session when an abandon reaches it. */
-export interface AbandonFacts {
-  failed: boolean;
-  endedByRider: boolean;
-  seen: boolean;
-}
-
-/** Cover that a phone has shown as on is paid for, so abandoning it only ends it. */
-export function abandonOutcome(facts: AbandonFacts): 'unchanged' | 'end' | 'fail' {
-  if (facts.failed || facts.endedByRider) return 'unchanged';
-  return facts.seen ? 'end' : 'fail';
-}
-
 /** Short enough to read out over the phone. */
 export function referenceOf(sessionId: string): string {
   return sessionId.slice(0, 13).toUpperCase();
+}
+
+/** The range of session ids that a reference, or a whole id, stands for. Null if it is neither. */
+export function idsOfReference(typed: string): { first: string; last: string } | null {
+  const digits = comparisonKey(typed).toLowerCase();
+  if (!/^([0-9a-f]{12}|[0-9a-f]{32})$/.test(digits)) return null;
+  return { first: digits.padEnd(32, '0'), last: digits.padEnd(32, 'f') };
 }

@@ -1,0 +1,109 @@
+import { and, between, desc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import type {
+  InsuredSession,
+  SessionFilter,
+  SessionTransition,
+} from '../../src/lib/contract/insured-session';
+import { plateKey, samePlate } from '../../src/lib/domain/plate';
+import { idsOfReference } from '../../src/lib/domain/session';
+import { hasChargeStatus } from '../billing/conditions';
+import { paymentRecordOf } from '../billing/payment-view';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { afterCursor, type Sequenced } from '../db/paging';
+import { sessions, transitions } from '../db/schema/sessions';
+import { photoUrl } from '../photos/url';
+import { platesFitting } from './look-up';
+import { asOf, inState } from './session-state';
+import { toSession } from './session-view';
+
+type Filter = Omit<SessionFilter, 'from' | 'to'> & { from?: Date; to?: Date; cursor?: string };
+
+const iso = (moment: Date | null): string | null => moment?.toISOString() ?? null;
+
+async function read(
+  ctx: Context,
+  where: SQL | undefined,
+  limit: number,
+  nowMs: number,
+): Promise<Sequenced<InsuredSession>[]> {
+  const rows = await ctx.db
+    .select({ row: sessions, payment: paymentRecordOf(sessions.id) })
+    .from(sessions)
+    .where(where)
+    .orderBy(desc(sessions.seq))
+    .limit(limit);
+  return rows.map(({ row, payment }) => ({
+    ...toSession(ctx, asOf(row, nowMs), payment),
+    seq: row.seq,
+    endToken: undefined,
+    registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
+    seenAt: iso(row.seenAt),
+    restoredAt: iso(row.restoredAt),
+    deviceEndedAt: iso(row.deviceEndedAt),
+    endReceivedAt: iso(row.endReceivedAt),
+    abandonedAt: iso(row.abandonedAt),
+    late: row.late,
+  }));
+}
+
+export async function readInsuredSession(
+  ctx: Context,
+  id: string,
+): Promise<Sequenced<InsuredSession> | undefined> {
+  return (await read(ctx, eq(sessions.id, id), 1, ctx.clock.now()))[0];
+}
+
+/** Among the sessions that have been billed. One whose bill is withheld is a case instead. */
+function withChargeStatus(status: NonNullable<Filter['chargeStatus']>): SQL | undefined {
+  return and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status));
+}
+
+function withReference(reference: string): SQL {
+  const ids = idsOfReference(reference);
+  return ids ? between(sessions.id, ids.first, ids.last) : sql`false`;
+}
+
+/** Newest first. `from` and `to` are about when cover started. */
+export async function listInsuredSessions(
+  ctx: Context,
+  filter: Filter,
+  limit: number,
+): Promise<Sequenced<InsuredSession>[]> {
+  const { vehicleId, userId, plate, reference, state, chargeStatus, late, from, to } = filter;
+  const nowMs = ctx.clock.now();
+  const plates = plate && (await platesFitting(ctx, plate));
+  const where = and(
+    vehicleId ? eq(sessions.vehicleId, vehicleId) : undefined,
+    userId ? eq(sessions.userId, userId) : undefined,
+    plates
+      ? and(eq(sessions.plateKey, plateKey(plate)), inArray(sessions.plate, plates))
+      : undefined,
+    reference ? withReference(reference) : undefined,
+    state && inState(state, nowMs),
+    chargeStatus && withChargeStatus(chargeStatus),
+    late && sql`${sessions.late}`,
+    from && gte(sessions.startedAt, from),
+    to && lt(sessions.startedAt, to),
+    afterCursor(sessions, filter.cursor, 'newest'),
+  );
+  return read(ctx, where, limit, nowMs);
+}
+
+/** The riders who have had a trip with this plate, or the trip with this reference. */
+export async function ridersOfTrips(db: Db, typed: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ userId: sessions.userId, plate: sessions.plate, named: withReference(typed) })
+    .from(sessions)
+    .where(or(eq(sessions.plateKey, plateKey(typed)), withReference(typed)));
+  return rows.filter((row) => row.named || samePlate(row.plate, typed)).map((row) => row.userId);
+}
+
+export async function readTransitions(db: Db, sessionId: string): Promise<SessionTransition[]> {
+  const rows = await db
+    .select()
+    .from(transitions)
+    .where(eq(transitions.sessionId, sessionId))
+    .orderBy(transitions.seq);
+  return rows.map((transition) => ({ ...transition, at: transition.at.toISOString() }));
+}

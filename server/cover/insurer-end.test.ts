@@ -1,0 +1,85 @@
+import { expect, test } from 'vitest';
+import { succeeded } from '../../tests/support/client';
+import {
+  caseKinds,
+  HOUR_S,
+  isCovered,
+  renewTrip,
+  startTrip,
+  useCoverWorld,
+  world,
+  type Trip,
+} from '../../tests/support/cover';
+
+useCoverWorld();
+
+const endCover = ({ id }: Trip, reason = 'Reported stolen') =>
+  succeeded(world.insurer.post(`/insurer/sessions/${id}/end`, { reason }));
+
+test('cover ends at that moment, is billed to it, and the rider is told why', async () => {
+  const trip = await startTrip();
+  const before = await world.advance(2.5 * HOUR_S);
+  expect((await world.insurer.post(`/insurer/sessions/${trip.id}/end`, {})).status).toBe(422);
+  const ended = await endCover(trip);
+  expect(ended).toMatchObject({
+    endReason: 'insurer',
+    insurerReason: 'Reported stolen',
+    amount: '15.00',
+  });
+  expect(ended.endedAt >= before).toBe(true);
+  expect([await isCovered(trip, before), await isCovered(trip)]).toEqual([true, false]);
+
+  await world.advance(HOUR_S);
+  expect(await endCover(trip, 'Again')).toMatchObject({
+    endedAt: ended.endedAt,
+    insurerReason: 'Reported stolen',
+  });
+  await trip.off();
+  expect(await trip.moved()).toEqual(['charge 15.00']);
+  const told = (await trip.letters()).filter(
+    ({ subject }) => subject === 'The insurer has ended your cover',
+  );
+  expect(told.map(({ text }) => text)).toEqual([
+    expect.stringContaining('Reason: Reported stolen'),
+  ]);
+
+  expect(await trip.home()).toMatchObject({
+    autoOffNotices: [],
+    insurerEndNotices: [{ id: trip.id }],
+  });
+  await trip.tell('auto-off-notice');
+  expect((await trip.home()).insurerEndNotices).toEqual([]);
+});
+
+test('an earlier off that arrives afterwards stands', async () => {
+  const trip = await startTrip();
+  await world.advance(2.5 * HOUR_S);
+  await endCover(trip);
+  await trip.moved();
+  expect(await trip.off(1800)).toMatchObject({ endReason: 'rider', insurerReason: null });
+  expect(await trip.moved()).toEqual(['charge 15.00', 'refund 10.00']);
+  expect((await trip.home()).insurerEndNotices).toEqual([]);
+});
+
+test('a renewal goes too, also one that has already taken over', async () => {
+  const trips = [await startTrip(), await startTrip()];
+  await world.advance(71 * HOUR_S);
+  const [ahead, started] = [await renewTrip(trips[0]), await renewTrip(trips[1])];
+  await endCover(trips[0]);
+  await world.advance(1.5 * HOUR_S);
+  await endCover(trips[1]);
+
+  expect([(await ahead.read()).state, await ahead.moved()]).toEqual(['failed', []]);
+  expect((await ahead.letters()).at(-1).text).toContain('cancelled by the insurer');
+  expect(await started.read()).toMatchObject({ endReason: 'insurer', amount: '5.00' });
+  for (const trip of trips) expect(await isCovered(trip)).toBe(false);
+});
+
+test('cover that no phone has shown is ended but not billed', async () => {
+  const trip = await startTrip({ seen: false });
+  await world.advance(1.5 * HOUR_S);
+  await endCover(trip);
+  expect([await trip.moved(), await caseKinds(trip)]).toEqual([[], ['unconfirmed_cover']]);
+  await trip.tell('seen');
+  expect(await trip.moved()).toEqual(['charge 10.00']);
+});

@@ -1,0 +1,34 @@
+import { endWithin } from '../../src/lib/domain/period';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { found } from '../refusal';
+import { closeSession, failSession } from './close';
+import { queueLetter } from './letter-schedule';
+import { endingAt, isOpen, periodOfRow } from './session-state';
+import { keyOfSession, lockTour } from './tour';
+
+/**
+ * Ends a session now, with any renewal, also one that has taken over from it. Resolves to whether
+ * there was cover to end.
+ */
+export async function endByInsurer(
+  ctx: Context,
+  tx: Db,
+  id: string,
+  insurerReason: string,
+): Promise<boolean> {
+  const key = found(await keyOfSession(tx, id));
+  const nowMs = ctx.clock.now();
+  const { row, later } = found(await lockTour(ctx, tx, key, nowMs));
+  const open = [row, ...later].filter(isOpen);
+  for (const each of open) {
+    if (each.state === 'scheduled') {
+      await failSession(ctx, tx, each, 'cancelled', { insurerReason });
+    } else {
+      const ending = endingAt(each, endWithin(periodOfRow(each), nowMs), 'insurer');
+      await closeSession(ctx, tx, each, 'ended_by_insurer', { ...ending, insurerReason });
+      await queueLetter(ctx, tx, 'ended_by_insurer', each.id);
+    }
+  }
+  return open.length > 0;
+}

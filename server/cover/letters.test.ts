@@ -1,0 +1,83 @@
+import { expect, test } from 'vitest';
+import { HOUR_S, renewTrip, startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import { COVER_LETTERS } from './letters';
+import { sendCoverLetter } from './mail';
+
+useCoverWorld();
+
+test('the start is given in the insurer’s zone, with the plate and the claims number', async () => {
+  const claimsPhone = '+1 202 555 0199';
+  await world.insurer.patch('/insurer/config', { timeZone: 'Asia/Kolkata', claimsPhone });
+  const trip = await startTrip({ plate: '123456' });
+  const [{ subject, text }] = await trip.letters();
+  expect(subject).toBe('Your cover is on');
+  for (const part of [
+    `${trip.after(5.5 * HOUR_S).slice(11, 16)} GMT+5:30`,
+    '(123456)',
+    claimsPhone,
+  ]) {
+    expect(text).toContain(part);
+  }
+});
+
+test('each new day and the auto-off are warned of in good time, once', async () => {
+  const trip = await startTrip();
+  const arrivals = [];
+  for (let hour = 0, read = 1; hour < 73; hour += 1) {
+    await world.advance(HOUR_S);
+    const fresh = (await trip.letters()).slice(read);
+    read += fresh.length;
+    const own = fresh.filter(({ subject }) => subject !== 'Your receipt');
+    arrivals.push(...own.map(({ text }) => [hour + 1, text]));
+  }
+  expect(arrivals).toEqual([
+    [22, expect.stringMatching(/25th hour.*from US\$60\.00 to US\$120\.00/)],
+    [46, expect.stringMatching(/49th hour.*from US\$120\.00 to US\$180\.00/)],
+    [69, expect.stringContaining('Keep cover on')],
+    [72, expect.stringContaining('The vehicle is not insured')],
+  ]);
+});
+
+test('a warning whose moment has passed, or that a renewal has answered, is not sent', async () => {
+  const trip = await startTrip();
+  await trip.letters();
+  await world.advance(60 * HOUR_S);
+  await renewTrip(trip);
+  await world.advance(11 * HOUR_S);
+  expect(await trip.subjects()).toEqual(['Your cover is on']);
+});
+
+test('a late off that changes the end but not the amount is written about, once', async () => {
+  const trip = await startTrip();
+  await world.advance(73 * HOUR_S);
+  const before = (await trip.letters()).length;
+  for (let tries = 0; tries < 2; tries += 1) await trip.off(65 * HOUR_S);
+  expect((await trip.subjects()).slice(before)).toEqual(['Your trip’s end time is corrected']);
+});
+
+test('an auto-off is announced during a payment outage', async () => {
+  const trip = await startTrip();
+  await world.faults({ payments: 'unreachable' });
+  await world.advance(72 * HOUR_S);
+  expect(await trip.subjects()).toContain('Your cover has switched off');
+  await world.faults({});
+});
+
+test('a job that runs late says nothing that is no longer true, and nothing to an erased rider', async () => {
+  const [ended, ranOut] = [await startTrip(), await startTrip()];
+  const sendAll = async ({ id }) => {
+    for (const kind of Object.keys(COVER_LETTERS).filter((kind) => kind !== 'end_corrected'))
+      await sendCoverLetter(world.ctx, { kind, sessionId: id }, 'job');
+  };
+  await ended.off();
+  const sent = await ended.subjects();
+  await sendAll(ended);
+  expect(await ended.subjects()).toEqual(sent);
+
+  await world.advance(73 * HOUR_S);
+  await ranOut.rider.post('/deletion-requests', {});
+  await world.advance(7 * 24 * HOUR_S);
+  const before = await ranOut.subjects();
+  await sendAll(ranOut);
+  expect(await ranOut.subjects()).toEqual(before);
+});

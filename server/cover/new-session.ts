@@ -1,0 +1,161 @@
+import type { Quote } from '../../src/lib/contract/session';
+import { parseDecimal } from '../../src/lib/domain/money';
+import { plateKey } from '../../src/lib/domain/plate';
+import { AUTO_OFF_AFTER_MS } from '../../src/lib/domain/session';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { prepared, type Slots } from '../db/prepared';
+import { photoClaims, sessions, type SessionRow } from '../db/schema/sessions';
+import { recordTransition } from '../db/transitions';
+import { recordEvent } from '../events/events';
+import type { UploadedPhoto } from '../photos/spool';
+import { found, Refusal } from '../refusal';
+import { UNCONFIRMED_AFTER_MS } from './letter-schedule';
+import type { Preconditions } from './preconditions';
+
+type NewSession = typeof sessions.$inferInsert;
+type Terms = Omit<NewSession, 'state'>;
+type Place = Pick<NewSession, 'tourId' | 'renewalOf'>;
+
+/** What a rider sends to switch cover on, or to renew it. */
+export interface CoverRequest extends Quote {
+  id: string;
+  userId: string;
+  requestedAt: Date;
+  photos: [front: UploadedPhoto, rear: UploadedPhoto];
+}
+
+/** The session that this id has already made. It refuses an id that was used for something else. */
+export function earlierSession(
+  { id, userId }: CoverRequest,
+  facts: Preconditions,
+  { vehicleId, renewalOf }: Pick<SessionRow, 'vehicleId' | 'renewalOf'>,
+): SessionRow | undefined {
+  const earlier = facts.sessions.find((session) => session.id === id);
+  if (!earlier) return undefined;
+  if (earlier.userId !== userId) throw new Refusal('not_found');
+  if (earlier.vehicleId !== vehicleId || earlier.renewalOf !== renewalOf) {
+    throw new Refusal('session_id_taken');
+  }
+  return earlier;
+}
+
+/** For an upload that arrives after its abandon. */
+export function insertAbandoned(
+  ctx: Context,
+  tx: Db,
+  request: CoverRequest,
+  facts: Preconditions,
+  place: Place = {},
+): Promise<SessionRow> {
+  const failed = { state: 'failed', abandonedAt: new Date(ctx.clock.now()) } as const;
+  return insert(ctx, tx, { ...termsOf(request, facts), ...place, ...failed });
+}
+
+/** Refuses a quote that has changed, and photos that another trip holds. */
+export async function insertCover(
+  ctx: Context,
+  tx: Db,
+  request: CoverRequest,
+  facts: Preconditions,
+  start: Place & { startedAtMs: number; photoIds: string[] },
+): Promise<SessionRow> {
+  const terms = termsOf(request, facts);
+  checkQuote(request, terms);
+  const { startedAtMs, photoIds, ...place } = start;
+  const row = await insert(ctx, tx, {
+    ...terms,
+    ...place,
+    state: place.renewalOf ? 'scheduled' : 'active',
+    startedAt: new Date(startedAtMs),
+    autoOffAt: new Date(startedAtMs + AUTO_OFF_AFTER_MS),
+    nextLetterAt: new Date(request.requestedAt.getTime() + UNCONFIRMED_AFTER_MS),
+    photoFrontId: photoIds[0],
+    photoRearId: photoIds[1],
+  });
+  await claimPhotos(tx, row.id, request.photos);
+  return row;
+}
+
+/** What the session keeps, whatever happens to the vehicle, the profile or the rates later. */
+function termsOf(request: CoverRequest, facts: Preconditions): Terms {
+  const vehicle = found(facts.vehicle);
+  const { hourlyRateMinor, dailyCapMinor, currency, type, make, model, plate, vin } = vehicle;
+  const { holder, termsVersion } = facts;
+  if (hourlyRateMinor === null || dailyCapMinor === null || termsVersion === null) {
+    throw new Refusal('vehicle_pending');
+  }
+  if (!holder) throw new Refusal('profile_incomplete');
+  const { id, userId, requestedAt } = request;
+  return {
+    id,
+    userId,
+    vehicleId: vehicle.id,
+    requestedAt,
+    holderName: holder.fullName,
+    vehicleType: type,
+    make,
+    model,
+    plate,
+    plateKey: plateKey(plate),
+    registrationPhotoId: vehicle.registrationPhotoId,
+    vin,
+    hourlyRateMinor,
+    dailyCapMinor,
+    currency,
+    termsVersion,
+  };
+}
+
+function checkQuote(quote: Quote, terms: Terms): void {
+  const unchanged =
+    quote.currency === terms.currency &&
+    quote.termsVersion === terms.termsVersion &&
+    parseDecimal(quote.hourlyRate, quote.currency)?.minor === terms.hourlyRateMinor &&
+    parseDecimal(quote.dailyCap, quote.currency)?.minor === terms.dailyCapMinor;
+  if (!unchanged) throw new Refusal('quote_changed');
+}
+
+const insertSession = prepared((db, session: Slots<NewSession>) =>
+  db.insert(sessions).values(session).onConflictDoNothing().returning(),
+);
+
+const BEGINNINGS = {
+  active: { event: 'started', type: 'session.started' },
+  scheduled: { event: 'scheduled', type: 'session.renewed' },
+  failed: { event: 'abandoned', type: 'session.failed' },
+} as const;
+
+async function insert(
+  ctx: Context,
+  tx: Db,
+  session: Terms & { state: keyof typeof BEGINNINGS },
+): Promise<SessionRow> {
+  // Under the rider's lock, the only conflict left is another rider sending the same id.
+  const [row] = await insertSession(tx, session);
+  if (!row) throw new Refusal('session_id_taken');
+  const { event, type } = BEGINNINGS[session.state];
+  await recordTransition(tx, {
+    sessionId: row.id,
+    at: new Date(ctx.clock.now()),
+    subject: 'session',
+    event,
+    detail: { from: 'activating', to: row.state },
+  });
+  await recordEvent(ctx, tx, { type, subjectId: row.id });
+  return row;
+}
+
+async function claimPhotos(tx: Db, sessionId: string, photos: UploadedPhoto[]): Promise<void> {
+  // Sorted, so that two riders claiming the same pair cannot deadlock.
+  const digests = photos.map(({ sha256 }) => sha256).sort();
+  const claimed = await tx
+    .insert(photoClaims)
+    .values(digests.map((sha256) => ({ sha256, sessionId })))
+    .onConflictDoNothing()
+    .returning();
+  const issues = photos
+    .filter((photo) => !claimed.some(({ sha256 }) => sha256 === photo.sha256))
+    .map(({ field }) => ({ field, message: 'This photo was already used for another trip.' }));
+  if (issues.length > 0) throw new Refusal('photo_reused', issues);
+}

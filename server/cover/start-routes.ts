@@ -1,0 +1,73 @@
+import * as z from 'zod/mini';
+import { quote, renewedSession, session } from '../../src/lib/contract/session';
+import type { Context } from '../context';
+import { riderId } from '../http/access';
+import { refuseOutdatedApp } from '../http/app-version';
+import { limitRate } from '../http/rate-limit';
+import { idParams, type Api } from '../http/routes';
+import { readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
+import { activate } from './activate';
+import { findSession } from './find-sessions';
+import { renew } from './renew';
+import { toSession } from './session-view';
+
+const { id } = idParams.shape;
+const PHOTOS = ['photoFront', 'photoRear'] as const;
+const activation = z.object({ id, vehicleId: id, ...quote.shape });
+const renewal = z.omit(activation, { vehicleId: true });
+
+export function startRoutes(api: Api, ctx: Context): void {
+  const onRequest = [refuseOutdatedApp(ctx.config), limitRate(ctx, UPLOADS_PER_RIDER)];
+
+  api.post(
+    '/sessions',
+    {
+      onRequest,
+      schema: {
+        summary: 'Switch cover on. The same id again returns the same session',
+        ...uploadSchema(activation, PHOTOS),
+        response: { 200: session, 201: session },
+      },
+    },
+    async (request, reply) => {
+      const [userId, requestedAt] = [riderId(request), new Date(ctx.clock.now())];
+      const { fields, photos } = await readUpload(request, activation, PHOTOS);
+      const row = await activate(ctx, {
+        ...fields,
+        userId,
+        requestedAt,
+        photos: [photos.photoFront, photos.photoRear],
+      });
+      if (!row) return findSession(ctx, userId, fields.id);
+      reply.code(201);
+      return toSession(ctx, row, null);
+    },
+  );
+
+  api.post(
+    '/sessions/:id/renewal',
+    {
+      onRequest,
+      schema: {
+        summary: 'Have a new session begin when this one runs out. Safe to repeat with the same id',
+        params: idParams,
+        ...uploadSchema(renewal, PHOTOS),
+        response: { 200: renewedSession, 201: renewedSession },
+      },
+    },
+    async (request, reply) => {
+      const [userId, requestedAt] = [riderId(request), new Date(ctx.clock.now())];
+      const { fields, photos } = await readUpload(request, renewal, PHOTOS);
+      const isNew = await renew(ctx, request.params.id, {
+        ...fields,
+        userId,
+        requestedAt,
+        photos: [photos.photoFront, photos.photoRear],
+      });
+      const running = await findSession(ctx, userId, request.params.id);
+      const next = running.renewal && (await findSession(ctx, userId, running.renewal.id));
+      reply.code(isNew ? 201 : 200);
+      return { ...running, renewalSession: next };
+    },
+  );
+}

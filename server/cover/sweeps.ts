@@ -1,0 +1,84 @@
+import { and, lte, sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { lockRider } from '../db/lock-rider';
+import { earlyAbandons, sessions } from '../db/schema/sessions';
+import type { Sweep } from '../jobs/sweep';
+import { closeOverdue } from './auto-off';
+import { queueLetter, scheduleOf } from './letter-schedule';
+import { watchForRestores } from './restore';
+import { saveSession } from './save-session';
+import { asOf, isOpen } from './session-state';
+
+const BATCH_SIZE = 200;
+/** Leaves most of the pool to riders while a backlog clears. */
+const RIDERS_AT_ONCE = 4;
+/** Only charges and letters wait for this. Every reader applies auto-off as it falls due. */
+const SWEEP_EVERY_MS = 15 * SECOND_MS;
+/** No upload is still on its way after this long. */
+const EARLY_ABANDON_LIFETIME_MS = 30 * DAY_MS;
+
+async function sweepAutoOffs(ctx: Context): Promise<boolean> {
+  const due = await ctx.db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(
+      and(sql`${sessions.state} = 'active'`, lte(sessions.autoOffAt, new Date(ctx.clock.now()))),
+    )
+    .orderBy(sessions.autoOffAt)
+    .limit(BATCH_SIZE);
+  const closed = await pLimit(RIDERS_AT_ONCE).map(
+    new Set(due.map(({ userId }) => userId)),
+    (userId) =>
+      ctx.db
+        .transaction(async (tx) => {
+          await lockRider(tx, userId);
+          await closeOverdue(ctx, tx, userId);
+          return true;
+        })
+        .catch((err: unknown) => {
+          ctx.log.error({ err }, 'An auto-off could not be written');
+          return false;
+        }),
+  );
+  return due.length === BATCH_SIZE && closed.includes(true);
+}
+
+function sweepLetters(ctx: Context): Promise<boolean> {
+  const nowMs = ctx.clock.now();
+  return ctx.db.transaction(async (tx) => {
+    const rows = await tx
+      .select()
+      .from(sessions)
+      .where(lte(sessions.nextLetterAt, new Date(nowMs)))
+      .limit(BATCH_SIZE)
+      .for('no key update', { skipLocked: true });
+    for (const row of rows) {
+      const schedule = isOpen(asOf(row, nowMs)) ? scheduleOf(row) : [];
+      const unsent = schedule.filter(({ atMs }) => atMs >= Number(row.nextLetterAt));
+      for (const { kind, atMs } of unsent) {
+        if (atMs <= nowMs) await queueLetter(ctx, tx, kind, row.id);
+      }
+      const next = unsent.find(({ atMs }) => atMs > nowMs);
+      await saveSession(tx, row.id, { nextLetterAt: next ? new Date(next.atMs) : null });
+    }
+    return rows.length === BATCH_SIZE;
+  });
+}
+
+async function sweepEarlyAbandons(ctx: Context): Promise<boolean> {
+  const before = new Date(ctx.clock.now() - EARLY_ABANDON_LIFETIME_MS);
+  await ctx.db.delete(earlyAbandons).where(lte(earlyAbandons.receivedAt, before));
+  return false;
+}
+
+export function coverSweeps(ctx: Context): Sweep[] {
+  const checkForRestore = watchForRestores(ctx);
+  const autoOff = (): Promise<boolean> => checkForRestore().then(() => sweepAutoOffs(ctx));
+  return [
+    { name: 'auto-off', everyMs: SWEEP_EVERY_MS, run: autoOff },
+    { name: 'cover-letters', everyMs: SWEEP_EVERY_MS, run: () => sweepLetters(ctx) },
+    { name: 'early-abandons', everyMs: HOUR_MS, run: () => sweepEarlyAbandons(ctx) },
+  ];
+}
