@@ -3,7 +3,7 @@ import { authSweeps } from './auth/sweeps';
 import { cardHandlers, cardSweeps } from './billing/card-work';
 import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
 import type { Context } from './context';
-import { coverSweeps } from './cover/auto-off';
+import { coverSweeps } from './cover/sweeps';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
 import { noticeHandlers } from './notices/work';

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
 import type { Context } from '../context';
+import { readInsuredSession } from '../cover/insured-sessions';
 import { deletionRequests } from '../db/schema/privacy';
 import type { EventType } from '../../src/lib/contract/back-office';
 import type { Handlers } from '../jobs/jobs';
 import { readDeletions } from './deletions';
 import { readVehicle } from './review';
-import { readSession } from './sessions';
 import { readEndpoint } from './webhook-endpoint';
 
 /** The shortest wait that Standard Webhooks recommends, and well inside a job's two minutes. */
@@ -26,7 +26,7 @@ async function readSubject(ctx: Context, type: EventType, id: string): Promise<o
     case 'session.ended':
     case 'session.failed':
     case 'charge.settled':
-      return readSession(ctx, id);
+      return readInsuredSession(ctx, id);
     default:
       return undefined;
   }

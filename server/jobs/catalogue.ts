@@ -1,5 +1,6 @@
 import type { QueueOptions } from 'pg-boss';
 import type { EventType } from '../../src/lib/contract/back-office';
+import type { CoverLetterKind } from '../mail/cover-letter-kind';
 import { retried } from './retries';
 
 /** Each job's data. Ids only: jobs outlive a rider's erasure, so they hold nothing personal. */
@@ -11,7 +12,7 @@ export interface JobData {
   'review-card': { paymentMethodId: string };
   'card-expiry-mail': { paymentMethodId: string };
   'rider-mail': {
-    kind: 'started' | 'auto_off_warning' | 'receipt' | 'declined' | 'refunded';
+    kind: CoverLetterKind | 'receipt' | 'declined' | 'refunded';
     sessionId: string;
   };
   'deletion-mail': { deletionRequestId: string };

@@ -24,6 +24,7 @@ const EXPLANATIONS: Record<TripStatus, string | null> = {
   pending: 'Cover is off. We are charging your card.',
   paid: null,
   declined: null,
+  charged_back: null,
 };
 
 function Working({ session, durationMs }: { session: Session; durationMs: number }): ReactNode {

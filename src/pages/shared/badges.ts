@@ -18,4 +18,5 @@ export const TRIP_BADGES: Record<TripStatus, BadgeProps> = {
   pending: { label: 'Pending', tone: 'waiting', icon: Clock },
   paid: { label: 'Paid', tone: 'neutral', icon: Check },
   declined: { label: 'Declined', tone: 'problem', icon: CircleX },
+  charged_back: { label: 'Charged back', tone: 'problem', icon: CircleX },
 };
