@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { ProductionConfig } from '../production-settings';
+import { checkAirwallex } from './airwallex';
 import { checkBucket } from './bucket';
 import { checkDatabase } from './database';
 import { Fault, faultWith } from './fault';
-import { checkAirwallex, checkFirebase, checkMail } from './services';
+import { checkFirebase } from './firebase';
+import { checkMail } from './mail';
 
 export interface Finding {
   service: string;

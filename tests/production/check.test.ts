@@ -152,6 +152,20 @@ test.each([
   expect(await failures()).toMatch(new RegExp(`^FAILED Bucket .*${words}.*$`));
 });
 
+test('an API key that Firebase refuses is named', async () => {
+  const message = 'API key not valid. Please pass a valid API key.';
+  const google = createServer(({ url }, response) => {
+    const isKeyed = url.includes('?key=');
+    response.writeHead(isKeyed ? 400 : 200, { 'content-type': 'application/json' });
+    response.end(JSON.stringify(isKeyed ? { error: { code: 400, message } } : {}));
+  });
+  onTestFinished(() => void google.close());
+  const access = { emulatorHost: `127.0.0.1:${await listenOnLoopback(google)}` };
+  expect(await failures({ firebase: { ...firebase, access } })).toMatch(
+    /^FAILED Firebase API key not valid.*FIREBASE_API_KEY.*$/,
+  );
+});
+
 test('a relay that turns the sender away is quoted', async () => {
   await world.faults({ mailDown: true });
   expect(await failures()).toMatch(/^FAILED Mail .*451 4\.3\.2.*$/);
