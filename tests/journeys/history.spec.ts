@@ -5,7 +5,8 @@ import { activate, approvedVehicle, end } from '../support/trips';
 import { test } from './fixtures';
 import { E_TYPE } from './forms';
 
-const PAGE = 50;
+const FIRST_PAGE = 12;
+const ROWS = /^(Ducati|Jaguar)/;
 
 test('History says when it cannot load, and when there is nothing in it', async ({
   page,
@@ -33,17 +34,17 @@ test('History pages from the newest trip back, and filters by vehicle', async ({
   test.slow();
   const car = await approvedVehicle(sandbox, rider, E_TYPE);
   const ids: string[] = [];
-  for (const driven of [car, ...Array<typeof vehicle>(PAGE + 1).fill(vehicle)]) {
+  for (const driven of [car, ...Array<typeof vehicle>(FIRST_PAGE + 1).fill(vehicle)]) {
     const { id } = await succeeded(activate(rider, driven));
     await succeeded(end(rider, id));
     ids.push(id);
   }
   await app.signIn(rider.email);
   await app.openTab('History');
-  const rows = app.button(/^(Ducati|Jaguar)/);
-  await expect(rows).toHaveCount(PAGE);
+  const rows = app.button(ROWS);
+  await expect(rows).toHaveCount(FIRST_PAGE);
   await rows.last().scrollIntoViewIfNeeded();
-  await expect(rows).toHaveCount(PAGE + 2);
+  await expect(rows).toHaveCount(FIRST_PAGE + 2);
   await expect(rows.last()).toContainText('Jaguar E-type');
   await expect(app.button('Show earlier trips')).toBeHidden();
 
@@ -57,4 +58,25 @@ test('History pages from the newest trip back, and filters by vehicle', async ({
   await app.openTab('Vehicles');
   await app.open(/Panigale V4/, 'Vehicle');
   await expect(rows).toHaveCount(5);
+});
+
+test('Pending turns to Paid by itself, also deep in a long list', async ({
+  app,
+  sandbox,
+  rider,
+  vehicle,
+}) => {
+  test.slow();
+  await sandbox.faults({ payments: 'unreachable' });
+  for (let count = 0; count <= FIRST_PAGE; count += 1) {
+    await succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
+  }
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  const rows = app.button(ROWS);
+  await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
+  await expect(rows.filter({ hasText: 'Pending' })).toHaveCount(FIRST_PAGE + 1);
+  await sandbox.faults({});
+  await sandbox.advance(3600);
+  await expect(rows.filter({ hasText: 'Paid' })).toHaveCount(FIRST_PAGE + 1, { timeout: 15_000 });
 });

@@ -4,6 +4,7 @@ CREATE TABLE "document_links" (
 	"kind" text NOT NULL,
 	"session_id" uuid,
 	"year" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -17,6 +17,7 @@ export const documentLinks = pgTable(
     sessionId: uuid(),
     /** The year of a statement. */
     year: integer(),
+    createdAt: moment().notNull(),
     expiresAt: moment().notNull(),
   },
   (table) => [

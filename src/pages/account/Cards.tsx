@@ -1,10 +1,10 @@
-import { Check, CircleX, CreditCard, Plus } from 'lucide-react';
+import { Check, CircleX, Clock, CreditCard, Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useMakeDefaultCard, useRemoveCard } from '../../hooks/use-changes';
-import { useHome } from '../../hooks/use-cover';
+import { useMakeDefaultCard, useRemoveCard } from '../../hooks/use-cards';
+import { useHome, useToday } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import type { PaymentMethod } from '../../lib/contract/account';
-import { cardName } from '../../lib/domain/card';
+import { cardName, isCardExpired, isCardExpiring, MAX_CARDS } from '../../lib/domain/card';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
@@ -13,13 +13,20 @@ import { ActionRow, Cell, Group } from '../../ui/Group';
 import { Inline, Note } from '../../ui/Text';
 import styles from './Cards.module.css';
 
+/** As it is printed on the card. */
+const monthOf = (date: string): string => `${date.slice(5, 7)}/${date.slice(2, 4)}`;
+
 function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal }): ReactNode {
   const choice = useMakeDefaultCard();
   const name = cardName(card);
-  const failed = card.status === 'failed';
+  const today = useToday();
+  const expired = isCardExpired(card, today);
+  const failed = card.status === 'failed' && !expired;
   const { debts } = useHome();
   const trying = card.isDefault && debts.some(({ retrying }) => retrying);
-  const declinedAgain = choice.isSuccess && failed && card.isDefault && !trying;
+  const declinedAgain = choice.isSuccess && failed && card.isDefault && !trying && debts.length > 0;
+  // While a payment is being tried, the notice about it says all that there is to say.
+  const canChoose = !expired && !trying && (failed || !card.isDefault);
   const chooseLabel = failed ? 'Retry this card' : 'Make default';
   return (
     <div className={styles.card} role="group" aria-label={name}>
@@ -29,14 +36,23 @@ function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal })
           {name}
         </Inline>
         <Inline>
-          {failed && <Badge label="Failed" tone="problem" icon={CircleX} />}
+          {expired && <Badge label="Expired" tone="problem" icon={CircleX} />}
+          {isCardExpiring(card, today) && (
+            <Badge label="Expires soon" tone="waiting" icon={Clock} />
+          )}
+          {failed && !trying && <Badge label="Failed" tone="problem" icon={CircleX} />}
           {card.isDefault && <Badge label="Default" tone="neutral" icon={Check} />}
         </Inline>
       </Inline>
+      {card.expiresOn && (
+        <Note>
+          {expired ? 'Expired' : 'Expires'} {monthOf(card.expiresOn)}
+        </Note>
+      )}
       <div className={styles.actions}>
-        {(failed || !card.isDefault) && (
-          <Button busy={choice.isPending || trying} onClick={() => choice.mutate(card.id)}>
-            {trying ? 'Trying this card…' : chooseLabel}
+        {canChoose && (
+          <Button busy={choice.isPending} onClick={() => choice.mutate(card.id)}>
+            {chooseLabel}
           </Button>
         )}
         <Button look="destructive" busy={onRemove.busy} onClick={onRemove.ask}>
@@ -45,7 +61,7 @@ function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal })
       </div>
       <FieldError>
         {onRemove.failure ??
-          choice.error?.message ??
+          (canChoose ? choice.error?.message : undefined) ??
           (declinedAgain ? 'Declined again. Add another card.' : undefined)}
       </FieldError>
     </div>
@@ -63,6 +79,7 @@ export function Cards({ editable }: { editable: boolean }): ReactNode {
   const { open } = useNavigation();
   // Here rather than in the row, which is gone before its question has faded.
   const removal = useRemoveCard();
+  const isFull = paymentMethods.length >= MAX_CARDS;
   const [asking, setAsking] = useState<PaymentMethod | null>(null);
 
   return (
@@ -82,7 +99,12 @@ export function Cards({ editable }: { editable: boolean }): ReactNode {
             <Note>No card yet. You need one to switch cover on.</Note>
           </Cell>
         )}
-        {editable && (
+        {editable && isFull && (
+          <Cell>
+            <Note>You can keep {MAX_CARDS} cards. Remove one to add another.</Note>
+          </Cell>
+        )}
+        {editable && !isFull && (
           <ActionRow icon={Plus} onClick={() => open('add-card')}>
             Add card
           </ActionRow>

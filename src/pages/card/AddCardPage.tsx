@@ -1,25 +1,47 @@
-import { ExternalLink } from 'lucide-react';
+import { CircleCheck, CreditCard, ExternalLink } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useAddCard } from '../../hooks/use-add-card';
-import { useHome } from '../../hooks/use-cover';
+import { useAddCard, type AddCard } from '../../hooks/use-add-card';
+import { useHome, useToday } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
 import { useVisit } from '../../hooks/use-visit';
+import { newCardStatement } from '../../lib/cover/debt-statement';
+import { MAX_CARDS } from '../../lib/domain/card';
 import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Lead, Note } from '../../ui/Text';
+import { Cards } from '../account/Cards';
 import { CardEntry } from './CardEntry';
 
 const TITLE = 'Add payment method';
 
-function AddCard({ onAdded }: { onAdded: () => void }): ReactNode {
-  const card = useAddCard(onAdded);
-  if (!card.inBrowser) return <CardEntry onSave={card.save} />;
+function NewCard({ adding }: { adding: AddCard }): ReactNode {
+  const { busy, failure } = adding;
+  if (adding.outcome === 'unknown') {
+    return (
+      <Notice
+        tone="waiting"
+        title="We have not heard whether your card was saved"
+        actions={
+          <Button busy={busy} onClick={adding.checkAgain}>
+            Check again
+          </Button>
+        }
+      >
+        If your bank accepted it, it will appear in Account by itself. Check your connection before
+        you enter a card again.
+      </Notice>
+    );
+  }
+  if (!adding.inBrowser) {
+    return <CardEntry busy={busy} failure={failure} onSave={adding.saveFromForm} />;
+  }
   return (
     <>
-      {card.browserFailure && <Notice tone="problem" title={card.browserFailure} />}
-      <Button look="filled" icon={ExternalLink} busy={card.browserBusy} onClick={card.openBrowser}>
+      {failure && <Notice tone="problem" title={failure} />}
+      <Button look="filled" icon={ExternalLink} busy={busy} onClick={adding.openBrowser}>
         Add card in browser
       </Button>
       <Note centred>
@@ -31,32 +53,57 @@ function AddCard({ onAdded }: { onAdded: () => void }): ReactNode {
 
 /** Onboarding moves on by itself once Home shows the card. */
 export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
+  const { kind, text } = newCardStatement(useHome(), useToday());
+  const adding = useAddCard({ paysDebts: kind !== 'nothing_charged' });
+  if (adding.outcome === 'saved') {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState icon={CircleCheck} title="Card saved">
+          It will show in Account as soon as the app can reach us again.
+        </EmptyState>
+        <Button look="filled" onClick={onSkip}>
+          Continue
+        </Button>
+      </Screen>
+    );
+  }
   return (
     <Screen title={TITLE} action={<Button onClick={onSkip}>Later</Button>}>
-      <Lead>Step 2 of 2. Nothing is charged now: you pay for each trip when it ends.</Lead>
-      <AddCard onAdded={() => undefined} />
+      <Lead>Step 2 of 2. {text}</Lead>
+      <NewCard adding={adding} />
     </Screen>
   );
 }
 
 export function AddCardPage(): ReactNode {
   const { back } = useNavigation();
-  const { debts } = useHome();
+  const home = useHome();
   const { finish } = useVisit();
   const toast = useToast();
+  const { kind, text } = newCardStatement(home, useToday());
+  const adding = useAddCard({
+    paysDebts: kind !== 'nothing_charged',
+    onSaved() {
+      toast('Card saved');
+      finish();
+    },
+  });
+  const isFull = home.paymentMethods.length >= MAX_CARDS && adding.outcome !== 'saved';
   return (
     <Screen title={TITLE} onBack={back}>
-      <Lead>
-        {debts.length > 0
-          ? 'This card becomes your default, and what you owe is charged to it at once.'
-          : 'Nothing is charged now: you pay for each trip when it ends.'}
-      </Lead>
-      <AddCard
-        onAdded={() => {
-          toast('Card saved');
-          finish();
-        }}
-      />
+      {isFull ? (
+        <>
+          <Notice icon={CreditCard} title={`You can keep ${MAX_CARDS} cards`}>
+            Remove one, and you can enter another here.
+          </Notice>
+          <Cards editable={false} />
+        </>
+      ) : (
+        <>
+          <Lead>{text}</Lead>
+          <NewCard adding={adding} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -8,14 +8,28 @@ import { CardEntry } from './CardEntry';
 
 /** Opened by a phone build in the system browser, where nobody is signed in. */
 export function BrowserCardPage({ link }: { link: CardLink | null }): ReactNode {
-  const [confirmed, setConfirmed] = useState(false);
+  const [step, setStep] = useState<'typing' | 'saving' | 'confirmed'>('typing');
+  const [failure, setFailure] = useState<string | null>(null);
+
+  function follow(confirmation: Promise<void>): void {
+    setStep('saving');
+    setFailure(null);
+    confirmation.then(
+      () => setStep('confirmed'),
+      ({ message }: Error) => {
+        setStep('typing');
+        setFailure(message);
+      },
+    );
+  }
+
   return (
     <Screen title="Add payment method">
       {!link ? (
         <EmptyState icon={Unlink} title="This link has expired">
           Close this page, and start again from the app.
         </EmptyState>
-      ) : confirmed ? (
+      ) : step === 'confirmed' ? (
         <EmptyState icon={CircleCheck} title="Card confirmed">
           Close this page to finish in the app.
         </EmptyState>
@@ -25,7 +39,11 @@ export function BrowserCardPage({ link }: { link: CardLink | null }): ReactNode 
             Go on only if you opened this page from your own Pay Per Use Vehicle app. We never send
             links to it.
           </Lead>
-          <CardEntry onSave={(form) => form.confirm(link).then(() => setConfirmed(true))} />
+          <CardEntry
+            busy={step === 'saving'}
+            failure={failure}
+            onSave={(form) => follow(form.confirm(link, link.holderName))}
+          />
         </>
       )}
     </Screen>

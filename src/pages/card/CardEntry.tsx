@@ -9,25 +9,19 @@ import { Loading } from '../../ui/Spinner';
 import styles from './CardEntry.module.css';
 
 interface Props {
-  /** Rejects with an Error worded for riders. */
-  onSave: (form: NonNullable<HostedCardForm['form']>) => Promise<void>;
+  busy: boolean;
+  failure: string | null;
+  onSave: (form: NonNullable<HostedCardForm['form']>) => void;
 }
 
-export function CardEntry({ onSave }: Props): ReactNode {
+export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
   const { attachContainer, attachChallenge, form, loadFailure, ...card } = useCardForm();
   const [agreed, setAgreed] = useState(false);
   const [tried, setTried] = useState(false);
-  const [saving, setSaving] = useState(false);
-  const [failure, setFailure] = useState<Error | null>(null);
 
   function save(): void {
     setTried(true);
-    if (!form || !card.complete || !agreed) return;
-    setFailure(null);
-    setSaving(true);
-    void onSave(form)
-      .catch(setFailure)
-      .finally(() => setSaving(false));
+    if (form && card.complete && agreed) onSave(form);
   }
 
   return (
@@ -41,7 +35,7 @@ export function CardEntry({ onSave }: Props): ReactNode {
       )}
       <Group
         title="Card"
-        note="Airwallex holds your card. We see only its brand and last four digits."
+        note="Airwallex holds your card. We see only its brand, its expiry and its last four digits."
       >
         <Cell>
           {!form && !loadFailure && <Loading>Loading the card form…</Loading>}
@@ -62,8 +56,8 @@ export function CardEntry({ onSave }: Props): ReactNode {
         </Checkbox>
       </Group>
       <div ref={attachChallenge} className={styles.challenge} />
-      {failure && <Notice tone="problem" title={failure.message} />}
-      <Button look="filled" icon={Lock} disabled={!form} busy={saving} onClick={save}>
+      {failure && <Notice tone="problem" title={failure} />}
+      <Button look="filled" icon={Lock} disabled={!form} busy={busy} onClick={save}>
         Save card
       </Button>
     </>

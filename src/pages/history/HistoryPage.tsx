@@ -1,19 +1,9 @@
 import { IonInfiniteScroll } from '@ionic/react';
 import { ReceiptText } from 'lucide-react';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-  type CSSProperties,
-  type ReactNode,
-} from 'react';
+import { useState, type ReactNode } from 'react';
 import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useHistory } from '../../hooks/use-trips';
-import type { Session } from '../../lib/contract/session';
-import { formatMonth } from '../../lib/display/time';
+import { useHistory } from '../../hooks/use-history';
+import type { HistorySummary } from '../../lib/contract/history';
 import { vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -24,89 +14,66 @@ import { Refresher } from '../../ui/Refresher';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
 import { Stack } from '../../ui/Text';
-import { TripRow } from '../shared/TripRow';
+import { Months } from './Months';
 
-const ROW_HEIGHT_REM = 4.5;
+type Named = HistorySummary['deletedVehicles'][number];
 
-/** Spares the browser laying out years of trips that are off screen. */
-function drawnWhenNear(rows: number): CSSProperties {
-  return {
-    contentVisibility: 'auto',
-    containIntrinsicBlockSize: `auto ${rows * ROW_HEIGHT_REM}rem`,
-  };
-}
-
-function byMonth(sessions: Session[]): [month: string, sessions: Session[]][] {
-  const months = new Map<string, Session[]>();
-  for (const session of sessions) {
-    const month = formatMonth(Date.parse(session.startedAt ?? session.requestedAt));
-    const trips = months.get(month) ?? [];
-    trips.push(session);
-    months.set(month, trips);
-  }
-  return [...months];
-}
+const optionFor = (vehicle: Named, remark = ''): ReactNode => (
+  <option key={vehicle.id} value={vehicle.id}>
+    {`${vehicleName(vehicle)}, ${vehicle.plate}${remark}`}
+  </option>
+);
 
 export function HistoryPage(): ReactNode {
   const { vehicles } = useHome();
-  const { open } = useNavigation();
-  // The same function for as long as the screen lives, so that thousands of rows are drawn once.
-  const latestOpen = useRef(open);
-  useEffect(() => void (latestOpen.current = open));
-  const openReceipt = useCallback((id: string) => latestOpen.current('receipt', id), []);
-  const [chosen, setChosen] = useState('');
-  const vehicleId = vehicles.find(({ id }) => id === chosen)?.id;
-  const { query, refresh } = useHistory(vehicleId);
-  const { data, error } = query;
-  const months = useMemo(() => byMonth(data?.pages.flatMap(({ items }) => items) ?? []), [data]);
-  const loadMore = () => query.fetchNextPage({ cancelRefetch: false });
+  const [chosen, setChosen] = useState<Named>();
+  const history = useHistory(chosen?.id);
+  const { trips, summary, error, earlierError, refresh } = history;
+
+  const byId = new Map(
+    [...(summary.data?.deletedVehicles ?? []), chosen ?? []].flat().map((one) => [one.id, one]),
+  );
+  for (const { id } of vehicles) byId.delete(id);
+  const deleted = [...byId.values()];
+  const all = [...vehicles, ...deleted];
 
   return (
     <Screen title="History" refresher={<Refresher onRefresh={refresh} />}>
-      {vehicles.length > 0 && (
+      {all.length > 0 && (
         <Group>
           <Select
             label="Vehicle"
-            value={vehicleId ?? ''}
-            onChange={({ target }) => setChosen(target.value)}
+            value={chosen?.id ?? ''}
+            onChange={({ target }) => setChosen(all.find(({ id }) => id === target.value))}
           >
             <option value="">All vehicles</option>
-            {vehicles.map((vehicle) => (
-              <option key={vehicle.id} value={vehicle.id}>
-                {vehicleName(vehicle)}, {vehicle.plate}
-              </option>
-            ))}
+            {vehicles.map((vehicle) => optionFor(vehicle))}
+            {deleted.map((vehicle) => optionFor(vehicle, ' (deleted)'))}
           </Select>
         </Group>
       )}
-      {error && !query.isFetchNextPageError && (
-        <LoadFailure what="Your latest trips" error={error} onRetry={refresh} />
+      {error && <LoadFailure what="Your latest trips" error={error} onRetry={refresh} />}
+      {!error && summary.error && (
+        <LoadFailure what="What your trips cost" error={summary.error} onRetry={summary.refetch} />
       )}
-      {query.isPending && <Loading>Loading your trips…</Loading>}
-      {data && months.length === 0 && (
+      {history.isPending && <Loading>Loading your trips…</Loading>}
+      {!history.isPending && !error && trips.length === 0 && (
         <EmptyState icon={ReceiptText} title="No trips covered yet.">
           Switch cover on from Home, and each trip and its receipt will appear here.
         </EmptyState>
       )}
-      {months.map(([month, sessions]) => (
-        <div key={month} style={drawnWhenNear(sessions.length)}>
-          <Group title={month}>
-            {sessions.map((session) => (
-              <TripRow key={session.id} session={session} onOpen={openReceipt} />
-            ))}
-          </Group>
-        </div>
-      ))}
-      {error && query.isFetchNextPageError && (
-        <LoadFailure what="Earlier trips" error={error} onRetry={loadMore} />
-      )}
+      <Months trips={trips} costs={summary.data?.months} filtered={chosen !== undefined} />
+      {earlierError && <LoadFailure what="Earlier trips" error={earlierError} onRetry={refresh} />}
       <IonInfiniteScroll
-        threshold="800px"
-        disabled={!query.hasNextPage || query.isFetchNextPageError}
-        onIonInfinite={({ target }) => void loadMore().then(() => target.complete())}
+        threshold="400px"
+        disabled={!history.hasEarlier && !history.loadingEarlier}
+        onIonInfinite={({ target }) => {
+          history.loadEarlier();
+          void target.complete();
+        }}
       >
         <Stack>
-          <Button busy={query.isFetchingNextPage} onClick={() => void loadMore()}>
+          <Button busy={history.loadingEarlier} onClick={history.loadEarlier}>
             Show earlier trips
           </Button>
         </Stack>

@@ -38,3 +38,38 @@
   padding: 10px 1px 12px;
   background: var(--ground);
 }
+
+.photos {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 12px;
+  padding: 12px var(--inset);
+}
+
+.photo {
+  margin: 0;
+}
+
+.photo > div {
+  position: relative;
+  display: grid;
+  place-items: center;
+  aspect-ratio: 4 / 3;
+  border-radius: 8px;
+  background: var(--ground);
+}
+
+.photo img {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  height: 100%;
+  border-radius: inherit;
+  object-fit: contain;
+}
+
+.photo figcaption {
+  margin-top: 6px;
+  color: var(--secondary);
+  font-size: var(--note);
+}

@@ -1,50 +1,32 @@
 import type { ReactNode } from 'react';
+import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
-import { useTripStatus } from '../../hooks/use-trips';
+import { useTripStatement } from '../../hooks/use-trips';
+import { workingOf } from '../../lib/contract/receipt';
 import type { Session } from '../../lib/contract/session';
-import { billedEndOf, type TripStatus } from '../../lib/display/status';
-import { formatDateTime, formatDuration } from '../../lib/display/time';
-import { AUTO_OFF_HOURS, count, formatAmount, vehicleName } from '../../lib/display/words';
-import { billFor, ratesOf } from '../../lib/domain/billing';
+import { formatDateTime } from '../../lib/display/time';
+import { formatAmount, vehicleName } from '../../lib/display/words';
 import { formatMoney } from '../../lib/domain/money';
 import { referenceOf } from '../../lib/domain/session';
-import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
-import { Fact, Group } from '../../ui/Group';
+import { formatDuration } from '../../lib/domain/time';
+import { Fact, Group, LinkRow } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { TRIP_BADGES } from '../shared/badges';
+import { DebtDetails } from '../shared/DebtDetails';
+import { TripBadge } from '../shared/TripBadge';
+import { TripPhotos, TripTerms } from './Evidence';
 import styles from './Receipt.module.css';
 
-const EXPLANATIONS: Record<TripStatus, string | null> = {
-  active: 'Cover is on. The trip is charged when you switch off.',
-  ending: 'You have switched off. The amount follows once that has reached us.',
-  checking: 'This trip’s latest state has not arrived yet.',
-  failed: 'Cover did not start, so this costs nothing.',
-  pending: 'Cover is off. We are charging your card.',
-  paid: null,
-  declined: null,
-  charged_back: null,
-};
-
 function Working({ session, durationMs }: { session: Session; durationMs: number }): ReactNode {
-  const rates = ratesOf(session);
-  const bill = billFor(rates, durationMs);
-  const capped = bill.byTheDay.minor < bill.byTheHour.minor;
-  const note = capped
-    ? 'You pay the lower of the two. The cap applies to each 24 hours or part of them.'
-    : `Each hour or part of one is billed, up to ${formatMoney(rates.dailyCap)} a day.`;
+  const { lines, note } = workingOf(session, durationMs, formatMoney);
   return (
     <Group title="How it adds up" note={note}>
       <Fact label="Billed hours">{session.billedHours}</Fact>
-      <Fact label={`${count(bill.billedHours, 'hour')} × ${formatMoney(rates.hourlyRate)}`}>
-        {capped ? <s>{formatMoney(bill.byTheHour)}</s> : formatMoney(bill.byTheHour)}
-      </Fact>
-      {capped && (
-        <Fact label={`${count(bill.billedDays, 'day')} × ${formatMoney(rates.dailyCap)} cap`}>
-          {formatMoney(bill.byTheDay)}
+      {lines.map(({ label, amount, applies }) => (
+        <Fact key={label} label={label}>
+          {applies ? formatMoney(amount) : <s>{formatMoney(amount)}</s>}
         </Fact>
-      )}
+      ))}
       <Fact label="Amount" strong>
         {formatAmount(session.amount, session.currency)}
       </Fact>
@@ -54,10 +36,10 @@ function Working({ session, durationMs }: { session: Session; durationMs: number
 
 export function Receipt({ session }: { session: Session }): ReactNode {
   const { open } = useNavigation();
-  const status = useTripStatus(session);
-  const { refund, currency } = session;
-  const startMs = Date.parse(session.startedAt ?? session.requestedAt);
-  const endMs = billedEndOf(session, status);
+  const statement = useTripStatement(session);
+  const { startMs, endMs, cost, explanation, lines, remarks } = statement;
+  const isDebt = useHome().debts.some(({ sessionId }) => sessionId === session.id);
+  const hadCover = session.state !== 'failed';
 
   return (
     <>
@@ -68,38 +50,21 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           plate={session.plate}
         />
         <div className={styles.total}>
-          {(endMs !== null || status === 'failed') && (
-            <p className={styles.amount}>{formatAmount(session.amount, currency)}</p>
-          )}
+          {cost && <p className={styles.amount}>{formatMoney(cost)}</p>}
           <p role="status">
-            <Badge {...TRIP_BADGES[status]} />
+            <TripBadge statement={statement} />
           </p>
         </div>
-        {EXPLANATIONS[status] && <p className={styles.explanation}>{EXPLANATIONS[status]}</p>}
+        {explanation && <p className={styles.explanation}>{explanation}</p>}
       </div>
-      {status === 'declined' && (
-        <Notice
-          tone="problem"
-          title="Your card was not charged"
-          actions={<Button onClick={() => open('add-card')}>Update card</Button>}
-        >
-          Cover cannot be switched on until this is paid. Add another card and we will try it at
-          once.
+      {isDebt && session.chargeStatus !== 'paid' && <DebtDetails onReceipt />}
+      {remarks.map(({ title, body }, index) => (
+        <Notice key={index} title={title}>
+          {body && <bdi>{body}</bdi>}
         </Notice>
-      )}
-      {refund && (
-        <Notice
-          title={`${formatAmount(refund.amount, currency)} ${refund.status === 'refunded' ? 'refunded' : 'is being refunded'}`}
-        >
-          Your card had already been charged when we heard from your phone, so the difference goes
-          back to it.
-        </Notice>
-      )}
-      {endMs !== null && session.endReason === 'auto_off' && (
-        <Notice title={`Switched off automatically after ${AUTO_OFF_HOURS} hours`} />
-      )}
+      ))}
       <Group title="Trip">
-        <Fact label={status === 'failed' ? 'Requested' : 'Started'}>{formatDateTime(startMs)}</Fact>
+        <Fact label={statement.startLabel}>{formatDateTime(startMs)}</Fact>
         {endMs !== null && (
           <>
             <Fact label="Ended">{formatDateTime(endMs)}</Fact>
@@ -107,11 +72,36 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           </>
         )}
         {session.state === 'active' && (
-          <Fact label="Hourly rate">{formatAmount(session.hourlyRate, currency)}</Fact>
+          <Fact label="Hourly rate">{formatAmount(session.hourlyRate, session.currency)}</Fact>
         )}
-        <Fact label="Reference">{referenceOf(session.id)}</Fact>
+        <Fact label="Reference">
+          <span translate="no">{referenceOf(session.id)}</span>
+        </Fact>
       </Group>
-      {endMs !== null && <Working session={session} durationMs={endMs - startMs} />}
+      {endMs !== null && statement.billed && (
+        <Working session={session} durationMs={endMs - startMs} />
+      )}
+      {lines.length > 0 && (
+        <Group title="Payment">
+          {lines.map(({ label, amount }) => (
+            <Fact key={label} label={label}>
+              {formatMoney(amount)}
+            </Fact>
+          ))}
+        </Group>
+      )}
+      {hadCover && (
+        <>
+          <Group title="Documents">
+            <LinkRow onClick={() => open('certificate', session.id)}>Certificate of cover</LinkRow>
+            {endMs !== null && (
+              <LinkRow onClick={() => open('receipt-copy', session.id)}>Receipt to print</LinkRow>
+            )}
+          </Group>
+          <TripPhotos session={session} />
+          <TripTerms version={session.termsVersion} />
+        </>
+      )}
     </>
   );
 }

@@ -1,33 +1,14 @@
 import type { ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
-import { formatAmount } from '../../lib/display/words';
-import { Button } from '../../ui/Button';
+import { useCoverState } from '../../hooks/use-cover';
 import { Notice } from '../../ui/Notice';
+import { onDemand } from '../../ui/on-demand';
+
+/** Few launches need it, so it stays out of the first screen's code. */
+const Details = onDemand(
+  async () => (await import('./DebtDetails')).StandaloneDebtDetails,
+  () => <Notice tone="problem" title="A trip is unpaid" />,
+);
 
 export function DebtNotice(): ReactNode {
-  const { debts } = useHome();
-  const { open } = useNavigation();
-  const [first] = debts;
-  if (!first) return null;
-  const owed = debts.map(({ amount, currency }) => formatAmount(amount, currency)).join(' + ');
-
-  return debts.every((debt) => debt.retrying) ? (
-    <Notice tone="waiting" title={`Trying your card for ${owed}`}>
-      You can switch cover on again as soon as it is paid.
-    </Notice>
-  ) : (
-    <Notice
-      tone="problem"
-      title={`${owed} is unpaid`}
-      actions={
-        <>
-          <Button onClick={() => open('add-card')}>Add another card</Button>
-          <Button onClick={() => open('receipt', first.sessionId)}>View receipt</Button>
-        </>
-      }
-    >
-      Add another card, or try yours again from Account.
-    </Notice>
-  );
+  return useCoverState(({ home }) => Boolean(home?.debts.length)) && <Details />;
 }

@@ -21,7 +21,11 @@
   font-weight: 600;
 }
 
-.when {
+.details {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 12px;
+  margin-top: 6px;
   color: var(--secondary);
   font-size: 0.875rem;
 }

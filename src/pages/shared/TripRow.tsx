@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react';
-import { useTripStatus } from '../../hooks/use-trips';
+import { useTripStatement } from '../../hooks/use-trips';
 import type { Session } from '../../lib/contract/session';
-import { billedEndOf } from '../../lib/display/status';
-import { formatDuration, formatShortDateTime } from '../../lib/display/time';
-import { formatAmount, vehicleName } from '../../lib/display/words';
-import { Badge } from '../../ui/Badge';
+import { formatShortDateTime } from '../../lib/display/time';
+import { vehicleName } from '../../lib/display/words';
+import { formatMoney } from '../../lib/domain/money';
+import { formatDuration } from '../../lib/domain/time';
 import { LinkRow } from '../../ui/Group';
-import { TRIP_BADGES } from './badges';
+import { Plate } from '../../ui/VehicleHeading';
+import { TripBadge } from './TripBadge';
 import styles from './TripRow.module.css';
 
 interface Props {
@@ -15,23 +16,23 @@ interface Props {
 }
 
 export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactNode {
-  const status = useTripStatus(session);
-  const startMs = Date.parse(session.startedAt ?? session.requestedAt);
-  const endMs = billedEndOf(session, status);
+  const statement = useTripStatement(session);
+  const { startMs, endMs, cost, brief } = statement;
   return (
     <LinkRow onClick={() => onOpen(session.id)}>
       <span className={styles.line}>
         <bdi className={styles.name}>{vehicleName(session)}</bdi>{' '}
-        {endMs !== null && (
-          <span className={styles.amount}>{formatAmount(session.amount, session.currency)}</span>
-        )}
+        {endMs !== null && cost && <span className={styles.amount}>{formatMoney(cost)}</span>}
       </span>{' '}
       <span className={styles.line}>
-        <span className={styles.when}>
+        <Plate>{session.plate}</Plate> <TripBadge statement={statement} />
+      </span>{' '}
+      <span className={styles.details}>
+        <span>
           <bdi>{formatShortDateTime(startMs)}</bdi>
           {endMs !== null && ` · ${formatDuration(endMs - startMs)}`}
         </span>{' '}
-        <Badge {...TRIP_BADGES[status]} />
+        {brief && <span>{brief}</span>}
       </span>
     </LinkRow>
   );

@@ -1,0 +1,82 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, gt, gte, isNotNull, lte, ne, notExists, or } from 'drizzle-orm';
+import type { DocumentLink, DocumentRequest } from '../../src/lib/contract/document';
+import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { findSession } from '../cover/find-sessions';
+import type { Db } from '../db/database';
+import { documentLinks, type DocumentLinkRow } from '../db/schema/documents';
+import { deletionRequests } from '../db/schema/privacy';
+import { users } from '../db/schema/riders';
+import type { Sweep } from '../jobs/sweep';
+
+export const DOCUMENTS_PATH = '/documents';
+
+/** 128 bits, in 22 characters that can still be typed from paper. */
+const SECRET_BYTES = 16;
+/** A certificate has to outlast a long tour. The others are opened once and saved. */
+const LIFETIME_MS = { certificate: 30 * DAY_MS, receipt: 7 * DAY_MS, statement: 7 * DAY_MS };
+
+const digestOf = (secret: string): string => createHash('sha256').update(secret).digest('hex');
+
+export function urlOf({ config }: Context, secret: string): string {
+  return `${config.publicUrl}${DOCUMENTS_PATH}/${secret}`;
+}
+
+export async function createLink(
+  ctx: Context,
+  userId: string,
+  request: DocumentRequest,
+): Promise<DocumentLink> {
+  if (request.kind !== 'statement') await findSession(ctx, userId, request.sessionId);
+  const secret = randomBytes(SECRET_BYTES).toString('base64url');
+  const createdAt = new Date(ctx.clock.now());
+  const expiresAt = new Date(createdAt.getTime() + LIFETIME_MS[request.kind]);
+  await ctx.db
+    .insert(documentLinks)
+    .values({ ...request, digest: digestOf(secret), userId, createdAt, expiresAt });
+  return { url: urlOf(ctx, secret), expiresAt: expiresAt.toISOString() };
+}
+
+/**
+ * A request for deletion closes every link made before it. One made afterwards, by a rider who
+ * wants their documents first, works until erasure begins.
+ */
+export async function findLink(ctx: Context, secret: string): Promise<DocumentLinkRow | undefined> {
+  const closedByDeletion = ctx.db
+    .select()
+    .from(deletionRequests)
+    .where(
+      and(
+        eq(deletionRequests.userId, documentLinks.userId),
+        or(
+          gte(deletionRequests.requestedAt, documentLinks.createdAt),
+          ne(deletionRequests.status, 'received'),
+        ),
+      ),
+    );
+  const [row] = await ctx.db
+    .select({ link: documentLinks })
+    .from(documentLinks)
+    .innerJoin(users, and(eq(users.id, documentLinks.userId), isNotNull(users.email)))
+    .where(
+      and(
+        eq(documentLinks.digest, digestOf(secret)),
+        gt(documentLinks.expiresAt, new Date(ctx.clock.now())),
+        notExists(closedByDeletion),
+      ),
+    );
+  return row?.link;
+}
+
+export async function forgetDocumentLinks(tx: Db, userId: string): Promise<void> {
+  await tx.delete(documentLinks).where(eq(documentLinks.userId, userId));
+}
+
+export function documentSweeps({ db, clock }: Context): Sweep[] {
+  async function run(): Promise<boolean> {
+    await db.delete(documentLinks).where(lte(documentLinks.expiresAt, new Date(clock.now())));
+    return false;
+  }
+  return [{ name: 'expired-document-links', everyMs: HOUR_MS, run }];
+}

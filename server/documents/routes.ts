@@ -1,0 +1,120 @@
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import * as z from 'zod/mini';
+import { documentLink, documentRequest, statementYear } from '../../src/lib/contract/document';
+import { tryAgainIn } from '../../src/lib/contract/wait';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import { findSession } from '../cover/find-sessions';
+import { endedTripsOfYear } from '../cover/history';
+import type { DocumentLinkRow } from '../db/schema/documents';
+import { riderId } from '../http/access';
+import { limitRate, spend, Throttled } from '../http/rate-limit';
+import type { Api } from '../http/routes';
+import { readPolicy } from '../policy/policy';
+import { found, Refusal } from '../refusal';
+import { certificate } from './certificate';
+import { createLink, DOCUMENTS_PATH, findLink, urlOf } from './links';
+import { documentPage, noticePage, PAGE_HEADERS, type Document, type Issue } from './page';
+import { receipt } from './receipt';
+import { statement, statementCsv } from './statement';
+
+const HTML = 'text/html; charset=utf-8';
+
+/** Counted for each link, so that one holder cannot shut out the holders of another. */
+const OPENINGS = { name: 'document-opening', max: 120, windowMs: HOUR_MS };
+const LINKS = { name: 'document-link', max: 60, windowMs: HOUR_MS };
+/** A statement reads a whole year, so all of a rider's links and downloads share this. */
+const STATEMENTS = { name: 'statement', max: 30, windowMs: HOUR_MS };
+
+async function tripsFor(ctx: Context, userId: string, year: number) {
+  await spend(ctx, ctx.keyring.digest('rider', userId), STATEMENTS);
+  return endedTripsOfYear(ctx, userId, year, (await readPolicy(ctx.db)).timeZone);
+}
+
+async function sendCsv(ctx: Context, reply: FastifyReply, userId: string, year: number) {
+  const csv = statementCsv(await tripsFor(ctx, userId, year));
+  return reply
+    .type('text/csv; charset=utf-8')
+    .header('content-disposition', `attachment; filename="statement-${year}.csv"`)
+    .send(csv);
+}
+
+export function documentRoutes(api: Api, ctx: Context): void {
+  api.post(
+    '/document-links',
+    {
+      preHandler: limitRate(ctx, LINKS),
+      schema: {
+        summary: 'Make a link to a certificate, a receipt or a year’s statement',
+        body: documentRequest,
+        response: { 201: documentLink },
+      },
+    },
+    async (request, reply) =>
+      reply.code(201).send(await createLink(ctx, riderId(request), request.body)),
+  );
+
+  api.get(
+    '/statements/:year',
+    {
+      schema: {
+        summary: 'A year’s trips and what they cost, as CSV',
+        params: z.object({ year: z.pipe(z.coerce.number(), statementYear) }),
+      },
+    },
+    (request, reply) => sendCsv(ctx, reply, riderId(request), request.params.year),
+  );
+}
+
+async function compose(ctx: Context, link: DocumentLinkRow, issue: Issue): Promise<Document> {
+  const { kind, userId, sessionId, year } = link;
+  if (year !== null) return statement(year, await tripsFor(ctx, userId, year), issue);
+  const trip = await findSession(ctx, userId, found(sessionId));
+  return kind === 'certificate' ? certificate(ctx, trip, issue) : receipt(trip, issue);
+}
+
+function explain(error: Error): [status: number, title: string, advice: string] {
+  if (error instanceof Throttled) {
+    return [429, 'This document has been opened too often', tryAgainIn(error.retryAfterSeconds)];
+  }
+  if (error instanceof Refusal && error.code === 'not_found') {
+    const advice = 'It has expired, been closed or been mistyped. Ask its holder for a new one.';
+    return [404, 'This link does not work', advice];
+  }
+  return [503, 'This document is unavailable right now', 'Try again in a moment.'];
+}
+
+/** The pages that links lead to. People read them, so their failures are pages too. */
+export function documentPages(pages: FastifyInstance, ctx: Context): void {
+  type ByLink = { Params: { secret: string } };
+
+  async function open(secret: string): Promise<DocumentLinkRow> {
+    const link = found(await findLink(ctx, secret));
+    await spend(ctx, link.digest, OPENINGS);
+    return link;
+  }
+
+  pages.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(PAGE_HEADERS);
+    done();
+  });
+  pages.setErrorHandler((err: FastifyError, request, reply) => {
+    const [status, title, advice] = explain(err);
+    if (status >= 500) request.log.error({ err }, 'A document failed');
+    if (err instanceof Throttled) reply.header('retry-after', err.retryAfterSeconds);
+    return reply.code(status).type(HTML).send(noticePage(title, advice));
+  });
+
+  pages.get<ByLink>(`${DOCUMENTS_PATH}/:secret`, async ({ params: { secret } }, reply) => {
+    const link = await open(secret);
+    const policy = await readPolicy(ctx.db);
+    const { expiresAt } = link;
+    const issue = { policy, nowMs: ctx.clock.now(), url: urlOf(ctx, secret), expiresAt };
+    return reply.type(HTML).send(documentPage(await compose(ctx, link, issue), issue));
+  });
+
+  pages.get<ByLink>(`${DOCUMENTS_PATH}/:secret/csv`, async ({ params }, reply) => {
+    const { userId, year } = await open(params.secret);
+    return sendCsv(ctx, reply, userId, found(year));
+  });
+}

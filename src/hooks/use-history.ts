@@ -1,0 +1,81 @@
+import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Page } from '../lib/contract/common';
+import type { HistorySummary } from '../lib/contract/history';
+import type { Session } from '../lib/contract/session';
+import { isSettling } from '../lib/cover/trip-statement';
+import { MINUTE_MS } from '../lib/domain/time';
+import { useServices } from './use-services';
+import { pollWhileSettling, TRIP_LISTS } from './use-trips';
+import { useVisit } from './use-visit';
+
+/** More than a screenful, and no more, so that a long history opens as fast as a short one. */
+const FIRST_PAGE_SIZE = 12;
+const PAGE_SIZE = 50;
+/** Settled trips seldom change, so a rider who goes in and out of receipts does not refetch years. */
+const SETTLED_FOR_MS = MINUTE_MS;
+
+type Trips = Page<Session>;
+
+export interface History {
+  trips: Session[];
+  summary: UseQueryResult<HistorySummary>;
+  isPending: boolean;
+  /** Of the newest trips, and of any others. */
+  error: Error | null;
+  earlierError: Error | null;
+  hasEarlier: boolean;
+  loadingEarlier: boolean;
+  loadEarlier: () => void;
+  refresh: () => Promise<unknown>;
+}
+
+/** Each page is a query of its own, so that one is kept fresh without fetching all before it. */
+export function useHistory(vehicleId: string | undefined): History {
+  const { api } = useServices();
+  const queries = useQueryClient();
+  const fetchAgain = (stale?: true): Promise<void> =>
+    queries.refetchQueries(
+      { queryKey: ['trips'], type: 'active', stale },
+      { cancelRefetch: !stale },
+    );
+  const { showing } = useVisit({ onReturn: () => void fetchAgain(true) });
+
+  const [loaded, setLoaded] = useState({ vehicleId, cursors: [] as string[] });
+  const cursors = loaded.vehicleId === vehicleId ? loaded.cursors : [];
+  const pages = useQueries({
+    queries: [undefined, ...cursors].map((cursor) => ({
+      queryKey: [...TRIP_LISTS, { vehicleId, cursor }],
+      queryFn: () =>
+        api.sessions({ vehicleId, cursor, limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE }),
+      enabled: showing,
+      staleTime: ({ state }: { state: { data?: Trips } }) =>
+        cursor && !state.data?.items.some(isSettling) ? SETTLED_FOR_MS : 0,
+      refetchInterval: pollWhileSettling,
+    })),
+  });
+  const summary = useQuery({
+    queryKey: ['trips', 'summary', vehicleId],
+    queryFn: () => api.historySummary(vehicleId),
+    enabled: showing,
+  });
+
+  // A new trip moves the end of the first page, and the pages after it then no longer follow on.
+  const joined = cursors.findIndex((cursor, index) => pages[index]?.data?.nextCursor !== cursor);
+  if (joined >= 0) setLoaded({ vehicleId, cursors: cursors.slice(0, joined) });
+
+  const [first, ...earlier] = pages;
+  const last = pages.at(-1);
+  const nextCursor = last?.data?.nextCursor;
+  return {
+    trips: pages.flatMap(({ data }) => data?.items ?? []),
+    summary,
+    isPending: first?.isPending ?? true,
+    error: first?.error ?? null,
+    earlierError: earlier.find(({ error }) => error)?.error ?? null,
+    hasEarlier: Boolean(nextCursor),
+    loadingEarlier: earlier.length > 0 && last?.isPending === true,
+    loadEarlier: () => nextCursor && setLoaded({ vehicleId, cursors: [...cursors, nextCursor] }),
+    refresh: () => fetchAgain(),
+  };
+}

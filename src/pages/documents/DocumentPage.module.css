@@ -1,0 +1,5 @@
+.link {
+  font-size: var(--small);
+  overflow-wrap: anywhere;
+  user-select: all;
+}

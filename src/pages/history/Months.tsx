@@ -1,0 +1,69 @@
+import {
+  Fragment,
+  useCallback,
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type ReactNode,
+} from 'react';
+import { useHome } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import type { HistorySummary } from '../../lib/contract/history';
+import type { Session } from '../../lib/contract/session';
+import { costText, monthName, tripsByMonth } from '../../lib/display/history';
+import { Fact, Group, LinkRow } from '../../ui/Group';
+import { TripRow } from '../shared/TripRow';
+
+const ROW_HEIGHT_REM = 6;
+
+/** Spares the browser laying out years of trips that are off screen. */
+function drawnWhenNear(rows: number): CSSProperties {
+  return {
+    contentVisibility: 'auto',
+    containIntrinsicBlockSize: `auto ${rows * ROW_HEIGHT_REM}rem`,
+  };
+}
+
+interface Props {
+  trips: Session[];
+  /** Undefined until they have arrived. */
+  costs: HistorySummary['months'] | undefined;
+  filtered: boolean;
+}
+
+export function Months({ trips, costs, filtered }: Props): ReactNode {
+  const { open } = useNavigation();
+  // The same function for as long as the screen lives, so that thousands of rows are drawn once.
+  const latestOpen = useRef(open);
+  useEffect(() => void (latestOpen.current = open));
+  const openReceipt = useCallback((id: string) => latestOpen.current('receipt', id), []);
+  const months = tripsByMonth(trips, useHome().insurer.timeZone);
+  const costOf = (period: string): string => (costs ? costText(costs, period) : '…');
+
+  return months.map(([month, ofMonth], index) => {
+    const year = month.slice(0, 4);
+    const opensYear = !months[index - 1]?.[0].startsWith(year);
+    return (
+      <Fragment key={month}>
+        {opensYear && (
+          <Group>
+            <Fact label={`Total for ${year}`} strong>
+              {costOf(year)}
+            </Fact>
+            <LinkRow onClick={() => open('statement', year)}>
+              {`Statement for ${year}${filtered ? ', all vehicles' : ''}`}
+            </LinkRow>
+          </Group>
+        )}
+        <div style={drawnWhenNear(ofMonth.length)}>
+          <Group title={monthName(month)}>
+            <Fact label="Month’s total">{costOf(month)}</Fact>
+            {ofMonth.map((trip) => (
+              <TripRow key={trip.id} session={trip} onOpen={openReceipt} />
+            ))}
+          </Group>
+        </div>
+      </Fragment>
+    );
+  });
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useMakeDefaultCard, useRetryDebts } from '../../hooks/use-cards';
+import { useHome, useToday } from '../../hooks/use-cover';
+import { useNavigation } from '../../hooks/use-navigation';
+import { useToast } from '../../hooks/use-toast';
+import { withQueries } from '../../hooks/with-queries';
+import { debtStatement } from '../../lib/cover/debt-statement';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+
+export function DebtDetails({ onReceipt }: { onReceipt?: boolean }): ReactNode {
+  const statement = debtStatement(useHome(), useToday());
+  const { open } = useNavigation();
+  const toast = useToast();
+  const choice = useMakeDefaultCard();
+  const retry = useRetryDebts();
+  if (!statement) return null;
+  const { kind, title, body, offer, sessionId } = statement;
+  // The try may have been made all the same, and then this notice says how it went.
+  const onError = ({ message }: Error) => toast(message);
+
+  if (kind === 'trying' || kind === 'delayed') {
+    const tryNow = kind === 'delayed' && (
+      <Button
+        busy={retry.isPending}
+        onClick={() => retry.mutate(undefined, { onError, onSuccess: () => toast('Trying again') })}
+      >
+        Try now
+      </Button>
+    );
+    return (
+      <Notice tone="waiting" title={title} actions={tryNow}>
+        {body}
+      </Notice>
+    );
+  }
+  return (
+    <Notice
+      tone="problem"
+      title={title}
+      actions={
+        <>
+          {offer && (
+            <Button
+              busy={choice.isPending}
+              onClick={() => choice.mutate(offer.cardId, { onError })}
+            >
+              {offer.label}
+            </Button>
+          )}
+          <Button onClick={() => open('add-card')}>
+            {onReceipt ? 'Update card' : 'Add another card'}
+          </Button>
+          {!onReceipt && <Button onClick={() => open('receipt', sessionId)}>View receipt</Button>}
+        </>
+      }
+    >
+      {body}
+    </Notice>
+  );
+}
+
+export const StandaloneDebtDetails = withQueries(DebtDetails);

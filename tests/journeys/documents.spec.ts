@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { referenceOf } from '../../src/lib/domain/session';
+import { succeeded } from '../support/client';
+import { end } from '../support/trips';
+import { test } from './fixtures';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+test('a certificate opens from the proof, prints, and follows the cover', async ({
+  page,
+  context,
+  app,
+  rider,
+  trip,
+}) => {
+  await app.signIn(rider.email);
+  await app.open('Proof of cover', 'Proof of cover');
+  await app.open('Certificate of cover', 'Certificate');
+  const opened = context.waitForEvent('page');
+  await app.button('Open to print or save').click();
+  const paper = await opened;
+  await expect(paper.getByText('Covered', { exact: true })).toBeVisible();
+  await paper.evaluate(() => void (window.print = () => void (document.title = 'Printed')));
+  await paper.getByRole('button', { name: 'Print or save as PDF' }).click();
+  await expect(paper).toHaveTitle('Printed');
+
+  await page.bringToFront();
+  await app.button('Share link').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(paper.url());
+
+  await succeeded(end(rider, trip.id));
+  await paper.reload();
+  await expect(paper.getByText('Cover has ended')).toBeVisible();
+});
+
+test('a year’s statement is saved as CSV, after a first try with no connection', async ({
+  page,
+  app,
+  rider,
+  trip,
+}) => {
+  await succeeded(end(rider, trip.id));
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  await page.route('**/api/v1/document-links', (route) => route.abort());
+  await app.open(/^Statement for/, 'Statement');
+  await expect(app.text('Its link could not be loaded.')).toBeVisible();
+  await page.unrouteAll();
+  await app.button('Try again').click();
+  await expect(app.button('Share link')).toBeVisible();
+
+  const saved = page.waitForEvent('download');
+  await app.button('Save as CSV').click();
+  expect(await readFile(await (await saved).path(), 'utf8')).toContain(referenceOf(trip.id));
+});
