@@ -7,7 +7,9 @@ import { authRoutes } from './auth/routes';
 import { billingRoutes } from './billing/routes';
 import type { Context } from './context';
 import { endTokenAuthenticator } from './cover/end-token';
+import { historyRoutes } from './cover/history';
 import { coverRoutes } from './cover/routes';
+import { documentPages, documentRoutes } from './documents/routes';
 import { homeRoutes } from './home/routes';
 import { guardAccess } from './http/access';
 import { ignoreBlanks } from './http/blanks';
@@ -45,6 +47,8 @@ const CAPABILITIES: ((api: Api, ctx: Context) => void)[] = [
   photoRoutes,
   billingRoutes,
   coverRoutes,
+  historyRoutes,
+  documentRoutes,
   privacyRoutes,
   insurerRoutes,
 ];
@@ -101,6 +105,10 @@ export async function buildApp(
 
   healthRoutes(app, ctx.db, draining);
   await app.register((api: Api) => serveApi(api, ctx), { prefix: API_PREFIX });
+  await app.register((pages, _options, done) => {
+    documentPages(pages, ctx);
+    done();
+  });
   await app.register((pages) => serveWebApp(pages, mode));
   return app;
 }

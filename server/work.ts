@@ -7,6 +7,7 @@ import { coverSweeps } from './cover/sweeps';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
 import { noticeHandlers } from './notices/work';
+import { documentSweeps } from './documents/links';
 import { photoSweeps } from './photos/sweeps';
 import { deletionMailHandlers } from './privacy/letters';
 import { privacyHandlers } from './privacy/revoke';
@@ -34,6 +35,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...cardSweeps(ctx),
       ...privacySweeps(ctx),
       ...photoSweeps(ctx),
+      ...documentSweeps(ctx),
       ...authSweeps(ctx),
       ...licenceSweeps(ctx),
     ],

@@ -67,6 +67,12 @@ const ATTEMPTS: Record<string, [number, (stranger: Client) => Promise<Reply>]> =
   'POST /sessions/{id}/seen': [404, (s) => s.post(session('/seen'), {})],
   'POST /sessions/{id}/abandon': [404, (s) => s.post(session('/abandon'), {})],
   'POST /sessions/{id}/auto-off-notice': [404, (s) => s.post(session('/auto-off-notice'), {})],
+  'GET /history': [200, (s) => s.get(`/history?vehicleId=${owned.session.vehicleId}`)],
+  'GET /statements/{year}': [200, (s) => s.get(`/statements/${new Date().getFullYear()}`)],
+  'POST /document-links': [
+    404,
+    (s) => s.post('/document-links', { kind: 'certificate', sessionId: owned.session.id }),
+  ],
   'PATCH /profile': [200, (s) => s.patch('/profile', { userId: owner.userId, fullName: 'B' })],
   'GET /account/export': [200, (s) => s.get(`/account/export?userId=${owner.userId}`)],
   'POST /account/sign-out-everywhere': [

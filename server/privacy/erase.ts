@@ -7,6 +7,7 @@ import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
 import { addressChanges, users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
+import { forgetDocumentLinks } from '../documents/links';
 import { removeDiscarded } from '../photos/discard';
 import { found } from '../refusal';
 import { hasSessions, keepOnlyEvidence } from './records';
@@ -55,6 +56,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
   if (!(await beginErasure(ctx, userId))) return;
   if (await needsCard(ctx.db, userId)) return;
   await forgetCards(ctx, userId);
+  await forgetDocumentLinks(ctx.db, userId);
 
   // The account is shut before the Firebase user goes, because a sign-in would make that user again.
   const closed = await closeAccount(ctx, userId);

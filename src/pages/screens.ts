@@ -40,6 +40,10 @@ export const VehicleFormPage = screen(
   async () => (await import('./vehicle-form/VehicleFormPage')).VehicleFormPage,
 );
 export const HistoryPage = screen(async () => (await import('./history/HistoryPage')).HistoryPage);
+const documents = () => import('./documents/DocumentPage');
+export const CertificatePage = screen(async () => (await documents()).CertificatePage);
+export const ReceiptCopyPage = screen(async () => (await documents()).ReceiptCopyPage);
+export const StatementPage = screen(async () => (await documents()).StatementPage);
 export const AccountPage = screen(async () => (await import('./account/AccountPage')).AccountPage);
 export const HelpPage = screen(async () => (await import('./help/HelpPage')).HelpPage);
 export const EmailPage = screen(async () => (await import('./account/EmailPage')).EmailPage);

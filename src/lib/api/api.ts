@@ -13,6 +13,8 @@ import {
 } from '../contract/account';
 import { appConfig, type AppConfig } from '../contract/app-config';
 import { API_PREFIX, empty, pageOf, type Page } from '../contract/common';
+import { documentLink, type DocumentLink, type DocumentRequest } from '../contract/document';
+import { historySummary, type HistorySummary } from '../contract/history';
 import { home, type Home } from '../contract/home';
 import { insurer, terms, type Insurer, type Terms } from '../contract/insurer';
 import type { ProfileInput } from '../contract/profile-input';
@@ -68,12 +70,16 @@ export interface Api {
   editVehicle(id: string, input: VehicleEdit & { registrationPhoto?: Blob }): Promise<Vehicle>;
   deleteVehicle(id: string): Promise<unknown>;
   photo(url: string): Promise<Blob>;
-  startCardSetup(): Promise<CardSetup>;
+  startCardSetup(body: { paysDebts: boolean }): Promise<CardSetup>;
   completeCardSetup(id: string): Promise<PaymentMethod>;
   makeDefaultCard(id: string): Promise<PaymentMethod>;
   removeCard(id: string): Promise<unknown>;
+  retryDebts(): Promise<unknown>;
   sessions(query: SessionQuery): Promise<Page<Session>>;
   session(id: string): Promise<Session>;
+  historySummary(vehicleId?: string): Promise<HistorySummary>;
+  documentLink(request: DocumentRequest): Promise<DocumentLink>;
+  statementCsv(year: number): Promise<Blob>;
   startSession(upload: SessionUpload, onProgress: (fraction: number) => void): Promise<Session>;
   /** Resolves to the renewal, or to null if it has been abandoned. */
   renewSession(
@@ -154,14 +160,19 @@ export function createApi(options: ClientOptions): Api {
     editVehicle: (id, input) => client.call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
     deleteVehicle: (id) => client.call('DELETE', `/vehicles/${at(id)}`, empty),
     photo: (url) => client.download(url),
-    startCardSetup: () => client.call('POST', '/card-setups', cardSetup, relayed),
+    startCardSetup: (body) => client.call('POST', '/card-setups', cardSetup, { ...relayed, body }),
     completeCardSetup: (id) =>
       client.call('POST', `/card-setups/${at(id)}/complete`, paymentMethod, relayed),
     makeDefaultCard: (id) =>
       client.call('PUT', `/payment-methods/${at(id)}/default`, paymentMethod, { body: {} }),
     removeCard: (id) => client.call('DELETE', `/payment-methods/${at(id)}`, empty),
+    retryDebts: () => client.call('POST', '/debts/retry', empty, { body: {} }),
     sessions: (query) => client.call('GET', `/sessions?${queryString(query)}`, pageOf(session)),
     session: (id) => client.call('GET', `/sessions/${at(id)}`, session),
+    historySummary: (vehicleId) =>
+      client.call('GET', `/history?${queryString({ vehicleId })}`, historySummary),
+    documentLink: (body) => client.call('POST', '/document-links', documentLink, { body }),
+    statementCsv: (year) => client.download(`${API_PREFIX}/statements/${year}`, EXPORT_TIMEOUT_MS),
     startSession: (fields, onProgress) =>
       client.call('POST', '/sessions', session, { ...upload(fields), onProgress }),
     renewSession: (id, fields, onProgress) =>

@@ -12,7 +12,11 @@ function inWords(seconds: number): string {
   return `${amount} ${unit.name}${amount === 1 ? '' : 's'}`;
 }
 
+export function tryAgainIn(seconds: number): string {
+  return `Try again in ${inWords(seconds)}.`;
+}
+
 /** A refusal for rate that says how long it lasts. The app shows its `detail`. */
 export function withWait(problem: Problem, seconds: number): Problem {
-  return { ...problem, detail: `${problem.title} Try again in ${inWords(seconds)}.` };
+  return { ...problem, detail: `${problem.title} ${tryAgainIn(seconds)}` };
 }

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '../domain/time';
+import { formatDuration, HOUR_MS, MINUTE_MS } from '../domain/time';
 import { meterOf } from './meter';
-import { formatClock, formatDuration } from './time';
+import { formatClock } from './time';
 
 const quote = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD', termsVersion: '1' };
 

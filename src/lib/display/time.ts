@@ -10,7 +10,6 @@ const time = formatter({ timeStyle: 'short' });
 const dayInUtc = formatter({ dateStyle: 'medium', timeZone: 'UTC' });
 
 export const formatDay = formatter({ dateStyle: 'medium' });
-export const formatMonth = formatter({ month: 'long', year: 'numeric' });
 export const formatDateTime = formatter({ dateStyle: 'medium', timeStyle: 'short' });
 /** For what is read by people in other places. */
 export const formatZonedDateTime = formatter({
@@ -48,13 +47,4 @@ export function formatClock(durationMs: number): string {
     (durationMs / SECOND_MS) % 60,
   ];
   return units.map((unit) => String(Math.floor(unit)).padStart(2, '0')).join(':');
-}
-
-/** "2 h 5 min". Rounded up, as the bill is, so that the two never seem to disagree. */
-export function formatDuration(durationMs: number): string {
-  const minutes = Math.max(1, Math.ceil(durationMs / MINUTE_MS));
-  const hours = Math.floor(minutes / 60);
-  return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`]
-    .filter(Boolean)
-    .join(' ');
 }

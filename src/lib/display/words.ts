@@ -1,10 +1,6 @@
 import { PROBLEMS, type ProblemCode } from '../contract/problems';
 import { formatMoney, fromDecimal } from '../domain/money';
-import { AUTO_OFF_AFTER_MS } from '../domain/session';
-import { HOUR_MS } from '../domain/time';
 import type { VehicleType } from '../domain/vehicle';
-
-export const AUTO_OFF_HOURS = AUTO_OFF_AFTER_MS / HOUR_MS;
 
 export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
   motorcycle: 'Motorcycle',

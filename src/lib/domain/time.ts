@@ -26,3 +26,12 @@ export function yearOf(date: CalendarDate): number {
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
+
+/** "2 h 5 min". Rounded up, as the bill is, so that the two never seem to disagree. */
+export function formatDuration(durationMs: number): string {
+  const minutes = Math.max(1, Math.ceil(durationMs / MINUTE_MS));
+  const hours = Math.floor(minutes / 60);
+  return [hours > 0 && `${hours} h`, minutes % 60 > 0 && `${minutes % 60} min`]
+    .filter(Boolean)
+    .join(' ');
+}

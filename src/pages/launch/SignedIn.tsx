@@ -1,6 +1,7 @@
 import { IonPage } from '@ionic/react';
 import { useState, type ReactNode } from 'react';
 import { useCoverState } from '../../hooks/use-cover';
+import { useFinishOpenCardSetup } from '../../hooks/use-open-card-setup';
 import { onboardingStep } from '../../lib/navigation/onboarding';
 import { tabOf, type Tab } from '../../lib/navigation/paths';
 import { AddCardStep, ProfileStep } from '../screens';
@@ -8,6 +9,7 @@ import { Tabs } from './Tabs';
 
 /** Onboarding, if any is left, and then the tabs. Once they are up, it never takes them away. */
 export function SignedIn(): ReactNode {
+  useFinishOpenCardSetup();
   const step = useCoverState(({ home }) => home && onboardingStep(home));
   const needsVehicle = useCoverState(
     ({ home }) => home?.vehicles.length === 0 && !home.deletionRequest,

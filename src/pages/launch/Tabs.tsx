@@ -32,6 +32,9 @@ const PUSHED: Record<string, Page> = {
   'edit-vehicle/:id': screens.VehicleFormPage,
   'proof/:id': ProofPage,
   'receipt/:id': screens.ReceiptPage,
+  'certificate/:id': screens.CertificatePage,
+  'receipt-copy/:id': screens.ReceiptCopyPage,
+  'statement/:id': screens.StatementPage,
 };
 
 const ROUTES = TABS.flatMap((tab) =>

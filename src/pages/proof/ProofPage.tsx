@@ -8,7 +8,7 @@ import { vehicleName } from '../../lib/display/words';
 import { referenceOf } from '../../lib/domain/session';
 import { CallButton } from '../../ui/Button';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
-import { Fact, Group } from '../../ui/Group';
+import { Fact, Group, LinkRow } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
 import { TermsList } from '../../ui/TermsList';
 import { VehicleHeading } from '../../ui/VehicleHeading';
@@ -17,6 +17,7 @@ import { VehicleGone } from '../shared/VehicleGone';
 
 function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { insurer, terms } = useHome();
+  const { open } = useNavigation();
   const { shown, statements } = useDisplayedCover(vehicle);
   const on = shown.state === 'on' ? shown : null;
   const renewal = on?.renewal?.state === 'booked' ? on.renewal : null;
@@ -58,6 +59,11 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
           <Fact label="Started">{formatZonedDateTime(on.startedAtMs)}</Fact>
           <Fact label="Latest end">{formatZonedDateTime(on.autoOffAtMs)}</Fact>
           {renewal && <Fact label="Renewed until">{formatZonedDateTime(renewal.autoOffAtMs)}</Fact>}
+        </Group>
+      )}
+      {on && (
+        <Group>
+          <LinkRow onClick={() => open('certificate', on.session.id)}>Certificate of cover</LinkRow>
         </Group>
       )}
       {summary && (
