@@ -96,7 +96,7 @@ test('an off that cannot be stored says so, and is still sent', async ({
 }) => {
   await signal.lose();
   await page.evaluate(() => {
-    IDBObjectStore.prototype.put = () => {
+    IDBObjectStore.prototype.put = Storage.prototype.setItem = () => {
       throw new DOMException('The disk is full', 'QuotaExceededError');
     };
   });
@@ -140,7 +140,8 @@ test('Proof of cover opens offline, and stops saying covered when cover runs out
   await expect(app.fact('Insurer')).toHaveText('Sample Insurer');
   await expect(app.fact('Reference')).toHaveText(referenceOf(trip.id));
   const minuteShown = async (label: string) =>
-    new Date(`${await app.fact(label).innerText()} UTC`.replace(/\s/g, ' ')).toISOString();
+    new Date((await app.fact(label).innerText()).replace(/\s/g, ' ')).toISOString();
+  await expect(app.fact('Started')).toContainText('UTC');
   expect(await minuteShown('Started')).toContain(trip.startedAt!.slice(0, 16));
   expect(await minuteShown('Latest end')).toContain(trip.autoOffAt!.slice(0, 16));
   const claims = page.getByRole('link', { name: 'Call claims' });
@@ -154,7 +155,7 @@ test('Proof of cover opens offline, and stops saying covered when cover runs out
   await expect(app.fact('Holder')).toBeHidden();
   await app.open('Back', 'Home');
   await expect(app.coverSwitch).not.toBeChecked();
-  await expect(app.text('Cover ran out after 72 hours.')).toBeVisible();
+  await expect(app.text('Cover is past its latest end')).toBeVisible();
 });
 
 test('Proof of cover does not say covered once the rider has switched off', async ({
@@ -190,6 +191,7 @@ test('cover that has run out only by the phone’s clock can still be switched o
   await relaunch(page, () => page.clock.setSystemTime(Date.now() + 100 * HOUR_MS));
   await expect(app.text('Not insured')).toBeVisible();
   await app.button('Switch off to be sure').click();
+  await expect(app.question).not.toContainText('Keep cover on');
   await app.answer('Switch off');
   await expect(app.text('Switch-off not sent yet')).toBeVisible();
 

@@ -50,7 +50,7 @@ test('the switch stays off through a drag, a double tap, a cancelled sheet and a
   const check = await hold(page, 'Request', '/home');
   await app.coverSwitch.dblclick();
   await check.release();
-  await app.takePhotos();
+  await expect(app.photo('Rear')).toBeVisible();
   await expect(app.sheet).toHaveCount(1);
   expect(await wasEverOn(), 'after a double tap').toBe(false);
 

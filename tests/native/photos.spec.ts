@@ -109,7 +109,7 @@ test('cancelling the camera is no error, and keeps the photo being retaken', asy
   await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
-test('closing the sheet deletes its photos', async ({ phone, app }) => {
+test('closing the sheet takes its photos out of storage', async ({ phone, app }) => {
   await app.coverSwitch.click();
   await app.button('Take front photo').click();
   await expect.poll(() => phone.webStorage()).toContain(STORED_PHOTO);

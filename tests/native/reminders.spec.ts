@@ -11,7 +11,7 @@ const hoursUntilDue = (phone: Phone, fromMs = Date.now()) =>
   );
 
 onPhones(() => {
-  test('on schedules three reminders, and off clears them even offline', async ({
+  test('on schedules reminders, and an offline off swaps them for one that repeats until it is sent', async ({
     phone,
     rider,
     app,
@@ -21,7 +21,7 @@ onPhones(() => {
     expect(notifications.permission).toBe('prompt');
 
     await app.switchOn();
-    await expect.poll(() => hoursUntilDue(phone)).toEqual([3, 71, 72]);
+    await expect.poll(() => hoursUntilDue(phone)).toEqual([3, 22, 46, 69, 72]);
     expect(notifications.openedAlarmSettings).toBe(false);
     const { make, plate } = rider.vehicle;
     expect(JSON.stringify(notifications.pending)).not.toMatch(new RegExp(`${make}|${plate}`));
@@ -29,7 +29,16 @@ onPhones(() => {
     notifications.deliverNext();
     await phone.setConnected(false);
     await app.switchOff();
-    await expect.poll(() => [...notifications.pending, ...notifications.delivered]).toEqual([]);
+    const all = () => [...notifications.pending, ...notifications.delivered];
+    await expect
+      .poll(all)
+      .toMatchObject([
+        { title: 'Your switch-off has not been sent', schedule: { every: 'minute', count: 30 } },
+      ]);
+
+    notifications.delivered.push(...notifications.pending);
+    await phone.setConnected(true);
+    await expect.poll(all).toEqual([]);
   });
 
   test('refusing notifications stops nothing, and is not asked about again', async ({
@@ -64,7 +73,7 @@ test('reminders follow another phone, on a clock that is five hours fast', async
   await page.clock.setSystemTime(phoneNowMs);
   await phone.launch();
   await expect(app.coverSwitch).toBeChecked();
-  await expect.poll(() => hoursUntilDue(phone, phoneNowMs)).toEqual([2, 70, 71]);
+  await expect.poll(() => hoursUntilDue(phone, phoneNowMs)).toEqual([2, 21, 45, 68, 71]);
 
   await phone.leaveAndReturn(() => end(rider, session.id));
   await expect.poll(() => phone.notifications.pending).toEqual([]);
@@ -72,8 +81,18 @@ test('reminders follow another phone, on a clock that is five hours fast', async
 
 test('signing out cancels the reminders', async ({ phone, app }) => {
   await app.switchOn();
-  await expect.poll(() => phone.notifications.pending).toHaveLength(3);
+  await expect.poll(() => phone.notifications.pending).toHaveLength(5);
   await app.signOut();
   await app.button('Sign out anyway').click();
   await expect.poll(() => phone.notifications.pending).toEqual([]);
+});
+
+test('a tap on a reminder opens Home', async ({ phone, app }) => {
+  await app.switchOn();
+  await app.open('Proof of cover', 'Proof of cover');
+  await app.openTab('Account');
+  const [notification] = phone.notifications.pending;
+  const tap = { actionId: 'tap', notification };
+  await phone.bridge.emit('LocalNotifications', 'localNotificationActionPerformed', tap);
+  await app.shows('Home');
 });

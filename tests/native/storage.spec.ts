@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { HOUR_MS } from '../../src/lib/domain/time';
+import { booksFor, sessionsOf } from '../journeys/fixtures';
 import { approvedVehicle } from '../support/trips';
 import { onPhones, test } from './fixtures';
 
@@ -98,6 +99,33 @@ onPhones(() => {
     await expect(app.button('Send code')).toBeVisible();
     expect([...phone.keystore.items]).toEqual([]);
   });
+
+  for (const [mishap, script] of Object.entries({
+    'has dropped its connection': `IDBDatabase.prototype.transaction = () => {
+      throw new DOMException('Connection to Indexed Database server lost', 'UnknownError');
+    }; null`,
+    'is reclaimed afterwards': 'null',
+  })) {
+    test(`an offline off is billed to the tap when IndexedDB ${mishap}`, async ({
+      page,
+      phone,
+      sandbox,
+      rider,
+      app,
+    }) => {
+      await app.switchOn();
+      await phone.setConnected(false);
+      await page.evaluate(script);
+      await app.switchOff();
+      await expect(page.getByText('It is saved on this phone')).toBeVisible();
+
+      await phone.evictWebStorage();
+      await sandbox.advance(9 * 3600);
+      await page.context().setOffline(false);
+      await phone.launch();
+      await booksFor(sandbox, (await sessionsOf(rider))[0]!).toEqual(['charge 5.00 USD']);
+    });
+  }
 
   test('neither evicted web storage nor a failing disk is taken for a reinstall', async ({
     phone,

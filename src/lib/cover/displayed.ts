@@ -1,3 +1,4 @@
+import { APP_VERSION, isOutdated } from '../contract/app-version';
 import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import type { Vehicle } from '../contract/vehicle';
@@ -35,7 +36,7 @@ export type DisplayedCover =
   | ({ state: 'on'; confirmedAtMs: number; renewal: DisplayedRenewal | null } & Running)
   | (Ending & Running);
 
-export function blockerOf(home: Home, vehicle: Vehicle, atMs: number): ActivationBlocker | null {
+function blockerOf(home: Home, vehicle: Vehicle, atMs: number): ActivationBlocker | null {
   return activationBlocker({
     vehicleStatus: vehicle.status,
     licenceExpiry: home.holder?.licenceExpiry ?? null,
@@ -45,6 +46,7 @@ export function blockerOf(home: Home, vehicle: Vehicle, atMs: number): Activatio
     ),
     owesMoney: home.debts.length > 0,
     deletionRequested: home.deletionRequest !== null,
+    appOutdated: isOutdated(APP_VERSION, home.minAppVersion),
     onHold: home.hold !== null,
     alreadyCovered: false,
   });

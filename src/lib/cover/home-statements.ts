@@ -3,6 +3,7 @@ import { formatShortDateTime, formatWhen } from '../display/time';
 import { formatAmount, vehicleWithPlate } from '../display/words';
 import { HOUR_MS } from '../domain/time';
 import { displayedCover } from './displayed';
+import { isReplaced } from './news';
 import { findQueued, type CoverState, type News } from './state';
 import type { Statement } from './statement';
 
@@ -27,7 +28,7 @@ const dateOf = (time: string | null): string => formatShortDateTime(Date.parse(t
 function summary(session: Session): string {
   const cost = session.billWithheld
     ? 'No phone confirmed it, so it has not been charged. The insurer will review it.'
-    : `The trip cost ${formatAmount(session.amount, session.currency)}.`;
+    : `The trip cost ${formatAmount(session.cost ?? session.amount, session.currency)}.`;
   return `Cover for ${vehicleWithPlate(session)} ended on ${dateOf(session.endedAt)}. ${cost}`;
 }
 
@@ -84,13 +85,13 @@ function worded(
   { cause, session, checked }: News,
   nowMs: number,
 ): HomeStatement | null {
-  // Unless Home cannot be had, wait for it: it may hold a later trip.
-  if (!checked && !state.failure) return null;
   if (findQueued(state, 'off', session.id)) return null;
   if (cause === 'abandon' && session.state !== 'failed') return didStart(session);
+  // Unless Home cannot be had, wait for it: it may hold a later trip.
+  if (!checked && !state.failure) return null;
   const running = cause === 'off' && stillOn(state, session, nowMs);
   if (running) return running;
-  if (session.state === 'failed') return neverRan(session);
+  if (session.state === 'failed') return isReplaced(session, state.home) ? null : neverRan(session);
   if (session.state !== 'ended' || !session.plate) return null;
 
   const about = { sessionId: session.id, body: summary(session) };

@@ -24,9 +24,18 @@ export function newsAfter(state: CoverState, home: Home): News[] {
     .map((each) => (each.checked ? each : { ...each, checked: true }));
 }
 
+/** A renewal that was cancelled, and has since been made again. */
+export function isReplaced({ id, renewalOf }: Session, home: Home | null): boolean {
+  return (
+    renewalOf !== null &&
+    openSessions(home).some((open) => open.renewalOf === renewalOf && open.id !== id)
+  );
+}
+
 /** Home announces an auto-off and an end by the insurer itself, and a renewal goes with its trip. */
 function isWorthKeeping({ cause, session, checked }: News, { home, news }: CoverState): boolean {
   if (!checked || cause === 'abandon') return true;
+  if (isReplaced(session, home)) return false;
   const isOn = openSessions(home).some(({ vehicleId }) => vehicleId === session.vehicleId);
   if (cause === 'off' && (isOn || session.lateOff)) return true;
   if (session.state !== 'failed')

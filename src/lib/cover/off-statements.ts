@@ -5,8 +5,7 @@ import { displayedCover } from './displayed';
 import { meterOf } from './meter';
 import type { CoverState } from './state';
 import type { Statement } from './statement';
-import { heldSession, signedOutCover } from './trips';
-import { endingStatement } from './vehicle-statements';
+import { heldSession, signedOutCover, type Ending } from './trips';
 
 export interface OffQuestion {
   kind: 'running' | 'unknown';
@@ -31,6 +30,33 @@ export function offQuestion(state: CoverState, sessionId: string, nowMs: number)
     message: `${vehicleWithPlate(shown.session)} will not be insured. This trip has cost ${cost} so far.${renewal}`,
     // Near the deadline those words are the name of renewing, which this answer does not do.
     cancelLabel: shown.renewal ? 'Not now' : 'Keep cover on',
+  };
+}
+
+/** What a rider needs to know about an off that the server has not confirmed. */
+export function endingStatement(
+  { saved, endsAtMs, failure }: Ending,
+  nowMs: number,
+): Statement<'off_unsaved' | 'off_waiting'> {
+  if (!saved) {
+    return {
+      kind: 'off_unsaved',
+      tone: 'problem',
+      title: 'This phone could not save your switch-off',
+      body: 'Keep the app open until it has been sent. If the app closes first, the cost keeps rising.',
+    };
+  }
+  const stop =
+    endsAtMs === null
+      ? 'This phone’s clock was changed, so billing stops when your switch-off reaches us.'
+      : `Cover and billing stopped ${formatWhen(endsAtMs, nowMs)}.`;
+  return {
+    kind: 'off_waiting',
+    tone: 'waiting',
+    title: failure ? 'Switch-off not sent yet' : 'Sending your switch-off',
+    body: failure
+      ? `${stop} It is saved on this phone, and is sent when the app next has a connection.`
+      : stop,
   };
 }
 

@@ -93,3 +93,18 @@ test('nor does it when it shows the clock to be a little fast', async () => {
   finish(stampedMs);
   expect(clock.now() - time.trueMs).toBe(60);
 });
+
+for (const restart of [false, true]) {
+  test(`a clock that jumps ahead and back${restart ? ', across restarts,' : ''} tells the time again, untrusted`, async () => {
+    const { time, launch, pass } = phone(0);
+    let clock = await launch();
+    for (const skewMs of [100 * HOUR_MS, 0]) {
+      await clock.save();
+      pass(MINUTE_MS / 2);
+      time.skewMs = skewMs;
+      if (restart) clock = await launch();
+      expect(clock.now()).toBe(time.trueMs + skewMs);
+    }
+    expect(clock.isTrusted()).toBe(false);
+  });
+}

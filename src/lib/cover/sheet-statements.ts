@@ -5,9 +5,9 @@ import { problemText } from '../display/words';
 import { AUTO_OFF_AFTER_MS } from '../domain/session';
 import { HOUR_MS } from '../domain/time';
 import { displayedCover } from './displayed';
+import { maybeOnElsewhere, reasonOf } from './failure-statements';
 import type { CoverState } from './state';
 import type { Statement } from './statement';
-import { maybeOnElsewhere, reasonOf } from './vehicle-statements';
 
 /**
  * Why the sheet cannot go on, or did not, and what that means for cover. `obstacle` is a reason

@@ -1,7 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import captured from '../../../tests/support/phone-storage-1.0.0.json';
 import { phoneStorage } from '../../../tests/support/phone-storage';
 import { createCover } from './cover';
 import { signedOutCover } from './trips';
+import { displayedCover } from './displayed';
 import { createServerClock } from './server-clock';
 
 // What release 1.0.0 writes. Phones hold this, so never edit it: add the next format beside it.
@@ -36,8 +38,34 @@ test('what version 1 stored on a phone opens whole', async () => {
       .slice(1)
       .map((text) => JSON.parse(text)),
   );
-  expect(state.offKeys[0].endToken).toBe('end_1');
+  expect(state.offKeys).toMatchObject([{ endToken: 'end_1', autoOffAtMs: 1800249200000 }]);
   expect(signedOutCover(state, clock.now())).toMatchObject([
     { state: 'ending', endsAtMs: 1799999000000 },
   ]);
+});
+
+test('a Home and an off captured from version 1 are shown, copied and sent', async () => {
+  const [queueStore, secureStore] = [captured.queue, captured.secure].map((stored) => {
+    const texts = Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]);
+    return Object.assign(phoneStorage(), { values: new Map(texts) });
+  });
+  const [offKey, off] = Object.entries(captured.queue).find(([key]) => key.includes(':off:'));
+  const { home, offKeys } = captured.secure.cover;
+  const device = { wallMs: () => off.atMs + 60_000, monotonicMs: () => 0 };
+  const clock = createServerClock(device, queueStore, secureStore);
+  const noSignal = () => Promise.reject(new Error('No signal'));
+  const api = { home: noSignal, endSession: vi.fn(noSignal) };
+  const cover = createCover({ api, clock, queueStore, secureStore });
+  await cover.start(Promise.resolve(true));
+
+  const state = cover.getState();
+  expect(state.home).toMatchObject(home);
+  expect(home.vehicles.map((each) => displayedCover(state, each, clock.now()))).toMatchObject([
+    { state: 'ending', endsAtMs: off.atMs },
+    { state: 'on', autoOffAtMs: Date.parse(home.activeSessions[1].autoOffAt) },
+  ]);
+  await cover.sync();
+  const tappedAt = new Date(off.atMs).toISOString();
+  expect(api.endSession.mock.calls).toEqual([[off.sessionId, tappedAt, offKeys[0].endToken]]);
+  expect(JSON.parse(secureStore.values.get(offKey))).toEqual(off);
 });

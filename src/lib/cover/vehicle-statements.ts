@@ -1,4 +1,3 @@
-import type { ApiError } from '../api/api-error';
 import type { Vehicle } from '../contract/vehicle';
 import { formatRates } from '../display/quote';
 import { formatWhen } from '../display/time';
@@ -6,10 +5,11 @@ import { problemText } from '../display/words';
 import type { ActivationBlocker } from '../domain/activation';
 import { formatMoney } from '../domain/money';
 import { displayedCover, type DisplayedCover } from './displayed';
+import { maybeOnElsewhere, reasonOf } from './failure-statements';
 import { meterOf } from './meter';
-import type { CoverState, FailedAttempt } from './state';
+import { endingStatement } from './off-statements';
+import type { CoverState } from './state';
 import type { Statement } from './statement';
-import type { Ending } from './trips';
 
 export type VehicleStatement = Statement<
   | ActivationBlocker
@@ -27,67 +27,6 @@ export type VehicleStatement = Statement<
   | 'renewal_booked'
   | 'renewal_cancelling'
 >;
-
-const ONCE_PASSED: Record<string, string | undefined> = {
-  offline: 'The connection was lost',
-  unavailable: 'The service did not answer',
-  already_covered: 'Earlier cover was still open',
-  already_renewed: 'An earlier renewal was still open',
-};
-
-/** Why an attempt failed, in words that stay true. The server's "already on" never does. */
-export function reasonOf(
-  { error, behindAbandon }: FailedAttempt,
-  state: CoverState,
-): string | undefined {
-  if (!error) return undefined;
-  if (behindAbandon && error.code.startsWith('already'))
-    return 'Your last try was still being cancelled';
-  if (error.code === state.failure?.code) return error.message;
-  return ONCE_PASSED[error.code] ?? error.issues[0]?.message ?? error.message;
-}
-
-/** The server found other cover on the vehicle, and this phone has not been able to look at it. */
-export function maybeOnElsewhere(
-  failed: FailedAttempt,
-  state: CoverState,
-): VehicleStatement | null {
-  const isUnchecked = Date.parse(state.home?.asOf ?? '') < failed.atMs;
-  if (failed.error?.code !== 'already_covered' || failed.behindAbandon || !isUnchecked) return null;
-  return {
-    kind: 'maybe_on_elsewhere',
-    tone: 'waiting',
-    title: 'Another phone may have switched cover on',
-    body: 'Do not rely on it until this phone shows Covered. This try costs nothing.',
-  };
-}
-
-/** What a rider needs to know about an off that the server has not confirmed. */
-export function endingStatement(
-  { saved, endsAtMs, failure }: Ending,
-  nowMs: number,
-): VehicleStatement {
-  if (!saved) {
-    return {
-      kind: 'off_unsaved',
-      tone: 'problem',
-      title: 'This phone could not save your switch-off',
-      body: 'Keep the app open until it has been sent. If the app closes first, the cost keeps rising.',
-    };
-  }
-  const stop =
-    endsAtMs === null
-      ? 'This phone’s clock was changed, so billing stops when your switch-off reaches us.'
-      : `Cover and billing stopped ${formatWhen(endsAtMs, nowMs)}.`;
-  return {
-    kind: 'off_waiting',
-    tone: 'waiting',
-    title: failure ? 'Switch-off not sent yet' : 'Sending your switch-off',
-    body: failure
-      ? `${stop} It is saved on this phone, and is sent when the app next has a connection.`
-      : stop,
-  };
-}
 
 function blocked(kind: ActivationBlocker, body?: string): VehicleStatement {
   const isWait = kind === 'vehicle_pending' || kind === 'deletion_requested';
@@ -208,19 +147,6 @@ function whileOn(
   }
   const reason = reasonOf(failed, state)?.replace(/\.?$/, '. ') ?? '';
   return say('renewal_failed', 'Cover was not renewed', `${reason}${ends}`, failed.sessionId);
-}
-
-/** A tap to switch on or renew that is slow to reach the server, or has not. */
-export function connectionStatement(
-  shown: DisplayedCover,
-  trouble: 'slow' | ApiError,
-): Statement | null {
-  if (shown.state !== 'off' && (shown.state !== 'on' || shown.renewal?.state !== 'offered'))
-    return null;
-  if (trouble === 'slow') return { kind: 'connecting', tone: 'waiting', title: 'Still connecting' };
-  const outcome = shown.state === 'off' ? 'Cover stays off.' : 'Cover is not renewed.';
-  const advice = trouble.code === 'offline' ? ' Try again where there is a signal.' : '';
-  return { kind: 'not_reached', tone: 'problem', title: trouble.message, body: outcome + advice };
 }
 
 /** All that is said beside a vehicle's switch. */

@@ -1,38 +1,65 @@
 import { expect, test } from 'vitest';
+import { remindersFor } from '../cover/reminders';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
-import { planReminders, remindersFor } from './reminder-plan';
+import { notificationsFor, planNotifications } from './reminder-plan';
 
 const START_MS = Date.parse('2030-06-01T09:00:00Z');
-const trip = { sessionId: 'ffffffff-1111-4111-8111-111111111111', startedAtMs: START_MS };
-const hoursIn = (reminders: { atMs: number }[]) =>
-  reminders.map(({ atMs }) => (atMs - START_MS) / HOUR_MS);
-const scheduled = remindersFor([trip], 0);
+const trip = {
+  sessionId: 'ffffffff-1111-4111-8111-111111111111',
+  startedAtMs: START_MS,
+  autoOffAtMs: START_MS + 72 * HOUR_MS,
+  renewalOf: null,
+};
+const hoursIn = (list) => list.map(({ atMs }) => (atMs - START_MS) / HOUR_MS);
+const wantedFor = (offKeys, { aheadMs = 0, nowMs = START_MS, queue = [] } = {}) =>
+  notificationsFor(remindersFor({ offKeys, queue }, nowMs), aheadMs);
+const scheduled = wantedFor([trip]);
 
-test('a trip is reminded of at 3, 71 and 72 hours, under ids that Android accepts', () => {
-  const { schedule } = planReminders(scheduled, [], START_MS);
-  expect(hoursIn(schedule)).toEqual([3, 71, 72]);
+test('a trip is reminded of in good time, under ids that Android accepts', () => {
+  const { schedule } = planNotifications(scheduled, [], START_MS);
+  expect(hoursIn(schedule)).toEqual([3, 22, 46, 69, 72]);
   expect(Math.max(...schedule.map(({ id }) => id))).toBeLessThan(2 ** 31);
 });
 
-test('a moment that has passed is not announced late', () => {
-  expect(hoursIn(planReminders(scheduled, [], START_MS + 4 * HOUR_MS).schedule)).toEqual([71, 72]);
+test('the deadline is the session’s own', () => {
+  expect(hoursIn(wantedFor([{ ...trip, autoOffAtMs: START_MS + 40 * HOUR_MS }]))).toEqual([
+    3, 22, 37, 40,
+  ]);
 });
 
-test('jitter between the clocks changes nothing, and a changed clock moves all three', () => {
-  const jittered = planReminders(remindersFor([trip], 900), scheduled, START_MS);
+test('a moment that has passed is not announced late', () => {
+  const { schedule } = planNotifications(scheduled, [], START_MS + 4 * HOUR_MS);
+  expect(hoursIn(schedule)).toEqual([22, 46, 69, 72]);
+});
+
+test('jitter between the clocks changes nothing, and a changed clock moves them all', () => {
+  const jittered = planNotifications(wantedFor([trip], { aheadMs: 900 }), scheduled, START_MS);
   expect(jittered).toEqual({ cancel: [], schedule: [] });
 
-  const moved = planReminders(remindersFor([trip], 5 * HOUR_MS), scheduled, START_MS + 5 * HOUR_MS);
+  const aheadMs = 5 * HOUR_MS;
+  const moved = planNotifications(wantedFor([trip], { aheadMs }), scheduled, START_MS + aheadMs);
   expect(moved.cancel).toEqual(scheduled);
-  expect(hoursIn(moved.schedule)).toEqual([8, 76, 77]);
+  expect(hoursIn(moved.schedule)).toEqual([8, 27, 51, 74, 77]);
 });
 
 test('switching one vehicle off leaves the reminders of another', () => {
-  const other = remindersFor([{ ...trip, sessionId: '0a000000-2222-4222-8222-222222222222' }], 0);
-  const plan = planReminders(other, [...scheduled, ...other], START_MS + MINUTE_MS);
+  const other = wantedFor([{ ...trip, sessionId: '0a000000-2222-4222-8222-222222222222' }]);
+  const plan = planNotifications(other, [...scheduled, ...other], START_MS + MINUTE_MS);
   expect(plan).toEqual({ cancel: scheduled, schedule: [] });
 });
 
 test('running out does not cancel the notice that says so', () => {
-  expect(hoursIn(planReminders([], scheduled, START_MS + 72 * HOUR_MS).cancel)).toEqual([3, 71]);
+  const nowMs = trip.autoOffAtMs;
+  const { cancel } = planNotifications(wantedFor([trip], { nowMs }), scheduled, nowMs);
+  expect(hoursIn(cancel)).toEqual([3, 22, 46, 69]);
+});
+
+test('the reminder of an unsent off is set once, and left to repeat', () => {
+  const queue = [{ kind: 'off', sessionId: trip.sessionId, atMs: START_MS, storage: 'saved' }];
+  const wanted = wantedFor([trip], { queue });
+  expect(planNotifications(wanted, [], START_MS).schedule).toMatchObject([{ atMs: null }]);
+  expect(planNotifications(wanted, wanted, START_MS + HOUR_MS)).toEqual({
+    cancel: [],
+    schedule: [],
+  });
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAppUpdate } from '../../hooks/use-app-update';
 import { useHome, useToday } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { formatCalendarDate } from '../../lib/display/time';
@@ -10,10 +11,20 @@ import { DeletionNotice } from '../shared/DeletionNotice';
 /** What stands in the way of switching on, now or soon. It can wait below running cover. */
 export function AccountNotices({ rooted }: { rooted: boolean }): ReactNode {
   const { holder, deletionRequest } = useHome();
+  const outdated = useAppUpdate();
   const today = useToday();
   const { open } = useNavigation();
   return (
     <>
+      {outdated && (
+        <Notice
+          tone="problem"
+          title="Update the app"
+          actions={outdated.update && <Button onClick={outdated.update}>Update now</Button>}
+        >
+          {`This version can no longer switch cover on or renew it. Switching off and proof of cover still work.${outdated.update ? '' : ' Get the new one from your app store.'}`}
+        </Notice>
+      )}
       {rooted && (
         <Notice tone="problem" title="This phone is rooted or jailbroken">
           Its photos cannot be trusted, so cover cannot be switched on from it. You can still switch

@@ -3,7 +3,7 @@ import { memo, useId, type ReactNode } from 'react';
 import { useDisplayedCover } from '../../hooks/use-cover';
 import { useSwitchOn } from '../../hooks/use-switch-on';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { connectionStatement } from '../../lib/cover/vehicle-statements';
+import { connectionStatement } from '../../lib/cover/failure-statements';
 import { formatRates, quoteOf } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';

@@ -1,0 +1,120 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { succeeded } from '../../../tests/support/client';
+import { coveredPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-trips';
+import { startWorld } from '../../../tests/support/world';
+import { HOUR_MS } from '../domain/time';
+import { signedOutCover } from './trips';
+
+let world;
+beforeAll(async () => void (world = await startWorld()));
+afterAll(() => world.close());
+
+const kinds = (statements) => statements.map(({ kind }) => kind);
+
+/** Fifty hours into a trip, with a signal. */
+async function renewable() {
+  const trip = await coveredPhone(world);
+  expect(trip.shown().renewal).toBeNull();
+  await world.advance(50 * 3600);
+  await trip.reconnect();
+  const renewals = async () => (await succeeded(trip.rider.get('/home'))).renewals;
+  const bills = async () =>
+    (await trip.sessions()).filter(({ state }) => state !== 'failed').map(({ amount }) => amount);
+  return { ...trip, renewals, bills };
+}
+
+async function renewedThenOffline() {
+  const trip = await renewable();
+  await trip.settled(trip.renew(trip.id));
+  trip.phone.weather = OFFLINE;
+  return { ...trip, nextId: trip.shown().renewal.session.id };
+}
+
+test('reminders warn of each new day and of the deadline, which a renewal moves', async () => {
+  const { id, shown, reminders, renew, settled } = await renewable();
+  const { startedAtMs } = shown();
+  const hours = () => reminders().map(({ atMs }) => (atMs - startedAtMs) / HOUR_MS);
+  expect(hours()).toEqual([3, 22, 46, 69, 72]);
+  await settled(renew(id));
+  expect(hours()).toEqual([3, 22, 46, 75, 94, 118, 141, 144]);
+});
+
+test('after a handover with no signal, a signed-out phone still switches the renewal off', async () => {
+  const { phone, nextId, settled, bills, reminders } = await renewedThenOffline();
+  await phone.cover.signOut('forced');
+  phone.token = null;
+  await world.advance(23.5 * 3600);
+  await settled(phone.launch());
+  const offered = () => signedOutCover(phone.cover.getState(), phone.clock.now());
+  expect(offered()).toMatchObject([{ sessionId: nextId, state: 'on' }]);
+
+  await phone.cover.switchOff(nextId);
+  expect(offered()).toMatchObject([{ sessionId: nextId, state: 'ending' }]);
+  expect(kinds(reminders())).toEqual(['unsent_off']);
+  await world.advance(9 * 3600);
+  phone.weather = {};
+  await settled(phone.cover.tick());
+  expect([await bills(), offered(), reminders()]).toEqual([['10.00', '180.00'], [], []]);
+});
+
+test('an off before the handover keeps the renewal from showing, and cancels it however late', async () => {
+  const { phone, id, shown, notices, bills, reconnect } = await renewedThenOffline();
+  await phone.cover.switchOff(id);
+  await world.advance(30 * 3600);
+  expect(shown()).toMatchObject({ state: 'ending', session: { id } });
+  await reconnect();
+  expect([await bills(), kinds(notices())]).toEqual([['180.00'], ['off_received']]);
+});
+
+test('a renewal cancelled with no signal never shows as on, and costs nothing', async () => {
+  const { phone, nextId, shown, beside, bills, reconnect } = await renewedThenOffline();
+  await phone.cover.cancelRenewal(nextId);
+  expect([shown().state, kinds(beside())]).toEqual(['on', ['renewal_cancelling']]);
+  await world.advance(30 * 3600);
+  expect(shown().state).toBe('off');
+  await reconnect();
+  expect([shown().state, await bills()]).toEqual(['off', ['180.00']]);
+});
+
+test('a renewal whose reply is lost leaves cover alone, and can be made again', async () => {
+  const { phone, id, renew, settled, shown, sheet, beside, renewals } = await renewable();
+  phone.weather = { start: 'lose_reply', renew: 'lose_reply' };
+  await settled(renew(id));
+  expect(shown()).toMatchObject({ state: 'on', session: { id }, renewal: { state: 'offered' } });
+  expect([sheet().kind, await renewals()]).toEqual(['renewal_failed', []]);
+  phone.weather = {};
+  await settled(renew(id));
+  expect([kinds(beside()), (await renewals()).length]).toEqual([['renewal_booked'], 1]);
+});
+
+test('killed while renewing, the app keeps showing cover, and checks the renewal', async () => {
+  const { phone, id, renew, network, settled, shown, reconnect } = await renewable();
+  phone.weather = { ...OFFLINE, start: 'late_reply', renew: 'late_reply' };
+  void renew(id);
+  await expect.poll(() => shown().renewal.state).toBe('sending');
+  await network.quiet();
+  await settled(phone.launch());
+  expect(shown()).toMatchObject({ state: 'on', renewal: { state: 'checking' } });
+  await reconnect();
+  expect(shown()).toMatchObject({ state: 'on', renewal: { state: 'booked' } });
+});
+
+test('a phone is told when another cancels the renewal that it was counting on', async () => {
+  const a = await renewedThenOffline();
+  const b = await phoneOf(world, a.rider, a.vehicle);
+  await b.settled(b.phone.cover.cancelRenewal(a.nextId));
+  await a.reconnect();
+  for (const each of [a, b]) {
+    expect(kinds([...each.notices(), ...each.beside()])).toEqual([
+      'renewal_cancelled',
+      'renewal_offered',
+    ]);
+  }
+});
+
+test('a handover is no news', async () => {
+  const { nextId, shown, notices, reconnect } = await renewedThenOffline();
+  await world.advance(23 * 3600);
+  await reconnect();
+  expect([shown().session.id, notices()]).toEqual([nextId, []]);
+});

@@ -1,0 +1,77 @@
+import { expect } from '@playwright/test';
+import { approvedVehicle } from '../support/trips';
+import { test } from './fixtures';
+import { hold, resume } from './phone';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('on a small phone the viewfinder and its shutter are in view, for a retake too', async ({
+  page,
+  app,
+  rider,
+  vehicle,
+}) => {
+  const inView = async (view: string) => {
+    await expect(app.button(`Take ${view} photo`)).toBeInViewport({ ratio: 0.99 });
+    await expect(page.getByLabel('Camera view')).toBeInViewport({ ratio: 0.99 });
+  };
+  await app.signIn(rider.email);
+  await page.getByRole('switch', { name: vehicle.plate }).click();
+  for (const view of ['front', 'rear']) {
+    await inView(view);
+    await app.button(`Take ${view} photo`).click();
+  }
+  await app.text('Read the full terms').scrollIntoViewIfNeeded();
+  await app.button('Retake front photo').click();
+  await inView('front');
+});
+
+test('a hidden sheet keeps its photos and the reason for its failure, until they are used', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  vehicle,
+}) => {
+  await app.signIn(rider.email);
+  await expect(app.text(vehicle.plate)).toBeVisible();
+  await app.prepareActivation();
+  const upload = await hold(page, 'Request', '/sessions');
+  await app.button('Confirm').click();
+  await upload.reached;
+  await app.open('Hide', 'Home');
+  await sandbox.faults({ unavailable: true });
+  await upload.release();
+  await expect(app.text('Cover did not start, and nothing was charged.')).toBeVisible();
+  await expect(app.text(/^The service is unavailable right now/)).toBeVisible();
+
+  await sandbox.faults({});
+  await resume(page);
+  await expect(app.text('The service did not answer')).toBeVisible();
+  await app.coverSwitch.click();
+  await expect(app.photo('Rear')).toBeVisible();
+  await app.confirm();
+  await app.switchOff();
+  await app.open('Back to Home', 'Home');
+  await expect(page.getByText('did not')).toBeHidden();
+  await app.coverSwitch.click();
+  await expect(app.button('Take front photo')).toBeVisible();
+  await expect(app.photo('Rear')).toBeHidden();
+});
+
+test('running cover is at the top of Home, and in view on return', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  for (let count = 0; count < 5; count += 1) await approvedVehicle(sandbox, rider);
+  await app.signIn(rider.email);
+  const running = page.getByRole('switch', { name: trip.plate });
+  await app.coverSwitch.last().scrollIntoViewIfNeeded();
+  await expect(running).not.toBeInViewport();
+  await app.openTab('Account');
+  await app.openTab('Home');
+  await expect(running).toBeInViewport();
+});
