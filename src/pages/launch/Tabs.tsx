@@ -5,6 +5,7 @@ import { useState, type ComponentPropsWithoutRef, type ReactNode } from 'react';
 import { Navigate, Route } from 'react-router-dom';
 import { useBackButton } from '../../hooks/use-back-button';
 import { useNavigation } from '../../hooks/use-navigation';
+import { useHomeOnReminderTap } from '../../hooks/use-reminder-tap';
 import { useFollowAddress } from '../../hooks/use-visit';
 import { pathTo, TABS, type Tab } from '../../lib/navigation/paths';
 import { pathToResume } from '../../lib/navigation/visits';
@@ -60,6 +61,7 @@ function TabbedRoutes(): ReactNode {
   const { back } = useNavigation();
   const isRoot = TABS.some((tab) => pathTo(tab) === pathname);
   useBackButton('tabs', isRoot ? null : back);
+  useHomeOnReminderTap();
 
   return (
     <IonTabs>
