@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { billFor, nextRise, ratesOf } from './billing';
 import { money, toDecimal } from './money';
-import { AUTO_OFF_AFTER_MS, endOfCover } from './session';
+import { endWithin } from './period';
+import { AUTO_OFF_AFTER_MS } from './session';
 import { HOUR_MS, MINUTE_MS } from './time';
 
 const seeded = { seed: 2, numRuns: 1000 };
@@ -81,5 +82,7 @@ test.each([
   [5, 5],
   [AUTO_OFF_AFTER_MS + 1, AUTO_OFF_AFTER_MS],
 ])('an off %i ms after the start ends cover %i ms after it', (off, end) => {
-  expect(endOfCover(1000, 1000 + off)).toBe(1000 + end);
+  expect(endWithin({ startedAtMs: 1000, autoOffAtMs: 1000 + AUTO_OFF_AFTER_MS }, 1000 + off)).toBe(
+    1000 + end,
+  );
 });

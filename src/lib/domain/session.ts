@@ -20,22 +20,12 @@ export const CHARGE_STATUSES = ['pending', 'paid', 'declined'] as const;
 
 /** What a new session is given. One that exists has its own `autoOffAt`. */
 export const AUTO_OFF_AFTER_MS = 72 * HOUR_MS;
-export const AUTO_OFF_WARNING_MS = HOUR_MS;
 
 /** An end or an abandon that arrives later than this could be back-dated. */
 const LATE_AFTER_MS = 15 * MINUTE_MS;
 
 export function isLate(effectiveAtMs: number, receivedAtMs: number): boolean {
   return receivedAtMs - effectiveAtMs > LATE_AFTER_MS;
-}
-
-export function hasRunOut(startedAtMs: number, nowMs: number): boolean {
-  return nowMs >= startedAtMs + AUTO_OFF_AFTER_MS;
-}
-
-/** When cover ends for an off made at `offAtMs`: never before the start, nor after auto-off. */
-export function endOfCover(startedAtMs: number, offAtMs: number): number {
-  return Math.min(Math.max(offAtMs, startedAtMs), startedAtMs + AUTO_OFF_AFTER_MS);
 }
 
 /** Short enough to read out over the phone. */
