@@ -8,6 +8,7 @@ import { billingRoutes } from './billing/routes';
 import type { Context } from './context';
 import { endTokenAuthenticator } from './cover/end-token';
 import { historyRoutes } from './cover/history';
+import { hasOpenCover } from './cover/queries';
 import { coverRoutes } from './cover/routes';
 import { documentPages, documentRoutes } from './documents/routes';
 import { homeRoutes } from './home/routes';
@@ -45,7 +46,7 @@ const CAPABILITIES: ((api: Api, ctx: Context) => void)[] = [
   profileRoutes,
   vehicleRoutes,
   photoRoutes,
-  billingRoutes,
+  (api: Api, ctx: Context) => billingRoutes(api, ctx, hasOpenCover),
   coverRoutes,
   historyRoutes,
   documentRoutes,

@@ -4,7 +4,6 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
-import { sessions } from '../db/schema/sessions';
 import { found, Refusal } from '../refusal';
 import { insurersToday } from './card-rules';
 import { retryUnpaidTrips } from './retry';
@@ -63,12 +62,15 @@ export async function chooseDefaultCard(
   });
 }
 
-async function isCovered(tx: Db, userId: string): Promise<boolean> {
-  const running = and(eq(sessions.userId, userId), eq(sessions.state, 'active'));
-  return (await tx.select({ id: sessions.id }).from(sessions).where(running).limit(1)).length > 0;
-}
+/** Whether the rider has cover that is yet to be billed. Cover knows, and is not billing's to call. */
+export type IsCovered = (tx: Db, userId: string) => Promise<boolean>;
 
-export function removeCard(ctx: Context, userId: string, id: string): Promise<void> {
+export function removeCard(
+  ctx: Context,
+  userId: string,
+  id: string,
+  isCovered: IsCovered,
+): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
     const cards = await listCards(tx, userId);

@@ -8,7 +8,7 @@ import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
-import { chooseDefaultCard, listCards, removeCard } from './cards';
+import { chooseDefaultCard, listCards, removeCard, type IsCovered } from './cards';
 import { toPaymentMethod } from './payment-method-view';
 import { ProcessorError } from './processor';
 import { webhookRoutes } from './webhook-routes';
@@ -20,7 +20,7 @@ const cardSetupRequest = z.nullish(
   }),
 );
 
-export function billingRoutes(api: Api, ctx: Context): void {
+export function billingRoutes(api: Api, ctx: Context, isCovered: IsCovered): void {
   // Each of these calls spends the account's allowance, and could be used to test stolen cards.
   const hourly = (name: string, max: number): ReturnType<typeof limitRate> =>
     limitRate(ctx, { name, max, windowMs: HOUR_MS });
@@ -94,7 +94,7 @@ export function billingRoutes(api: Api, ctx: Context): void {
     '/payment-methods/:id',
     { schema: { summary: 'Remove a card', params: idParams, response: { 200: empty } } },
     async (request) => {
-      await removeCard(ctx, riderId(request), request.params.id);
+      await removeCard(ctx, riderId(request), request.params.id, isCovered);
       return {};
     },
   );

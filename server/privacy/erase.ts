@@ -3,14 +3,14 @@ import { forgetAddress } from '../auth/forget-address';
 import { forgetCards } from '../billing/forget-cards';
 import { hasUnsettledCharges, needsCard } from '../billing/unsettled';
 import type { Context } from '../context';
+import { deleteSessions, riderHasSessions } from '../cover/queries';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
 import { addressChanges, users } from '../db/schema/riders';
-import { sessions } from '../db/schema/sessions';
 import { forgetDocumentLinks } from '../documents/links';
 import { removeDiscarded } from '../photos/discard';
 import { found } from '../refusal';
-import { hasSessions, keepOnlyEvidence } from './records';
+import { keepOnlyEvidence } from './records';
 
 /** Shuts the account and erases its rows. Resolves to null while money is still on its way. */
 function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
@@ -72,7 +72,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
       .set({
         status: 'done',
         erasedAt: new Date(ctx.clock.now()),
-        recordsKept: await hasSessions(tx, userId),
+        recordsKept: await riderHasSessions(tx, userId),
       })
       .where(inStatus(userId, 'processing'))
       .returning();
@@ -85,7 +85,7 @@ export async function purgeRider(ctx: Context, userId: string): Promise<void> {
   const purged = await ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
     if (await hasUnsettledCharges(tx, userId)) return false;
-    await tx.delete(sessions).where(eq(sessions.userId, userId));
+    await deleteSessions(tx, userId);
     await keepOnlyEvidence(tx, userId, new Date(ctx.clock.now()));
     return true;
   });

@@ -114,6 +114,7 @@ test('erasure waits out the period, then for a pending charge, and holds up nobo
 test('a refund that keeps failing does not hold erasure up, and is still made afterwards', async () => {
   const rider = await world.rider();
   const { body: trip } = await activate(rider, await approvedVehicle(world, rider));
+  await rider.post(`/sessions/${trip.id}/seen`, {});
   await world.advance(73 * 3600);
   world.airwallex.setRefunds('FAILED');
   await end(rider, trip.id, trip.startedAt);

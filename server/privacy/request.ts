@@ -1,13 +1,13 @@
 import { hash } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { DAY_MS } from '../../src/lib/domain/time';
 import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
 import { closeOverdue } from '../cover/auto-off';
+import { hasOpenCover } from '../cover/queries';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';
-import { sessions } from '../db/schema/sessions';
 import { recordEvent } from '../events/events';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
@@ -45,8 +45,7 @@ export function requestDeletion(
     if (earlier) return { row: earlier, isNew: false };
 
     await closeOverdue(ctx, tx, userId);
-    const running = and(eq(sessions.userId, userId), eq(sessions.state, 'active'));
-    if ((await tx.$count(sessions, running)) > 0) throw new Refusal('cover_running');
+    if (await hasOpenCover(tx, userId)) throw new Refusal('cover_running');
 
     const nowMs = ctx.clock.now();
     const { deletionWaitDays } = await readPolicy(tx);

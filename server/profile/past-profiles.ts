@@ -1,23 +1,18 @@
-import { and, desc, eq, gte, notExists, sql } from 'drizzle-orm';
+import { and, eq, gte, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { hasSessionWithin, lastSessionSeq } from '../cover/queries';
 import type { Db } from '../db/database';
 import { pastProfiles, profiles } from '../db/schema/riders';
-import { sessions } from '../db/schema/sessions';
 
 /** Keeps the profile that the rider's sessions so far started with. Call it before changing it. */
 export async function archiveProfile(tx: Db, userId: string): Promise<void> {
-  const [current] = await tx
-    .select({ profile: profiles, lastSessionSeq: sessions.seq })
-    .from(profiles)
-    .innerJoin(sessions, eq(sessions.userId, profiles.userId))
-    .where(eq(profiles.userId, userId))
-    .orderBy(desc(sessions.seq))
-    .limit(1);
-  if (!current) return;
+  const seq = await lastSessionSeq(tx, userId);
+  const [current] = await tx.select().from(profiles).where(eq(profiles.userId, userId));
+  if (!current || seq === undefined) return;
   // A second change with no session in between replaces a profile that no session had.
   await tx
     .insert(pastProfiles)
-    .values({ ...current.profile, lastSessionSeq: current.lastSessionSeq })
+    .values({ ...current, lastSessionSeq: seq })
     .onConflictDoNothing();
 }
 
@@ -45,11 +40,6 @@ export async function dropUnusedPastProfiles(tx: Db, userId: string): Promise<vo
     .where(
       sql`${earlier.userId} = ${userId} and ${earlier.lastSessionSeq} < ${pastProfiles.lastSessionSeq}`,
     );
-  const itsSessions = tx
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(
-      sql`${sessions.userId} = ${userId} and ${sessions.seq} between ${previousSeq} + 1 and ${pastProfiles.lastSessionSeq}`,
-    );
-  await tx.delete(pastProfiles).where(and(eq(pastProfiles.userId, userId), notExists(itsSessions)));
+  const used = hasSessionWithin(userId, previousSeq, pastProfiles.lastSessionSeq);
+  await tx.delete(pastProfiles).where(and(eq(pastProfiles.userId, userId), not(used)));
 }

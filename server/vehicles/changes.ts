@@ -3,6 +3,7 @@ import type { Vehicle } from '../../src/lib/contract/vehicle';
 import type { NewVehicle, VehicleEdit } from '../../src/lib/contract/vehicle-input';
 import { isEditable, MAX_VEHICLES } from '../../src/lib/domain/vehicle';
 import type { Context } from '../context';
+import { vehicleHasSessions } from '../cover/queries';
 import type { Db } from '../db/database';
 import type { PolicyRow } from '../db/schema/policy';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
@@ -13,7 +14,7 @@ import { readPolicy } from '../policy/policy';
 import { lockOpenAccount } from '../profile/lock-account';
 import { found, Refusal } from '../refusal';
 import { findVehicle, heldBy } from './find-vehicle';
-import { hasHistory, refuseWhileCovered, releaseRegistrationPhoto } from './history';
+import { refuseWhileCovered, releaseRegistrationPhoto } from './history';
 import { hasSameDetails, toSubmission, withChanges, type Submission } from './submission';
 import { toVehicle } from './vehicle-view';
 
@@ -165,7 +166,7 @@ export async function deleteVehicle(ctx: Context, { userId, id }: OwnVehicle): P
     // A suspension is kept with its evidence, or adding the vehicle again would wipe it.
     const suspended = row.status === 'suspended';
     if (!suspended) await releaseRegistrationPhoto(tx, row, now);
-    if (suspended || (await hasHistory(tx, id))) {
+    if (suspended || (await vehicleHasSessions(tx, id))) {
       await tx.update(vehicles).set({ deletedAt: now }).where(eq(vehicles.id, id));
     } else {
       await tx.delete(vehicles).where(eq(vehicles.id, id));
