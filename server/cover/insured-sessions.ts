@@ -14,7 +14,7 @@ import { afterCursor, type Sequenced } from '../db/paging';
 import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { platesFitting } from './look-up';
-import { asOf, inState } from './session-state';
+import { asOf, inState, IS_OPEN } from './session-state';
 import { toSession } from './session-view';
 
 type Filter = Omit<SessionFilter, 'from' | 'to'> & { from?: Date; to?: Date; cursor?: string };
@@ -54,9 +54,17 @@ export async function readInsuredSession(
   return (await read(ctx, eq(sessions.id, id), 1, ctx.clock.now()))[0];
 }
 
-/** Among the sessions that have been billed. One whose bill is withheld is a case instead. */
-function withChargeStatus(status: NonNullable<Filter['chargeStatus']>): SQL | undefined {
-  return and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status));
+/** As `toSession` shows it, which gives a status to ended sessions that billing has not been told of. */
+function withChargeStatus(
+  status: NonNullable<Filter['chargeStatus']>,
+  nowMs: number,
+): SQL | undefined {
+  const billed = and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status));
+  const unknownToBilling = sql`${paymentRecordOf(sessions.id)} is null`;
+  if (status === 'paid') return or(billed, and(eq(sessions.unbilled, 'waived'), unknownToBilling));
+  if (status !== 'pending') return billed;
+  const notYetBilled = or(eq(sessions.unbilled, 'withheld'), and(IS_OPEN, inState('ended', nowMs)));
+  return or(billed, and(notYetBilled, unknownToBilling));
 }
 
 function withReference(reference: string): SQL {
@@ -81,7 +89,7 @@ export async function listInsuredSessions(
       : undefined,
     reference ? withReference(reference) : undefined,
     state && inState(state, nowMs),
-    chargeStatus && withChargeStatus(chargeStatus),
+    chargeStatus && withChargeStatus(chargeStatus, nowMs),
     late && sql`${sessions.late}`,
     from && gte(sessions.startedAt, from),
     to && lt(sessions.startedAt, to),

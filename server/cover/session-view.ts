@@ -53,6 +53,7 @@ export function toSession(ctx: Context, row: SessionRow, payment: PaymentRecord 
     billedHours: row.billedHours,
     amount: toDecimal(money(row.amountMinor, row.currency)),
     ...toPayment(payment, row),
+    ...(row.unbilled === 'waived' && !payment && { chargeStatus: 'paid' }),
     holderName: row.holderName,
     vehicleType: row.vehicleType,
     make: row.make,
@@ -75,5 +76,17 @@ export function withoutPersonalData(session: Session): Session {
     photoFrontUrl: null,
     photoRearUrl: null,
     insurerReason: null,
+    paid: session.paid && { ...session.paid, card: null },
+    credits: session.credits.map((credit) => ({ ...credit, reason: '' })),
+  };
+}
+
+/** The first release's app would take a value that it does not know for a failure, and resend its off for ever. */
+export function forFirstRelease(session: Session): Session {
+  const { endReason, chargeStatus } = session;
+  return {
+    ...session,
+    endReason: endReason === 'insurer' ? null : endReason,
+    chargeStatus: chargeStatus === 'charged_back' ? 'paid' : chargeStatus,
   };
 }

@@ -81,6 +81,13 @@ test('at auto-off it is not charged: a seen or an off bills it, and an abandon v
 test('the insurer bills it or waives it, and the time covered stays', async () => {
   const [billed, waived] = [await lostReply(), await lostReply()];
   await world.advance(73 * HOUR_S);
+  const listed = async (status) =>
+    (
+      await succeeded(
+        world.insurer.get(`/insurer/sessions?chargeStatus=${status}&userId=${waived.userId}`),
+      )
+    ).items.length;
+  expect([await listed('pending'), await listed('paid')]).toEqual([1, 0]);
   await resolveCase(billed, 'unconfirmed_cover', 'bill');
   await resolveCase(waived, 'unconfirmed_cover', 'waive');
   await waived.tell('seen');
@@ -92,6 +99,7 @@ test('the insurer bills it or waives it, and the time covered stays', async () =
     billWithheld: false,
     chargeStatus: 'paid',
   });
+  expect([await listed('pending'), await listed('paid')]).toEqual([0, 1]);
   expect(await isCovered(waived, waived.after(HOUR_S))).toBe(true);
 
   // An activation that was reported as failed costs nothing, whatever the insurer made of it.
