@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import type { onRequestHookHandler } from 'fastify';
 import { APP_VERSION_HEADER, isOutdated } from '../../src/lib/contract/app-version';
 import type { Config } from '../config';
@@ -7,11 +8,14 @@ import { APP_ORIGINS } from './cross-origin';
 /** The one release whose phone app does not name itself. */
 const UNNAMED_RELEASE = '1.0.0';
 
+export function isFromFirstRelease(headers: IncomingHttpHeaders): boolean {
+  return APP_ORIGINS.includes(headers.origin ?? '') && !headers[APP_VERSION_HEADER];
+}
+
 /** For routes that start cover. An old app keeps the rest, so its off and its proof still work. */
 export function refuseOutdatedApp({ minAppVersion }: Config): onRequestHookHandler {
   return ({ headers }, _reply, done) => {
-    const fromPhone = APP_ORIGINS.includes(headers.origin ?? '');
-    const version = headers[APP_VERSION_HEADER] ?? (fromPhone ? UNNAMED_RELEASE : undefined);
+    const version = isFromFirstRelease(headers) ? UNNAMED_RELEASE : headers[APP_VERSION_HEADER];
     const outdated = typeof version === 'string' && isOutdated(version, minAppVersion ?? null);
     done(outdated ? new Refusal('app_outdated') : undefined);
   };
