@@ -7,6 +7,7 @@ import { vehicleHasSessions } from '../cover/queries';
 import type { Db } from '../db/database';
 import type { PolicyRow } from '../db/schema/policy';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
+import { recordEvent } from '../events/events';
 import { removeDiscarded } from '../photos/discard';
 import { savePhotos } from '../photos/save';
 import type { UploadedPhoto } from '../photos/spool';
@@ -38,11 +39,7 @@ async function submit(
   write: Promise<VehicleRow[]>,
 ): Promise<Vehicle> {
   const row = found((await write.catch(refuseDuplicate))[0]);
-  await ctx.jobs.enqueue(tx, 'insurer-webhook', {
-    type: 'vehicle.submitted',
-    subjectId: row.id,
-    at: row.submittedAt.toISOString(),
-  });
+  await recordEvent(ctx, tx, { type: 'vehicle.submitted', subjectId: row.id });
   return toVehicle(row, policy);
 }
 

@@ -21,13 +21,13 @@ async function request() {
 
 test('adding with the same id again changes nothing, at once or after a decision', async () => {
   const sent = await request();
-  const photosBefore = (await storedPhotos(world)).length;
+  const photosBefore = (await storedPhotos(world)).files.length;
   const [first, second] = await Promise.all([addVehicle(rider, sent), addVehicle(rider, sent)]);
   expect(second).toEqual(first);
   expect(first).toMatchObject({ id: sent.id, revision: 1 });
   await decide(first, 'rejected');
   expect(await addVehicle(rider, sent)).toMatchObject({ id: sent.id, status: 'rejected' });
-  expect(await storedPhotos(world)).toHaveLength(photosBefore + 1);
+  expect((await storedPhotos(world)).files).toHaveLength(photosBefore + 1);
 });
 
 test('adding again with a correction edits the vehicle, for as long as it can be edited', async () => {

@@ -16,10 +16,11 @@ export function useFollowAddress(): Visits {
   return visits;
 }
 
-/** The visit that is under way on this route, if any is. */
-export function useVisitOfRoute(): Visit | undefined {
+/** The visit that is under way on this route, if any is, and the one in view. */
+export function useVisitOfRoute(): { visit: Visit | undefined; current: Visit | null } {
   const { pathname } = useResolvedPath('.');
-  return use(VisitsContext)[0].all.find(({ path }) => path === pathname);
+  const [{ all, current }] = use(VisitsContext);
+  return { visit: all.find(({ path }) => path === pathname), current };
 }
 
 interface Options {
@@ -37,7 +38,7 @@ export interface OwnVisit {
 /** The visit that this component belongs to. Its state lasts as long as that does, and no longer. */
 export function useVisit({ onReturn }: Options = {}): OwnVisit {
   const [{ current }, setVisits] = use(VisitsContext);
-  const [visit] = useState(useVisitOfRoute());
+  const [visit] = useState(useVisitOfRoute().visit);
   const showing = visit === current;
 
   const wasShowing = useRef(showing);

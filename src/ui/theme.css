@@ -173,3 +173,8 @@ ion-toast::part(wrapper) {
 ion-modal {
   pointer-events: auto !important;
 }
+
+/* A change of tab is instant, even while a page of the last one is still sliding. */
+.ion-page[data-other-tab] {
+  display: none;
+}

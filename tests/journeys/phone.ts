@@ -73,7 +73,8 @@ export async function loseReplies(page: Page, path: string): Promise<() => Promi
 
 /** Does to the page what a browser's translator does, now and to all text that appears later. */
 export function translate(page: Page, how: 'replacing' | 'inserting' = 'replacing') {
-  return page.evaluate(`{
+  return page.evaluate(`if (!window.isTranslated) {
+    window.isTranslated = true;
     const swap = () => {
       const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
       const texts = [];

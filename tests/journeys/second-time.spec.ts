@@ -3,6 +3,7 @@ import { succeeded } from '../support/client';
 import { end } from '../support/trips';
 import { test } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE, saveCard, SECOND_CARD } from './forms';
+import { stillness } from './walk/sight';
 
 test('one vehicle after another can be added, each from an empty form', async ({
   page,
@@ -90,4 +91,25 @@ test('a link to a form that cannot be saved says why', async ({ page, app, rider
     await expect(page.getByRole('status').filter({ hasText: /delet/i })).toBeVisible();
     await expect(page.getByRole('textbox')).toHaveCount(0);
   }
+});
+
+test('a tab tapped while a page is sliding away is the only page that shows', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Vehicles');
+  await app.open('Add vehicle', 'Add vehicle');
+  await app.open('Back', 'Vehicles');
+  await app.button('Add vehicle').click();
+  await page.getByRole('button', { name: 'Back' }).evaluate(async (back: HTMLElement) => {
+    back.click();
+    await new Promise((resolve) => addEventListener('popstate', resolve));
+    await new Promise(requestAnimationFrame);
+    document.querySelector<HTMLElement>('#tab-button-account')!.click();
+  });
+  await app.shows('Account');
+  await stillness(page);
+  await expect(page.locator('ion-content').filter({ visible: true })).toHaveCount(1);
 });

@@ -1,13 +1,21 @@
 import { IonPage } from '@ionic/react';
-import { useEffect, useState, type FunctionComponent, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type FunctionComponent,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { useParams } from 'react-router-dom';
 import { useServices } from '../../hooks/use-services';
 import { useVisit, useVisitOfRoute } from '../../hooks/use-visit';
+import { tabOf } from '../../lib/navigation/paths';
 
 export type Page = FunctionComponent<{ id: string }>;
 
-/** Longer than a page takes to slide away. */
-const LEAVING_MS = 700;
+/** Longer than a page takes to slide in or away. */
+const TRANSITION_MS = 700;
 
 function Refreshed({ page: Content }: { page: Page }): ReactNode {
   const { cover } = useServices();
@@ -20,19 +28,57 @@ function Refreshed({ page: Content }: { page: Page }): ReactNode {
   return <Content id={id} />;
 }
 
+/** Transitions that overtake one another can leave Ionic showing the wrong page, or two. */
+function useSettledPage(showing: boolean): RefObject<HTMLElement | null> {
+  const page = useRef<HTMLElement>(null);
+  useEffect(() => {
+    const element = page.current;
+    if (!element) return;
+    let timer: ReturnType<typeof setTimeout>;
+    function settle(): void {
+      element?.classList.toggle('ion-page-hidden', !showing);
+      if (!showing) return;
+      element?.classList.remove('ion-page-invisible');
+      element?.removeAttribute('aria-hidden');
+    }
+    function settleSoon(): void {
+      clearTimeout(timer);
+      timer = setTimeout(settle, TRANSITION_MS);
+    }
+    const overtaken = showing ? 'ionViewDidLeave' : 'ionViewDidEnter';
+    element.addEventListener(overtaken, settleSoon);
+    settleSoon();
+    return () => {
+      clearTimeout(timer);
+      element.removeEventListener(overtaken, settleSoon);
+    };
+  }, [showing]);
+  return page;
+}
+
 /**
  * Every routed screen is drawn in this. Ionic keeps a page mounted after the rider has left it, so
  * its content is mounted anew for each visit, and taken down once that has ended.
  */
 export function VisitedPage({ page }: { page: Page }): ReactNode {
-  const visit = useVisitOfRoute();
+  const { visit, current } = useVisitOfRoute();
   const [drawn, setDrawn] = useState(visit);
   if (visit && visit !== drawn) setDrawn(visit);
   useEffect(() => {
     if (visit) return;
-    const timer = setTimeout(() => setDrawn(undefined), LEAVING_MS);
+    const timer = setTimeout(() => setDrawn(undefined), TRANSITION_MS);
     return () => clearTimeout(timer);
   }, [visit]);
 
-  return <IonPage inert={!visit}>{drawn && <Refreshed key={drawn.id} page={page} />}</IonPage>;
+  const showing = visit === current;
+  const isOnOtherTab = drawn && current && tabOf(drawn.path) !== tabOf(current.path);
+  return (
+    <IonPage
+      ref={useSettledPage(showing)}
+      inert={!showing}
+      data-other-tab={isOnOtherTab || undefined}
+    >
+      {drawn && <Refreshed key={drawn.id} page={page} />}
+    </IonPage>
+  );
 }

@@ -1,0 +1,60 @@
+import { devices, expect } from '@playwright/test';
+import { succeeded } from '../support/client';
+import { activate, addVehicle, end } from '../support/trips';
+import { test } from './fixtures';
+import { translate } from './phone';
+import { onePageShows } from './walk/checks';
+import { stepsFor } from './walk/steps';
+import { walkerOn } from './walk/walker';
+
+// WALK_STEPS=5000 npx playwright test walk.spec. A failure names its seed, to give as WALK_SEED.
+const STEPS = Number(process.env.WALK_STEPS ?? 200);
+const FIRST_SEED = Number(process.env.WALK_SEED ?? 1);
+/** Each stretch has a new rider and a seed of its own, so one that fails is quick to replay. */
+const STRETCH = 100;
+
+test.use({ sandboxName: 'walk', trace: 'off' });
+
+for (let walked = 0; walked < STEPS; walked += STRETCH) {
+  const seed = FIRST_SEED + walked / STRETCH;
+  test.describe(() => {
+    test.use({
+      userAgent: devices[seed % 2 ? 'Pixel 7' : 'iPhone 14'].userAgent,
+      contextOptions: {
+        reducedMotion: seed % 4 === 2 || seed % 8 === 3 ? 'no-preference' : 'reduce',
+      },
+    });
+
+    test(`a restless rider finds nothing wrong, seed ${seed}`, async ({
+      page,
+      app,
+      sandbox,
+      rider,
+      vehicle,
+      pageFaults,
+    }) => {
+      test.setTimeout(300_000);
+      await succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
+      await addVehicle(rider);
+      const trail: string[] = [];
+      const walker = await walkerOn(page, sandbox, rider, trail);
+      await page.reload();
+      await app.signIn(rider.email);
+
+      try {
+        for (const step of stepsFor(seed, Math.min(STRETCH, STEPS - walked))) {
+          if (seed % 3 === 0) await translate(page);
+          await walker.take(step);
+          expect(pageFaults, 'uncaught errors').toEqual([]);
+        }
+        await onePageShows(page);
+        await walker.compare();
+      } catch (cause) {
+        throw new Error(
+          `After ${trail.length} steps, the last being:\n${trail.slice(-12).join('\n')}`,
+          { cause },
+        );
+      }
+    });
+  });
+}

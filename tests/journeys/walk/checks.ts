@@ -1,0 +1,110 @@
+import { expect, type Page } from '@playwright/test';
+import type { Elsewhere } from './elsewhere';
+import { sightOf, type Sight } from './sight';
+
+type Truth = Awaited<ReturnType<Elsewhere['truth']>>;
+
+/** The app asks again by itself within 15 seconds. */
+export const EVENTUALLY = { timeout: 20_000, intervals: [20, 50, 100, 250] };
+
+/** What each route was called when it was first seen. */
+const titles = new Map<string, string>();
+/** How each box was ticked when its screen was first opened. */
+const firstTicks = new Map<string, string>();
+
+export async function onePageShows(page: Page): Promise<Sight> {
+  let sight!: Sight;
+  await expect(async () => {
+    sight = await sightOf(page);
+    expect(sight.titles, 'the pages that show').toEqual([expect.stringMatching(/./)]);
+    const [title = ''] = sight.titles;
+    expect(title).not.toBe('Something went wrong');
+    if (!sight.selectedTab) return;
+    const [, tab, route = tab!] = sight.path.split('/');
+    expect(sight.selectedTab.toLowerCase(), 'the selected tab').toBe(tab);
+    if (route === tab) expect(title, `the page at ${sight.path}`).toBe(sight.selectedTab);
+    expect(title, `the page at ${sight.path}`).toBe(titles.get(route) ?? title);
+    titles.set(route, title);
+  }).toPass(EVENTUALLY);
+  return sight;
+}
+
+/** A screen that has just been opened holds nothing but what the server does. */
+export async function startsAfresh(page: Page, elsewhere: Elsewhere): Promise<void> {
+  await expect(async () => {
+    const { controls, hasErrors } = await sightOf(page);
+    expect(hasErrors, 'errors on a screen just opened').toBe(false);
+    const leftOver = controls.filter(({ kind, name, value }) => {
+      if (kind === 'checkbox' && !firstTicks.has(name)) firstTicks.set(name, value);
+      return kind === 'checkbox' && firstTicks.get(name) !== value;
+    });
+    for (const field of controls.filter(({ kind, value }) => kind === 'text' && value !== '')) {
+      if (!JSON.stringify(await elsewhere.truth()).includes(field.value)) leftOver.push(field);
+    }
+    expect(leftOver, 'left over from an earlier visit').toEqual([]);
+  }).toPass(EVENTUALLY);
+}
+
+const occurrences = (text: string, word: string) =>
+  text.match(RegExp(`^${word}$`, 'gim'))?.length ?? 0;
+const showsAll = (text: string, words: string[]) =>
+  expect(words.filter((word) => !text.toLowerCase().includes(word.toLowerCase()))).toEqual([]);
+const isUnfiltered = ({ controls }: Sight) =>
+  controls.every(({ kind, value }) => !['text', 'select'].includes(kind) || value === '');
+
+function listsVehicles({ text }: Sight, { home }: Truth): void {
+  showsAll(
+    text,
+    home.vehicles.map(({ plate }) => plate),
+  );
+  expect(occurrences(text, 'Covered'), 'covered vehicles').toBe(home.activeSessions.length);
+}
+
+/** By title. A screen that is not here must still stop loading, and stop saying that it is offline. */
+const AGREEMENTS: Record<string, (sight: Sight, truth: Truth) => void> = {
+  Home: listsVehicles,
+  Vehicles(sight, truth) {
+    if (!isUnfiltered(sight)) return;
+    listsVehicles(sight, truth);
+    for (const status of ['pending', 'approved', 'rejected']) {
+      const held = truth.home.vehicles.filter((vehicle) => vehicle.status === status);
+      expect(occurrences(sight.text, status), status).toBe(held.length);
+    }
+  },
+  Vehicle({ text, path }, { home }) {
+    const vehicle = home.vehicles.find(({ id }) => path.endsWith(id));
+    showsAll(
+      text,
+      vehicle ? [vehicle.plate, vehicle.model, vehicle.status] : ['not on your account'],
+    );
+  },
+  History(sight, { trips }) {
+    if (!isUnfiltered(sight)) return;
+    for (const status of ['paid', 'pending', 'declined']) {
+      const held = trips.filter(
+        ({ state, chargeStatus }) => state === 'ended' && chargeStatus === status,
+      );
+      expect(occurrences(sight.text, status), status).toBe(held.length);
+    }
+  },
+  Receipt({ text, path }, { trips }) {
+    const trip = trips.find(({ id }) => path.endsWith(id));
+    if (trip?.chargeStatus === 'paid') showsAll(text, [trip.plate, trip.amount, 'Paid']);
+  },
+  Account({ text }, { home, profile }) {
+    showsAll(text, [
+      profile.phone,
+      profile.fullName,
+      ...home.paymentMethods.map(({ last4 }) => last4),
+    ]);
+  },
+};
+
+export async function agreesWithServer(page: Page, elsewhere: Elsewhere): Promise<void> {
+  await expect(async () => {
+    const [truth, sight] = [await elsewhere.truth(), await sightOf(page)];
+    if (sight.hasDialog || !sight.selectedTab) return;
+    expect(sight.text).not.toMatch(/Loading.*…|Connection needed/);
+    AGREEMENTS[sight.titles[0] ?? '']?.(sight, truth);
+  }).toPass(EVENTUALLY);
+}

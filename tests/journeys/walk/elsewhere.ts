@@ -1,0 +1,54 @@
+import type { Home } from '../../../src/lib/contract/home';
+import type { Vehicle } from '../../../src/lib/contract/vehicle';
+import { succeeded } from '../../support/client';
+import type { Controls, Rider } from '../../support/controls';
+import { activate, end, submitVehicle } from '../../support/trips';
+import { choose } from './steps';
+
+export type Elsewhere = ReturnType<typeof elsewhereOf>;
+
+const RATES = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
+
+/** The rider's second phone, and the insurer. The server may refuse what they try. */
+export function elsewhereOf(sandbox: Controls, first: Rider) {
+  let rider = first;
+
+  async function home(): Promise<Home> {
+    // The rider may have signed out everywhere.
+    if ((await rider.get('/home')).status === 401) rider = await sandbox.rider(rider.email);
+    return succeeded(rider.get('/home'));
+  }
+  const decide = ({ id, revision }: Vehicle, decision: object) =>
+    sandbox.insurer.post(`/insurer/vehicles/${id}/decision`, { ...decision, revision });
+
+  const deeds: Record<string, (vehicle: Vehicle, now: Home, choice: number) => Promise<unknown>> = {
+    'changes a plate': ({ id }, _, choice) =>
+      rider.patch(`/vehicles/${id}`, { plate: `P ${choice}` }),
+    'deletes a vehicle': ({ id }) => rider.delete(`/vehicles/${id}`),
+    'adds a vehicle': () => submitVehicle(rider),
+    'switches on': (vehicle) => activate(rider, vehicle),
+    'switches off': (_, { activeSessions }) =>
+      Promise.all(activeSessions.map(({ id }) => end(rider, id))),
+    'changes the phone number': async (_vehicle, _now, choice) =>
+      rider.put('/profile', { ...(await rider.get('/profile')).body, phone: `07700${choice}9` }),
+    approves: (vehicle) => decide(vehicle, { status: 'approved', ...RATES }),
+    rejects: (vehicle) => decide(vehicle, { status: 'rejected', reason: 'Unclear.' }),
+    'lets a day and an hour pass': () => sandbox.advance(25 * 60 * 60),
+  };
+
+  return {
+    async act(choice: number): Promise<string> {
+      const now = await home();
+      const vehicle = choose(now.vehicles, Math.floor(choice / 100));
+      const name = vehicle ? choose(Object.keys(deeds), choice)! : 'adds a vehicle';
+      await deeds[name]!(vehicle!, now, choice);
+      return `${name} (${vehicle?.plate})`;
+    },
+    /** What the server holds. */
+    async truth() {
+      const now = await home();
+      const [profile, trips] = await Promise.all([rider.get('/profile'), rider.get('/sessions')]);
+      return { home: now, profile: profile.body, trips: trips.body.items };
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import { expect, type Page } from '@playwright/test';
+import { appOn } from '../../support/app';
+import type { Controls, Rider } from '../../support/controls';
+import { resume } from '../phone';
+import { agreesWithServer, EVENTUALLY, onePageShows, startsAfresh } from './checks';
+import { elsewhereOf } from './elsewhere';
+import { lineOf } from './line';
+import { aimAt, sightOf, stillness, type Control, type Sight } from './sight';
+import { choose, type Step } from './steps';
+import { enter, enterCard } from './typing';
+
+const isPressed = ({ kind }: Control) => ['button', 'submit', 'checkbox'].includes(kind);
+
+/** A restless rider, who knows no screen and uses whatever is in view. */
+export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trail: string[]) {
+  const app = appOn(page, sandbox);
+  const line = await lineOf(page);
+  const elsewhere = elsewhereOf(sandbox, rider);
+  const note = (what: string) => trail.push(`${trail.pop() ?? ''} ${what}`);
+  /** The controls that have opened a screen, the latest first. */
+  const openers: string[] = [];
+  let moves = 0;
+  page.on('framenavigated', (frame) => (moves += Number(frame === page.mainFrame())));
+  page.on('dialog', (dialog) => void dialog.accept());
+
+  async function latestCode(): Promise<string> {
+    const letter = (await sandbox.mail(rider.email)).find(({ subject }) => /code/i.test(subject));
+    return /\b\d{6}\b/.exec(letter?.text ?? '')?.[0] ?? '000000';
+  }
+
+  async function press(control: Control, clickCount = 1): Promise<boolean> {
+    note(`“${control.name}”`);
+    let aim: Awaited<ReturnType<typeof aimAt>> = null;
+    await expect(async () => {
+      aim = await aimAt(page, control);
+      expect(typeof aim, `“${control.name}” is covered by ${aim}`).not.toBe('string');
+    }).toPass(EVENTUALLY);
+    if (aim) await page.mouse.click(aim[0], aim[1], { clickCount });
+    return aim !== null;
+  }
+
+  /** Every screen asks for Home as it opens, so that alone is no sign of life after a move. */
+  async function tap(before: Sight, control: Control): Promise<void> {
+    const [askedBefore, movesBefore] = [line.asked.length, moves];
+    if (!(await press(control))) return;
+    let after = before;
+    await expect(async () => {
+      await stillness(page);
+      after = await sightOf(page);
+      const asked = moves === movesBefore && line.asked.length > askedBefore;
+      const changed = after.fingerprint !== before.fingerprint;
+      expect(changed || asked, `“${control.name}” does nothing`).toBe(true);
+    }).toPass({ ...EVENTUALLY, timeout: 8000 });
+
+    if (after.path.length <= before.path.length || before.hasDialog || control.name === 'Back')
+      return;
+    openers.unshift(control.name);
+    if (!line.isDown && line.slowReplies === 0) await startsAfresh(page, elsewhere);
+  }
+
+  async function use(sight: Sight, control: Control | undefined, choice: number): Promise<void> {
+    if (!control) return;
+    if (isPressed(control)) return tap(sight, control);
+    note(`types in “${control.name}”`);
+    await enter(page, control, choice, await latestCode(), choice % 7 === 0);
+  }
+
+  /** Fills in what is empty and one thing more, then presses the main button. */
+  async function finishForm({ controls }: Sight, choice: number): Promise<void> {
+    const fields = controls.filter(({ kind }) => ['text', 'file', 'checkbox'].includes(kind));
+    const code = await latestCode();
+    for (const field of fields) {
+      const isWanted = field.kind !== 'text' || !field.value || field === choose(fields, choice);
+      if (isWanted) await enter(page, field, choice, code);
+    }
+    await enterCard(page, choice);
+    const sight = await sightOf(page);
+    const main = sight.controls.findLast(({ kind }) => kind === 'submit');
+    await use(sight, main ?? choose(sight.controls, choice), choice);
+  }
+
+  async function signIn(): Promise<void> {
+    line.mend();
+    // Or the limit on codes for one address would be reached.
+    await sandbox.advance(60 * 60);
+    await page.goto('/');
+    const [email, other] = [app.field('E-mail'), app.button(/another|different/i)];
+    await expect(email.or(other).or(page.getByRole('tab')).first()).toBeVisible();
+    if (await page.getByRole('tab').count()) return;
+    if (!(await email.count())) await other.click();
+    await app.field('Code').fill(await app.requestCode(rider.email));
+    await app.button('Sign in').click();
+    await expect(page.getByRole('tab').or(app.button('Later')).first()).toBeVisible();
+  }
+
+  async function compare(): Promise<void> {
+    line.mend();
+    await resume(page);
+    await agreesWithServer(page, elsewhere);
+  }
+
+  async function openTab({ hasDialog, selectedTab }: Sight, choice: number): Promise<void> {
+    if (hasDialog || !selectedTab) return;
+    const name = choose(['Home', 'Vehicles', 'History', 'Account'], choice)!;
+    note(name);
+    // A sheet may open by itself, and cover the bar.
+    await page
+      .getByRole('tab', { name })
+      .click({ timeout: 2000 })
+      .catch(() => note('(covered)'));
+  }
+
+  async function travel(by: -1 | 1): Promise<void> {
+    await (by < 0 ? page.goBack() : page.goForward());
+    if (page.url() === 'about:blank') await page.goForward();
+  }
+
+  const anyButton = ({ controls }: Sight, choice: number) =>
+    choose(controls.filter(isPressed), choice);
+  const deeds: Record<Step['kind'], (sight: Sight, choice: number) => unknown> = {
+    tap: (sight, choice) => use(sight, choose(sight.controls, choice), choice),
+    async 'tap twice'(sight, choice) {
+      const control = anyButton(sight, choice);
+      if (control) await press(control, 2);
+    },
+    async 'tap in a hurry'(sight, choice) {
+      const control = anyButton(sight, choice);
+      if (control) await press(control);
+      await (choice % 3 === 0 ? travel(-1) : openTab(await sightOf(page), choice >> 4));
+    },
+    'finish the form': finishForm,
+    'do it again'(sight, choice) {
+      const known = openers.map((opener) => sight.controls.find(({ name }) => name === opener));
+      return use(sight, known.find(Boolean) ?? choose(sight.controls, choice), choice);
+    },
+    tab: openTab,
+    back: () => travel(-1),
+    forward: () => travel(1),
+    reload: () => page.reload(),
+    'lose a reply': () => (line.next = 'lose'),
+    'slow a reply': () => (line.next = 'slow'),
+    'lose the signal': () => (line.isDown = true),
+    elsewhere: async (_, choice) => note(await elsewhere.act(choice)),
+    compare,
+  };
+
+  return {
+    compare,
+    async take({ kind, choice }: Step): Promise<void> {
+      await stillness(page);
+      let sight = await onePageShows(page);
+      if (!sight.selectedTab && !sight.controls.some(({ name }) => name === 'Later')) {
+        trail.push('signs in again');
+        await signIn();
+        sight = await onePageShows(page);
+      }
+      trail.push(`${sight.path}: ${kind}`);
+      await deeds[kind](sight, choice);
+    },
+  };
+}
