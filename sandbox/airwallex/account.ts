@@ -5,6 +5,7 @@ import {
   type Answer,
   type Consent,
   type Customer,
+  type Dispute,
   type Intent,
   type Method,
   type Refund,
@@ -16,6 +17,7 @@ interface Kinds {
   consent: Consent;
   intent: Intent;
   refund: Refund;
+  dispute: Dispute;
   /** The first answer to each request id. */
   request: Answer & { id: string };
 }
@@ -26,7 +28,7 @@ type Entry = { [K in Kind]: [kind: K, object: Kinds[K]] }[Kind];
 function listKey([kind, object]: Entry): string | undefined {
   if (kind === 'customer') return object.merchant_customer_id;
   if (kind === 'intent') return object.merchant_order_id;
-  return kind === 'refund' ? object.payment_intent_id : undefined;
+  return kind === 'refund' || kind === 'dispute' ? object.payment_intent_id : undefined;
 }
 
 /** One merchant's objects. They change in memory at once, and `commit` appends them to the disk. */
@@ -47,8 +49,9 @@ export class Account {
     this.#entries.set(`${kind} ${id}`, entry);
     const key = listKey(entry);
     if (key === undefined) return;
-    const list = `${kind} ${key}`;
-    this.#lists.set(list, (this.#lists.get(list) ?? new Set<string>()).add(id));
+    for (const list of [kind, `${kind} ${key}`]) {
+      this.#lists.set(list, (this.#lists.get(list) ?? new Set<string>()).add(id));
+    }
   }
 
   put<K extends Kind>(kind: K, object: Kinds[K]): Kinds[K] {
@@ -68,14 +71,10 @@ export class Account {
     return object;
   }
 
-  list<K extends Kind>(kind: K, key: string): Kinds[K][] {
-    return [...(this.#lists.get(`${kind} ${key}`) ?? [])].map((id) => this.get(kind, id));
-  }
-
-  all<K extends Kind>(kind: K): Kinds[K][] {
-    return [...this.everything()].flatMap(([its, object]) =>
-      its === kind ? [object as Kinds[K]] : [],
-    );
+  /** With no key, all of that kind. */
+  list<K extends Kind>(kind: K, key?: string): Kinds[K][] {
+    const ids = this.#lists.get(key === undefined ? kind : `${kind} ${key}`) ?? [];
+    return [...ids].map((id) => this.get(kind, id));
   }
 
   /** Oldest first. */

@@ -1,22 +1,27 @@
 import { money, toDecimal } from '../../src/lib/domain/money';
 import type { Account } from './account';
 import { minorOf } from './gateway';
-import type { Intent, Refund } from './objects';
+import type { Intent } from './objects';
+import { holdsMoney } from './returns';
 
 export interface Movement {
-  kind: 'charge' | 'refund';
+  kind: 'charge' | 'refund' | 'chargeback';
   sessionId: string;
   amount: string;
   currency: string;
 }
 
-function movement(kind: Movement['kind'], intent: Intent, moved: Intent | Refund): Movement {
+function movement(
+  kind: Movement['kind'],
+  intent: Intent,
+  moved: Pick<Intent, 'amount' | 'currency'>,
+): Movement {
   const { currency } = moved;
   const amount = toDecimal(money(minorOf(moved), currency));
   return { kind, sessionId: intent.merchant_order_id, amount, currency };
 }
 
-/** The money that has moved, oldest first. Saving a card moves none, nor does a failed refund. */
+/** The money that has moved, oldest first. A saved card, a failed refund and a won dispute move none. */
 export function booksOf(account: Account): Movement[] {
   const books: Movement[] = [];
   for (const [kind, object] of account.everything()) {
@@ -24,6 +29,8 @@ export function booksOf(account: Account): Movement[] {
       books.push(movement('charge', object, object));
     } else if (kind === 'refund' && object.status !== 'FAILED') {
       books.push(movement('refund', account.get('intent', object.payment_intent_id), object));
+    } else if (kind === 'dispute' && holdsMoney(object)) {
+      books.push(movement('chargeback', account.get('intent', object.payment_intent_id), object));
     }
   }
   return books;

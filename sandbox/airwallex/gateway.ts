@@ -1,4 +1,5 @@
-import { exponentOf, fromDecimal, parseDecimal } from '../../src/lib/domain/money';
+import { fromDecimal } from '../../src/lib/domain/money';
+import { amountIssues, isChargeableCurrency } from '../../src/lib/domain/rates';
 import type { Account } from './account';
 import { ApiError, newId, type Intent, type Refund } from './objects';
 import type { Webhooks } from './webhooks';
@@ -36,9 +37,10 @@ export interface Gateway {
 }
 
 export function checkAmount(amount: number, currency: string): void {
-  if (parseDecimal(String(amount), currency)) return;
-  const message = `${currency} has ${exponentOf(currency)} decimals`;
-  throw new ApiError(400, 'validation_error', { source: 'amount', message });
+  if (!isChargeableCurrency(currency)) throw new ApiError(400, 'currency_not_supported');
+  const [issue] = amount === 0 ? [] : amountIssues('amount', String(amount), currency);
+  if (issue)
+    throw new ApiError(400, 'validation_error', { source: 'amount', message: issue.message });
 }
 
 export function minorOf({ amount, currency }: Pick<Intent, 'amount' | 'currency'>): number {
@@ -49,12 +51,6 @@ export function saveIntent({ account, webhooks }: Gateway, intent: Intent): Inte
   account.put('intent', intent);
   webhooks.send(`payment_intent.${intent.status.toLowerCase()}`, intent);
   return intent;
-}
-
-export function saveRefund({ account, webhooks }: Gateway, refund: Refund): Refund {
-  account.put('refund', refund);
-  webhooks.send(`refund.${refund.status.toLowerCase()}`, refund);
-  return refund;
 }
 
 export function requireStatus(intent: Intent, ...statuses: string[]): void {

@@ -57,6 +57,22 @@ export interface Refund {
   amount: number;
   currency: string;
   status: string;
+  created_at: string;
+}
+
+export interface Dispute {
+  id: string;
+  payment_intent_id: string;
+  merchant_order_id: string;
+  transaction_type: 'PAYMENT';
+  amount: number;
+  currency: string;
+  stage: string;
+  status: string;
+  reason: { type: string };
+  due_at: string;
+  created_at: string;
+  updated_at: string;
 }
 
 export interface Answer {

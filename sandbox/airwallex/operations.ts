@@ -1,18 +1,16 @@
 import { randomBytes } from 'node:crypto';
 import * as z from 'zod/mini';
-import { money, toDecimal } from '../../src/lib/domain/money';
 import {
   APPROVED,
   checkAmount,
   declinedWith,
-  minorOf,
   recordAttempt,
   requireStatus,
   saveIntent,
-  saveRefund,
   type Gateway,
 } from './gateway';
 import { ApiError, newId, timestamp, type Intent } from './objects';
+import { makeRefund } from './returns';
 import { TEST_CARDS } from './test-cards';
 
 export interface Operation {
@@ -50,17 +48,39 @@ function asListed(object: object): object {
   return attempt ? { ...object, latest_payment_attempt: { id: attempt.id } } : object;
 }
 
+const moment = z.optional(z.iso.datetime({ offset: true }));
+
+/** Times are kept to the second, so a bound is too. */
+function isWithin(
+  time: string | undefined,
+  from: string | undefined,
+  to: string | undefined,
+): boolean {
+  const ms = Date.parse(time ?? '');
+  return !(ms < Date.parse(from ?? '') - 999 || ms > Date.parse(to ?? ''));
+}
+
 function list(path: string, kind: 'customer' | 'intent' | 'refund', filter: string): Operation {
-  const shape = {
+  const paging = z.object({
     page_num: z._default(z.coerce.number(), 0),
     page_size: z._default(z.coerce.number(), 10),
-  };
+    from_created_at: moment,
+    to_created_at: moment,
+  });
   return {
     route: `GET /${path}`,
     run({ account }, query) {
-      const { page_num: page, page_size: size } = parse(z.object(shape), query);
+      const { page_num: page, page_size: size, ...span } = parse(paging, query);
       const key = parse(z.object({ [filter]: z.optional(reference) }), query)[filter];
-      const all = key === undefined ? account.all(kind) : account.list(kind, key);
+      const all = account
+        .list(kind, key)
+        .filter((object) =>
+          isWithin(
+            (object as Partial<Intent>).created_at,
+            span.from_created_at,
+            span.to_created_at,
+          ),
+        );
       const end = (page + 1) * size;
       return { has_more: all.length > end, items: all.slice(end - size, end).map(asListed) };
     },
@@ -172,26 +192,29 @@ export const OPERATIONS = {
       payment_intent_id: z.string(),
       amount: z.optional(z.number().check(z.positive())),
     },
-    (gateway, body) => {
-      const intent = gateway.account.get('intent', body.payment_intent_id);
-      requireStatus(intent, 'SUCCEEDED');
-      const { currency } = intent;
-      const leftMinor = gateway.account
-        .list('refund', intent.id)
-        .filter(({ status }) => status !== 'FAILED')
-        .reduce((left, refund) => left - minorOf(refund), minorOf(intent));
-      const amount = body.amount ?? Number(toDecimal(money(leftMinor, currency)));
-      checkAmount(amount, currency);
-      if (leftMinor === 0 || minorOf({ amount, currency }) > leftMinor) {
-        throw new ApiError(400, 'amount_above_limit');
-      }
-      const refund = { ...body, id: newId('rfd'), amount, currency, status: 'RECEIVED' };
-      saveRefund(gateway, refund);
-      saveRefund(gateway, { ...refund, status: gateway.refundsBecome });
-      return refund;
-    },
+    makeRefund,
   ),
   listRefunds: list('refunds', 'refund', 'payment_intent_id'),
+  listDisputes: operation(
+    'GET /payment_disputes',
+    {
+      payment_intent_id: z.optional(z.string()),
+      from_updated_at: moment,
+      to_updated_at: moment,
+      page: z._default(z.string(), '0'),
+      size: z._default(z.coerce.number(), 10),
+    },
+    ({ account }, { page, size, ...query }) => {
+      const all = account
+        .list('dispute', query.payment_intent_id)
+        .filter(({ updated_at }) =>
+          isWithin(updated_at, query.from_updated_at, query.to_updated_at),
+        );
+      const start = page === '0' ? 0 : all.findIndex(({ id }) => btoa(id) === page);
+      const next = all[start + size];
+      return { items: all.slice(start, start + size), ...(next && { page_after: btoa(next.id) }) };
+    },
+  ),
 } satisfies Record<string, Operation>;
 
 export type OperationName = keyof typeof OPERATIONS;

@@ -4,8 +4,16 @@ import { Account } from './account';
 import { apiRoutes, type Interceptor } from './api';
 import { booksOf, type Movement } from './books';
 import { framePage } from './frame-page';
-import { recordAttempt, saveRefund, type Gateway, type Verdict } from './gateway';
-import type { Consent, Intent, Refund } from './objects';
+import { recordAttempt, type Gateway, type Verdict } from './gateway';
+import { ApiError, newId, type Consent, type Intent, type Refund } from './objects';
+import {
+  LOST,
+  makeDispute,
+  makeRefund,
+  saveDispute,
+  saveRefund,
+  type DisputeTurn,
+} from './returns';
 import { saveCard } from './save-card';
 import { TEST_CARDS } from './test-cards';
 import { createWebhooks, type WebhookMode } from './webhooks';
@@ -26,6 +34,9 @@ export interface AirwallexControls {
   books(): Movement[];
   /** What the framed form does. It rejects when the card is refused. */
   confirmCardSetup(intentId: string, clientSecret: string, cardNumber?: string): Promise<void>;
+  /** What Airwallex's dashboard does, and a bank. With no amount, all that is left goes back. */
+  refund(sessionId: string, amount?: string): Promise<void>;
+  dispute(sessionId: string, amount?: string, turn?: DisputeTurn): Promise<string>;
   close(): Promise<void>;
 
   // The rest is for tests.
@@ -40,6 +51,7 @@ export interface AirwallexControls {
   /** Ends an attempt that was left pending. */
   conclude(intentId: string, verdict: Verdict): void;
   failRefund(refundId: string): void;
+  moveDispute(disputeId: string, turn: DisputeTurn): void;
   intentsOf(sessionId: string): Intent[];
   refundsOf(intentId: string): Refund[];
   consentOf(setupIntentId: string): Consent;
@@ -68,6 +80,13 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
     return loses ? 'drop' : answer;
   };
 
+  function paymentOf(sessionId: string): Intent {
+    const paid = account.list('intent', sessionId).find(({ status }) => status === 'SUCCEEDED');
+    if (!paid) throw new ApiError(400, 'resource_not_found');
+    return paid;
+  }
+  const major = (amount?: string): number | undefined => (amount ? Number(amount) : undefined);
+
   app.register(
     async (scope) => {
       await account.open(options.directory);
@@ -93,6 +112,20 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
       });
       await account.commit();
     },
+    async refund(sessionId, amount) {
+      const { id } = paymentOf(sessionId);
+      makeRefund(gateway, {
+        request_id: newId('web'),
+        payment_intent_id: id,
+        amount: major(amount),
+      });
+      await account.commit();
+    },
+    async dispute(sessionId, amount, turn = LOST) {
+      const { id } = makeDispute(gateway, paymentOf(sessionId), major(amount), turn);
+      await account.commit();
+      return id;
+    },
     close() {
       webhooks.close();
       return account.commit();
@@ -110,6 +143,8 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
     failRefund(refundId) {
       saveRefund(gateway, { ...account.get('refund', refundId), status: 'FAILED' });
     },
+    moveDispute: (id, turn) =>
+      void saveDispute(gateway, { ...account.get('dispute', id), ...turn }),
     intentsOf: (sessionId) => account.list('intent', sessionId),
     refundsOf: (intentId) => account.list('refund', intentId),
     consentOf: (id) => account.get('consent', account.get('intent', id).payment_consent_id ?? ''),

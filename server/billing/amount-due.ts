@@ -1,17 +1,39 @@
 import type { Money } from '../../src/lib/domain/money';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
-import { charges } from '../db/schema/billing';
-import { note, readCharge, saveCharge, wake } from './charge-record';
+import {
+  openCharge,
+  postEntry,
+  queueSettlement,
+  readCharge,
+  recordChargeEvent,
+  type Charge,
+} from './charge-record';
 
-const insertCharge = prepared((db, row: Slots<typeof charges.$inferInsert>) =>
-  db.insert(charges).values(row),
-);
+/** A credit and a later, lower bill do not add up, so the bill takes back the credit that it spans. */
+export async function lowerBill(
+  ctx: Context,
+  tx: Db,
+  charge: Charge,
+  toMinor: number,
+): Promise<Charge> {
+  const amountMinor = charge.billedMinor - toMinor;
+  const lowered = await postEntry(ctx, tx, charge, { kind: 'bill_reduction', amountMinor });
+  return postEntry(ctx, tx, lowered, {
+    kind: 'credit_reversal',
+    amountMinor: Math.min(amountMinor, charge.creditedMinor),
+  });
+}
+
+/** After a bill or a credit: has the money follow, and clears a debt of which nothing is left. */
+export function followAmountDue(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+  const cleared = charge.dueMinor === 0 && charge.debtReason !== null;
+  return queueSettlement(ctx, tx, charge, cleared ? { debtReason: null, status: 'pending' } : {});
+}
 
 /**
- * Sets or lowers what a session costs, under the rider's lock. A job then charges, cancels or
- * refunds until the net money taken equals it. An amount is never raised.
+ * Bills a session, or lowers its bill, under the rider's lock. A job then charges, cancels or refunds
+ * until the net money taken equals the bill less credits. A bill rises only from nothing.
  */
 export async function setAmountDue(
   ctx: Context,
@@ -19,28 +41,14 @@ export async function setAmountDue(
   { sessionId, userId, due }: { sessionId: string; userId: string; due: Money },
 ): Promise<void> {
   const { minor, currency } = due;
-  const charge = await readCharge(tx, sessionId);
-  if (charge ? minor >= charge.dueMinor : minor === 0) return;
-
-  const woken = await wake(ctx, tx, charge ?? { sessionId, unsettledSince: null });
-  if (charge) {
-    const forgiven = minor === 0 && charge.isDebt;
-    await saveCharge(tx, charge, {
-      ...woken,
-      dueMinor: minor,
-      ...(forgiven && { isDebt: false, status: 'pending' }),
-    });
-  } else {
-    await insertCharge(tx, {
-      ...woken,
-      sessionId,
-      userId,
-      currency,
-      dueMinor: minor,
-      status: 'pending',
-      createdAt: new Date(ctx.clock.now()),
-    });
+  let charge = await readCharge(tx, sessionId);
+  if (charge && minor < charge.billedMinor) {
+    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'lowered', minor });
+    await followAmountDue(ctx, tx, await lowerBill(ctx, tx, charge, minor));
+  } else if (minor > 0 && !charge?.billedMinor && !charge?.capturedMinor) {
+    charge ??= await openCharge(ctx, tx, { sessionId, userId, currency });
+    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'due', minor });
+    charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor: minor });
+    await queueSettlement(ctx, tx, charge, { status: 'pending' });
   }
-  const event = charge ? 'lowered' : 'due';
-  await note(ctx, tx, { sessionId, currency }, { subject: 'charge', event, minor });
 }

@@ -7,7 +7,7 @@ const anyCharge = (where: SQL): SQL<boolean> => sql`exists (select from charges 
 
 /** The rider has a trip that was declined and is still unpaid. It blocks activation. */
 export function hasDebt(userId: SQLWrapper | string): SQL<boolean> {
-  return anyCharge(sql`c.user_id = ${userId} and c.is_debt`);
+  return anyCharge(sql`c.user_id = ${userId} and c.debt_reason is not null`);
 }
 
 export function hasChargeStatus(
@@ -18,5 +18,5 @@ export function hasChargeStatus(
 }
 
 export function moneyMovedFor(sessionId: SQLWrapper): SQL<boolean> {
-  return anyCharge(sql`c.session_id = ${sessionId} and c.captured_minor > 0`);
+  return sql`exists (select from ledger_entries e where ${sql`e.session_id = ${sessionId}`} and e.kind = 'payment')`;
 }

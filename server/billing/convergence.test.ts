@@ -70,6 +70,7 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
   airwallex.setWebhooks(webhooks);
   airwallex.script(trip.id, ...failures.map(declinedWith));
   airwallex.intercept(async (call, perform) => {
+    if (call.input.from_created_at) return perform();
     const { mishap, keepPercent } = remaining[call.name]?.shift() ?? {
       mishap: 'none',
       keepPercent: 100,
@@ -90,7 +91,9 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
     if (round === 'crowd') await Promise.all([1, 2, 3].map(() => settleCharge(world.ctx, trip.id)));
     if (round === 'retry') await retry();
     if (round === 'lower' || round === 'zero') await lower(round === 'zero' ? 0 : 70);
-    const refund = (await trip.charge()).refunds.find(({ status }) => status === 'accepted');
+    const refund = airwallex
+      .refundsOf((await trip.charge()).intentId ?? '')
+      .find(({ status }) => status !== 'FAILED');
     // Without a webhook, a refund that has settled is not looked at again.
     if (round === 'fail refund' && refund && webhooks !== 'absent') airwallex.failRefund(refund.id);
     await world.advance(HOUR_S);
@@ -121,7 +124,7 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
     capturedMinor: total('charge'),
     refundedMinor: total('refund'),
     status: 'paid',
-    isDebt: false,
+    debtReason: null,
     checkAt: null,
   });
 }

@@ -51,7 +51,7 @@ test('a declined card is not tried again by itself, for this trip or another', a
   await world.advance(30 * 24 * HOUR_S);
 
   expect(named(calls, 'confirmIntent')).toHaveLength(1);
-  expect(await other.charge()).toMatchObject({ status: 'declined', isDebt: true });
+  expect(await other.charge()).toMatchObject({ status: 'declined', debtReason: 'no_usable_card' });
   await addCard(trip.rider);
   await world.advance(0);
   expect([trip.moved(), other.moved()]).toEqual([['charge 5.00'], ['charge 5.00']]);
@@ -115,7 +115,7 @@ test('a new card that is declined too leaves the debt, and the rider is told eac
   const trip = await declinedTrip();
   await addCard(trip.rider, TEST_CARDS.declinesCharges);
   await world.advance(0);
-  expect(await trip.charge()).toMatchObject({ status: 'declined', isDebt: true });
+  expect(await trip.charge()).toMatchObject({ status: 'declined', debtReason: 'declined' });
   expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'failed' }, { status: 'failed' }]);
   const mail = await world.mail(trip.rider.email);
   expect(mail.filter(({ subject }) => /declined/i.test(subject))).toHaveLength(2);

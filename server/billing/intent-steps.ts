@@ -1,12 +1,12 @@
 import { money } from '../../src/lib/domain/money';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
-import type { ChargeRow } from '../db/schema/billing';
-import { IDLE, note, readCharge, saveCharge } from './charge-record';
-import { recordDeclined, recordPaid, recordSetback } from './outcomes';
+import { IDLE, readCharge, recordChargeEvent, saveCharge, type Charge } from './charge-record';
+import { recordDeclined, recordPaid } from './outcomes';
 import { payerOf, type Payer } from './payer';
-import { begin, NotYet, type Change, type Step } from './plan';
+import { storeRequest, NotYet, type Change, type Step } from './plan';
 import { isProcessorError, type Intent } from './processor';
+import { intentIdOf, toFoundPayment } from './review';
+import { recordSetback } from './setbacks';
 
 // Why a session is never charged twice: only the stored intent is ever confirmed, an intent can be
 // paid only once, and it is replaced only after the processor has shown it cancelled. Each intent
@@ -18,21 +18,15 @@ import { isProcessorError, type Intent } from './processor';
  */
 const SETBACKS_BEFORE_NEW_ID = 2;
 
-export function intentIdOf({ intentId }: ChargeRow): string {
-  if (intentId === null) throw new Error('This step needs an intent');
-  return intentId;
-}
-
-const toCancel: Change = (tx, charge) => begin(tx, charge, 'cancel');
+const toCancel: Change = (tx, charge) => storeRequest(tx, charge, 'cancel');
 
 function toDeclined(ctx: Context, code: string): Change {
   return async (tx, charge) => toCancel(tx, await recordDeclined(ctx, tx, charge, code));
 }
 
 /** What follows from an intent that has been tried or closed. */
-function concluded(ctx: Context, intent: Intent): Change {
-  if (intent.state === 'paid')
-    return (tx, charge) => recordPaid(ctx, tx, charge, intent.amountMinor);
+async function concluded(ctx: Context, intent: Intent): Promise<Change> {
+  if (intent.state === 'paid') return toFoundPayment(ctx, intent);
   if (intent.state !== 'failed' && intent.state !== 'cancelled') throw new NotYet(intent.state);
   return async (tx, current) => {
     let charge = current;
@@ -42,7 +36,7 @@ function concluded(ctx: Context, intent: Intent): Change {
       charge = await recordSetback(ctx, tx, charge, 'attempt_interrupted');
     }
     if (intent.state === 'failed') return toCancel(tx, charge);
-    await note(ctx, tx, charge, {
+    await recordChargeEvent(ctx, tx, charge, {
       subject: 'charge',
       event: 'intent_cancelled',
       minor: intent.amountMinor,
@@ -54,13 +48,14 @@ function concluded(ctx: Context, intent: Intent): Change {
 
 function adopt(ctx: Context, { id: intentId, amountMinor, state }: Intent): Change {
   return async (tx, charge) => {
-    const payer = await payerOf(tx, charge);
-    const next = await begin(tx, charge, state === 'open' ? 'confirm' : 'cancel', {
+    const payer = await payerOf(ctx, tx, charge);
+    const next = await storeRequest(tx, charge, state === 'open' ? 'confirm' : 'cancel', {
       intentId,
       requestMinor: amountMinor,
       cardId: payer?.cardId ?? null,
+      card: payer?.card ?? null,
     });
-    await note(ctx, tx, charge, {
+    await recordChargeEvent(ctx, tx, charge, {
       subject: 'charge',
       event: 'intent_created',
       minor: amountMinor,
@@ -71,7 +66,7 @@ function adopt(ctx: Context, { id: intentId, amountMinor, state }: Intent): Chan
 }
 
 /** A list may lag, and show as live an intent that has been cancelled. Each is read to be sure. */
-async function findLiveIntent(
+export async function findLiveIntent(
   { processor }: Context,
   sessionId: string,
 ): Promise<Intent | undefined> {
@@ -85,11 +80,12 @@ export const createIntent: Step = async (ctx, charge) => {
   const { sessionId, requestId, requestMinor, currency } = charge;
   // Even a first request looks: a database restored from a backup has forgotten what it charged.
   const earlier = await findLiveIntent(ctx, sessionId);
+  if (earlier?.state === 'paid') return toFoundPayment(ctx, earlier);
   if (earlier) return adopt(ctx, earlier);
 
   // Starting over is safe: should the request still arrive, its intent is never confirmed.
   const startOver: Change = (tx, current) => saveCharge(tx, current, IDLE);
-  const payer = await payerOf(ctx.db, charge);
+  const payer = await payerOf(ctx, ctx.db, charge);
   if (!payer || requestMinor !== charge.dueMinor) return startOver;
   const { customerId } = payer;
   const amount = money(requestMinor, currency);
@@ -108,12 +104,12 @@ export const createIntent: Step = async (ctx, charge) => {
 };
 
 /** The payer, if the stored confirm is still for the right amount and the right card. */
-async function payerIfCurrent(db: Db, charge: ChargeRow): Promise<Payer | null> {
-  const current = await readCharge(db, charge.sessionId);
+async function payerIfCurrent(ctx: Context, charge: Charge): Promise<Payer | null> {
+  const current = await readCharge(ctx.db, charge.sessionId);
   if (current?.requestId !== charge.requestId || current.dueMinor !== charge.requestMinor) {
     return null;
   }
-  const payer = await payerOf(db, current);
+  const payer = await payerOf(ctx, ctx.db, current);
   return payer?.cardId === charge.cardId ? payer : null;
 }
 
@@ -124,11 +120,13 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
     const intent = await processor.readIntent(intentId);
     if (intent.state !== 'open') return concluded(ctx, intent);
   }
-  const payer = await payerIfCurrent(ctx.db, charge);
+  const payer = await payerIfCurrent(ctx, charge);
   if (!payer) return toCancel;
   try {
     const { requestId } = charge;
-    return concluded(ctx, await processor.confirmIntent({ requestId, intentId, ...payer }));
+    const intent = await processor.confirmIntent({ requestId, intentId, ...payer });
+    if (intent.state === 'paid') return (tx, current) => recordPaid(ctx, tx, current, intent);
+    return concluded(ctx, intent);
   } catch (error) {
     if (isProcessorError(error, 'declined')) return toDeclined(ctx, error.code);
     if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
@@ -137,7 +135,7 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
     if (intent.state !== 'open') return concluded(ctx, intent);
     // No code is documented for a disabled consent, so the consent itself is asked.
     const { chargeable } = await processor.readConsent(payer.consentId);
-    if (!(await payerIfCurrent(ctx.db, charge))) return toCancel;
+    if (!(await payerIfCurrent(ctx, charge))) return toCancel;
     if (!chargeable) return toDeclined(ctx, 'consent_unusable');
     if (error.kind === 'rejected' || charge.setbacks < SETBACKS_BEFORE_NEW_ID) throw error;
     return async (tx, current) => toCancel(tx, await recordSetback(ctx, tx, current, error.code));

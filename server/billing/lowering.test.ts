@@ -98,7 +98,7 @@ test('a refund is watched until it settles, and made again if it fails', async (
   expect(await unsettled()).toBe(true);
 
   world.airwallex.setRefunds('SETTLED');
-  world.airwallex.failRefund((await trip.charge()).refunds[0].id);
+  world.airwallex.failRefund(world.airwallex.refundsOf((await trip.charge()).intentId)[0].id);
   await world.advance(HOUR_S);
   expect((await trip.charge()).refundedMinor).toBe(0);
   expect(errorsAbout(trip)).toEqual(['A refund failed']);

@@ -53,7 +53,7 @@ test.each(['PENDING', 'PENDING_REVIEW', 'REQUIRES_CAPTURE', 'A_NEW_STATUS'])(
     await trip.finish();
     await world.advance(60);
     const { intentId, ...charge } = await trip.charge();
-    expect(charge).toMatchObject({ status: 'pending', isDebt: false });
+    expect(charge).toMatchObject({ status: 'pending', debtReason: null });
 
     world.airwallex.conclude(intentId, APPROVED);
     await world.advance(HOUR_S);
@@ -65,7 +65,11 @@ test.each(['PENDING', 'PENDING_REVIEW', 'REQUIRES_CAPTURE', 'A_NEW_STATUS'])(
 describe('a decline', () => {
   async function expectDeclined(trip) {
     await world.advance(HOUR_S);
-    expect(await trip.charge()).toMatchObject({ status: 'declined', isDebt: true, checkAt: null });
+    expect(await trip.charge()).toMatchObject({
+      status: 'declined',
+      debtReason: 'declined',
+      checkAt: null,
+    });
     expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'failed' }]);
     expect(trip.intentStatuses()).toEqual(['CANCELLED']);
     expect(trip.moved()).toEqual([]);
@@ -79,6 +83,8 @@ describe('a decline', () => {
     '3ds_not_supported',
     'no_3ds_liability_shift',
     'card_brand_not_supported',
+    'rejected_by_routing_rules',
+    'operation_above_limit',
   ])('is a 400 with %s', async (code) => {
     const trip = await startTrip();
     mishaps(['confirmIntent', answerWith(400, code)]);
@@ -114,9 +120,9 @@ describe('a decline', () => {
 
 describe('no decline', () => {
   async function expectPaidLater(trip) {
-    expect(await trip.charge()).toMatchObject({ status: 'pending', isDebt: false });
+    expect(await trip.charge()).toMatchObject({ status: 'pending', debtReason: null });
     await world.advance(HOUR_S);
-    expect(await trip.charge()).toMatchObject({ status: 'paid', isDebt: false, checkAt: null });
+    expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, checkAt: null });
     expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'valid' }]);
     expect(trip.moved()).toEqual(['charge 5.00']);
   }

@@ -1,7 +1,8 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CardName, Debt, Payment } from '../../src/lib/contract/payment';
-import { balanceOf, overpaidMinorOf, type EntryKind } from '../../src/lib/domain/ledger';
+import { balanceOf, overpaidMinorOf } from '../../src/lib/domain/ledger';
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { entriesOf, type Entry } from './entries';
 
 /** All that billing knows of a session. */
 export interface PaymentRecord {
@@ -11,23 +12,16 @@ export interface PaymentRecord {
   intentId: string | null;
   debtReason: Debt['reason'] | null;
   setbacks: number;
-  lastDecline: { count: number; atMs: number; card: CardName | null } | null;
-  entries: {
-    kind: EntryKind;
-    minor: number;
-    atMs: number;
-    reason: string | null;
-    card: CardName | null;
-  }[];
+  declines: number;
+  declinedAtMs: number | null;
+  card: CardName | null;
+  entries: Entry[];
 }
 
-const record = sql.raw(`json_build_object(
-  'sessionId', c.session_id, 'currency', c.currency, 'status', c.status, 'intentId', c.intent_id,
-  'debtReason', case when c.is_debt then 'declined' end, 'setbacks', c.setbacks, 'lastDecline', null,
-  'entries', (select coalesce(json_agg(json_build_object('kind', kind, 'minor', minor,
-    'atMs', extract(epoch from c.created_at) * 1000, 'reason', null, 'card', null)), '[]')
-    from (values ('bill', c.due_minor), ('payment', c.captured_minor), ('refund', c.refunded_minor))
-    e (kind, minor) where minor > 0))`);
+const record = sql`json_build_object('sessionId', c.session_id, 'currency', c.currency,
+  'status', c.status, 'intentId', c.intent_id, 'debtReason', c.debt_reason, 'setbacks', c.setbacks,
+  'declines', c.declines, 'declinedAtMs', extract(epoch from c.declined_at) * 1000, 'card', c.card,
+  'entries', ${entriesOf(sql`c.session_id`)})`;
 
 /** A column to select beside a session, for `toPayment`. Null when it has never been billed. */
 export function paymentRecordOf(sessionId: SQLWrapper): SQL<PaymentRecord | null> {
@@ -37,15 +31,15 @@ export function paymentRecordOf(sessionId: SQLWrapper): SQL<PaymentRecord | null
 /** A column to select beside a rider: their debts, oldest first. */
 export function debtsOf(userId: SQLWrapper): SQL<Debt[]> {
   return sql`${sql`(select coalesce(json_agg(${record} order by c.created_at), '[]')
-    from charges c where c.user_id = ${userId} and c.is_debt)`}`.mapWith(
+    from charges c where c.user_id = ${userId} and c.debt_reason is not null)`}`.mapWith(
     (records: PaymentRecord[]) => records.map(toDebt),
   );
 }
 
 const iso = (atMs: number): string => new Date(atMs).toISOString();
 
-function toDebt(debt: PaymentRecord): Debt {
-  const { sessionId, currency, status, lastDecline } = debt;
+export function toDebt(debt: PaymentRecord): Debt {
+  const { sessionId, currency, status, card, declines, declinedAtMs } = debt;
   return {
     sessionId,
     amount: toDecimal(money(balanceOf(debt.entries).dueMinor, currency)),
@@ -53,9 +47,9 @@ function toDebt(debt: PaymentRecord): Debt {
     retrying: status === 'pending',
     delayed: status === 'pending' && debt.setbacks > 0,
     reason: debt.debtReason ?? 'declined',
-    card: lastDecline?.card ?? null,
-    declines: lastDecline?.count ?? 0,
-    declinedAt: lastDecline && iso(lastDecline.atMs),
+    card,
+    declines,
+    declinedAt: declinedAtMs === null ? null : iso(declinedAtMs),
   };
 }
 

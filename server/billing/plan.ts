@@ -1,72 +1,78 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
+import { overpaidMinorOf } from '../../src/lib/domain/ledger';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { closeCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ChargeRow } from '../db/schema/billing';
-import { note, saveCharge, withCharge } from './charge-record';
-import { recordDeclined } from './outcomes';
+import { recordEvent } from '../events/events';
+import { recordChargeEvent, saveCharge, withCharge, type Charge } from './charge-record';
+import { NO_USABLE_CARD, recordDeclined } from './outcomes';
 import { payerOf } from './payer';
+import { hasRefundToWatch } from './refunds';
 
 /** A refund takes days to settle and can fail until it has, perhaps with no webhook to say so. */
 const REFUND_WATCH_MS = HOUR_MS;
-/** After this only a webhook is heeded, so that a refund left unsettled cannot hold up an erasure. */
-const REFUND_WATCH_LIMIT_MS = 14 * DAY_MS;
 
-/** Stores the next request. It is sent only after this has committed. */
-export function begin(
+/** The request is sent only after this has committed. */
+export function storeRequest(
   tx: Db,
-  charge: ChargeRow,
+  charge: Charge,
   step: Exclude<ChargeRow['step'], 'idle'>,
   changes: Partial<ChargeRow> = {},
-): Promise<ChargeRow> {
+): Promise<Charge> {
   return saveCharge(tx, charge, { ...changes, step, requestId: randomUUID() });
 }
 
-async function rest(ctx: Context, tx: Db, charge: ChargeRow): Promise<ChargeRow> {
-  const nowMs = ctx.clock.now();
+/** No money is left to move. The insurer and the rider are told how it ended. */
+async function markSettled(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+  const { sessionId, userId } = charge;
   if (charge.unsettledSince) {
-    const at = new Date(nowMs).toISOString();
-    const event = { type: 'charge.settled', subjectId: charge.sessionId, at } as const;
-    await ctx.jobs.enqueue(tx, 'insurer-webhook', event);
+    await recordEvent(ctx, tx, { type: 'charge.settled', subjectId: sessionId });
+    await ctx.jobs.enqueue(tx, 'money-mail', { sessionId });
   }
-  const waived = charge.status !== 'paid' && charge.dueMinor === 0;
-  if (waived) await note(ctx, tx, charge, { subject: 'charge', event: 'waived', minor: 0 });
-  const watching = charge.refunds.some(
-    ({ status, atMs }) => status === 'accepted' && nowMs - atMs < REFUND_WATCH_LIMIT_MS,
-  );
+  if (charge.rejectionCode)
+    await closeCase(ctx, tx, { kind: 'charge_rejected', userId, sessionId });
+  const waived = charge.status === 'pending' && charge.dueMinor === 0;
+  if (waived) {
+    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'waived', minor: 0 });
+  }
+  const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(ctx, tx, sessionId));
   return saveCharge(tx, charge, {
     ...(waived && { status: 'paid' }),
     unsettledSince: null,
-    checkAt: watching ? new Date(nowMs + REFUND_WATCH_MS) : null,
+    checkAt: watching ? new Date(ctx.clock.now() + REFUND_WATCH_MS) : null,
     setbacks: 0,
     retryAt: null,
+    rejectionCode: null,
   });
 }
 
 /** Chooses the next request for a charge that has none out, from what is due and what has moved. */
-async function plan(ctx: Context, tx: Db, charge: ChargeRow): Promise<ChargeRow> {
-  const { dueMinor, capturedMinor, refundedMinor, retryAt } = charge;
-  const excessMinor = capturedMinor - refundedMinor - dueMinor;
+async function plan(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+  const { dueMinor, capturedMinor, retryAt } = charge;
   const toCharge = capturedMinor === 0 && dueMinor > 0 && charge.status === 'pending';
-  if (!toCharge && excessMinor <= 0) return rest(ctx, tx, charge);
+  if (!toCharge && overpaidMinorOf(charge) === 0) return markSettled(ctx, tx, charge);
   if (retryAt && retryAt.getTime() > ctx.clock.now()) {
     return saveCharge(tx, charge, { checkAt: retryAt });
   }
-  if (!toCharge) return begin(tx, charge, 'refund', { requestMinor: excessMinor });
-  if (await payerOf(tx, charge)) return begin(tx, charge, 'create', { requestMinor: dueMinor });
-  return rest(ctx, tx, await recordDeclined(ctx, tx, charge, 'no_usable_card'));
+  if (!toCharge) return storeRequest(tx, charge, 'refund');
+  if (await payerOf(ctx, tx, charge)) {
+    return storeRequest(tx, charge, 'create', { requestMinor: dueMinor });
+  }
+  return markSettled(ctx, tx, await recordDeclined(ctx, tx, charge, NO_USABLE_CARD));
 }
 
-export type Change = (tx: Db, current: ChargeRow) => Promise<ChargeRow>;
+export type Change = (tx: Db, current: Charge) => Promise<Charge>;
 
 /** A charge after a step. `unsent`: this worker has just stored its request, so none has sent it. */
-export type Progress = { charge: ChargeRow; unsent: boolean } | undefined;
+export type Progress = { charge: Charge; unsent: boolean } | undefined;
 
 /**
  * Records what became of `seen`'s request, unless another worker has done so already, and plans the
  * next one in the same transaction.
  */
-export async function advance(ctx: Context, seen: ChargeRow, change?: Change): Promise<Progress> {
+export async function advance(ctx: Context, seen: Charge, change?: Change): Promise<Progress> {
   let unsent = false;
   const charge = await withCharge(ctx, seen, async (tx, current) => {
     const ours = current.requestId === seen.requestId;
@@ -78,12 +84,12 @@ export async function advance(ctx: Context, seen: ChargeRow, change?: Change): P
   return charge && { charge, unsent };
 }
 
-/** A step that has a request out. It resolves to the change that records the answer. */
+/** A step that has a request out. It resolves to the change that records the answer, if any is left. */
 export type Step = (
   ctx: Context,
-  charge: ChargeRow & { requestId: string },
+  charge: Charge & { requestId: string },
   unsent: boolean,
-) => Promise<Change>;
+) => Promise<Change | undefined>;
 
 /** The processor has not finished, or has not said. The charge is looked at again later. */
 export class NotYet extends Error {}

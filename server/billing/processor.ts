@@ -1,10 +1,13 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Money } from '../../src/lib/domain/money';
-import type { Refund } from '../db/schema/billing';
+import type { DisputeRow, RefundRow } from '../db/schema/billing';
 
 export interface Intent {
   id: string;
+  /** The session's id, for a trip's intent. */
+  orderId: string | null;
   amountMinor: number;
+  currency: string;
   /**
    * `open`: nothing has been tried. `processing`: money may yet move, so it can only be watched.
    * `failed`: an attempt ended without payment, or waits for a cardholder who is not there.
@@ -28,8 +31,30 @@ export interface Consent {
   } | null;
 }
 
-export interface ProcessorRefund extends Omit<Refund, 'atMs'> {
+/** Part of a payment that has gone back, or may. */
+interface Return {
+  id: string;
+  intentId: string;
+  minor: number;
+  currency: string;
+}
+
+export interface ProcessorRefund extends Return, Pick<RefundRow, 'status'> {
   requestId: string | null;
+}
+
+export interface Dispute extends Return, Pick<DisputeRow, 'state' | 'updatedAt'> {
+  dueAt: Date | null;
+  /** In the processor's own words, for whoever answers it there. */
+  stage: string;
+  status: string;
+  reason: string | null;
+}
+
+/** By the processor's clock. */
+export interface Span {
+  from: Date;
+  to?: Date;
 }
 
 /** What a verified webhook is about. It is only ever a reason to read the processor's record. */
@@ -100,6 +125,12 @@ export interface Processor {
     amount: Money;
   }): Promise<ProcessorRefund>;
   findRefunds(intentId: string): Promise<ProcessorRefund[]>;
+  findDisputes(intentId: string): Promise<Dispute[]>;
+
+  /** All of the account's, a page at a time. */
+  intentsMadeIn(span: Span): AsyncIterable<Intent[]>;
+  refundsMadeIn(span: Span): AsyncIterable<ProcessorRefund[]>;
+  disputesChangedIn(span: Span): AsyncIterable<Dispute[]>;
 
   /** `forged` when the signature or the age is wrong, null for an event that needs no action. */
   readWebhook(headers: IncomingHttpHeaders, rawBody: Buffer): WebhookTopic | 'forged' | null;

@@ -1,7 +1,8 @@
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
-import { note, saveCharge, wake } from './charge-record';
+import { found } from '../refusal';
+import { queueSettlement, readCharge, recordChargeEvent } from './charge-record';
 import { unpaidBy } from './unsettled';
 
 /** Under the rider's lock: has each unpaid trip tried once with the default card, failed or not. */
@@ -10,16 +11,27 @@ export async function retryUnpaidTrips(
   tx: Db,
   card: { id: string; userId: string },
 ): Promise<void> {
-  for (const charge of await tx.select().from(charges).where(unpaidBy(card.userId))) {
-    const woken = await wake(ctx, tx, charge);
-    await saveCharge(tx, charge, {
-      ...woken,
+  const unpaid = await tx
+    .select({ sessionId: charges.sessionId })
+    .from(charges)
+    .where(unpaidBy(card.userId));
+  for (const { sessionId } of unpaid) {
+    const charge = found(await readCharge(tx, sessionId));
+    await queueSettlement(ctx, tx, charge, {
       status: 'pending',
       retryCardId: card.id,
       retryAt: null,
+      ...(charge.status === 'declined' && { setbacks: 0 }),
     });
-    if (charge.status === 'declined') {
-      await note(ctx, tx, charge, { subject: 'charge', event: 'retried', minor: charge.dueMinor });
-    }
+    if (charge.status !== 'declined') continue;
+    const minor = charge.dueMinor;
+    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'retried', minor });
   }
+}
+
+/** Under the rider's lock: sends a charge or a refund that Airwallex rejected again, now. */
+export async function retryCharge(ctx: Context, tx: Db, sessionId: string): Promise<void> {
+  const charge = await readCharge(tx, sessionId);
+  if (!charge?.unsettledSince) return;
+  await queueSettlement(ctx, tx, charge, { retryAt: null, rejectionCode: null });
 }

@@ -1,11 +1,12 @@
 import type { Context } from '../context';
 import type { ChargeRow } from '../db/schema/billing';
-import { readCharge, withCharge } from './charge-record';
+import { readCharge, withCharge, type Charge } from './charge-record';
 import { cancelIntent, confirmIntent, createIntent } from './intent-steps';
-import { recordSetback } from './outcomes';
 import { advance, NotYet, type Progress, type Step } from './plan';
-import { ProcessorError } from './processor';
-import { createRefund, reviewRefunds } from './refund-steps';
+import { isProcessorError, ProcessorError } from './processor';
+import { createRefund } from './refund-steps';
+import { reviewPayment } from './review';
+import { recordRejection, recordSetback } from './setbacks';
 
 const STEPS: Record<Exclude<ChargeRow['step'], 'idle'>, Step> = {
   create: createIntent,
@@ -17,8 +18,10 @@ const STEPS: Record<Exclude<ChargeRow['step'], 'idle'>, Step> = {
 /** More than any honest run needs. It stops a processor whose lists lag from holding a worker. */
 const MAX_STEPS = 16;
 
-async function converge(ctx: Context, stored: ChargeRow): Promise<void> {
-  const first = stored.refundedMinor > 0 ? await reviewRefunds(ctx, stored) : stored;
+async function converge(ctx: Context, stored: Charge, review: boolean): Promise<void> {
+  // The refund step reviews for itself.
+  const toReview = stored.capturedMinor > 0 && stored.step === 'idle' && (review || stored.checkAt);
+  const first = toReview ? await reviewPayment(ctx, stored) : stored;
   if (!first?.checkAt) return;
   let progress: Progress =
     first.step === 'idle' ? await advance(ctx, first) : { charge: first, unsent: false };
@@ -35,19 +38,18 @@ async function converge(ctx: Context, stored: ChargeRow): Promise<void> {
 
 /**
  * Moves money until the net taken for a session equals what is due, or until it has to wait. Any
- * number of workers may run this at once, and any of them may die at any point.
+ * number of workers may run this at once, and any of them may die at any point. With `review`,
+ * it asks after the refunds and disputes even of a charge that has settled.
  */
-export async function settleCharge(ctx: Context, sessionId: string): Promise<void> {
+export async function settleCharge(ctx: Context, sessionId: string, review = false): Promise<void> {
   const charge = await readCharge(ctx.db, sessionId);
   if (!charge) return;
   try {
-    await converge(ctx, charge);
+    await converge(ctx, charge, review);
   } catch (error) {
     if (!(error instanceof ProcessorError || error instanceof NotYet)) throw error;
     const reason = error instanceof NotYet ? error.message : error.code;
-    if (error instanceof ProcessorError && error.kind === 'rejected') {
-      ctx.log.error({ sessionId, reason }, 'The processor rejected a charge or a refund');
-    }
-    await withCharge(ctx, charge, (tx, current) => recordSetback(ctx, tx, current, reason));
+    const record = isProcessorError(error, 'rejected') ? recordRejection : recordSetback;
+    await withCharge(ctx, charge, (tx, current) => record(ctx, tx, current, reason));
   }
 }

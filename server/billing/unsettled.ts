@@ -1,10 +1,10 @@
-import { and, eq, gt, isNotNull, min, ne, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, min, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
 
 /** The rider's charges that are pending or declined. */
 export function unpaidBy(userId: string): SQL | undefined {
-  return and(eq(charges.userId, userId), ne(charges.status, 'paid'), gt(charges.dueMinor, 0));
+  return and(eq(charges.userId, userId), inArray(charges.status, ['pending', 'declined']));
 }
 
 async function anyCharge(db: Db, where: SQL | undefined): Promise<boolean> {
@@ -12,12 +12,9 @@ async function anyCharge(db: Db, where: SQL | undefined): Promise<boolean> {
   return rows.length > 0;
 }
 
-export function owesMoney(db: Db, userId: string): Promise<boolean> {
+export function hasUnpaidTrips(db: Db, userId: string): Promise<boolean> {
   return anyCharge(db, unpaidBy(userId));
 }
-
-/** Any trip is pending or declined. */
-export const hasUnpaidTrips = owesMoney;
 
 export function hasDeclinedCharge(db: Db, userId: string): Promise<boolean> {
   return anyCharge(db, and(eq(charges.userId, userId), eq(charges.status, 'declined')));
@@ -30,8 +27,7 @@ export function hasUnsettledCharges(db: Db, userId: string): Promise<boolean> {
 
 /** Money has still to be taken. A refund needs no card, and may be retried for ever. */
 export function needsCard(db: Db, userId: string): Promise<boolean> {
-  const uncaptured = and(isNotNull(charges.checkAt), eq(charges.capturedMinor, 0));
-  return anyCharge(db, and(eq(charges.userId, userId), uncaptured));
+  return anyCharge(db, and(unpaidBy(userId), isNotNull(charges.checkAt)));
 }
 
 export async function oldestUnsettledAt(db: Db): Promise<Date | null> {

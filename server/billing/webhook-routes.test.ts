@@ -61,7 +61,7 @@ test.each(['prompt', 'late', 'doubled', 'reordered'])(
     await world.advance(0);
     await hearWebhooks();
     expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
-    expect(await trip.charge()).toMatchObject({ status: 'paid', isDebt: false, checkAt: null });
+    expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, checkAt: null });
     expect((await trip.events()).filter((event) => /paid|declined/.test(event))).toEqual([
       'charge declined',
       'charge paid',
@@ -69,7 +69,7 @@ test.each(['prompt', 'late', 'doubled', 'reordered'])(
   },
 );
 
-test('a signed event is only a cue: the intent itself decides', async () => {
+test('a signed event only prompts a read: the intent itself decides', async () => {
   const trip = await pendingTrip();
   const announce = async () => {
     expect((await post(succeededEvent(trip.intentId), {})).status).toBe(200);
@@ -110,10 +110,10 @@ test('a refund that fails after it had settled is made again', async () => {
   await trip.lowerTo('4.00');
   await world.advance(0);
   await hearWebhooks();
-  const { refunds, checkAt } = await trip.charge();
+  const { intentId, checkAt } = await trip.charge();
   expect(checkAt).toBeNull();
 
-  world.airwallex.failRefund(refunds[0].id);
+  world.airwallex.failRefund(world.airwallex.refundsOf(intentId)[0].id);
   await hearWebhooks();
   expect(trip.moved()).toEqual(['charge 5.00']);
   await world.advance(60);

@@ -1,27 +1,24 @@
-import { and, eq, gt, isNotNull, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { empty } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import { charges } from '../db/schema/billing';
 import type { Api } from '../http/routes';
 import { Refusal } from '../refusal';
+import { followConsent, followSetupIntent } from './card-events';
 import type { WebhookTopic } from './processor';
+import { queueReviews } from './scan';
 
-/** A cue only starts a job that reads the processor, so a late, doubled or stale one is harmless. */
+/** A webhook only starts a job that reads the processor, so a late or doubled one is harmless. */
 async function actOn(ctx: Context, topic: WebhookTopic): Promise<void> {
-  if (topic.about === 'consent') return;
-  const { intentId, about } = topic;
-  const outstanding = isNotNull(charges.checkAt);
-  const refunded = gt(charges.refundedMinor, 0);
+  if (topic.about === 'consent') return followConsent(ctx, topic);
+  if (topic.about !== 'payment') return void (await queueReviews(ctx, [topic.intentId]));
   const [charge] = await ctx.db
-    .select({ sessionId: charges.sessionId })
+    .select({ sessionId: charges.sessionId, checkAt: charges.checkAt })
     .from(charges)
-    .where(
-      and(
-        eq(charges.intentId, intentId),
-        about === 'refund' ? or(outstanding, refunded) : outstanding,
-      ),
-    );
-  if (charge) await ctx.jobs.enqueue(ctx.db, 'settle-charge', charge);
+    .where(eq(charges.intentId, topic.intentId));
+  if (!charge) return followSetupIntent(ctx, topic.intentId);
+  const { sessionId, checkAt } = charge;
+  if (checkAt) await ctx.jobs.enqueue(ctx.db, 'settle-charge', { sessionId });
 }
 
 export function webhookRoutes(api: Api, ctx: Context): void {
@@ -41,9 +38,9 @@ export function webhookRoutes(api: Api, ctx: Context): void {
         },
       },
       async ({ headers, body }) => {
-        const cue = Buffer.isBuffer(body) ? ctx.processor.readWebhook(headers, body) : 'forged';
-        if (cue === 'forged') throw new Refusal('unauthorized');
-        if (cue) await actOn(ctx, cue);
+        const topic = Buffer.isBuffer(body) ? ctx.processor.readWebhook(headers, body) : 'forged';
+        if (topic === 'forged') throw new Refusal('unauthorized');
+        if (topic) await actOn(ctx, topic);
         return {};
       },
     );

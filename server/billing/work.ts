@@ -1,33 +1,25 @@
 import { and, inArray, isNotNull, isNull, lte, or } from 'drizzle-orm';
-import { SECOND_MS } from '../../src/lib/domain/time';
+import { MINUTE_MS, SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { charges } from '../db/schema/billing';
+import { inTurnBySession } from '../jobs/in-turn';
 import type { Handlers } from '../jobs/jobs';
 import type { Sweep } from '../jobs/sweep';
 import { JOB_LEASE_MS } from './charge-record';
+import { findPayment } from './restore';
+import { scanProcessor } from './scan';
 import { settleCharge } from './settle';
 
 const BATCH_SIZE = 100;
 
-/**
- * Settles each charge one job at a time. A webhook's job that overtook the one it is about would be
- * safe, but would spend Airwallex's allowance on the same calls and might miss its own news.
- */
-function settlingInTurn(ctx: Context): Handlers['settle-charge'] {
-  const latest = new Map<string, Promise<void>>();
-  return ({ sessionId }) => {
-    const settle = (): Promise<void> => settleCharge(ctx, sessionId);
-    const turn = latest.get(sessionId)?.then(settle, settle) ?? settle();
-    latest.set(sessionId, turn);
-    return turn.finally(() => {
-      if (latest.get(sessionId) === turn) latest.delete(sessionId);
-    });
-  };
-}
-
-export function billingHandlers(ctx: Context): Pick<Handlers, 'settle-charge'> {
+export function billingHandlers(ctx: Context): Pick<Handlers, 'settle-charge' | 'find-payment'> {
   return {
-    'settle-charge': settlingInTurn(ctx),
+    // A webhook's job that overtook the one it is about would be safe, but would spend Airwallex's
+    // allowance on the same calls and might miss its own news.
+    'settle-charge': inTurnBySession(({ sessionId, review }) =>
+      settleCharge(ctx, sessionId, review),
+    ),
+    'find-payment': (trip) => findPayment(ctx, trip),
   };
 }
 
@@ -69,5 +61,8 @@ export async function resumeCharges({ db, clock }: Context): Promise<void> {
 }
 
 export function billingSweeps(ctx: Context): Sweep[] {
-  return [{ name: 'due-charges', everyMs: 5 * SECOND_MS, run: () => queueDueCharges(ctx) }];
+  return [
+    { name: 'due-charges', everyMs: 5 * SECOND_MS, run: () => queueDueCharges(ctx) },
+    { name: 'processor-scan', everyMs: MINUTE_MS, run: () => scanProcessor(ctx) },
+  ];
 }

@@ -1,14 +1,18 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
 import type { Call, Interceptor } from '../../sandbox/airwallex/api';
 import { setAmountDue } from '../../server/billing/amount-due';
-import { readCharge } from '../../server/billing/charge-record';
+import { readCharge, type Charge } from '../../server/billing/charge-record';
 import { lockRider } from '../../server/db/lock-rider';
-import type { ChargeRow } from '../../server/db/schema/billing';
 import { transitions } from '../../server/db/schema/sessions';
 import type { PaymentMethod } from '../../src/lib/contract/account';
+import type { InsurerCase } from '../../src/lib/contract/case';
+import type { LedgerEntry } from '../../src/lib/contract/ledger';
+import type { Session } from '../../src/lib/contract/session';
 import { fromDecimal } from '../../src/lib/domain/money';
-import { succeeded } from './client';
+import { referenceOf } from '../../src/lib/domain/session';
+import { send, succeeded, type Reply } from './client';
 import type { Rider } from './controls';
 import { activate, approvedVehicle, end } from './trips';
 import { startWorld, type World } from './world';
@@ -41,12 +45,18 @@ export interface Trip {
   finish(): Promise<void>;
   /** What cover does when a late off or an abandon lowers the bill. */
   lowerTo(amount: string): Promise<void>;
-  charge(): Promise<ChargeRow>;
+  charge(): Promise<Charge>;
   /** What has moved by the stand-in's books, such as `charge 5.00`. */
   moved(): string[];
   /** The charge's and its refunds' events in the session's record. */
   events(): Promise<string[]>;
   intentStatuses(): string[];
+  /** The ledger's entries, such as `bill 5.00`. */
+  ledger(): Promise<string[]>;
+  credit(amount: string, fields?: object): Promise<Reply>;
+  read(): Promise<Session>;
+  /** The letters about the trip's money, oldest first. */
+  letters(): Promise<{ subject: string; text: string }[]>;
 }
 
 export async function startTrip(rates: Record<string, string> = {}, by?: Rider): Promise<Trip> {
@@ -82,6 +92,25 @@ export async function startTrip(rates: Record<string, string> = {}, by?: Rider):
         .orderBy(transitions.seq);
       return rows.filter((row) => row.subject !== 'session').map((r) => `${r.subject} ${r.event}`);
     },
+    async ledger() {
+      const { items } = await succeeded(world.insurer.get(`/insurer/ledger?sessionId=${id}`));
+      return items.map(({ kind, amount }: LedgerEntry) => `${kind} ${amount}`);
+    },
+    credit: (amount, fields) =>
+      world.insurer.post(`/insurer/sessions/${id}/credits`, {
+        id: randomUUID(),
+        amount,
+        reason: 'Goodwill',
+        ...fields,
+      }),
+    read: () => succeeded(rider.get(`/sessions/${id}`)),
+    letters: async () =>
+      (await world.mail(rider.email))
+        .filter(
+          ({ subject, text }) =>
+            text.includes(referenceOf(id)) && !/cover|trip’s|another day/.test(subject),
+        )
+        .reverse(),
     intentStatuses: () => world.airwallex.intentsOf(id).map(({ status }) => status),
   };
 }
@@ -110,6 +139,8 @@ export const answerWith =
 export function mishaps(...planned: [Call['name'], Mishap][]): Call[] {
   const calls: Call[] = [];
   world.airwallex.intercept((call, perform) => {
+    // The hourly scan belongs to no trip.
+    if (call.input.from_created_at ?? call.input.from_updated_at) return perform();
     calls.push(call);
     const index = planned.findIndex(([name]) => name === call.name);
     return index < 0 ? perform() : planned.splice(index, 1)[0]![1](perform, call);
@@ -125,4 +156,19 @@ export function errorsAbout({ id }: Trip): string[] {
     .map((line) => JSON.parse(line))
     .filter(({ level, sessionId }) => level >= 50 && sessionId === id)
     .map(({ msg }) => msg);
+}
+
+/** A trip that was shown as on and left to run to auto-off, which bills 180.00. */
+export async function forgottenTrip(by?: Rider): Promise<Trip> {
+  const trip = await startTrip({}, by);
+  await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
+  await world.advance(72 * HOUR_S + 1);
+  return trip;
+}
+
+export const casesOf = async ({ rider }: Trip): Promise<InsurerCase[]> =>
+  (await succeeded(world.insurer.get(`/insurer/cases?userId=${rider.userId}`))).items;
+
+export function returnAtAirwallex(kind: string, { id }: Trip, amount?: string): Promise<Reply> {
+  return send('POST', `${world.url}/sandbox/payments`, { kind, sessionId: id, amount });
 }

@@ -3,31 +3,15 @@ import * as z from 'zod/mini';
 import { isProcessorError, type Processor } from '../../billing/processor';
 import type { Config } from '../../config';
 import { createClient, type Call, type Client } from './client';
+import { collect, disputePages, numberedPages, within } from './lists';
 import { consent, intent, refund, toMajor } from './replies';
 import { readWebhook } from './webhook';
-
-const PAGE_SIZE = 100;
 
 const withId = z.object({ id: z.string() });
 
 function processorOver(client: Client, webhookSecret: string, urgent: boolean): Processor {
   const call = <Reply>(request: Omit<Call<Reply>, 'urgent'>): Promise<Reply> =>
     client({ ...request, urgent });
-
-  async function list<Item>(
-    path: string,
-    filter: Record<string, string>,
-    item: z.ZodMiniType<Item>,
-  ): Promise<Item[]> {
-    const reply = z.object({ has_more: z.boolean(), items: z._default(z.array(item), []) });
-    const items: Item[] = [];
-    for (let page = 0; ; page += 1) {
-      const query = { ...filter, page_num: String(page), page_size: String(PAGE_SIZE) };
-      const found = await call({ path, query, reply });
-      items.push(...found.items);
-      if (!found.has_more) return items;
-    }
-  }
 
   /** The status is refused when it is disabled already, and also while it is still being verified. */
   async function disable(collection: string, id: string): Promise<void> {
@@ -58,7 +42,7 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
         return (await call({ path: '/customers/create', body, reply: withId })).id;
       } catch (error) {
         if (!isProcessorError(error, 'conflict')) throw error;
-        const [existing] = await list('/customers', identity, withId);
+        const [existing] = await collect(numberedPages(call, '/customers', identity, withId));
         if (!existing) throw error;
         return existing.id;
       }
@@ -93,7 +77,8 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
         },
         reply: intent,
       }),
-    findIntents: (sessionId) => list('/payment_intents', { merchant_order_id: sessionId }, intent),
+    findIntents: (sessionId) =>
+      collect(numberedPages(call, '/payment_intents', { merchant_order_id: sessionId }, intent)),
     readIntent: (id) => call({ path: '/payment_intents/:id', id, reply: intent }),
     confirmIntent: ({ requestId, intentId, customerId, consentId, methodId }) =>
       call({
@@ -122,7 +107,14 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
         body: { request_id: requestId, payment_intent_id: intentId, amount: toMajor(amount) },
         reply: refund,
       }),
-    findRefunds: (intentId) => list('/refunds', { payment_intent_id: intentId }, refund),
+    findRefunds: (intentId) =>
+      collect(numberedPages(call, '/refunds', { payment_intent_id: intentId }, refund)),
+    findDisputes: (intentId) => collect(disputePages(call, { payment_intent_id: intentId })),
+
+    intentsMadeIn: (span) =>
+      numberedPages(call, '/payment_intents', within('created_at', span), intent),
+    refundsMadeIn: (span) => numberedPages(call, '/refunds', within('created_at', span), refund),
+    disputesChangedIn: (span) => disputePages(call, within('updated_at', span)),
 
     readWebhook: (headers, rawBody) => readWebhook(webhookSecret, headers, rawBody),
   };

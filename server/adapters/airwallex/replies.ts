@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { fromDecimal, toDecimal, type Money } from '../../../src/lib/domain/money';
-import type { Consent, Intent, ProcessorRefund } from '../../billing/processor';
+import type { Consent, Dispute, Intent, ProcessorRefund } from '../../billing/processor';
 import { OUTAGES } from './errors';
 
 // Airwallex counts in major units, as JSON numbers. Going through the decimal text, never through
@@ -14,6 +14,7 @@ const rawIntent = z.object({
   status: z.string(),
   amount: z.number(),
   currency: z.string(),
+  merchant_order_id: z.nullish(z.string()),
   payment_consent_id: z.nullish(z.string()),
   latest_payment_attempt: z.nullish(
     // A list gives only the attempt's id. Such an intent reads as processing until it is read alone.
@@ -57,7 +58,9 @@ export const intent = z.pipe(
   rawIntent,
   z.transform((raw): Intent => ({
     id: raw.id,
+    orderId: raw.merchant_order_id ?? null,
     amountMinor: toMinor(raw.amount, raw.currency),
+    currency: raw.currency,
     consentId: raw.payment_consent_id ?? null,
     ...outcomeOf(raw),
   })),
@@ -102,18 +105,59 @@ const REFUND_ENDS: Record<string, ProcessorRefund['status']> = {
   FAILED: 'failed',
 };
 
+const rawReturn = z.object({
+  id: z.string(),
+  payment_intent_id: z.string(),
+  status: z.string(),
+  amount: z.number(),
+  currency: z.string(),
+});
+
+function returnOf(
+  raw: z.infer<typeof rawReturn>,
+): Pick<Dispute, 'id' | 'intentId' | 'minor' | 'currency'> {
+  const { id, payment_intent_id: intentId, amount, currency } = raw;
+  return { id, intentId, minor: toMinor(amount, currency), currency };
+}
+
 export const refund = z.pipe(
-  z.object({
-    id: z.string(),
-    request_id: z.nullish(z.string()),
-    status: z.string(),
-    amount: z.number(),
-    currency: z.string(),
-  }),
+  z.extend(rawReturn, { request_id: z.nullish(z.string()) }),
   z.transform((raw): ProcessorRefund => ({
-    id: raw.id,
+    ...returnOf(raw),
     requestId: raw.request_id ?? null,
-    minor: toMinor(raw.amount, raw.currency),
     status: REFUND_ENDS[raw.status] ?? 'accepted',
+  })),
+);
+
+/**
+ * A request for information takes no money: accepting one makes a refund. Before the chargeback
+ * stage the money goes only once the dispute is accepted, and from that stage on it has gone.
+ */
+function disputeStateOf(stage: string, status: string): Dispute['state'] {
+  if (status === 'WON' || status === 'REVERSED') return 'returned';
+  if (stage === 'RFI') return 'inquiry';
+  return stage === 'PRE_CHARGEBACK' && status !== 'ACCEPTED' ? 'inquiry' : 'taken';
+}
+
+const time = z.pipe(
+  z.string(),
+  z.transform((text) => new Date(text)),
+);
+
+export const dispute = z.pipe(
+  z.extend(rawReturn, {
+    stage: z.string(),
+    due_at: z.nullish(time),
+    updated_at: time,
+    reason: z.nullish(z.object({ type: z.nullish(z.string()) })),
+  }),
+  z.transform(({ stage, ...raw }): Dispute => ({
+    ...returnOf(raw),
+    state: disputeStateOf(stage, raw.status),
+    stage,
+    status: raw.status,
+    reason: raw.reason?.type ?? null,
+    dueAt: raw.due_at ?? null,
+    updatedAt: raw.updated_at,
   })),
 );

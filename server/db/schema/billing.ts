@@ -1,38 +1,66 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { CHARGE_STATUSES } from '../../../src/lib/domain/session';
-import { minorUnits, moment } from './columns';
+import {
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { DEBT_REASONS, PAYMENT_STATUSES, type CardName } from '../../../src/lib/contract/payment';
+import { ENTRY_KINDS } from '../../../src/lib/domain/ledger';
+import { minorUnits, moment, sequence } from './columns';
 import { users } from './riders';
 import { sessions } from './sessions';
 
-const userId = () =>
-  uuid()
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' });
+/**
+ * Every amount that billing knows. A trigger keeps it append-only. An entry outlives its session's
+ * purge, so that a closed period keeps its totals, and then holds only a date, a kind and an amount.
+ */
+export const ledgerEntries = pgTable(
+  'ledger_entries',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    seq: sequence(),
+    at: moment().notNull(),
+    sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
+    kind: text({ enum: ENTRY_KINDS }).notNull(),
+    amountMinor: minorUnits().notNull(),
+    currency: text().notNull(),
+    /** Airwallex's id for the intent, refund or dispute. */
+    providerId: text(),
+    reason: text(),
+    card: jsonb().$type<CardName>(),
+  },
+  (table) => [
+    uniqueIndex('ledger_entries_seq').on(table.seq),
+    index('ledger_entries_at').on(table.at, table.seq),
+    index('ledger_entries_session').on(table.sessionId),
+    index('ledger_entries_provider')
+      .on(table.providerId)
+      .where(sql`${table.providerId} is not null`),
+    check('ledger_entries_positive', sql`${table.amountMinor} > 0`),
+  ],
+);
 
-export interface Refund {
-  id: string;
-  minor: number;
-  status: 'accepted' | 'settled' | 'failed';
-  /** When that status was learnt. */
-  atMs: number;
-}
-
-/** One per session that has ended: what it should cost, and what has moved so far. */
+/** The state of the work that moves a billed session's money. Its amounts are in the ledger. */
 export const charges = pgTable(
   'charges',
   {
     sessionId: uuid()
       .primaryKey()
       .references(() => sessions.id, { onDelete: 'cascade' }),
-    userId: userId(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
     currency: text().notNull(),
-    dueMinor: minorUnits().notNull(),
-    capturedMinor: minorUnits().notNull().default(0),
-    refundedMinor: minorUnits().notNull().default(0),
-    status: text({ enum: CHARGE_STATUSES }).notNull(),
-    /** Declined and not yet paid, even while a retry is pending. It blocks activation. */
-    isDebt: boolean().notNull().default(false),
+    status: text({ enum: PAYMENT_STATUSES }).notNull(),
+    /** Set from a decline until payment, even while a retry is pending. It blocks activation. */
+    debtReason: text({ enum: DEBT_REASONS }),
+    declines: integer().notNull().default(0),
+    declinedAt: moment(),
     /** The latest intent. Another is made only once this one is known to be cancelled. */
     intentId: text(),
     /** The request that is out, or about to be. It is stored first, so it can be looked up. */
@@ -40,12 +68,14 @@ export const charges = pgTable(
       .notNull()
       .default('idle'),
     requestId: uuid(),
+    /** What the intent is for. */
     requestMinor: minorUnits().notNull().default(0),
     /** The card that the intent is confirmed with, until its answer has been recorded. */
     cardId: uuid(),
+    /** The card last tried, as the rider knows it. It may since have been removed. */
+    card: jsonb().$type<CardName>(),
     /** A card that the rider asked to have tried, even though it may have failed before. */
     retryCardId: uuid(),
-    refunds: jsonb().$type<Refund[]>().notNull().default([]),
     /** Since when money has been waiting to move. Null once paid, declined or refunded. */
     unsettledSince: moment(),
     /** When to look at the charge again. Null when there is nothing left to do or to watch. */
@@ -53,13 +83,18 @@ export const charges = pgTable(
     setbacks: integer().notNull().default(0),
     /** No new intent or refund is begun before this. */
     retryAt: moment(),
+    /** Why Airwallex would not take the charge or the refund, until it has. */
+    rejectionCode: text(),
     createdAt: moment().notNull(),
   },
   (table) => [
     index('charges_user').on(table.userId),
     index('charges_debts')
       .on(table.userId)
-      .where(sql`${table.isDebt}`),
+      .where(sql`${table.debtReason} is not null`),
+    index('charges_not_paid')
+      .on(table.status)
+      .where(sql`${table.status} <> 'paid'`),
     index('charges_intent').on(table.intentId),
     index('charges_check')
       .on(table.checkAt)
@@ -70,3 +105,58 @@ export const charges = pgTable(
   ],
 );
 export type ChargeRow = typeof charges.$inferSelect;
+
+const ofCharge = () =>
+  uuid()
+    .notNull()
+    .references(() => charges.sessionId, { onDelete: 'cascade' });
+
+/** How far each of Airwallex's refunds has got, whoever made it. */
+export const refunds = pgTable(
+  'refunds',
+  {
+    id: text().primaryKey(),
+    sessionId: ofCharge(),
+    status: text({ enum: ['accepted', 'settled', 'failed'] }).notNull(),
+    statusLearntAt: moment().notNull(),
+  },
+  (table) => [index('refunds_session').on(table.sessionId)],
+);
+export type RefundRow = typeof refunds.$inferSelect;
+
+export const disputes = pgTable(
+  'disputes',
+  {
+    id: text().primaryKey(),
+    sessionId: ofCharge(),
+    /** `inquiry`: the bank has only asked. `taken`: it has the money. `returned`: it gave way. */
+    state: text({ enum: ['inquiry', 'taken', 'returned'] }).notNull(),
+    /** By Airwallex's clock, so that an older reading never replaces a newer one. */
+    updatedAt: moment().notNull(),
+  },
+  (table) => [index('disputes_session').on(table.sessionId)],
+);
+export type DisputeRow = typeof disputes.$inferSelect;
+
+/** One row: how far Airwallex's refunds and disputes have been read for what no webhook brought. */
+export const processorScan = pgTable('processor_scan', {
+  id: integer().primaryKey().default(1),
+  /** By Airwallex's clock. */
+  readUpTo: moment(),
+  dueAt: moment(),
+});
+
+/** What the rider's last letter about a trip's money said, so that each change is told once. */
+export const moneyLetters = pgTable('money_letters', {
+  sessionId: ofCharge().primaryKey(),
+  told: jsonb().$type<Told>().notNull(),
+});
+
+export interface Told {
+  status: ChargeRow['status'];
+  dueMinor: number;
+  refundedMinor: number;
+  credits: number;
+  declines: number;
+  debtReason: ChargeRow['debtReason'];
+}

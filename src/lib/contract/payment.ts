@@ -51,7 +51,7 @@ export const debt = z.object({
   /** That try is held up by an outage, not by the card. `POST /debts/retry` makes it again now. */
   delayed: z._default(z.boolean(), false),
   reason: z._default(z.enum(DEBT_REASONS), 'declined'),
-  /** The card that was last refused, how many tries have been, and when the last one was. */
+  /** The card last tried, how many tries have been refused, and when the last of them was. */
   card: orNull(cardName),
   declines: z._default(z.int(), 1),
   declinedAt: orNull(instant),

@@ -18,6 +18,11 @@ export function exponentOf(currency: string): number {
   return [0, 3].find((exponent) => CURRENCIES_BY_EXPONENT[exponent]?.includes(currency)) ?? 2;
 }
 
+/** For 0 and 3. Every other currency has 2. */
+export function currenciesWithExponent(exponent: number): string[] {
+  return CURRENCIES_BY_EXPONENT[exponent]?.split(' ') ?? [];
+}
+
 export function money(minor: number, currency: string): Money {
   if (!Number.isSafeInteger(minor) || minor < 0) throw new RangeError('Not an amount of money');
   return { minor, currency };

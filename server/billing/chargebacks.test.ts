@@ -1,0 +1,95 @@
+import { expect, test } from 'vitest';
+import {
+  casesOf,
+  forgottenTrip,
+  HOUR_S,
+  loseRequest,
+  mishaps,
+  returnAtAirwallex,
+  startTrip,
+  useBillingWorld,
+  world,
+} from '../../tests/support/billing';
+import { succeeded } from '../../tests/support/client';
+import { activate } from '../../tests/support/trips';
+
+useBillingWorld();
+
+const holdOf = async ({ rider }) => (await rider.get('/home')).body.hold;
+
+async function paidTrip() {
+  const trip = await startTrip();
+  await trip.finish();
+  return trip;
+}
+
+test.each([
+  ['doubled', 0],
+  ['absent', HOUR_S],
+])('with %s webhooks, a chargeback is recorded, opens a case and holds', async (mode, waitS) => {
+  const trip = await paidTrip();
+  world.airwallex.setWebhooks(mode);
+  await succeeded(returnAtAirwallex('chargeback', trip, '5.00'));
+  await world.advance(waitS);
+
+  expect(await trip.ledger()).toEqual(['bill 5.00', 'payment 5.00', 'chargeback 5.00']);
+  expect(await trip.read()).toMatchObject({ chargeStatus: 'charged_back', netPaid: '0.00' });
+  expect(await casesOf(trip)).toMatchObject([
+    { kind: 'chargeback', sessionId: trip.id, dueAt: expect.any(String) },
+  ]);
+  expect((await activate(trip.rider, trip.vehicle)).body.code).toBe('on_hold');
+
+  expect((await trip.credit('1.00')).body.code).toBe('credit_too_large');
+  await succeeded(trip.rider.post('/debts/retry', {}));
+  await trip.lowerTo('0');
+  await world.advance(HOUR_S);
+  expect(trip.moved()).toEqual(['charge 5.00', 'chargeback 5.00']);
+});
+
+test('a refund allows for a chargeback that arrives while it waits', async () => {
+  const trip = await forgottenTrip();
+  mishaps(['createRefund', loseRequest]);
+  await succeeded(trip.credit('50.00'));
+  await world.advance(0);
+  await world.airwallex.dispute(trip.id, '20.00');
+  await world.advance(60);
+  expect(trip.moved()).toEqual(['charge 180.00', 'chargeback 20.00', 'refund 30.00']);
+});
+
+test('an inquiry moves nothing, and a chargeback that is won is taken back', async () => {
+  const trip = await paidTrip();
+  const id = await world.airwallex.dispute(trip.id, '5.00', {
+    stage: 'RFI',
+    status: 'REQUIRES_RESPONSE',
+  });
+  await world.advance(HOUR_S);
+  expect([(await trip.read()).chargeStatus, await holdOf(trip)]).toEqual(['paid', null]);
+  expect(await casesOf(trip)).toMatchObject([{ evidence: { stage: 'RFI' } }]);
+
+  world.airwallex.moveDispute(id, { stage: 'CHARGEBACK', status: 'CHALLENGED' });
+  await world.advance(HOUR_S);
+  expect(await holdOf(trip)).not.toBeNull();
+  await trip.lowerTo('4.00');
+  await world.advance(0);
+  expect(trip.moved()).toEqual(['charge 5.00', 'chargeback 5.00']);
+
+  world.airwallex.moveDispute(id, { stage: 'CHARGEBACK', status: 'WON' });
+  await world.advance(HOUR_S);
+  expect((await trip.ledger()).slice(2)).toEqual([
+    'chargeback 5.00',
+    'bill_reduction 1.00',
+    'chargeback_reversal 5.00',
+    'refund 1.00',
+  ]);
+  expect(await trip.read()).toMatchObject({ chargeStatus: 'paid', netPaid: '4.00' });
+});
+
+test('the sandbox returns no more than was paid', async () => {
+  const trip = await startTrip();
+  expect((await returnAtAirwallex('refund', trip, '1.00')).body.detail).toContain(
+    'Nothing has been paid',
+  );
+  await trip.finish();
+  expect((await returnAtAirwallex('chargeback', trip, '5.01')).status).toBe(422);
+  expect(trip.moved()).toEqual(['charge 5.00']);
+});

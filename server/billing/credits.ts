@@ -1,0 +1,74 @@
+import { eq } from 'drizzle-orm';
+import { netCostMinorOf } from '../../src/lib/domain/ledger';
+import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
+import { amountIssues } from '../../src/lib/domain/rates';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { ledgerEntries } from '../db/schema/billing';
+import { recordEvent } from '../events/events';
+import { Refusal, refuseIssues } from '../refusal';
+import { followAmountDue } from './amount-due';
+import { postEntry, readCharge, type Charge } from './charge-record';
+import { ProcessorError } from './processor';
+import { reviewPayment } from './review';
+
+async function postCredit(
+  ctx: Context,
+  tx: Db,
+  charge: Charge,
+  credit: { id?: string; amountMinor: number; reason: string },
+): Promise<void> {
+  await followAmountDue(ctx, tx, await postEntry(ctx, tx, charge, { ...credit, kind: 'credit' }));
+  await recordEvent(ctx, tx, { type: 'charge.credited', subjectId: charge.sessionId });
+}
+
+/** So that what is left to credit allows for a refund or a chargeback that no webhook has brought. */
+export async function reviewBeforeCredit(ctx: Context, sessionId: string): Promise<void> {
+  const charge = await readCharge(ctx.db, sessionId);
+  if (!charge?.capturedMinor) return;
+  try {
+    await reviewPayment({ ...ctx, processor: ctx.processor.urgent() }, charge);
+  } catch (error) {
+    // The credit does not wait for Airwallex: its refund looks again before it is made.
+    if (!(error instanceof ProcessorError)) throw error;
+  }
+}
+
+/** Under the rider's lock. Resolves to false for a repeat of a credit that was given before. */
+export async function giveCredit(
+  ctx: Context,
+  tx: Db,
+  credit: { id: string; sessionId: string; amount: string; reason: string },
+): Promise<boolean> {
+  const { id, sessionId, amount, reason } = credit;
+  const charge = await readCharge(tx, sessionId);
+  if (!charge) throw new Refusal('not_billed');
+  const { currency } = charge;
+  refuseIssues(amountIssues('amount', amount, currency));
+  const amountMinor = fromDecimal(amount, currency).minor;
+
+  const [earlier] = await tx.select().from(ledgerEntries).where(eq(ledgerEntries.id, id));
+  if (earlier) {
+    const same = earlier.sessionId === sessionId && earlier.amountMinor === amountMinor;
+    if (same && earlier.kind === 'credit') return false;
+    throw new Refusal('credit_id_taken');
+  }
+  const leftMinor = netCostMinorOf(charge);
+  if (amountMinor > leftMinor) {
+    const message = `At most ${toDecimal(money(leftMinor, currency))} ${currency} is left to credit.`;
+    throw new Refusal('credit_too_large', [{ field: 'amount', message }]);
+  }
+  await postCredit(ctx, tx, charge, { id, amountMinor, reason });
+  return true;
+}
+
+/** Under the rider's lock: credits whatever is still to be paid. The rider reads `reason`. */
+export async function writeOff(
+  ctx: Context,
+  tx: Db,
+  { sessionId, reason }: { sessionId: string; reason: string },
+): Promise<void> {
+  const charge = await readCharge(tx, sessionId);
+  if (!charge || charge.capturedMinor > 0 || charge.dueMinor === 0) return;
+  await postCredit(ctx, tx, charge, { amountMinor: charge.dueMinor, reason });
+}

@@ -1,0 +1,109 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { overpaidMinorOf } from '../../src/lib/domain/ledger';
+import { DAY_MS, MINUTE_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { refunds, type RefundRow } from '../db/schema/billing';
+import {
+  IDLE,
+  postEntry,
+  queueSettlement,
+  recordChargeEvent,
+  saveCharge,
+  type Charge,
+} from './charge-record';
+import type { ProcessorRefund } from './processor';
+import { openRejectionCase } from './rejections';
+
+/** After this only a webhook is heeded, so that a refund left unsettled cannot hold up an erasure. */
+const WATCH_LIMIT_MS = 14 * DAY_MS;
+const FAILURES_BEFORE_CASE = 3;
+const OUTSIDE_REFUND_REASON = 'Refunded by the insurer';
+
+/** A refund that keeps failing is to a closed card, so its retries slow to one a day. */
+const retryDelayMs = (failures: number): number =>
+  Math.min(MINUTE_MS * 4 ** (failures - 1), DAY_MS);
+
+/** A refund only ever moves on through these, whatever a stale reading says. */
+const ORDER: (RefundRow['status'] | undefined)[] = [undefined, 'accepted', 'settled', 'failed'];
+
+export function isRefundNews(known: RefundRow | undefined, { status }: ProcessorRefund): boolean {
+  return ORDER.indexOf(status) > ORDER.indexOf(known?.status);
+}
+
+export async function hasRefundToWatch(ctx: Context, db: Db, sessionId: string): Promise<boolean> {
+  const recent = gt(refunds.statusLearntAt, new Date(ctx.clock.now() - WATCH_LIMIT_MS));
+  const open = and(eq(refunds.sessionId, sessionId), eq(refunds.status, 'accepted'), recent);
+  return (await db.$count(refunds, open)) > 0;
+}
+
+/** Whoever made it, a refund first returns what was overpaid. Any more is the insurer's credit. */
+async function postRefund(
+  ctx: Context,
+  tx: Db,
+  charge: Charge,
+  { id: providerId, minor }: ProcessorRefund,
+): Promise<Charge> {
+  const credited = await postEntry(ctx, tx, charge, {
+    kind: 'credit',
+    amountMinor: Math.min(Math.max(0, minor - overpaidMinorOf(charge)), charge.dueMinor),
+    providerId,
+    reason: OUTSIDE_REFUND_REASON,
+  });
+  return postEntry(ctx, tx, credited, { kind: 'refund', amountMinor: minor, providerId });
+}
+
+async function putOffAfterFailure(
+  ctx: Context,
+  tx: Db,
+  charge: Charge,
+  refundId: string,
+): Promise<Charge> {
+  const { sessionId, intentId } = charge;
+  ctx.log.error({ sessionId, intentId, refundId }, 'A refund failed');
+  const failed = and(eq(refunds.sessionId, sessionId), eq(refunds.status, 'failed'));
+  const failures = await tx.$count(refunds, failed);
+  const retryAt = new Date(ctx.clock.now() + retryDelayMs(failures));
+  await ctx.jobs.enqueue(tx, 'money-mail', { sessionId });
+  if (failures < FAILURES_BEFORE_CASE || overpaidMinorOf(charge) === 0) {
+    return queueSettlement(ctx, tx, charge, { retryAt, setbacks: charge.setbacks + 1 });
+  }
+  const later = await queueSettlement(ctx, tx, charge, { retryAt, rejectionCode: 'refund_failed' });
+  await openRejectionCase(ctx, tx, later);
+  return later;
+}
+
+/** Records a new refund, or the new status of a known one. Only a failed one is ever made again. */
+export async function recordRefund(
+  ctx: Context,
+  tx: Db,
+  current: Charge,
+  refund: ProcessorRefund,
+): Promise<Charge> {
+  const { id, minor, status } = refund;
+  const answersRequest = current.step === 'refund' && refund.requestId === current.requestId;
+  let charge = answersRequest ? await saveCharge(tx, current, IDLE) : current;
+  const [known] = await tx.select().from(refunds).where(eq(refunds.id, id));
+  if (!isRefundNews(known, refund)) return charge;
+
+  const learnt = { status, statusLearntAt: new Date(ctx.clock.now()) };
+  await tx
+    .insert(refunds)
+    .values({ id, sessionId: charge.sessionId, ...learnt })
+    .onConflictDoUpdate({ target: refunds.id, set: learnt });
+  const detail = { refundId: id };
+  await recordChargeEvent(ctx, tx, charge, { subject: 'refund', event: status, minor, detail });
+
+  if (status === 'failed') {
+    const amountMinor = known ? minor : 0;
+    charge = await postEntry(ctx, tx, charge, {
+      kind: 'refund_reversal',
+      amountMinor,
+      providerId: id,
+    });
+    return putOffAfterFailure(ctx, tx, charge, id);
+  }
+  if (known) return charge;
+  charge = await postRefund(ctx, tx, charge, refund);
+  return answersRequest ? charge : queueSettlement(ctx, tx, charge);
+}

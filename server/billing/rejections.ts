@@ -1,0 +1,47 @@
+import { and, isNotNull, lte } from 'drizzle-orm';
+import { overpaidMinorOf } from '../../src/lib/domain/ledger';
+import { money, toDecimal } from '../../src/lib/domain/money';
+import { DAY_MS } from '../../src/lib/domain/time';
+import { openCase } from '../cases/cases';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { charges } from '../db/schema/billing';
+import { IDLE, recordChargeEvent, saveCharge, withCharge, type Charge } from './charge-record';
+import { unpaidBy } from './unsettled';
+
+const ERASURE_WAITS_MS = 30 * DAY_MS;
+
+export async function openRejectionCase(ctx: Context, tx: Db, charge: Charge): Promise<void> {
+  const { userId, sessionId, currency, intentId, rejectionCode: code } = charge;
+  const request = charge.capturedMinor > 0 ? 'refund' : 'charge';
+  const minor = request === 'refund' ? overpaidMinorOf(charge) : charge.dueMinor;
+  const evidence = { request, code, amount: toDecimal(money(minor, currency)), currency, intentId };
+  await openCase(ctx, tx, { kind: 'charge_rejected', userId, sessionId, evidence });
+}
+
+/** For erasure, which would otherwise wait for ever on a charge that Airwallex keeps rejecting. */
+export async function keepRejectedAsDebts(ctx: Context, userId: string): Promise<void> {
+  const since = new Date(ctx.clock.now() - ERASURE_WAITS_MS);
+  const overdue = await ctx.db
+    .select()
+    .from(charges)
+    .where(
+      and(unpaidBy(userId), isNotNull(charges.rejectionCode), lte(charges.unsettledSince, since)),
+    );
+  for (const row of overdue) {
+    await withCharge(ctx, row, async (tx, charge) => {
+      if (charge.capturedMinor > 0 || !charge.rejectionCode) return charge;
+      const minor = charge.dueMinor;
+      await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'given_up', minor });
+      return saveCharge(tx, charge, {
+        ...IDLE,
+        ...(minor > 0 ? { status: 'declined', debtReason: 'not_collected' } : { status: 'paid' }),
+        cardId: null,
+        retryCardId: null,
+        unsettledSince: null,
+        checkAt: null,
+        retryAt: null,
+      });
+    });
+  }
+}

@@ -1,0 +1,37 @@
+import type { Context } from '../context';
+import { withCharge, type Charge } from './charge-record';
+import { recordDispute } from './chargebacks';
+import { recordPaid } from './outcomes';
+import type { Change } from './plan';
+import type { Intent } from './processor';
+import { recordRefund } from './refunds';
+
+export function intentIdOf({ intentId }: Charge): string {
+  if (intentId === null) throw new Error('This step needs an intent');
+  return intentId;
+}
+
+/** Reads what has gone back of a payment. What a lagging list omits still stands. */
+async function readReturns(ctx: Context, intentId: string): Promise<Change> {
+  const refunds = await ctx.processor.findRefunds(intentId);
+  const disputes = await ctx.processor.findDisputes(intentId);
+  // Failures first, so that the refund which replaced one is not taken for a credit.
+  refunds.sort((a, b) => Number(b.status === 'failed') - Number(a.status === 'failed'));
+  return async (tx, current) => {
+    let charge = current;
+    for (const refund of refunds) charge = await recordRefund(ctx, tx, charge, refund);
+    for (const dispute of disputes) charge = await recordDispute(ctx, tx, charge, dispute);
+    return charge;
+  };
+}
+
+/** Brings a paid charge up to date with Airwallex's refunds and disputes. */
+export async function reviewPayment(ctx: Context, seen: Charge): Promise<Charge | undefined> {
+  return withCharge(ctx, seen, await readReturns(ctx, intentIdOf(seen)));
+}
+
+/** For a payment that was found and not just made, since part of it may have gone back since. */
+export async function toFoundPayment(ctx: Context, intent: Intent): Promise<Change> {
+  const recordReturns = await readReturns(ctx, intent.id);
+  return async (tx, charge) => recordReturns(tx, await recordPaid(ctx, tx, charge, intent));
+}

@@ -1,0 +1,144 @@
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { periodQuery } from '../../src/lib/contract/back-office';
+import { id, pageOf } from '../../src/lib/contract/common';
+import { insuredSession } from '../../src/lib/contract/insured-session';
+import {
+  creditInput,
+  ledgerEntry,
+  periodTotals,
+  reconciliation,
+  riderDebt,
+} from '../../src/lib/contract/ledger';
+import { DAY_MS } from '../../src/lib/domain/time';
+import { recordAudit } from '../audit/audit';
+import { giveCredit, reviewBeforeCredit } from '../billing/credits';
+import { readDebts } from '../billing/debtors';
+import { readEntries, readTotals } from '../billing/ledger';
+import { ledgerCsv } from '../billing/ledger-csv';
+import { ProcessorError } from '../billing/processor';
+import { reconcile } from '../billing/reconcile';
+import type { Context } from '../context';
+import { readInsuredSession } from '../cover/insured-sessions';
+import { lockRider } from '../db/lock-rider';
+import { pageQuery, toPage } from '../db/paging';
+import { idParams, type Api } from '../http/routes';
+import { refuseOutage } from '../outage';
+import { found, Refusal } from '../refusal';
+import { insurerOnly, keyIdOf, needs } from './access';
+import { readPeriod } from './period';
+
+/** A month, with room for a change of clocks. Each hundred payments cost a call to Airwallex. */
+const MAX_RECONCILED_MS = 32 * DAY_MS;
+
+const wantsCsv = ({ headers }: FastifyRequest): boolean =>
+  /\btext\/csv\b/i.test(headers.accept ?? '');
+
+export function moneyRoutes(api: Api, ctx: Context): void {
+  api.post(
+    '/insurer/sessions/:id/credits',
+    {
+      config: needs('support'),
+      schema: {
+        summary: 'Lower what a trip costs. The rider reads the reason. Safe to repeat with one id',
+        params: idParams,
+        body: creditInput,
+        response: { 200: insuredSession },
+      },
+    },
+    async (request) => {
+      const {
+        id: sessionId,
+        userId,
+        currency,
+      } = found(await readInsuredSession(ctx, request.params.id));
+      await reviewBeforeCredit(ctx, sessionId);
+      await ctx.db.transaction(async (tx) => {
+        await lockRider(tx, userId);
+        if (!(await giveCredit(ctx, tx, { ...request.body, sessionId }))) return;
+        await recordAudit(tx, {
+          at: new Date(ctx.clock.now()),
+          keyId: keyIdOf(request),
+          action: 'session.credited',
+          subjectId: sessionId,
+          detail: { creditId: request.body.id, amount: request.body.amount, currency },
+        });
+      });
+      return found(await readInsuredSession(ctx, sessionId));
+    },
+  );
+
+  api.get(
+    '/insurer/ledger',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Ledger entries, oldest first. With `Accept: text/csv`, all of them as CSV',
+        querystring: z.object({ ...periodQuery, sessionId: z.optional(id), ...pageQuery }),
+        response: { 200: pageOf(ledgerEntry) },
+      },
+    },
+    async (request, reply) => {
+      const { sessionId, cursor, limit } = request.query;
+      const filter = { ...(await readPeriod(ctx.db, request.query)), sessionId };
+      if (wantsCsv(request)) {
+        reply.type('text/csv; charset=utf-8');
+        reply.header('content-disposition', 'attachment; filename="ledger.csv"');
+        // A stream is sent as it is, without the schema that describes the JSON.
+        return ledgerCsv(ctx.db, filter) as never;
+      }
+      const afterSeq = cursor === undefined ? undefined : Number(cursor);
+      return toPage(await readEntries(ctx.db, filter, { afterSeq, limit: limit + 1 }), limit);
+    },
+  );
+
+  api.get(
+    '/insurer/ledger/totals',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'A period’s totals, by currency',
+        querystring: z.object(periodQuery),
+        response: { 200: periodTotals },
+      },
+    },
+    async ({ query }) => readTotals(ctx, await readPeriod(ctx.db, query)),
+  );
+
+  api.get(
+    '/insurer/ledger/reconciliation',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Where the ledger and Airwallex differ, in a period of up to a month',
+        querystring: z.object(periodQuery),
+        response: { 200: reconciliation },
+      },
+    },
+    async ({ query }) => {
+      const { from, to } = await readPeriod(ctx.db, query);
+      if (!from || !to || to.getTime() - from.getTime() > MAX_RECONCILED_MS) {
+        const message = 'Give `from` and `to`, at most a month apart.';
+        throw new Refusal('invalid_input', [{ field: from ? 'to' : 'from', message }]);
+      }
+      return reconcile(ctx, { from, to }).catch((error: unknown) => {
+        if (!(error instanceof ProcessorError)) throw error;
+        return refuseOutage(ctx, 'airwallex')(error);
+      });
+    },
+  );
+
+  api.get(
+    '/insurer/debts',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Every debt with its rider, oldest first',
+        querystring: z.object(pageQuery),
+        response: { 200: pageOf(riderDebt) },
+      },
+    },
+    async ({ query }) =>
+      toPage(await readDebts(ctx.db, query.cursor, query.limit + 1), query.limit),
+  );
+}

@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from 'node:util';
+import { eq } from 'drizzle-orm';
+import type { CardName } from '../../src/lib/contract/payment';
+import { isCardUsable } from '../../src/lib/domain/card';
+import { overpaidMinorOf } from '../../src/lib/domain/ledger';
+import { insurersToday } from '../billing/card-rules';
+import { listCards } from '../billing/cards';
+import { readCharge, type Charge } from '../billing/charge-record';
+import { isDelayed } from '../billing/setbacks';
+import type { Context } from '../context';
+import { findSessionIfAny } from '../cover/find-sessions';
+import { prepared, type Slots } from '../db/prepared';
+import { moneyLetters, type Told } from '../db/schema/billing';
+import { policy } from '../db/schema/policy';
+import { users } from '../db/schema/riders';
+import { inTurnBySession } from '../jobs/in-turn';
+import type { Handlers } from '../jobs/jobs';
+import { deliver } from './deliver';
+import { creditsOf, moneyLetter } from './money-letters';
+
+const selectReader = prepared(
+  (db, { userId, sessionId }: Slots<{ userId: string; sessionId: string }>) =>
+    db
+      .select({ email: users.email, policy, told: moneyLetters.told })
+      .from(users)
+      .crossJoin(policy)
+      .leftJoin(moneyLetters, eq(moneyLetters.sessionId, sessionId))
+      .where(eq(users.id, userId)),
+);
+
+function toTell(charge: Charge): Told {
+  const { status, dueMinor, refundedMinor, declines, debtReason } = charge;
+  return {
+    status,
+    dueMinor,
+    refundedMinor,
+    declines,
+    debtReason,
+    credits: creditsOf(charge).length,
+  };
+}
+
+function hasNews(charge: Charge, told: Told | null, nowMs: number): boolean {
+  if (isDeepStrictEqual(told, toTell(charge))) return false;
+  if (told && told.refundedMinor > charge.refundedMinor) return true;
+  // Money that is about to move gets its letter once it has.
+  if (charge.status === 'pending' || overpaidMinorOf(charge) > 0) return isDelayed(charge, nowMs);
+  const cameToNothing = charge.billedMinor === 0 && charge.capturedMinor === 0;
+  return told !== null || charge.declines > 0 || !cameToNothing;
+}
+
+async function spareCardOf(ctx: Context, { userId, status }: Charge): Promise<CardName | null> {
+  if (status !== 'declined') return null;
+  const today = await insurersToday(ctx, ctx.db);
+  const cards = await listCards(ctx.db, userId);
+  return cards.findLast((card) => !card.isDefault && isCardUsable(card, today)) ?? null;
+}
+
+/** Tells the rider how a trip's money stands, unless their last letter about it still holds. */
+async function sendMoneyLetter(ctx: Context, sessionId: string, jobId: string): Promise<void> {
+  const charge = await readCharge(ctx.db, sessionId);
+  if (!charge) return;
+  const { userId } = charge;
+  const [reader] = await selectReader(ctx.db, { userId, sessionId });
+  if (!reader || !hasNews(charge, reader.told, ctx.clock.now())) return;
+  const session = await findSessionIfAny(ctx, userId, sessionId);
+  if (session?.state !== 'ended' && session?.state !== 'failed') return;
+
+  const spareCard = await spareCardOf(ctx, charge);
+  await deliver(ctx, reader.email, moneyLetter({ ...reader, session, charge, spareCard }), jobId);
+  const told = toTell(charge);
+  await ctx.db
+    .insert(moneyLetters)
+    .values({ sessionId, told })
+    .onConflictDoUpdate({ target: moneyLetters.sessionId, set: { told } });
+}
+
+export function moneyMailHandler(ctx: Context): Handlers['money-mail'] {
+  return inTurnBySession(({ sessionId }, jobId) => sendMoneyLetter(ctx, sessionId, jobId));
+}

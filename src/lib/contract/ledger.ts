@@ -1,0 +1,68 @@
+import * as z from 'zod/mini';
+import { ENTRY_KINDS } from '../domain/ledger';
+import { currencyCode, decimal, id, instant } from './common';
+import { line } from './fields';
+import { debt } from './payment';
+
+/** A sum of entries, which corrections can take below zero. */
+const signedDecimal = z.string().check(z.regex(/^-?\d+(\.\d{1,3})?$/));
+
+export const creditInput = z.object({ id, amount: decimal, reason: line('a reason', 500) });
+
+export const ledgerEntry = z.object({
+  id,
+  at: instant,
+  /** Null once the trip has been purged, as `providerId` and `reason` then are. */
+  sessionId: z.nullable(id),
+  kind: z.enum(ENTRY_KINDS),
+  amount: decimal,
+  currency: currencyCode,
+  /** Airwallex's id for the payment, refund or dispute. */
+  providerId: z.nullable(z.string()),
+  reason: z.nullable(z.string()),
+});
+export type LedgerEntry = z.infer<typeof ledgerEntry>;
+
+/** Each is net of its corrections. */
+const currencyTotals = z.object({
+  currency: currencyCode,
+  billed: signedDecimal,
+  credited: signedDecimal,
+  paid: signedDecimal,
+  refunded: signedDecimal,
+  chargedBack: signedDecimal,
+  /** Paid, less refunded and charged back. */
+  netPaid: signedDecimal,
+});
+
+export const periodTotals = z.object({
+  /** The period is over, so these figures will never change. */
+  closed: z.boolean(),
+  totals: z.array(currencyTotals),
+});
+export type PeriodTotals = z.infer<typeof periodTotals>;
+
+export const riderDebt = z.object({
+  ...debt.shape,
+  userId: id,
+  /** Null once the rider has been erased. */
+  email: z.nullable(z.string()),
+});
+export type RiderDebt = z.infer<typeof riderDebt>;
+
+export const reconciliation = z.object({
+  /** How many payments, refunds and chargebacks were compared. */
+  compared: z.int(),
+  /** Those of which the ledger and Airwallex hold different amounts today. */
+  differences: z.array(
+    z.object({
+      kind: z.enum(['payment', 'refund', 'chargeback']),
+      providerId: z.string(),
+      sessionId: z.nullable(id),
+      currency: currencyCode,
+      ledger: decimal,
+      airwallex: decimal,
+    }),
+  ),
+});
+export type Reconciliation = z.infer<typeof reconciliation>;
