@@ -10,6 +10,7 @@ import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
 import { chooseDefaultCard, listCards, removeCard, type IsCovered } from './cards';
 import { toPaymentMethod } from './payment-method-view';
+import { debtRoutes } from './debt-routes';
 import { ProcessorError } from './processor';
 import { webhookRoutes } from './webhook-routes';
 
@@ -99,5 +100,6 @@ export function billingRoutes(api: Api, ctx: Context, isCovered: IsCovered): voi
     },
   );
 
+  debtRoutes(api, ctx);
   webhookRoutes(api, ctx);
 }

@@ -1,3 +1,4 @@
+import { queuePaymentSearches } from '../billing/restore';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
@@ -45,4 +46,6 @@ async function unconfirmAll(ctx: Context): Promise<void> {
       await unconfirmOpenSessions(ctx, tx, userId);
     });
   }
+  const running = ctx.db.select({ sessionId: sessions.id, userId: sessions.userId }).from(sessions);
+  await queuePaymentSearches(ctx, ctx.db, await running.where(IS_OPEN));
 }

@@ -49,7 +49,10 @@ export async function readVehicles(
     return ctx.db
       .select({ id: charges.sessionId })
       .from(debtor)
-      .innerJoin(charges, and(eq(charges.userId, debtor.userId), sql`${charges.isDebt}`))
+      .innerJoin(
+        charges,
+        and(eq(charges.userId, debtor.userId), sql`${charges.debtReason} is not null`),
+      )
       .where(
         and(
           eq(debtor.nationalIdDigest, profiles.nationalIdDigest),

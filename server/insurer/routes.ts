@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { auditIdentityReads, refuseUnknownFilters, requireWriteScopes } from './guards';
+import { moneyRoutes } from './money-routes';
 import { recordRoutes } from './record-routes';
 import { sessionLookUpRoutes } from './session-routes';
 import { settingsRoutes } from './settings-routes';
@@ -15,6 +16,7 @@ export function insurerRoutes(parent: Api, ctx: Context): void {
     vehicleReviewRoutes(api, ctx);
     sessionLookUpRoutes(api, ctx);
     settingsRoutes(api, ctx);
+    moneyRoutes(api, ctx);
     recordRoutes(api, ctx);
     done();
   });

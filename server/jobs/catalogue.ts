@@ -5,7 +5,9 @@ import { retried } from './retries';
 
 /** Each job's data. Ids only: jobs outlive a rider's erasure, so they hold nothing personal. */
 export interface JobData {
-  'settle-charge': { sessionId: string };
+  'settle-charge': { sessionId: string; review?: boolean };
+  'find-payment': { sessionId: string; userId: string };
+  'money-mail': { sessionId: string };
   'disable-card': { paymentMethodId: string };
   'finish-card-setup': { setupId: string };
   'withdraw-card-setup': { setupId: string };
@@ -31,6 +33,8 @@ export type JobName = keyof JobData;
 
 export const QUEUES: Record<JobName, QueueOptions> = {
   'settle-charge': retried(),
+  'find-payment': retried(),
+  'money-mail': retried(),
   'disable-card': retried(),
   'finish-card-setup': retried(),
   'withdraw-card-setup': retried(),
@@ -53,6 +57,7 @@ export const QUEUES: Record<JobName, QueueOptions> = {
 export const WORKERS: Partial<Record<JobName, number>> = {
   // Forty charges at once can use all of Airwallex’s 20 a second when each takes two seconds.
   'settle-charge': 4,
+  'money-mail': 2,
   'rider-mail': 2,
   'insurer-webhook': 4,
 };

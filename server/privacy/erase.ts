@@ -1,6 +1,7 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { forgetAddress } from '../auth/forget-address';
 import { forgetCards } from '../billing/forget-cards';
+import { keepRejectedAsDebts } from '../billing/rejections';
 import { hasUnsettledCharges, needsCard } from '../billing/unsettled';
 import type { Context } from '../context';
 import { deleteSessions, riderHasSessions } from '../cover/queries';
@@ -54,6 +55,7 @@ function beginErasure(ctx: Context, userId: string): Promise<boolean> {
 /** Takes a due request as far as it can go. Any step may be repeated, or run twice at once. */
 export async function eraseRider(ctx: Context, userId: string): Promise<void> {
   if (!(await beginErasure(ctx, userId))) return;
+  await keepRejectedAsDebts(ctx, userId);
   if (await needsCard(ctx.db, userId)) return;
   await forgetCards(ctx, userId);
   await forgetDocumentLinks(ctx.db, userId);

@@ -52,6 +52,9 @@ export const PROBLEMS = {
   card_not_verified: [409, 'The card could not be verified. Try again, or use another card.'],
   card_expired: [409, 'This card has expired. Use another card.'],
   card_limit: [409, 'You have reached the limit of cards. Remove one first.'],
+  not_billed: [409, 'This trip has not been billed, so there is nothing to credit.'],
+  credit_too_large: [409, 'That is more than is left to credit.'],
+  credit_id_taken: [409, 'This id was already used for another credit.'],
   last_card: [409, 'Add another card first: cover is running or a payment is due.'],
   cover_running: [409, 'Switch cover off first.'],
 } as const satisfies Record<string, readonly [status: number, message: string]>;
