@@ -11,12 +11,13 @@ import { paymentRecordOf } from '../billing/payment-view';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { afterCursor, type Sequenced } from '../db/paging';
-import { sessions, transitions } from '../db/schema/sessions';
+import { sessions, transitions, type SessionRow } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { platesFitting } from './look-up';
-import { asOf, inState, IS_OPEN } from './session-state';
+import { asOf, inState } from './session-state';
 import { toSession } from './session-view';
 
+type ChargeStatus = NonNullable<SessionFilter['chargeStatus']>;
 type Filter = Omit<SessionFilter, 'from' | 'to'> & { from?: Date; to?: Date; cursor?: string };
 
 const iso = (moment: Date | null): string | null => moment?.toISOString() ?? null;
@@ -54,17 +55,18 @@ export async function readInsuredSession(
   return (await read(ctx, eq(sessions.id, id), 1, ctx.clock.now()))[0];
 }
 
-/** As `toSession` shows it, which gives a status to ended sessions that billing has not been told of. */
-function withChargeStatus(
-  status: NonNullable<Filter['chargeStatus']>,
-  nowMs: number,
-): SQL | undefined {
+/** The status that `toSession` gives to cover that ended unconfirmed, and that billing has not heard of. */
+const UNBILLED: Partial<Record<ChargeStatus, SessionRow['unbilled'] & string>> = {
+  pending: 'withheld',
+  paid: 'waived',
+};
+
+/** Conditions to be read one by one, since no index answers them joined by `or`. */
+function withChargeStatus(status: ChargeStatus): (SQL | undefined)[] {
   const billed = and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status));
+  const unbilled = UNBILLED[status];
   const unknownToBilling = sql`${paymentRecordOf(sessions.id)} is null`;
-  if (status === 'paid') return or(billed, and(eq(sessions.unbilled, 'waived'), unknownToBilling));
-  if (status !== 'pending') return billed;
-  const notYetBilled = or(eq(sessions.unbilled, 'withheld'), and(IS_OPEN, inState('ended', nowMs)));
-  return or(billed, and(notYetBilled, unknownToBilling));
+  return unbilled ? [billed, and(eq(sessions.unbilled, unbilled), unknownToBilling)] : [billed];
 }
 
 function withReference(reference: string): SQL {
@@ -89,13 +91,17 @@ export async function listInsuredSessions(
       : undefined,
     reference ? withReference(reference) : undefined,
     state && inState(state, nowMs),
-    chargeStatus && withChargeStatus(chargeStatus, nowMs),
     late && sql`${sessions.late}`,
     from && gte(sessions.startedAt, from),
     to && lt(sessions.startedAt, to),
     afterCursor(sessions, filter.cursor, 'newest'),
   );
-  return read(ctx, where, limit, nowMs);
+  const parts = chargeStatus ? withChargeStatus(chargeStatus) : [undefined];
+  const pages = await Promise.all(parts.map((part) => read(ctx, and(where, part), limit, nowMs)));
+  return pages
+    .flat()
+    .sort((a, b) => b.seq - a.seq)
+    .slice(0, limit);
 }
 
 /** The riders who have had a trip with this plate, or the trip with this reference. */

@@ -15,10 +15,13 @@ const onHome = and(
   sql`(${IS_OPEN} or ${sessions.autoOffNoticeDue})`,
 );
 
+// As a range, which leaves PostgreSQL only the vehicle's index. Given an equality, it may walk all
+// sessions from the newest for a vehicle that has none.
 const latestTrips = sql`(select (
     select trip.id from ${sessions} trip
-    where trip.vehicle_id = ${vehicles.id} and trip.state in ('active', 'ended')
-    order by trip.seq desc limit 1
+    where trip.vehicle_id between ${vehicles.id} and ${vehicles.id}
+      and trip.state in ('active', 'ended')
+    order by trip.vehicle_id desc, trip.seq desc limit 1
   ) from ${vehicles} where ${and(eq(vehicles.userId, users.id), isNull(vehicles.deletedAt))})`;
 
 /** Cover's part of Home's one statement, which selects from `users`. */

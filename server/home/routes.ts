@@ -27,7 +27,7 @@ export function homeRoutes(api: Api, ctx: Context): void {
       config: { access: ['rider-claim'] },
       schema: {
         summary: 'Everything that Home shows. 304 if If-None-Match has its ETag',
-        response: { 200: home, 304: z.null() },
+        response: { 200: home, 304: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -49,7 +49,7 @@ export function homeRoutes(api: Api, ctx: Context): void {
       };
       const tag = tagOf(content);
       reply.header('etag', tag);
-      if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send(null);
+      if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
       return { asOf: new Date(nowMs).toISOString(), ...content };
     },
   );

@@ -59,6 +59,8 @@ CREATE INDEX "sessions_tour" ON "sessions" USING btree ("tour_id") WHERE "sessio
 --> statement-breakpoint
 CREATE INDEX "sessions_letters" ON "sessions" USING btree ("next_letter_at") WHERE "sessions"."next_letter_at" is not null;
 --> statement-breakpoint
+CREATE INDEX "sessions_unbilled" ON "sessions" USING btree ("unbilled","seq") WHERE "sessions"."unbilled" is not null;
+--> statement-breakpoint
 CREATE INDEX "sessions_running" ON "sessions" USING btree ("auto_off_at") WHERE "sessions"."state" = 'active';
 --> statement-breakpoint
 CREATE INDEX "sessions_home" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" in ('active', 'scheduled') or "sessions"."auto_off_notice_due";

@@ -108,6 +108,9 @@ export const sessions = pgTable(
       index('sessions_not_ended')
         .on(table.state, table.seq)
         .where(sql`${table.state} <> 'ended'`),
+      index('sessions_unbilled')
+        .on(table.unbilled, table.seq)
+        .where(sql`${table.unbilled} is not null`),
       index('sessions_late')
         .on(table.seq)
         .where(sql`${table.late}`),

@@ -10,7 +10,8 @@ export interface ActivationFacts {
   hasValidDefaultCard: boolean;
   owesMoney: boolean;
   deletionRequested: boolean;
-  onHold?: boolean;
+  onHold: boolean;
+  /** Judged by the app. The server refuses an old app before it reads the upload. */
   appOutdated?: boolean;
   alreadyCovered: boolean;
 }

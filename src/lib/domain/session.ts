@@ -16,7 +16,6 @@ export const SESSION_STATES = [
 export const END_REASONS = ['rider', 'auto_off', 'insurer'] as const;
 export const LATE_OFF_STATUSES = ['in_review', 'refused'] as const;
 export const DOUBT_KINDS = ['late_off', 'late_abandon', 'unconfirmed'] as const;
-export const CHARGE_STATUSES = ['pending', 'paid', 'declined'] as const;
 
 /** What a new session is given. One that exists has its own `autoOffAt`. */
 export const AUTO_OFF_AFTER_MS = 72 * HOUR_MS;
