@@ -14,12 +14,10 @@ import { debtRoutes } from './debt-routes';
 import { ProcessorError } from './processor';
 import { webhookRoutes } from './webhook-routes';
 
-const cardSetupRequest = z.nullish(
-  z.object({
-    /** False saves the card without charging it for what the rider owes. */
-    paysDebts: z.optional(z.boolean()),
-  }),
-);
+const cardSetupQuery = z.object({
+  /** `false` saves the card without charging it for what the rider owes. */
+  paysDebts: z.optional(z.enum(['true', 'false'])),
+});
 
 export function billingRoutes(api: Api, ctx: Context, isCovered: IsCovered): void {
   // Each of these calls spends the account's allowance, and could be used to test stolen cards.
@@ -46,12 +44,12 @@ export function billingRoutes(api: Api, ctx: Context, isCovered: IsCovered): voi
       preHandler: hourly('card-setup', 20),
       schema: {
         summary: 'Begin saving a card in the hosted form',
-        body: cardSetupRequest,
+        querystring: cardSetupQuery,
         response: { 201: cardSetup },
       },
     },
     async (request, reply) => {
-      const paysDebts = request.body?.paysDebts ?? true;
+      const paysDebts = request.query.paysDebts !== 'false';
       const setup = await beginCardSetup(ctx, riderId(request), paysDebts).catch(unavailable);
       return reply.code(201).send(setup);
     },

@@ -2,10 +2,7 @@ import { and, between, eq, exists, isNotNull } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { id } from '../../src/lib/contract/common';
 import { historySummary, type HistorySummary } from '../../src/lib/contract/history';
-import { netCostOf } from '../../src/lib/contract/receipt';
 import type { Session } from '../../src/lib/contract/session';
-import { toDecimal } from '../../src/lib/domain/money';
-import { totalsByCurrency } from '../../src/lib/domain/totals';
 import { calendarDateAt, DAY_MS, yearOf } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -15,7 +12,8 @@ import { vehicles } from '../db/schema/vehicles';
 import { riderId } from '../http/access';
 import type { Api } from '../http/routes';
 import { readPolicy } from '../policy/policy';
-import { findSessions, listSessions } from './find-sessions';
+import { costsByMonth } from './costs';
+import { findSessions } from './find-sessions';
 
 const BATCH_SIZE = 1000;
 
@@ -56,24 +54,7 @@ function deletedVehicles(db: Db, userId: string): Promise<HistorySummary['delete
     .orderBy(vehicles.seq);
 }
 
-async function costsByMonth(
-  ctx: Context,
-  userId: string,
-  { timeZone, vehicleId }: { timeZone: string; vehicleId?: string },
-): Promise<HistorySummary['months']> {
-  const trips = await listSessions(ctx, userId, { vehicleId }, Number.MAX_SAFE_INTEGER);
-  const ended = trips.filter(({ state }) => state === 'ended');
-  const monthOf = ({ startedAt }: Session): string =>
-    calendarDateAt(Date.parse(startedAt ?? ''), timeZone).slice(0, 7);
-  return [...new Set(ended.map(monthOf))].flatMap((month) =>
-    totalsByCurrency(ended.filter((trip) => monthOf(trip) === month).map(netCostOf)).map(
-      (total) => ({ month, currency: total.currency, amount: toDecimal(total) }),
-    ),
-  );
-}
-
-export function historyRoutes(api: Api, ctx: Context): void {
-  const { db } = ctx;
+export function historyRoutes(api: Api, { db }: Context): void {
   api.get(
     '/history',
     {
@@ -87,7 +68,7 @@ export function historyRoutes(api: Api, ctx: Context): void {
       const userId = riderId(request);
       const { timeZone } = await readPolicy(db);
       const [months, deleted] = await Promise.all([
-        costsByMonth(ctx, userId, { timeZone, vehicleId: request.query.vehicleId }),
+        costsByMonth(db, userId, { timeZone, vehicleId: request.query.vehicleId }),
         deletedVehicles(db, userId),
       ]);
       return { months, deletedVehicles: deleted };

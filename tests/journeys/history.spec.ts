@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { referenceOf } from '../../src/lib/domain/session';
 import { succeeded } from '../support/client';
@@ -79,4 +80,41 @@ test('Pending turns to Paid by itself, also deep in a long list', async ({
   await sandbox.faults({});
   await sandbox.advance(3600);
   await expect(rows.filter({ hasText: 'Paid' })).toHaveCount(FIRST_PAGE + 1, { timeout: 15_000 });
+});
+
+test('History adds up by currency, shows credits, and filters by a deleted vehicle', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  vehicle,
+  trip,
+}) => {
+  await succeeded(end(rider, trip.id));
+  const car = await approvedVehicle(sandbox, rider, { ...E_TYPE, currency: 'EUR' });
+  await succeeded(end(rider, (await succeeded(activate(rider, car))).id));
+  await sandbox.advance(0);
+  await succeeded(rider.delete(`/vehicles/${car.id}`));
+  const credit = { id: randomUUID(), amount: '2.00', reason: 'Goodwill' };
+  await succeeded(sandbox.insurer.post(`/insurer/sessions/${trip.id}/credits`, credit));
+  await sandbox.advance(0);
+
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  await expect(app.fact('Month’s total')).toHaveText(/^(€5.00 \+ \$3.00|\$3.00 \+ €5.00)$/);
+  const row = app.button(/^Ducati/);
+  await expect(row).toContainText(vehicle.plate);
+  await expect(row).toContainText('Visa ending 0008 · $2.00 credited · $2.00 refunded');
+
+  await app.open(/^Ducati/, 'Receipt');
+  await expect(app.fact('Net paid')).toHaveText('$3.00');
+  await expect(app.text('Goodwill')).toBeVisible();
+  await expect(page.getByRole('img', { name: /view at the start/ })).toHaveCount(2);
+  await expect(app.text('Read the full terms')).toBeVisible();
+
+  await app.open('Back', 'History');
+  const filter = page.getByRole('combobox', { name: 'Vehicle' });
+  await filter.selectOption('Jaguar E-type, JAG 65E (deleted)');
+  await expect(app.button(ROWS)).toHaveText([/^Jaguar E-type €5\.00/]);
+  await expect(app.fact('Month’s total')).toHaveText('€5.00');
 });

@@ -108,7 +108,7 @@ export const OUTCOME_EXPLANATIONS: Record<TripOutcome, string | null> = {
   failed: 'Cover did not start, so this costs nothing.',
   cancelled: 'This renewal was cancelled, so it costs nothing.',
   unconfirmed:
-    'No phone confirmed this cover before it ended, so it has not been billed. The insurer will decide whether it is.',
+    'We have no word from a phone that this cover was used, so it has not been billed. It still will be if a phone or the insurer confirms it.',
   pending: 'This trip has ended. Its payment has not gone through yet.',
   declined: 'Your card was not charged.',
   unpaid: 'Your card was not charged.',

@@ -18,12 +18,20 @@ import { signedOutCover } from './trips';
 
 export type TripStatus = TripOutcome | 'ending' | 'checking';
 
+/** An off on the trip that a renewal took over from reaches the renewal too. */
+function hasEarlierOff({ id, renewalOf, endedAt }: Session, state: CoverState): boolean {
+  return [id, renewalOf].some((sessionId) => {
+    const off = sessionId ? findQueued(state, 'off', sessionId) : undefined;
+    return off !== undefined && (!endedAt || (off.atMs ?? Infinity) < Date.parse(endedAt));
+  });
+}
+
 /** The server's record, unless this phone knows better. It is active only while the switch agrees. */
 export function tripStatus(session: Session, state: CoverState, nowMs: number): TripStatus {
   const outcome = outcomeOf(session);
   if (session.state === 'failed') return outcome;
   // What this phone has yet to send may still lower the bill.
-  if (session.endReason !== 'rider' && findQueued(state, 'off', session.id)) return 'ending';
+  if (hasEarlierOff(session, state)) return 'ending';
   if (session.endReason !== 'rider' && findQueued(state, 'abandon', session.id)) return 'checking';
   if (session.state === 'ended') return outcome;
   const cover = signedOutCover(state, nowMs).find(({ sessionId }) => sessionId === session.id);

@@ -1,0 +1,173 @@
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { referenceOf } from '../../src/lib/domain/session';
+import { send, succeeded } from '../../tests/support/client';
+import { activate, approvedVehicle, end, renew } from '../../tests/support/trips';
+import { startWorld, type World } from '../../tests/support/world';
+import { documentLinks } from '../db/schema/documents';
+
+const HOUR = 3600;
+const DAY = 24 * HOUR;
+
+let world: World;
+beforeAll(async () => void (world = await startWorld()));
+afterAll(() => world.close());
+
+async function running(vehicleFields = {}, known?) {
+  const rider = known ?? (await world.rider());
+  const vehicle = await approvedVehicle(world, rider, vehicleFields);
+  const trip = await succeeded(activate(rider, vehicle));
+  await succeeded(rider.post(`/sessions/${trip.id}/seen`, {}));
+  return { rider, vehicle, trip };
+}
+
+async function finished(vehicleFields = {}, known?) {
+  const made = await running(vehicleFields, known);
+  await succeeded(end(made.rider, made.trip.id));
+  await world.advance(0);
+  return made;
+}
+
+const link = async (rider, request) =>
+  (await succeeded(rider.post('/document-links', request))).url;
+const certificateOf = ({ rider, trip }) => link(rider, { kind: 'certificate', sessionId: trip.id });
+const markup = async (url) => (await send('GET', url)).body.toString();
+const statusOf = async (url) => (await send('GET', url)).status;
+const words = async (url) =>
+  (await markup(url))
+    .replace(/<style>[^]*<\/style>/, '')
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');
+const thisYear = () => new Date(world.ctx.clock.now()).getUTCFullYear();
+
+describe('a certificate', () => {
+  test('shows the present state, with the zone, and nothing private', async () => {
+    const made = await running();
+    const url = await certificateOf(made);
+    const profile = await succeeded(made.rider.get('/profile'));
+    const covered = await words(url);
+    expect(covered).toMatch(/Covered Cover is in force, until \d+ \w+ \d{4} at \d\d:\d\d UTC/);
+    expect(covered).toContain(made.vehicle.plate);
+    for (const secret of [profile.nationalId, profile.licenceNumber, made.trip.id, 'Visa', '$']) {
+      expect(covered).not.toContain(secret);
+    }
+
+    await succeeded(
+      world.insurer.post(`/insurer/sessions/${made.trip.id}/end`, { reason: 'Stolen' }),
+    );
+    const ended = await words(url);
+    expect(ended).toContain('Cover has ended The insurer ended it');
+    expect(ended).not.toMatch(/Covered|Stolen/);
+  });
+
+  test('stays covered across a renewal, and ends with it', async () => {
+    const made = await running();
+    const url = await certificateOf(made);
+    await world.advance(60 * HOUR);
+    const { renewal } = await succeeded(renew(made.rider, made.trip.id, made.vehicle));
+    await world.advance(13 * HOUR);
+    expect(await words(url)).toContain(
+      `Cover is in force under renewal ${referenceOf(renewal.id)}`,
+    );
+    await succeeded(end(made.rider, renewal.id));
+    expect(await words(url)).toMatch(/Cover has ended .* after being renewed/);
+  });
+
+  test('says that a voided trip gave no cover', async () => {
+    const rider = await world.rider();
+    const trip = await succeeded(activate(rider, await approvedVehicle(world, rider)));
+    const url = await certificateOf({ rider, trip });
+    await succeeded(rider.post(`/sessions/${trip.id}/abandon`, {}));
+    expect(await words(url)).toContain('Not covered');
+  });
+});
+
+describe('a link', () => {
+  test('is its own rider’s to make, is neither stored nor logged, and expires', async () => {
+    const made = await finished();
+    const request = { kind: 'receipt', sessionId: made.trip.id };
+    expect((await (await world.rider()).post('/document-links', request)).status).toBe(404);
+    expect((await world.anonymous.post('/document-links', request)).status).toBe(401);
+
+    const url = await certificateOf(made);
+    const { headers } = await send('GET', url);
+    expect(headers.get('cache-control')).toBe('no-store');
+    expect(headers.get('referrer-policy')).toBe('no-referrer');
+    expect([await statusOf(`${url}x`), await statusOf(`${url}/csv`)]).toEqual([404, 404]);
+    const stored = JSON.stringify(await world.ctx.db.select().from(documentLinks));
+    expect(stored + world.logs.join()).not.toContain(url.split('/').at(-1));
+
+    await world.advance(30 * DAY - HOUR);
+    expect(await statusOf(url)).toBe(200);
+    await world.advance(HOUR);
+    expect(await words(url)).toContain('This link does not work');
+  });
+
+  test('dies with a request for deletion, and a later one with the erasure', async () => {
+    const made = await finished();
+    const before = await certificateOf(made);
+    await succeeded(made.rider.post('/deletion-requests', {}));
+    await world.advance(1);
+    const after = await certificateOf({ ...made, rider: await world.rider(made.rider.email) });
+    expect([await statusOf(before), await statusOf(after)]).toEqual([404, 200]);
+    await world.advance(8 * DAY);
+    expect(await statusOf(after)).toBe(404);
+  });
+
+  test('is limited, in the making and in the opening', async () => {
+    const made = await finished();
+    const [url, other] = await Promise.all(Array.from({ length: 60 }, () => certificateOf(made)));
+    const request = { kind: 'statement', year: thisYear() };
+    expect((await made.rider.post('/document-links', request)).body.code).toBe('rate_limited');
+    await Promise.all(Array.from({ length: 120 }, () => statusOf(url)));
+    expect(await words(url)).toMatch(/opened too often Try again in \d+ minutes/);
+    expect(await statusOf(other)).toBe(200);
+  });
+});
+
+test('a receipt, a statement, its CSV and History agree on what was paid', async () => {
+  const { rider, trip } = await finished();
+  const credit = { id: randomUUID(), amount: '2.00', reason: 'Goodwill' };
+  await succeeded(world.insurer.post(`/insurer/sessions/${trip.id}/credits`, credit));
+  const euros = await finished({ currency: 'EUR', hourlyRate: '7.00' }, rider);
+  await succeeded(rider.delete(`/vehicles/${euros.vehicle.id}`));
+  await running({}, rider);
+
+  const receipt = await words(await link(rider, { kind: 'receipt', sessionId: trip.id }));
+  expect(receipt).toContain(
+    'Credited US$2.00 Paid with Visa ending 0008 US$5.00 Refunded US$2.00 Net paid US$3.00',
+  );
+  const year = thisYear();
+  const url = await link(rider, { kind: 'statement', year });
+  expect(await words(url)).toMatch(
+    /Totals in USD Trips 1 .*Net cost US\$3\.00 Totals in EUR .*Net cost €7\.00/,
+  );
+  const csv = await markup(`${url}/csv`);
+  expect(csv.split('\r\n').slice(1)).toEqual([
+    expect.stringContaining(',1,USD,5.00,2.00,5.00,2.00,0.00,3.00,paid,Visa ending 0008'),
+    expect.stringContaining(',1,EUR,7.00,0.00,7.00,0.00,0.00,7.00,paid,'),
+    '',
+  ]);
+  expect((await rider.get(`/statements/${year}`)).body.toString()).toBe(csv);
+  expect((await rider.get(`/statements/${year - 1}`)).body.toString().split('\r\n')).toHaveLength(
+    2,
+  );
+
+  const { months, deletedVehicles } = await succeeded(rider.get('/history'));
+  expect(months.map(({ amount, currency }) => `${amount} ${currency}`).sort()).toEqual([
+    '3.00 USD',
+    '7.00 EUR',
+  ]);
+  expect(deletedVehicles).toMatchObject([{ id: euros.vehicle.id }]);
+});
+
+test('a rider’s words stay text in every page and in the CSV', async () => {
+  const made = await finished({ make: '=1+1;@x', model: '<img src="x">' });
+  const statement = await link(made.rider, { kind: 'statement', year: thisYear() });
+  const receipt = await link(made.rider, { kind: 'receipt', sessionId: made.trip.id });
+  for (const url of [await certificateOf(made), receipt, statement]) {
+    expect(await markup(url)).toContain('<bdi>&#60;img src=&#34;x&#34;&#62;</bdi>');
+    expect(await markup(url)).not.toContain('<img');
+  }
+  expect(await markup(`${statement}/csv`)).toContain(`,"'=1+1;@x","<img src=""x"">",`);
+});

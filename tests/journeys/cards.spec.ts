@@ -1,0 +1,137 @@
+import { expect } from '@playwright/test';
+import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
+import { send, succeeded } from '../support/client';
+import { freshEmail, type Controls, type Rider } from '../support/controls';
+import { activate, approvedVehicle, end } from '../support/trips';
+import { booksFor, test } from './fixtures';
+import { PROFILE, saveCard, SECOND_CARD } from './forms';
+import { loseReplies } from './phone';
+
+const cardsOf = async (rider: Rider) => (await succeeded(rider.get('/payment-methods'))).items;
+
+async function addCard({ url }: Controls, rider: Rider, number = SECOND_CARD) {
+  const setup = await succeeded(rider.post('/card-setups', {}));
+  await succeeded(
+    send('POST', `${url}/sandbox/airwallex/frame/confirm`, {
+      intent_id: setup.intentId,
+      client_secret: setup.clientSecret,
+      number,
+      payment_consent: { next_triggered_by: 'merchant' },
+    }),
+  );
+  return succeeded(rider.post(`/card-setups/${setup.id}/complete`, {}));
+}
+
+test('a card whose reply is lost is saved once, and no other is taken meanwhile', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Add card', 'Add payment method');
+  await page.route('**/api/v1/home', (route) => route.abort());
+  const stopLosing = await loseReplies(page, '/card-setups/*/complete');
+  await saveCard(page, SECOND_CARD);
+  await expect(app.text('We have not heard whether your card was saved')).toBeVisible();
+  await expect(app.button('Save card')).toBeHidden();
+
+  await page.unrouteAll();
+  await app.open('Check again', 'Account');
+  await expect(page.getByRole('group', { name: 'Mastercard ending 4444' })).toContainText(
+    'Expires 12/99',
+  );
+  await stopLosing();
+
+  await app.open('Add card', 'Add payment method');
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await saveCard(page, '378282246310005');
+  await app.shows('Account');
+  expect(await cardsOf(rider)).toMatchObject([{}, { last4: '4444' }, { last4: '0005' }]);
+});
+
+test('onboarding says that the card is saved when Home cannot be fetched', async ({
+  page,
+  app,
+}) => {
+  await app.signIn(freshEmail(), 'Your profile');
+  await app.fill(PROFILE);
+  await app.open('Continue', 'Add payment method');
+  await page.route('**/api/v1/home', (route) => route.abort());
+  await saveCard(page);
+  await expect(app.text('Card saved')).toBeVisible();
+  await expect(app.button('Save card')).toBeHidden();
+  await app.open('Continue', 'Home');
+});
+
+test('the limit of cards is shown before any is typed, and lost replies end in the truth', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+}) => {
+  for (let count = 0; count < 3; count += 1) await addCard(sandbox, rider, TEST_CARDS.succeeds);
+  await addCard(sandbox, rider);
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await expect(app.text('You can keep 5 cards. Remove one to add another.')).toBeVisible();
+  await expect(app.button('Add card')).toBeHidden();
+
+  await loseReplies(page, '/payment-methods/*');
+  const card = page.getByRole('group', { name: 'Mastercard ending 4444' });
+  await card.getByRole('button', { name: 'Make default' }).click();
+  await expect(card).toContainText('Default');
+  await card.getByRole('button', { name: 'Remove' }).click();
+  await app.answer('Remove card');
+  await expect(card).toBeHidden();
+  await expect(app.button('Add card')).toBeVisible();
+  await expect(app.text('Connection needed')).toBeHidden();
+});
+
+test('a debt says what happened each time, and offers the saved card', async ({
+  app,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  await sandbox.faults({ payments: 'decline' });
+  await succeeded(end(rider, trip.id));
+  await sandbox.advance(0);
+  await app.signIn(rider.email);
+  await expect(app.text(/^Visa ending 0008 was declined on /)).toBeVisible();
+  await app.button('Try Visa ending 0008 again').click();
+  await expect(app.text(/^Try 2 failed too: Visa ending 0008 was declined/)).toBeVisible();
+
+  await sandbox.faults({ payments: 'unreachable' });
+  await app.button('Try Visa ending 0008 again').click();
+  await expect(app.text('Your payment of $5.00 is delayed')).toBeVisible();
+  await app.openTab('Account');
+  await expect(app.button(/another card|Retry this card/)).toBeHidden();
+  await sandbox.advance(3600);
+  await sandbox.faults({});
+  await app.button('Try now').click();
+  await expect(app.text('Your payment of $5.00 is delayed')).toBeHidden();
+  await booksFor(sandbox, trip).toEqual(['charge 5.00 USD']);
+});
+
+test('a trip that ends with a failed default says that no card was tried', async ({
+  app,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  const other = await succeeded(activate(rider, await approvedVehicle(sandbox, rider)));
+  await addCard(sandbox, rider);
+  await sandbox.faults({ payments: 'decline' });
+  await succeeded(end(rider, other.id));
+  await sandbox.advance(0);
+  await sandbox.faults({});
+  await succeeded(end(rider, trip.id));
+  await sandbox.advance(0);
+
+  await app.signIn(rider.email);
+  await app.open('View receipt', 'Receipt');
+  await expect(app.text(/^No card was tried/)).toBeVisible();
+  await app.button('Pay with Mastercard ending 4444').click();
+  await expect(app.fact('Paid with Mastercard ending 4444')).toHaveText('$5.00');
+});
