@@ -70,7 +70,7 @@ export interface Api {
   editVehicle(id: string, input: VehicleEdit & { registrationPhoto?: Blob }): Promise<Vehicle>;
   deleteVehicle(id: string): Promise<unknown>;
   photo(url: string): Promise<Blob>;
-  startCardSetup(body: { paysDebts: boolean }): Promise<CardSetup>;
+  startCardSetup(options: { paysDebts: boolean }): Promise<CardSetup>;
   completeCardSetup(id: string): Promise<PaymentMethod>;
   makeDefaultCard(id: string): Promise<PaymentMethod>;
   removeCard(id: string): Promise<unknown>;
@@ -160,7 +160,8 @@ export function createApi(options: ClientOptions): Api {
     editVehicle: (id, input) => client.call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
     deleteVehicle: (id) => client.call('DELETE', `/vehicles/${at(id)}`, empty),
     photo: (url) => client.download(url),
-    startCardSetup: (body) => client.call('POST', '/card-setups', cardSetup, { ...relayed, body }),
+    startCardSetup: ({ paysDebts }) =>
+      client.call('POST', `/card-setups?paysDebts=${paysDebts}`, cardSetup, relayed),
     completeCardSetup: (id) =>
       client.call('POST', `/card-setups/${at(id)}/complete`, paymentMethod, relayed),
     makeDefaultCard: (id) =>

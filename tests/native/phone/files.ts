@@ -39,6 +39,11 @@ export class Files {
       return { uri: `file://${this.pathOf(place)}` };
     },
     deleteFile: (place) => void this.byPath.delete(this.existing('deleteFile', place)),
+    rmdir: (place) => {
+      for (const path of this.byPath.keys()) {
+        if (path.startsWith(`${this.pathOf(place)}/`)) this.byPath.delete(path);
+      }
+    },
     readdir: (place) => {
       const folder = this.pathOf(place);
       const paths = [...this.byPath.keys()].filter((path) => path.startsWith(folder));

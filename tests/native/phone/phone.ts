@@ -44,6 +44,7 @@ export class Phone {
       LocalNotifications: this.notifications.plugin,
       NativeSettings: { open: () => ({ status: true }) },
       SecureStorage: this.keystore.plugin,
+      Share: { canShare: () => ({ value: true }), share: () => ({}) },
       StatusBar: { setStyle: done },
     });
   }
