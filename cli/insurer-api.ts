@@ -1,4 +1,5 @@
 import { isLoopback } from '../server/loopback';
+import { API_PREFIX } from '../src/lib/contract/common';
 import type { Problem } from '../src/lib/contract/problems';
 
 /** No call here does more than a few indexed queries, so a longer wait means the server is away. */
@@ -31,35 +32,55 @@ function readTarget(): { origin: string; key: string } {
   throw usageError('Set SERVER_URL to an https address. Plain http is for this computer only.');
 }
 
-/** Calls `path` under `/api/v1/insurer`. */
-export async function callInsurerApi<Reply>(
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+function strangeReply({ url, status }: Response): Error {
+  const message = `${new URL(url).origin} answered ${status}, but not as this API does.`;
+  return new InsurerCommandError(message, EXIT.unreachable);
+}
+
+/** Resolves to a reply that succeeded. Its body is not timed, since a download can be long. */
+export async function requestApi(
+  method: Method,
   path: string,
-  body?: object,
-): Promise<Reply> {
+  { body, accept = '*/*' }: { body?: object; accept?: string } = {},
+): Promise<Response> {
   const { origin, key } = readTarget();
-  const response = await fetch(`${origin}/api/v1/insurer${path}`, {
+  const waiting = new AbortController();
+  const timer = setTimeout(() => waiting.abort(), TIMEOUT_MS);
+  const response = await fetch(origin + path, {
     method,
     headers: {
+      accept,
       authorization: `Bearer ${key}`,
       ...(body && { 'content-type': 'application/json' }),
     },
     body: body && JSON.stringify(body),
     redirect: 'manual',
-    signal: AbortSignal.timeout(TIMEOUT_MS),
-  }).catch(() => {
-    const doubt = method === 'GET' ? '' : ' The change may or may not have been made.';
-    throw new InsurerCommandError(`No reply from ${origin}.${doubt}`, EXIT.unreachable);
-  });
+    signal: waiting.signal,
+  })
+    .catch(() => {
+      const doubt = method === 'GET' ? '' : ' The change may or may not have been made.';
+      throw new InsurerCommandError(`No reply from ${origin}.${doubt}`, EXIT.unreachable);
+    })
+    .finally(() => clearTimeout(timer));
+  if (response.ok) return response;
 
-  const reply: unknown = await response.json().catch(() => null);
-  if (response.ok && reply) return reply as Reply;
-  const problem = reply as Problem | null;
-  if (typeof problem?.detail !== 'string') {
-    const message = `${origin} answered ${response.status}, but not as this API does.`;
-    throw new InsurerCommandError(message, EXIT.unreachable);
-  }
+  const problem = (await response.json().catch(() => null)) as Problem | null;
+  if (typeof problem?.detail !== 'string') throw strangeReply(response);
   const message = response.status === 401 ? 'INSURER_KEY is wrong or was revoked.' : problem.detail;
   const exitCode = response.status >= 500 ? EXIT.unreachable : EXIT.refused;
   throw new InsurerCommandError(message, exitCode, problem);
+}
+
+/** Calls `path` under `/api/v1/insurer`. */
+export async function callInsurerApi<Reply>(
+  method: Method,
+  path: string,
+  body?: object,
+): Promise<Reply> {
+  const response = await requestApi(method, `${API_PREFIX}/insurer${path}`, { body });
+  const reply: unknown = await response.json().catch(() => null);
+  if (!reply) throw strangeReply(response);
+  return reply as Reply;
 }

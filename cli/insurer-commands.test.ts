@@ -1,4 +1,3 @@
-import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
@@ -6,6 +5,7 @@ import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { vehicles } from '../server/db/schema/vehicles';
+import { runInsurerCommand } from '../tests/support/insurer-command';
 import { activate, addVehicle, approvedVehicle } from '../tests/support/trips';
 import { startWorld, type World } from '../tests/support/world';
 
@@ -17,16 +17,7 @@ afterAll(() => world.close());
 
 const RATES = ['--hourly-rate', '5.00', '--daily-cap', '60.00', '--currency', 'USD'];
 
-function insurer(args: string[], env = {}): Promise<{ code; stdout: string; stderr: string }> {
-  return new Promise((resolve) => {
-    execFile(
-      process.execPath,
-      ['--import', 'tsx', 'cli/main.ts', 'insurer', ...args],
-      { env: { ...process.env, SERVER_URL: world.url, INSURER_KEY: world.insurerKey, ...env } },
-      (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
-    );
-  });
-}
+const insurer = (args: string[], env = {}) => runInsurerCommand(world, args, env);
 
 test('a vehicle is reviewed and approved, but only at the revision that was read', async () => {
   const rider = await world.rider();
@@ -44,7 +35,7 @@ test('a vehicle is reviewed and approved, but only at the revision that was read
   ]);
   const approved = await insurer(['decide', id, 'approve', '--revision', '2', ...RATES, '--json']);
   expect(JSON.parse(approved.stdout)).toMatchObject({ status: 'approved', hourlyRate: '5.00' });
-  const suspended = await insurer(['decide', id, 'suspend', '--revision', '2', '--reason', 'Sold']);
+  const suspended = await insurer(['decide', id, 'suspend', '--revision', '3', '--reason', 'Sold']);
   expect(suspended.stdout).toMatch(/suspended[^]*Reason +Sold/);
 });
 
@@ -102,8 +93,9 @@ test('configure changes settings, publishes terms from a file and shows the resu
 test('coverage names the covering session', async () => {
   const rider = await world.rider();
   const { id, plate } = (await activate(rider, await approvedVehicle(world, rider))).body;
+  await rider.post(`/sessions/${id}/seen`, {});
   expect((await insurer(['coverage', plate])).stdout).toBe(`Covered, by session ${id}.\n`);
-  const before = await insurer(['coverage', plate, '--at', '2020-01-01T10:00:00+01:00']);
+  const before = await insurer(['coverage', plate, '--at', '2020-01-01T10:00+01:00']);
   expect(before.stdout).toBe('Not covered.\n');
 });
 

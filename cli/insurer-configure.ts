@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
-import type { Configuration } from '../server/insurer/configuration';
+import type { Configuration } from '../src/lib/contract/configuration';
 import { callInsurerApi, usageError } from './insurer-api';
 import { wholeNumberOption } from './insurer-arguments';
-import { configurationLines, report } from './insurer-output';
+import { fieldLines, report, type Field } from './insurer-output';
 
 interface ConfigureOptions {
   json?: boolean;
   retentionDays?: number | 'never';
+  accidentSteps?: string[];
   termsFile?: string;
   termsVersion?: string;
   covered?: string[];
@@ -32,10 +33,15 @@ async function readTerms(options: ConfigureOptions): Promise<object | undefined>
 async function configure(
   options: ConfigureOptions & Record<string, unknown>,
 ): Promise<Configuration> {
-  const { name, claimsPhone, currency, threshold, timeZone, deletionWaitDays } = options;
+  const { name, currency, threshold, timeZone, deletionWaitDays, accidentSteps } = options;
+  const cleared = (value: unknown): unknown => (value === 'none' ? null : value);
   const changes = {
     name,
-    claimsPhone,
+    claimsPhone: cleared(options.claimsPhone),
+    supportPhone: cleared(options.supportPhone),
+    supportEmail: cleared(options.supportEmail),
+    privacyNoticeUrl: cleared(options.privacyNoticeUrl),
+    accidentSteps: accidentSteps?.join() === 'none' ? [] : accidentSteps,
     currency,
     threshold,
     timeZone,
@@ -48,12 +54,35 @@ async function configure(
     : callInsurerApi('PATCH', '/config', changes);
 }
 
+function configurationLines(config: Configuration): string[] {
+  const { terms, retentionDays } = config;
+  return fieldLines([
+    ['Name', config.name],
+    ['Claims phone', config.claimsPhone ?? 'not set'],
+    ['Support phone', config.supportPhone ?? 'not set'],
+    ['Support e-mail', config.supportEmail ?? 'not set'],
+    ...config.accidentSteps.map((step, index): Field => [`Accident ${index + 1}`, step]),
+    ['Privacy notice', config.privacyNoticeUrl ?? 'not set, and the app stores require one'],
+    ['Time zone', config.timeZone],
+    ['Threshold', `${config.threshold} ${config.currency}`],
+    ['Terms', terms ? `version ${terms.version}` : 'not published, so nothing can be approved'],
+    ['Covered', terms && terms.covered.join('; ')],
+    ['Not covered', terms && terms.notCovered.join('; ')],
+    ['Deletion wait', `${config.deletionWaitDays} days`],
+    ['Retention', retentionDays === null ? 'for ever' : `${retentionDays} days`],
+  ]);
+}
+
 export function addConfigureCommand(insurer: Command): void {
   insurer
     .command('configure')
     .description('change the configuration, or with no options show it')
     .option('--name <name>', 'the insurer’s name, as riders see it')
-    .option('--claims-phone <number>', 'the number on the proof of cover')
+    .option('--claims-phone <number>', 'the number on the proof of cover, or "none"')
+    .option('--support-phone <number>', 'for Help and letters, or "none"')
+    .option('--support-email <address>', 'for Help and letters, or "none"')
+    .option('--accident-steps <step...>', 'what to do after an accident, in order, or "none"')
+    .option('--privacy-notice-url <url>', 'linked at sign-in and in Account, or "none"')
     .option('--currency <code>', 'the currency of declared values; give --threshold with it')
     .option('--threshold <amount>', 'the value above which a motorcycle under 600 cc is eligible')
     .option('--time-zone <zone>', 'an IANA zone, such as Europe/London')

@@ -1,5 +1,4 @@
-import type { Configuration } from '../server/insurer/configuration';
-import type { ReviewedVehicle } from '../server/insurer/review';
+import type { Page } from '../src/lib/contract/common';
 import { InsurerCommandError } from './insurer-api';
 
 // Control codes can drive a terminal, and direction marks can reorder what a reviewer reads.
@@ -31,54 +30,31 @@ export async function report<Result>(
   }
 }
 
-const FLAGS: Record<ReviewedVehicle['flags'][number], string> = {
-  frame_held_by_another_rider: 'another rider holds this make and frame number',
-  frame_was_suspended: 'a vehicle with this make and frame number was suspended',
-  national_id_matches_debt: 'this national ID matches an unpaid debt',
-};
+export type Field = [label: string, value: string | null];
 
-function fieldLines(fields: [label: string, value: string | null][], indent = ''): string[] {
+/** Leaves out a field that has no value. */
+export function fieldLines(fields: Field[], indent = ''): string[] {
   const width = Math.max(...fields.map(([label]) => label.length)) + 2;
   return fields.flatMap(([label, value]) => (value ? [indent + label.padEnd(width) + value] : []));
 }
 
-export function vehicleLines(vehicle: ReviewedVehicle): string[] {
-  const { holder, hourlyRate, dailyCap, currency } = vehicle;
-  const kind = vehicle.type.replace('_', ' ');
-  return [
-    `${vehicle.id}  ${vehicle.status}, revision ${vehicle.revision}`,
-    ...fieldLines(
-      [
-        [
-          'Vehicle',
-          `${vehicle.year} ${vehicle.make} ${vehicle.model} (${kind}, ${vehicle.engineCc} cc)`,
-        ],
-        ['Plate', vehicle.plate],
-        ['Frame', vehicle.vin],
-        ['Value', `${vehicle.declaredValue} ${vehicle.declaredValueCurrency}`],
-        ['Holder', holder ? `${holder.fullName}, born ${holder.birthDate}` : 'no profile yet'],
-        ['Licence', holder && `valid until ${holder.licenceExpiry}`],
-        ['Photo', vehicle.registrationPhotoUrl],
-        ['Rates', hourlyRate && `${hourlyRate} ${currency} an hour, at most ${dailyCap} a day`],
-        ['Reason', vehicle.rejectionReason],
-        ...vehicle.flags.map((flag): [string, string] => ['FLAG', FLAGS[flag]]),
-      ],
-      '  ',
-    ),
+/** `summary` follows the count, on a list that fits one page. */
+export function pageLines<Item>(
+  summary: string,
+  toLines: (item: Item) => string[],
+): (page: Page<Item>) => string[] {
+  return ({ items, nextCursor }) => [
+    ...items.flatMap((item) => toLines(item)),
+    nextCursor ? `For more, add --cursor ${nextCursor}` : `${items.length} ${summary}.`,
   ];
 }
 
-export function configurationLines(config: Configuration): string[] {
-  const { terms, retentionDays } = config;
-  return fieldLines([
-    ['Name', config.name],
-    ['Claims phone', config.claimsPhone ?? 'not set'],
-    ['Time zone', config.timeZone],
-    ['Threshold', `${config.threshold} ${config.currency}`],
-    ['Terms', terms ? `version ${terms.version}` : 'not published, so nothing can be approved'],
-    ['Covered', terms && terms.covered.join('; ')],
-    ['Not covered', terms && terms.notCovered.join('; ')],
-    ['Deletion wait', `${config.deletionWaitDays} days`],
-    ['Retention', retentionDays === null ? 'for ever' : `${retentionDays} days`],
-  ]);
+export function factsOf(facts: Record<string, string | number | boolean | null>): string {
+  return Object.entries(facts)
+    .map(([name, value]) => `${name}=${value}`)
+    .join(' ');
+}
+
+export function savedLines({ files = [] }: { files?: string[] }): string[] {
+  return files.map((file) => `Saved ${file}`);
 }

@@ -3,6 +3,7 @@ import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/i
 import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
 import { createKeyring } from '../server/keyring';
 import { resealProfiles } from '../server/profile/reseal';
+import type { Scope } from '../src/lib/contract/back-office';
 import { line } from '../src/lib/contract/fields';
 import { databaseUrl, keySettings, readSettings } from './environment';
 import { withConnection } from './production-database';
@@ -18,20 +19,36 @@ const MAX_NAME_LENGTH = 80;
 const withDatabase = <Result>(use: (db: Db) => Promise<Result>): Promise<Result> =>
   withConnection(({ db }) => use(db));
 
-export async function createKey(typedName: string): Promise<Outcome> {
+export async function createKey(
+  typedName: string,
+  { scope }: { scope?: Scope[] },
+): Promise<Outcome> {
   const name = line('a name', MAX_NAME_LENGTH).safeParse(typedName).data;
   if (!name) throw new Error(`Give the key a name of 1 to ${MAX_NAME_LENGTH} characters.`);
-  const { id, key } = await withDatabase((db) => createInsurerKey(db, name, new Date()));
+  const { id, key, scopes } = await withDatabase((db) =>
+    createInsurerKey(db, name, new Date(), scope),
+  );
   return {
-    data: { id, name, key },
-    lines: [`Id   ${id}`, `Key  ${key}`, 'Store the key now. It cannot be shown again.'],
+    data: { id, name, key, scopes },
+    lines: [
+      `Id   ${id}`,
+      `Key  ${key}`,
+      `May  ${scopes.join(', ')}`,
+      'Store the key now. It cannot be shown again.',
+    ],
   };
 }
 
 export async function listKeys(): Promise<Outcome> {
   const items = await withDatabase(listInsurerKeys);
-  const lines = items.map(({ id, name, createdAt, revokedAt }) =>
-    [id, createdAt.toISOString(), revokedAt ? 'revoked' : 'live   ', name].join('  '),
+  const lines = items.map(({ id, name, scopes, createdAt, revokedAt }) =>
+    [
+      id,
+      createdAt.toISOString(),
+      revokedAt ? 'revoked' : 'live   ',
+      name,
+      `(${scopes.join(', ')})`,
+    ].join('  '),
   );
   return { data: { items }, lines: items.length > 0 ? lines : ['There are no keys yet.'] };
 }

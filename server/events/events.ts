@@ -27,9 +27,8 @@ const insertEvent = prepared((db, event: Slots<NewEvent & { at: Date }>) =>
 export async function recordEvent(
   ctx: Context,
   tx: Db,
-  { type, subjectId }: NewEvent,
+  { type, subjectId, at = new Date(ctx.clock.now()) }: NewEvent & { at?: Date },
 ): Promise<void> {
-  const at = new Date(ctx.clock.now());
   const { id, hasEndpoint } = found((await insertEvent(tx, { type, subjectId, at }))[0]);
   if (!hasEndpoint) return;
   const job = { eventId: id, type, subjectId, at: at.toISOString() };

@@ -1,4 +1,4 @@
-import { and, eq, ne, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { HoldCause } from '../../src/lib/contract/hold';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -7,9 +7,11 @@ import { holds, type HoldRow } from '../db/schema/holds';
 import { recordEvent } from '../events/events';
 import { queueNotice } from '../notices/queue';
 
-type NewHold = { userId: string } & (
-  { cause: Exclude<HoldCause, 'insurer'> } | { cause: 'insurer'; reason: string }
-);
+interface HoldByRule {
+  userId: string;
+  cause: Exclude<HoldCause, 'insurer'>;
+}
+type NewHold = HoldByRule | { userId: string; cause: 'insurer'; reason: string };
 
 const REASONS = {
   doubts: 'Several of your trips were switched off or cancelled late, or never confirmed.',
@@ -27,34 +29,31 @@ export async function readHold(db: Db, userId: string): Promise<HoldRow | null> 
 /** Call it under the rider's lock. Only the insurer's own hold replaces one that is in place. */
 export async function placeHold(ctx: Context, tx: Db, hold: NewHold): Promise<void> {
   const { userId, cause } = hold;
+  const before = await readHold(tx, userId);
+  if (before && cause !== 'insurer') return;
   const reason = hold.cause === 'insurer' ? hold.reason : REASONS[hold.cause];
-  const insert = tx
+  await tx
     .insert(holds)
-    .values({ userId, cause, reason, placedAt: new Date(ctx.clock.now()) });
-  const changed = await (
-    cause === 'insurer'
-      ? insert.onConflictDoUpdate({
-          target: holds.userId,
-          set: { cause, reason },
-          setWhere: or(ne(holds.cause, cause), ne(holds.reason, reason)),
-        })
-      : insert.onConflictDoNothing()
-  ).returning({ userId: holds.userId });
-  if (changed.length === 0) return;
+    .values({ userId, cause, reason, placedAt: new Date(ctx.clock.now()) })
+    .onConflictDoUpdate({ target: holds.userId, set: { cause, reason } });
+  if (before?.reason === reason) return;
   await queueNotice(ctx, tx, { userId, kind: 'held' });
   await recordEvent(ctx, tx, { type: 'rider.held', subjectId: userId });
 }
 
-/** Call it under the rider's lock. With `cause`, it leaves a hold that has another. */
-export async function releaseHold(
+/** Makes the hold the insurer's own, so that no other case's outcome lifts it. */
+export async function upholdHold(
   ctx: Context,
   tx: Db,
-  { userId, cause }: { userId: string; cause?: HoldCause },
+  { userId, cause }: HoldByRule,
 ): Promise<void> {
-  const released = await tx
-    .delete(holds)
-    .where(and(eq(holds.userId, userId), cause && eq(holds.cause, cause)))
-    .returning({ userId: holds.userId });
+  const reason = (await readHold(tx, userId))?.reason ?? REASONS[cause];
+  await placeHold(ctx, tx, { userId, cause: 'insurer', reason });
+}
+
+/** Call it under the rider's lock. */
+export async function releaseHold(ctx: Context, tx: Db, userId: string): Promise<void> {
+  const released = await tx.delete(holds).where(eq(holds.userId, userId)).returning();
   if (released.length === 0) return;
   await queueNotice(ctx, tx, { userId, kind: 'released' });
   await recordEvent(ctx, tx, { type: 'rider.released', subjectId: userId });

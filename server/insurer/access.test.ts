@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import type { Scope } from '../../src/lib/contract/back-office';
+import { succeeded } from '../../tests/support/client';
+import { startTrip } from '../../tests/support/cover';
+import { listOperations } from '../../tests/support/operations';
 import { startWorld, type World } from '../../tests/support/world';
 import { insurerKeys } from '../db/schema/insurer';
 import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from './keys';
@@ -67,4 +71,81 @@ test('a key is not stored', async () => {
   const stored = JSON.stringify(await world.ctx.db.select().from(insurerKeys));
   expect(stored).toContain(id);
   expect(stored).not.toContain(key.slice(5));
+});
+
+async function insurerOperations() {
+  const operations = await listOperations(world.anonymous);
+  return operations
+    .filter(({ path }) => path.startsWith('/insurer/'))
+    .map((operation) => ({ ...operation, path: operation.path.replace('{id}', randomUUID()) }));
+}
+
+/** The calls that a key gets past the door with, apart from those that every key may make. */
+async function powersOf(scopes?: Scope[]): Promise<string[]> {
+  const client = world.client(
+    (await createInsurerKey(world.ctx.db, 'test', new Date(), scopes)).key,
+  );
+  const powers = [];
+  for (const { name, method, path } of await insurerOperations()) {
+    const { status } = await client[method](
+      path,
+      ['get', 'delete'].includes(method) ? undefined : {},
+    );
+    if (method === 'get' && !path.endsWith('/export')) expect(status, name).not.toBe(403);
+    else if (status !== 403) powers.push(name.replace('/insurer', ''));
+  }
+  return powers.sort();
+}
+
+test('each scope gives its own writes and no others, and money is never a default', async () => {
+  const underwrite = ['POST /vehicles/{id}/decision', 'POST /vehicles/{id}/rates'];
+  const administer = ['DELETE /webhook', 'PATCH /config', 'PUT /webhook'];
+  expect(await powersOf(['read'])).toEqual([]);
+  expect(await powersOf(['underwrite'])).toEqual(underwrite);
+  expect(await powersOf(['administer'])).toEqual(administer);
+  expect(await powersOf()).toEqual([...underwrite, ...administer].sort());
+  expect(await powersOf(['support'])).toEqual([
+    'DELETE /riders/{id}/hold',
+    'GET /riders/{id}/export',
+    'POST /cases/{id}/resolution',
+    'POST /riders/{id}/sign-out',
+    'POST /sessions/{id}/credits',
+    'POST /sessions/{id}/end',
+    'PUT /riders/{id}/email',
+    'PUT /riders/{id}/hold',
+  ]);
+});
+
+test('every insurer route refuses a query parameter that it does not know', async () => {
+  for (const { name, method, path } of await insurerOperations()) {
+    const { status, body } = await world.insurer[method](`${path}?userid=1`);
+    expect([name, status, body.errors?.[0].field]).toEqual([name, 422, 'userid']);
+  }
+});
+
+test('each reply that says who a rider is gets an audit entry for that rider and key', async () => {
+  const trip = await startTrip({ on: world });
+  const { id: keyId, key } = await newKey();
+  const calls = {
+    [`/vehicles?userId=${trip.userId}`]: '/vehicles',
+    [`/vehicles/${trip.vehicleId}`]: '/vehicles/:id',
+    [`/sessions?userId=${trip.userId}`]: '/sessions',
+    [`/sessions/${trip.id}`]: '/sessions/:id',
+    [`/riders?q=${trip.rider.email}`]: '/riders',
+    [`/riders/${trip.userId}`]: '/riders/:id',
+    '/events': '/events',
+    '/config': null,
+    '/cases': null,
+  };
+  for (const path in calls) await succeeded(world.client(key).get(`/insurer${path}`));
+  const { items } = await succeeded(world.insurer.get(`/insurer/audit?keyId=${keyId}`));
+  expect(items.reverse()).toMatchObject(
+    Object.values(calls)
+      .filter(Boolean)
+      .map((route) => ({
+        action: 'identity.read',
+        subjectId: trip.userId,
+        detail: { call: `GET /api/v1/insurer${route}` },
+      })),
+  );
 });

@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
-import * as z from 'zod/mini';
-import { insurer, terms as termsSchema } from '../../src/lib/contract/insurer';
+import type { Configuration } from '../../src/lib/contract/configuration';
+import type { ConfigurationChanges, TermsInput } from '../../src/lib/contract/configuration-input';
+import { exponentOf, parseDecimal } from '../../src/lib/domain/money';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -9,15 +10,6 @@ import { policy, terms } from '../db/schema/policy';
 import { announceTerms } from '../notices/announce-terms';
 import { toInsurer } from '../policy/policy';
 import { found, Refusal } from '../refusal';
-import { readMinorUnits } from './amounts';
-import type { ConfigurationChanges, TermsInput } from './configuration-input';
-
-export const configuration = z.object({
-  ...insurer.shape,
-  retentionDays: z.nullable(z.int()),
-  terms: z.nullable(termsSchema),
-});
-export type Configuration = z.infer<typeof configuration>;
 
 export async function readConfiguration(db: Db): Promise<Configuration> {
   const rows = await db
@@ -37,6 +29,13 @@ async function publishTerms(tx: Db, input: TermsInput, now: Date): Promise<void>
     .where(eq(version, input.version));
   if (!published) await tx.insert(terms).values({ ...input, publishedAt: now });
   else if (!isDeepStrictEqual(published, input)) throw new Refusal('terms_published');
+}
+
+function readThreshold(threshold: string, currency: string): number {
+  const parsed = parseDecimal(threshold, currency);
+  if (parsed) return parsed.minor;
+  const message = `Use at most ${exponentOf(currency)} decimals for ${currency}, and 14 digits in all.`;
+  throw new Refusal('invalid_input', [{ field: 'threshold', message }]);
 }
 
 /** Applies all of the changes or none. With `keyId`, they are audited as that key's. */
@@ -63,8 +62,7 @@ export function configureInsurer(
       currency,
       insurerName: name,
       termsVersion: newTerms?.version,
-      thresholdMinor:
-        threshold === undefined ? undefined : readMinorUnits('threshold', threshold, currency),
+      thresholdMinor: threshold === undefined ? undefined : readThreshold(threshold, currency),
     });
 
     const changed = Object.keys(changes).sort().join(',');

@@ -12,8 +12,13 @@ beforeAll(async () => {
 afterAll(() => world.close());
 
 const APPROVAL = { status: 'approved', hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
-const decide = (vehicle, body) =>
-  world.insurer.post(`/insurer/vehicles/${vehicle.id}/decision`, body);
+const read = async ({ id }) => (await world.insurer.get(`/insurer/vehicles/${id}`)).body;
+/** At the present revision, unless `body` names one. */
+const decide = async (vehicle, body) =>
+  world.insurer.post(`/insurer/vehicles/${vehicle.id}/decision`, {
+    revision: (await read(vehicle)).revision ?? 1,
+    ...body,
+  });
 const queued = async (vehicle) =>
   (await world.insurer.get('/insurer/vehicles?status=pending&limit=200')).body.items.find(
     ({ id }) => id === vehicle.id,
@@ -88,6 +93,73 @@ test('a vehicle edited after it was read is not decided', async () => {
   expect(await auditOf(vehicle.id)).toEqual([]);
 });
 
+test('a reprice at the revision read before a suspension does not approve again', async () => {
+  const vehicle = await approvedVehicle(world, await world.rider());
+  await decide(vehicle, { status: 'suspended', reason: 'Reported stolen', revision: undefined });
+  const stale = await decide(vehicle, { ...APPROVAL, revision: vehicle.revision });
+  expect([stale.status, (await read(vehicle)).status]).toEqual([409, 'suspended']);
+});
+
+test('the rates call changes rates, raises the revision and never changes the status', async () => {
+  const vehicle = await approvedVehicle(world, await world.rider());
+  const rates = { hourlyRate: '7.00', dailyCap: '70.00', currency: 'EUR' };
+  const reprice = (body) => world.insurer.post(`/insurer/vehicles/${vehicle.id}/rates`, body);
+  expect((await reprice(rates)).body).toMatchObject({ ...rates, status: 'approved', revision: 3 });
+  expect((await auditOf(vehicle.id))[0]).toMatchObject({
+    action: 'vehicle.repriced',
+    detail: rates,
+  });
+
+  await decide(vehicle, { status: 'suspended', reason: 'Reported stolen' });
+  expect((await reprice({ ...rates, hourlyRate: '8.00' })).body).toMatchObject({
+    status: 'suspended',
+    rejectionReason: 'Reported stolen',
+  });
+  expect((await reprice({ ...rates, revision: 3 })).status).toBe(409);
+  expect((await reprice({ ...rates, dailyCap: '1.00' })).body.errors[0].field).toBe('dailyCap');
+});
+
+test('a suspended vehicle with no trips outlives its deletion, and flags its return', async () => {
+  const rider = await world.rider();
+  const vehicle = await addVehicle(rider);
+  await decide(vehicle, { status: 'suspended', reason: 'Reported stolen' });
+  await rider.delete(`/vehicles/${vehicle.id}`);
+  expect(await read(vehicle)).toMatchObject({ status: 'suspended', deletedAt: expect.any(String) });
+  const again = await addVehicle(rider, { vin: vehicle.vin });
+  expect((await read(again)).flags).toEqual(['frame_was_suspended']);
+});
+
+test('an applicant whose national id another account has is flagged, however it is written', async () => {
+  const [first, second] = [await world.rider(), await world.rider()];
+  await first.patch('/profile', { nationalId: 'zx-77 123' });
+  const vehicle = await addVehicle(second);
+  expect((await read(vehicle)).flags).toEqual([]);
+  await second.patch('/profile', { nationalId: 'ZX77123' });
+  expect((await read(vehicle)).flags).toEqual([
+    'national_id_held_by_another_rider',
+    'identity_changed',
+  ]);
+  const record = (await world.insurer.get(`/insurer/riders/${second.userId}`)).body;
+  expect(record.sharesNationalIdWith).toEqual([first.userId]);
+});
+
+test('vehicles are filtered by rider and by plate', async () => {
+  const [rider, other] = [await world.rider(), await world.rider()];
+  const munich = await addVehicle(rider, { plate: 'M-AB 123' });
+  const lviv = await addVehicle(rider, { plate: 'ВС 4821 КА' });
+  const mannheim = await addVehicle(other, { plate: 'MA-B 123' });
+  const ids = async (query) =>
+    (await world.insurer.get(`/insurer/vehicles?${encodeURI(query)}`)).body.items.map(
+      ({ id }) => id,
+    );
+  expect(await ids(`userId=${rider.userId}`)).toEqual([munich.id, lviv.id]);
+  expect(await ids('plate=m ab 123')).toEqual([munich.id]);
+  expect(await ids('plate=MAB123')).toEqual([munich.id, mannheim.id]);
+  expect(await ids('plate=BC4821KA')).toEqual([lviv.id]);
+  expect(await ids(`plate=MAB123&userId=${other.userId}&status=approved`)).toEqual([]);
+  expect(await ids('plate=---')).toEqual([]);
+});
+
 test('bad decisions name their field and change nothing', async () => {
   const vehicle = await addVehicle(await world.rider());
   const cases = [
@@ -99,6 +171,10 @@ test('bad decisions name their field and change nothing', async () => {
     ['dailyCap', { dailyCap: '99999999999999' }],
     ['dailyCap', { dailyCap: undefined }],
     ['currency', { currency: 'ZZZ' }],
+    ['currency', { currency: 'IRR', hourlyRate: '5', dailyCap: '60' }],
+    ['hourlyRate', { currency: 'HUF', hourlyRate: '99.50', dailyCap: '900' }],
+    ['dailyCap', { hourlyRate: '60.00', dailyCap: '5.00' }],
+    ['revision', { revision: undefined }],
     ['revision', { revision: '1' }],
     ['status', { status: 'pending' }],
     ['reason', { status: 'rejected' }],
@@ -155,7 +231,7 @@ test('decisions and the insurer’s photo reads are audited, without free text, 
 
   expect(await auditOf(photoPath.split('/').at(-1))).toMatchObject([{ action: 'photo.read' }]);
   expect((await auditOf(vehicle.id)).map(({ action, detail }) => [action, detail])).toEqual([
-    ['vehicle.approved', { revision: 1, hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' }],
+    ['vehicle.approved', { revision: 2, hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' }],
     ['vehicle.rejected', { revision: 1 }],
   ]);
   const appendOnly = { cause: { message: 'audit_log is append-only' } };

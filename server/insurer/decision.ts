@@ -1,72 +1,77 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import * as z from 'zod/mini';
-import { decimal } from '../../src/lib/contract/common';
-import { line } from '../../src/lib/contract/fields';
-import { money, toDecimal } from '../../src/lib/domain/money';
+import type { Decision, RatesInput } from '../../src/lib/contract/review';
+import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
+import { rateIssues } from '../../src/lib/domain/rates';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
-import { vehicles } from '../db/schema/vehicles';
+import type { NoticeRow } from '../db/schema/notices';
+import { vehicles, type VehicleRow } from '../db/schema/vehicles';
+import { queueNotice } from '../notices/queue';
 import { readPolicy } from '../policy/policy';
-import { found, Refusal } from '../refusal';
-import { isoCurrency, readMinorUnits } from './amounts';
+import { found, Refusal, refuseIssues } from '../refusal';
 
-const rate = decimal.check(z.regex(/[1-9]/, 'Use an amount above zero.'));
-const revision = z.optional(z.int('Send the revision that you read, as a number.'));
+interface Rates {
+  hourlyRateMinor: number;
+  dailyCapMinor: number;
+  currency: string;
+}
 
-export const decisionInput = z.discriminatedUnion(
-  'status',
-  [
-    z.object({
-      status: z.literal('approved'),
-      hourlyRate: rate,
-      dailyCap: rate,
-      currency: isoCurrency,
-      revision,
-    }),
-    z.object({
-      status: z.enum(['rejected', 'suspended']),
-      reason: line('a reason', 500),
-      revision,
-    }),
-  ],
-  'Choose approved, rejected or suspended.',
-);
-type Decision = z.output<typeof decisionInput>;
+interface Change {
+  revision: number | undefined;
+  verdict?: { status: Decision['status']; rejectionReason: string | null };
+  rates?: Rates;
+}
 
-/** A running session has its own copy of the rates, so no decision touches it. */
-export async function decide(
+function readRates(input: RatesInput): Rates {
+  refuseIssues(rateIssues(input));
+  const { hourlyRate, dailyCap, currency } = input;
+  return {
+    hourlyRateMinor: fromDecimal(hourlyRate, currency).minor,
+    dailyCapMinor: fromDecimal(dailyCap, currency).minor,
+    currency,
+  };
+}
+
+/** What the rider is told. Nothing, when a decision is repeated. */
+function newsOf(before: VehicleRow, { verdict, rates }: Change): NoticeRow['kind'] | null {
+  const differs = (changes: object): boolean =>
+    Object.entries(changes).some(([column, value]) => before[column as keyof VehicleRow] !== value);
+  if (verdict && differs(verdict)) return verdict.status;
+  return rates && before.status === 'approved' && differs(rates) ? 'repriced' : null;
+}
+
+/** A running session has its own copy of the rates, so no change touches it. */
+async function apply(
   ctx: Context,
   vehicleId: string,
-  decision: Decision,
+  change: Change,
   keyId: string,
 ): Promise<void> {
-  const rates =
-    decision.status === 'approved'
-      ? {
-          hourlyRateMinor: readMinorUnits('hourlyRate', decision.hourlyRate, decision.currency),
-          dailyCapMinor: readMinorUnits('dailyCap', decision.dailyCap, decision.currency),
-          currency: decision.currency,
-        }
-      : null;
-  const rejectionReason = decision.status === 'approved' ? null : decision.reason;
+  const { verdict, rates } = change;
   const live = and(eq(vehicles.id, vehicleId), isNull(vehicles.deletedAt));
   const [owner] = await ctx.db.select({ userId: vehicles.userId }).from(vehicles).where(live);
+  const { userId } = found(owner);
 
   await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, found(owner).userId);
-    const { revision } = found((await tx.select().from(vehicles).where(live))[0]);
-    if ((decision.revision ?? revision) !== revision) throw new Refusal('vehicle_changed');
-    if (rates && (await readPolicy(tx)).termsVersion === null) throw new Refusal('terms_missing');
+    await lockRider(tx, userId);
+    const before = found((await tx.select().from(vehicles).where(live))[0]);
+    const { revision } = before;
+    if ((change.revision ?? revision) !== revision) throw new Refusal('vehicle_changed');
+    if (verdict?.status === 'approved' && (await readPolicy(tx)).termsVersion === null) {
+      throw new Refusal('terms_missing');
+    }
 
     await tx
       .update(vehicles)
-      .set({ status: decision.status, rejectionReason, ...rates })
+      .set({ ...verdict, ...rates, revision: revision + 1 })
       .where(live);
+    const kind = newsOf(before, change);
+    if (kind) await queueNotice(ctx, tx, { userId, kind, vehicleId });
     await recordAudit(tx, {
       at: new Date(ctx.clock.now()),
       keyId,
-      action: `vehicle.${decision.status}`,
+      action: `vehicle.${verdict?.status ?? 'repriced'}`,
       subjectId: vehicleId,
       detail: {
         revision,
@@ -78,4 +83,28 @@ export async function decide(
       },
     });
   });
+}
+
+export function decide(
+  ctx: Context,
+  vehicleId: string,
+  decision: Decision,
+  keyId: string,
+): Promise<void> {
+  const { status, revision } = decision;
+  const change =
+    decision.status === 'approved'
+      ? { verdict: { status, rejectionReason: null }, rates: readRates(decision) }
+      : { verdict: { status, rejectionReason: decision.reason } };
+  return apply(ctx, vehicleId, { ...change, revision }, keyId);
+}
+
+/** Leaves the status as it is, so that repricing a fleet cannot lift a suspension. */
+export function reprice(
+  ctx: Context,
+  vehicleId: string,
+  input: RatesInput,
+  keyId: string,
+): Promise<void> {
+  return apply(ctx, vehicleId, { rates: readRates(input), revision: input.revision }, keyId);
 }

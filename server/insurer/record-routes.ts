@@ -2,6 +2,7 @@ import { and, desc, eq } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { auditEntry, deletionStatus, trackedDeletion } from '../../src/lib/contract/back-office';
 import { id, pageOf } from '../../src/lib/contract/common';
+import { insurerEvent } from '../../src/lib/contract/event';
 import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { auditLog } from '../db/schema/audit';
@@ -9,8 +10,22 @@ import { deletionRequests } from '../db/schema/privacy';
 import type { Api } from '../http/routes';
 import { insurerOnly } from './access';
 import { readDeletions } from './deletions';
+import { listEvents } from './events';
 
 export function recordRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/insurer/events',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'What the webhook carries, oldest first, whether or not it was delivered',
+        querystring: z.object(pageQuery),
+        response: { 200: pageOf(insurerEvent) },
+      },
+    },
+    ({ query }) => listEvents(ctx, query),
+  );
+
   api.get(
     '/insurer/deletion-requests',
     {

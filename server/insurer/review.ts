@@ -1,32 +1,24 @@
-import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import * as z from 'zod/mini';
-import { instant } from '../../src/lib/contract/common';
-import { vehicle } from '../../src/lib/contract/vehicle';
+import { FLAGS, type ReviewedVehicle } from '../../src/lib/contract/review';
+import { plateKey, samePlate } from '../../src/lib/domain/plate';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
-import { charges } from '../db/schema/billing';
-import { pastProfiles, profiles, users } from '../db/schema/riders';
+import { profiles, users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import { readPolicy } from '../policy/policy';
 import { toVehicle } from '../vehicles/vehicle-view';
-import { holder, toHolder } from './holder';
+import { toHolder } from './holder';
+import { matchNationalIds } from './national-ids';
 
-const FLAGS = [
-  'frame_held_by_another_rider',
-  'frame_was_suspended',
-  'national_id_matches_debt',
-] as const;
-
-export const reviewedVehicle = z.object({
-  ...vehicle.shape,
-  submittedAt: instant,
-  deletedAt: z.nullable(instant),
-  /** Null until the rider has completed a profile. */
-  holder: z.nullable(holder),
-  flags: z.array(z.enum(FLAGS)),
-});
-export type ReviewedVehicle = z.infer<typeof reviewedVehicle>;
+/** A condition for the vehicles that have this plate, however it was written. */
+export async function withPlate(db: Db, typed: string): Promise<SQL | undefined> {
+  const sameKey = eq(vehicles.plateKey, plateKey(typed));
+  const written = await db.selectDistinct({ plate: vehicles.plate }).from(vehicles).where(sameKey);
+  const fitting = written.map(({ plate }) => plate).filter((plate) => samePlate(plate, typed));
+  return and(sameKey, inArray(vehicles.plate, fitting));
+}
 
 /** Oldest first, as a queue is worked. */
 export async function readVehicles(
@@ -44,23 +36,6 @@ export async function readVehicles(
   const heldByAnother = twins(and(ne(twin.userId, vehicles.userId), isNull(twin.deletedAt)));
   // Deleted ones count, or adding a vehicle again would wipe its suspension.
   const suspended = twins(and(ne(twin.id, vehicles.id), sql`${twin.status} = 'suspended'`));
-  const debtsOf = (table: typeof profiles | typeof pastProfiles) => {
-    const debtor = alias(table, 'debtor');
-    return ctx.db
-      .select({ id: charges.sessionId })
-      .from(debtor)
-      .innerJoin(
-        charges,
-        and(eq(charges.userId, debtor.userId), sql`${charges.debtReason} is not null`),
-      )
-      .where(
-        and(
-          eq(debtor.nationalIdDigest, profiles.nationalIdDigest),
-          ne(debtor.userId, vehicles.userId),
-        ),
-      )
-      .limit(1);
-  };
 
   const policy = await readPolicy(ctx.db);
   const rows = await ctx.db
@@ -69,9 +44,8 @@ export async function readVehicles(
       profile: profiles,
       email: users.email,
       // Scalar subqueries are probed for each row, where EXISTS may be planned as a hash of the table.
-      frame_held_by_another_rider: sql<boolean>`${heldByAnother} is not null`,
-      frame_was_suspended: sql<boolean>`${suspended} is not null`,
-      national_id_matches_debt: sql<boolean>`coalesce(${debtsOf(profiles)}, ${debtsOf(pastProfiles)}) is not null`,
+      heldByAnother: sql<boolean>`${heldByAnother} is not null`,
+      wasSuspended: sql<boolean>`${suspended} is not null`,
     })
     .from(vehicles)
     .innerJoin(users, eq(users.id, vehicles.userId))
@@ -79,15 +53,31 @@ export async function readVehicles(
     .where(where)
     .orderBy(vehicles.seq)
     .limit(limit);
-
-  return rows.map((row) => ({
-    ...toVehicle(row.vehicle, policy),
-    seq: row.vehicle.seq,
-    submittedAt: row.vehicle.submittedAt.toISOString(),
-    deletedAt: row.vehicle.deletedAt?.toISOString() ?? null,
+  const held = rows.map((row) => ({
+    ...row,
+    userId: row.vehicle.userId,
     holder: toHolder(ctx, row.profile, row.email),
-    flags: FLAGS.filter((flag) => row[flag]),
   }));
+  const matches = await matchNationalIds(ctx, held);
+
+  return held.map(({ vehicle, profile, holder, heldByAnother, wasSuspended }) => {
+    const match = matches.get(vehicle.userId);
+    const raised: Record<ReviewedVehicle['flags'][number], unknown> = {
+      frame_held_by_another_rider: heldByAnother,
+      frame_was_suspended: wasSuspended,
+      national_id_held_by_another_rider: match?.sharedWith.length,
+      national_id_matches_debt: match?.matchesDebt,
+      identity_changed: vehicle.status !== 'approved' && profile?.identityChangedAt,
+    };
+    return {
+      ...toVehicle(vehicle, policy),
+      seq: vehicle.seq,
+      submittedAt: vehicle.submittedAt.toISOString(),
+      deletedAt: vehicle.deletedAt?.toISOString() ?? null,
+      holder,
+      flags: FLAGS.filter((flag) => raised[flag]),
+    };
+  });
 }
 
 /** Also one that was deleted, since it is evidence of the cover that it had. */

@@ -1,8 +1,10 @@
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
+import { caseRoutes } from './case-routes';
 import { auditIdentityReads, refuseUnknownFilters, requireWriteScopes } from './guards';
 import { moneyRoutes } from './money-routes';
 import { recordRoutes } from './record-routes';
+import { riderRoutes } from './rider-routes';
 import { sessionLookUpRoutes } from './session-routes';
 import { settingsRoutes } from './settings-routes';
 import { vehicleReviewRoutes } from './vehicle-routes';
@@ -15,6 +17,8 @@ export function insurerRoutes(parent: Api, ctx: Context): void {
 
     vehicleReviewRoutes(api, ctx);
     sessionLookUpRoutes(api, ctx);
+    riderRoutes(api, ctx);
+    caseRoutes(api, ctx);
     settingsRoutes(api, ctx);
     moneyRoutes(api, ctx);
     recordRoutes(api, ctx);

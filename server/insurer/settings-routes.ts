@@ -1,11 +1,16 @@
-import * as z from 'zod/mini';
 import { empty } from '../../src/lib/contract/common';
+import {
+  configuration,
+  endpoint,
+  endpointAddress,
+  endpointInput,
+} from '../../src/lib/contract/configuration';
+import { configurationChanges } from '../../src/lib/contract/configuration-input';
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { insurerOnly, keyIdOf, needs } from './access';
-import { configuration, configureInsurer, readConfiguration } from './configuration';
-import { configurationChanges } from './configuration-input';
-import { endpointInput, readEndpoint, removeEndpoint, setEndpoint } from './webhook-endpoint';
+import { configureInsurer, readConfiguration } from './configuration';
+import { readEndpoint, removeEndpoint, setEndpoint } from './webhook-endpoint';
 
 export function settingsRoutes(api: Api, ctx: Context): void {
   api.get(
@@ -36,7 +41,7 @@ export function settingsRoutes(api: Api, ctx: Context): void {
       config: insurerOnly,
       schema: {
         summary: 'Where webhooks are sent',
-        response: { 200: z.object({ url: z.nullable(z.string()) }) },
+        response: { 200: endpointAddress },
       },
     },
     async () => ({ url: (await readEndpoint(ctx))?.url ?? null }),
@@ -49,7 +54,7 @@ export function settingsRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Set the webhook endpoint. Only this reply shows its secret',
         body: endpointInput,
-        response: { 200: z.object({ url: z.string(), secret: z.string() }) },
+        response: { 200: endpoint },
       },
     },
     (request) => setEndpoint(ctx, request.body, keyIdOf(request)),

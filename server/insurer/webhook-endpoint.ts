@@ -1,44 +1,32 @@
 import { randomBytes } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import * as z from 'zod/mini';
+import type { Endpoint, EndpointInput } from '../../src/lib/contract/configuration';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { webhookEndpoint } from '../db/schema/insurer';
 import { isLoopback } from '../loopback';
 import { Refusal } from '../refusal';
+import { OwnNetworkError, resolveEndpoint } from './webhook-address';
 
 const SECRET_OWNER = 'webhook_endpoint.secret';
 const SECRET_BYTES = 32;
-const SECRET_MESSAGE = 'Use whsec_ followed by 24 to 64 random bytes in base64.';
 const URL_MESSAGE = 'Use an https address with no user name or password in it.';
 
-export const endpointInput = z.object({
-  url: z.string(URL_MESSAGE).check(z.maxLength(2000, 'Use at most 2000 characters.')),
-  secret: z.optional(
-    z
-      .string(SECRET_MESSAGE)
-      .check(
-        z.regex(
-          /^whsec_(?:[A-Za-z\d+/]{4}){8,21}(?:[A-Za-z\d+/]{2}[A-Za-z\d+/=]=)?$/,
-          SECRET_MESSAGE,
-        ),
-      ),
-  ),
-});
+const refusal = (message: string): Refusal =>
+  new Refusal('invalid_input', [{ field: 'url', message }]);
 
-interface Endpoint {
-  url: string;
-  secret: string;
-}
-
-function acceptUrl(ctx: Context, text: string): string {
+async function acceptUrl(ctx: Context, text: string): Promise<string> {
   const url = URL.canParse(text) ? new URL(text) : null;
   const isSandboxLoopback =
     ctx.config.mode === 'sandbox' && url?.protocol === 'http:' && isLoopback(url);
-  if (url && !url.username && !url.password && (url.protocol === 'https:' || isSandboxLoopback)) {
-    return url.href;
+  if (!url || url.username || url.password || !(url.protocol === 'https:' || isSandboxLoopback)) {
+    throw refusal(URL_MESSAGE);
   }
-  throw new Refusal('invalid_input', [{ field: 'url', message: URL_MESSAGE }]);
+  // A name that has no address yet is let through, because every delivery checks again.
+  await resolveEndpoint(ctx.config, url).catch((error: unknown) => {
+    if (error instanceof OwnNetworkError) throw refusal(error.message);
+  });
+  return url.href;
 }
 
 export async function readEndpoint(ctx: Context): Promise<Endpoint | null> {
@@ -49,10 +37,10 @@ export async function readEndpoint(ctx: Context): Promise<Endpoint | null> {
 /** Makes a new secret unless one is given. */
 export async function setEndpoint(
   ctx: Context,
-  input: z.output<typeof endpointInput>,
+  input: EndpointInput,
   keyId: string,
 ): Promise<Endpoint> {
-  const url = acceptUrl(ctx, input.url);
+  const url = await acceptUrl(ctx, input.url);
   const secret = input.secret ?? `whsec_${randomBytes(SECRET_BYTES).toString('base64')}`;
   const row = { url, secretSealed: ctx.keyring.seal(SECRET_OWNER, secret) };
   await ctx.db.transaction(async (tx) => {

@@ -6,6 +6,7 @@ import { Webhook } from 'standardwebhooks';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { activate, addVehicle, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
+import { openCase } from '../cases/cases';
 import { webhookEndpoint } from '../db/schema/insurer';
 import { createKeyring } from '../keyring';
 import { listInsurerKeys } from './keys';
@@ -80,6 +81,20 @@ test('a rider’s whole story reaches the insurer, signed', async () => {
   ]);
 });
 
+test('a hold and a case are delivered as the list of events has them, under the same ids', async () => {
+  const { userId } = await world.rider();
+  await world.insurer.put(`/insurer/riders/${userId}/hold`, { reason: 'Call us' });
+  await openCase(world.ctx, world.ctx.db, { kind: 'doubts', userId, evidence: { doubts: [] } });
+  await world.advance(0);
+  const ids = deliveries.map(({ headers }) => headers['webhook-id']);
+  const listed = (await world.insurer.get('/insurer/events?limit=200')).body.items.slice(-2);
+  expect(listed.map(({ type }) => type)).toEqual(['rider.held', 'case.opened']);
+  expect(new Set(ids)).toEqual(new Set(listed.map(({ id }) => id)));
+  expect(new Set(await events())).toEqual(
+    new Set(listed.map((event) => ({ ...event, cursor: undefined }))),
+  );
+});
+
 test.each([500, 307])('a %i is retried under one id until it is accepted', async (status) => {
   answer = status;
   await addVehicle(await world.rider());
@@ -95,7 +110,7 @@ test.each([500, 307])('a %i is retried under one id until it is accepted', async
   expect(attempts[0].path).toBe('/hook');
 });
 
-test('with no endpoint, events are dropped quietly and not sent later', async () => {
+test('with no endpoint, nothing is sent, then or later', async () => {
   await world.insurer.delete('/insurer/webhook');
   expect((await world.insurer.get('/insurer/webhook')).body).toEqual({ url: null });
   const logged = world.logs.length;

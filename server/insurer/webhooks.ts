@@ -1,62 +1,64 @@
-import { eq } from 'drizzle-orm';
+import type { LookupAddress } from 'node:dns';
+import http from 'node:http';
+import https from 'node:https';
+import type { LookupFunction } from 'node:net';
 import { Webhook } from 'standardwebhooks';
+import * as z from 'zod/mini';
+import { insurerEvent } from '../../src/lib/contract/event';
 import type { Context } from '../context';
-import { readInsuredSession } from '../cover/insured-sessions';
-import { deletionRequests } from '../db/schema/privacy';
-import type { EventType } from '../../src/lib/contract/back-office';
 import type { Handlers } from '../jobs/jobs';
-import { readDeletions } from './deletions';
-import { readVehicle } from './review';
+import { withSubjects } from './events';
+import { resolveEndpoint } from './webhook-address';
 import { readEndpoint } from './webhook-endpoint';
 
 /** The shortest wait that Standard Webhooks recommends, and well inside a job's two minutes. */
 const DELIVERY_TIMEOUT_MS = 15_000;
 
-/** The subject as it stands now, or undefined if it has been erased. */
-async function readSubject(ctx: Context, type: EventType, id: string): Promise<object | undefined> {
-  switch (type) {
-    case 'vehicle.submitted': {
-      const vehicle = await readVehicle(ctx, id);
-      // Identity documents leave only in reply to a key.
-      return vehicle && { ...vehicle, holder: undefined };
-    }
-    case 'deletion.requested':
-      return (await readDeletions(ctx.db, eq(deletionRequests.id, id), 1))[0];
-    case 'session.started':
-    case 'session.ended':
-    case 'session.failed':
-    case 'charge.settled':
-      return readInsuredSession(ctx, id);
-    default:
-      return undefined;
-  }
+/** Resolves to the status. It follows no redirect, and connects to `addresses` alone. */
+function post(
+  url: URL,
+  addresses: LookupAddress[],
+  { headers, body }: { headers: Record<string, string>; body: string },
+): Promise<number> {
+  const options = {
+    method: 'POST',
+    headers,
+    signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
+    autoSelectFamily: true,
+    lookup: ((_host, _options, done) => done(null, addresses)) satisfies LookupFunction,
+  };
+  return new Promise((resolve, reject) => {
+    (url.protocol === 'https:' ? https : http)
+      .request(url, options, (response) => resolve(response.resume().statusCode ?? 500))
+      .on('error', reject)
+      .end(body);
+  });
 }
 
 export function webhookHandlers(ctx: Context): Pick<Handlers, 'insurer-webhook'> {
   return {
-    async 'insurer-webhook'({ type, subjectId, at }, jobId) {
+    async 'insurer-webhook'({ eventId, type, subjectId, at }, jobId) {
       const endpoint = await readEndpoint(ctx);
       if (!endpoint) return;
-      const data = await readSubject(ctx, type, subjectId);
-      if (!data) return;
+      const id = eventId ?? jobId;
+      const [event] = await withSubjects(ctx, [{ id, type, subjectId, at: new Date(at) }]);
+      // A withdrawn request is deleted, so its event never has a subject.
+      if (!event?.data && type !== 'deletion.withdrawn') return;
 
-      const body = JSON.stringify({ type, timestamp: at, data });
+      const url = new URL(endpoint.url);
+      const addresses = await resolveEndpoint(ctx.config, url);
+      const body = JSON.stringify(z.parse(insurerEvent, event));
       // Real time even in the sandbox, because the receiver checks it against its own clock.
       const sentAt = new Date();
-      const response = await fetch(endpoint.url, {
-        method: 'POST',
-        headers: {
-          'content-type': 'application/json',
-          'webhook-id': jobId,
-          'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-          'webhook-signature': new Webhook(endpoint.secret).sign(jobId, sentAt, body),
-        },
-        body,
-        redirect: 'manual',
-        signal: AbortSignal.timeout(DELIVERY_TIMEOUT_MS),
-      });
-      await response.body?.cancel();
-      if (!response.ok) throw new Error(`The insurer’s endpoint answered ${response.status}`);
+      const headers = {
+        'content-type': 'application/json',
+        'user-agent': 'pay-per-use-vehicle',
+        'webhook-id': id,
+        'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+        'webhook-signature': new Webhook(endpoint.secret).sign(id, sentAt, body),
+      };
+      const status = await post(url, addresses, { headers, body });
+      if (status >= 300) throw new Error(`The insurer’s endpoint answered ${status}`);
     },
   };
 }

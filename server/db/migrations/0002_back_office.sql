@@ -83,3 +83,66 @@ CREATE UNIQUE INDEX "events_position" ON "events" USING btree ("position") WHERE
 CREATE INDEX "events_unplaced" ON "events" USING btree ("seq") WHERE "events"."position" is null;
 --> statement-breakpoint
 CREATE UNIQUE INDEX "notices_topic" ON "notices" USING btree ("user_id","topic");
+--> statement-breakpoint
+CREATE TABLE "rider_search_terms" (
+	"term" text COLLATE "C" NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "rider_search_terms_term_user_id_pk" PRIMARY KEY("term","user_id")
+);
+--> statement-breakpoint
+CREATE INDEX "rider_search_terms_user" ON "rider_search_terms" USING btree ("user_id","term");
+--> statement-breakpoint
+-- Without case, accents or punctuation. In the C locale, lower() leaves all but ASCII as it is.
+CREATE FUNCTION search_words(typed text) RETURNS text[] LANGUAGE sql IMMUTABLE STRICT AS $$
+  SELECT array_remove(regexp_split_to_array(
+    replace(translate(
+      lower(regexp_replace(normalize(typed, NFKD), '[\u0300-\u036f\u200c\u200d]', '', 'g')),
+      'ØøŁłĐđıÆŒÐÞАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯІЄҐЂЈЉЊЋЏЅΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩς',
+      'oollddiæœðþабвгдежзиклмнопрстуфхцчшщъыьэюяієґђјљњћџѕαβγδεζηθικλμνξοπρστυφχψωσ'
+    ), 'ß', 'ss'),
+    '[^a-z0-9\u00c0-\u02af\u0370-\u1fff\u2c00-\u2dff\u3005\u3040-\u30fa\u30fc-\U0010ffff]+'
+  ), '')
+$$;
+--> statement-breakpoint
+-- Backwards, so that a number is found by its end, with or without its country code.
+CREATE FUNCTION phone_search_term(typed text) RETURNS text LANGUAGE sql IMMUTABLE STRICT AS $$
+  SELECT '#' || reverse(ltrim(regexp_replace(typed, '[^0-9]', '', 'g'), '0'))
+$$;
+--> statement-breakpoint
+-- The address, the phone, the name starting from each of its words, and any two of those words.
+CREATE FUNCTION rider_search_terms_of(email text, full_name text, phone text)
+RETURNS SETOF text LANGUAGE sql IMMUTABLE AS $$
+  WITH name AS (SELECT (search_words(full_name))[1:8] AS words),
+  terms(term) AS (
+    SELECT array_to_string(search_words(email), '')
+    UNION SELECT phone_search_term(phone)
+    UNION SELECT array_to_string(words[i:] || words[:i - 1], '')
+      FROM name, generate_subscripts(words, 1) i
+    UNION SELECT words[i] || words[j]
+      FROM name, generate_subscripts(words, 1) i, generate_subscripts(words, 1) j WHERE i <> j
+  )
+  SELECT DISTINCT left(term, 100) FROM terms WHERE term <> ''
+$$;
+--> statement-breakpoint
+CREATE FUNCTION refresh_rider_search_terms() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  rider uuid := coalesce(to_jsonb(NEW), to_jsonb(OLD)) ->> TG_ARGV[0];
+BEGIN
+  DELETE FROM rider_search_terms WHERE user_id = rider;
+  INSERT INTO rider_search_terms (term, user_id)
+  SELECT rider_search_terms_of(email, full_name, phone), id
+  FROM users LEFT JOIN profiles ON user_id = id WHERE id = rider
+  ON CONFLICT DO NOTHING;
+  RETURN NULL;
+END;
+$$;
+--> statement-breakpoint
+CREATE TRIGGER users_search_terms AFTER INSERT OR UPDATE OF "email" OR DELETE ON "users"
+FOR EACH ROW EXECUTE FUNCTION refresh_rider_search_terms('id');
+--> statement-breakpoint
+CREATE TRIGGER profiles_search_terms AFTER INSERT OR UPDATE OF "full_name", "phone" OR DELETE ON "profiles"
+FOR EACH ROW EXECUTE FUNCTION refresh_rider_search_terms('user_id');
+--> statement-breakpoint
+INSERT INTO "rider_search_terms" ("term", "user_id")
+SELECT rider_search_terms_of("email", "full_name", "phone"), "id"
+FROM "users" LEFT JOIN "profiles" ON "user_id" = "id";

@@ -21,8 +21,8 @@ export const CASE_OUTCOMES = {
     hold: 'Puts or keeps the rider on hold.',
   },
   charge_rejected: {
-    retry: 'Tries the charge again now. If it is still rejected, a new case opens.',
-    write_off: 'Credits what is left to pay.',
+    retry: 'Tries the charge or the refund again now. If it is still rejected, a new case opens.',
+    write_off: 'Credits what is left to pay. Not for a refund.',
   },
 } as const;
 export type CaseKind = keyof typeof CASE_OUTCOMES;
@@ -61,3 +61,10 @@ export const resolutionInput = z.object({
   note: line('a note', 1000),
 });
 export type Resolution = z.output<typeof resolutionInput>;
+
+export const caseFilter = z.object({
+  status: z.optional(z.enum(CASE_STATUSES, 'Use open or resolved.')),
+  kind: z.optional(z.enum(CASE_KINDS, `Use one of ${CASE_KINDS.join(', ')}.`)),
+  userId: z.optional(id),
+  sessionId: z.optional(id),
+});

@@ -1,8 +1,7 @@
 import * as z from 'zod/mini';
-import { decimal } from '../../src/lib/contract/common';
-import { line } from '../../src/lib/contract/fields';
-import { tidy } from '../../src/lib/domain/text';
-import { isoCurrency } from './amounts';
+import { tidy } from '../domain/text';
+import { currencyCode, decimal } from './common';
+import { line } from './fields';
 
 const MAX_TERMS_LENGTH = 50_000;
 const MAX_POINTS = 20;
@@ -28,6 +27,18 @@ function days(max: number): z.ZodMiniType<number, number> {
 const points = z
   .array(line('a short statement', 200), 'Give a list of short statements.')
   .check(z.maxLength(MAX_POINTS, `Give at most ${MAX_POINTS}.`));
+
+const isoCurrency = z.pipe(
+  currencyCode,
+  z
+    .string()
+    .check(
+      z.refine(
+        (code) => Intl.supportedValuesOf('currency').includes(code),
+        'This is not an ISO 4217 currency.',
+      ),
+    ),
+);
 
 const phone = z
   .string(PHONE_MESSAGE)

@@ -1,0 +1,47 @@
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { basename, dirname, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { API_PREFIX } from '../src/lib/contract/common';
+import { EXIT, InsurerCommandError, requestApi, usageError } from './insurer-api';
+
+/** For its owner's eyes alone, since it is personal data. The file appears only once it is whole. */
+export async function download(path: string, file: string): Promise<string> {
+  const unwritable = (): never => {
+    throw usageError(`Could not write ${file}.`);
+  };
+  const partial = `${file}.${process.pid}.partial`;
+  await mkdir(dirname(file), { recursive: true }).catch(unwritable);
+  const handle = await open(partial, 'wx', 0o600).catch(unwritable);
+  try {
+    const { body } = await requestApi('GET', path);
+    await pipeline(body ?? [], handle.createWriteStream()).catch(() => {
+      throw new InsurerCommandError(`The download of ${file} broke off.`, EXIT.unreachable);
+    });
+    await rename(partial, file).catch(unwritable);
+    return file;
+  } finally {
+    await handle.close();
+    await rm(partial, { force: true });
+  }
+}
+
+/** `photo` is its URL or its id. */
+export function downloadPhoto(photo: string, file: string): Promise<string> {
+  const photoId = encodeURIComponent(photo.trim().replace(/^.*\//, ''));
+  return download(`${API_PREFIX}/photos/${photoId}`, file);
+}
+
+/** Adds to `record` the files that its photos were saved to, if a directory was given. */
+export async function withPhotosSaved<Subject extends { id: string }>(
+  record: Subject,
+  directory: string | undefined,
+  urlsByView: Record<string, string | null>,
+): Promise<Subject & { files?: string[] }> {
+  if (directory === undefined) return record;
+  const files: string[] = [];
+  for (const [view, url] of Object.entries(urlsByView)) {
+    if (url)
+      files.push(await downloadPhoto(url, join(directory, basename(`${record.id}-${view}.jpg`))));
+  }
+  return { ...record, files };
+}

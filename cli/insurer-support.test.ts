@@ -1,0 +1,103 @@
+import { readdir, readFile, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { referenceOf } from '../src/lib/domain/session';
+import { freshEmail } from '../tests/support/controls';
+import { HOUR_S, startTrip, useCoverWorld, world } from '../tests/support/cover';
+import { runInsurerCommand } from '../tests/support/insurer-command';
+
+useCoverWorld();
+
+async function printed(...args: string[]): Promise<string> {
+  const { code, stdout, stderr } = await runInsurerCommand(world, args);
+  expect([code, stderr]).toEqual([0, '']);
+  return stdout;
+}
+
+test('a theft: the trip is found by its plate, ended by its reference, and its photos saved', async () => {
+  const trip = await startTrip({ plate: 'TH 3FT' });
+  const [reference, directory] = [referenceOf(trip.id), join(world.dataDir, 'claim')];
+  const [trips, vehicles] = await Promise.all([
+    printed('trips', '--plate', 'th3ft', '--state', 'active', '--from', '2020-01-01T10:00Z'),
+    printed('vehicles', '--rider', trip.rider.email, '--plate', 'TH3FT'),
+  ]);
+  expect([trips, vehicles]).toEqual([
+    expect.stringMatching(`^${reference} .* active  TH 3FT\n1 listed`),
+    expect.stringContaining(trip.vehicleId),
+  ]);
+  expect(await printed('end', reference.toLowerCase(), '--reason', 'Stolen')).toContain(
+    '(insurer: Stolen)',
+  );
+  await printed('decide', trip.vehicleId, 'suspend', '--reason', 'Stolen');
+  const rates = ['--hourly-rate', '6', '--daily-cap', '66', '--currency', 'USD'];
+  expect(await printed('rates', trip.vehicleId, ...rates)).toMatch(/suspended[^]*6\.00 USD/);
+
+  await Promise.all([
+    printed('trip', reference, '--photos', directory),
+    printed('vehicle', trip.vehicleId, '--photos', directory),
+    printed('photo', trip.photoRearUrl, '--out', join(directory, 'rear.jpg')),
+  ]);
+  expect(await readdir(directory)).toHaveLength(5);
+  const front = join(directory, `${trip.id}-front.jpg`);
+  expect((await readFile(front)).equals((await world.insurer.get(trip.photoFrontUrl)).body)).toBe(
+    true,
+  );
+  expect((await stat(front)).mode & 0o777).toBe(0o600);
+});
+
+test('a rider is found, held, released, signed out, moved and exported', async () => {
+  const { email, userId } = await world.rider();
+  const [moved, file] = [freshEmail(), join(world.dataDir, 'export.json')];
+  await printed('hold', email.toUpperCase(), '--reason', 'Call us');
+  expect(await Promise.all([printed('riders', email), printed('rider', userId)])).toEqual([
+    expect.stringMatching(`${userId}.*ON HOLD\n1 found`),
+    expect.stringMatching(/Hold .*Call us/),
+  ]);
+  await Promise.all([printed('release', userId), printed('sign-out', userId)]);
+  await printed('change-email', email, moved);
+  await printed('export', moved, '--out', file);
+  expect(JSON.parse(await readFile(file, 'utf8'))).toMatchObject({
+    account: { email: moved },
+    hold: null,
+  });
+  const audit = await printed('audit', '--subject-id', userId);
+  for (const action of ['held', 'released', 'signed_out', 'email_changed', 'exported']) {
+    expect(audit).toContain(`rider.${action}`);
+  }
+});
+
+test('a case is listed, shown with its outcomes and resolved, and the events say so', async () => {
+  const trip = await startTrip({ seen: false });
+  await world.advance(73 * HOUR_S);
+  const [id] = (await printed('cases', '--trip', referenceOf(trip.id))).split(' ');
+  expect(await printed('case', id)).toMatch(/amount +180\.00[^]*Outcome +waive: /);
+  expect(await printed('resolve', id, 'waive', '--note', 'Never rode')).toMatch(/Resolved +waive/);
+  expect(await printed('events', '--limit', '200')).toContain(`case.resolved  ${id}`);
+});
+
+test('help, the webhook and deletion requests are within reach too', async () => {
+  const help = ['--support-email', 'none', '--accident-steps', 'Stop', 'Call'];
+  expect(await printed('configure', ...help)).toMatch(/e-mail +not set[^]*Accident 2 +Call/);
+  const rider = await world.rider();
+  await rider.post('/deletion-requests', {});
+  expect(await printed('deletions', '--status', 'received')).toContain(rider.userId);
+  expect(await printed('webhook', '--url', `${world.url}/hook`)).toContain('whsec_');
+  expect(await printed('webhook', '--remove')).toBe('No webhooks are sent.\n');
+});
+
+test('it acts on no rider or trip that was not named in full, and leaves no broken file', async () => {
+  const { rider } = await startTrip();
+  const directory = join(world.dataDir, 'nothing');
+  const attempts = [
+    [1, ['hold', rider.email.slice(0, -1), '--reason', 'No']],
+    [2, ['hold', 'rider', '--reason', 'No']],
+    [2, ['end', '', '--reason', 'No']],
+    [1, ['end', '00000000-0000', '--reason', 'No']],
+    [1, ['photo', rider.userId, '--out', join(directory, 'photo.jpg')]],
+  ] as const;
+  const results = await Promise.all(
+    attempts.map(([, args]) => runInsurerCommand(world, [...args])),
+  );
+  expect(results.map(({ code }) => code)).toEqual(attempts.map(([code]) => code));
+  expect(await readdir(directory)).toEqual([]);
+});

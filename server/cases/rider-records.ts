@@ -1,0 +1,29 @@
+import { eq } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { cases } from '../db/schema/cases';
+import { holds } from '../db/schema/holds';
+import { notices } from '../db/schema/notices';
+import { readHold } from '../holds/holds';
+
+/** For the export. The insurer's notes are about the rider, so they are in it. */
+export async function casesAndHoldOf(
+  db: Db,
+  userId: string,
+): Promise<{ hold: object | null; cases: object[] }> {
+  const { id, kind, sessionId, status, openedAt, evidence, outcome, note, resolvedAt } = cases;
+  return {
+    hold: await readHold(db, userId),
+    cases: await db
+      .select({ id, kind, sessionId, status, openedAt, evidence, outcome, note, resolvedAt })
+      .from(cases)
+      .where(eq(cases.userId, userId))
+      .orderBy(cases.seq),
+  };
+}
+
+/** For a rider of whom no trip is kept any more. Call it under the rider's lock. */
+export async function eraseCasesAndHold(tx: Db, userId: string): Promise<void> {
+  for (const table of [cases, holds, notices]) {
+    await tx.delete(table).where(eq(table.userId, userId));
+  }
+}

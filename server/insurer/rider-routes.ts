@@ -1,0 +1,142 @@
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod/mini';
+import { codeRequest } from '../../src/lib/contract/auth';
+import type { AuditEntry } from '../../src/lib/contract/back-office';
+import { pageOf } from '../../src/lib/contract/common';
+import {
+  holdInput,
+  riderRecord,
+  riderSearch,
+  riderSummary,
+  type RiderSummary,
+} from '../../src/lib/contract/rider-record';
+import { recordAudit } from '../audit/audit';
+import { changeEmail } from '../auth/change-email';
+import { signOutEverywhere } from '../auth/sign-out';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { lockRider } from '../db/lock-rider';
+import { pageQuery } from '../db/paging';
+import { placeHold, releaseHold } from '../holds/holds';
+import { idParams, type Api } from '../http/routes';
+import { EXPORT_HEADERS, exportRider } from '../privacy/export';
+import { Refusal } from '../refusal';
+import { insurerOnly, keyIdOf, needs } from './access';
+import { searchCursor, searchRiders } from './rider-search';
+import { readRiderRecord, readRiderSummaries, readRiderSummary } from './riders';
+
+type RiderRequest = FastifyRequest & { params: { id: string } };
+
+const config = needs('support');
+const onRider = { params: idParams, response: { 200: riderSummary } };
+
+export function riderRoutes(api: Api, ctx: Context): void {
+  function audit(db: Db, request: RiderRequest, action: AuditEntry['action']): Promise<void> {
+    const [at, keyId] = [new Date(ctx.clock.now()), keyIdOf(request)];
+    return recordAudit(db, { at, keyId, action, subjectId: request.params.id });
+  }
+
+  function act(
+    request: RiderRequest,
+    action: AuditEntry['action'],
+    change: (tx: Db, userId: string) => Promise<void>,
+  ): Promise<RiderSummary> {
+    const userId = request.params.id;
+    return ctx.db.transaction(async (tx) => {
+      await lockRider(tx, userId);
+      if (!(await readRiderSummary(tx, userId)).email) throw new Refusal('rider_erased');
+      await change(tx, userId);
+      await audit(tx, request, action);
+      return readRiderSummary(tx, userId);
+    });
+  }
+
+  api.get(
+    '/insurer/riders',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'Riders by e-mail address, name, phone, plate or a trip’s reference',
+        querystring: z.object({
+          q: z.optional(riderSearch),
+          cursor: z.optional(searchCursor),
+          limit: pageQuery.limit,
+        }),
+        response: { 200: pageOf(riderSummary) },
+      },
+    },
+    async ({ query }) => {
+      const { items, nextCursor } = await searchRiders(ctx.db, query);
+      return { items: await readRiderSummaries(ctx.db, items), nextCursor };
+    },
+  );
+
+  api.get(
+    '/insurer/riders/:id',
+    {
+      config: insurerOnly,
+      schema: {
+        summary: 'One rider, with vehicles, running cover, debts, doubts and open cases',
+        params: idParams,
+        response: { 200: riderRecord },
+      },
+    },
+    ({ params }) => readRiderRecord(ctx, params.id),
+  );
+
+  api.put(
+    '/insurer/riders/:id/hold',
+    {
+      config,
+      schema: {
+        summary: 'Bar a rider from switching on and renewing',
+        body: holdInput,
+        ...onRider,
+      },
+    },
+    (request) =>
+      act(request, 'rider.held', (tx, userId) =>
+        placeHold(ctx, tx, { userId, cause: 'insurer', reason: request.body.reason }),
+      ),
+  );
+
+  api.delete(
+    '/insurer/riders/:id/hold',
+    { config, schema: { summary: 'Lift a hold, whatever caused it', ...onRider } },
+    (request) => act(request, 'rider.released', (tx, userId) => releaseHold(ctx, tx, userId)),
+  );
+
+  api.post(
+    '/insurer/riders/:id/sign-out',
+    { config, schema: { summary: 'Sign a rider out everywhere. Off still works', ...onRider } },
+    (request) =>
+      act(request, 'rider.signed_out', (tx, userId) => signOutEverywhere(ctx, tx, userId)),
+  );
+
+  api.put(
+    '/insurer/riders/:id/email',
+    {
+      config,
+      schema: {
+        summary: 'Move an account to another address, sign it out and tell the old one',
+        body: codeRequest,
+        ...onRider,
+      },
+    },
+    (request) =>
+      act(request, 'rider.email_changed', (tx, userId) =>
+        changeEmail(ctx, tx, { userId, email: request.body.email, by: 'insurer' }),
+      ),
+  );
+
+  api.get(
+    '/insurer/riders/:id/export',
+    { config, schema: { summary: 'All that is held on a rider, as a download', params: idParams } },
+    async (request, reply) => {
+      const { id } = await readRiderSummary(ctx.db, request.params.id);
+      await audit(ctx.db, request, 'rider.exported');
+      const download = await exportRider(ctx, id);
+      return reply.headers(EXPORT_HEADERS).send(download);
+    },
+  );
+}
