@@ -1,6 +1,7 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
 import { packagePath, packageVersion } from '../server/package-root';
+import { SCOPES } from '../src/lib/contract/back-office';
 import { describeError } from './describe-error';
 import { addInsurerCommands } from './insurer-commands';
 import type * as KeyActions from './key-actions';
@@ -41,7 +42,9 @@ program
 
 function addKeyAction(command: Command, name: keyof typeof KeyActions): void {
   command.option('--json', 'print JSON').action(async () => {
-    const { data, lines } = await (await import('./key-actions'))[name](command.args[0] ?? '');
+    const { data, lines } = await (
+      await import('./key-actions')
+    )[name](command.args[0] ?? '', command.opts());
     console.log(command.opts().json ? JSON.stringify(data, null, 2) : lines.join('\n'));
   });
 }
@@ -49,7 +52,14 @@ function addKeyAction(command: Command, name: keyof typeof KeyActions): void {
 const keys = program
   .command('keys')
   .description('manage the keys to the insurer’s API, in the production database at DATABASE_URL');
-addKeyAction(keys.command('create <name>').description('make a key and show it once'), 'createKey');
+const scope = new Option(
+  '--scope <scope...>',
+  'what it may do besides read (default: underwrite and administer)',
+).choices(SCOPES);
+addKeyAction(
+  keys.command('create <name>').description('make a key and show it once').addOption(scope),
+  'createKey',
+);
 addKeyAction(keys.command('list').description('list keys, without their secrets'), 'listKeys');
 addKeyAction(keys.command('revoke <id>').description('stop a key working at once'), 'revokeKey');
 

@@ -47,10 +47,14 @@ function succeeds(attempt: () => unknown): boolean {
 }
 
 /** A range of every address would let any caller choose the address that it is limited by. */
-function isProxy(entry: string): boolean {
+function isNetwork(entry: string): boolean {
   const [, ip = '', bits = '1'] = /^([^/]+)(?:\/([1-9]\d*))?$/.exec(entry) ?? [];
   return isIP(ip) !== 0 && Number(bits) <= (isIP(ip) === 4 ? 32 : 128);
 }
+
+const networks = z.optional(
+  list(required.check(z.refine(isNetwork, 'must hold IP addresses or ranges, such as 10.0.0.0/8'))),
+);
 
 const serviceUrl = address(
   'must be an https address, unless it is on this host',
@@ -66,9 +70,8 @@ const SETTINGS = {
   ),
   HOST: z._default(required, '0.0.0.0'),
   PORT: z._default(port, 8100),
-  TRUSTED_PROXIES: z.optional(
-    list(required.check(z.refine(isProxy, 'must hold IP addresses or ranges, such as 10.0.0.0/8'))),
-  ),
+  TRUSTED_PROXIES: networks,
+  WEBHOOK_NETWORKS: networks,
   DATABASE_URL: databaseUrl,
   ...keySettings,
   FIREBASE_AUTH_EMULATOR_HOST: z.optional(z.never('must be unset: it lets unsigned tokens in')),
@@ -141,6 +144,7 @@ export function readProductionSettings(
       publicUrl: new URL(env.PUBLIC_URL).origin,
       tls,
       trustedProxies: env.TRUSTED_PROXIES,
+      webhookNetworks: env.WEBHOOK_NETWORKS,
       database: { url: env.DATABASE_URL },
       secret: env.APP_SECRET,
       otherSecrets: env.OTHER_APP_SECRET ? [env.OTHER_APP_SECRET] : [],

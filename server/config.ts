@@ -8,6 +8,8 @@ export interface Config {
   tls?: { cert: string; key: string };
   /** The addresses and ranges whose `X-Forwarded-For` is believed. */
   trustedProxies?: string[];
+  /** Ranges of the server's own network that the insurer's webhook may be in. */
+  webhookNetworks?: string[];
   database: { url: string } | { directory: string };
   /** Keys digests and end tokens. */
   secret: string;

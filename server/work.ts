@@ -4,6 +4,7 @@ import { cardHandlers, cardSweeps } from './billing/card-work';
 import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
 import type { Context } from './context';
 import { coverSweeps } from './cover/sweeps';
+import { eventSweeps } from './events/positions';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
 import { noticeHandlers } from './notices/work';
@@ -36,6 +37,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...privacySweeps(ctx),
       ...photoSweeps(ctx),
       ...documentSweeps(ctx),
+      ...eventSweeps(ctx),
       ...authSweeps(ctx),
       ...licenceSweeps(ctx),
     ],

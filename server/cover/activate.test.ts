@@ -15,8 +15,12 @@ async function owner(rates?) {
   const rider = await world.rider();
   return { rider, vehicle: await approvedVehicle(world, rider, rates) };
 }
-const decide = (vehicle, decision) =>
-  succeeded(world.insurer.post(`/insurer/vehicles/${vehicle.id}/decision`, decision));
+async function decide({ id }, decision) {
+  const { revision } = await succeeded(world.insurer.get(`/insurer/vehicles/${id}`));
+  return succeeded(
+    world.insurer.post(`/insurer/vehicles/${id}/decision`, { revision, ...decision }),
+  );
+}
 const refusal = ({ status, body }) => [status, body.code];
 const photoCount = (rider) => world.ctx.db.$count(photos, eq(photos.userId, rider.userId));
 

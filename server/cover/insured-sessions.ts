@@ -18,7 +18,12 @@ import { asOf, inState } from './session-state';
 import { toSession } from './session-view';
 
 type ChargeStatus = NonNullable<SessionFilter['chargeStatus']>;
-type Filter = Omit<SessionFilter, 'from' | 'to'> & { from?: Date; to?: Date; cursor?: string };
+type Filter = Omit<SessionFilter, 'from' | 'to'> & {
+  from?: Date;
+  to?: Date;
+  cursor?: string;
+  ids?: string[];
+};
 
 const iso = (moment: Date | null): string | null => moment?.toISOString() ?? null;
 
@@ -84,6 +89,7 @@ export async function listInsuredSessions(
   const nowMs = ctx.clock.now();
   const plates = plate && (await platesFitting(ctx, plate));
   const where = and(
+    filter.ids && inArray(sessions.id, filter.ids),
     vehicleId ? eq(sessions.vehicleId, vehicleId) : undefined,
     userId ? eq(sessions.userId, userId) : undefined,
     plates

@@ -6,6 +6,7 @@ import {
   insuredSession,
   insurerEnd,
   sessionFilter,
+  sessionRecord,
 } from '../../src/lib/contract/insured-session';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
@@ -17,7 +18,7 @@ import { idParams, type Api } from '../http/routes';
 import { found } from '../refusal';
 import { insurerOnly, keyIdOf, needs } from './access';
 import { readPeriod } from './period';
-import { readSessionRecord, sessionRecord } from './sessions';
+import { readSessionRecord } from './sessions';
 
 export function sessionLookUpRoutes(api: Api, ctx: Context): void {
   api.get(

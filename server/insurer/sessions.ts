@@ -1,25 +1,14 @@
 import { eq } from 'drizzle-orm';
-import * as z from 'zod/mini';
-import { insuredSession, sessionTransition } from '../../src/lib/contract/insured-session';
+import type { SessionRecord } from '../../src/lib/contract/insured-session';
 import type { Context } from '../context';
 import { readInsuredSession, readTransitions } from '../cover/insured-sessions';
 import { profiles, users } from '../db/schema/riders';
 import { pastProfileOf } from '../profile/past-profiles';
 import { found } from '../refusal';
-import { holder, toHolder } from './holder';
-
-export const sessionRecord = z.object({
-  ...insuredSession.shape,
-  /** As they were when the session started, with today's e-mail and phone. */
-  holder: z.nullable(holder),
-  transitions: z.array(sessionTransition),
-});
+import { toHolder } from './holder';
 
 /** All that is needed to answer a dispute or a claim. */
-export async function readSessionRecord(
-  ctx: Context,
-  id: string,
-): Promise<z.infer<typeof sessionRecord>> {
+export async function readSessionRecord(ctx: Context, id: string): Promise<SessionRecord> {
   const insured = found(await readInsuredSession(ctx, id));
   const [rider] = await ctx.db
     .select({ profile: profiles, email: users.email })

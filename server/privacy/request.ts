@@ -65,7 +65,11 @@ export function requestDeletion(
     const job = { deletionRequestId: row.id };
     await ctx.jobs.enqueue(tx, 'revoke-sign-in', job, new Date(nowMs + REVOKE_BACKSTOP_MS));
     await ctx.jobs.enqueue(tx, 'deletion-mail', job);
-    await recordEvent(ctx, tx, { type: 'deletion.requested', subjectId: row.id });
+    await recordEvent(ctx, tx, {
+      type: 'deletion.requested',
+      subjectId: row.id,
+      at: row.requestedAt,
+    });
     return { row, isNew: true };
   });
 }

@@ -39,11 +39,11 @@ test('editing a rejected vehicle submits it again, with only what was sent chang
   const vehicle = await addVehicle(rider);
   await decide(vehicle, 'rejected');
   const { body } = await edit(vehicle, { plate: 'NEW 1', status: 'approved' });
-  expect(body).toEqual({ ...vehicle, plate: 'NEW 1', revision: 2 });
+  expect(body).toEqual({ ...vehicle, plate: 'NEW 1', revision: 3 });
   expect((await edit(vehicle, form({ year: 2021 }))).body).toEqual({
     ...body,
     year: 2021,
-    revision: 3,
+    revision: 4,
   });
 });
 

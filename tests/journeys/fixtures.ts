@@ -81,6 +81,7 @@ export async function sandboxDate(sandbox: Controls, { years = 0, days = 0 }) {
   return date.toISOString().slice(0, 10);
 }
 
-export function decide({ insurer }: Controls, { id }: Vehicle, decision: object) {
-  return succeeded(insurer.post(`/insurer/vehicles/${id}/decision`, decision));
+export async function decide({ insurer }: Controls, { id }: Vehicle, decision: object) {
+  const { revision } = await succeeded(insurer.get(`/insurer/vehicles/${id}`));
+  return succeeded(insurer.post(`/insurer/vehicles/${id}/decision`, { revision, ...decision }));
 }

@@ -93,9 +93,8 @@ export async function play(
         await phone.cover.signOut(step.how);
         return (phone.token = null);
       case 'change_rates': {
-        const decision = { status: 'approved', ...step.rates };
         return succeeded(
-          world.insurer.post(`/insurer/vehicles/${vehicleIds[step.vehicle]}/decision`, decision),
+          world.insurer.post(`/insurer/vehicles/${vehicleIds[step.vehicle]}/rates`, step.rates),
         );
       }
       case 'payments':

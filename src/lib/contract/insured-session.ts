@@ -4,6 +4,7 @@ import { periodQuery, typedMoment } from './back-office';
 import { id, instant } from './common';
 import { line } from './fields';
 import { PAYMENT_STATUSES } from './payment';
+import { holder } from './review';
 import { session } from './session';
 
 /** Without the `endToken`, which is the rider's. */
@@ -21,13 +22,21 @@ export const insuredSession = z.object({
 });
 export type InsuredSession = z.infer<typeof insuredSession>;
 
-export const sessionTransition = z.object({
+const sessionTransition = z.object({
   at: instant,
   subject: z.string(),
   event: z.string(),
   detail: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
 });
 export type SessionTransition = z.infer<typeof sessionTransition>;
+
+export const sessionRecord = z.object({
+  ...insuredSession.shape,
+  /** As they were when the session started, with today's e-mail and phone. */
+  holder: z.nullable(holder),
+  transitions: z.array(sessionTransition),
+});
+export type SessionRecord = z.infer<typeof sessionRecord>;
 
 const plate = line('a plate', 40);
 const STORED_STATES = ['scheduled', 'active', 'ended', 'failed'] as const;
