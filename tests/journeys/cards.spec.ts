@@ -54,9 +54,9 @@ test('onboarding says that the card is saved when Home cannot be fetched', async
   page,
   app,
 }) => {
-  await app.signIn(freshEmail(), 'Your profile');
+  await app.signIn(freshEmail(), 'Profile setup');
   await app.fill(PROFILE);
-  await app.open('Continue', 'Add payment method');
+  await app.open('Save and continue', 'Add payment method');
   await page.route('**/api/v1/home', (route) => route.abort());
   await saveCard(page);
   await expect(app.text('Card saved')).toBeVisible();
@@ -105,6 +105,7 @@ test('a debt says what happened each time, and offers the saved card', async ({
   await sandbox.faults({ payments: 'unreachable' });
   await app.button('Try Visa ending 0008 again').click();
   await expect(app.text('Your payment of $5.00 is delayed')).toBeVisible();
+  await expect(app.button('Update card')).toBeHidden();
   await app.openTab('Account');
   await expect(app.button(/another card|Retry this card/)).toBeHidden();
   await sandbox.advance(3600);

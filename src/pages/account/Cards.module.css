@@ -1,4 +1,7 @@
 .card {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 4px;
   padding: 14px var(--inset) 2px;
 }
 

@@ -21,11 +21,12 @@
   font-weight: 600;
 }
 
-.details {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 0 12px;
-  margin-top: 6px;
+.brief {
+  flex: 1 1 6em;
+}
+
+.detail,
+.brief {
   color: var(--secondary);
   font-size: 0.875rem;
 }

@@ -25,14 +25,14 @@ export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactN
         {endMs !== null && cost && <span className={styles.amount}>{formatMoney(cost)}</span>}
       </span>{' '}
       <span className={styles.line}>
-        <Plate>{session.plate}</Plate> <TripBadge statement={statement} />
-      </span>{' '}
-      <span className={styles.details}>
-        <span>
+        <Plate>{session.plate}</Plate>{' '}
+        <span className={styles.detail}>
           <bdi>{formatShortDateTime(startMs)}</bdi>
           {endMs !== null && ` · ${formatDuration(endMs - startMs)}`}
-        </span>{' '}
-        {brief && <span>{brief}</span>}
+        </span>
+      </span>{' '}
+      <span className={styles.line}>
+        <span className={styles.brief}>{brief}</span> <TripBadge statement={statement} />
       </span>
     </LinkRow>
   );
