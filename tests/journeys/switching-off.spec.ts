@@ -185,7 +185,9 @@ test('a charge stays pending while payments are down, and blocks nothing', async
   await app.signIn(rider.email);
   await sandbox.faults({ payments: 'unreachable' });
   await app.switchOff();
-  await expect(app.text('Cover is off. We are charging your card.')).toBeVisible();
+  await expect(
+    app.text('This trip has ended. Its payment has not gone through yet.'),
+  ).toBeVisible();
   await app.shows('Receipt');
   await app.open('Back to Home', 'Home');
   await expect(app.coverSwitch).toBeEnabled();

@@ -35,7 +35,7 @@ export const PROBLEMS = {
   vehicle_suspended: [409, 'Suspended by the insurer'],
   profile_incomplete: [409, 'Complete your profile'],
   licence_expired: [409, 'Update your licence'],
-  payment_declined: [409, 'A payment was declined. Update your card.'],
+  payment_declined: [409, 'An earlier trip is still unpaid.'],
   card_required: [409, 'Add a payment method'],
   deletion_requested: [409, 'Your data is being deleted'],
   app_outdated: [409, 'Update the app to switch cover on.'],

@@ -1,5 +1,6 @@
 import { ShieldCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
+import { useCoverState } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import type { SwitchOn } from '../../hooks/use-switch-on';
@@ -24,6 +25,7 @@ export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Pr
   const { cover } = useServices();
   const { open } = useNavigation();
   const [cancelling, setCancelling] = useState<string | null>(null);
+  const isPaying = useCoverState(({ home }) => home?.debts.every(({ retrying }) => retrying));
   const go = (label: string, ...to: Destination): Action[] => [[label, () => open(...to)]];
 
   function actionsFor({ kind, sessionId = '' }: VehicleStatement): Action[] {
@@ -36,7 +38,7 @@ export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Pr
       case 'licence_expired':
         return go('Edit profile', 'profile');
       case 'payment_declined':
-        return go('Update card', 'add-card');
+        return isPaying ? [] : go('Update card', 'add-card');
       case 'card_required':
         return go('Add card', 'add-card');
       case 'past_deadline':
