@@ -1,7 +1,11 @@
 import { getTableColumns, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-/** A table's matching rows as one column of an outer query, so that many tables take one round trip. */
+/**
+ * A table's matching rows as one column of an outer query, so that many tables take one round trip.
+ * Drizzle's relational queries are no quicker, follow only keys, and would show every table to
+ * every caller.
+ */
 export function nestedRows<
   Table extends PgTable,
   Key extends keyof InferSelectModel<Table> = keyof InferSelectModel<Table>,

@@ -54,7 +54,7 @@ async function restartWithRetryLimit(retryLimit: number): Promise<() => Promise<
 test('a receipt outlives a week without mail, which raises a metric and an error', async () => {
   const receipts = await endWhileMailIsDown();
   expect(alarms()).toEqual([]);
-  for (let hour = 0; hour < 7 * 24; hour++) await world.advance(HOUR_S);
+  for (let hour = 0; hour < 7 * 24; hour += 4) await world.advance(4 * HOUR_S);
 
   expect(await receipts()).toBe(0);
   expect(await gauge('ppuv_oldest_job_age_seconds')).toBeGreaterThanOrEqual(7 * 24 * HOUR_S);
@@ -91,4 +91,10 @@ test('a changed catalogue reaches waiting jobs, and one that gives up is kept to
   await retryAll();
   expect(await receipts()).toBe(1);
   expect(await gauge('ppuv_jobs_given_up')).toBe(0);
+});
+
+test('every queue of letters has the retries for a week of hourly attempts', () => {
+  const ofLetters = Object.entries(QUEUES).filter(([name]) => name.endsWith('-mail'));
+  expect(ofLetters).not.toEqual([]);
+  for (const [name, { retryLimit }] of ofLetters) expect(retryLimit, name).toBeGreaterThan(200);
 });

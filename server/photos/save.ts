@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { and, gt, inArray, isNotNull } from 'drizzle-orm';
+import { and, inArray, isNotNull, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { FieldIssue } from '../../src/lib/domain/field-issue';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared, type Slots } from '../db/prepared';
 import { photos } from '../db/schema/photos';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
@@ -50,14 +51,28 @@ async function decodeAll(inspected: Inspected[]): Promise<Buffer[]> {
   return jpegs;
 }
 
+const insertUnclaimed = prepared(
+  (db, { ids, ...shared }: Slots<{ ids: string[]; userId: string; discardAt: Date }>) =>
+    db.insert(photos).values({ id: sql`unnest(${ids}::uuid[])`, ...shared }),
+);
+
+const keepUnexpired = prepared((db, { ids, now }: Slots<{ ids: string[]; now: Date }>) =>
+  db
+    .update(photos)
+    .set({ discardAt: null })
+    .where(sql`${photos.id} = any(${ids}::uuid[]) and ${photos.discardAt} > ${now}`)
+    .returning({ id: photos.id }),
+);
+
 async function store(ctx: Context, userId: string, inspected: Inspected[]): Promise<string[]> {
   const files = (await decodeAll(inspected)).map((jpeg) => ({ id: randomUUID(), jpeg }));
   const discardAt = new Date(ctx.clock.now() + UNCLAIMED_LIFETIME_MS);
-  await ctx.db.insert(photos).values(files.map(({ id }) => ({ id, userId, discardAt })));
+  const ids = files.map(({ id }) => id);
+  await insertUnclaimed(ctx.db, { ids, userId, discardAt });
   // A write that timed out may yet land, so after a failure the rows wait for the sweep.
   const writes = files.map(({ id, jpeg }) => ctx.photoStore.put(id, jpeg));
   await Promise.all(writes).catch(refuseOutage(ctx, 'photo store'));
-  return files.map(({ id }) => id);
+  return ids;
 }
 
 async function storeInTurn(
@@ -90,11 +105,7 @@ export async function savePhotos<Result>(
   let kept = false;
 
   async function keep(tx: Db): Promise<void> {
-    const claimed = await tx
-      .update(photos)
-      .set({ discardAt: null })
-      .where(and(inArray(photos.id, ids), gt(photos.discardAt, new Date(ctx.clock.now()))))
-      .returning({ id: photos.id });
+    const claimed = await keepUnexpired(tx, { ids, now: new Date(ctx.clock.now()) });
     if (claimed.length < ids.length) throw new Refusal('unavailable');
     kept = true;
   }

@@ -79,7 +79,7 @@ test('database and bucket, restored elsewhere, lose no photo and charge no trip 
   expect(books).toEqual(trips.map(({ id }) => `charge ${id} 5.00`));
   // The dump never saw this trip's off, so it must not be billed to its deadline.
   const forgotten = await succeeded(cluster.insurer.get(`/insurer/sessions/${overAfter.id}`));
-  expect(forgotten.chargeStatus).toBeNull();
+  expect(forgotten).toMatchObject({ state: 'ended', amount: '0.00', cost: null, paid: null });
   const cases = await succeeded(cluster.insurer.get('/insurer/cases?status=open'));
   expect(cases.items).toMatchObject([{ kind: 'unconfirmed_cover', sessionId: overAfter.id }]);
 }, 240_000);
