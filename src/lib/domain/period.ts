@@ -9,7 +9,7 @@ export interface Period {
 type Moment = string | Date | null;
 
 /** A session can be renewed this long before its deadline. */
-export const RENEWAL_WINDOW_MS = DAY_MS;
+const RENEWAL_WINDOW_MS = DAY_MS;
 /** Android may deliver an inexact alarm an hour late, and the rider still needs time to stop. */
 const COST_WARNING_MS = 2 * HOUR_MS;
 const AUTO_OFF_WARNING_MS = 3 * HOUR_MS;
