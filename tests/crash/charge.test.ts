@@ -67,6 +67,7 @@ async function recover() {
 
 async function startTrip(by = rider) {
   const session = await succeeded(activate(by, await approvedVehicle(cluster, by)));
+  await succeeded(by.post(`/sessions/${session.id}/seen`, {}));
   return {
     ...session,
     read: () => succeeded(by.get(`/sessions/${session.id}`)),
@@ -114,6 +115,27 @@ test.each([
   await recover();
   expect(await trip.moved()).toEqual(['charge 180.00', 'refund 175.00']);
   expect((await trip.read()).refund).toEqual({ amount: '175.00', status: 'refunded' });
+});
+
+test.each([
+  ['before', ['charge 5.00']],
+  ['after', ['charge 5.00', 'refund 2.00']],
+])('killed %s a credit’s refund takes effect, both are made once', async (moment, atDeath) => {
+  const trip = await startTrip();
+  await succeeded(end(rider, trip.id));
+  await cluster.advance(0);
+  const credit = { id: crypto.randomUUID(), amount: '2.00', reason: 'Goodwill' };
+  const give = () =>
+    succeeded(cluster.insurer.post(`/insurer/sessions/${trip.id}/credits`, credit));
+  await killAt('refund', moment, give);
+  expect(await trip.moved()).toEqual(atDeath);
+
+  await recover();
+  await give();
+  await cluster.advance(0);
+  expect(await trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
+  const { items } = await succeeded(cluster.insurer.get(`/insurer/ledger?sessionId=${trip.id}`));
+  expect(items.map(({ kind }) => kind)).toEqual(['bill', 'payment', 'credit', 'refund']);
 });
 
 test.each([

@@ -7,6 +7,8 @@ import { collect, disputePages, numberedPages, within } from './lists';
 import { consent, intent, refund, toMajor } from './replies';
 import { readWebhook } from './webhook';
 
+const PRODUCT = { name: 'Vehicle insurance for one trip', sku: 'trip-cover', type: 'service' };
+
 const withId = z.object({ id: z.string() });
 
 function processorOver(client: Client, webhookSecret: string, urgent: boolean): Processor {
@@ -74,6 +76,8 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
           customer_id: customerId,
           amount: toMajor(amount),
           currency: amount.currency,
+          // For Airwallex's fraud checks, which expect to be told what is bought.
+          order: { products: [{ ...PRODUCT, quantity: 1, unit_price: toMajor(amount) }] },
         },
         reply: intent,
       }),

@@ -1,0 +1,166 @@
+import fc from 'fast-check';
+import PQueue from 'p-queue';
+import { expect, test } from 'vitest';
+import { declinedWith } from '../../sandbox/airwallex/gateway';
+import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
+import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
+import { HOUR_S, startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { succeeded } from '../../tests/support/client';
+import { end } from '../../tests/support/trips';
+
+useBillingWorld();
+
+const TRIPS = Number(process.env.MONTH_TRIPS ?? 24);
+const SEED = Number(process.env.MONTH_SEED ?? 1);
+/** Each takes its trips from start to auto-off and beyond, in a little over three days. */
+const ROUNDS = TRIPS < 100 ? 2 : 9;
+const [HOURLY_MINOR, CAP_MINOR] = [505, 6001];
+
+const plan = fc.record({
+  currency: fc.constantFrom('USD', 'JPY', 'KWD'),
+  hours: fc.integer({ min: 1, max: 50 }),
+  /** A late off arrives only after auto-off has been billed. */
+  late: fc.boolean(),
+  card: fc.constantFrom('pays', 'pays', 'pays', 'declines once', 'declines'),
+  act: fc.constantFrom('nothing', 'credit', 'refund', 'chargeback'),
+  percent: fc.constantFrom(1, 33, 99, 100),
+});
+
+const formula = (hours) => Math.min(hours * HOURLY_MINOR, Math.ceil(hours / 24) * CAP_MINOR);
+const each = (items, act) =>
+  new PQueue({ concurrency: 8 }).addAll(items.map((item) => () => act(item)));
+
+async function begin(planned) {
+  const { currency, hours, card } = planned;
+  const decimal = (minor) => toDecimal(money(minor, currency));
+  const rates = { currency, hourlyRate: decimal(HOURLY_MINOR), dailyCap: decimal(CAP_MINOR) };
+  const trip = await startTrip(rates);
+  const { session } = await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
+  if (card !== 'pays') world.airwallex.script(trip.id, declinedWith('issuer_declined'));
+  const offAt = new Date(Date.parse(session.startedAt) + hours * HOUR_MS);
+  return { ...planned, ...trip, decimal, offAt };
+}
+
+/** Plays the trips, and resolves to what each should have paid in the end, worked out by hand. */
+async function playRound(plans) {
+  const trips = await each(plans, begin);
+  const switchOff = (trip) => succeeded(end(trip.rider, trip.id, trip.offAt));
+  await world.advance(51 * HOUR_S);
+  await each(
+    trips.filter(({ late }) => !late),
+    switchOff,
+  );
+  await world.advance(22 * HOUR_S);
+  await each(
+    trips.filter(({ card }) => card === 'declines once'),
+    ({ rider }) => succeeded(rider.post('/debts/retry', {})),
+  );
+  await world.advance(0);
+
+  const expected = await each(trips, async (trip) => {
+    const { id, act, card, currency, decimal } = trip;
+    const firstBill = formula(trip.late ? 72 : trip.hours);
+    const part = Math.ceil((firstBill * trip.percent) / 100);
+    const acts = act === 'credit' || (act !== 'nothing' && card !== 'declines');
+    if (acts && act === 'credit') await succeeded(trip.credit(decimal(part)));
+    if (acts && act === 'refund') await world.airwallex.refund(id, decimal(part));
+    if (acts && act === 'chargeback') await world.airwallex.dispute(id, decimal(part));
+    // A chargeback puts the rider on hold, and a late off then moves no money.
+    const lastBill = acts && act === 'chargeback' ? firstBill : formula(trip.hours);
+    const costMinor = Math.min(firstBill - (acts ? part : 0), lastBill);
+    const owes = card === 'declines';
+    return { id, currency, paidMinor: owes ? 0 : costMinor, owedMinor: owes ? costMinor : 0 };
+  });
+  await world.airwallex.webhooksTried();
+  await world.advance(HOUR_S);
+  await each(
+    trips.filter(({ late }) => late),
+    switchOff,
+  );
+  await world.advance(HOUR_S);
+  return expected;
+}
+
+async function reportOf(from, to) {
+  const query = new URLSearchParams({ from, to });
+  const csv = await fetch(`${world.url}/api/v1/insurer/ledger?${query}`, {
+    headers: { authorization: `Bearer ${world.insurerKey}`, accept: 'text/csv' },
+  });
+  return {
+    ...(await succeeded(world.insurer.get(`/insurer/ledger/totals?${query}`))),
+    csv: await csv.text(),
+  };
+}
+
+const sumOf = (items, minorOf) => items.reduce((sum, item) => sum + minorOf(item), 0);
+const minorIn = ({ amount, currency }) => fromDecimal(amount, currency).minor;
+
+test(
+  'a month reconciles with Airwallex to the minor unit, and a closed period never changes',
+  { timeout: 120_000 + TRIPS * 3000 },
+  async () => {
+    const plans = fc.sample(plan, { numRuns: TRIPS, seed: SEED, unbiased: true });
+    const from = new Date(Date.now() - 60_000).toISOString();
+    const [expected, closings] = [[], []];
+    for (let round = 0; round < ROUNDS; round += 1) {
+      world.airwallex.setWebhooks(round % 2 === 0 ? 'absent' : 'prompt');
+      expected.push(...(await playRound(plans.filter((_, at) => at % ROUNDS === round))));
+      // Before the round's late offs, which correct bills that lie inside the period.
+      const to = new Date(Date.parse(await world.advance(0)) - 1.5 * HOUR_MS).toISOString();
+      closings.push({ to, report: await reportOf(from, to) });
+    }
+
+    const books = await world.payments();
+    const debts = [];
+    for (let cursor = ''; cursor !== null;) {
+      const page = await succeeded(
+        world.insurer.get(`/insurer/debts?limit=3${cursor && `&cursor=${cursor}`}`),
+      );
+      debts.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    const signed = (moved) => (moved.kind === 'charge' ? 1 : -1) * minorIn(moved);
+    const actual = expected.map(({ id, currency }) => ({
+      id,
+      currency,
+      paidMinor: sumOf(
+        books.filter(({ sessionId }) => sessionId === id),
+        signed,
+      ),
+      owedMinor: sumOf(
+        debts.filter(({ sessionId }) => sessionId === id),
+        minorIn,
+      ),
+    }));
+    expect(actual).toEqual(expected);
+    expect(new Set(books.map(({ kind }) => kind))).toEqual(
+      new Set(['charge', 'refund', 'chargeback']),
+    );
+
+    const to = new Date(Date.parse(from) + 31 * DAY_MS).toISOString();
+    const { totals } = await reportOf(from, to);
+    expect(totals.map(({ currency }) => currency)).toEqual(['JPY', 'KWD', 'USD']);
+    for (const { currency, paid, refunded, chargedBack } of totals) {
+      const moved = (wanted) => {
+        const its = books.filter((entry) => entry.kind === wanted && entry.currency === currency);
+        return toDecimal(money(sumOf(its, minorIn), currency));
+      };
+      expect([paid, refunded, chargedBack]).toEqual(['charge', 'refund', 'chargeback'].map(moved));
+    }
+    const period = new URLSearchParams({ from, to });
+    expect(await succeeded(world.insurer.get(`/insurer/ledger/reconciliation?${period}`))).toEqual({
+      compared: books.length,
+      differences: [],
+    });
+
+    for (const { sessionId, amount } of debts) {
+      const writeOff = { id: crypto.randomUUID(), amount, reason: 'Written off' };
+      await succeeded(world.insurer.post(`/insurer/sessions/${sessionId}/credits`, writeOff));
+    }
+    await world.advance(HOUR_S);
+    for (const { to, report } of closings) {
+      expect(report.closed).toBe(true);
+      expect(await reportOf(from, to)).toEqual(report);
+    }
+  },
+);
