@@ -109,6 +109,30 @@ test('an off that cannot be stored says so, and is still sent', async ({
   await booksFor(sandbox, trip).toEqual(['charge 10.00 USD']);
 });
 
+test('an off made while IndexedDB will not open is read by the next healthy launch', async ({
+  page,
+  app,
+  signal,
+  sandbox,
+  trip,
+}) => {
+  await signal.lose();
+  await page.addInitScript(`if (location.search === '?broken') IDBFactory.prototype.open = () => {
+    const request = { error: new DOMException('Internal error', 'UnknownError') };
+    setTimeout(() => request.onerror({ preventDefault() {} }));
+    return request;
+  };`);
+  await page.goto('/?broken');
+  await app.switchOff();
+  await expect(app.text('Switch-off not sent yet')).toBeVisible();
+  expect(await page.evaluate('Object.keys(localStorage).join()')).not.toContain('_ionickv');
+
+  await relaunch(page, () => sandbox.advance(9 * HOUR));
+  await expect(app.text('Switch-off not sent yet')).toBeVisible();
+  await signal.regain();
+  await booksFor(sandbox, trip).toEqual(['charge 10.00 USD']);
+});
+
 test('an off that is waiting at sign-out is still sent', async ({ app, signal, sandbox, trip }) => {
   await signal.lose();
   await app.switchOff();

@@ -133,3 +133,17 @@ test('the back button closes a sheet, then a page, and only then the app', async
   await phone.pressBack();
   await expect.poll(exits).toBe(1);
 });
+
+test('an unchanged Home is not sent again, from the app’s own origin too', async ({
+  page,
+  phone,
+  app,
+}) => {
+  await expect(app.coverSwitch).toBeVisible();
+  const unchanged = page.waitForResponse(
+    (reply) => reply.url().endsWith('/home') && reply.status() === 304,
+  );
+  await phone.leaveAndReturn();
+  await unchanged;
+  await app.switchOn();
+});

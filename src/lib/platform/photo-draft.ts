@@ -1,4 +1,4 @@
-import { Storage } from '@ionic/storage';
+import { Drivers, Storage } from '@ionic/storage';
 import { PHOTO_MAX_AGE_MS, PHOTO_VIEWS, type PhotoView } from '../domain/photo';
 import { deleteUncollectedPhotos } from './camera';
 import { createTurns } from './in-turn';
@@ -13,7 +13,9 @@ export type PhotoDraft = Draft<Blob>;
 
 const inTurn = createTurns();
 let opened: Promise<Storage> | undefined;
-const storage = () => (opened ??= new Storage({ name: 'photos' }).create());
+// Photos left in its fallback, localStorage, would never be deleted by a healthy launch.
+const storage = () =>
+  (opened ??= new Storage({ name: 'photos', driverOrder: [Drivers.IndexedDB] }).create());
 
 /** A photo from the future means that the clock was changed, so its age is unknown. */
 export function isFresh(takenAtMs: number): boolean {

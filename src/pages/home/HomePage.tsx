@@ -69,6 +69,7 @@ export function HomePage(): ReactNode {
       key={vehicle.id}
       vehicle={vehicle}
       rooted={rooted}
+      underSheet={vehicle === sheetVehicle}
       onSwitchOn={openSheet}
       onSwitchOff={setAsking}
     />

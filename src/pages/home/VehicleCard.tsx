@@ -17,11 +17,13 @@ import { VehicleNotices } from './VehicleNotices';
 interface Props {
   vehicle: Vehicle;
   rooted: boolean;
+  /** Its Activation sheet is open, and says the same things. */
+  underSheet: boolean;
   onSwitchOn: (vehicleId: string) => void;
   onSwitchOff: (sessionId: string) => void;
 }
 
-function Card({ vehicle, rooted, onSwitchOn, onSwitchOff }: Props): ReactNode {
+function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): ReactNode {
   const { shown, statements, nowMs } = useDisplayedCover(vehicle);
   const switchOn = useSwitchOn(() => onSwitchOn(vehicle.id));
   const detailsId = useId();
@@ -32,7 +34,7 @@ function Card({ vehicle, rooted, onSwitchOn, onSwitchOff }: Props): ReactNode {
   const notices = (
     <>
       {connection && <StatementNotice statement={connection} icon={WifiOff} />}
-      {statements.length > 0 && (
+      {statements.length > 0 && !underSheet && (
         <VehicleNotices
           vehicleId={vehicle.id}
           statements={statements}
