@@ -39,6 +39,7 @@ const EVERY_LAUNCH = [
   // Signing in shares these, or their imports, with the tabs, and must not have to load those.
   'src/ui/Group.tsx',
   'src/pages/shared/DeletionNotice.tsx',
+  'src/pages/shared/InsurerRows.tsx',
   'ion-router-outlet.js',
   'ion-tab-bar.js',
 ];
