@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { HttpReply, HttpRequest } from '../../src/lib/api/ports';
 import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
 
-export const CALLS = ['start', 'end', 'abandon', 'seen', 'home'] as const;
+export const CALLS = ['start', 'renew', 'end', 'abandon', 'seen', 'home'] as const;
 export type Call = (typeof CALLS)[number];
 
 export const FATES = [
@@ -26,6 +26,7 @@ export type Weather = Partial<Record<Call, Fate>>;
 export interface Exchange {
   call: Call;
   sessionId: string | undefined;
+  deviceEndedAt?: string | null;
   status: number;
   text: string;
 }
@@ -38,14 +39,20 @@ export interface Network {
   ): Promise<HttpReply>;
   /** Lets everything that was held back arrive, in the order sent or the reverse. */
   release(reversed: boolean): Promise<void>;
+  /** Whether any request or reply is being held back. */
+  isHolding(): boolean;
   /** Resolves once no request is with the server and the phones have acted on every reply. */
   quiet(): Promise<void>;
 }
 
-function identify({ url, body }: HttpRequest): Pick<Exchange, 'call' | 'sessionId'> {
-  if (body instanceof FormData) return { call: 'start', sessionId: body.get('id') as string };
+function identify({ url, body }: HttpRequest): Omit<Exchange, 'status' | 'text'> {
+  if (body instanceof FormData) {
+    const call = url.endsWith('/renewal') ? 'renew' : 'start';
+    return { call, sessionId: body.get('id') as string };
+  }
   const [, sessionId, verb] = /sessions\/([^/]+)\/(end|abandon|seen)$/.exec(url) ?? [];
-  return { call: (verb ?? 'home') as Call, sessionId };
+  const { deviceEndedAt } = JSON.parse(body ?? '{}');
+  return { call: (verb ?? 'home') as Call, sessionId, deviceEndedAt };
 }
 
 /** Unlike a real Blob, this reads without leaving the current turn, which `quiet` relies on. */
@@ -65,6 +72,7 @@ export function createNetwork(served: (exchange: Exchange) => void): Network {
       return {
         ...exchange,
         serverTime: response.headers.get(SERVER_TIME_HEADER),
+        etag: response.headers.get('etag'),
         body: bodyOf(text),
       };
     } finally {
@@ -80,6 +88,7 @@ export function createNetwork(served: (exchange: Exchange) => void): Network {
 
   return {
     quiet,
+    isHolding: () => held.length > 0,
     async carry(request, weather, heard) {
       const fate = weather[identify(request).call] ?? 'ok';
       const badGateway = { status: 502, serverTime: null, body: bodyOf('<h1>Bad Gateway</h1>') };

@@ -25,6 +25,7 @@ export class Phone {
   clockKnown = false;
   /** The app dies when it has made this many more writes. */
   writesToLive = Infinity;
+  wasFull = false;
   readonly queueStorage = phoneStorage();
   readonly secureStorage = phoneStorage();
   private life = { alive: false };
@@ -39,9 +40,14 @@ export class Phone {
     return this.life.alive;
   }
 
+  /** Leaves the app closed until it is next launched. */
+  close(): void {
+    this.life.alive = false;
+  }
+
   /** Kills the app if it is running, and starts it. */
   async launch(): Promise<void> {
-    this.life.alive = false;
+    this.close();
     this.writesToLive = Infinity;
     const life = (this.life = { alive: true });
     const ifAlive = <Result>(act: () => Promise<Result>): Promise<Result> =>
@@ -58,10 +64,11 @@ export class Phone {
     });
 
     const queueStore = mortal(this.queueStorage);
+    const secureStore = mortal(this.secureStorage);
     const { serverUrl, network, trueNow } = this.around;
     // The monotonic clock is the real one, so a jump in time is the phone asleep.
     const device = { wallMs: () => trueNow() + this.skewMs, monotonicMs: () => performance.now() };
-    const clock = (this.clock = createServerClock(device, queueStore));
+    const clock = (this.clock = createServerClock(device, queueStore, secureStore));
     const api = createApi({
       serverUrl,
       clock,
@@ -76,7 +83,6 @@ export class Phone {
           ),
         ),
     });
-    const secureStore = mortal(this.secureStorage);
     const cover = (this.cover = createCover({
       api,
       clock,

@@ -13,10 +13,10 @@ const fate = fc.oneof(
   { weight: 2, arbitrary: fc.constant('ok' as const) },
   { weight: 1, arbitrary: fc.constantFrom(...FATES) },
 );
-const offline: Weather = Object.fromEntries(CALLS.map((call) => [call, 'lose_request']));
+export const OFFLINE: Weather = Object.fromEntries(CALLS.map((call) => [call, 'lose_request']));
 const weather = fc.oneof(
   { weight: 2, arbitrary: fc.constant<Weather>({}) },
-  { weight: 1, arbitrary: fc.constant(offline) },
+  { weight: 1, arbitrary: fc.constant(OFFLINE) },
   { weight: 5, arbitrary: fc.record(Object.fromEntries(CALLS.map((call) => [call, fate]))) },
 );
 
@@ -26,10 +26,14 @@ const writesToLive = fc.oneof(
   { weight: 1, arbitrary: fc.integer({ min: 1, max: 4 }) },
 );
 
+const hours = (count: number): number => count * 3600;
 const seconds = fc.oneof(
   { weight: 2, arbitrary: fc.integer({ min: 30, max: 4 * 3600 }) },
-  { weight: 1, arbitrary: fc.constantFrom(3595, 24 * 3600, 30 * 3600, 72 * 3600, 100 * 3600) },
+  { weight: 1, arbitrary: fc.constantFrom(3595, ...[24, 30, 50, 72, 100].map(hours)) },
 );
+
+const pick = fc.nat(11);
+const percent = fc.constantFrom(10, 50, 100);
 
 const rates = fc.constantFrom(
   { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' },
@@ -48,14 +52,19 @@ function step<Kind extends string, Fields>(
 }
 
 const anyStep = fc.oneof(
-  step(130, 'tap', { phone, vehicle, weather, writesToLive }),
+  step(130, 'tap', { phone, vehicle, weather, writesToLive, keeps: fc.boolean() }),
+  step(12, 'renew', { phone, vehicle, weather, writesToLive }),
+  step(12, 'ride_on', { phone, vehicle, weather, writesToLive }),
+  step(4, 'pocket', { phone, seconds: fc.constantFrom(...[0.5, 80, 800].map(hours)) }),
+  step(6, 'dismiss', { phone }),
   step(40, 'wait', { seconds, jobsRun: fc.boolean() }),
   step(24, 'reconnect', { phone }),
   step(10, 'tick', { phone }),
   step(24, 'release', { reversed: fc.boolean() }),
   step(12, 'relaunch', { phone }),
   step(4, 'set_clock', { phone, skewMs, whileClosed: fc.boolean() }),
-  step(3, 'fill_storage', { phone }),
+  step(3, 'fill_storage', { phone, both: fc.boolean() }),
+  step(4, 'lose_storage', { phone }),
   step(3, 'sign_out', { phone, how: fc.constantFrom('chosen' as const, 'forced' as const) }),
   step(10, 'change_rates', { vehicle, rates }),
   step(7, 'payments', {
@@ -76,6 +85,12 @@ const anyStep = fc.oneof(
     ),
   }),
   step(12, 'fix_card', { addNew: fc.boolean() }),
+  step(5, 'insurer_ends', { pick }),
+  step(8, 'credit', { pick, percent }),
+  step(3, 'outside_refund', { pick, percent }),
+  step(1, 'chargeback', { pick }),
+  step(1, 'hold', {}),
+  step(8, 'work_cases', {}),
   step(1, 'restart_server', {}),
 );
 

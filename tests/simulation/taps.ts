@@ -7,65 +7,86 @@ import type { Witness } from './witness';
 export interface Scene {
   network: Network;
   witness: Witness;
-  trueNow(): number;
 }
 
 const photo = async (): Promise<Blob> =>
   new Blob([new Uint8Array(await jpeg({ width: 1280, height: 720 }))]);
 
-/** Does what the vehicle's switch offers: on, off, or giving up a check. */
-export async function tapSwitch(scene: Scene, phone: Phone, vehicleId: string): Promise<void> {
+/** Does what the vehicle's switch offers: on, off, or settling a check. */
+export async function tapSwitch(
+  scene: Scene,
+  phone: Phone,
+  vehicleId: string,
+  keeps: boolean,
+): Promise<void> {
   const shown = phone.switchOf(vehicleId);
-  if (phone.cover.getState().phase === 'signed_out') {
-    const offered = signedOutCover(phone.cover.getState(), phone.clock.now());
+  const { cover } = phone;
+  if (cover.getState().phase === 'signed_out') {
+    const offered = signedOutCover(cover.getState(), phone.clock.now());
     const running = offered.find(({ state }) => state === 'on');
-    if (running) await switchOff(scene, phone, running.sessionId);
-  } else if (shown?.state === 'off' && !shown.blocker) await switchOn(scene, phone, vehicleId);
-  else if (shown?.state === 'on') await switchOff(scene, phone, shown.session.id);
-  else if (shown?.state === 'checking') await phone.cover.cancelActivation(shown.sessionId);
+    if (running) await switchOff(scene, phone, running.sessionId, cover.switchOff);
+  } else if (shown?.state === 'off' && !shown.blocker) await confirm(scene, phone, vehicleId);
+  else if (shown?.state === 'on') await switchOff(scene, phone, shown.session.id, cover.switchOff);
+  else if (shown?.state === 'checking' && shown.why !== 'clock') {
+    const isKept = keeps && shown.why === 'choice';
+    if (isKept) scene.witness.trip(shown.sessionId).shownOnBy.add(phone);
+    void (isKept ? cover.keepActivation : cover.cancelActivation)(shown.sessionId);
+  }
 }
 
-async function switchOn({ witness }: Scene, phone: Phone, vehicleId: string): Promise<void> {
+/** Does what the card offers about what follows: renewing, or cancelling that. */
+export async function tapRenewal(scene: Scene, phone: Phone, vehicleId: string): Promise<void> {
+  const shown = phone.switchOf(vehicleId);
+  if (shown?.state !== 'on') return;
+  const { renewal, session } = shown;
+  if (renewal?.state === 'offered' && !renewal.blocker) {
+    await confirm(scene, phone, vehicleId, session.id);
+  } else if (renewal?.state === 'booked') {
+    await switchOff(scene, phone, renewal.session.id, phone.cover.cancelRenewal);
+  } else if (renewal?.state === 'checking') void phone.cover.cancelActivation(renewal.sessionId);
+}
+
+async function confirm(
+  { witness }: Scene,
+  phone: Phone,
+  vehicleId: string,
+  renewalOf?: string,
+): Promise<void> {
   const { cover } = phone;
+  const photos = { photoFront: await photo(), photoRear: await photo() };
   const vehicle = cover.getState().home!.vehicles.find(({ id }) => id === vehicleId)!;
-  const { currency } = vehicle;
   const quote = {
     hourlyRate: vehicle.hourlyRate!,
     dailyCap: vehicle.dailyCap!,
-    currency,
+    currency: vehicle.currency,
     termsVersion: vehicle.termsVersion!,
   };
-  const request = { ...quote, vehicleId, photoFront: await photo(), photoRear: await photo() };
   const before = cover.getState().uploads;
-  const outcome = cover.activate(request);
-  const trip = witness.trip(Object.keys(cover.getState().uploads).find((id) => !(id in before))!);
-  trip.quote = quote;
-  void outcome.then(({ kind }) => {
-    if (kind !== 'failed' || phone.cover !== cover || !phone.alive) return;
-    trip.reportedFailed = true;
-    trip.endKnownTo.add(phone);
-  });
+  void cover.activate({ ...quote, ...photos, vehicleId, renewalOf });
+  const id = Object.keys(cover.getState().uploads).find((each) => !(each in before));
+  if (id)
+    Object.assign(witness.trip(id), { quote, renewalOf: renewalOf && witness.trip(renewalOf) });
 }
 
 async function switchOff(
-  { witness, network, trueNow }: Scene,
+  { witness, network }: Scene,
   phone: Phone,
   id: string,
+  act: (id: string) => Promise<unknown>,
 ): Promise<void> {
   const trip = witness.trip(id);
-  const tap = { atMs: trueNow(), clockKnown: phone.clockKnown, promised: false };
+  const tap = { atMs: witness.trueNow(), clockKnown: phone.clockKnown, promised: false };
   trip.taps.push(tap);
-  trip.shownOnBy.add(phone);
-  void phone.cover.switchOff(id);
+  for (const each of trip.lineage) each.shownOnBy.add(phone);
+  void act(id);
   await network.quiet();
   if (!phone.alive) return;
 
-  const shown = signedOutCover(phone.cover.getState(), phone.clock.now()).find(
-    ({ sessionId }) => sessionId === id,
-  );
+  const state = phone.cover.getState();
+  const shown = signedOutCover(state, phone.clock.now()).find(({ sessionId }) => sessionId === id);
   witness.require(shown?.state !== 'on', `${id} stayed on when it was switched off`);
-  tap.promised = shown?.state === 'ending' ? shown.saved : true;
-  witness.require(tap.promised || phone.queueStorage.full, `${id} was switched off but not stored`);
+  tap.promised = !state.queue.some(({ kind, storage }) => kind === 'off' && storage !== 'saved');
+  witness.require(tap.promised || phone.wasFull, `${id} was switched off but not stored`);
   // With its storage full, a phone cannot carry what it knows over a restart, and says so.
-  if (!phone.queueStorage.full) trip.endKnownTo.add(phone);
+  if (!phone.secureStorage.full && tap.promised) trip.endKnownTo.add(phone);
 }

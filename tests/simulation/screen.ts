@@ -1,0 +1,69 @@
+import type { Session } from '../../src/lib/contract/session';
+import { debtStatement } from '../../src/lib/cover/debt-statement';
+import { homeStatements } from '../../src/lib/cover/home-statements';
+import { signedOutStatements } from '../../src/lib/cover/off-statements';
+import { remindersFor } from '../../src/lib/cover/reminders';
+import { sheetStatement } from '../../src/lib/cover/sheet-statements';
+import { tripStatement, tripStatus } from '../../src/lib/cover/trip-statement';
+import { vehicleStatements } from '../../src/lib/cover/vehicle-statements';
+import { formatMoney } from '../../src/lib/domain/money';
+import type { Phone } from './phone';
+
+/** Words that a rider can read, and what they stand beside. */
+export interface Said {
+  where: 'sheet' | 'card' | 'notice' | 'debt' | 'receipt' | 'notification';
+  text: string;
+  vehicleId?: string;
+  sessionId?: string;
+}
+
+const said = (where: Said['where'], { title, body, sessionId }, vehicleId?: string): Said => ({
+  where,
+  text: `${title}\n${body ?? ''}`,
+  sessionId,
+  vehicleId,
+});
+
+/** Everything that the app would draw about cover and money now, in any sheet that it could open. */
+export function wordsOn(phone: Phone): Said[] {
+  const [state, nowMs] = [phone.cover.getState(), phone.clock.now()];
+  const { home } = state;
+  if (!home || state.phase !== 'signed_in') {
+    return signedOutStatements(state, nowMs).map((each) => said('notice', each));
+  }
+  const debt = debtStatement(home, new Date(nowMs).toISOString().slice(0, 10));
+  return [
+    ...home.vehicles.flatMap((vehicle) => {
+      const sheet = sheetStatement(state, vehicle, nowMs);
+      const cards = vehicleStatements(state, vehicle, nowMs);
+      return [
+        ...(sheet ? [said('sheet', sheet, vehicle.id)] : []),
+        ...cards.map((each) => said('card', each, vehicle.id)),
+      ];
+    }),
+    ...homeStatements(state, nowMs).map((each) => said('notice', each)),
+    ...(debt ? [said('debt', debt)] : []),
+  ];
+}
+
+export function notificationsOn(phone: Phone) {
+  return remindersFor(phone.cover.getState(), phone.clock.now()).map((reminder) => ({
+    ...said('notification', reminder),
+    atMs: reminder.atMs,
+  }));
+}
+
+/** The receipt, with its figures put into the sentences that they stand for. */
+export function receiptOn(phone: Phone, session: Session): Said {
+  const status = tripStatus(session, phone.cover.getState(), phone.clock.now());
+  const { explanation, cost, lines, remarks } = tripStatement(session, status);
+  const figures = lines.map(({ label, amount }) => {
+    const meaning = /^Paid/.test(label) ? 'You paid' : label === 'Refunded' && 'We have refunded';
+    return meaning && `${meaning} ${formatMoney(amount)}`;
+  });
+  const text = [explanation, cost && `The trip cost ${formatMoney(cost)}`, ...figures]
+    .concat(remarks.map(({ title }) => title))
+    .filter(Boolean)
+    .join('\n');
+  return { where: 'receipt', text, sessionId: session.id };
+}

@@ -1,0 +1,171 @@
+import type { SandboxClock } from '../../sandbox/clock';
+import { succeeded } from '../support/client';
+import type { Rider } from '../support/controls';
+import { approvedVehicle } from '../support/trips';
+import type { World } from '../support/world';
+import type { ClaimKind } from './claims';
+import { playInsurer } from './insurer';
+import { createNetwork } from './network';
+import { Phone, type Surroundings } from './phone';
+import type { Scenario, Step } from './scenario';
+import { ScreenReader, type Truth } from './screen-reader';
+import { tapRenewal, tapSwitch } from './taps';
+import { Witness } from './witness';
+
+const INTO_LAST_DAY_S = 50 * 3600;
+
+async function fixCard(world: World, rider: Rider, addNew: boolean): Promise<void> {
+  await world.faults({});
+  const cards = (await succeeded(rider.get('/payment-methods'))).items;
+  let card = cards.at(-1);
+  if (addNew && cards.length < 4) {
+    const setup = await succeeded(rider.post('/card-setups', {}));
+    await world.airwallex.confirmCardSetup(setup.intentId, setup.clientSecret);
+    card = await succeeded(rider.post(`/card-setups/${setup.id}/complete`, {}));
+  }
+  await succeeded(rider.put(`/payment-methods/${card.id}/default`, {}));
+  await world.advance(0);
+}
+
+/** A new rider with the scenario's vehicles and phones, and the means to take its steps. */
+export async function setStage(world: World, scenario: Scenario, met: Set<ClaimKind>) {
+  const clock = world.ctx.clock as SandboxClock;
+  const trueNow = (): number => clock.now();
+  const witness = new Witness(trueNow);
+  const reader = new ScreenReader(witness, met);
+  const network = createNetwork((exchange) => witness.served(exchange));
+  const scene = { network, witness };
+
+  await world.faults({});
+  world.airwallex.setRepeats(scenario.repeats);
+  world.airwallex.setWebhooks('prompt');
+  const rider = await world.rider();
+  const insurer = playInsurer(world, rider, witness);
+  const vehicleIds: string[] = [];
+  for (const rates of scenario.rates)
+    vehicleIds.push((await approvedVehicle(world, rider, rates)).id);
+
+  function look(phone: Phone): void {
+    if (phone.cover.getState().phase === 'starting') return;
+    for (const id of vehicleIds) witness.saw(phone, phone.switchOf(id));
+    reader.read(phone);
+  }
+  const around: Surroundings = {
+    network,
+    trueNow,
+    serverUrl: world.url,
+    heard: (phone, reply) => witness.heard(phone, reply),
+    drew: look,
+  };
+  const phones = scenario.skewsMs.map((skewMs) => new Phone(around, rider.token, skewMs));
+
+  const truth = async (): Promise<Truth> => ({
+    sessions: (await succeeded(rider.get('/sessions?limit=200'))).items,
+    books: await world.payments(),
+  });
+
+  /** Good signal, room on the disk and a signed-in rider, for long enough to catch up. */
+  async function reconnect(phone: Phone): Promise<void> {
+    phone.weather = {};
+    phone.queueStorage.full = phone.secureStorage.full = false;
+    if (!phone.token) phone.cover.signIn();
+    phone.token = rider.token;
+    void phone.cover.sync();
+    await network.quiet();
+    phone.clockKnown = true;
+  }
+
+  /** With nothing on its way anywhere, all that the phone says must be true. */
+  async function checkWords(phone: Phone): Promise<void> {
+    if (network.isHolding()) return;
+    await world.advance(0);
+    await reconnect(phone);
+    if (phone.cover.getState().queue.length > 0) return;
+    const now = await truth();
+    const { renewals } = await succeeded(rider.get('/home'));
+    reader.checkAgainst({ ...now, sessions: [...now.sessions, ...renewals] }, phone);
+  }
+
+  async function act(step: Step): Promise<unknown> {
+    const phone = phones['phone' in step ? step.phone : 0]!;
+    const vehicleId = vehicleIds['vehicle' in step ? step.vehicle : 0]!;
+    if (step.kind === 'ride_on') await world.advance(INTO_LAST_DAY_S);
+    if ('weather' in step)
+      Object.assign(phone, { weather: step.weather, writesToLive: step.writesToLive });
+    switch (step.kind) {
+      case 'tap':
+        return tapSwitch(scene, phone, vehicleId, step.keeps);
+      case 'ride_on':
+      case 'renew':
+        return tapRenewal(scene, phone, vehicleId);
+      case 'wait':
+        return step.jobsRun ? world.advance(step.seconds) : clock.advance(step.seconds * 1000);
+      case 'pocket':
+        phone.close();
+        return world.advance(step.seconds);
+      case 'reconnect':
+        return reconnect(phone).then(() => checkWords(phone));
+      case 'tick':
+        return void phone.cover.tick();
+      case 'dismiss': {
+        const { news, home } = phone.cover.getState();
+        for (const { session, checked } of news) if (checked) phone.cover.dismissNews(session.id);
+        const ends = [...(home?.autoOffNotices ?? []), ...(home?.insurerEndNotices ?? [])];
+        return ends.forEach(({ id }) => void phone.cover.acknowledgeEnd(id));
+      }
+      case 'release':
+        return network.release(step.reversed);
+      case 'relaunch':
+        return phone.launch();
+      case 'set_clock':
+        Object.assign(phone, { skewMs: step.skewMs, clockKnown: false });
+        return step.whileClosed && phone.launch();
+      case 'fill_storage':
+        phone.wasFull ||= step.both;
+        phone.secureStorage.full ||= step.both;
+        return (phone.queueStorage.full = true);
+      case 'lose_storage':
+        phone.queueStorage.values.clear();
+        return phone.launch();
+      case 'sign_out':
+        await phone.cover.signOut(step.how);
+        reader.loseTouch(phone);
+        return (phone.token = null);
+      case 'change_rates':
+        return succeeded(world.insurer.post(`/insurer/vehicles/${vehicleId}/rates`, step.rates));
+      case 'payments':
+        return world.faults({ payments: step.mode });
+      case 'webhooks':
+        return world.airwallex.setWebhooks(step.mode);
+      case 'fix_card':
+        return fixCard(world, rider, step.addNew);
+      case 'insurer_ends':
+        return insurer.endCover(step.pick);
+      case 'credit':
+        return insurer.credit(step.pick, step.percent);
+      case 'outside_refund':
+        return insurer.takeBack('refund', step.pick, step.percent);
+      case 'chargeback':
+        return insurer.takeBack('chargeback', step.pick, 100);
+      case 'hold':
+        return insurer.hold();
+      case 'work_cases':
+        return insurer.workCases();
+      case 'restart_server':
+        return world.restartServer();
+    }
+  }
+
+  async function perform(step: Step): Promise<void> {
+    await act(step);
+    await network.quiet();
+    for (const phone of phones) {
+      phone.writesToLive = Infinity;
+      if (!phone.alive) await phone.launch().then(network.quiet);
+      look(phone);
+    }
+  }
+
+  for (const phone of phones) await phone.launch().then(() => reconnect(phone));
+  return { witness, network, rider, phones, vehicleIds, perform, truth };
+}
