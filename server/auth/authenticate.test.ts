@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { claimsOf, unsignedToken } from '../../sandbox/firebase/tokens';
@@ -37,10 +36,10 @@ test('signing in again after a revocation works, and the old token stays refused
 });
 
 test('a remembered token is refused once it expires', async () => {
-  const exp = Math.floor(Date.now() / 1000) + 4;
+  const exp = Math.floor(Date.now() / 1000) + 60;
   const token = changed(await world.signIn(), { exp });
   expect(await statusWith(token)).toBe(200);
-  await sleep(exp * 1000 - Date.now() + 20);
+  vi.spyOn(Date, 'now').mockReturnValue(exp * 1000 + 20);
   expect(await statusWith(token)).toBe(401);
 });
 

@@ -26,6 +26,7 @@ function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | 
         .set({ lastLetterTo: user.email })
         .where(eq(deletionRequests.userId, userId));
     }
+    await forgetDocumentLinks(tx, userId);
     await tx.delete(addressChanges).where(eq(addressChanges.userId, userId));
     await tx
       .update(users)
@@ -58,7 +59,6 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
   await keepRejectedAsDebts(ctx, userId);
   if (await needsCard(ctx.db, userId)) return;
   await forgetCards(ctx, userId);
-  await forgetDocumentLinks(ctx.db, userId);
 
   // The account is shut before the Firebase user goes, because a sign-in would make that user again.
   const closed = await closeAccount(ctx, userId);

@@ -1,4 +1,5 @@
 import { and, eq, isNull, notInArray } from 'drizzle-orm';
+import { eraseCasesAndHold } from '../cases/rider-records';
 import {
   deleteAllButCover,
   photosOfSessions,
@@ -6,6 +7,7 @@ import {
   vehiclesWithSessions,
 } from '../cover/queries';
 import type { Db } from '../db/database';
+import { notices } from '../db/schema/notices';
 import { photos } from '../db/schema/photos';
 import { profiles } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
@@ -27,9 +29,13 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
     .set({ deletedAt: now })
     .where(and(ownVehicle, isNull(vehicles.deletedAt)));
 
-  if (await riderHasSessions(tx, userId))
+  if (await riderHasSessions(tx, userId)) {
     await tx.update(profiles).set({ phone: null }).where(ownProfile);
-  else await tx.delete(profiles).where(ownProfile);
+  } else {
+    await tx.delete(profiles).where(ownProfile);
+    await eraseCasesAndHold(tx, userId);
+  }
+  await tx.delete(notices).where(eq(notices.userId, userId));
   await dropUnusedPastProfiles(tx, userId);
 
   const documents = tx

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, renewTrip, startTrip } from '../../tests/support/cover';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
+import { ProcessorError } from '../billing/processor';
 import { eraseRider } from './erase';
 
 let world: World;
@@ -192,4 +194,34 @@ test('both letters name a debt, and the last waits out a mail outage', async () 
   const owing = [{ text: expect.stringMatching(/You still owe US\$5\.00/) }];
   expect(await confirmations(rider)).toMatchObject(owing);
   expect(await lettersAbout(rider, 'has been erased')).toMatchObject(owing);
+});
+
+test('it is refused while a renewal waits or runs', async () => {
+  const trip = await startTrip({ on: world });
+  await world.advance(60 * HOUR_S);
+  const renewal = await renewTrip(trip, true, world);
+  expect((await requestDeletion(trip.rider)).body.code).toBe('cover_running');
+  await world.advance(13 * HOUR_S);
+  expect((await requestDeletion(trip.rider)).body.code).toBe('cover_running');
+  await renewal.off();
+  expect((await requestDeletion(trip.rider)).status).toBe(201);
+});
+
+test('erasure waits 30 days for a charge that Airwallex keeps rejecting, then keeps it as a debt', async () => {
+  const trip = await startTrip({ on: world });
+  vi.spyOn(world.ctx.processor, 'createIntent').mockRejectedValue(
+    new ProcessorError('rejected', 'currency_not_supported'),
+  );
+  await trip.off();
+  await world.advance(0);
+  await requestDeletion(trip.rider);
+  await world.advance(29 * DAY_S);
+  expect(await statusOf(trip.rider)).toBe('processing');
+  await world.advance(DAY_S);
+  expect(await statusOf(trip.rider)).toBe('done');
+  expect(await trip.record()).toMatchObject({
+    chargeStatus: 'declined',
+    debtReason: 'not_collected',
+  });
+  expect((await lettersAbout(trip.rider, 'has been erased'))[0].text).toContain('US$5.00');
 });

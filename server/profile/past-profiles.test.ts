@@ -65,6 +65,7 @@ test('a debt is matched by the id that its trip had', async () => {
   const { id } = await addVehicle(applicant);
   expect((await world.insurer.get(`/insurer/vehicles/${id}`)).body.flags).toEqual([
     'national_id_matches_debt',
+    'identity_changed',
   ]);
 });
 
