@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { latestCode } from '../../sandbox/riders';
 import type { Config } from '../../server/config';
 import { createKeyring } from '../../server/keyring';
 import { succeeded } from '../support/client';
@@ -42,7 +43,7 @@ test('APP_SECRET is rotated while serving, with offs, codes and kept debts intac
   const [early, late] = [await startTrip(), await startTrip()];
   const email = freshEmail();
   await succeeded(cluster.anonymous.post('/auth/code', { email }));
-  const [code] = /\d{6}/.exec((await cluster.mail(email))[0]!.text)!;
+  const code = latestCode(await cluster.mail(email));
 
   await deploy(fresh, leaked);
   expect(await early.off()).toBe(200);
