@@ -1,6 +1,8 @@
+import { netCostOf } from '../contract/receipt';
 import type { Session } from '../contract/session';
 import { formatShortDateTime, formatWhen } from '../display/time';
-import { formatAmount, vehicleWithPlate } from '../display/words';
+import { vehicleWithPlate } from '../display/words';
+import { formatMoney } from '../domain/money';
 import { HOUR_MS } from '../domain/time';
 import { displayedCover } from './displayed';
 import { isReplaced } from './news';
@@ -28,7 +30,7 @@ const dateOf = (time: string | null): string => formatShortDateTime(Date.parse(t
 function summary(session: Session): string {
   const cost = session.billWithheld
     ? 'No phone confirmed it, so it has not been charged. The insurer will review it.'
-    : `The trip cost ${formatAmount(session.cost ?? session.amount, session.currency)}.`;
+    : `The trip cost ${formatMoney(netCostOf(session))}.`;
   return `Cover for ${vehicleWithPlate(session)} ended on ${dateOf(session.endedAt)}. ${cost}`;
 }
 

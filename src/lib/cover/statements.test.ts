@@ -91,6 +91,16 @@ test('a notice follows a bill that another phone’s earlier off has lowered', a
   for (const each of [a, b]) expect(each.notices()[0].body).toContain('$5.00');
 });
 
+test('a notice gives the cost less a credit', async () => {
+  const { phone, id, notices, reconnect } = await coveredPhone(world);
+  await phone.cover.switchOff(id);
+  await reconnect();
+  const credit = { id: crypto.randomUUID(), amount: '2.00', reason: 'Goodwill.' };
+  await succeeded(world.insurer.post(`/insurer/sessions/${id}/credits`, credit));
+  await reconnect();
+  expect(notices()[0].body).toContain('The trip cost $3.00');
+});
+
 test('an earlier off that arrives during a hold is not said to have lowered the bill', async () => {
   const { phone, rider, id, notices, reconnect } = await coveredPhone(world);
   await phone.cover.switchOff(id);
