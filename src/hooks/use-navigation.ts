@@ -1,44 +1,35 @@
 import { useIonRouter } from '@ionic/react';
-import { use, useEffect, useRef } from 'react';
-import { pathTo, tabOf, type Destination } from '../lib/navigation/paths';
-import { pathBack } from '../lib/navigation/visits';
-import { VisitsContext } from '../providers/RiderProvider';
+import { use, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
+import { useLocation } from 'react-router-dom';
+import type { Navigation, Navigator, NavigatorState } from '../lib/navigation/navigator';
+import { NavigatorContext, VisitContext } from '../providers/RiderProvider';
 
-export interface Navigation {
-  open: (...destination: Destination) => void;
-  back: () => void;
-  home: () => void;
+export function useNavigator(): Navigator {
+  const navigator = use(NavigatorContext);
+  if (!navigator) throw new Error('There is no RiderProvider above this component');
+  return navigator;
 }
 
-/** Each does nothing if the rider has moved on, as they may while a call is under way. */
+/** `select` must return a primitive or a part of the state, not a new object. */
+export function useNavigatorState<Selected>(select: (state: NavigatorState) => Selected): Selected {
+  const navigator = useNavigator();
+  return useSyncExternalStore(navigator.subscribe, () => select(navigator.getState()));
+}
+
+/** It stays the same for a whole visit, so a move redraws no screen that is out of view. */
 export function useNavigation(): Navigation {
+  const navigator = useNavigator();
+  const visit = use(VisitContext);
+  return useMemo(() => navigator.navigationFrom(visit), [navigator, visit]);
+}
+
+/**
+ * Keeps the visits in step with the address. Ionic's own view events would not do: they can be
+ * skipped when a tab is tapped during a transition.
+ */
+export function useFollowAddress(): void {
+  const navigator = useNavigator();
   const router = useIonRouter();
-  const [visits] = use(VisitsContext);
-  const { pathname, pushedByRoute } = router.routeInfo;
-  const tab = tabOf(pathname) ?? 'home';
-  const isHere = () => location.pathname === pathname;
-
-  /** The browser goes back a moment later, and a second tap meanwhile must not go back again. */
-  const leaving = useRef(false);
-  useEffect(() => {
-    leaving.current = false;
-  }, [pathname]);
-
-  function backTo(path: string): void {
-    if (!isHere() || leaving.current || path === pathname) return;
-    leaving.current = true;
-    if (pushedByRoute === path) router.goBack();
-    else router.push(path, 'back', 'pop');
-  }
-
-  return {
-    open(...destination) {
-      if (isHere()) router.push(pathTo(tab, ...destination));
-    },
-    back: () => backTo(pathBack(visits)),
-    home() {
-      if (tab === 'home') backTo(pathTo('home'));
-      else if (isHere()) router.push(pathTo('home'), 'none');
-    },
-  };
+  const { pathname, key } = useLocation();
+  useLayoutEffect(() => navigator.follow(pathname, router), [navigator, pathname, key, router]);
 }

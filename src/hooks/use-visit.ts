@@ -1,34 +1,18 @@
-import { use, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { useLocation, useResolvedPath } from 'react-router-dom';
-import { arriveAt, endVisit, type Visit, type Visits } from '../lib/navigation/visits';
-import { VisitsContext } from '../providers/RiderProvider';
-import { useNavigation } from './use-navigation';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { VisitContext } from '../providers/RiderProvider';
+import { useNavigator, useNavigatorState } from './use-navigation';
 import { useOnResume } from './use-resume';
 
-/**
- * Keeps the visits in step with the address. Ionic's own view events would not do: they can be
- * skipped when a tab is tapped during a transition.
- */
-export function useFollowAddress(): Visits {
-  const [visits, setVisits] = use(VisitsContext);
-  const { pathname } = useLocation();
-  useLayoutEffect(() => setVisits((before) => arriveAt(before, pathname)), [pathname, setVisits]);
-  return visits;
-}
-
-/** The visit that is under way on this route, if any is, and the one in view. */
-export function useVisitOfRoute(): { visit: Visit | undefined; current: Visit | null } {
-  const { pathname } = useResolvedPath('.');
-  const [{ all, current }] = use(VisitsContext);
-  return { visit: all.find(({ path }) => path === pathname), current };
-}
+export { VisitContext };
 
 interface Options {
   /** Called when the rider comes back to this screen, from another one or from another app. */
   onReturn?: () => void;
+  /** Given while there is typed text to lose. It is called in place of going back. */
+  askToLeave?: (() => void) | null;
 }
 
-export interface OwnVisit {
+interface OwnVisit {
   /** False under another screen, on a tab that is not in view, and once the visit has ended. */
   showing: boolean;
   /** For a screen whose work is done: goes back, or takes it off its tab if the rider is elsewhere. */
@@ -36,10 +20,10 @@ export interface OwnVisit {
 }
 
 /** The visit that this component belongs to. Its state lasts as long as that does, and no longer. */
-export function useVisit({ onReturn }: Options = {}): OwnVisit {
-  const [{ current }, setVisits] = use(VisitsContext);
-  const [visit] = useState(useVisitOfRoute().visit);
-  const showing = visit === current;
+export function useVisit({ onReturn, askToLeave }: Options = {}): OwnVisit {
+  const navigator = useNavigator();
+  const visit = use(VisitContext);
+  const showing = useNavigatorState(({ visits }) => visits.current === visit);
 
   const wasShowing = useRef(showing);
   const returned = useEffectEvent(() => onReturn?.());
@@ -51,15 +35,13 @@ export function useVisit({ onReturn }: Options = {}): OwnVisit {
     if (showing) onReturn?.();
   });
 
-  const { back } = useNavigation();
-  const [finished, setFinished] = useState(false);
-  const leave = useEffectEvent(() => {
-    if (showing) back();
-    else if (visit) setVisits((visits) => endVisit(visits, visit));
-  });
+  const ask = useEffectEvent(() => askToLeave?.());
+  const asks = showing && Boolean(askToLeave);
   useEffect(() => {
-    if (finished) leave();
-  }, [finished]);
+    if (!asks) return;
+    navigator.setAskToLeave(() => ask());
+    return () => navigator.setAskToLeave(null);
+  }, [asks, navigator]);
 
-  return { showing, finish: () => setFinished(true) };
+  return { showing, finish: () => navigator.finish(visit) };
 }

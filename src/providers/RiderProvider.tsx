@@ -1,13 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
-import {
-  createContext,
-  useEffect,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
-import { NO_VISITS, type Visits } from '../lib/navigation/visits';
+import { createContext, useEffect, useState, type ReactNode } from 'react';
+import { createNavigator, type Navigator } from '../lib/navigation/navigator';
+import type { Visit } from '../lib/navigation/visits';
 
 export interface RiderQueries {
   client: QueryClient;
@@ -19,10 +13,10 @@ type QueriesSlot = (create: () => RiderQueries) => QueryClient;
 
 export const QueriesSlotContext = createContext<QueriesSlot | null>(null);
 
-export const VisitsContext = createContext<[Visits, Dispatch<SetStateAction<Visits>>]>([
-  NO_VISITS,
-  () => undefined,
-]);
+export const NavigatorContext = createContext<Navigator | null>(null);
+
+/** The visit that a page is drawn for. */
+export const VisitContext = createContext<Visit | null>(null);
 
 function createSlot(): { take: QueriesSlot; stop: () => void } {
   let queries: RiderQueries | undefined;
@@ -32,10 +26,11 @@ function createSlot(): { take: QueriesSlot; stop: () => void } {
 /** Holds what is in memory about one rider. It goes when they sign out and this unmounts. */
 export function RiderProvider({ children }: { children: ReactNode }): ReactNode {
   const [slot] = useState(createSlot);
+  const [navigator] = useState(() => createNavigator(() => location.pathname));
   useEffect(() => slot.stop, [slot]);
   return (
     <QueriesSlotContext value={slot.take}>
-      <VisitsContext value={useState(NO_VISITS)}>{children}</VisitsContext>
+      <NavigatorContext value={navigator}>{children}</NavigatorContext>
     </QueriesSlotContext>
   );
 }

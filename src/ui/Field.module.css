@@ -42,6 +42,11 @@
   scroll-margin: 48px 0 72px;
 }
 
+.field > input::placeholder {
+  color: var(--secondary);
+  opacity: 1;
+}
+
 .field > input::-webkit-date-and-time-value {
   text-align: start;
 }

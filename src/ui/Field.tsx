@@ -57,7 +57,12 @@ export function Checkbox({ bare, error, children, ...input }: CheckboxProps): Re
   return (
     <div className={clsx(styles.check, bare && styles.bare)}>
       <label>
-        <input type="checkbox" aria-describedby={error ? id : undefined} {...input} />
+        <input
+          type="checkbox"
+          aria-invalid={Boolean(error)}
+          aria-describedby={error ? id : undefined}
+          {...input}
+        />
         <span>{children}</span>
       </label>
       <FieldError id={id}>{error}</FieldError>

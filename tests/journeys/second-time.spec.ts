@@ -113,3 +113,19 @@ test('a tab tapped while a page is sliding away is the only page that shows', as
   await stillness(page);
   await expect(page.locator('ion-content').filter({ visible: true })).toHaveCount(1);
 });
+
+test('a tap on the tab in view asks before it throws typed text away', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.open('Add vehicle', 'Add vehicle');
+  await app.fill({ Make: 'Bimota' });
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await app.answer('Keep editing');
+  await expect(app.field('Make')).toHaveValue('Bimota');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await app.answer('Discard');
+  await app.shows('Home');
+});

@@ -16,6 +16,9 @@ export interface Visits {
 
 export const NO_VISITS: Visits = { all: [], current: null, nextId: 1 };
 
+/** Which vehicle or trip a screen is about, or '' if it is about none. */
+export const idIn = (path: string): string => path.split('/')[3] ?? '';
+
 const stackOf = (all: Visit[], tab: Tab | undefined): Visit[] =>
   all.filter(({ path }) => tabOf(path) === tab);
 

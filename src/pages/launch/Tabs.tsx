@@ -1,13 +1,12 @@
-import { IonRouterOutlet, IonTabBar, IonTabButton, IonTabs, useIonRouter } from '@ionic/react';
+import { IonRouterOutlet, IonTabBar, IonTabButton, isPlatform, IonTabs } from '@ionic/react';
 import { IonReactRouter } from '@ionic/react-router';
 import { CircleUserRound, History, House, Motorbike, type LucideIcon } from 'lucide-react';
 import { useState, type ComponentPropsWithoutRef, type ReactNode } from 'react';
 import { Navigate, Route } from 'react-router-dom';
 import { useBackButton } from '../../hooks/use-back-button';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useFollowAddress, useNavigator, useNavigatorState } from '../../hooks/use-navigation';
 import { useHomeOnReminderTap } from '../../hooks/use-reminder-tap';
-import { useFollowAddress } from '../../hooks/use-visit';
-import { pathTo, TABS, type Tab } from '../../lib/navigation/paths';
+import { pathTo, tabOf, TABS, type Tab } from '../../lib/navigation/paths';
 import { pathToResume } from '../../lib/navigation/visits';
 import { HomePage } from '../home/HomePage';
 import { ProofPage } from '../proof/ProofPage';
@@ -45,27 +44,36 @@ const ROUTES = TABS.flatMap((tab) =>
   ].map(([path, page]) => <Route key={path} path={path} element={<VisitedPage page={page} />} />),
 );
 
-/** Left alone, the bar would reopen a tab on its last address, even if that visit has ended. */
-function TabButton({
-  to,
-  ...button
-}: ComponentPropsWithoutRef<typeof IonTabButton> & { to: string }): ReactNode {
-  return <IonTabButton {...button} href={to} />;
+type TabButtonProps = ComponentPropsWithoutRef<typeof IonTabButton> & { tab: Tab };
+
+/**
+ * Left alone, the bar would reopen a tab on its last address, even if that visit has ended, and a
+ * tap on the tab in view would throw typed text away.
+ */
+function TabButton({ onClick, ...button }: TabButtonProps): ReactNode {
+  const { visits, askToLeave } = useNavigatorState((state) => state);
+  const isInView = tabOf(visits.current?.path ?? '') === button.tab;
+  return (
+    <IonTabButton
+      {...button}
+      href={pathToResume(visits, button.tab)}
+      onClick={isInView && askToLeave ? askToLeave : onClick}
+    />
+  );
 }
 // How the bar knows its buttons.
 TabButton.isTabButton = true;
 
 function TabbedRoutes(): ReactNode {
-  const visits = useFollowAddress();
-  const { pathname } = useIonRouter().routeInfo;
-  const { back } = useNavigation();
-  const isRoot = TABS.some((tab) => pathTo(tab) === pathname);
-  useBackButton('tabs', isRoot ? null : back);
-  useHomeOnReminderTap();
+  useFollowAddress();
+  const { visits, askToLeave } = useNavigatorState((state) => state);
+  const { back } = useNavigator().navigationFrom(visits.current);
+  const isRoot = TABS.some((tab) => pathTo(tab) === visits.current?.path);
+  useBackButton('tabs', isRoot ? null : (askToLeave ?? back));
 
   return (
     <IonTabs>
-      <IonRouterOutlet>
+      <IonRouterOutlet swipeGesture={isPlatform('ios') && !askToLeave}>
         {ROUTES}
         <Route path="*" element={<Navigate to={pathTo('home')} replace />} />
       </IonRouterOutlet>
@@ -74,7 +82,7 @@ function TabbedRoutes(): ReactNode {
           {TABS.map((tab) => {
             const [label, Icon] = ROOTS[tab];
             return (
-              <TabButton key={tab} tab={tab} href={pathTo(tab)} to={pathToResume(visits, tab)}>
+              <TabButton key={tab} tab={tab} href={pathTo(tab)}>
                 <Icon />
                 {label}
               </TabButton>

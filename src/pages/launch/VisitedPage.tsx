@@ -1,5 +1,6 @@
 import { IonPage } from '@ionic/react';
 import {
+  memo,
   useEffect,
   useRef,
   useState,
@@ -7,26 +8,27 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { useParams } from 'react-router-dom';
+import { useResolvedPath } from 'react-router-dom';
+import { useNavigatorState } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { useVisit, useVisitOfRoute } from '../../hooks/use-visit';
+import { useVisit, VisitContext } from '../../hooks/use-visit';
 import { tabOf } from '../../lib/navigation/paths';
+import { idIn } from '../../lib/navigation/visits';
 
 export type Page = FunctionComponent<{ id: string }>;
 
 /** Longer than a page takes to slide in or away. */
 const TRANSITION_MS = 700;
 
-function Refreshed({ page: Content }: { page: Page }): ReactNode {
+const Refreshed = memo(function Refreshed({ page: Content, id }: { page: Page; id: string }) {
   const { cover } = useServices();
-  const [id = ''] = useState(useParams().id);
   useVisit({ onReturn: () => void cover.refresh() });
   useEffect(() => {
     // Until then, the launch's own call is still under way or being retried.
     if (cover.getState().fresh) void cover.refresh();
   }, [cover]);
   return <Content id={id} />;
-}
+});
 
 /** Transitions that overtake one another can leave Ionic showing the wrong page, or two. */
 function useSettledPage(showing: boolean): RefObject<HTMLElement | null> {
@@ -61,7 +63,9 @@ function useSettledPage(showing: boolean): RefObject<HTMLElement | null> {
  * its content is mounted anew for each visit, and taken down once that has ended.
  */
 export function VisitedPage({ page }: { page: Page }): ReactNode {
-  const { visit, current } = useVisitOfRoute();
+  const { pathname } = useResolvedPath('.');
+  const { all, current } = useNavigatorState(({ visits }) => visits);
+  const visit = all.find(({ path }) => path === pathname);
   const [drawn, setDrawn] = useState(visit);
   if (visit && visit !== drawn) setDrawn(visit);
   useEffect(() => {
@@ -78,7 +82,11 @@ export function VisitedPage({ page }: { page: Page }): ReactNode {
       inert={!showing}
       data-other-tab={isOnOtherTab || undefined}
     >
-      {drawn && <Refreshed key={drawn.id} page={page} />}
+      {drawn && (
+        <VisitContext key={drawn.id} value={drawn}>
+          <Refreshed page={page} id={idIn(drawn.path)} />
+        </VisitContext>
+      )}
     </IonPage>
   );
 }

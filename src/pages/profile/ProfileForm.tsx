@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { useHome } from '../../hooks/use-cover';
 import type { ProfileFormState } from '../../hooks/use-profile-form';
 import type { Profile } from '../../lib/contract/account';
-import { count } from '../../lib/display/words';
 import { changesIdentity } from '../../lib/domain/profile';
 import type { ProfileValues } from '../../lib/forms/profile-form';
 import { Button } from '../../ui/Button';
@@ -31,7 +30,7 @@ export function ProfileForm({ kept, saved, submitLabel }: Props): ReactNode {
   const typed = useWatch({ control: form.control });
   const warning =
     saved && approved > 0 && changesIdentity(saved, typed)
-      ? `A new name, date of birth or ID number sends your ${count(approved, 'approved vehicle')} back to the insurer for review. Until that is done, you cannot switch cover on or renew it. Cover that is running carries on.`
+      ? `A new name, date of birth or ID number sends your approved ${approved === 1 ? 'vehicle' : 'vehicles'} back to the insurer for review. Until that is done, you cannot switch cover on or renew it. Cover that is running carries on.`
       : null;
 
   function askThenSubmit(event: SubmitEvent): void {

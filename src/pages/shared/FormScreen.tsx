@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useBackButton } from '../../hooks/use-back-button';
 import type { FormStage, KeptForm } from '../../hooks/use-kept-form';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useVisit } from '../../hooks/use-visit';
@@ -37,14 +36,13 @@ interface Props {
 /** A screen that asks before Back throws typed text away. */
 export function FormScreen({ title, stage, children }: Props): ReactNode {
   const { back } = useNavigation();
-  const { showing } = useVisit();
   // A question is about one stage, and goes with it.
   const [askedAt, setAskedAt] = useState<keyof typeof QUESTIONS | null>(null);
+  const askToLeave = stage === 'clean' ? null : () => setAskedAt(stage);
+  const { showing } = useVisit({ askToLeave });
   if (askedAt && (askedAt !== stage || !showing)) setAskedAt(null);
-  const leave = stage === 'clean' ? back : () => setAskedAt(stage);
-  useBackButton('screen', showing ? leave : null);
   return (
-    <Screen title={title} onBack={leave}>
+    <Screen title={title} onBack={askToLeave ?? back}>
       {children}
       {askedAt && (
         <Confirm {...QUESTIONS[askedAt]} onConfirm={back} onClose={() => setAskedAt(null)} />

@@ -32,7 +32,8 @@ export function VehicleList({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
       {(vehicles.length > SCREENFUL || typed) && (
         <Group>
           <Field
-            label="Search by make, model, plate or frame number"
+            label="Search"
+            placeholder="Make, model, plate or frame"
             type="search"
             enterKeyHint="search"
             {...IDENTIFIER_KEYBOARD}

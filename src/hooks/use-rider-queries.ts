@@ -1,1 +1,0 @@
-export { useQueryClient as useRiderQueries } from '@tanstack/react-query';

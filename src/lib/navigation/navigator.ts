@@ -1,0 +1,95 @@
+import { pathTo, tabOf, type Destination } from './paths';
+import { arriveAt, endVisit, NO_VISITS, pathBack, type Visit, type Visits } from './visits';
+
+/** What is needed of Ionic's router. */
+export interface Router {
+  push(path: string, direction?: 'back' | 'none', action?: 'pop'): void;
+  goBack(): void;
+  routeInfo: { pushedByRoute?: string };
+}
+
+/** Each does nothing if the rider has moved on, as they may while a call is under way. */
+export interface Navigation {
+  open: (...destination: Destination) => void;
+  back: () => void;
+  home: () => void;
+}
+
+export interface NavigatorState {
+  visits: Visits;
+  /** Set while the screen in view has typed text to lose. It asks the rider, and then goes back. */
+  askToLeave: (() => void) | null;
+}
+
+export interface Navigator {
+  getState: () => NavigatorState;
+  subscribe: (listener: () => void) => () => void;
+  /** Call it whenever the address or the router changes. */
+  follow(path: string, router: Router): void;
+  setAskToLeave(ask: (() => void) | null): void;
+  navigationFrom(visit: Visit | null): Navigation;
+  /** Goes back from a visit, or takes it off its tab if the rider is elsewhere. */
+  finish(visit: Visit | null): void;
+}
+
+/** The visits under way, and the moves between them. `address` is where the browser is this instant. */
+export function createNavigator(address: () => string): Navigator {
+  const listeners = new Set<() => void>();
+  let state: NavigatorState = { visits: NO_VISITS, askToLeave: null };
+  let router: Router | undefined;
+  /** The browser goes back a moment after it is asked, and a second tap must not ask again. */
+  let isGoingBack = false;
+
+  function update(change: Partial<NavigatorState>): void {
+    state = { ...state, ...change };
+    for (const listener of listeners) listener();
+  }
+
+  const isAt = (visit: Visit | null): visit is Visit =>
+    visit === state.visits.current && visit?.path === address() && !isGoingBack;
+
+  function goBackTo(path: string): void {
+    if (path === address()) return;
+    isGoingBack = true;
+    if (router?.routeInfo.pushedByRoute === path) router.goBack();
+    else router?.push(path, 'back', 'pop');
+  }
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    follow(path, latest) {
+      router = latest;
+      isGoingBack = false;
+      update({ visits: arriveAt(state.visits, path) });
+    },
+    setAskToLeave: (askToLeave) => update({ askToLeave }),
+    navigationFrom: (visit) => ({
+      open(...destination) {
+        if (isAt(visit)) router?.push(pathTo(tabOf(visit.path) ?? 'home', ...destination));
+      },
+      back() {
+        if (isAt(visit)) goBackTo(pathBack(state.visits));
+      },
+      home() {
+        if (!isAt(visit)) return;
+        if (tabOf(visit.path) === 'home') goBackTo(pathTo('home'));
+        else router?.push(pathTo('home'), 'none');
+      },
+    }),
+    finish(visit) {
+      if (isAt(visit)) goBackTo(pathBack(state.visits));
+      else if (visit && !isInViewAbove(state.visits, visit)) {
+        update({ visits: endVisit(state.visits, visit) });
+      }
+    },
+  };
+}
+
+/** Whether the rider is on a screen that they opened from this one. */
+function isInViewAbove({ current }: Visits, { id, path }: Visit): boolean {
+  return current !== null && tabOf(current.path) === tabOf(path) && current.id > id;
+}
