@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { ledgerEntries } from '../db/schema/billing';
-import { entriesMatching, ENTRY_FIELDS, LEDGER_ORDER, placeOf, type LedgerFilter } from './ledger';
+import { entriesMatching, ENTRY_FIELDS, PLACE, type LedgerFilter, type Place } from './ledger';
 
 /** About half a megabyte. No connection is held between two of these, however slow the reader. */
 const CHUNK_ENTRIES = 4000;
@@ -18,38 +18,35 @@ const LINE = sql`concat(${sql.join(Object.values(plainFields), sql`, ',', `)}, '
   '"' || replace(regexp_replace(${reason}, ${FORMULA_START}, ''''), '"', '""') || '"', E'\\r\\n')`;
 
 interface Chunk {
-  afterSeq?: number;
-  lastSeq?: number;
+  after?: Place;
+  last?: Place;
 }
 
 async function* chunksOf(db: Db, filter: LedgerFilter): AsyncGenerator<Chunk> {
-  let afterSeq: number | undefined;
+  let after: Place | undefined;
   do {
-    const [last] = await db
-      .select({ seq: ledgerEntries.seq })
+    const [last]: Place[] = await db
+      .select(PLACE)
       .from(ledgerEntries)
-      .where(entriesMatching(filter, afterSeq))
-      .orderBy(LEDGER_ORDER)
+      .where(entriesMatching(filter, after))
+      .orderBy(PLACE.at, PLACE.seq)
       .offset(CHUNK_ENTRIES - 1)
       .limit(1);
-    yield { afterSeq, lastSeq: last?.seq };
-    afterSeq = last?.seq;
-  } while (afterSeq !== undefined);
+    yield { after, last };
+    after = last;
+  } while (after);
 }
 
-async function readChunk(db: Db, filter: LedgerFilter, chunk: Chunk): Promise<string> {
-  const { afterSeq, lastSeq } = chunk;
-  const upToLast =
-    lastSeq === undefined ? undefined : sql`(${LEDGER_ORDER}) <= ${placeOf(lastSeq)}`;
+async function readChunk(db: Db, filter: LedgerFilter, { after, last }: Chunk): Promise<string> {
   const lines = db
     .select({ line: LINE })
     .from(ledgerEntries)
-    .where(and(entriesMatching(filter, afterSeq), upToLast))
-    .orderBy(LEDGER_ORDER);
+    .where(entriesMatching(filter, after, last))
+    .orderBy(PLACE.at, PLACE.seq);
   const [row] = await db
     .select({ text: sql<string>`text` })
     .from(sql`array_to_string(array${lines}, '') as text`);
-  return (afterSeq === undefined ? HEADER : '') + (row?.text ?? '');
+  return (after ? '' : HEADER) + (row?.text ?? '');
 }
 
 /** Every entry that matches, oldest first, in memory that does not grow with their number. */

@@ -1,4 +1,4 @@
-import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { LedgerEntry, PeriodTotals } from '../../src/lib/contract/ledger';
 import { balanceOf } from '../../src/lib/domain/ledger';
 import { currenciesWithExponent, money, toDecimal } from '../../src/lib/domain/money';
@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
 import { ledgerEntries } from '../db/schema/billing';
+import { found } from '../refusal';
 
 /** An entry is dated inside a transaction, and none stays open for this long. */
 const CLOSES_AFTER_MS = MINUTE_MS;
@@ -21,21 +22,25 @@ export interface LedgerFilter extends Period {
 
 const { id, seq, at, sessionId, kind, amountMinor, currency, providerId, reason } = ledgerEntries;
 
-export const LEDGER_ORDER = sql`${at}, ${seq}`;
-
-/** An entry's place in `LEDGER_ORDER`, to compare that with. */
-export function placeOf(entrySeq: number): SQL {
-  return sql`(select e.at, e.seq from ledger_entries e where e.seq = ${entrySeq})`;
+/** An entry's place in the ledger, which is ordered by these. */
+export const PLACE = { at, seq };
+export interface Place {
+  at: Date;
+  seq: number;
 }
 
-/** `afterSeq` stands in for `from`: given both, the index might be read from the earlier. */
-export function entriesMatching(filter: LedgerFilter, afterSeq?: number): SQL | undefined {
+/** Each bound is also given on `at` alone, which the planner can estimate. */
+export function entriesMatching(
+  filter: LedgerFilter,
+  after?: Place,
+  last?: Place,
+): SQL | undefined {
   return and(
-    afterSeq === undefined
-      ? filter.from && gte(at, filter.from)
-      : sql`(${LEDGER_ORDER}) > ${placeOf(afterSeq)}`,
+    filter.from && gte(at, filter.from),
     filter.to && lt(at, filter.to),
     filter.sessionId ? eq(sessionId, filter.sessionId) : undefined,
+    after && and(gte(at, after.at), or(gt(at, after.at), gt(seq, after.seq))),
+    last && and(lte(at, last.at), or(lt(at, last.at), lte(seq, last.seq))),
   );
 }
 
@@ -56,15 +61,19 @@ export const ENTRY_FIELDS = {
 };
 
 /** Oldest first. */
-export function readEntries(
+export async function readEntries(
   db: Db,
   filter: LedgerFilter,
   { afterSeq, limit }: { afterSeq?: number; limit: number },
 ): Promise<Sequenced<LedgerEntry>[]> {
+  const after =
+    afterSeq === undefined
+      ? undefined
+      : found((await db.select(PLACE).from(ledgerEntries).where(eq(seq, afterSeq)))[0]);
   return db
     .select({ ...ENTRY_FIELDS, seq })
     .from(ledgerEntries)
-    .where(entriesMatching(filter, afterSeq))
+    .where(entriesMatching(filter, after))
     .orderBy(at, seq)
     .limit(limit);
 }

@@ -31,20 +31,21 @@ async function markSettled(ctx: Context, tx: Db, charge: Charge): Promise<Charge
     await recordEvent(ctx, tx, { type: 'charge.settled', subjectId: sessionId });
     await ctx.jobs.enqueue(tx, 'money-mail', { sessionId });
   }
-  if (charge.rejectionCode)
-    await closeCase(ctx, tx, { kind: 'charge_rejected', userId, sessionId });
+  const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(ctx, tx, sessionId));
+  // A refund that has failed before is not trusted until it has settled.
+  const mended = charge.rejectionCode !== null && !watching;
+  if (mended) await closeCase(ctx, tx, { kind: 'charge_rejected', userId, sessionId });
   const waived = charge.status === 'pending' && charge.dueMinor === 0;
   if (waived) {
     await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'waived', minor: 0 });
   }
-  const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(ctx, tx, sessionId));
   return saveCharge(tx, charge, {
     ...(waived && { status: 'paid' }),
     unsettledSince: null,
     checkAt: watching ? new Date(ctx.clock.now() + REFUND_WATCH_MS) : null,
     setbacks: 0,
     retryAt: null,
-    rejectionCode: null,
+    ...(mended && { rejectionCode: null }),
   });
 }
 

@@ -59,6 +59,7 @@ test('erasure waits 30 days for a rejected charge, then keeps it as a debt', asy
   expect((await succeeded(world.insurer.get('/insurer/debts'))).items).toMatchObject([
     { sessionId: trip.id, amount: '5.00', reason: 'not_collected', email: null },
   ]);
+  expect(await casesOf(trip)).toMatchObject([{ status: 'open' }]);
 });
 
 test('a refund whose rejection used up its id is made with another', async () => {

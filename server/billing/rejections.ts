@@ -41,6 +41,7 @@ export async function keepRejectedAsDebts(ctx: Context, userId: string): Promise
         unsettledSince: null,
         checkAt: null,
         retryAt: null,
+        rejectionCode: null,
       });
     });
   }

@@ -5,6 +5,7 @@ import { cancelIntent, confirmIntent, createIntent } from './intent-steps';
 import { advance, NotYet, type Progress, type Step } from './plan';
 import { isProcessorError, ProcessorError } from './processor';
 import { createRefund } from './refund-steps';
+import { findPayment } from './restore';
 import { reviewPayment } from './review';
 import { recordRejection, recordSetback } from './setbacks';
 
@@ -19,6 +20,7 @@ const STEPS: Record<Exclude<ChargeRow['step'], 'idle'>, Step> = {
 const MAX_STEPS = 16;
 
 async function converge(ctx: Context, stored: Charge, review: boolean): Promise<void> {
+  if (review && stored.capturedMinor === 0 && !stored.checkAt) return findPayment(ctx, stored);
   // The refund step reviews for itself.
   const toReview = stored.capturedMinor > 0 && stored.step === 'idle' && (review || stored.checkAt);
   const first = toReview ? await reviewPayment(ctx, stored) : stored;
@@ -39,7 +41,7 @@ async function converge(ctx: Context, stored: Charge, review: boolean): Promise<
 /**
  * Moves money until the net taken for a session equals what is due, or until it has to wait. Any
  * number of workers may run this at once, and any of them may die at any point. With `review`,
- * it asks after the refunds and disputes even of a charge that has settled.
+ * it reads Airwallex's record even of a charge that has settled.
  */
 export async function settleCharge(ctx: Context, sessionId: string, review = false): Promise<void> {
   const charge = await readCharge(ctx.db, sessionId);
@@ -50,6 +52,9 @@ export async function settleCharge(ctx: Context, sessionId: string, review = fal
     if (!(error instanceof ProcessorError || error instanceof NotYet)) throw error;
     const reason = error instanceof NotYet ? error.message : error.code;
     const record = isProcessorError(error, 'rejected') ? recordRejection : recordSetback;
-    await withCharge(ctx, charge, (tx, current) => record(ctx, tx, current, reason));
+    await withCharge(ctx, charge, async (tx, current) => {
+      const givenUpMeanwhile = current.capturedMinor === 0 && current.checkAt === null;
+      return givenUpMeanwhile ? current : record(ctx, tx, current, reason);
+    });
   }
 }

@@ -72,6 +72,8 @@ export function moneyRoutes(api: Api, ctx: Context): void {
     '/insurer/ledger',
     {
       config: insurerOnly,
+      // Most of an entry is random ids, and compressing those takes longer than reading them.
+      compress: false,
       schema: {
         summary: 'Ledger entries, oldest first. With `Accept: text/csv`, all of them as CSV',
         querystring: z.object({ ...periodQuery, sessionId: z.optional(id), ...pageQuery }),

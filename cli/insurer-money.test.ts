@@ -1,0 +1,69 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { expect, test } from 'vitest';
+import { referenceOf } from '../src/lib/domain/session';
+import { startTrip, useBillingWorld, world } from '../tests/support/billing';
+import { runInsurerCommand } from '../tests/support/insurer-command';
+
+useBillingWorld();
+
+const run = (...args: string[]) => runInsurerCommand(world, args);
+const toTheMinute = (days: number) =>
+  `${new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 16)}Z`;
+
+test('month end: a credit by reference, the ledger, totals, debtors and reconciliation', async () => {
+  const [paid, owed] = [await startTrip(), await startTrip()];
+  await paid.finish();
+  await world.faults({ payments: 'decline' });
+  await owed.finish();
+  await world.faults({});
+  const reference = referenceOf(paid.id);
+  const [period, file] = [
+    ['--from', toTheMinute(-1), '--to', toTheMinute(1)],
+    join(world.dataDir, 'ledger.csv'),
+  ];
+
+  const credited = await run('credit', reference.toLowerCase(), '2', '--reason', 'Goodwill');
+  expect(credited.stdout).toContain(`${reference} now costs 3.00 USD.`);
+  await world.advance(0);
+  const [tooMuch, ledger, , totals, debtors, agreed] = await Promise.all([
+    run('credit', reference, '3.01', '--reason', 'Goodwill'),
+    run('ledger', '--trip', reference),
+    run('ledger', ...period, '--csv', file),
+    run('totals', ...period),
+    run('debtors'),
+    run('reconcile', ...period),
+  ]);
+  expect(tooMuch).toMatchObject({ code: 1, stderr: expect.stringContaining('At most 3.00 USD') });
+  expect(ledger.stdout).toMatch(
+    /credit +2\.00 USD {2}Goodwill\n.*refund +2\.00 USD {2}rfd_\w+\n4 listed/,
+  );
+  expect((await readFile(file, 'utf8')).trim().split('\r\n')).toHaveLength(6);
+  expect(totals.stdout).toMatch(
+    /^USD\n {2}Billed +10\.00\n {2}Credited +2\.00\n[^]*Net paid +3\.00\n.*still open/,
+  );
+  expect(debtors.stdout).toBe(
+    `${referenceOf(owed.id)}  5.00 USD  declined  ${owed.rider.email}\n1 owed.\n`,
+  );
+  expect(agreed).toMatchObject({ code: 0, stdout: '2 compared, 0 different.\n' });
+
+  await world.airwallex.dispute(paid.id, '1.00');
+  expect(await run('reconcile', ...period)).toMatchObject({
+    code: 1,
+    stdout: expect.stringMatching(
+      `^${reference}  chargeback dst_\\w+: 0.00 USD in the ledger, 1.00 at Airwallex`,
+    ),
+  });
+});
+
+test('a credit whose reply is lost says how to repeat it safely', async () => {
+  const trip = await startTrip();
+  await trip.finish();
+  await world.faults({ loseReplies: true });
+  const lost = await run('credit', trip.id, '1.00', '--reason', 'Goodwill');
+  await world.faults({});
+  const [, id] = /--id (\S+)/.exec(lost.stderr);
+  expect(
+    (await run('credit', trip.id, '1.00', '--reason', 'Goodwill', '--id', id)).stdout,
+  ).toContain('4.00 USD');
+});
