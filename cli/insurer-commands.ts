@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { EXIT } from './insurer-api';
 import { addCaseCommands } from './insurer-cases';
 import { addConfigureCommand } from './insurer-configure';
+import { addMoneyCommands } from './insurer-money';
 import { addRecordCommands } from './insurer-records';
 import { addRiderCommands } from './insurer-riders';
 import { addTripCommands } from './insurer-trips';
@@ -26,6 +27,7 @@ export function addInsurerCommands(program: Command): void {
   addTripCommands(insurer);
   addRiderCommands(insurer);
   addCaseCommands(insurer);
+  addMoneyCommands(insurer);
   addRecordCommands(insurer);
   addConfigureCommand(insurer);
 

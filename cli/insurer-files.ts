@@ -5,7 +5,7 @@ import { API_PREFIX } from '../src/lib/contract/common';
 import { EXIT, InsurerCommandError, requestApi, usageError } from './insurer-api';
 
 /** For its owner's eyes alone, since it is personal data. The file appears only once it is whole. */
-export async function download(path: string, file: string): Promise<string> {
+export async function download(path: string, file: string, accept?: string): Promise<string> {
   const unwritable = (): never => {
     throw usageError(`Could not write ${file}.`);
   };
@@ -13,7 +13,7 @@ export async function download(path: string, file: string): Promise<string> {
   await mkdir(dirname(file), { recursive: true }).catch(unwritable);
   const handle = await open(partial, 'wx', 0o600).catch(unwritable);
   try {
-    const { body } = await requestApi('GET', path);
+    const { body } = await requestApi('GET', path, { accept });
     await pipeline(body ?? [], handle.createWriteStream()).catch(() => {
       throw new InsurerCommandError(`The download of ${file} broke off.`, EXIT.unreachable);
     });
