@@ -9,10 +9,7 @@ import type { Memo } from './memo';
 
 export type StoredKey = { id: string; key: string } | null;
 
-const SAMPLE_INSURER = {
-  name: 'Sample Insurer',
-  // 555-01xx is set aside for fiction.
-  claimsPhone: '+12025550100',
+const SAMPLE_HELP = {
   supportPhone: '+12025550101',
   supportEmail: 'support@insurer.example',
   accidentSteps: [
@@ -23,6 +20,13 @@ const SAMPLE_INSURER = {
     'Call the claims line, and give the reference on your proof of cover.',
   ],
   privacyNoticeUrl: 'https://insurer.example/privacy',
+};
+
+const SAMPLE_INSURER = {
+  name: 'Sample Insurer',
+  // 555-01xx is set aside for fiction.
+  claimsPhone: '+12025550100',
+  ...SAMPLE_HELP,
   currency: 'USD',
   timeZone: 'UTC',
   threshold: '15000.00',
@@ -40,8 +44,12 @@ const SAMPLE_INSURER = {
 
 /** Gives a new database its insurer, and resolves to a live key that has every scope. */
 export async function seedInsurer(ctx: Context, stored: Memo<StoredKey>): Promise<string> {
-  const { termsVersion } = await readPolicy(ctx.db);
+  const { termsVersion, supportPhone, supportEmail, privacyNoticeUrl, accidentSteps } =
+    await readPolicy(ctx.db);
   if (termsVersion === null) await configureInsurer(ctx, SAMPLE_INSURER);
+  else if (!supportPhone && !supportEmail && !privacyNoticeUrl && accidentSteps.length === 0) {
+    await configureInsurer(ctx, SAMPLE_HELP);
+  }
 
   const known = stored.get();
   const keys = await listInsurerKeys(ctx.db);

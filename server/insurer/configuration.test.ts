@@ -83,3 +83,24 @@ test('bad settings are named, and nothing sent with them is saved', async () => 
   expect(await current()).toEqual(before);
   expect((await world.anonymous.get('/terms/never')).status).toBe(404);
 });
+
+test('help is public before sign-in, and takes only contacts that can be tapped', async () => {
+  const help = {
+    supportPhone: '+44 20 7946 0123',
+    supportEmail: 'help@example.com',
+    accidentSteps: ['Stop <here>', 'Call us'],
+    privacyNoticeUrl: 'https://example.com/privacy',
+  };
+  await world.insurer.patch('/insurer/config', help);
+  for (const [field, value] of [
+    ['supportPhone', 'call us'],
+    ['supportEmail', 'help@example.com?bcc=other@example.com'],
+    ['accidentSteps', 'Stop'],
+    ['privacyNoticeUrl', 'javascript:void(0)'],
+    ['privacyNoticeUrl', 'http://example.com/privacy'],
+  ]) {
+    const { body } = await world.insurer.patch('/insurer/config', { [field]: value });
+    expect([value, body.errors?.[0].field]).toEqual([value, field]);
+  }
+  expect((await world.anonymous.get('/help')).body).toMatchObject(help);
+});

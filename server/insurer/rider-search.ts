@@ -1,4 +1,4 @@
-import { and, gt, inArray, isNull, notInArray, sql, type SQL } from 'drizzle-orm';
+import { and, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { id, type Page } from '../../src/lib/contract/common';
 import { asciiDigits } from '../../src/lib/domain/text';
@@ -18,6 +18,7 @@ interface Hit {
 
 const CURSOR_MESSAGE = 'Use the nextCursor of the page before.';
 const MIN_PHONE_DIGITS = 5;
+const TERMS_PER_READ = 64;
 
 const toCursor = ({ term, userId }: Hit): string =>
   `${userId}.${Buffer.from(term).toString('base64url')}`;
@@ -68,28 +69,33 @@ function beginningOf(typed: string): SQL {
   return sql`nullif(left(array_to_string(search_words(${text}), ''), 100), '')`;
 }
 
-/** Reads one stretch of the index, so a common name costs no more than a rare one. */
-function byTerm(
+/**
+ * Reads one stretch of the index, so a common name costs no more than a rare one. A rider is listed
+ * at the first of their terms that fits. As a filter, that would have PostgreSQL sort every match.
+ */
+async function byTerm(
   db: Db,
   typed: string,
   { after, except, limit }: { after?: Hit; except: string[]; limit: number },
 ): Promise<Hit[]> {
   const beginning = beginningOf(typed);
-  const isFirstFitting = sql`${terms.term} = (select min(own.term) from ${terms} own
-    where own.user_id = ${terms.userId} and own.term >= ${beginning})`;
-  return db
-    .select()
+  const isFirst = sql<boolean>`${sql`${terms.term} = (select min(own.term) from ${terms} own
+    where own.user_id = ${terms.userId} and own.term >= ${beginning})`}`;
+  const rows = await db
+    .select({ term: terms.term, userId: terms.userId, isFirst })
     .from(terms)
     .where(
       and(
         sql`${terms.term} between ${beginning} and ${beginning} || chr(1114111)`,
         after && sql`(${terms.term}, ${terms.userId}) > (${after.term}, ${after.userId}::uuid)`,
-        isFirstFitting,
-        notInArray(terms.userId, except),
       ),
     )
     .orderBy(terms.term, terms.userId)
-    .limit(limit);
+    .limit(TERMS_PER_READ);
+  const hits = rows.filter((row) => row.isFirst && !except.includes(row.userId));
+  if (hits.length >= limit || rows.length < TERMS_PER_READ) return hits;
+  const rest = { after: rows.at(-1), except, limit: limit - hits.length };
+  return [...hits, ...(await byTerm(db, typed, rest))];
 }
 
 const exactly = (userIds: string[]): Hit[] =>
