@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Connection, Db } from '../db/database';
 import { backlogAlarm } from './backlog';
 import { WORKERS, type JobData, type JobName } from './catalogue';
+import { drainDueJobs } from './drain';
 import { declareQueues, JOB_NAMES, retryNow } from './queues';
 import { startSweep, type RunningSweep, type Sweep } from './sweep';
 import { startWorkers } from './workers';
@@ -62,10 +63,9 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
     retryNow: (name) => retryNow(boss, name),
     async runDue() {
       // After the clock has jumped, supervision would take our own running jobs for a dead instance's.
-      await boss.drain();
-      await boss.supervise();
+      if (!(await drainDueJobs(boss, connection.db, clock))) await boss.supervise();
       for (const sweep of running) await sweep.runNow();
-      await boss.drain();
+      await drainDueJobs(boss, connection.db, clock);
     },
     async stop() {
       await Promise.all(running.map((sweep) => sweep.stop()));

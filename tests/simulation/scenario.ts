@@ -52,7 +52,7 @@ function step<Kind extends string, Fields>(
 }
 
 const anyStep = fc.oneof(
-  step(130, 'tap', { phone, vehicle, weather, writesToLive, keeps: fc.boolean() }),
+  step(260, 'tap', { phone, vehicle, weather, writesToLive, keeps: fc.boolean() }),
   step(12, 'renew', { phone, vehicle, weather, writesToLive }),
   step(12, 'ride_on', { phone, vehicle, weather, writesToLive }),
   step(4, 'pocket', { phone, seconds: fc.constantFrom(...[0.5, 80, 800].map(hours)) }),
@@ -84,7 +84,7 @@ const anyStep = fc.oneof(
       'absent' as const,
     ),
   }),
-  step(12, 'fix_card', { addNew: fc.boolean() }),
+  step(16, 'fix_card', { addNew: fc.boolean() }),
   step(5, 'insurer_ends', { pick }),
   step(8, 'credit', { pick, percent }),
   step(3, 'outside_refund', { pick, percent }),
@@ -94,12 +94,15 @@ const anyStep = fc.oneof(
   step(1, 'restart_server', {}),
 );
 
-/** One rider with two phones and two vehicles, over some days. */
+/** Three of these are seldom all short, and still shrink to nothing. */
+const someSteps = fc.array(anyStep, { maxLength: 100, size: 'max' });
+
+/** One rider with two phones and two vehicles, over some weeks. */
 export const scenario = fc.record({
   skewsMs: fc.tuple(skewMs, skewMs),
   rates: fc.tuple(rates, rates),
   repeats: fc.constantFrom('reject' as const, 'replay' as const),
-  steps: fc.array(anyStep, { maxLength: 160, size: 'max' }),
+  steps: fc.tuple(someSteps, someSteps, someSteps).map((parts) => parts.flat()),
 });
 
 type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;

@@ -59,10 +59,11 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
   };
   const phones = scenario.skewsMs.map((skewMs) => new Phone(around, rider.token, skewMs));
 
-  const truth = async (): Promise<Truth> => ({
-    sessions: (await succeeded(rider.get('/sessions?limit=200'))).items,
-    books: await world.payments(),
-  });
+  async function truth(): Promise<Truth> {
+    const { items } = await succeeded(rider.get('/sessions?limit=200'));
+    const { renewals } = await succeeded(rider.get('/home'));
+    return { sessions: [...items, ...renewals], books: await world.payments() };
+  }
 
   /** Good signal, room on the disk and a signed-in rider, for long enough to catch up. */
   async function reconnect(phone: Phone): Promise<void> {
@@ -78,17 +79,27 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
   /** With nothing on its way anywhere, all that the phone says must be true. */
   async function checkWords(phone: Phone): Promise<void> {
     if (network.isHolding()) return;
-    await world.advance(0);
+    const before = await truth();
     await reconnect(phone);
-    if (phone.cover.getState().queue.length > 0) return;
-    const now = await truth();
-    const { renewals } = await succeeded(rider.get('/home'));
-    reader.checkAgainst({ ...now, sessions: [...now.sessions, ...renewals] }, phone);
+    const after = await truth();
+    // Otherwise a job has changed something, and the phone may have looked too soon.
+    const isSettled = JSON.stringify(before) === JSON.stringify(after);
+    if (isSettled && phone.cover.getState().queue.length === 0) reader.checkAgainst(after, phone);
+  }
+
+  /** Sees to whatever keeps the switch from being used, so that the rest of the scenario has trips. */
+  async function unblock(phone: Phone, vehicleId: string): Promise<void> {
+    const shown = phone.switchOf(vehicleId);
+    const blocker = shown?.state === 'off' && shown.blocker;
+    if (!blocker) return;
+    await (blocker === 'on_hold' ? insurer.workCases() : fixCard(world, rider, false));
+    await reconnect(phone);
   }
 
   async function act(step: Step): Promise<unknown> {
     const phone = phones['phone' in step ? step.phone : 0]!;
     const vehicleId = vehicleIds['vehicle' in step ? step.vehicle : 0]!;
+    if (step.kind === 'tap' && step.keeps) await unblock(phone, vehicleId);
     if (step.kind === 'ride_on') await world.advance(INTO_LAST_DAY_S);
     if ('weather' in step)
       Object.assign(phone, { weather: step.weather, writesToLive: step.writesToLive });
