@@ -13,7 +13,11 @@ const FIRST_SEED = Number(process.env.WALK_SEED ?? 1);
 /** Each stretch has a new rider and a seed of its own, so one that fails is quick to replay. */
 const STRETCH = 100;
 
-test.use({ sandboxName: 'walk', trace: 'off' });
+test.use({
+  sandboxName: 'walk',
+  trace: 'off',
+  permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+});
 
 for (let walked = 0; walked < STEPS; walked += STRETCH) {
   const seed = FIRST_SEED + walked / STRETCH;

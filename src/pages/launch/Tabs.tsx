@@ -66,6 +66,7 @@ TabButton.isTabButton = true;
 
 function TabbedRoutes(): ReactNode {
   useFollowAddress();
+  useHomeOnReminderTap();
   const { visits, askToLeave } = useNavigatorState((state) => state);
   const { back } = useNavigator().navigationFrom(visits.current);
   const isRoot = TABS.some((tab) => pathTo(tab) === visits.current?.path);

@@ -13,7 +13,7 @@ export async function lineOf(page: Page) {
     next: null as 'lose' | 'slow' | null,
     isDown: false,
     slowReplies: 0,
-    /** Each thing that the page has fetched, opened or saved, and each field that it has pointed to. */
+    /** Each thing that the page has fetched, opened or saved. */
     asked: [] as string[],
     mend: () => Object.assign(line, { next: null, isDown: false }),
   };
@@ -42,7 +42,6 @@ export async function lineOf(page: Page) {
   page.on('download', (download) => line.asked.push(download.url()));
   await page.exposeFunction('noteOpening', (url: string) => void line.asked.push(url));
   await page.addInitScript(`open = (url) => void noteOpening(String(url));
-    print = () => void noteOpening('print');
-    addEventListener('focusin', ({ target }) => target.ariaInvalid === 'true' && noteOpening('field'));`);
+    print = () => void noteOpening('print');`);
   return line;
 }

@@ -17,6 +17,7 @@ export interface Sight {
   /** Of the dialog if one is open, and otherwise of the page. */
   text: string;
   controls: Control[];
+  /** Beside a field. */
   hasErrors: boolean;
   /** Differs whenever anything that a rider can notice does, the running clock apart. */
   fingerprint: string;
@@ -57,7 +58,7 @@ function look(): Sight {
     hasDialog: Boolean(dialog),
     text,
     controls,
-    hasErrors: all('[aria-invalid=true]', top).length > 0,
+    hasErrors: all('p[role=alert]', top).length > 0,
     fingerprint: JSON.stringify([
       location.pathname,
       text.replace(/\d+:\d\d:\d\d/g, ''),

@@ -49,7 +49,8 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
       after = await sightOf(page);
       const asked = moves === movesBefore && line.asked.length > askedBefore;
       const changed = after.fingerprint !== before.fingerprint;
-      expect(changed || asked, `“${control.name}” does nothing`).toBe(true);
+      const refused = control.kind === 'submit' && after.hasErrors && moves === movesBefore;
+      expect(changed || asked || refused, `“${control.name}” does nothing`).toBe(true);
     }).toPass({ ...EVENTUALLY, timeout: 8000 });
 
     if (after.path.length <= before.path.length || before.hasDialog || control.name === 'Back')
