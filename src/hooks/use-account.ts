@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { hasCode } from '../lib/api/api-error';
 import { EXPORT_FILE_NAME } from '../lib/contract/account';
 import { shareTextFile } from '../lib/platform/share';
 import { deletionReceiptNote } from '../lib/platform/sign-in-notes';
@@ -24,13 +25,22 @@ export function useRequestDeletion(): Change<void> {
     async call(api) {
       const receipt = (await deletionReceiptNote.read()) ?? crypto.randomUUID();
       await deletionReceiptNote.write(receipt);
-      await signOut({ kind: 'deletion', request: await api.requestDeletion(receipt) });
+      const request = await api.requestDeletion(receipt).catch(async (error: unknown) => {
+        if (hasCode(error, 'cover_running')) await deletionReceiptNote.erase();
+        throw error;
+      });
+      await signOut({ kind: 'deletion', request });
     },
   });
 }
 
 export function useWithdrawDeletion(): Change<void> {
-  return useChange({ call: (api) => api.withdrawDeletion(), invalidates: ['home'] });
+  const { cover } = useServices();
+  return useChange({
+    call: (api) => api.withdrawDeletion(),
+    invalidates: ['home'],
+    wasMade: () => cover.getState().home?.deletionRequest === null,
+  });
 }
 
 interface DataExport {

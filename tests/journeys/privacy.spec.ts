@@ -92,7 +92,7 @@ test('markup in a name, a make or a reason stays text', async ({ page, app, sand
   await app.open('Back', 'Home');
 
   await app.coverSwitch.click();
-  await expect(app.question).toContainText(`${make} E-type will not be insured`);
+  await expect(app.question).toContainText(`${make} E-type (${car.plate}) will not be insured`);
   await app.answer('Switch off');
   await app.shows('Receipt');
   await expect(app.text(`${make} E-type`)).toBeVisible();

@@ -1,13 +1,14 @@
 import type { CoverState } from './state';
+import { signedOutCover } from './trips';
 
 /** What signing out would leave unfinished, or null. */
-export function signOutWarning({ home, queue }: CoverState): string | null {
+export function signOutWarning(state: CoverState, nowMs: number): string | null {
+  const { home, queue } = state;
   const own = queue.filter(({ userId }) => userId === home?.user.id);
-  const isEnding = (id: string) => own.some((sent) => sent.kind === 'off' && sent.sessionId === id);
   if (own.some(({ kind }) => kind === 'attempt' || kind === 'abandon')) {
     return 'An activation is still being settled. If you sign out, that waits until you next sign in on this phone.';
   }
-  if (home?.activeSessions.some(({ id }) => !isEnding(id))) {
+  if (signedOutCover(state, nowMs).some((cover) => cover.state === 'on')) {
     return 'Cover is still on. It keeps running, and being billed, until you sign in again and switch it off.';
   }
   return own.some(({ kind }) => kind === 'off')

@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type SubmitEvent } from 'react';
 import { useRequestDeletion } from '../../hooks/use-account';
+import { isUnanswered } from '../../hooks/use-change';
 import { useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
-import { hasCode } from '../../lib/api/api-error';
 import { count, formatAmount, problemText } from '../../lib/display/words';
 import { comparisonKey } from '../../lib/domain/text';
 import { Button } from '../../ui/Button';
@@ -81,7 +81,7 @@ export function DeletionPage(): ReactNode {
           </div>
           {deletion.error && (
             <Notice tone="problem" title={deletion.error.message}>
-              {hasCode(deletion.error, 'offline') &&
+              {isUnanswered(deletion.error) &&
                 'The request may have arrived. If it did, you will be signed out once there is a connection. Sending it again is safe.'}
             </Notice>
           )}

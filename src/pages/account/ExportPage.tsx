@@ -2,6 +2,7 @@ import { Download, FileCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useDataExport } from '../../hooks/use-account';
 import { useNavigation } from '../../hooks/use-navigation';
+import { toApiError } from '../../lib/api/api-error';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/Field';
 import { Cell, Group } from '../../ui/Group';
@@ -32,7 +33,7 @@ export function ExportPage(): ReactNode {
               Include my photos
             </Checkbox>
           </Group>
-          {download.error && <Notice tone="problem" title={download.error.message} />}
+          {download.error && <Notice tone="problem" title={toApiError(download.error).message} />}
           {isDelivered && <Notice icon={FileCheck} title="Your file is ready" />}
           <Button
             look="filled"

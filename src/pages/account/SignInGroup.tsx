@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useSignOutEverywhere } from '../../hooks/use-account';
+import { isUnanswered } from '../../hooks/use-change';
 import { useCoverState, useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { hasCode } from '../../lib/api/api-error';
 import { signOutWarning } from '../../lib/cover/sign-out-warning';
 import { Confirm } from '../../ui/Confirm';
 import { ActionRow, Fact, Group, LinkRow } from '../../ui/Group';
@@ -14,11 +14,11 @@ const EVERYWHERE =
   'Every phone and browser is signed out, this one too. Signing in again takes a new code.';
 
 export function SignInGroup(): ReactNode {
-  const { signOut } = useServices();
+  const { clock, signOut } = useServices();
   const { user } = useHome();
   const { open } = useNavigation();
   const everywhere = useSignOutEverywhere();
-  const warning = useCoverState(signOutWarning);
+  const warning = useCoverState((state) => signOutWarning(state, clock.now()));
   const [asked, setAsked] = useState<{ where: 'here' | 'everywhere'; message: string } | null>(
     null,
   );
@@ -42,7 +42,7 @@ export function SignInGroup(): ReactNode {
       </Group>
       {everywhere.error && (
         <Notice tone="problem" title={everywhere.error.message}>
-          {hasCode(everywhere.error, 'offline') &&
+          {isUnanswered(everywhere.error) &&
             'Your other devices may still be signed in. Try again.'}
         </Notice>
       )}
