@@ -103,7 +103,7 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
     },
     clear(keepRunning) {
       const offKeys = store.get().offKeys.filter((key) => keepRunning || isQueued(key));
-      return commit({ home: null, news: [], offKeys });
+      return commit({ home: null, news: [], offKeys, ...(!keepRunning && { closings: [] }) });
     },
     close(closed, news) {
       const { home, offKeys, closings } = store.get();
