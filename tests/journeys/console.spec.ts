@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
-import { activate, addVehicle, approvedVehicle, end } from '../support/trips';
-import { test } from './fixtures';
+import { activate, addVehicle, approvedVehicle, end, form } from '../support/trips';
+import { booksFor, test } from './fixtures';
 
-// The console lists only the first page of decided vehicles.
+// The console lists every rider's vehicles.
 test.use({ sandboxName: 'console' });
 
 test.beforeEach(({ page }) => page.goto('/sandbox/'));
@@ -54,4 +54,78 @@ test('the console sets a fault, and goes on working under it', async ({ page, sa
   await page.reload();
   await expect(page.getByLabel('The API answers 503')).toBeChecked();
   await expect(page.getByRole('article', { name: 'Monster' })).toBeVisible();
+});
+
+test('a double click on Approve decides one vehicle, once', async ({ page, rider }) => {
+  const [first, second] = [await addVehicle(rider), await addVehicle(rider)];
+  const card = page.getByRole('article').filter({ hasText: second.vin });
+  await card.getByRole('button', { name: 'Approve' }).hover();
+  for (const clickCount of [1, 2]) {
+    await page.mouse.down({ clickCount });
+    await page.mouse.up({ clickCount });
+    await expect(card.getByRole('button', { name: 'Set rates' })).toBeVisible();
+  }
+  await page.waitForResponse('**/insurer/vehicles?*');
+  expect((await succeeded(rider.get('/vehicles'))).items).toMatchObject([
+    { id: first.id, status: 'pending' },
+    { id: second.id, status: 'approved', revision: second.revision + 1 },
+  ]);
+});
+
+test('the console shows what a decision rests on, and an edit must be read first', async ({
+  page,
+  sandbox,
+  rider,
+}) => {
+  const { id, vin } = await addVehicle(rider, { model: 'Diavel' });
+  await addVehicle(await sandbox.rider(), { vin });
+  const card = page.getByRole('article', { name: 'Diavel' });
+  await expect(card).toContainText(`Frame ${vin} · 1103 cc · 24000.00 USD`);
+  await expect(card).toContainText('frame held by another rider');
+  await card.getByLabel('Hourly').fill('9.25');
+  await card.getByRole('img').scrollIntoViewIfNeeded();
+  await expect(card.getByRole('img')).toHaveJSProperty('naturalWidth', 1600);
+
+  await succeeded(rider.patch(`/vehicles/${id}`, form({ declaredValue: '900000' })));
+  await expect(card).toContainText('900000.00 USD');
+  await expect(card.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  await card.getByRole('button', { name: 'I have read it' }).click();
+  await card.getByRole('button', { name: 'Approve' }).click();
+  await expect.poll(async () => (await rider.get(`/vehicles/${id}`)).body.hourlyRate).toBe('9.25');
+});
+
+test('the console lists vehicles beyond the first page', async ({ page, rider }) => {
+  await page.route('**/insurer/vehicles?*', (route) =>
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, 'limit=2'),
+    }),
+  );
+  const vins = [];
+  for (let added = 0; added < 5; added += 1) vins.push((await addVehicle(rider)).vin);
+  for (const vin of vins) await expect(page.getByText(vin)).toBeVisible();
+});
+
+test('the console gives money back in all three ways', async ({ page, sandbox, rider, trip }) => {
+  await succeeded(end(rider, trip.id));
+  const charge = page
+    .getByRole('article')
+    .filter({ hasText: new RegExp(`^ChargeSession ${trip.id}`) });
+  await charge.getByText('Give money back').click();
+  const books = ['charge 5.00 USD'];
+  for (const [action, amount, entry] of [
+    ['Credit', '1.00', 'refund'],
+    ['Refund at Airwallex', '1.50', 'refund'],
+    ['Chargeback', '2.50', 'chargeback'],
+  ] as const) {
+    await charge.getByLabel('Amount').fill(amount);
+    await charge.getByRole('button', { name: action }).dblclick();
+    books.push(`${entry} ${amount} USD`);
+    await booksFor(sandbox, trip).toEqual(books);
+  }
+  await expect(page.locator('.row', { hasText: `ChargebackSession ${trip.id}` })).toContainText(
+    '−2.50',
+  );
 });

@@ -5,6 +5,7 @@ const SWITCHES = {
   unavailable: 'The API answers 503',
   loseReplies: 'The API acts, then drops the connection',
   vehicleSuspended: 'Activation finds the vehicle suspended',
+  mailDown: 'The mail server is down',
 };
 const PAYMENTS = {
   succeed: 'Succeed',

@@ -1,8 +1,10 @@
-import { control } from './calls';
-import { el, liveList, note, row, section, type Panel } from './dom';
+import { actions, control, insurer } from './calls';
+import { el, labelled, liveList, note, row, section, type Panel } from './dom';
+
+const NAMES = { charge: 'Charge', refund: 'Refund', chargeback: 'Chargeback' };
 
 interface Payment {
-  kind: 'charge' | 'refund';
+  kind: keyof typeof NAMES;
   sessionId: string;
   amount: string;
   currency: string;
@@ -10,11 +12,43 @@ interface Payment {
 
 const SHOWN = 12;
 
-const drawPayment = ({ kind, sessionId, amount, currency }: Payment): HTMLElement =>
-  row(
-    el('div', {}, kind === 'charge' ? 'Charge' : 'Refund', note(`Session ${sessionId}`)),
-    el('strong', {}, `${kind === 'refund' ? '−' : ''}${amount} ${currency}`),
+/** The three ways that money goes back: by the insurer, at Airwallex, and by the rider's bank. */
+function corrections({ sessionId, amount, currency }: Payment): HTMLElement {
+  const typed = el('input', { inputMode: 'decimal', value: amount });
+  const { error, button } = actions();
+  const credit = (): Promise<unknown> =>
+    insurer('POST', `/sessions/${sessionId}/credits`, {
+      id: crypto.randomUUID(),
+      amount: typed.value,
+      reason: 'Goodwill',
+    });
+  const outside = (kind: Payment['kind']) => (): Promise<unknown> =>
+    control('POST', '/payments', { kind, sessionId, amount: typed.value.trim() });
+  return el(
+    'details',
+    {},
+    el('summary', { className: 'action' }, 'Give money back'),
+    row(labelled(`Amount (${currency})`, typed), button('Credit', credit)),
+    row(
+      button('Refund at Airwallex', outside('refund')),
+      button('Chargeback', outside('chargeback')),
+    ),
+    error,
   );
+}
+
+function drawPayment(payment: Payment): HTMLElement {
+  const { kind, sessionId, amount, currency } = payment;
+  return el(
+    'article',
+    {},
+    row(
+      el('div', {}, NAMES[kind], note(`Session ${sessionId}`)),
+      el('strong', {}, `${kind === 'charge' ? '' : '−'}${amount} ${currency}`),
+    ),
+    kind === 'charge' && corrections(payment),
+  );
+}
 
 export function paymentsPanel(): Panel {
   const list = liveList('No money has moved yet. A trip is charged when it ends.', drawPayment);

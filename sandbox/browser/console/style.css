@@ -127,6 +127,29 @@ summary {
   user-select: all;
 }
 
+.photo {
+  display: block;
+  width: 8rem;
+  height: 6rem;
+  margin-top: 0.5rem;
+  padding: 0;
+}
+.photo img {
+  width: 100%;
+  height: 100%;
+  border-radius: 8px;
+  object-fit: cover;
+}
+.action {
+  padding-top: 0.6rem;
+  color: var(--tint);
+  font-weight: 600;
+}
+.edited {
+  color: var(--waiting);
+  font-weight: 600;
+}
+
 .status {
   padding: 0.1rem 0.5rem;
   border-radius: 6px;
@@ -182,7 +205,8 @@ button {
   font-weight: 600;
   cursor: pointer;
 }
-button:active {
+button:active,
+button:disabled {
   opacity: 0.6;
 }
 .filled {

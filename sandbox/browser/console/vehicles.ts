@@ -1,68 +1,41 @@
 import type { Page } from '../../../src/lib/contract/common';
-import type { Vehicle } from '../../../src/lib/contract/vehicle';
-import { money, toDecimal } from '../../../src/lib/domain/money';
-import { actions, insurer } from './calls';
-import { el, labelled, liveList, note, row, section, type Panel } from './dom';
+import type { ReviewedVehicle } from '../../../src/lib/contract/review';
+import { insurer } from './calls';
+import { el, note, section, type Panel } from './dom';
+import { vehicleReview, type VehicleReview } from './vehicle-review';
 
-type Reviewed = Vehicle & { holder: { fullName: string } | null };
-
-const SAMPLE_RATE_MINOR = 500;
-const SAMPLE_CAP_MINOR = 6000;
-
-function drawVehicle(vehicle: Reviewed): HTMLElement {
-  const { id, status, revision, currency } = vehicle;
-  const amount = (current: string | null, sampleMinor: number): HTMLInputElement =>
-    el('input', {
-      inputMode: 'decimal',
-      value: current ?? toDecimal(money(sampleMinor, currency)),
-    });
-  const rate = amount(vehicle.hourlyRate, SAMPLE_RATE_MINOR);
-  const cap = amount(vehicle.dailyCap, SAMPLE_CAP_MINOR);
-  const reason = el('input', {
-    value: vehicle.rejectionReason ?? 'The papers could not be checked.',
-  });
-
-  const { error, run } = actions();
-  const button = (label: string, className: string, decision: () => object): HTMLElement => {
-    const send = (): Promise<unknown> =>
-      insurer('POST', `/vehicles/${id}/decision`, { ...decision(), revision });
-    return el('button', { className, onclick: () => run(send) }, label);
-  };
-  const approved = status === 'approved';
-  const approve = button(approved ? 'Set rates' : 'Approve', approved ? '' : 'filled', () => ({
-    status: 'approved',
-    hourlyRate: rate.value.trim(),
-    dailyCap: cap.value.trim(),
-    currency,
-  }));
-  const refuse = button(approved ? 'Suspend' : 'Reject', 'destructive', () => ({
-    status: approved ? 'suspended' : 'rejected',
-    reason: reason.value,
-  }));
-
-  const name = `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
-  return el(
-    'article',
-    { ariaLabel: name },
-    row(el('h3', {}, name), el('span', { className: `status ${status}` }, status)),
-    note([vehicle.plate, vehicle.holder?.fullName].filter(Boolean).join(' · ')),
-    row(labelled(`Hourly (${currency})`, rate), labelled(`Daily cap (${currency})`, cap), approve),
-    row(labelled('Reason', reason), refuse),
-    error,
-  );
+async function readAll(cursor?: string): Promise<ReviewedVehicle[]> {
+  const query = new URLSearchParams({ limit: '200', ...(cursor && { cursor }) });
+  const { items, nextCursor } = await insurer<Page<ReviewedVehicle>>('GET', `/vehicles?${query}`);
+  return nextCursor ? [...items, ...(await readAll(nextCursor))] : items;
 }
 
+const pendingLast = (a: ReviewedVehicle, b: ReviewedVehicle): number =>
+  Number(a.status === 'pending') - Number(b.status === 'pending');
+
+/** A new vehicle goes on top, and none moves when it is decided: the next would take its place. */
 export function vehiclesPanel(): Panel {
-  const list = liveList('Add a vehicle in the app, then approve it here.', drawVehicle);
+  const empty = note('Add a vehicle in the app, then approve it here.');
+  const list = el('div', { className: 'list' }, empty);
+  const reviews = new Map<string, VehicleReview>();
+  let reads = 0;
   return {
-    element: section('Vehicles', list.element),
+    element: section('Vehicles', list),
     async refresh() {
-      // Asked for apart, so that a long list of decided vehicles cannot hide a new one.
-      const [pending, all] = await Promise.all([
-        insurer<Page<Reviewed>>('GET', '/vehicles?status=pending'),
-        insurer<Page<Reviewed>>('GET', '/vehicles'),
-      ]);
-      list.show([...pending.items, ...all.items.filter(({ status }) => status !== 'pending')]);
+      const read = (reads += 1);
+      const vehicles = await readAll();
+      if (read !== reads) return;
+      const ids = new Set(vehicles.map(({ id }) => id));
+      for (const [id, { element }] of reviews) {
+        if (!ids.has(id) && reviews.delete(id)) element.remove();
+      }
+      for (const vehicle of vehicles.sort(pendingLast)) {
+        const review = reviews.get(vehicle.id) ?? vehicleReview(vehicle);
+        review.show(vehicle);
+        if (!reviews.has(vehicle.id)) list.prepend(review.element);
+        reviews.set(vehicle.id, review);
+      }
+      empty.hidden = vehicles.length > 0;
     },
   };
 }

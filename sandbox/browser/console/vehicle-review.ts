@@ -1,0 +1,116 @@
+import type { ReviewedVehicle } from '../../../src/lib/contract/review';
+import { money, toDecimal } from '../../../src/lib/domain/money';
+import { actions, insurer, insurerPhoto } from './calls';
+import { el, labelled, note, row } from './dom';
+
+const SAMPLE_RATE_MINOR = 500;
+const SAMPLE_CAP_MINOR = 6000;
+
+/** All that a decision rests on, but for the photo. */
+function factsOf(vehicle: ReviewedVehicle): string[] {
+  const { plate, holder, vin, engineCc, declaredValue, declaredValueCurrency } = vehicle;
+  return [
+    [plate, holder?.fullName, holder?.birthDate].filter(Boolean).join(' · '),
+    `Frame ${vin} · ${engineCc} cc · ${declaredValue} ${declaredValueCurrency}`,
+  ];
+}
+
+const nameOf = ({ year, make, model }: ReviewedVehicle): string => `${year} ${make} ${model}`;
+const submissionOf = (vehicle: ReviewedVehicle): string =>
+  JSON.stringify([nameOf(vehicle), factsOf(vehicle), vehicle.registrationPhotoUrl]);
+
+function registrationPhoto(url: string): HTMLElement {
+  const image = el('img', { alt: 'Registration document' });
+  const link = el('a', { className: 'photo', target: '_blank' }, image);
+  // Fetched once it is scrolled to, since each read of a photo is audited.
+  const observer = new IntersectionObserver((entries) => {
+    if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
+    observer.disconnect();
+    void insurerPhoto(url).then((photo) => (link.href = image.src = URL.createObjectURL(photo)));
+  });
+  observer.observe(link);
+  return link;
+}
+
+export interface VehicleReview {
+  element: HTMLElement;
+  show(vehicle: ReviewedVehicle): void;
+}
+
+/** One vehicle's card. Its inputs outlive every refresh, and an edit must be read before a decision. */
+export function vehicleReview(first: ReviewedVehicle): VehicleReview {
+  let shown = first;
+  let readSubmission = submissionOf(first);
+  const { id, currency } = first;
+  const amount = (current: string | null, sampleMinor: number): HTMLInputElement =>
+    el('input', {
+      inputMode: 'decimal',
+      value: current ?? toDecimal(money(sampleMinor, currency)),
+    });
+  const rate = amount(first.hourlyRate, SAMPLE_RATE_MINOR);
+  const cap = amount(first.dailyCap, SAMPLE_CAP_MINOR);
+  const reason = el('input', {
+    value: first.rejectionReason ?? 'The papers could not be checked.',
+  });
+
+  const { error, button } = actions();
+  const isApproved = (): boolean => shown.status === 'approved';
+  const decide = (decision: object): Promise<unknown> =>
+    insurer('POST', `/vehicles/${id}/decision`, { ...decision, revision: shown.revision });
+  const approve = button('Approve', () =>
+    decide({ status: 'approved', hourlyRate: rate.value, dailyCap: cap.value, currency }),
+  );
+  const refuse = button('Reject', () =>
+    decide({ status: isApproved() ? 'suspended' : 'rejected', reason: reason.value }),
+  );
+  refuse.className = 'destructive';
+  function markRead(): void {
+    readSubmission = submissionOf(shown);
+    draw();
+  }
+  const edited = el(
+    'div',
+    { className: 'edited', role: 'status' },
+    row('The rider has just changed this.', el('button', { onclick: markRead }, 'I have read it')),
+  );
+  const [facts, photo] = [el('div'), el('div', {}, registrationPhoto(first.registrationPhotoUrl))];
+  const element = el(
+    'article',
+    {},
+    facts,
+    photo,
+    edited,
+    row(labelled(`Hourly (${currency})`, rate), labelled(`Daily cap (${currency})`, cap), approve),
+    row(labelled('Reason', reason), refuse),
+    error,
+  );
+
+  function draw(): void {
+    const { status, flags } = shown;
+    element.ariaLabel = nameOf(shown);
+    facts.replaceChildren(
+      row(el('h3', {}, nameOf(shown)), el('span', { className: `status ${status}` }, status)),
+      ...factsOf(shown).map((line) => note(line)),
+      ...flags.map((flag) => el('p', { className: 'problem' }, flag.replaceAll('_', ' '))),
+    );
+    edited.hidden = submissionOf(shown) === readSubmission;
+    approve.disabled = refuse.disabled = !edited.hidden;
+    approve.textContent = isApproved() ? 'Set rates' : 'Approve';
+    approve.className = isApproved() ? '' : 'filled';
+    refuse.textContent = isApproved() ? 'Suspend' : 'Reject';
+  }
+  draw();
+
+  return {
+    element,
+    show(vehicle) {
+      if (vehicle.revision < shown.revision) return;
+      if (JSON.stringify(vehicle) === JSON.stringify(shown)) return;
+      if (vehicle.registrationPhotoUrl !== shown.registrationPhotoUrl) {
+        photo.replaceChildren(registrationPhoto(vehicle.registrationPhotoUrl));
+      }
+      shown = vehicle;
+      draw();
+    },
+  };
+}
