@@ -11,7 +11,8 @@ const MONEY_WORDS: ClaimKind[] = ['paid', 'owed', 'free'];
 /** "Cover off: 5 January 2027 at 14:30 UTC", which has no seconds. */
 function endStatedIn(text: string): number[] {
   const [, date, time] =
-    /(?:Cover off:|by itself on|\) on) (\d+ \w+ \d+) at (\d\d:\d\d) UTC(?!,)/.exec(text) ?? [];
+    /(?:Cover off:|by itself on|ended on|\) on) (\d+ \w+ \d+) at (\d\d:\d\d) UTC(?!,)/.exec(text) ??
+    [];
   return date ? [Date.parse(`${date} ${time} UTC`)] : [];
 }
 
