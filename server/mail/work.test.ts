@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { beforeAll, expect, test } from 'vitest';
 import { startTrip, useCoverWorld, world, type Trip } from '../../tests/support/cover';
@@ -9,6 +10,25 @@ useCoverWorld();
 
 let trip: Trip;
 beforeAll(async () => void (trip = await startTrip()));
+
+test('a letter that takes another back is not sent until that one has gone', async () => {
+  const unconfirmed = await startTrip({ seen: false });
+  const sent: string[] = [];
+  let retraction: Promise<void>;
+  async function slowly({ subject }): Promise<void> {
+    if (!retraction) {
+      await unconfirmed.tell('abandon');
+      retraction = send({ kind: 'voided', sessionId: unconfirmed.id }, 'second');
+      await Promise.race([retraction, setTimeout(500)]);
+    }
+    sent.push(subject);
+  }
+  const mailer = { ...world.ctx.mailer, send: slowly };
+  const send = mailHandlers({ ...world.ctx, mailer })['rider-mail'];
+  await send({ kind: 'may_be_on', sessionId: unconfirmed.id }, 'first');
+  await retraction;
+  expect(sent).toEqual(['Your cover may be on', 'Your cover did not start']);
+});
 
 test.each([
   ['onRcptTo', 550, '5.1.1', 'dropped'],

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { sendCoverLetter } from '../cover/mail';
+import { inTurnBySession } from '../jobs/in-turn';
 import type { Handlers } from '../jobs/jobs';
 import { moneyMailHandler } from './money-mail';
 
@@ -7,10 +8,12 @@ export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'money
   const sendMoneyLetter = moneyMailHandler(ctx);
   return {
     'money-mail': sendMoneyLetter,
-    // An earlier version queued its letters about money here.
-    'rider-mail': ({ kind, sessionId }, jobId) =>
+    // In turn, so that a letter cannot overtake the one that it takes back.
+    'rider-mail': inTurnBySession(({ kind, sessionId }, jobId) =>
+      // An earlier version queued its letters about money here.
       kind === 'receipt' || kind === 'declined' || kind === 'refunded'
         ? sendMoneyLetter({ sessionId }, jobId)
         : sendCoverLetter(ctx, { kind, sessionId }, jobId),
+    ),
   };
 }

@@ -49,13 +49,15 @@ async function startAfresh(): Promise<void> {
   await startServer();
 }
 
-/** The copy takes the place of the server that was running, and is promoted. */
-async function promote(copy: string): Promise<void> {
+/** The copy takes the place of the server that was running. */
+async function putInPlace(copy: string): Promise<void> {
   await rename(join(home, 'data'), join(home, `lost-${count}`));
   await rename(join(home, copy), join(home, 'data'));
   await startPostgres();
-  await run('pg_ctl', 'promote', '-D', 'data');
 }
+
+const promote = (copy: string) =>
+  putInPlace(copy).then(() => run('pg_ctl', 'promote', '-D', 'data'));
 
 const baseBackup = (name: string) =>
   run('pg_basebackup', '-d', urlOf('postgres'), '-D', name, '-R', '-c', 'fast', '--no-sync');
@@ -163,6 +165,19 @@ test('a restore under a running server charges no tour that is overdue by then',
 
   expect([await trip.moved(), await renewal.moved()]).toEqual([['charge 5.00'], []]);
   expect(await renewal.read()).toMatchObject({ state: 'ended', billWithheld: true });
+});
+
+test('files put back on the same timeline are noticed by a server that kept running', async () => {
+  await startAfresh();
+  const trip = await startTrip({ on });
+  await on.advance(0);
+  await run('pg_basebackup', '-d', urlOf('postgres'), '-D', 'copy', '-c', 'fast', '--no-sync');
+  await trip.off();
+  await on.advance(0);
+  await stopPostgres('immediate');
+  await putInPlace('copy');
+  await untilReconnected();
+  expect(await trip.read()).toMatchObject({ state: 'active', confirmed: false });
 });
 
 async function expectUntouched(trip): Promise<void> {
