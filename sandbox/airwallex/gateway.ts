@@ -1,7 +1,7 @@
 import { fromDecimal } from '../../src/lib/domain/money';
 import { amountIssues, isChargeableCurrency } from '../../src/lib/domain/rates';
 import type { Account } from './account';
-import { ApiError, newId, type Intent, type Refund } from './objects';
+import { ApiError, newId, type Intent } from './objects';
 import type { Webhooks } from './webhooks';
 
 /** How an attempt to pay ends. */

@@ -77,6 +77,18 @@ test('a late off that lowers a debt is told', async () => {
   expect((await trip.letters())[1].text).toContain('You now owe US$5.00');
 });
 
+test('a late off that a credit had already outdone gets a corrected receipt', async () => {
+  const trip = await forgottenTrip();
+  await succeeded(trip.credit('179.00'));
+  await world.advance(0);
+  await succeeded(end(trip.rider, trip.id, (await trip.read()).startedAt));
+  await world.advance(0);
+  expect((await trip.letters()).at(-1)).toMatchObject({
+    subject: 'Your receipt',
+    text: expect.stringContaining('the lower of the two: US$5.00\nAfter credits: US$1.00'),
+  });
+});
+
 test('a refund that fails is taken back, and told again when it succeeds', async () => {
   const trip = await startTrip();
   await trip.finish();

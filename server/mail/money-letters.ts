@@ -73,8 +73,11 @@ function debtStanding(trip: TripMoney): Standing {
     told?.status === 'declined' &&
     told.declines === charge.declines &&
     told.debtReason === charge.debtReason;
-  if (alreadyTold)
-    return ['You now owe less', `You now owe ${owed} for ${tripName(trip)}.`, advice];
+  if (alreadyTold) {
+    return told.dueMinor > charge.dueMinor
+      ? ['You now owe less', `You now owe ${owed} for ${tripName(trip)}.`, advice]
+      : ['A trip is unpaid', `You still owe ${owed} for ${tripName(trip)}.`, advice];
+  }
   if (charge.debtReason === 'not_collected') {
     return [
       'A trip is unpaid',

@@ -29,15 +29,10 @@ const selectReader = prepared(
 );
 
 function toTell(charge: Charge): Told {
-  const { status, dueMinor, refundedMinor, declines, debtReason } = charge;
-  return {
-    status,
-    dueMinor,
-    refundedMinor,
-    declines,
-    debtReason,
-    credits: creditsOf(charge).length,
-  };
+  const { status, declines, debtReason, billedMinor, dueMinor, refundedMinor, chargedBackMinor } =
+    charge;
+  const amounts = { billedMinor, dueMinor, refundedMinor, chargedBackMinor };
+  return { status, declines, debtReason, credits: creditsOf(charge).length, ...amounts };
 }
 
 function hasNews(charge: Charge, told: Told | null, nowMs: number): boolean {

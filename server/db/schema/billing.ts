@@ -154,8 +154,10 @@ export const moneyLetters = pgTable('money_letters', {
 
 export interface Told {
   status: ChargeRow['status'];
+  billedMinor: number;
   dueMinor: number;
   refundedMinor: number;
+  chargedBackMinor: number;
   credits: number;
   declines: number;
   debtReason: ChargeRow['debtReason'];

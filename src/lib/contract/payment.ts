@@ -15,7 +15,7 @@ export type CardName = z.infer<typeof cardName>;
 /** A field that a phone's stored Home may lack. */
 const orNull = <Schema extends z.ZodMiniType>(
   schema: Schema,
-): z.ZodMiniDefault<z.ZodMiniNullable<Schema>> => z._default(z.nullable(schema), null as never);
+): z.ZodMiniDefault<z.ZodMiniNullable<Schema>> => z._default(z.nullable(schema), null);
 
 /** The money part of a session. Whatever says "paid" or "refunded" reads this, never `amount`. */
 export const payment = z.object({
