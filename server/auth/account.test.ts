@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { claimsOf, unsignedToken } from '../../sandbox/firebase/tokens';
 import { exchangeCustomToken, latestCode } from '../../sandbox/riders';
@@ -7,6 +9,7 @@ import { freshEmail } from '../../tests/support/controls';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld } from '../../tests/support/world';
 import { addressChanges, users } from '../db/schema/riders';
+import { packagePath } from '../package-root';
 import { changeEmail } from './change-email';
 
 const world = await startWorld();
@@ -54,6 +57,15 @@ test('two stored accounts of one mailbox each open in their own spelling', async
   expect([await userSignedInAs(unicode, unicode), await userSignedInAs(punycode, unicode)]).toEqual(
     ids,
   );
+});
+
+test('an account stored with a pasted variation selector opens after its migration', async () => {
+  const pasted = await storedAs('pasted@example.com\ufe0d');
+  const [clean] = [await storedAs('both@example.com'), await storedAs('both\ufe0d@example.com')];
+  const migration = readFileSync(packagePath('server/db/migrations/0006_account.sql'), 'utf8');
+  await world.ctx.db.execute(sql.raw(migration.split('--> statement-breakpoint').at(-1)));
+  expect(await userSignedInAs('pasted@example.com\ufe0d', 'pasted@example.com')).toBe(pasted);
+  expect(await userSignedInAs('both@example.com', 'both@example.com')).toBe(clean);
 });
 
 test('signing out everywhere refuses every token and code so far, and off still works', async () => {

@@ -33,7 +33,7 @@ const nameKey = (name: string): string =>
     .toUpperCase()
     .toLowerCase()
     .normalize('NFC')
-    .replace(/[ \u0307]/g, '');
+    .replace(/ |\u0307/g, '');
 
 /** Whether the insurer must review the rider again. Case and spacing change nobody. */
 export function changesIdentity(saved: Identity, changes: Partial<Identity>): boolean {
