@@ -48,7 +48,9 @@ test('it serves the app under a strict policy, and no part of the sandbox', asyn
   const { url } = await start();
   const page = await open(`${url}/`);
   const policy = page.headers.get('content-security-policy')!.split(';');
-  expect(policy).toContain("script-src 'self' https://*.airwallex.com");
+  const fraudChecks =
+    'https://*.online-metrix.net https://cdn-scripts.signifyd.com https://imgs.signifyd.com';
+  expect(policy).toContain(`script-src 'self' https://*.airwallex.com ${fraudChecks}`);
   expect(policy).toContain("frame-ancestors 'none'");
   expect(policy.find((rule) => rule.startsWith('connect-src'))).toContain('securetoken.google');
   expect(page.headers.get('strict-transport-security')).toContain('max-age=');
