@@ -13,6 +13,13 @@ export function withNews(known: News[], cause: News['cause'], session: Session):
   return [...others, { cause, session, checked: false }].slice(-NEWS_KEPT);
 }
 
+/** Whether Home may have any notice to give about cover. */
+export function hasNews({ home, news }: CoverState): boolean {
+  return (
+    !!home && (!!home.hold || [news, home.autoOffNotices, home.insurerEndNotices].flat().length > 0)
+  );
+}
+
 /** The news once `home` has arrived: cover must never go off without a word. */
 export function newsAfter(state: CoverState, home: Home): News[] {
   if (state.home?.user.id !== home.user.id) return [];

@@ -1,6 +1,6 @@
 import { Drivers, Storage } from '@ionic/storage';
 import { PHOTO_MAX_AGE_MS, PHOTO_VIEWS, type PhotoView } from '../domain/photo';
-import { deleteUncollectedPhotos } from './camera';
+import { isNative } from './host';
 import { createTurns } from './in-turn';
 
 const KEY = 'draft';
@@ -68,7 +68,7 @@ export function saveDraft(draft: PhotoDraft): Promise<void> {
 
 /** The photos that are still fresh, if any. Older ones are deleted. */
 export function loadDraft(): Promise<PhotoDraft | null> {
-  void deleteUncollectedPhotos();
+  if (isNative) void import('./camera').then((camera) => camera.deleteUncollectedPhotos());
   return inTurn(read).catch(() => null);
 }
 

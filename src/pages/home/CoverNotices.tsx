@@ -7,8 +7,6 @@ import { homeStatements, type HomeStatement } from '../../lib/cover/home-stateme
 import { heldSession } from '../../lib/cover/trips';
 import { Button } from '../../ui/Button';
 import { ContactInsurer } from '../shared/ContactInsurer';
-import { DebtNotice } from '../shared/DebtNotice';
-import { StaleNotice } from '../shared/StaleNotice';
 import { StatementNotice } from '../shared/StatementNotice';
 
 const ICONS: Partial<Record<HomeStatement['kind'], LucideIcon>> = {
@@ -22,7 +20,7 @@ interface Props {
   onSwitchOff: (sessionId: string) => void;
 }
 
-/** What has become of cover, and what is owed. */
+/** What has become of cover. */
 export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNode {
   const { cover } = useServices();
   const state = useCoverState((current) => current);
@@ -54,20 +52,14 @@ export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNod
     );
   }
 
-  return (
-    <>
-      <StaleNotice />
-      {statements
-        .filter(({ sessionId }) => sessionId !== awaitedReceiptId)
-        .map((statement) => (
-          <StatementNotice
-            key={statement.newsId ?? statement.sessionId ?? statement.kind}
-            statement={statement}
-            icon={ICONS[statement.kind]}
-            actions={actionsFor(statement)}
-          />
-        ))}
-      <DebtNotice />
-    </>
-  );
+  return statements
+    .filter(({ sessionId }) => sessionId !== awaitedReceiptId)
+    .map((statement) => (
+      <StatementNotice
+        key={statement.newsId ?? statement.sessionId ?? statement.kind}
+        statement={statement}
+        icon={ICONS[statement.kind]}
+        actions={actionsFor(statement)}
+      />
+    ));
 }

@@ -4,24 +4,23 @@ import { useCoverState, useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useOpenSheet } from '../../hooks/use-open-sheet';
 import { useRooted } from '../../hooks/use-rooted';
-import { useServices } from '../../hooks/use-services';
 import { useSwitchOff } from '../../hooks/use-switch-off';
 import { useVisit } from '../../hooks/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { homeStatements } from '../../lib/cover/home-statements';
+import { hasNews } from '../../lib/cover/news';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { ActivationSheet } from '../screens';
+import { ActivationSheet, CoverNotices } from '../screens';
+import { DebtNotice } from '../shared/DebtNotice';
 import { OffConfirmation } from '../shared/OffConfirmation';
+import { StaleNotice } from '../shared/StaleNotice';
 import { AccountNotices } from './AccountNotices';
-import { CoverNotices } from './CoverNotices';
 import { VehicleCard } from './VehicleCard';
 
 export function HomePage(): ReactNode {
   const { vehicles, activeSessions, debts, deletionRequest } = useHome();
-  const { clock } = useServices();
-  const hasNotices = useCoverState((state) => homeStatements(state, clock.now()).length > 0);
+  const hasNotices = useCoverState(hasNews);
   const { open } = useNavigation();
   const rooted = useRooted();
   const { sheet, open: openSheet, close: closeSheet } = useOpenSheet();
@@ -77,7 +76,9 @@ export function HomePage(): ReactNode {
 
   return (
     <Screen title="Home" contentRef={content}>
-      <CoverNotices awaitedReceiptId={awaited} onSwitchOff={setAsking} />
+      <StaleNotice />
+      {hasNotices && <CoverNotices awaitedReceiptId={awaited} onSwitchOff={setAsking} />}
+      <DebtNotice />
       {[
         ...cards.slice(0, running.size),
         <AccountNotices key="account" rooted={rooted} />,
