@@ -1,5 +1,6 @@
 import type { FunctionComponent } from 'react';
 import { onDemand, type OnDemand } from '../ui/on-demand';
+import { UnavailableNotices } from './home/UnavailableNotices';
 import { UnavailablePage, UnavailableSheet } from './launch/Unavailable';
 
 // Home, the proof of cover and all that switches off are not here: they load with the tabs.
@@ -26,6 +27,10 @@ export function preloadScreens(): void {
 export const ActivationSheet = screen(
   async () => (await import('./activation/ActivationSheet')).ActivationSheet,
   UnavailableSheet,
+);
+export const CoverNotices = screen(
+  async () => (await import('./home/CoverNotices')).CoverNotices,
+  UnavailableNotices,
 );
 export const ReceiptPage = screen(async () => (await import('./receipt/ReceiptPage')).ReceiptPage);
 export const SignInPage = onDemand(
