@@ -22,7 +22,7 @@ const matching = (key: CaseKey): SQL | undefined =>
   and(eq(cases.userId, key.userId), eq(cases.kind, key.kind), eq(cases.about, aboutOf(key)));
 
 /** Open or resolved. */
-export async function latestCase(db: Db, key: CaseKey): Promise<CaseRow | undefined> {
+async function latestCase(db: Db, key: CaseKey): Promise<CaseRow | undefined> {
   return (await db.select().from(cases).where(matching(key)).orderBy(desc(cases.seq)).limit(1))[0];
 }
 

@@ -32,7 +32,7 @@ export const searchCursor = z.pipe(
     }),
   ),
   z.custom<Hit>((hit) => {
-    const { userId, term } = hit as Hit;
+    const { userId, term } = hit;
     return id.safeParse(userId).success && !term.includes('\0');
   }, CURSOR_MESSAGE),
 );
