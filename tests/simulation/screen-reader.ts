@@ -21,8 +21,12 @@ function holds({ kind, minor }: Claim, said: Said, { sessions, books }: Truth): 
   const vehicleId = said.vehicleId ?? session?.vehicleId;
   const open = sessions.filter((each) => each.vehicleId === vehicleId && isOpen(each));
   const running = open.find(({ state }) => state === 'active');
-  const { charges, refunded, net } = booksOf(books, said.sessionId ?? '');
-  const cost = Math.min(minorOf(session?.cost ?? '0'), charges.length > 0 ? net : Infinity);
+  const { charges, refunded } = booksOf(books, said.sessionId ?? '');
+  // Not the books' figure: with no webhook, the server learns of an outside refund within the hour.
+  const cost = Math.min(
+    minorOf(session?.cost ?? '0'),
+    session?.paid ? minorOf(session.netPaid!) : Infinity,
+  );
   const debts = sessions.filter(stillOwed);
   const truths: Record<ClaimKind, unknown> = {
     on: running && (!session || session === running),
@@ -35,7 +39,6 @@ function holds({ kind, minor }: Claim, said: Said, { sessions, books }: Truth): 
     ended: session?.state === 'ended',
     by_auto_off: session?.endReason === 'auto_off',
     by_insurer: session?.endReason === 'insurer',
-    // Money that is on its way back was charged, so the past tense would be untrue.
     free: cost === 0 && (said.where === 'receipt' || !session || !isOpen(session)),
     cost: minor === cost,
     paid: minor === charges[0],
