@@ -102,6 +102,7 @@ test('markup in a name, a make or a reason stays text', async ({ page, app, sand
   await app.open('See why', 'Vehicle');
   await expect(app.text(reason)).toBeVisible();
   await expect(page.locator('u, marquee, img[src=x]')).toHaveCount(0);
+  await app.open('Contact the insurer', 'Help');
 });
 
 test('an injected script is refused, and any such fault would fail a test', async ({
