@@ -20,6 +20,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Note, Stack } from '../../ui/Text';
 import { VehicleHeading } from '../../ui/VehicleHeading';
+import { ContactInsurer } from '../shared/ContactInsurer';
 import { StaleNotice } from '../shared/StaleNotice';
 import { StoredDocument } from '../shared/StoredDocument';
 import { VehicleBadges } from '../shared/VehicleBadges';
@@ -33,7 +34,11 @@ function Decision({ vehicle: { status, rejectionReason } }: { vehicle: Vehicle }
       The insurer is reviewing this vehicle, and sets its rate on approval.
     </Notice>
   ) : (
-    <Notice tone="problem" title={problemText(`vehicle_${status}`)}>
+    <Notice
+      tone="problem"
+      title={problemText(`vehicle_${status}`)}
+      actions={status === 'suspended' && <ContactInsurer />}
+    >
       <bdi>{rejectionReason}</bdi>
       <br />
       {status === 'rejected' ? 'Edit it to submit it again.' : 'Contact them to have it reviewed.'}
