@@ -41,6 +41,7 @@ export async function connectPostgres(
     ...targetAt(url),
     max: POOL_SIZE,
     // Frees a rider's lock when the connection that holds it has gone mute.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, though its types say void.
     onConnect: (client) =>
       client
         .on('error', report)

@@ -77,9 +77,14 @@ test('database and bucket, restored elsewhere, lose no photo and charge no trip 
 
   const books = (await cluster.payments()).map((it) => `${it.kind} ${it.sessionId} ${it.amount}`);
   expect(books).toEqual(trips.map(({ id }) => `charge ${id} 5.00`));
-  // The dump never saw this trip's off, so it must not be billed to its deadline.
+  // The dump never saw this trip's off, so it costs what Airwallex took, and is not billed on.
   const forgotten = await succeeded(cluster.insurer.get(`/insurer/sessions/${overAfter.id}`));
-  expect(forgotten).toMatchObject({ state: 'ended', amount: '0.00', cost: null, paid: null });
+  expect(forgotten).toMatchObject({
+    state: 'ended',
+    amount: '0.00',
+    cost: '5.00',
+    netPaid: '5.00',
+  });
   const cases = await succeeded(cluster.insurer.get('/insurer/cases?status=open'));
   expect(cases.items).toMatchObject([{ kind: 'unconfirmed_cover', sessionId: overAfter.id }]);
 }, 240_000);

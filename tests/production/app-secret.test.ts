@@ -32,7 +32,7 @@ test('APP_SECRET is rotated while serving, with offs, codes and kept debts intac
   await debtor.off();
   await cluster.advance(0);
   await cluster.faults({});
-  const { userId: _, completed: __, ...identity } = await succeeded(debtor.rider.get('/profile'));
+  const identity = await succeeded(debtor.rider.get('/profile'));
   async function flagsOfDebtorsDouble(): Promise<string[]> {
     const double = await cluster.rider();
     await succeeded(double.put('/profile', identity));
