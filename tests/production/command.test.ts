@@ -70,7 +70,13 @@ test('an insurer key works from its creation until it is revoked', async () => {
 
   expect((await insurer.get('/insurer/config')).status).toBe(401);
   expect((await json(['keys', 'list'], env)).items).toEqual([
-    { id, name: 'Claims desk', createdAt: expect.any(String), revokedAt: expect.any(String) },
+    {
+      id,
+      name: 'Claims desk',
+      scopes: ['read', 'underwrite', 'administer'],
+      createdAt: expect.any(String),
+      revokedAt: expect.any(String),
+    },
   ]);
   expect(await command(['keys', 'revoke', id], env).exited).toBe(1);
 });
