@@ -19,7 +19,7 @@ interface Props {
 
 /**
  * A question before something that cannot be undone. It is asked for as long as it is mounted.
- * Switching off needs it at once, and Ionic's alert would add 14 kB to the first screen.
+ * Switching off needs it at once, and Ionic's alert would add 12 kB to the first screen.
  */
 export function Confirm({
   title,
