@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../lib/api/api';
-import { hasCode } from '../lib/api/api-error';
+import { ApiError, hasCode } from '../lib/api/api-error';
+import { useCoverState } from './use-cover';
 import { useServices } from './use-services';
 
 /** Home, or the first part of the keys of some queries. */
@@ -24,6 +25,9 @@ export type Change<Input, Result = unknown> = UseMutationResult<
 export function isUnanswered(error: unknown): boolean {
   return hasCode(error, 'offline', 'unavailable', 'bad_reply', 'internal');
 }
+
+/** Takes the place of "Connection needed" once the server has been heard from again. */
+const NO_ANSWER = Object.assign(new ApiError('offline'), { message: 'No answer came. Try again.' });
 
 /** What it invalidates is fetched again whatever the outcome: a call with no reply may have been made. */
 export function useChange<Input = void, Result = unknown>(
@@ -52,5 +56,10 @@ export function useChange<Input = void, Result = unknown>(
       if (!wasMade(input)) throw error;
     }
   }
-  return { ...useMutation({ mutationFn: change }), wasMade };
+  const mutation = useMutation({ mutationFn: change });
+  const wasCutOff = hasCode(mutation.error, 'offline');
+  const isReconnected = useCoverState(({ failure }) => wasCutOff && failure === null);
+  return mutation.isError && isReconnected
+    ? { ...mutation, error: NO_ANSWER, wasMade }
+    : { ...mutation, wasMade };
 }

@@ -205,3 +205,15 @@ test('an error goes with its cause, even when another field answers it', async (
   await app.fill({ Make: 'Bimota' });
   await expect(app.text(/^You already have/)).toBeHidden();
 });
+
+test('“Connection needed” goes when the connection is back', async ({ page, app, rider }) => {
+  await addVehicle(rider);
+  await openVehicle(app, rider);
+  await page.route('**/api/v1/**', (route) => route.abort());
+  await app.button('Delete vehicle').click();
+  await app.answer('Delete');
+  const failure = page.getByRole('alert').filter({ hasText: 'Deleting it could not be confirmed' });
+  await expect(failure).toContainText('Connection needed');
+  await page.unroute('**/api/v1/**');
+  await expect(failure).toContainText('No answer came. Try again.');
+});
