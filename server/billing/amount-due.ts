@@ -4,11 +4,13 @@ import type { Db } from '../db/database';
 import {
   openCharge,
   postEntry,
+  queueMoneyLetter,
   queueSettlement,
   readCharge,
   recordChargeEvent,
   type Charge,
 } from './charge-record';
+import { isDelayed } from './setbacks';
 
 /** A credit and a later, lower bill do not add up, so the bill takes back the credit that it spans. */
 export async function lowerBill(
@@ -26,7 +28,9 @@ export async function lowerBill(
 }
 
 /** After a bill or a credit: has the money follow, and clears a debt of which nothing is left. */
-export function followAmountDue(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+export async function followAmountDue(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+  // Its next try may be a day away, and until then its last letter would have the old amount.
+  if (isDelayed(charge, ctx.clock.now())) await queueMoneyLetter(ctx, tx, charge);
   const cleared = charge.dueMinor === 0 && charge.debtReason !== null;
   return queueSettlement(ctx, tx, charge, cleared ? { debtReason: null, status: 'pending' } : {});
 }
@@ -34,21 +38,25 @@ export function followAmountDue(ctx: Context, tx: Db, charge: Charge): Promise<C
 /**
  * Bills a session, or lowers its bill, under the rider's lock. A job then charges, cancels or refunds
  * until the net money taken equals the bill less credits. A bill rises only from nothing.
+ * Resolves to whether the bill changed, in which case the rider gets a letter.
  */
 export async function setAmountDue(
   ctx: Context,
   tx: Db,
   { sessionId, userId, due }: { sessionId: string; userId: string; due: Money },
-): Promise<void> {
+): Promise<boolean> {
   const { minor, currency } = due;
   let charge = await readCharge(tx, sessionId);
   if (charge && minor < charge.billedMinor) {
     await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'lowered', minor });
     await followAmountDue(ctx, tx, await lowerBill(ctx, tx, charge, minor));
-  } else if (minor > 0 && !charge?.billedMinor && !charge?.capturedMinor) {
-    charge ??= await openCharge(ctx, tx, { sessionId, userId, currency });
-    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'due', minor });
-    charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor: minor });
-    await queueSettlement(ctx, tx, charge, { status: 'pending' });
+    return true;
   }
+  if (minor === 0 || charge?.billedMinor || charge?.capturedMinor) return false;
+
+  charge ??= await openCharge(ctx, tx, { sessionId, userId, currency });
+  await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'due', minor });
+  charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor: minor });
+  await queueSettlement(ctx, tx, charge, { status: 'pending' });
+  return true;
 }

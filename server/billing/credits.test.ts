@@ -137,3 +137,18 @@ test('a month costs what its trips cost in the end, by currency', async () => {
   ]);
   expect(await costs(first.vehicle.id)).toEqual([{ month, currency: 'USD', amount: '3.75' }]);
 });
+
+test('a trip past its deadline is listed as pending and can be credited, before any sweep', async () => {
+  const trip = await startTrip();
+  await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
+  await world.ctx.clock.advance(72 * HOUR_S * 1000);
+  const listed = async (status) =>
+    (await succeeded(world.insurer.get(`/insurer/sessions?chargeStatus=${status}`))).items;
+  // A sweep may yet come between these, and only ever moves it from the first list to the second.
+  const ids = [...(await listed('pending')), ...(await listed('paid'))].map(({ id }) => id);
+  expect.soft(ids).toContain(trip.id);
+
+  expect(await succeeded(trip.credit('20.00'))).toMatchObject({ cost: '160.00' });
+  await world.advance(0);
+  expect(await trip.read()).toMatchObject({ netPaid: '160.00' });
+});

@@ -6,7 +6,13 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { ChargeRow } from '../db/schema/billing';
 import { recordEvent } from '../events/events';
-import { recordChargeEvent, saveCharge, withCharge, type Charge } from './charge-record';
+import {
+  queueMoneyLetter,
+  recordChargeEvent,
+  saveCharge,
+  withCharge,
+  type Charge,
+} from './charge-record';
 import { NO_USABLE_CARD, recordDeclined } from './outcomes';
 import { payerOf } from './payer';
 import { hasRefundToWatch } from './refunds';
@@ -29,7 +35,7 @@ async function markSettled(ctx: Context, tx: Db, charge: Charge): Promise<Charge
   const { sessionId, userId } = charge;
   if (charge.unsettledSince) {
     await recordEvent(ctx, tx, { type: 'charge.settled', subjectId: sessionId });
-    await ctx.jobs.enqueue(tx, 'money-mail', { sessionId });
+    await queueMoneyLetter(ctx, tx, charge);
   }
   const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(ctx, tx, sessionId));
   // A refund that has failed before is not trusted until it has settled.

@@ -6,13 +6,7 @@ import { billIfWithheld } from './confirm';
 import { endEach } from './end';
 import { saveSession } from './save-session';
 import { isConfirmed } from './session-state';
-import { keyOfSession, lockTour, type Tour } from './tour';
-
-/** Undefined once the session has been purged. */
-async function lockTourOf(ctx: Context, tx: Db, sessionId: string): Promise<Tour | undefined> {
-  const key = await keyOfSession(tx, sessionId);
-  return key && lockTour(ctx, tx, key);
-}
+import { lockTourOf } from './tour';
 
 /** Either way the time covered stays. Mark the case resolved first, or it is closed as lapsed. */
 export async function settleUnconfirmed(

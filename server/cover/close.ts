@@ -20,6 +20,7 @@ type ClosingEvent =
 /**
  * The one way that a session ends, fails or is billed anew: the row, its record, its charge, its
  * cases and the insurer's event change together or not at all. The caller holds the rider's lock.
+ * Resolves to whether its bill changed.
  */
 export async function closeSession(
   ctx: Context,
@@ -27,7 +28,7 @@ export async function closeSession(
   row: SessionRow,
   event: ClosingEvent,
   closing: Closing,
-): Promise<void> {
+): Promise<boolean> {
   const closed = { ...row, ...closing };
   const due = money(closed.amountMinor, row.currency);
   await saveSession(tx, row.id, { ...closing, nextLetterAt: null });
@@ -47,10 +48,12 @@ export async function closeSession(
       amount: toDecimal(due),
     },
   });
-  if (!closed.unbilled) await setAmountDue(ctx, tx, { sessionId: row.id, userId: row.userId, due });
+  const bill = { sessionId: row.id, userId: row.userId, due };
+  const billChanged = !closed.unbilled && (await setAmountDue(ctx, tx, bill));
   const type = closed.state === 'failed' ? 'session.failed' : 'session.ended';
   await recordEvent(ctx, tx, { type, subjectId: row.id });
   await updateCases(ctx, tx, row, closed);
+  return billChanged;
 }
 
 async function updateCases(ctx: Context, tx: Db, was: SessionRow, now: SessionRow): Promise<void> {

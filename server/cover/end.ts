@@ -80,15 +80,14 @@ async function endEarlier(
 ): Promise<void> {
   const ending = endingAt(row, endedAtMs, 'rider');
   const overtaken = row.lateOffAt && row.lateOffAt.getTime() >= endedAtMs;
-  await closeSession(ctx, tx, row, row.state === 'ended' ? 'rebilled' : 'ended', {
+  const hadEnded = row.state === 'ended';
+  const billChanged = await closeSession(ctx, tx, row, hadEnded ? 'rebilled' : 'ended', {
     ...ending,
     ...times,
     ...(overtaken && { lateOffAt: null, lateOffStatus: null }),
     insurerReason: null,
     late: isLate(endedAtMs, times.endReceivedAt.getTime()),
   });
-  // A new amount brings a letter of its own, from billing.
-  if (row.state === 'ended' && ending.amountMinor === row.amountMinor) {
-    await queueLetter(ctx, tx, 'end_corrected', row.id);
-  }
+  // A new bill brings a letter of its own, with the new end in it.
+  if (hadEnded && !billChanged) await queueLetter(ctx, tx, 'end_corrected', row.id);
 }

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gte, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type {
   InsuredSession,
   SessionFilter,
@@ -11,10 +11,10 @@ import { paymentRecordOf } from '../billing/payment-view';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { afterCursor, type Sequenced } from '../db/paging';
-import { sessions, transitions, type SessionRow } from '../db/schema/sessions';
+import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { platesFitting } from './look-up';
-import { asOf, inState } from './session-state';
+import { asOf, inState, IS_OPEN } from './session-state';
 import { toSession } from './session-view';
 
 type ChargeStatus = NonNullable<SessionFilter['chargeStatus']>;
@@ -60,18 +60,19 @@ export async function readInsuredSession(
   return (await read(ctx, eq(sessions.id, id), 1, ctx.clock.now()))[0];
 }
 
-/** The status that `toSession` gives to cover that ended unconfirmed, and that billing has not heard of. */
-const UNBILLED: Partial<Record<ChargeStatus, SessionRow['unbilled'] & string>> = {
-  pending: 'withheld',
-  paid: 'waived',
-};
-
 /** Conditions to be read one by one, since no index answers them joined by `or`. */
-function withChargeStatus(status: ChargeStatus): (SQL | undefined)[] {
-  const billed = and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status));
-  const unbilled = UNBILLED[status];
+function withChargeStatus(status: ChargeStatus, nowMs: number): (SQL | undefined)[] {
+  const ranOut = and(IS_OPEN, lte(sessions.autoOffAt, new Date(nowMs)));
+  // The status that `toSession` gives to a trip that billing has not heard of.
+  const unbilled: Partial<Record<ChargeStatus, (SQL | undefined)[]>> = {
+    pending: [ranOut, eq(sessions.unbilled, 'withheld')],
+    paid: [eq(sessions.unbilled, 'waived')],
+  };
   const unknownToBilling = sql`${paymentRecordOf(sessions.id)} is null`;
-  return unbilled ? [billed, and(eq(sessions.unbilled, unbilled), unknownToBilling)] : [billed];
+  return [
+    ...(unbilled[status] ?? []).map((trips) => and(trips, unknownToBilling)),
+    and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status)),
+  ];
 }
 
 function withReference(reference: string): SQL {
@@ -102,12 +103,13 @@ export async function listInsuredSessions(
     to && lt(sessions.startedAt, to),
     afterCursor(sessions, filter.cursor, 'newest'),
   );
-  const parts = chargeStatus ? withChargeStatus(chargeStatus) : [undefined];
-  const pages = await Promise.all(parts.map((part) => read(ctx, and(where, part), limit, nowMs)));
-  return pages
-    .flat()
-    .sort((a, b) => b.seq - a.seq)
-    .slice(0, limit);
+  const parts = chargeStatus ? withChargeStatus(chargeStatus, nowMs) : [undefined];
+  // In the order in which a trip moves through them, so that none is missed on its way.
+  const trips = new Map<string, Sequenced<InsuredSession>>();
+  for (const part of parts) {
+    for (const trip of await read(ctx, and(where, part), limit, nowMs)) trips.set(trip.id, trip);
+  }
+  return [...trips.values()].sort((a, b) => b.seq - a.seq).slice(0, limit);
 }
 
 /** The riders who have had a trip with this plate, or the trip with this reference. */

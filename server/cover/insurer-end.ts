@@ -5,7 +5,7 @@ import { found } from '../refusal';
 import { closeSession, failSession } from './close';
 import { queueLetter } from './letter-schedule';
 import { endingAt, isOpen, periodOfRow } from './session-state';
-import { keyOfSession, lockTour } from './tour';
+import { lockTourOf } from './tour';
 
 /**
  * Ends a session now, with any renewal, also one that has taken over from it. Resolves to whether
@@ -17,9 +17,8 @@ export async function endByInsurer(
   id: string,
   insurerReason: string,
 ): Promise<boolean> {
-  const key = found(await keyOfSession(tx, id));
+  const { row, later } = found(await lockTourOf(ctx, tx, id));
   const nowMs = ctx.clock.now();
-  const { row, later } = found(await lockTour(ctx, tx, key, nowMs));
   const open = [row, ...later].filter(isOpen);
   for (const each of open) {
     if (each.state === 'scheduled') {

@@ -10,6 +10,8 @@ import { billUntil, isConfirmed, isOpen, periodOfRow } from './session-state';
 /** All as they stand at `nowMs`. */
 export interface Trip {
   session: SessionRow;
+  /** By the ledger. After a restore, it is what the trip was found to have paid. */
+  billedMinor: number;
   /** The vehicle's other cover: running, or a renewal that has yet to start. */
   others: SessionRow[];
   policy: PolicyRow;
@@ -39,8 +41,9 @@ function coverNow(trip: Trip): string {
     : 'The vehicle may have other cover. Open the app to check before you set off.';
 }
 
-const notBilled = ({ session }: Trip): string | false =>
+const notBilled = ({ session, billedMinor }: Trip): string | false =>
   session.unbilled === 'withheld' &&
+  billedMinor === 0 &&
   'No phone has confirmed this trip, so it is not being billed for now. Open the app, so that your phone can report what became of it. If it does not, the insurer will decide.';
 
 function newDay(kind: Warning['kind']): (trip: Trip) => Letter | null {
@@ -144,7 +147,7 @@ export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | nul
     if (session.endReason !== 'rider' || !session.endedAt) return null;
     return write(trip, 'Your trip’s end time is corrected', [
       `An earlier switch-off for your ${vehicleOf(trip)} has reached us. The trip that began on ${startOf(trip)} ended on ${formatMoment(session.endedAt, policy)}.`,
-      `Its bill for that time is ${price(trip, session.amountMinor)}. The receipt in the app shows the corrected times.`,
+      `Its bill for that time is ${price(trip, trip.billedMinor)}. The receipt in the app shows the corrected times.`,
     ]);
   },
 };

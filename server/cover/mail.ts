@@ -1,4 +1,6 @@
 import { eq } from 'drizzle-orm';
+import { balanceOf } from '../../src/lib/domain/ledger';
+import { entriesOf } from '../billing/entries';
 import type { Context } from '../context';
 import { prepared, type Slots } from '../db/prepared';
 import { policy } from '../db/schema/policy';
@@ -12,7 +14,7 @@ import { asOf, isOpen } from './session-state';
 
 const selectTrip = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
   db
-    .select({ email: users.email, session: sessions, policy })
+    .select({ email: users.email, session: sessions, entries: entriesOf(sessions.id), policy })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .crossJoin(policy)
@@ -33,6 +35,13 @@ export async function sendCoverLetter(
     .filter((other) => other.vehicleId === vehicleId && other.id !== sessionId)
     .map((other) => asOf(other, nowMs))
     .filter(isOpen);
-  const trip = { session: asOf(row.session, nowMs), others, policy: row.policy, nowMs };
+  const { billedMinor } = balanceOf(row.entries);
+  const trip = {
+    session: asOf(row.session, nowMs),
+    billedMinor,
+    others,
+    policy: row.policy,
+    nowMs,
+  };
   await deliver(ctx, row.email, COVER_LETTERS[kind](trip), jobId);
 }

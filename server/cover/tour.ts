@@ -60,8 +60,9 @@ export async function lockTour(
   return readTour(tx, key);
 }
 
-/** For the insurer, who names a session without its rider. */
-export async function keyOfSession(db: Db, id: string): Promise<SessionKey | undefined> {
-  const key = { id: sessions.id, userId: sessions.userId };
-  return (await db.select(key).from(sessions).where(eq(sessions.id, id)))[0];
+/** Every write by the insurer, who names a session without its rider, begins with this. */
+export async function lockTourOf(ctx: Context, tx: Db, id: string): Promise<Tour | undefined> {
+  const columns = { id: sessions.id, userId: sessions.userId };
+  const [key] = await tx.select(columns).from(sessions).where(eq(sessions.id, id));
+  return key && lockTour(ctx, tx, key);
 }

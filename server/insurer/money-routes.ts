@@ -20,7 +20,7 @@ import { ProcessorError } from '../billing/processor';
 import { reconcile } from '../billing/reconcile';
 import type { Context } from '../context';
 import { readInsuredSession } from '../cover/insured-sessions';
-import { lockRider } from '../db/lock-rider';
+import { lockTourOf } from '../cover/tour';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
@@ -47,14 +47,9 @@ export function moneyRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request) => {
-      const {
-        id: sessionId,
-        userId,
-        currency,
-      } = found(await readInsuredSession(ctx, request.params.id));
-      await reviewBeforeCredit(ctx, sessionId);
+      await reviewBeforeCredit(ctx, request.params.id);
       await ctx.db.transaction(async (tx) => {
-        await lockRider(tx, userId);
+        const { id: sessionId, currency } = found(await lockTourOf(ctx, tx, request.params.id)).row;
         if (!(await giveCredit(ctx, tx, { ...request.body, sessionId }))) return;
         await recordAudit(tx, {
           at: new Date(ctx.clock.now()),
@@ -64,7 +59,7 @@ export function moneyRoutes(api: Api, ctx: Context): void {
           detail: { creditId: request.body.id, amount: request.body.amount, currency },
         });
       });
-      return found(await readInsuredSession(ctx, sessionId));
+      return found(await readInsuredSession(ctx, request.params.id));
     },
   );
 

@@ -48,7 +48,8 @@ function working(trip: TripMoney): string[] {
       'Our records have lost the time at which this trip was switched off. What was billed then stands.',
     ];
   }
-  const autoOff = session.endReason === 'auto_off' ? ' (switched off automatically)' : '';
+  const atDeadline = session.renewal ? ' (a renewal follows)' : ' (switched off automatically)';
+  const autoOff = session.endReason === 'auto_off' ? atDeadline : '';
   return [
     `Cover on: ${formatMoment(startedAtMs, policy)}`,
     `Cover off: ${formatMoment(endedAtMs, policy)}${autoOff}`,
@@ -107,7 +108,7 @@ function unpaidStanding(trip: TripMoney): Standing {
   return [
     'Your payment is delayed',
     `${price(trip, dueMinor)} is due for ${tripName(trip)}. Our payment provider has not confirmed the payment yet. We keep trying, and will charge it once only.`,
-    debtReason ? BLOCKS : 'You need do nothing, and can switch cover on as usual.',
+    debtReason ? BLOCKS : 'You need do nothing, and this does not stop you switching cover on.',
   ];
 }
 

@@ -16,7 +16,7 @@ import { users } from '../db/schema/riders';
 import { inTurnBySession } from '../jobs/in-turn';
 import type { Handlers } from '../jobs/jobs';
 import { deliver } from './deliver';
-import { creditsOf, moneyLetter } from './money-letters';
+import { creditsOf, moneyLetter, type TripMoney } from './money-letters';
 
 const selectReader = prepared(
   (db, { userId, sessionId }: Slots<{ userId: string; sessionId: string }>) =>
@@ -51,19 +51,29 @@ async function spareCardOf(ctx: Context, { userId, status }: Charge): Promise<Ca
   return cards.findLast((card) => !card.isDefault && isCardUsable(card, today)) ?? null;
 }
 
-/** Tells the rider how a trip's money stands, unless their last letter about it still holds. */
-async function sendMoneyLetter(ctx: Context, sessionId: string, jobId: string): Promise<void> {
+/** Null when the rider's last letter about the trip's money still holds. */
+async function readNews(
+  ctx: Context,
+  sessionId: string,
+): Promise<(TripMoney & { email: string | null }) | null> {
   const charge = await readCharge(ctx.db, sessionId);
-  if (!charge) return;
+  if (!charge) return null;
   const { userId } = charge;
   const [reader] = await selectReader(ctx.db, { userId, sessionId });
-  if (!reader || !hasNews(charge, reader.told, ctx.clock.now())) return;
+  if (!reader || !hasNews(charge, reader.told, ctx.clock.now())) return null;
   const session = await findSessionIfAny(ctx, userId, sessionId);
-  if (session?.state !== 'ended' && session?.state !== 'failed') return;
+  if (session?.state !== 'ended' && session?.state !== 'failed') return null;
+  return { ...reader, session, charge, spareCard: await spareCardOf(ctx, charge) };
+}
 
-  const spareCard = await spareCardOf(ctx, charge);
-  await deliver(ctx, reader.email, moneyLetter({ ...reader, session, charge, spareCard }), jobId);
-  const told = toTell(charge);
+async function sendMoneyLetter(ctx: Context, sessionId: string, jobId: string): Promise<void> {
+  // From one snapshot, or an off that arrives meanwhile would set its times against the old bill.
+  const news = await ctx.db.transaction((db) => readNews({ ...ctx, db }, sessionId), {
+    isolationLevel: 'repeatable read',
+  });
+  if (!news) return;
+  await deliver(ctx, news.email, moneyLetter(news), jobId);
+  const told = toTell(news.charge);
   await ctx.db
     .insert(moneyLetters)
     .values({ sessionId, told })

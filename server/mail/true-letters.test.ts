@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { afterEach, expect, test, vi } from 'vitest';
+import { succeeded } from '../../tests/support/client';
+import {
+  HOUR_S,
+  putOnHold,
+  renewTrip,
+  startTrip,
+  useCoverWorld,
+  world,
+} from '../../tests/support/cover';
+import { findPayment } from '../billing/restore';
+import { mailHandlers } from './work';
+
+useCoverWorld();
+afterEach(() => world.faults({}));
+
+const lastLetter = async (trip) => (await trip.letters()).at(-1);
+const credit = ({ id }, amount) =>
+  succeeded(
+    world.insurer.post(`/insurer/sessions/${id}/credits`, {
+      id: randomUUID(),
+      amount,
+      reason: 'Goodwill',
+    }),
+  );
+
+test('the receipt of a renewed trip does not say that its cover switched off', async () => {
+  const trip = await startTrip();
+  await world.advance(70 * HOUR_S);
+  await renewTrip(trip);
+  await world.advance(2 * HOUR_S);
+  const { subject, text } = await lastLetter(trip);
+  expect(subject).toBe('Your receipt');
+  expect(text).not.toContain('switched off');
+  expect(text).toContain('a renewal follows');
+});
+
+test('a delayed payment promises no cover, and a credit or a lower bill is told at once', async () => {
+  const trip = await startTrip();
+  await world.advance(3 * HOUR_S);
+  await world.faults({ payments: 'unreachable' });
+  await trip.off();
+  for (let round = 0; round < 6; round += 1) await world.advance(HOUR_S);
+
+  await trip.off(HOUR_S);
+  expect.soft((await lastLetter(trip)).text).toContain('US$5.00 is due');
+  await putOnHold(trip);
+  await credit(trip, '1.00');
+  const { text } = await lastLetter(trip);
+  expect.soft(text).toContain('US$4.00 is due');
+  expect(text).not.toContain('can switch cover on');
+});
+
+test('a trip whose off a restore lost is not called unbilled, and its end is corrected', async () => {
+  const trip = await startTrip({ seen: false });
+  const { id: sessionId, userId } = trip;
+  await trip.off();
+  await world.advance(0);
+  await world.ctx.db.transaction(async (tx) => {
+    await tx.execute(sql`delete from charges where session_id = ${sessionId}`);
+    await tx.execute(sql`set local session_replication_role = replica`);
+    await tx.execute(sql`delete from ledger_entries where session_id = ${sessionId}`);
+    await tx.execute(sql`update sessions set state = 'active', ended_at = null, end_reason = null,
+      end_received_at = null, restored_at = started_at where id = ${sessionId}`);
+  });
+  await findPayment(world.ctx, { sessionId, userId });
+  await world.advance(0);
+  await world.advance(72 * HOUR_S);
+  for (const { text } of await trip.letters()) expect.soft(text).not.toContain('not being billed');
+
+  await trip.off(3 * HOUR_S);
+  expect(await lastLetter(trip)).toMatchObject({
+    subject: 'Your trip’s end time is corrected',
+    text: expect.stringContaining('is US$5.00'),
+  });
+  expect(await trip.moved()).toEqual(['charge 5.00']);
+});
+
+// It needs a second connection, to hold the letter up between two of its reads.
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a receipt is written from one moment, though an earlier off arrives meanwhile',
+  async () => {
+    const trip = await startTrip();
+    await world.advance(3 * HOUR_S);
+    await trip.off();
+    await world.advance(0);
+    const { db } = world.ctx;
+    await db.execute(sql`delete from money_letters where session_id = ${trip.id}`);
+
+    const send = vi.fn();
+    const handlers = mailHandlers({ ...world.ctx, mailer: { ...world.ctx.mailer, send } });
+    let sending;
+    await db.transaction(async (tx) => {
+      await tx.execute(sql`lock table money_letters`);
+      sending = handlers['rider-mail']({ kind: 'receipt', sessionId: trip.id }, 'job');
+      const waiting = sql`select from pg_locks where relation = 'money_letters'::regclass and not granted`;
+      await expect
+        .poll(async () => (await tx.execute(waiting)).rowCount, { timeout: 10_000 })
+        .toBe(1);
+      await trip.off(HOUR_S);
+    });
+    await sending;
+    expect(send.mock.calls[0][0].text).toContain('the lower of the two: US$20.00');
+  },
+);
