@@ -109,7 +109,7 @@ export async function queueSettlement(
 
 /** It is written when it is sent, and dropped if the rider's last letter still holds. */
 export function queueMoneyLetter(ctx: Context, tx: Db, { sessionId }: Charge): Promise<void> {
-  return ctx.jobs.enqueue(tx, 'money-mail', { sessionId });
+  return ctx.jobs.enqueue(tx, 'rider-mail', { kind: 'receipt', sessionId });
 }
 
 /** Adds to the session's transitions, which tell the insurer how the work went. */

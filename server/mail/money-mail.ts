@@ -13,8 +13,6 @@ import { prepared, type Slots } from '../db/prepared';
 import { moneyLetters, type Told } from '../db/schema/billing';
 import { policy } from '../db/schema/policy';
 import { users } from '../db/schema/riders';
-import { inTurnBySession } from '../jobs/in-turn';
-import type { Handlers } from '../jobs/jobs';
 import { deliver } from './deliver';
 import { creditsOf, moneyLetter, type TripMoney } from './money-letters';
 
@@ -66,7 +64,11 @@ async function readNews(
   return { ...reader, session, charge, spareCard: await spareCardOf(ctx, charge) };
 }
 
-async function sendMoneyLetter(ctx: Context, sessionId: string, jobId: string): Promise<void> {
+export async function sendMoneyLetter(
+  ctx: Context,
+  sessionId: string,
+  jobId: string,
+): Promise<void> {
   // From one snapshot, or an off that arrives meanwhile would set its times against the old bill.
   const news = await ctx.db.transaction((db) => readNews({ ...ctx, db }, sessionId), {
     isolationLevel: 'repeatable read',
@@ -78,8 +80,4 @@ async function sendMoneyLetter(ctx: Context, sessionId: string, jobId: string): 
     .insert(moneyLetters)
     .values({ sessionId, told })
     .onConflictDoUpdate({ target: moneyLetters.sessionId, set: { told } });
-}
-
-export function moneyMailHandler(ctx: Context): Handlers['money-mail'] {
-  return inTurnBySession(({ sessionId }, jobId) => sendMoneyLetter(ctx, sessionId, jobId));
 }

@@ -2,17 +2,15 @@ import type { Context } from '../context';
 import { sendCoverLetter } from '../cover/mail';
 import { inTurnBySession } from '../jobs/in-turn';
 import type { Handlers } from '../jobs/jobs';
-import { moneyMailHandler } from './money-mail';
+import { sendMoneyLetter } from './money-mail';
 
-export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail' | 'money-mail'> {
-  const sendMoneyLetter = moneyMailHandler(ctx);
+export function mailHandlers(ctx: Context): Pick<Handlers, 'rider-mail'> {
   return {
-    'money-mail': sendMoneyLetter,
-    // In turn, so that a letter cannot overtake the one that it takes back.
+    // The queue gives a trip's letters turns too, but not those that an earlier version queued.
     'rider-mail': inTurnBySession(({ kind, sessionId }, jobId) =>
-      // An earlier version queued its letters about money here.
+      // That version also had three kinds of letter about money.
       kind === 'receipt' || kind === 'declined' || kind === 'refunded'
-        ? sendMoneyLetter({ sessionId }, jobId)
+        ? sendMoneyLetter(ctx, sessionId, jobId)
         : sendCoverLetter(ctx, { kind, sessionId }, jobId),
     ),
   };
