@@ -7,7 +7,6 @@ import { retried } from './retries';
 export interface JobData {
   'settle-charge': { sessionId: string; review?: boolean };
   'find-payment': { sessionId: string; userId: string };
-  'money-mail': { sessionId: string };
   'disable-card': { paymentMethodId: string };
   'finish-card-setup': { setupId: string };
   'withdraw-card-setup': { setupId: string };
@@ -25,7 +24,7 @@ export interface JobData {
   'revoke-sign-in': { deletionRequestId: string };
   /** A job that was queued before events were listed has no `eventId`. */
   'insurer-webhook': { eventId?: string; type: EventType; subjectId: string; at: string };
-  'notice-mail': { noticeId: string };
+  'notice-mail': { noticeId: string; userId: string };
   'terms-mail': { noticeId: string };
   'terms-announcement': Record<string, never>;
 }
@@ -34,7 +33,6 @@ export type JobName = keyof JobData;
 export const QUEUES: Record<JobName, QueueOptions> = {
   'settle-charge': retried(),
   'find-payment': retried(),
-  'money-mail': retried(),
   'disable-card': retried(),
   'finish-card-setup': retried(),
   'withdraw-card-setup': retried(),
@@ -57,7 +55,15 @@ export const QUEUES: Record<JobName, QueueOptions> = {
 export const WORKERS: Partial<Record<JobName, number>> = {
   // Forty charges at once can use all of Airwallex’s 20 a second when each takes two seconds.
   'settle-charge': 4,
-  'money-mail': 2,
-  'rider-mail': 2,
+  'rider-mail': 4,
   'insurer-webhook': 4,
+};
+
+/**
+ * Jobs about the same thing take turns across all instances, so that no letter can overtake the one
+ * that it takes back.
+ */
+export const TURNS: { [Name in JobName]?: (data: JobData[Name]) => string } = {
+  'rider-mail': ({ sessionId }) => sessionId,
+  'notice-mail': ({ userId }) => userId,
 };

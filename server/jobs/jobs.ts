@@ -3,7 +3,7 @@ import { fromDrizzle, PgBoss, type Clock, type DrizzleTransactionLike } from 'pg
 import type { Logger } from 'pino';
 import type { Connection, Db } from '../db/database';
 import { backlogAlarm } from './backlog';
-import { WORKERS, type JobData, type JobName } from './catalogue';
+import { TURNS, WORKERS, type JobData, type JobName } from './catalogue';
 import { drainDueJobs } from './drain';
 import { declareQueues, JOB_NAMES, retryNow } from './queues';
 import { startSweep, type RunningSweep, type Sweep } from './sweep';
@@ -45,17 +45,24 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
   return {
     async enqueue(tx, name, data, startAfter) {
       const db = fromDrizzle(tx as DrizzleTransactionLike, sql);
+      const turn = TURNS[name]?.(data);
+      const options = { db, ...(turn && { group: { id: turn } }) };
       if (startAfter) {
         // A retry overwrites `startAfter`, and the backlog counts from when the job was first due.
-        await boss.send(name, { ...data, notBefore: startAfter }, { db, startAfter });
+        await boss.send(name, { ...data, notBefore: startAfter }, { ...options, startAfter });
       } else {
-        await boss.send(name, data, { db });
+        await boss.send(name, data, options);
         wakers.get(name)?.();
       }
     },
     async work(handlers, sweeps) {
       const start = <Name extends JobName>(name: Name): Promise<() => void> =>
-        startWorkers<JobData[Name]>(boss, log, { name, count: WORKERS[name] ?? 1 }, handlers[name]);
+        startWorkers<JobData[Name]>(
+          boss,
+          log,
+          { name, count: WORKERS[name] ?? 1, inTurns: name in TURNS },
+          handlers[name],
+        );
       for (const name of JOB_NAMES) wakers.set(name, await start(name));
       const alarm = backlogAlarm(connection.db, clock, log);
       running = [...sweeps, alarm].map((sweep) => startSweep(sweep, log));

@@ -18,7 +18,7 @@ const WAKE_DELAY_MS = 25;
 export async function startWorkers<Data>(
   boss: PgBoss,
   log: Logger,
-  { name, count }: { name: string; count: number },
+  { name, count, inTurns }: { name: string; count: number; inTurns: boolean },
   handle: (data: Data, jobId: string) => Promise<void>,
 ): Promise<() => void> {
   async function attempt({ id, data }: Job<Data>): Promise<JobResult> {
@@ -31,9 +31,10 @@ export async function startWorkers<Data>(
     }
   }
 
+  const options = { ...OPTIONS, ...(inTurns && { groupConcurrency: 1 }) };
   const workers = Array.from({ length: count }, () => ({ id: '', busy: false }));
   for (const worker of workers) {
-    worker.id = await boss.work(name, OPTIONS, async (jobs: Job<Data>[]) => {
+    worker.id = await boss.work(name, options, async (jobs: Job<Data>[]) => {
       worker.busy = true;
       const results = await Promise.all(jobs.map(attempt));
       worker.busy = false;

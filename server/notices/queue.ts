@@ -26,5 +26,6 @@ export async function queueNotice(
     .values({ id, userId, topic, kind, vehicleId })
     .onConflictDoUpdate({ target: [notices.userId, notices.topic], set: { id, kind } });
   // New terms go to every rider, so they have a queue of their own and delay no other letter.
-  await ctx.jobs.enqueue(tx, kind === 'terms' ? 'terms-mail' : 'notice-mail', { noticeId: id });
+  if (kind === 'terms') await ctx.jobs.enqueue(tx, 'terms-mail', { noticeId: id });
+  else await ctx.jobs.enqueue(tx, 'notice-mail', { noticeId: id, userId });
 }
