@@ -13,7 +13,9 @@ const MOMENT = new Date('2027-05-01T09:30:00.123Z');
 
 async function addKey(sha256: string) {
   const { db } = world.ctx;
-  await db.insert(insurerKeys).values({ name: 'Before', sha256, createdAt: MOMENT });
+  await db
+    .insert(insurerKeys)
+    .values({ name: 'Before', sha256, scopes: ['read'], createdAt: MOMENT });
   return async () => (await db.select().from(insurerKeys).where(eq(insurerKeys.sha256, sha256)))[0];
 }
 

@@ -61,6 +61,14 @@ const ATTEMPTS: Record<string, [number, (stranger: Client) => Promise<Reply>]> =
   ],
   'DELETE /payment-methods/{id}': [404, (s) => s.delete(`/payment-methods/${owned.card.id}`)],
   'POST /sessions': [404, (s) => activate(s, owned.approved)],
+  'POST /sessions/{id}/renewal': [
+    404,
+    (s) =>
+      activate({ ...s, post: (_path, body) => s.post(session('/renewal'), body) }, owned.approved, {
+        vehicleId: undefined,
+      }),
+  ],
+  'POST /debts/retry': [200, (s) => s.post('/debts/retry', { userId: owner.userId })],
   'GET /sessions': [200, (s) => s.get(`/sessions?vehicleId=${owned.session.vehicleId}`)],
   'GET /sessions/{id}': [404, (s) => s.get(session())],
   'POST /sessions/{id}/end': [404, (s) => end(s, owned.session.id)],
@@ -115,6 +123,7 @@ test('only these routes are public', () => {
   expect(open.map(({ name }) => name).sort()).toEqual([
     'GET /config',
     'GET /deletion-receipts/{id}',
+    'GET /help',
     'GET /terms/{version}',
     'POST /auth/code',
     'POST /auth/verify',

@@ -19,7 +19,6 @@ const refusedFields = async (fields) =>
   (await submitVehicle(rider, fields)).body.errors?.map(({ field }) => field) ?? [];
 
 test('a submitted vehicle is pending, and the insurer is told', async () => {
-  const enqueue = vi.spyOn(world.ctx.jobs, 'enqueue');
   const { status, body } = await submitVehicle(rider);
   expect(status).toBe(201);
   expect(body).toMatchObject({
@@ -31,7 +30,7 @@ test('a submitted vehicle is pending, and the insurer is told', async () => {
     revision: 1,
   });
   expect((await rider.get(`/vehicles/${body.id}`)).body).toEqual(body);
-  expect(enqueue.mock.calls.map(([, , data]) => data)).toMatchObject([
+  expect((await world.insurer.get('/insurer/events')).body.items).toMatchObject([
     { type: 'vehicle.submitted', subjectId: body.id },
   ]);
 });

@@ -24,7 +24,7 @@ function holds({ kind, minor }: Claim, said: Said, { sessions, books }: Truth): 
   const { charges, refunded } = booksOf(books, said.sessionId ?? '');
   // Not the books' figure: with no webhook, the server learns of an outside refund within the hour.
   const cost = Math.min(
-    minorOf(session?.cost ?? '0'),
+    minorOf(session?.cost ?? session?.amount ?? '0'),
     session?.paid ? minorOf(session.netPaid!) : Infinity,
   );
   const debts = sessions.filter(stillOwed);
