@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useEffect, useState } from 'react';
 import type { Page } from '../lib/contract/common';
 import type { Session } from '../lib/contract/session';
+import { stillOn } from '../lib/cover/still-on';
 import {
   isSettling,
   tripStatement,
@@ -52,7 +53,7 @@ export function useRecentTrips(vehicleId: string): UseQueryResult<Page<Session>>
 
 /** One trip, kept up to date until its money has settled. */
 export function useTrip(id: string): { session?: Session; query: UseQueryResult<Session> } {
-  const { api, cover } = useServices();
+  const { api, cover, clock } = useServices();
   const queries = useQueryClient();
   const { showing } = useVisit({ onReturn: () => void query.refetch() });
   // What the phone already holds is shown at once, and is all there is when the signal has gone.
@@ -81,9 +82,15 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
 
   const session = query.data ?? held;
   const hasEnded = session?.state === 'ended';
+  // The receipt takes the place of word of its trip, unless Home turns out to hold a later one.
+  const isTold = useCoverState((state) =>
+    state.news.some(
+      (news) => news.session.id === id && news.checked && !stillOn(state, news, clock.now()),
+    ),
+  );
   useEffect(() => {
-    if (hasEnded) cover.dismissNews(id);
-  }, [cover, id, hasEnded]);
+    if (showing && hasEnded && isTold) cover.dismissNews(id);
+  }, [cover, id, showing, hasEnded, isTold]);
   // A debt blocks every switch, so Home must agree with the receipt before the rider gets back to it.
   const isDebt = Boolean(query.data?.debtReason);
   const chargeStatus = query.data?.chargeStatus;

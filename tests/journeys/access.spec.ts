@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { devices, expect, type Page } from '@playwright/test';
 import { axeFindings, clipping, settle, smallTargets } from './access/checks';
 import { TOUR } from './access/tour';
@@ -40,6 +41,22 @@ async function inspect(page: Page, { scheme, other }: (typeof MODES)[number]) {
   return findings;
 }
 
+/** With TOUR_PICTURES set to a directory, each stop is saved there in both schemes, to be looked at. */
+async function photograph(
+  page: Page,
+  { mode, scheme, other }: (typeof MODES)[number],
+  name: string,
+) {
+  const directory = process.env.TOUR_PICTURES;
+  if (!directory) return;
+  for (const colorScheme of [other, scheme]) {
+    await page.emulateMedia({ colorScheme });
+    await settle(page);
+    const file = `${name.replace(/\W+/g, '-')}.${mode}.${colorScheme}.png`;
+    await page.screenshot({ path: join(directory, file) });
+  }
+}
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const look of MODES) {
@@ -57,6 +74,7 @@ for (const look of MODES) {
           stop: (name, sign) =>
             test.step(name, async () => {
               await expect(sign).toBeVisible();
+              await photograph(page, look, name);
               expect.soft(await inspect(page, look), name).toEqual([]);
             }),
         });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { referenceOf } from '../../src/lib/domain/session';
 import { succeeded } from '../support/client';
 import { activate, approvedVehicle, end } from '../support/trips';
-import { test } from './fixtures';
+import { HOUR, test } from './fixtures';
 import { E_TYPE } from './forms';
 
 const FIRST_PAGE = 12;
@@ -59,6 +59,44 @@ test('History pages from the newest trip back, and filters by vehicle', async ({
   await app.openTab('Vehicles');
   await app.open(/Panigale V4/, 'Vehicle');
   await expect(rows).toHaveCount(5);
+});
+
+test('with 150 trips loaded, Pending has turned to Paid after a resume', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  vehicle,
+}) => {
+  test.slow();
+  const vehicles = [vehicle];
+  while (vehicles.length < 5) vehicles.push(await approvedVehicle(sandbox, rider));
+  const ride = async (ridden: typeof vehicle) =>
+    succeeded(end(rider, (await succeeded(activate(rider, ridden))).id));
+  await sandbox.faults({ payments: 'unreachable' });
+  for (let round = 0; round < 30; round += 1) await Promise.all(vehicles.map(ride));
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  // By their text, since finding 150 buttons by name takes seconds.
+  const rows = (status = '') =>
+    page.locator('button', { hasText: new RegExp(`^Ducati.*${status}`) });
+  for (const count of [FIRST_PAGE, FIRST_PAGE + 50, FIRST_PAGE + 100]) {
+    await rows()
+      .nth(count - 1)
+      .scrollIntoViewIfNeeded();
+  }
+  await expect(rows('Pending')).toHaveCount(150);
+
+  const showApp = (state: DocumentVisibilityState) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, state);
+  await showApp('hidden');
+  await sandbox.faults({});
+  await sandbox.advance(HOUR);
+  await showApp('visible');
+  await expect(rows('Paid')).toHaveCount(150);
 });
 
 test('Pending turns to Paid by itself, also deep in a long list', async ({

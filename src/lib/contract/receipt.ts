@@ -1,6 +1,7 @@
 import { billFor, ratesOf } from '../domain/billing';
 import { cardName } from '../domain/card';
 import { fromDecimal, money, type Money } from '../domain/money';
+import { HOUR_MS } from '../domain/time';
 import type { Session } from './session';
 
 // What a session's record means, in the words that the app and the printed documents share.
@@ -130,6 +131,12 @@ interface Formats {
   money: (amount: Money) => string;
 }
 
+/** By its times, since a trip that was not billed has no billed hours. */
+export function autoOffTitle({ startedAt, endedAt }: Session): string {
+  const hours = (Date.parse(endedAt ?? '') - Date.parse(startedAt ?? '')) / HOUR_MS;
+  return `Switched off automatically after ${Math.round(hours)} hours`;
+}
+
 function endRemark(trip: Session): Remark | null {
   if (trip.insurerReason !== null) {
     const what = trip.state === 'failed' ? 'cancelled this renewal' : 'ended this cover';
@@ -142,7 +149,7 @@ function endRemark(trip: Session): Remark | null {
         title: 'Renewed with no gap',
         body: 'A renewal took over as this trip ended. It has a receipt of its own.',
       }
-    : { kind: 'auto_off', title: `Switched off automatically after ${trip.billedHours} hours` };
+    : { kind: 'auto_off', title: autoOffTitle(trip) };
 }
 
 function lateOffRemark({ lateOff }: Session, format: Formats): Remark | null {

@@ -1,13 +1,12 @@
-import { netCostOf } from '../contract/receipt';
+import { autoOffTitle, netCostOf } from '../contract/receipt';
 import type { Session } from '../contract/session';
-import { formatShortDateTime, formatWhen } from '../display/time';
+import { formatShortDateTime } from '../display/time';
 import { vehicleWithPlate } from '../display/words';
 import { formatMoney } from '../domain/money';
-import { HOUR_MS } from '../domain/time';
-import { displayedCover } from './displayed';
 import { isReplaced } from './news';
 import { findQueued, type CoverState, type News } from './state';
 import type { Statement } from './statement';
+import { stillOn } from './still-on';
 
 export type HomeStatement = Statement<
   | 'still_on'
@@ -68,31 +67,11 @@ function neverRan(session: Session): HomeStatement {
       };
 }
 
-/** An off that ended one trip, while another on the same vehicle runs on. */
-function stillOn(state: CoverState, ended: Session, nowMs: number): HomeStatement | null {
-  const vehicle = state.home?.vehicles.find(({ id }) => id === ended.vehicleId);
-  const shown = vehicle && displayedCover(state, vehicle, nowMs);
-  if (shown?.state !== 'on' || shown.session.id === ended.renewalOf) return null;
-  return {
-    kind: 'still_on',
-    tone: 'problem',
-    sessionId: shown.session.id,
-    title: `Cover is still on for ${vehicleWithPlate(shown.session)}`,
-    body: `Your switch-off was for an earlier trip. Another began ${formatWhen(shown.startedAtMs, nowMs)}, and is billed until it is switched off.`,
-  };
-}
-
-function worded(
-  state: CoverState,
-  { cause, session, checked }: News,
-  nowMs: number,
-): HomeStatement | null {
+function worded(state: CoverState, { cause, session, checked }: News): HomeStatement | null {
   if (findQueued(state, 'off', session.id)) return null;
   if (cause === 'abandon' && session.state !== 'failed') return didStart(session);
   // Unless Home cannot be had, wait for it: it may hold a later trip.
   if (!checked && !state.failure) return null;
-  const running = cause === 'off' && stillOn(state, session, nowMs);
-  if (running) return running;
   if (session.state === 'failed') return isReplaced(session, state.home) ? null : neverRan(session);
   if (session.state !== 'ended' || !session.plate) return null;
 
@@ -133,12 +112,11 @@ function endedUnasked(session: Session): HomeStatement {
       body,
     };
   }
-  const hours = (Date.parse(session.endedAt ?? '') - Date.parse(session.startedAt ?? '')) / HOUR_MS;
   return {
     ...about,
     kind: 'auto_off',
     tone: 'waiting',
-    title: `Switched off automatically after ${Math.round(hours)} hours`,
+    title: autoOffTitle(session),
   };
 }
 
@@ -147,7 +125,7 @@ export function homeStatements(state: CoverState, nowMs: number): HomeStatement[
   const { home } = state;
   if (!home) return [];
   const news = state.news.flatMap((each) => {
-    const statement = worded(state, each, nowMs);
+    const statement = stillOn(state, each, nowMs) ?? worded(state, each);
     return statement ? [{ ...statement, newsId: each.session.id }] : [];
   });
   // An end that the rider's own off or abandon is about to overrule is left out.

@@ -92,6 +92,7 @@ describe('a receipt', () => {
 
   test.each<[Partial<Session>, string[]]>([
     [{}, ['Switched off automatically after 72 hours']],
+    [{ billWithheld: true, billedHours: 0 }, ['Switched off automatically after 72 hours']],
     [{ endReason: 'rider' }, []],
     [{ renewal: { id: 'next', startsAt: AT } }, ['Renewed with no gap']],
     [{ endReason: 'insurer', insurerReason: 'Stolen' }, ['The insurer ended this cover']],

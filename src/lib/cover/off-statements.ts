@@ -33,6 +33,9 @@ export function offQuestion(state: CoverState, sessionId: string, nowMs: number)
   };
 }
 
+export const CANCEL_RENEWAL_QUESTION =
+  'It costs nothing. Your present cover carries on, and then ends by itself.';
+
 /** What a rider needs to know about an off that the server has not confirmed. */
 export function endingStatement(
   { saved, endsAtMs, failure }: Ending,

@@ -59,12 +59,11 @@ function tripReminders(key: OffKey, isRenewed: boolean): Reminder[] {
 
 /** Every notification that should be waiting or showing. Any other is cancelled or taken back. */
 export function remindersFor(state: CoverState, nowMs: number): Reminder[] {
-  const live = state.offKeys
-    .map((key) => ({ ...key, phase: phaseOf(state, key, nowMs).state }))
-    .filter(
-      ({ sessionId, phase }) =>
-        !isDisowned(state, sessionId) && phase !== 'ending' && phase !== 'cancelling',
-    );
+  const keys = state.offKeys.map((key) => ({ ...key, phase: phaseOf(state, key, nowMs).state }));
+  const live = keys.filter(
+    ({ sessionId, phase }) =>
+      !isDisowned(state, sessionId) && phase !== 'ending' && phase !== 'cancelling',
+  );
   const trips = live.flatMap((key) =>
     tripReminders(
       key,
@@ -73,7 +72,11 @@ export function remindersFor(state: CoverState, nowMs: number): Reminder[] {
       // Android delivers late, so running out must not cancel the news of it.
       .filter(({ kind }) => key.phase !== 'over' || kind === 'ran_out'),
   );
-  const off = state.queue.find(({ kind }) => kind === 'off');
+  const offs = state.queue.filter(({ kind }) => kind === 'off');
+  const ending = offs.find(
+    (off) => keys.find(({ sessionId }) => sessionId === off.sessionId)?.phase !== 'cancelling',
+  );
+  const off = ending ?? offs[0];
   if (!off) return trips;
   return [
     ...trips,
@@ -81,8 +84,8 @@ export function remindersFor(state: CoverState, nowMs: number): Reminder[] {
       kind: 'unsent_off',
       sessionId: off.sessionId,
       atMs: null,
-      title: 'Your switch-off has not been sent',
-      body: 'Open the app where there is a signal. Until it arrives, we may charge you for cover that you switched off.',
+      title: ending ? 'Your switch-off has not been sent' : 'Your renewal is not cancelled yet',
+      body: `Open the app where there is a signal. Until ${ending ? 'it arrives, we may charge you for cover that you switched off' : 'then, we may charge you for it'}.`,
     },
   ];
 }

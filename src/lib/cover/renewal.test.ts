@@ -3,6 +3,8 @@ import { succeeded } from '../../../tests/support/client';
 import { coveredPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-trips';
 import { startWorld } from '../../../tests/support/world';
 import { HOUR_MS } from '../domain/time';
+import { proofOf } from './proof-statements';
+import { tripStatement, tripStatus } from './trip-statement';
 import { signedOutCover } from './trips';
 
 let world;
@@ -67,8 +69,15 @@ test('an off before the handover keeps the renewal from showing, and cancels it 
 });
 
 test('a renewal cancelled with no signal never shows as on, and costs nothing', async () => {
-  const { phone, nextId, shown, beside, bills, reconnect } = await renewedThenOffline();
+  const { phone, nextId, shown, beside, bills, reconnect, reminders } = await renewedThenOffline();
   await phone.cover.cancelRenewal(nextId);
+  // Nothing may say that the rider has switched off, while their cover runs on.
+  const [state, nowMs] = [phone.cover.getState(), phone.clock.now()];
+  const renewal = state.home.renewals[0];
+  expect([
+    reminders().at(-1).title,
+    tripStatement(renewal, tripStatus(renewal, state, nowMs)).label,
+  ]).toEqual(['Your renewal is not cancelled yet', 'Cancelling']);
   expect([shown().state, kinds(beside())]).toEqual(['on', ['renewal_cancelling']]);
   await world.advance(30 * 3600);
   expect(shown().state).toBe('off');
@@ -110,6 +119,16 @@ test('a phone is told when another cancels the renewal that it was counting on',
       'renewal_offered',
     ]);
   }
+});
+
+test('past the deadline with no signal, the proof does not deny a renewal that it cannot know of', async () => {
+  const a = await renewable();
+  a.phone.weather = OFFLINE;
+  const b = await phoneOf(world, a.rider, a.vehicle);
+  await b.settled(b.renew(a.id));
+  await world.advance(23 * 3600);
+  const { line, notices } = proofOf(a.shown(), a.beside());
+  expect([b.shown().state, line, kinds(notices)]).toEqual(['on', null, ['past_deadline']]);
 });
 
 test('a handover is no news', async () => {

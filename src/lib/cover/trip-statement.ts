@@ -16,13 +16,13 @@ import { formatMoney, type Money } from '../domain/money';
 import { findQueued, type CoverState } from './state';
 import { signedOutCover } from './trips';
 
-export type TripStatus = TripOutcome | 'ending' | 'checking';
+export type TripStatus = TripOutcome | 'ending' | 'cancelling' | 'checking';
 
 /** An off on the trip that a renewal took over from reaches the renewal too. */
-function hasEarlierOff({ id, renewalOf, endedAt }: Session, state: CoverState): boolean {
+function hasOffBefore({ id, renewalOf }: Session, time: string | null, state: CoverState): boolean {
   return [id, renewalOf].some((sessionId) => {
     const off = sessionId ? findQueued(state, 'off', sessionId) : undefined;
-    return off !== undefined && (!endedAt || (off.atMs ?? Infinity) < Date.parse(endedAt));
+    return off !== undefined && (!time || (off.atMs ?? Infinity) < Date.parse(time));
   });
 }
 
@@ -31,7 +31,8 @@ export function tripStatus(session: Session, state: CoverState, nowMs: number): 
   const outcome = outcomeOf(session);
   if (session.state === 'failed') return outcome;
   // What this phone has yet to send may still lower the bill.
-  if (hasEarlierOff(session, state)) return 'ending';
+  if (session.renewalOf && hasOffBefore(session, session.startedAt, state)) return 'cancelling';
+  if (hasOffBefore(session, session.endedAt, state)) return 'ending';
   if (session.endReason !== 'rider' && findQueued(state, 'abandon', session.id)) return 'checking';
   if (session.state === 'ended') return outcome;
   const cover = signedOutCover(state, nowMs).find(({ sessionId }) => sessionId === session.id);
@@ -44,12 +45,14 @@ export function tripStatus(session: Session, state: CoverState, nowMs: number): 
 const LABELS: Record<TripStatus, string> = {
   ...OUTCOME_LABELS,
   ending: 'Ending',
+  cancelling: 'Cancelling',
   checking: 'Checking cover',
 };
 
 const EXPLANATIONS: Record<TripStatus, string | null> = {
   ...OUTCOME_EXPLANATIONS,
   ending: 'You have switched off. The amount follows once that has reached us.',
+  cancelling: 'You have asked to cancel this renewal. That has not reached us yet.',
   checking: 'This trip’s latest state has not arrived yet.',
 };
 
@@ -80,7 +83,7 @@ function briefOf({ paid }: Session, lines: MoneyLine[]): string {
 
 /** All that History and the receipt say about a trip. */
 export function tripStatement(session: Session, kind: TripStatus): TripStatement {
-  const stands = !['scheduled', 'active', 'ending', 'checking'].includes(kind);
+  const stands = !['scheduled', 'active', 'ending', 'cancelling', 'checking'].includes(kind);
   const hasEnded = stands && session.state === 'ended';
   const lines = stands ? moneyLinesOf(session) : [];
   const failed = session.state === 'failed';
@@ -88,7 +91,11 @@ export function tripStatement(session: Session, kind: TripStatus): TripStatement
     kind,
     label: LABELS[kind],
     explanation: EXPLANATIONS[kind],
-    startLabel: failed ? 'Requested' : kind === 'scheduled' ? 'Starts' : 'Started',
+    startLabel: failed
+      ? 'Requested'
+      : ['scheduled', 'cancelling'].includes(kind)
+        ? 'Starts'
+        : 'Started',
     startMs: Date.parse((failed ? null : session.startedAt) ?? session.requestedAt),
     endMs: hasEnded && session.endedAt ? Date.parse(session.endedAt) : null,
     cost: stands && kind !== 'unconfirmed' ? netCostOf(session) : null,

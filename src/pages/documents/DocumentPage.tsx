@@ -8,18 +8,27 @@ import {
 } from '../../hooks/use-document';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
+import { useTrip } from '../../hooks/use-trips';
 import type { DocumentLink, DocumentRequest } from '../../lib/contract/document';
-import { formatZonedDateTime } from '../../lib/display/time';
+import { formatDateTime, formatZonedDateTime } from '../../lib/display/time';
+import { vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
-import { Cell, Group } from '../../ui/Group';
+import { Cell, Fact, Group } from '../../ui/Group';
 import { LoadFailure } from '../../ui/LoadFailure';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
-import { Lead } from '../../ui/Text';
+import { Lead, Stack } from '../../ui/Text';
+import { VehicleHeading } from '../../ui/VehicleHeading';
 import styles from './DocumentPage.module.css';
 
-function LinkActions({ title, link }: { title: string; link: DocumentLink }): ReactNode {
+interface LinkProps {
+  title: string;
+  link: DocumentLink;
+  children?: ReactNode;
+}
+
+function LinkActions({ title, link, children }: LinkProps): ReactNode {
   const { url, expiresAt } = link;
   const toast = useToast();
   const opening = useOpenDocument();
@@ -31,6 +40,20 @@ function LinkActions({ title, link }: { title: string; link: DocumentLink }): Re
     );
   return (
     <>
+      <Stack>
+        <Button look="filled" icon={ExternalLink} onClick={() => opening.mutate(url)}>
+          Open to print or save
+        </Button>
+        <Button look="tinted" icon={Share} onClick={share}>
+          Share link
+        </Button>
+        {children}
+      </Stack>
+      {(sharing.error ?? opening.error) && (
+        <Notice tone="problem" title="That did not work here">
+          Select the link below and copy it.
+        </Notice>
+      )}
       <Group
         title="Link"
         note={`Anyone who has this link can open it until ${formatZonedDateTime(Date.parse(expiresAt))}.`}
@@ -41,18 +64,29 @@ function LinkActions({ title, link }: { title: string; link: DocumentLink }): Re
           </p>
         </Cell>
       </Group>
-      {(sharing.error ?? opening.error) && (
-        <Notice tone="problem" title="That did not work here">
-          Select the link above and copy it.
-        </Notice>
-      )}
-      <Button look="filled" icon={ExternalLink} onClick={() => opening.mutate(url)}>
-        Open to print or save
-      </Button>
-      <Button look="tinted" icon={Share} onClick={share}>
-        Share link
-      </Button>
     </>
+  );
+}
+
+/** Which trip the document is of, so that the wrong one is not sent. */
+function Subject({ id }: { id: string }): ReactNode {
+  const { session } = useTrip(id);
+  return (
+    session && (
+      <Group>
+        <Cell>
+          <VehicleHeading
+            look="row"
+            type={session.vehicleType}
+            name={vehicleName(session)}
+            plate={session.plate}
+          />
+        </Cell>
+        <Fact label="From">
+          {formatDateTime(Date.parse(session.startedAt ?? session.requestedAt))}
+        </Fact>
+      </Group>
+    )
   );
 }
 
@@ -68,10 +102,16 @@ function DocumentPage({ title, lead, request, children }: Props): ReactNode {
   return (
     <Screen title={title} onBack={useNavigation().back}>
       <Lead>{lead}</Lead>
+      {'sessionId' in request && <Subject id={request.sessionId} />}
       {isPending && <Loading>Making its link…</Loading>}
       {error && <LoadFailure what="Its link" error={error} onRetry={refetch} />}
-      {data && <LinkActions title={title} link={data} />}
-      {children}
+      {data ? (
+        <LinkActions title={title} link={data}>
+          {children}
+        </LinkActions>
+      ) : (
+        error && children
+      )}
     </Screen>
   );
 }

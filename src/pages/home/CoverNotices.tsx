@@ -20,7 +20,7 @@ interface Props {
   onSwitchOff: (sessionId: string) => void;
 }
 
-/** What has become of cover. */
+/** What has become of cover, but for what `StillOnNotices` says. */
 export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNode {
   const { cover } = useServices();
   const state = useCoverState((current) => current);
@@ -40,7 +40,7 @@ export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNod
     const sessionState = heldSession(state, sessionId)?.state;
     return (
       <>
-        {(kind === 'still_on' || sessionState === 'active') && (
+        {sessionState === 'active' && (
           <Button onClick={() => onSwitchOff(sessionId)}>Switch cover off</Button>
         )}
         {sessionState === 'ended' && (
@@ -53,7 +53,7 @@ export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNod
   }
 
   return statements
-    .filter(({ sessionId }) => sessionId !== awaitedReceiptId)
+    .filter(({ kind, sessionId }) => kind !== 'still_on' && sessionId !== awaitedReceiptId)
     .map((statement) => (
       <StatementNotice
         key={statement.newsId ?? statement.sessionId ?? statement.kind}

@@ -15,6 +15,7 @@ import { ActivationSheet, CoverNotices } from '../screens';
 import { DebtNotice } from '../shared/DebtNotice';
 import { OffConfirmation } from '../shared/OffConfirmation';
 import { StaleNotice } from '../shared/StaleNotice';
+import { StillOnNotices } from '../shared/StillOnNotices';
 import { AccountNotices } from './AccountNotices';
 import { VehicleCard } from './VehicleCard';
 
@@ -77,6 +78,7 @@ export function HomePage(): ReactNode {
   return (
     <Screen title="Home" contentRef={content}>
       <StaleNotice />
+      {hasNotices && <StillOnNotices onSwitchOff={setAsking} />}
       {hasNotices && <CoverNotices awaitedReceiptId={awaited} onSwitchOff={setAsking} />}
       <DebtNotice />
       {[

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
 import type { DisplayedCover } from '../../lib/cover/displayed';
 import { meterOf } from '../../lib/cover/meter';
-import { formatClock, formatWhen } from '../../lib/display/time';
+import { outlookOf } from '../../lib/cover/progress-statements';
+import { formatClock } from '../../lib/display/time';
 import { formatAmount } from '../../lib/display/words';
 import { formatMoney } from '../../lib/domain/money';
 import { PanelDetails, PanelLink, PanelMeter } from '../../ui/CoverPanel';
@@ -21,7 +22,8 @@ export function RunningDetails({ id, running, nowMs, children }: Props): ReactNo
   const { session } = running;
   const on = running.state === 'on' ? running : null;
   const frozenAtMs = running.state === 'ending' ? running.endsAtMs : null;
-  const { elapsedMs, cost, rise } = meterOf(session, running, frozenAtMs ?? nowMs);
+  const { elapsedMs, cost } = meterOf(session, running, frozenAtMs ?? nowMs);
+  const outlook = on && outlookOf(on, nowMs);
 
   return (
     <>
@@ -33,12 +35,7 @@ export function RunningDetails({ id, running, nowMs, children }: Props): ReactNo
         ]}
       />
       <PanelDetails id={id}>
-        {on && rise && (
-          <p>{`Rises to ${formatMoney(rise.cost)} ${formatWhen(rise.atMs, nowMs)}`}</p>
-        )}
-        {on && !rise && !on.renewal && (
-          <p>Switches itself off {formatWhen(on.autoOffAtMs, nowMs)}</p>
-        )}
+        {outlook && <p>{outlook}</p>}
         {on && <LastConfirmed atMs={on.confirmedAtMs} nowMs={nowMs} />}
         {on?.renewal?.state === 'sending' && (
           <UploadProgress fraction={on.renewal.progress} renewing />

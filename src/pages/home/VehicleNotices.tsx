@@ -4,6 +4,7 @@ import { useCoverState } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import type { SwitchOn } from '../../hooks/use-switch-on';
+import { CANCEL_RENEWAL_QUESTION } from '../../lib/cover/off-statements';
 import type { VehicleStatement } from '../../lib/cover/vehicle-statements';
 import type { Destination } from '../../lib/navigation/paths';
 import { Button } from '../../ui/Button';
@@ -89,7 +90,7 @@ export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Pr
       ) && (
         <Confirm
           title="Cancel the renewal?"
-          message="It costs nothing. Your present cover carries on, and then ends by itself."
+          message={CANCEL_RENEWAL_QUESTION}
           confirmLabel="Cancel renewal"
           cancelLabel="Keep it"
           onConfirm={() => void cover.cancelRenewal(cancelling ?? '')}

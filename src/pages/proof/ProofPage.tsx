@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useDisplayedCover, useHome, useVehicle } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { formatZonedDateTime } from '../../lib/display/time';
+import { PROOF_NOTE, proofOf } from '../../lib/cover/proof-statements';
 import { vehicleName } from '../../lib/display/words';
 import { referenceOf } from '../../lib/domain/session';
 import { CallButton } from '../../ui/Button';
@@ -20,7 +20,7 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { open } = useNavigation();
   const { shown, statements } = useDisplayedCover(vehicle);
   const on = shown.state === 'on' ? shown : null;
-  const renewal = on?.renewal?.state === 'booked' ? on.renewal : null;
+  const { line, notices, times } = proofOf(shown, statements);
   // What is insured is the vehicle as it was when cover started.
   const insured = on?.session ?? vehicle;
   const summary = terms.find(({ version }) => version === on?.session.termsVersion);
@@ -34,12 +34,10 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
         heading={<VehicleHeading type={vehicle.type} name={name} plate={insured.plate} />}
       >
         <PanelDetails>
-          {on && <p>Last confirmed {formatZonedDateTime(on.confirmedAtMs)}</p>}
-          {(shown.state === 'ending' || shown.state === 'checking') &&
-            statements.map((each) => <StatementNotice key={each.kind} statement={each} />)}
-          {shown.state === 'off' && (
-            <p>Cover is off for this vehicle. Past trips are in History.</p>
-          )}
+          {line && <p>{line}</p>}
+          {notices.map((each) => (
+            <StatementNotice key={each.kind} statement={each} />
+          ))}
         </PanelDetails>
       </CoverPanel>
       {insurer.claimsPhone && (
@@ -51,14 +49,16 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
         </CallButton>
       )}
       {on && (
-        <Group note="Cover ends sooner if it is switched off.">
+        <Group note={PROOF_NOTE}>
           <Fact label="Holder">{on.session.holderName}</Fact>
           <Fact label="Insurer">{insurer.name}</Fact>
           <Fact label="Reference">{referenceOf(on.session.id)}</Fact>
           <Fact label="Frame number">{on.session.vin}</Fact>
-          <Fact label="Started">{formatZonedDateTime(on.startedAtMs)}</Fact>
-          <Fact label="Latest end">{formatZonedDateTime(on.autoOffAtMs)}</Fact>
-          {renewal && <Fact label="Renewed until">{formatZonedDateTime(renewal.autoOffAtMs)}</Fact>}
+          {times.map(([label, time]) => (
+            <Fact key={label} label={label}>
+              {time}
+            </Fact>
+          ))}
         </Group>
       )}
       {on && (

@@ -1,6 +1,7 @@
 import { SearchX } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
+import { useSwitchOff } from '../../hooks/use-switch-off';
 import { useTrip } from '../../hooks/use-trips';
 import { hasCode } from '../../lib/api/api-error';
 import { Button } from '../../ui/Button';
@@ -8,8 +9,33 @@ import { EmptyState } from '../../ui/EmptyState';
 import { LoadFailure } from '../../ui/LoadFailure';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
+import { OffConfirmation } from '../shared/OffConfirmation';
+import { StillOnNotices } from '../shared/StillOnNotices';
 import { Receipt } from './Receipt';
 import styles from './Receipt.module.css';
+
+/** A receipt reads as the end of cover, so it must say when a later trip is running. */
+function LaterTrip(): ReactNode {
+  const switchOff = useSwitchOff();
+  const { home } = useNavigation();
+  const [asking, setAsking] = useState<string | null>(null);
+  function end(sessionId: string): void {
+    void switchOff(sessionId);
+    home();
+  }
+  return (
+    <>
+      <StillOnNotices onSwitchOff={setAsking} />
+      {asking && (
+        <OffConfirmation
+          sessionId={asking}
+          onConfirm={() => end(asking)}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </>
+  );
+}
 
 export function ReceiptPage({ id }: { id: string }): ReactNode {
   const { back, home } = useNavigation();
@@ -17,6 +43,7 @@ export function ReceiptPage({ id }: { id: string }): ReactNode {
   const missing = hasCode(query.error, 'not_found', 'invalid_input');
   return (
     <Screen title="Receipt" onBack={back}>
+      <LaterTrip />
       {missing && (
         <EmptyState icon={SearchX} title="No such trip">
           Your trips are in History.

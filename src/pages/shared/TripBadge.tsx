@@ -9,6 +9,7 @@ const LOOKS: Record<TripStatus, Omit<BadgeProps, 'label'>> = {
   active: { tone: 'covered', icon: ShieldCheck },
   scheduled: WAITING,
   ending: WAITING,
+  cancelling: WAITING,
   checking: WAITING,
   unconfirmed: WAITING,
   pending: WAITING,
