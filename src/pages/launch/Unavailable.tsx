@@ -31,7 +31,7 @@ export function UnavailableSheet({ onClose }: { onClose: () => void }): ReactNod
   return (
     <Confirm
       title="Connection needed"
-      message={`Cover is off. ${EXPLANATION}`}
+      message={EXPLANATION}
       confirmLabel="Reload"
       onConfirm={() => location.reload()}
       onClose={onClose}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { uploadNote } from '../../lib/cover/progress-statements';
 import { Progress } from '../../ui/Progress';
 import { Note } from '../../ui/Text';
 
@@ -8,12 +9,10 @@ interface Props {
 }
 
 export function UploadProgress({ fraction, renewing }: Props): ReactNode {
-  const stage =
-    fraction < 1 ? `Sending your photos: ${Math.round(fraction * 100)}%.` : 'Confirming.';
   return (
     <>
       <Progress label="Photo upload" fraction={fraction} />
-      <Note>{`${stage} Cover has not ${renewing ? 'been renewed' : 'started'} yet.`}</Note>
+      <Note>{uploadNote(fraction, renewing)}</Note>
     </>
   );
 }
