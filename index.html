@@ -18,6 +18,7 @@
   <body>
     <div id="root"></div>
     <noscript>Pay Per Use Vehicle needs JavaScript.</noscript>
+    <script type="module" src="/src/warm-up.ts"></script>
     <script type="module" src="/src/main.tsx"></script>
   </body>
 </html>

@@ -33,7 +33,6 @@ const offlineWebApp = () =>
 const EVERY_LAUNCH = [
   'src/main.tsx',
   // Plugins whose own lazy halves are needed at once.
-  '@aparajita/capacitor-secure-storage/',
   '@capacitor/app/',
   '@capacitor/network/',
   // Signing in shares these, or their imports, with the tabs, and must not have to load those.
@@ -49,6 +48,7 @@ const EVERY_LAUNCH = [
  * worse and are found one round trip after another.
  */
 const FIRST_CHUNKS = [
+  { name: 'warm-up', priority: 2, test: /src\/warm-up\.ts|capacitor-secure-storage\// },
   { name: 'app', priority: 1, test: (id: string) => EVERY_LAUNCH.some((own) => id.includes(own)) },
   { name: 'tabs', test: /src\/pages\/launch\/SignedIn\.tsx/ },
 ];
@@ -61,9 +61,16 @@ export default defineConfig(({ mode }) => ({
     nativeBuild(),
     mode !== 'native' && offlineWebApp(),
   ],
+  // Its usual build carries a Promise for browsers that have none.
+  resolve: { alias: { localforage: 'localforage/dist/localforage.nopromises.js' } },
+  css: { modules: { generateScopedName: mode === 'development' ? undefined : '[hash:base64:5]' } },
   build: {
     outDir: 'dist/app',
-    modulePreload: { polyfill: false },
+    modulePreload: {
+      polyfill: false,
+      // Other screens are fetched ahead of need, and listing their files would add to the first.
+      resolveDependencies: (file, imports) => (file.includes('SignInPage') ? imports : []),
+    },
     chunkSizeWarningLimit: 600,
     rolldownOptions: { output: { codeSplitting: { groups: FIRST_CHUNKS } } },
   },

@@ -10,6 +10,8 @@ import { packagePath } from '../../server/package-root';
 import { appOn } from './app';
 import type { Controls } from './controls';
 
+export const FIRST_SCREEN_LIMIT_BYTES = 200_000;
+
 /** The app waits a second before it fetches its other screens. */
 const HELD_TIMERS_FROM_MS = 1000;
 
