@@ -5,8 +5,7 @@ import type { KeyValueStore } from '../cover/ports';
 import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import type { StoredUser } from './firebase';
 import { createTurns } from './in-turn';
-
-const USER_KEY = 'firebase-user';
+import { hasStoredUser, USER_KEY } from './stored-user';
 
 /** Leaves a token time to reach the server over a slow connection. */
 const EXPIRY_MARGIN_MS = MINUTE_MS;
@@ -64,7 +63,7 @@ export function createSignIn({ store, loadConfig, serverUrl }: SignInOptions): S
     const [{ refreshUser }, config] = await loadFirebase();
     const refreshed = await refreshUser(config.firebase, serverUrl, stale);
     // Another tab may have signed out meanwhile, and must not be signed back in.
-    const user = (await store.keys()).includes(USER_KEY) ? refreshed : null;
+    const user = (await hasStoredUser(store)) ? refreshed : null;
     if (current !== askedFor || !current) return;
     current.user = Promise.resolve(user);
     // The stored refresh token still works, so a write that fails costs only another refresh.

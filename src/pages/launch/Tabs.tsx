@@ -2,7 +2,7 @@ import { IonRouterOutlet, IonTabBar, IonTabButton, isPlatform, IonTabs } from '@
 import { IonReactRouter } from '@ionic/react-router';
 import { CircleUserRound, History, House, Motorbike, type LucideIcon } from 'lucide-react';
 import { useState, type ComponentPropsWithoutRef, type ReactNode } from 'react';
-import { Navigate, Route } from 'react-router-dom';
+import { Navigate, Route, useLocation } from 'react-router-dom';
 import { useBackButton } from '../../hooks/use-back-button';
 import { useFollowAddress, useNavigator, useNavigatorState } from '../../hooks/use-navigation';
 import { useHomeOnReminderTap } from '../../hooks/use-reminder-tap';
@@ -37,12 +37,32 @@ const PUSHED: Record<string, Page> = {
   'statement/:id': screens.StatementPage,
 };
 
-const ROUTES = TABS.flatMap((tab) =>
-  [
-    [pathTo(tab), ROOTS[tab][2]] as const,
-    ...Object.entries(PUSHED).map(([path, page]) => [`${pathTo(tab)}/${path}`, page] as const),
-  ].map(([path, page]) => <Route key={path} path={path} element={<VisitedPage page={page} />} />),
+const route = (path: string, page: Page): ReactNode => (
+  <Route key={path} path={path} element={<VisitedPage page={page} />} />
 );
+
+const ROOT_ROUTES = TABS.map((tab) => route(pathTo(tab), ROOTS[tab][2]));
+
+const PUSHED_ROUTES = new Map(
+  TABS.flatMap((tab) =>
+    Object.entries(PUSHED).map(([screen, page]) => {
+      const path = `${pathTo(tab)}/${screen}`;
+      return [withoutId(path), route(path, page)];
+    }),
+  ),
+);
+
+function withoutId(path: string): string {
+  return path.split('/', 3).join('/');
+}
+
+/** Ionic goes through its routes several times at each move, so it gets them as they are needed. */
+function useRoutes(): ReactNode[] {
+  const needed = PUSHED_ROUTES.get(withoutId(useLocation().pathname));
+  const [routes, setRoutes] = useState(ROOT_ROUTES);
+  if (needed && !routes.includes(needed)) setRoutes([...routes, needed]);
+  return routes;
+}
 
 type TabButtonProps = ComponentPropsWithoutRef<typeof IonTabButton> & { tab: Tab };
 
@@ -67,6 +87,7 @@ TabButton.isTabButton = true;
 function TabbedRoutes(): ReactNode {
   useFollowAddress();
   useHomeOnReminderTap();
+  const routes = useRoutes();
   const { visits, askToLeave } = useNavigatorState((state) => state);
   const { back } = useNavigator().navigationFrom(visits.current);
   const isRoot = TABS.some((tab) => pathTo(tab) === visits.current?.path);
@@ -75,7 +96,7 @@ function TabbedRoutes(): ReactNode {
   return (
     <IonTabs>
       <IonRouterOutlet swipeGesture={isPlatform('ios') && !askToLeave}>
-        {ROUTES}
+        {routes}
         <Route path="*" element={<Navigate to={pathTo('home')} replace />} />
       </IonRouterOutlet>
       <nav slot="bottom" aria-label="Main">
