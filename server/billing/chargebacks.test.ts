@@ -93,3 +93,32 @@ test('the sandbox returns no more than was paid', async () => {
   expect((await returnAtAirwallex('chargeback', trip, '5.01')).status).toBe(422);
   expect(trip.moved()).toEqual(['charge 5.00']);
 });
+
+test('each time that a bank takes the money, the hold comes with one open case', async () => {
+  const trip = await paidTrip();
+  const openCases = async () => (await casesOf(trip)).filter(({ status }) => status === 'open');
+  async function release() {
+    const [{ id }] = await openCases();
+    const resolution = { outcome: 'release', note: 'Answered' };
+    await succeeded(world.insurer.post(`/insurer/cases/${id}/resolution`, resolution));
+    expect(await holdOf(trip)).toBeNull();
+  }
+  const warning = { stage: 'PRE_CHARGEBACK', status: 'REQUIRES_RESPONSE' };
+  const id = await world.airwallex.dispute(trip.id, '5.00', warning);
+  async function moveTo(stage, status) {
+    world.airwallex.moveDispute(id, { stage, status });
+    await world.advance(HOUR_S);
+  }
+  await world.advance(HOUR_S);
+  await release();
+
+  await moveTo('CHARGEBACK', 'REQUIRES_RESPONSE');
+  expect(await openCases()).toMatchObject([{ evidence: { stage: 'CHARGEBACK' } }]);
+  await moveTo('CHARGEBACK', 'WON');
+  await moveTo('PRE_ARBITRATION', 'REQUIRES_RESPONSE');
+  expect(await openCases()).toMatchObject([{ evidence: { stage: 'PRE_ARBITRATION' } }]);
+  await release();
+
+  await moveTo('PRE_ARBITRATION', 'LOST');
+  expect([await openCases(), await holdOf(trip)]).toEqual([[], null]);
+});

@@ -1,9 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { openCase } from '../cases/cases';
+import { closeCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { disputes, type DisputeRow } from '../db/schema/billing';
+import { disputes, ledgerEntries, type DisputeRow } from '../db/schema/billing';
 import { recordEvent } from '../events/events';
 import { placeHold } from '../holds/holds';
 import { postEntry, queueSettlement, type Charge } from './charge-record';
@@ -13,6 +13,11 @@ export function isDisputeNews(known: DisputeRow | undefined, dispute: Dispute): 
   if (!known) return true;
   const laterMs = dispute.updatedAt.getTime() - known.updatedAt.getTime();
   return laterMs > 0 || (laterMs === 0 && dispute.state !== known.state);
+}
+
+function timesTaken(db: Db, disputeId: string): PromiseLike<number> {
+  const { kind, providerId } = ledgerEntries;
+  return db.$count(ledgerEntries, and(eq(providerId, disputeId), eq(kind, 'chargeback')));
 }
 
 /** Records a dispute, or how it has moved on. The ledger follows the money that the bank holds. */
@@ -34,12 +39,13 @@ export async function recordDispute(
   const taken = state === 'taken';
   const moved = taken !== (known?.state === 'taken');
   const amount = toDecimal(money(minor, currency));
+  // Each time that the bank takes the money is a new case, with a deadline and a hold of its own.
+  const caseAfter = (takings: number) =>
+    ({ kind: 'chargeback', userId, sessionId, onceFor: `${id} ${takings}` }) as const;
+  const before = await timesTaken(tx, id);
+  if (moved && taken) await closeCase(ctx, tx, caseAfter(before));
   await openCase(ctx, tx, {
-    kind: 'chargeback',
-    userId,
-    sessionId,
-    // An inquiry that was answered can still become a chargeback, which has a deadline of its own.
-    onceFor: stage === 'RFI' ? `${id} inquiry` : id,
+    ...caseAfter(moved && taken ? before + 1 : before),
     dueAt: dispute.dueAt,
     evidence: { disputeId: id, intentId, amount, currency, stage, status, reason },
   });
