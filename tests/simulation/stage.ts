@@ -33,7 +33,7 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
   const trueNow = (): number => clock.now();
   const witness = new Witness(trueNow);
   const reader = new ScreenReader(witness, met);
-  const network = createNetwork((exchange) => witness.served(exchange));
+  const network = createNetwork((exchange) => witness.served(exchange), trueNow);
   const scene = { network, witness };
 
   await world.faults({});
