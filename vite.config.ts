@@ -69,7 +69,7 @@ export default defineConfig(({ mode }) => ({
     modulePreload: {
       polyfill: false,
       // Other screens are fetched ahead of need, and listing their files would add to the first.
-      resolveDependencies: (file, imports) => (file.includes('SignInPage') ? imports : []),
+      resolveDependencies: (file, imports) => (/SignInPage|tabs/.test(file) ? imports : []),
     },
     chunkSizeWarningLimit: 600,
     rolldownOptions: { output: { codeSplitting: { groups: FIRST_CHUNKS } } },
