@@ -11,7 +11,7 @@
 }
 
 /* A collector's later vehicles are laid out only as they are scrolled to. */
-.panel:nth-of-type(n + 6) {
+.panel:nth-of-type(n + 4) {
   content-visibility: auto;
   contain-intrinsic-block-size: auto 9rem;
 }

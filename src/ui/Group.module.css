@@ -57,6 +57,12 @@
   text-align: start;
 }
 
+/* A long list's later rows are styled and laid out only as they are scrolled to. */
+button.row:nth-of-type(n + 9) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 4rem;
+}
+
 button.row:active {
   background: var(--pressed);
 }

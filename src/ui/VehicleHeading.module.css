@@ -23,6 +23,7 @@
 }
 
 .drawing {
+  pointer-events: none;
   flex: none;
 }
 

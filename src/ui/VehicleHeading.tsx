@@ -27,7 +27,8 @@ export function VehicleHeading({ type, name, plate, look = 'card', children }: P
   const [Box, Name] = look === 'row' ? (['span', 'span'] as const) : (['div', 'h2'] as const);
   return (
     <Box className={clsx(styles.heading, styles[look])}>
-      <span className={styles.drawing}>
+      {/* Inert already, its many shapes need no restyling when their page is left. */}
+      <span className={styles.drawing} inert>
         <VehicleDrawing type={type} />
       </span>
       <Box className={styles.words}>

@@ -4,12 +4,23 @@ import { formatMoney, fromDecimal } from '../domain/money';
 import { calendarDateAt } from '../domain/time';
 import { totalsByCurrency } from '../domain/totals';
 
+/** Intl is too slow to be asked about thousands of trips each time that History is drawn. */
+const knownMonths = new WeakMap<Session, { timeZone: string; month: string }>();
+
+function monthOf(trip: Session, timeZone: string): string {
+  const known = knownMonths.get(trip);
+  if (known?.timeZone === timeZone) return known.month;
+  const startMs = Date.parse(trip.startedAt ?? trip.requestedAt);
+  const month = calendarDateAt(startMs, timeZone).slice(0, 7);
+  knownMonths.set(trip, { timeZone, month });
+  return month;
+}
+
 /** Months, as `YYYY-MM` in the insurer's calendar, newest first. */
 export function tripsByMonth(trips: Session[], timeZone: string): [string, Session[]][] {
   const months = new Map<string, Session[]>();
   for (const trip of trips) {
-    const startMs = Date.parse(trip.startedAt ?? trip.requestedAt);
-    const month = calendarDateAt(startMs, timeZone).slice(0, 7);
+    const month = monthOf(trip, timeZone);
     const listed = months.get(month) ?? [];
     listed.push(trip);
     months.set(month, listed);

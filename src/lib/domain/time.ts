@@ -8,15 +8,22 @@ export type CalendarDate = string;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** Each vehicle's switch asks for today at every change of state, and Intl is slow to answer. */
+let lastAnswer = { second: NaN, timeZone: '', date: '' };
+
 export function calendarDateAt(timeMs: number, timeZone: string): CalendarDate {
+  const second = Math.floor(timeMs / SECOND_MS);
+  if (second === lastAnswer.second && timeZone === lastAnswer.timeZone) return lastAnswer.date;
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
   formatters.set(timeZone, formatter);
   const parts = formatter.formatToParts(timeMs);
-  return ['year', 'month', 'day']
+  const date = ['year', 'month', 'day']
     .map((type) => parts.find((part) => part.type === type)?.value)
     .join('-');
+  lastAnswer = { second, timeZone, date };
+  return date;
 }
 
 export function yearOf(date: CalendarDate): number {

@@ -3,6 +3,7 @@ import { ReceiptText } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useHome } from '../../hooks/use-cover';
 import { useHistory } from '../../hooks/use-history';
+import { useScreenfulFirst } from '../../hooks/use-screenful';
 import type { HistorySummary } from '../../lib/contract/history';
 import { vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
@@ -15,6 +16,8 @@ import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
 import { Stack } from '../../ui/Text';
 import { Months } from './Months';
+
+const SCREENFUL = 6;
 
 type Named = HistorySummary['deletedVehicles'][number];
 
@@ -29,6 +32,7 @@ export function HistoryPage(): ReactNode {
   const [chosen, setChosen] = useState<Named>();
   const history = useHistory(chosen?.id);
   const { trips, summary, error, earlierError, refresh } = history;
+  const drawn = useScreenfulFirst(SCREENFUL, !history.isPending);
 
   const byId = new Map(
     [...(summary.data?.deletedVehicles ?? []), chosen ?? []].flat().map((one) => [one.id, one]),
@@ -47,7 +51,7 @@ export function HistoryPage(): ReactNode {
             onChange={({ target }) => setChosen(all.find(({ id }) => id === target.value))}
           >
             <option value="">All vehicles</option>
-            {vehicles.map((vehicle) => optionFor(vehicle))}
+            {vehicles.slice(0, drawn).map((vehicle) => optionFor(vehicle))}
             {deleted.map((vehicle) => optionFor(vehicle, ' (deleted)'))}
           </Select>
         </Group>
@@ -62,7 +66,11 @@ export function HistoryPage(): ReactNode {
           Switch cover on from Home, and each trip and its receipt will appear here.
         </EmptyState>
       )}
-      <Months trips={trips} costs={summary.data?.months} filtered={chosen !== undefined} />
+      <Months
+        trips={trips.slice(0, drawn)}
+        costs={summary.data?.months}
+        filtered={chosen !== undefined}
+      />
       {earlierError && <LoadFailure what="Earlier trips" error={earlierError} onRetry={refresh} />}
       <IonInfiniteScroll
         threshold="400px"

@@ -4,6 +4,7 @@ import { useCoverState, useHome } from '../../hooks/use-cover';
 import { useNavigation } from '../../hooks/use-navigation';
 import { useOpenSheet } from '../../hooks/use-open-sheet';
 import { useRooted } from '../../hooks/use-rooted';
+import { useScreenfulFirst } from '../../hooks/use-screenful';
 import { useSwitchOff } from '../../hooks/use-switch-off';
 import { useVisit } from '../../hooks/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
@@ -34,6 +35,8 @@ export function HomePage(): ReactNode {
   const running = new Set(activeSessions.map(({ vehicleId }) => vehicleId));
   const rank = ({ id, status }: Vehicle) => (running.has(id) ? 0 : status === 'approved' ? 1 : 2);
   const ordered = [...vehicles].sort((first, second) => rank(first) - rank(second));
+  // A covered vehicle's card is twice as tall.
+  const drawn = useScreenfulFirst(running.size > 1 ? 3 : 5);
   const sheetVehicle = vehicles.find(({ id }) => id === sheet?.photos.vehicleId);
 
   // Running cover and unpaid trips are at the top, where the rider must find them.
@@ -64,16 +67,18 @@ export function HomePage(): ReactNode {
     setAwaited(null);
   }
 
-  const cards = ordered.map((vehicle) => (
-    <VehicleCard
-      key={vehicle.id}
-      vehicle={vehicle}
-      rooted={rooted}
-      underSheet={vehicle === sheetVehicle}
-      onSwitchOn={openSheet}
-      onSwitchOff={setAsking}
-    />
-  ));
+  const cards = ordered
+    .slice(0, drawn)
+    .map((vehicle) => (
+      <VehicleCard
+        key={vehicle.id}
+        vehicle={vehicle}
+        rooted={rooted}
+        underSheet={vehicle === sheetVehicle}
+        onSwitchOn={openSheet}
+        onSwitchOff={setAsking}
+      />
+    ));
 
   return (
     <Screen title="Home" contentRef={content}>

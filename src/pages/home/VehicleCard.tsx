@@ -81,9 +81,9 @@ function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): 
 
 /** Each refresh of Home brings new objects for the same vehicles, and a collector has dozens. */
 export const VehicleCard = memo(Card, (before, now) =>
-  (Object.keys(now) as (keyof Props)[]).every((key) =>
-    key === 'vehicle'
-      ? JSON.stringify(before.vehicle) === JSON.stringify(now.vehicle)
-      : before[key] === now[key],
+  (Object.keys(now) as (keyof Props)[]).every(
+    (key) =>
+      before[key] === now[key] ||
+      (key === 'vehicle' && JSON.stringify(before.vehicle) === JSON.stringify(now.vehicle)),
   ),
 );

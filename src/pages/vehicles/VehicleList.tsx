@@ -1,6 +1,7 @@
 import { Search } from 'lucide-react';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useNavigation } from '../../hooks/use-navigation';
+import { useScreenfulFirst } from '../../hooks/use-screenful';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { searchVehicles } from '../../lib/display/vehicle-search';
 import { vehicleName } from '../../lib/display/words';
@@ -13,18 +14,16 @@ import { VehicleBadges } from '../shared/VehicleBadges';
 
 /** As many rows as the tallest phone shows. With more than these, the list has a search. */
 const SCREENFUL = 8;
-/** The rest are drawn this long after those, so that a large garage opens as fast as a small one. */
-const REST_AFTER_MS = 150;
 
 /** Newest first, so that one just added is in sight. */
-export function VehicleList({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
+export const VehicleList = memo(function VehicleList({
+  vehicles,
+}: {
+  vehicles: Vehicle[];
+}): ReactNode {
   const { open } = useNavigation();
   const [typed, setTyped] = useState('');
-  const [drawn, setDrawn] = useState(SCREENFUL);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(Infinity), REST_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const drawn = useScreenfulFirst(SCREENFUL);
   const found = searchVehicles([...vehicles].reverse(), typed);
 
   return (
@@ -64,4 +63,4 @@ export function VehicleList({ vehicles }: { vehicles: Vehicle[] }): ReactNode {
       )}
     </>
   );
-}
+});
