@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from './Button';
 import { Photo } from './Photo';
 import styles from './PhotoViewer.module.css';
-import { useOverlayRef } from './use-overlay-ref';
+import { useModal } from './use-modal';
 
 interface Props {
   jpeg: Blob;
@@ -15,10 +15,10 @@ interface Props {
 
 /** A photo on the whole screen, which can be enlarged until its small print reads. */
 export function PhotoViewer({ jpeg, title, onClose }: Props): ReactNode {
-  const modal = useOverlayRef<HTMLIonModalElement>();
+  const [modal, isOpen] = useModal(true);
   const [zoomed, setZoomed] = useState(false);
   return (
-    <IonModal ref={modal} isOpen aria-label={title} onDidDismiss={onClose}>
+    <IonModal ref={modal} isOpen={isOpen} aria-label={title} onDidDismiss={onClose}>
       <div className={styles.bar}>
         <Button icon={zoomed ? ZoomOut : ZoomIn} onClick={() => setZoomed(!zoomed)}>
           {zoomed ? 'Zoom out' : 'Zoom in'}

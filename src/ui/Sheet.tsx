@@ -2,7 +2,7 @@ import { IonContent, IonModal } from '@ionic/react';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Button } from './Button';
 import styles from './Sheet.module.css';
-import { useOverlayRef } from './use-overlay-ref';
+import { useModal } from './use-modal';
 
 const BREAKPOINTS = [0, 1];
 /** Longer than the sheet takes to slide away. */
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: Props): ReactNode {
-  const modal = useOverlayRef<HTMLIonModalElement>();
+  const [modal, isPresented] = useModal(isOpen);
 
   // Ionic reports no dismissal for a sheet that was closed before it had opened.
   const closed = useEffectEvent(onClose);
@@ -34,7 +34,7 @@ export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: 
       ref={modal}
       className={styles.sheet}
       aria-label={title}
-      isOpen={isOpen}
+      isOpen={isPresented}
       breakpoints={BREAKPOINTS}
       initialBreakpoint={1}
       expandToScroll={false}

@@ -75,3 +75,34 @@ test('running cover is at the top of Home, and in view on return', async ({
   await app.openTab('Home');
   await expect(running).toBeInViewport();
 });
+
+test('going back before the sheet has opened throws nothing', async ({
+  page,
+  app,
+  rider,
+  vehicle,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  await app.openTab('Home');
+  await expect(app.coverSwitch).toHaveAccessibleName(new RegExp(vehicle.model));
+  // A busy phone, whose next frame comes only after the rider has gone back.
+  await page.evaluate(() => {
+    const draw = requestAnimationFrame;
+    const waiting = new Map<number, FrameRequestCallback>();
+    let last = 1e6;
+    const cancel = cancelAnimationFrame;
+    window.cancelAnimationFrame = (id) => void (waiting.delete(id) || cancel(id));
+    window.requestAnimationFrame = (run) =>
+      document.querySelector('ion-modal.hydrated') ? (waiting.set(++last, run), last) : draw(run);
+    addEventListener('next-frame', () => waiting.forEach((run) => draw(run)));
+  });
+  await app.coverSwitch.click();
+  await page.waitForFunction(() => document.querySelector('ion-modal.hydrated'), null, {
+    polling: 20,
+  });
+  await page.goBack();
+  await page.waitForFunction(() => !document.querySelector('ion-modal'), null, { polling: 20 });
+  await page.evaluate(() => dispatchEvent(new Event('next-frame')));
+  await app.shows('History');
+});

@@ -13,7 +13,7 @@ const READINGS = {
     /\bcover for .* ended on\b|\bended your cover\b|\bswitched off (automatically|by itself|from)\b|switch-off was received/i,
   by_auto_off: /\bswitched off (automatically|by itself)\b/i,
   by_insurer: /\binsurer (has )?ended\b/i,
-  free: /\bnothing (was|has been|is) charged\b|\bcosts nothing\b|\bnothing to pay\b/i,
+  free: /\bnothing (was|has been|is) charged\b|\bcosts nothing\b|\bnothing to pay\b|\bowe nothing\b/i,
   cost: /\btrip (?:now )?costs? \D{0,4}([\d.,]*\d)/i,
   paid: /\byou (?:have )?paid \D{0,4}([\d.,]*\d)/i,
   refunded: /\bwe have refunded \D{0,4}([\d.,]*\d)/i,
