@@ -47,12 +47,14 @@ test('a five-day tour costs five caps, with no gap, and needs no signal at the h
   await ride(22 * HOUR - 10 * MINUTE);
   await app.open('Proof of cover', 'Proof of cover');
   await expect(app.fact('Reference')).toHaveText(referenceOf(first!.id));
-  await expect(app.fact('Renewed until')).toContainText('UTC');
+  await expect(app.fact('Renews')).toContainText('UTC');
+  const latestEnd = await app.fact('Latest end').innerText();
   await page.evaluate(`new MutationObserver(() => {
     window.lapsed ||= !document.body.innerText.includes('Covered');
   }).observe(document.body, { subtree: true, childList: true, characterData: true })`);
   await page.clock.setSystemTime(Date.now() + aheadMs + HOUR_MS / 3);
   await expect(app.fact('Reference')).toHaveText(referenceOf(first!.renewal!.id));
+  await expect(app.fact('Latest end'), 'it was the latest').toHaveText(latestEnd);
   expect(await page.evaluate('window.lapsed')).toBe(false);
 
   await ride(48 * HOUR);

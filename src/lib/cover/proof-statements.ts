@@ -14,14 +14,10 @@ export const PROOF_NOTE = 'Cover ends sooner if it is switched off.';
 /** What the proof of cover says, given what is said beside the vehicle's switch. */
 export function proofOf(shown: DisplayedCover, beside: VehicleStatement[]): Proof {
   if (shown.state === 'on') {
-    const { renewal } = shown;
-    const times: Proof['times'] = [
-      ['Started', formatZonedDateTime(shown.startedAtMs)],
-      ['Latest end', formatZonedDateTime(shown.autoOffAtMs)],
-    ];
-    if (renewal?.state === 'booked') {
-      times.push(['Renewed until', formatZonedDateTime(renewal.autoOffAtMs)]);
-    }
+    const next = shown.renewal?.state === 'booked' ? shown.renewal : null;
+    const times: Proof['times'] = [['Started', formatZonedDateTime(shown.startedAtMs)]];
+    if (next) times.push(['Renews', formatZonedDateTime(next.startedAtMs)]);
+    times.push(['Latest end', formatZonedDateTime((next ?? shown).autoOffAtMs)]);
     return {
       line: `Last confirmed ${formatZonedDateTime(shown.confirmedAtMs)}`,
       notices: [],

@@ -99,7 +99,7 @@ export async function renewing({ page, app, sandbox, stop }: Tourist) {
   await app.open('Confirm', 'Home');
   await stop('Home, renewal booked', app.text('Renewed, with no gap'));
   await app.open('Proof of cover', 'Proof of cover');
-  await stop('Proof of cover, renewed', app.fact('Renewed until'));
+  await stop('Proof of cover, renewed', app.fact('Renews'));
   await app.open('Back', 'Home');
   await app.button('Cancel renewal').click();
   await stop('Cancel the renewal?', app.question);
