@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gte, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import type {
   InsuredSession,
   SessionFilter,
@@ -10,10 +10,11 @@ import { hasChargeStatus } from '../billing/conditions';
 import { paymentRecordOf } from '../billing/payment-view';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { afterCursor, type Sequenced } from '../db/paging';
+import type { Sequenced } from '../db/paging';
 import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { platesFitting } from './look-up';
+import { lastStartedFirst, newestFirst } from './session-order';
 import { asOf, inState, IS_OPEN } from './session-state';
 import { toSession } from './session-view';
 
@@ -32,12 +33,13 @@ async function read(
   where: SQL | undefined,
   limit: number,
   nowMs: number,
+  order = newestFirst(),
 ): Promise<Sequenced<InsuredSession>[]> {
   const rows = await ctx.db
     .select({ row: sessions, payment: paymentRecordOf(sessions.id) })
     .from(sessions)
-    .where(where)
-    .orderBy(desc(sessions.seq))
+    .where(and(where, order.afterCursor))
+    .orderBy(...order.by)
     .limit(limit);
   return rows.map(({ row, payment }) => ({
     ...toSession(ctx, asOf(row, nowMs), payment),
@@ -101,15 +103,17 @@ export async function listInsuredSessions(
     late && sql`${sessions.late}`,
     from && gte(sessions.startedAt, from),
     to && lt(sessions.startedAt, to),
-    afterCursor(sessions, filter.cursor, 'newest'),
   );
+  const order =
+    from || to ? await lastStartedFirst(ctx.db, filter.cursor) : newestFirst(filter.cursor);
   const parts = chargeStatus ? withChargeStatus(chargeStatus, nowMs) : [undefined];
   // In the order in which a trip moves through them, so that none is missed on its way.
   const trips = new Map<string, Sequenced<InsuredSession>>();
   for (const part of parts) {
-    for (const trip of await read(ctx, and(where, part), limit, nowMs)) trips.set(trip.id, trip);
+    for (const trip of await read(ctx, and(where, part), limit, nowMs, order))
+      trips.set(trip.id, trip);
   }
-  return [...trips.values()].sort((a, b) => b.seq - a.seq).slice(0, limit);
+  return [...trips.values()].sort(order.compare).slice(0, limit);
 }
 
 /** The riders who have had a trip with this plate, or the trip with this reference. */

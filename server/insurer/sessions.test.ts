@@ -172,6 +172,24 @@ test('sessions are found by their start, their charge and the reference on a rec
   }
 });
 
+test('a period is paged by when cover started, and a tie loses no session', async () => {
+  const trips = [await startTrip('PAGE 1'), await startTrip('PAGE 2'), await startTrip('PAGE 3')];
+  const [first, second, third] = trips.map(({ session }) => session.id);
+  await world.ctx.db.execute(`update sessions set started_at = case id
+    when '${first}' then '2001-01-02T00:00Z'::timestamptz else '2001-01-01T00:00Z' end
+    where id in ('${first}', '${second}', '${third}')`);
+
+  const period = '/insurer/sessions?from=2001-01-01&to=2001-02-01&limit=1';
+  const paged = [];
+  for (let cursor = ''; cursor !== null;) {
+    const { body } = await world.insurer.get(`${period}&cursor=${cursor}`);
+    paged.push(...body.items.map(({ id }) => id));
+    cursor = body.nextCursor;
+  }
+  expect(paged).toEqual([first, third, second]);
+  expect((await world.insurer.get(`${period}&cursor=999999999`)).status).toBe(422);
+});
+
 test('Cyrillic and Greek letters are read as the Latin ones that they look like', async () => {
   const { session } = await startTrip('ВС 4821 КА');
   for (const typed of ['BC4821KA', 'bc-4821-ka', 'ΒC 4821 ΚΑ']) {
