@@ -1,7 +1,7 @@
 import { useEffect, useReducer, useState, useSyncExternalStore } from 'react';
-import type { Home } from '../lib/contract/home';
 import type { Vehicle } from '../lib/contract/vehicle';
 import { displayedCover, type DisplayedCover } from '../lib/cover/displayed';
+import { contentOf, type HomeContent } from '../lib/cover/home-content';
 import type { CoverState } from '../lib/cover/state';
 import { vehicleStatements, type VehicleStatement } from '../lib/cover/vehicle-statements';
 import { calendarDateAt, SECOND_MS, type CalendarDate } from '../lib/domain/time';
@@ -14,8 +14,8 @@ export function useCoverState<Selected>(select: (state: CoverState) => Selected)
 }
 
 /** For screens inside the signed-in app, which is drawn only once there is a Home. */
-export function useHome(): Home {
-  const home = useCoverState((state) => state.home);
+export function useHome(): HomeContent {
+  const home = useCoverState((state) => state.home && contentOf(state.home));
   // At sign-out a screen may be asked to draw once more before it is taken down.
   const [first] = useState(home);
   const shown = home ?? first;
@@ -29,7 +29,9 @@ export function useVehicle(id: string): Vehicle | undefined {
 
 /** The date where the insurer is. */
 export function useToday(): CalendarDate {
-  return calendarDateAt(useServices().clock.now(), useHome().insurer.timeZone);
+  const { clock } = useServices();
+  const { timeZone } = useHome().insurer;
+  return useCoverState(() => calendarDateAt(clock.now(), timeZone));
 }
 
 /** The server's time. With `sinceMs`, the caller is redrawn on each whole second after it. */

@@ -26,7 +26,7 @@
 
 .fine {
   stroke-width: 1px;
-  opacity: 0.7;
+  stroke-opacity: 0.7;
 }
 
 /* A dashed ring as thick as the wheel is deep reads as wire spokes. */
@@ -34,5 +34,5 @@
   stroke-width: 8px;
   stroke-dasharray: 0.5 2.05;
   stroke-linecap: butt;
-  opacity: 0.7;
+  stroke-opacity: 0.7;
 }

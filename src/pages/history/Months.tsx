@@ -1,5 +1,6 @@
 import {
   Fragment,
+  memo,
   useCallback,
   useEffect,
   useRef,
@@ -23,6 +24,35 @@ function drawnWhenNear(rows: number): CSSProperties {
     containIntrinsicBlockSize: `auto ${rows * ROW_HEIGHT_REM}rem`,
   };
 }
+
+interface MonthProps {
+  month: string;
+  cost: string;
+  trips: Session[];
+  onOpen: (id: string) => void;
+}
+
+/** Another page of trips redraws only the months that it adds to. */
+const Month = memo(
+  function Month({ month, cost, trips, onOpen }: MonthProps): ReactNode {
+    return (
+      <div style={drawnWhenNear(trips.length)}>
+        <Group title={monthName(month)}>
+          <Fact label="Month’s total">{cost}</Fact>
+          {trips.map((trip) => (
+            <TripRow key={trip.id} session={trip} onOpen={onOpen} />
+          ))}
+        </Group>
+      </div>
+    );
+  },
+  (before, now) =>
+    before.month === now.month &&
+    before.cost === now.cost &&
+    before.onOpen === now.onOpen &&
+    before.trips.length === now.trips.length &&
+    before.trips.every((trip, index) => trip === now.trips[index]),
+);
 
 interface Props {
   trips: Session[];
@@ -55,14 +85,7 @@ export function Months({ trips, costs, filtered }: Props): ReactNode {
             </LinkRow>
           </Group>
         )}
-        <div style={drawnWhenNear(ofMonth.length)}>
-          <Group title={monthName(month)}>
-            <Fact label="Month’s total">{costOf(month)}</Fact>
-            {ofMonth.map((trip) => (
-              <TripRow key={trip.id} session={trip} onOpen={openReceipt} />
-            ))}
-          </Group>
-        </div>
+        <Month month={month} cost={costOf(month)} trips={ofMonth} onOpen={openReceipt} />
       </Fragment>
     );
   });

@@ -1,16 +1,16 @@
 import { WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useCoverState, useHome, useNow } from '../../hooks/use-cover';
+import { useCoverState, useNow } from '../../hooks/use-cover';
 import { formatWhen } from '../../lib/display/time';
 import { Notice } from '../../ui/Notice';
 
 /** Says that a screen drawn from the stored Home may be out of date. */
 export function StaleNotice(): ReactNode {
   const failure = useCoverState((state) => state.failure?.code);
-  const { asOf } = useHome();
+  const asOf = useCoverState((state) => state.failure && state.home?.asOf);
   const nowMs = useNow();
   return (
-    failure && (
+    asOf && (
       <Notice
         tone="waiting"
         icon={WifiOff}
