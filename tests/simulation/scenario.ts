@@ -53,8 +53,8 @@ function step<Kind extends string, Fields>(
 
 const anyStep = fc.oneof(
   step(260, 'tap', { phone, vehicle, weather, writesToLive, keeps: fc.boolean() }),
-  step(12, 'renew', { phone, vehicle, weather, writesToLive }),
-  step(12, 'ride_on', { phone, vehicle, weather, writesToLive }),
+  step(10, 'renew', { phone, vehicle, weather, writesToLive }),
+  step(16, 'tour', { phone, vehicle, weather, writesToLive, ridesOn: fc.boolean() }),
   step(4, 'pocket', { phone, seconds: fc.constantFrom(...[0.5, 80, 800].map(hours)) }),
   step(6, 'dismiss', { phone }),
   step(40, 'wait', { seconds, jobsRun: fc.boolean() }),

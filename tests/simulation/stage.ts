@@ -13,6 +13,7 @@ import { tapRenewal, tapSwitch } from './taps';
 import { Witness } from './witness';
 
 const INTO_LAST_DAY_S = 50 * 3600;
+const PAST_HANDOVER_S = 30 * 3600;
 
 async function fixCard(world: World, rider: Rider, addNew: boolean): Promise<void> {
   await world.faults({});
@@ -96,17 +97,29 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
     await reconnect(phone);
   }
 
+  async function rideIntoLastDay(phone: Phone, vehicleId: string): Promise<void> {
+    if (phone.switchOf(vehicleId)?.state === 'off') {
+      phone.weather = {};
+      await tapSwitch(scene, phone, vehicleId, true);
+      await network.quiet();
+    }
+    await world.advance(INTO_LAST_DAY_S);
+  }
+
   async function act(step: Step): Promise<unknown> {
     const phone = phones['phone' in step ? step.phone : 0]!;
     const vehicleId = vehicleIds['vehicle' in step ? step.vehicle : 0]!;
     if (step.kind === 'tap' && step.keeps) await unblock(phone, vehicleId);
-    if (step.kind === 'ride_on') await world.advance(INTO_LAST_DAY_S);
+    if (step.kind === 'tour') await rideIntoLastDay(phone, vehicleId);
     if ('weather' in step)
       Object.assign(phone, { weather: step.weather, writesToLive: step.writesToLive });
     switch (step.kind) {
       case 'tap':
         return tapSwitch(scene, phone, vehicleId, step.keeps);
-      case 'ride_on':
+      case 'tour':
+        await tapRenewal(scene, phone, vehicleId);
+        await network.quiet();
+        return step.ridesOn && world.advance(PAST_HANDOVER_S);
       case 'renew':
         return tapRenewal(scene, phone, vehicleId);
       case 'wait':
