@@ -9,6 +9,13 @@ import { E_TYPE } from './forms';
 const FIRST_PAGE = 12;
 const ROWS = /^(Ducati|Jaguar)/;
 
+async function endOutage(sandbox) {
+  await sandbox.faults({});
+  // A try that fails as the clock moves is put off from the new time.
+  await sandbox.advance(0);
+  await sandbox.advance(HOUR);
+}
+
 test('History says when it cannot load, and when there is nothing in it', async ({
   page,
   app,
@@ -93,8 +100,7 @@ test('with 150 trips loaded, Pending has turned to Paid after a resume', async (
       document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
     }, state);
   await showApp('hidden');
-  await sandbox.faults({});
-  await sandbox.advance(HOUR);
+  await endOutage(sandbox);
   await showApp('visible');
   await expect(rows('Paid')).toHaveCount(150);
 });
@@ -115,8 +121,7 @@ test('Pending turns to Paid by itself, also deep in a long list', async ({
   const rows = app.button(ROWS);
   await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
   await expect(rows.filter({ hasText: 'Pending' })).toHaveCount(FIRST_PAGE + 1);
-  await sandbox.faults({});
-  await sandbox.advance(3600);
+  await endOutage(sandbox);
   await expect(rows.filter({ hasText: 'Paid' })).toHaveCount(FIRST_PAGE + 1, { timeout: 15_000 });
 });
 

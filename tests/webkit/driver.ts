@@ -23,12 +23,16 @@ export interface WebKit {
  */
 export async function startWebKit(home: string): Promise<WebKit> {
   const [port] = await freePorts(1);
-  const driver = spawn('xvfb-run', ['-a', 'dbus-run-session', 'WebKitWebDriver', `--port=${port}`], {
-    // A group of its own, so that the display and the browser end with it.
-    detached: true,
-    stdio: 'ignore',
-    env: { PATH: process.env.PATH, HOME: home, LANG: 'en_US.UTF-8', TZ: 'UTC' },
-  });
+  const driver = spawn(
+    'xvfb-run',
+    ['-a', 'dbus-run-session', 'WebKitWebDriver', `--port=${port}`],
+    {
+      // A group of its own, so that the display and the browser end with it.
+      detached: true,
+      stdio: 'ignore',
+      env: { PATH: process.env.PATH, HOME: home, LANG: 'en_US.UTF-8', TZ: 'UTC' },
+    },
+  );
   await once(driver, 'spawn');
   const exited = once(driver, 'exit');
   async function stop() {
