@@ -3,8 +3,6 @@ import type { Page } from '@playwright/test';
 /** Long enough for a rider to tap something else meanwhile. */
 const SLOW_MS = 1500;
 
-type Line = Awaited<ReturnType<typeof lineOf>>;
-
 /** The phone's connection. It plays with replies, so the server has always acted. */
 export async function lineOf(page: Page) {
   const devtools = await page.context().newCDPSession(page);
