@@ -1,3 +1,9 @@
+.fields {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  gap: 8px;
+}
+
 /* A frame whose colour scheme differs from its parent's is given an opaque ground. */
 .frame iframe {
   display: block;

@@ -1,8 +1,8 @@
 import { Lock } from 'lucide-react';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type SubmitEvent } from 'react';
 import { useCardForm, type HostedCardForm } from '../../hooks/use-card-form';
 import { Button } from '../../ui/Button';
-import { Checkbox, FieldError } from '../../ui/Field';
+import { Checkbox, FieldError, Form } from '../../ui/Field';
 import { Cell, Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Loading } from '../../ui/Spinner';
@@ -18,14 +18,19 @@ export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
   const { attachContainer, attachChallenge, form, loadFailure, ...card } = useCardForm();
   const [agreed, setAgreed] = useState(false);
   const [tried, setTried] = useState(false);
+  const fields = useRef<HTMLDivElement>(null);
 
-  function save(): void {
+  function save(event: SubmitEvent): void {
+    // The bank's challenge may bring a form of its own.
+    if (event.target !== event.currentTarget) return;
+    event.preventDefault();
     setTried(true);
+    if (!card.complete) fields.current?.scrollIntoView({ block: 'nearest' });
     if (form && card.complete && agreed) onSave(form);
   }
 
   return (
-    <>
+    <Form onSubmit={save}>
       {loadFailure && (
         <Notice
           tone="problem"
@@ -39,10 +44,12 @@ export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
       >
         <Cell>
           {!form && !loadFailure && <Loading>Loading the card form…</Loading>}
-          <div ref={attachContainer} className={styles.frame} />
-          <FieldError>
-            {card.error ?? (tried && !card.complete ? 'Enter all of the card’s details.' : null)}
-          </FieldError>
+          <div ref={fields} className={styles.fields}>
+            <div ref={attachContainer} className={styles.frame} />
+            <FieldError>
+              {card.error ?? (tried && !card.complete ? 'Enter all of the card’s details.' : null)}
+            </FieldError>
+          </div>
         </Cell>
       </Group>
       <Group>
@@ -57,9 +64,9 @@ export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
       </Group>
       <div ref={attachChallenge} className={styles.challenge} />
       {failure && <Notice tone="problem" title={failure} />}
-      <Button look="filled" icon={Lock} disabled={!form} busy={busy} onClick={save}>
+      <Button look="filled" icon={Lock} disabled={!form} busy={busy} type="submit">
         Save card
       </Button>
-    </>
+    </Form>
   );
 }
