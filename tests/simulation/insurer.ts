@@ -76,10 +76,7 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
       const open = `/insurer/cases?status=open&userId=${rider.userId}`;
       for (let found; (found = (await succeeded(world.insurer.get(open))).items[0]);) {
         const trip = witness.trip(found.sessionId);
-        if (found.kind === 'unconfirmed_cover') {
-          trip.waived = trip.shownOnBy.size === 0;
-          trip.confirmed = !trip.waived;
-        }
+        if (found.kind === 'unconfirmed_cover') trip.waived = trip.shownOnBy.size === 0;
         const outcome = {
           doubts: 'dismiss',
           late_off: 'accept',
