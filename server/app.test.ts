@@ -51,6 +51,8 @@ describe('bodies', () => {
     const takers = (await listOperations(world.anonymous)).filter((it) => it.bodyTypes.length > 0);
     expect(takers.length).toBeGreaterThan(8);
     for (const { name, method, path } of takers) {
+      // Its body is optional, so these are good requests.
+      if (name === 'POST /deletion-requests' && (body === '' || body === 'null')) continue;
       const { status, type } = await sendRaw(
         method,
         path.replace('{id}', randomUUID()),

@@ -26,12 +26,12 @@ export function privacyRoutes(api: Api, ctx: Context): void {
     {
       schema: {
         summary: 'Ask for the rider’s data to be deleted, and sign out every phone',
-        body: z.object({ receipt: z.optional(id.check(z.toLowerCase())) }),
+        body: z.nullish(z.object({ receipt: z.optional(id.check(z.toLowerCase())) })),
         response: { 200: deletionRequest, 201: deletionRequest },
       },
     },
     async (request, reply) => {
-      const { row, isNew } = await requestDeletion(ctx, riderId(request), request.body.receipt);
+      const { row, isNew } = await requestDeletion(ctx, riderId(request), request.body?.receipt);
       if (isNew) {
         const revoked = revokeAtFirebase(ctx, row.id).catch((err: unknown) => {
           request.log.warn({ err }, 'Revoking at Firebase is left to its job');
