@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import { toDeletionRequest } from './deletion-view';
 import { EXPORT_HEADERS, exportRider } from './export';
 import { findByReceipt, readDeletionRequest, requestDeletion } from './request';
@@ -31,6 +31,8 @@ export function privacyRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request, reply) => {
+      // A form is not parsed, and would pass for no body at all.
+      if (request.isMultipart()) throw new Refusal('unsupported_media_type');
       const { row, isNew } = await requestDeletion(ctx, riderId(request), request.body?.receipt);
       if (isNew) {
         const revoked = revokeAtFirebase(ctx, row.id).catch((err: unknown) => {
