@@ -13,6 +13,7 @@ export interface Undecoded {
   height: number;
   /** EXIF's: 1 is upright. */
   orientation: number;
+  isProgressive: boolean;
   /** Decoding it takes much memory or time, whatever the size of its file. */
   isCostly: boolean;
 }
@@ -23,6 +24,7 @@ export interface Refused {
 
 const NOT_A_JPEG = { problem: 'This is not a complete JPEG photo.' };
 const TURNED_QUALITY = 85;
+const INTERIM_QUALITY = 95;
 /** Above these a photo is costly. One that is progressive or has to be turned is held whole. */
 const ORDINARY_PIXELS = { streamed: 13e6, heldWhole: 3e6 };
 
@@ -62,14 +64,23 @@ export async function inspectPhoto(
     return { problem: `A photo needs at least ${PHOTO_MIN_LONG_SIDE_PX} px on its long side.` };
   }
   const read = isProgressive || orientation in UPRIGHT ? 'heldWhole' : 'streamed';
-  return { stripped, height, orientation, isCostly: width * height > ORDINARY_PIXELS[read] };
+  const isCostly = width * height > ORDINARY_PIXELS[read];
+  return { stripped, height, orientation, isProgressive, isCostly };
 }
 
-async function decode({ stripped, height, orientation }: Undecoded): Promise<Buffer> {
-  const upright = UPRIGHT[orientation]?.(sharp(stripped));
-  // Optimised coding would hold a second copy of the whole picture.
-  const encoding = { quality: TURNED_QUALITY, optimiseCoding: false };
-  if (upright) return upright.keepIccProfile().jpeg(encoding).toBuffer();
+/** Optimised coding would hold a second copy of the whole picture. */
+const encode = (image: Sharp, quality: number): Promise<Buffer> =>
+  image.keepIccProfile().jpeg({ quality, optimiseCoding: false }).toBuffer();
+
+async function decode(photo: Undecoded): Promise<Buffer> {
+  const { stripped, height, orientation, isProgressive, isCostly } = photo;
+  const turn = UPRIGHT[orientation];
+  if (turn) {
+    // Reading a progressive picture holds it whole, and so does turning it: one after the other, then.
+    const flat =
+      isProgressive && isCostly ? await encode(sharp(stripped), INTERIM_QUALITY) : stripped;
+    return encode(turn(sharp(flat)), TURNED_QUALITY);
+  }
   // A damaged JPEG's header reads well. Asking for a pixel of the last row decodes every row and
   // keeps none. Shrink-on-load is cheaper, but overlooks damage in the last 64 rows.
   await sharp(stripped, { ignoreIcc: true })

@@ -11,12 +11,15 @@ import { activate, approvedVehicle, end, submitVehicle } from '../support/trips'
 import { freshDatabase } from './serve';
 
 const COMMENT = 0xfe;
+/** Node 24 sizes its young heap by the memory that it sees, which here is far over 512 MB. */
+const SMALL_MACHINE = '--max-semi-space-size=8';
 const SAYING_ITS_PID = ['sh', '-c', 'echo "pid $$"; exec "$@"', 'sh', ...BUILT_COMMAND];
 
 test('sixteen progressive, rotated 25-megapixel photos take little memory, and nobody’s turn', async () => {
   const DATA_DIR = await temporaryDirectory();
   onTestFinished(() => removeDirectory(DATA_DIR));
-  const run = await runSandbox({ DATA_DIR, DATABASE_URL: await freshDatabase() }, SAYING_ITS_PID);
+  const env = { DATA_DIR, DATABASE_URL: await freshDatabase(), NODE_OPTIONS: SMALL_MACHINE };
+  const run = await runSandbox(env, SAYING_ITS_PID);
   onTestFinished(async () => void (await run.stop('SIGKILL')));
   const [, pid] = await run.printed(/pid (\d+)/);
   const sandbox = await connectToSandbox(run.url);

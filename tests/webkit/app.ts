@@ -22,7 +22,12 @@ function findControl(selector: string, pattern: string) {
   const moving = document.getAnimations().some(({ effect, playState }) => {
     return playState === 'running' && effect?.getTiming().iterations !== Infinity;
   });
-  return found.length === 1 && !moving ? found[0] : null;
+  if (found.length !== 1 || moving) return null;
+  // A click lands where the control was, so it must have stayed put since the last look.
+  const control = found[0] as HTMLElement & { lastPlace?: string };
+  const [last, place] = [control.lastPlace, JSON.stringify(control.getBoundingClientRect())];
+  control.lastPlace = place;
+  return last === place ? control : null;
 }
 
 /** The app as its rider works it, by real clicks and keys. */

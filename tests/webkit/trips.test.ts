@@ -1,7 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { MOTORCYCLE, PROFILE } from '../journeys/forms';
 import { succeeded } from '../support/client';
 import { runSandbox } from '../support/command';
@@ -19,7 +19,10 @@ const serve = (port = '0') =>
   runSandbox({ DATA_DIR: directory, DATABASE_URL: database.url, PORT: port });
 const exactly = (label: string) => new RegExp(`^${label.replace(/[()]/g, '\\$&')}$`);
 const elementId = async (selector: string) =>
-  browser.command('POST', '/element', { using: 'css selector', value: selector });
+  vi.waitFor(
+    () => browser.command('POST', '/element', { using: 'css selector', value: selector }),
+    30_000,
+  );
 
 beforeAll(async () => {
   directory = await temporaryDirectory();
@@ -76,10 +79,10 @@ test('a newcomer signs up and takes a first trip', async () => {
   await app.look('profile');
   await app.tap(/^Save and continue$/);
 
-  await app.tap(/^I agree/);
   await browser.command('POST', '/frame', { id: await elementId('iframe') });
   await app.tap(/^Use a test card$/);
   await browser.command('POST', '/frame', { id: null });
+  await app.tap(/^I agree/);
   await app.look('card');
   await app.tap(/^Save card$/);
 
