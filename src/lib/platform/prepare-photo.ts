@@ -39,14 +39,17 @@ export async function encodePhoto(
   const canvas = document.createElement('canvas');
   canvas.width = Math.max(1, Math.round(size.width * scale));
   canvas.height = Math.max(1, Math.round(size.height * scale));
-  const context = canvas.getContext('2d');
+  const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) return UNREADABLE;
 
-  // JPEG has no transparency, and a scan's would turn black.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = 'high';
   context.drawImage(source, 0, 0, canvas.width, canvas.height);
+  // WebKit can draw nothing of a video, with no error, and a blank must not pass for a photo.
+  if (use === 'trip' && context.getImageData(0, 0, 1, 1).data[3] === 0) return UNREADABLE;
+  // JPEG has no transparency, and a scan's would turn black.
+  context.globalCompositeOperation = 'destination-over';
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
 
   let jpeg: Blob | null = null;
   for (const quality of qualities) {

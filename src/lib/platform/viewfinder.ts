@@ -5,6 +5,8 @@ import { serverUrl } from './server-url';
 
 /** A camera that shows nothing new for this long has been unplugged or taken by another app. */
 const FRAME_TIMEOUT_MS = 5 * SECOND_MS;
+/** A frame that cannot be read is usually followed by one that can. */
+const FRAMES_TRIED = 10;
 
 export type Viewfinder =
   | { kind: 'open'; capture(): Promise<Shot>; close(): void }
@@ -44,8 +46,13 @@ export async function openViewfinder(
     if (video.srcObject === stream) video.srcObject = null;
   };
   // Waiting for a new frame keeps a frozen picture from being sent as both views.
-  const capture = async () =>
-    (await nextFrame(video)) ? encodePhoto(video, size(), 'trip') : UNREADABLE;
+  async function capture(): Promise<Shot> {
+    for (let tries = 0; tries < FRAMES_TRIED && (await nextFrame(video)); tries += 1) {
+      const shot = await encodePhoto(video, size(), 'trip');
+      if (shot !== UNREADABLE) return shot;
+    }
+    return UNREADABLE;
+  }
 
   try {
     stream = await openStream(simulatedModuleUrl);
