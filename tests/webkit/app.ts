@@ -9,8 +9,11 @@ const CONTROLS = 'button, a, input, ion-tab-button';
 
 /** Runs in the page: the one control that shows, is enabled and has this name. */
 function findControl(selector: string, pattern: string) {
+  // Not `labels`: WebKitGTK 2.50 crashes when it collects that list after its form has gone.
+  const labelOf = ({ id }: HTMLElement) =>
+    document.querySelector<HTMLElement>(`label[for="${id}"]`);
   const nameOf = (element: HTMLElement) =>
-    element.ariaLabel ?? (element as HTMLInputElement).labels?.[0]?.innerText ?? element.innerText;
+    element.ariaLabel ?? (labelOf(element) ?? element.closest('label') ?? element).innerText;
   const dialog = [...document.querySelectorAll('ion-modal, dialog')].at(-1);
   const found = [...(dialog ?? document).querySelectorAll<HTMLElement>(selector)].filter(
     (element) =>
