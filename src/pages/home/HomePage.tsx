@@ -84,10 +84,13 @@ export function HomePage(): ReactNode {
     <Screen title="Home" contentRef={content}>
       <StaleNotice />
       {hasNotices && <StillOnNotices onSwitchOff={setAsking} />}
-      {hasNotices && <CoverNotices awaitedReceiptId={awaited} onSwitchOff={setAsking} />}
       <DebtNotice />
       {[
         ...cards.slice(0, running.size),
+        // Below running cover, or a few of these would push its switch out of sight.
+        hasNotices && (
+          <CoverNotices key="cover" awaitedReceiptId={awaited} onSwitchOff={setAsking} />
+        ),
         <AccountNotices key="account" rooted={rooted} />,
         ...cards.slice(running.size),
       ]}
