@@ -1,5 +1,11 @@
 import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 
+/** Stops a presentation that was already waiting its turn, and would throw outside the document. */
+const NEVER_ATTACHES = {
+  attachViewToDom: () => new Promise<HTMLElement>(() => undefined),
+  removeViewFromDom: () => Promise.resolve(),
+};
+
 /** The `ref` and `isOpen` of an Ionic modal that may be unmounted at any moment, as at sign-out. */
 export function useModal(wantsOpen: boolean): [RefObject<HTMLIonModalElement | null>, boolean] {
   const modal = useRef<HTMLIonModalElement>(null);
@@ -15,7 +21,11 @@ export function useModal(wantsOpen: boolean): [RefObject<HTMLIonModalElement | n
   // back in the document.
   useLayoutEffect(() => {
     const element = modal.current;
-    return () => void element?.dismiss().finally(() => element.remove());
+    return () => {
+      if (!element) return;
+      element.delegate = NEVER_ATTACHES;
+      void element.dismiss().finally(() => element.remove());
+    };
   }, []);
 
   return [modal, wantsOpen && isLoaded];
