@@ -1,7 +1,30 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { JSONReportSuite } from '@playwright/test/reporter';
+import type { JsonTestResults } from 'vitest/reporters';
 
 // Adds up the test runners' reports, which .ci/run leaves in one directory for each step.
+
+interface Result {
+  name: string;
+  status: string;
+}
+
+const fromVitest = ({ testResults }: JsonTestResults): Result[] =>
+  testResults.flatMap(({ assertionResults }) =>
+    assertionResults.map(({ fullName, status }) => ({ name: fullName, status })),
+  );
+
+const fromPlaywright = ({ suites = [], specs = [] }: Partial<JSONReportSuite>): Result[] => [
+  ...specs.flatMap(({ file, title, tests }) =>
+    tests.map(({ status }) => ({
+      name: `${file}: ${title}`,
+      status: status === 'expected' ? 'passed' : status,
+    })),
+  ),
+  ...suites.flatMap(fromPlaywright),
+];
+
 const [reports = ''] = process.argv.slice(2);
 const total = { passed: 0, failed: 0 };
 
@@ -11,14 +34,16 @@ for (const step of readdirSync(reports)) {
     const path = join(reports, step, name);
     return existsSync(path) ? JSON.parse(readFileSync(path, 'utf8')) : undefined;
   };
-  const vitest = read('vitest.json') ?? { numPassedTests: 0, numTotalTests: 0 };
-  const playwright = read('playwright.json')?.stats ?? { expected: 0, unexpected: 0, skipped: 0 };
-  const passed = vitest.numPassedTests + playwright.expected;
+  const results = [
+    ...fromVitest(read('vitest.json') ?? { testResults: [] }),
+    ...fromPlaywright(read('playwright.json') ?? {}),
+  ];
   // A test that did not run has not passed, and a step can fail with no test to blame.
-  const notPassed =
-    vitest.numTotalTests - vitest.numPassedTests + playwright.unexpected + playwright.skipped;
-  const failed = Math.max(notPassed, read('status') === 0 ? 0 : 1);
+  const notPassed = results.filter(({ status }) => status !== 'passed');
+  const passed = results.length - notPassed.length;
+  const failed = Math.max(notPassed.length, read('status') === 0 ? 0 : 1);
   console.log(`${failed > 0 ? 'FAILED' : 'ok    '} ${step}${passed > 0 ? ` (${passed})` : ''}`);
+  for (const { name, status } of notPassed) console.log(`         ${status}: ${name}`);
   total.passed += passed;
   total.failed += failed;
 }
