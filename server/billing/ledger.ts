@@ -1,16 +1,10 @@
 import { and, eq, gt, gte, lt, lte, or, sql, type SQL } from 'drizzle-orm';
-import type { LedgerEntry, PeriodTotals } from '../../src/lib/contract/ledger';
-import { balanceOf } from '../../src/lib/domain/ledger';
-import { currenciesWithExponent, money, toDecimal } from '../../src/lib/domain/money';
-import { MINUTE_MS } from '../../src/lib/domain/time';
-import type { Context } from '../context';
+import type { LedgerEntry } from '../../src/lib/contract/ledger';
+import { currenciesWithExponent } from '../../src/lib/domain/money';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
 import { ledgerEntries } from '../db/schema/billing';
 import { found } from '../refusal';
-
-/** An entry is dated inside a transaction, and none stays open for this long. */
-const CLOSES_AFTER_MS = MINUTE_MS;
 
 export interface Period {
   from?: Date;
@@ -76,28 +70,4 @@ export async function readEntries(
     .where(entriesMatching(filter, after))
     .orderBy(at, seq)
     .limit(limit);
-}
-
-export async function readTotals({ db, clock }: Context, period: Period): Promise<PeriodTotals> {
-  const closed = period.to !== undefined && period.to.getTime() + CLOSES_AFTER_MS <= clock.now();
-  const sums = await db
-    .select({ currency, kind, minor: sql`sum(${amountMinor})`.mapWith(Number) })
-    .from(ledgerEntries)
-    .where(entriesMatching(period))
-    .groupBy(currency, kind);
-  const totals = [...new Set(sums.map((sum) => sum.currency))].sort().map((code) => {
-    const balance = balanceOf(sums.filter((sum) => sum.currency === code));
-    const decimal = (minor: number): string =>
-      (minor < 0 ? '-' : '') + toDecimal(money(Math.abs(minor), code));
-    return {
-      currency: code,
-      billed: decimal(balance.billedMinor),
-      credited: decimal(balance.creditedMinor),
-      paid: decimal(balance.capturedMinor),
-      refunded: decimal(balance.refundedMinor),
-      chargedBack: decimal(balance.chargedBackMinor),
-      netPaid: decimal(balance.netPaidMinor),
-    };
-  });
-  return { closed, totals };
 }

@@ -9,6 +9,7 @@ import { JOB_LEASE_MS } from './charge-record';
 import { findPayment } from './restore';
 import { scanProcessor } from './scan';
 import { settleCharge } from './settle';
+import { foldHours } from './totals';
 
 const BATCH_SIZE = 100;
 
@@ -64,5 +65,6 @@ export function billingSweeps(ctx: Context): Sweep[] {
   return [
     { name: 'due-charges', everyMs: 5 * SECOND_MS, run: () => queueDueCharges(ctx) },
     { name: 'processor-scan', everyMs: MINUTE_MS, run: () => scanProcessor(ctx) },
+    { name: 'ledger-hours', everyMs: MINUTE_MS, run: () => foldHours(ctx.db) },
   ];
 }

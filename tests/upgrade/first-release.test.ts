@@ -81,6 +81,13 @@ test('entries keep their dates, and agree with Airwallex by its ids', async () =
   expect(body).toEqual({ compared: 6, differences: [] });
 });
 
+test('the totals count what was stored', async () => {
+  expect((await succeeded(world.insurer.get('/insurer/ledger/totals'))).totals).toMatchObject([
+    { currency: 'KWD', billed: '1.250', netPaid: '1.250' },
+    { currency: 'USD', billed: '50.00', paid: '205.00', refunded: '165.00' },
+  ]);
+});
+
 test('debts keep their reasons, and queued letters are sent', async () => {
   const rider = await world.rider(trips.declined.email);
   expect((await rider.get('/home')).body.debts).toMatchObject([

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   index,
   integer,
@@ -42,6 +43,28 @@ export const ledgerEntries = pgTable(
       .on(table.providerId)
       .where(sql`${table.providerId} is not null`),
     check('ledger_entries_positive', sql`${table.amountMinor} > 0`),
+  ],
+);
+
+/**
+ * The ledger added up by the hour. A trigger adds rows as entries are made, and never changes one,
+ * so no writer waits for another. A sweep folds them into one row for each hour, currency and kind.
+ */
+export const ledgerHours = pgTable(
+  'ledger_hours',
+  {
+    seq: sequence().primaryKey(),
+    hour: moment().notNull(),
+    currency: text().notNull(),
+    kind: text({ enum: ENTRY_KINDS }).notNull(),
+    amountMinor: minorUnits().notNull(),
+    folded: boolean().notNull().default(false),
+  },
+  (table) => [
+    index('ledger_hours_hour').on(table.hour),
+    index('ledger_hours_new')
+      .on(table.hour)
+      .where(sql`not ${table.folded}`),
   ],
 );
 
