@@ -5,6 +5,7 @@ import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
 import type { Context } from './context';
 import { coverSweeps } from './cover/sweeps';
 import { eventSweeps } from './events/positions';
+import { counterSweeps } from './http/rate-limit';
 import { webhookHandlers } from './insurer/webhooks';
 import { mailHandlers } from './mail/work';
 import { noticeHandlers } from './notices/work';
@@ -39,6 +40,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...documentSweeps(ctx),
       ...eventSweeps(ctx),
       ...authSweeps(ctx),
+      ...counterSweeps(ctx),
       ...licenceSweeps(ctx),
     ],
   );

@@ -1,10 +1,10 @@
 import { hash, randomInt, randomUUID } from 'node:crypto';
-import { and, desc, eq, gt, inArray, isNull, ne, not, notInArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, ne, not, notInArray, or } from 'drizzle-orm';
 import { CODE_LIFETIME_MINUTES } from '../../src/lib/contract/auth';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
-import { counters, signInCodes } from '../db/schema/sign-in';
-import { networkDigest, spend } from '../http/rate-limit';
+import { signInCodes } from '../db/schema/sign-in';
+import { giveBack, networkDigest, spend } from '../http/rate-limit';
 import { isRefusedForGood, type Mail } from '../mail/mailer';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
@@ -80,10 +80,7 @@ export async function sendCode(ctx: Context, email: string, use = SIGN_IN): Prom
         { field: 'email', message: 'Mail cannot be delivered there. Check the address.' },
       ]);
     }
-    await ctx.db
-      .update(counters)
-      .set({ count: sql`${counters.count} - 1` })
-      .where(and(eq(counters.subject, address), eq(counters.name, MAILS_PER_ADDRESS.name)));
+    await giveBack(ctx, address, MAILS_PER_ADDRESS);
     refuseOutage(ctx, 'mail')(err);
   });
   await storeCode(ctx, email, ctx.keyring.digest(use.scope, addressed(email, code)));

@@ -1,7 +1,8 @@
 import { inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { counters, signInCodes } from '../db/schema/sign-in';
+import { signInCodes } from '../db/schema/sign-in';
+import { forgetCounts } from '../http/rate-limit';
 import { canonicalAddress } from './address';
 
 export function addressDigest(ctx: Context, email: string): string {
@@ -23,5 +24,5 @@ export async function voidCodes(ctx: Context, tx: Db, email: string): Promise<vo
 /** Erases an address's codes and everything counted against it. */
 export async function forgetAddress(ctx: Context, tx: Db, email: string): Promise<void> {
   await voidCodes(ctx, tx, email);
-  await tx.delete(counters).where(inArray(counters.subject, addressDigests(ctx, email)));
+  await forgetCounts(tx, addressDigests(ctx, email));
 }

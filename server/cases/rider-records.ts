@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
-import { holds } from '../db/schema/holds';
 import { readHold } from '../holds/holds';
 
 /** For the export. The insurer's notes are about the rider, so they are in it. */
@@ -21,8 +20,6 @@ export async function casesAndHoldOf(
 }
 
 /** For a rider of whom no trip is kept any more. Call it under the rider's lock. */
-export async function eraseCasesAndHold(tx: Db, userId: string): Promise<void> {
-  for (const table of [cases, holds]) {
-    await tx.delete(table).where(eq(table.userId, userId));
-  }
+export async function eraseCases(tx: Db, userId: string): Promise<void> {
+  await tx.delete(cases).where(eq(cases.userId, userId));
 }

@@ -1,13 +1,14 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, gte, isNotNull, lte, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, gte, isNotNull, ne, notExists, or } from 'drizzle-orm';
 import type { DocumentLink, DocumentRequest } from '../../src/lib/contract/document';
-import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
+import { DAY_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
 import type { Db } from '../db/database';
 import { documentLinks, type DocumentLinkRow } from '../db/schema/documents';
 import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
+import { expirySweep } from '../jobs/expiry';
 import type { Sweep } from '../jobs/sweep';
 
 export const DOCUMENTS_PATH = '/documents';
@@ -73,10 +74,6 @@ export async function forgetDocumentLinks(tx: Db, userId: string): Promise<void>
   await tx.delete(documentLinks).where(eq(documentLinks.userId, userId));
 }
 
-export function documentSweeps({ db, clock }: Context): Sweep[] {
-  async function run(): Promise<boolean> {
-    await db.delete(documentLinks).where(lte(documentLinks.expiresAt, new Date(clock.now())));
-    return false;
-  }
-  return [{ name: 'expired-document-links', everyMs: HOUR_MS, run }];
+export function documentSweeps(ctx: Context): Sweep[] {
+  return [expirySweep(ctx, 'expired-document-links', documentLinks)];
 }

@@ -58,3 +58,8 @@ export async function releaseHold(ctx: Context, tx: Db, userId: string): Promise
   await queueNotice(ctx, tx, { userId, kind: 'released' });
   await recordEvent(ctx, tx, { type: 'rider.released', subjectId: userId });
 }
+
+/** For a rider of whom no trip is kept any more. Unlike a release, it tells nobody. */
+export async function eraseHold(tx: Db, userId: string): Promise<void> {
+  await tx.delete(holds).where(eq(holds.userId, userId));
+}

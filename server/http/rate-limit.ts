@@ -1,10 +1,12 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import { counters } from '../db/schema/sign-in';
+import { expirySweep } from '../jobs/expiry';
+import type { Sweep } from '../jobs/sweep';
 import { Refusal } from '../refusal';
 import { riderId } from './access';
 import { networkOf } from './client-address';
@@ -72,6 +74,22 @@ export async function spend(ctx: Context, subject: string, rule: RateRule): Prom
   const nowMs = ctx.clock.now();
   const { count, expiresAt } = await countUse(ctx.db, subject, rule, nowMs);
   if (count > rule.max) throw new Throttled('rate_limited', expiresAt, nowMs);
+}
+
+/** Undoes one `spend`, for work that then could not be done. */
+export async function giveBack(ctx: Context, subject: string, { name }: RateRule): Promise<void> {
+  await ctx.db
+    .update(counters)
+    .set({ count: sql`${counters.count} - 1` })
+    .where(and(eq(counters.subject, subject), eq(counters.name, name)));
+}
+
+export async function forgetCounts(tx: Db, subjects: string[]): Promise<void> {
+  await tx.delete(counters).where(inArray(counters.subject, subjects));
+}
+
+export function counterSweeps(ctx: Context): Sweep[] {
+  return [expirySweep(ctx, 'expired-counters', counters)];
 }
 
 export function networkDigest(ctx: Context, ip: string): string {

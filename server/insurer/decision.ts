@@ -10,6 +10,7 @@ import { vehicles, type VehicleRow } from '../db/schema/vehicles';
 import { queueNotice } from '../notices/queue';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal, refuseIssues } from '../refusal';
+import { saveDecision } from '../vehicles/save-decision';
 
 interface Rates {
   hourlyRateMinor: number;
@@ -62,10 +63,7 @@ async function apply(
       throw new Refusal('terms_missing');
     }
 
-    await tx
-      .update(vehicles)
-      .set({ ...verdict, ...rates, revision: revision + 1 })
-      .where(live);
+    await saveDecision(tx, before, { ...verdict, ...rates });
     const kind = newsOf(before, change);
     if (kind) await queueNotice(ctx, tx, { userId, kind, vehicleId });
     await recordAudit(tx, {

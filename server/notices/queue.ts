@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { notices, type NoticeRow } from '../db/schema/notices';
@@ -28,4 +29,8 @@ export async function queueNotice(
   // New terms go to every rider, so they have a queue of their own and delay no other letter.
   if (kind === 'terms') await ctx.jobs.enqueue(tx, 'terms-mail', { noticeId: id });
   else await ctx.jobs.enqueue(tx, 'notice-mail', { noticeId: id, userId });
+}
+
+export async function eraseNotices(tx: Db, userId: string): Promise<void> {
+  await tx.delete(notices).where(eq(notices.userId, userId));
 }

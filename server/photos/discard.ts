@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { photos } from '../db/schema/photos';
@@ -9,6 +9,21 @@ const BATCH_SIZE = 50;
 export async function discardPhotos(tx: Db, ids: string[], now: Date): Promise<void> {
   if (ids.length > 0)
     await tx.update(photos).set({ discardAt: now }).where(inArray(photos.id, ids));
+}
+
+/** As `discardPhotos`, for all of a rider's photos that none of the subqueries in `kept` lists. */
+export async function discardPhotosExcept(
+  tx: Db,
+  userId: string,
+  kept: SQLWrapper[],
+  now: Date,
+): Promise<void> {
+  const unlisted = kept.map((ids) => notInArray(photos.id, ids));
+  // One that is already marked may be mid-upload. Removing its row now would orphan the file.
+  await tx
+    .update(photos)
+    .set({ discardAt: now })
+    .where(and(eq(photos.userId, userId), isNull(photos.discardAt), ...unlisted));
 }
 
 /** Files go first: a row without its file is tried again, but a file without its row is lost. */

@@ -1,5 +1,5 @@
-import { and, eq, lte, sql } from 'drizzle-orm';
-import { forgetAddress } from '../auth/forget-address';
+import { and, eq, lte } from 'drizzle-orm';
+import { eraseAddresses, eraseAuthId } from '../auth/erase-account';
 import { forgetCards } from '../billing/forget-cards';
 import { keepRejectedAsDebts } from '../billing/rejections';
 import { hasUnsettledCharges, needsCard } from '../billing/unsettled';
@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { deleteSessions, riderHasSessions } from '../cover/queries';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
-import { addressChanges, users } from '../db/schema/riders';
+import { users } from '../db/schema/riders';
 import { forgetDocumentLinks } from '../documents/links';
 import { removeDiscarded } from '../photos/discard';
 import { found } from '../refusal';
@@ -20,18 +20,13 @@ function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | 
     if (await needsCard(tx, userId)) return null;
     const user = found((await tx.select().from(users).where(eq(users.id, userId)))[0]);
     if (user.email) {
-      await forgetAddress(ctx, tx, user.email);
       await tx
         .update(deletionRequests)
         .set({ lastLetterTo: user.email })
         .where(eq(deletionRequests.userId, userId));
     }
     await forgetDocumentLinks(tx, userId);
-    await tx.delete(addressChanges).where(eq(addressChanges.userId, userId));
-    await tx
-      .update(users)
-      .set({ email: null, tokenGeneration: sql`${users.tokenGeneration} + 1` })
-      .where(eq(users.id, userId));
+    await eraseAddresses(ctx, tx, user);
     await keepOnlyEvidence(tx, userId, new Date(ctx.clock.now()));
     return user;
   });
@@ -68,7 +63,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
 
   await ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
-    await tx.update(users).set({ authId: null }).where(eq(users.id, userId));
+    await eraseAuthId(tx, userId);
     const [done] = await tx
       .update(deletionRequests)
       .set({
