@@ -1,15 +1,17 @@
 import pLimit from 'p-limit';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 import {
   isLargeEnough,
   PHOTO_MAX_PIXELS,
   PHOTO_MIN_LONG_SIDE_PX,
 } from '../../src/lib/domain/photo';
+import { readPixels, withImage } from './read-pixels';
 import { stripJpeg } from './strip-jpeg';
 
 /** A photo whose header is in order, and whose pixels have not been looked at. */
 export interface Undecoded {
   stripped: Buffer;
+  width: number;
   height: number;
   /** EXIF's: 1 is upright. */
   orientation: number;
@@ -39,8 +41,6 @@ const UPRIGHT: Record<number, (image: Sharp) => Sharp> = {
   8: (image) => image.rotate(270),
 };
 
-// No image is read twice, so libvips's cache would only hold on to memory.
-sharp.cache(false);
 /** Decoding shares Node's four worker threads with file I/O, which is left one of them. */
 const decoding = pLimit(3);
 
@@ -52,9 +52,9 @@ export async function inspectPhoto(
   // First, so that none of libvips's other decoders is ever given an upload.
   const stripped = stripJpeg(sent);
   if (!stripped) return NOT_A_JPEG;
-  const header = await sharp(sent, { limitInputPixels: false })
-    .metadata()
-    .catch(() => null);
+  const header = await withImage(sent, { limitInputPixels: false }, (image) =>
+    image.metadata(),
+  ).catch(() => null);
   if (!header) return NOT_A_JPEG;
   const { width, height, orientation = 1, isProgressive } = header;
   if (width * height > PHOTO_MAX_PIXELS) {
@@ -65,28 +65,25 @@ export async function inspectPhoto(
   }
   const read = isProgressive || orientation in UPRIGHT ? 'heldWhole' : 'streamed';
   const isCostly = width * height > ORDINARY_PIXELS[read];
-  return { stripped, height, orientation, isProgressive, isCostly };
+  return { stripped, width, height, orientation, isProgressive, isCostly };
 }
 
 /** Optimised coding would hold a second copy of the whole picture. */
-const encode = (image: Sharp, quality: number): Promise<Buffer> =>
-  image.keepIccProfile().jpeg({ quality, optimiseCoding: false }).toBuffer();
+function encode(jpeg: Buffer, quality: number, change = (image: Sharp) => image): Promise<Buffer> {
+  return withImage(jpeg, {}, (image) =>
+    change(image).keepIccProfile().jpeg({ quality, optimiseCoding: false }).toBuffer(),
+  );
+}
 
 async function decode(photo: Undecoded): Promise<Buffer> {
-  const { stripped, height, orientation, isProgressive, isCostly } = photo;
+  const { stripped, width, height, orientation, isProgressive, isCostly } = photo;
   const turn = UPRIGHT[orientation];
   if (turn) {
     // Reading a progressive picture holds it whole, and so does turning it: one after the other, then.
-    const flat =
-      isProgressive && isCostly ? await encode(sharp(stripped), INTERIM_QUALITY) : stripped;
-    return encode(turn(sharp(flat)), TURNED_QUALITY);
+    const flat = isProgressive && isCostly ? await encode(stripped, INTERIM_QUALITY) : stripped;
+    return encode(flat, TURNED_QUALITY, turn);
   }
-  // A damaged JPEG's header reads well. Asking for a pixel of the last row decodes every row and
-  // keeps none. Shrink-on-load is cheaper, but overlooks damage in the last 64 rows.
-  await sharp(stripped, { ignoreIcc: true })
-    .extract({ left: 0, top: height - 1, width: 1, height: 1 })
-    .raw()
-    .toBuffer();
+  await readPixels(stripped, width, height);
   return stripped;
 }
 
