@@ -107,6 +107,16 @@ test('an address changes with a code to the new one, and the old one is told onc
   expect((await world.signIn(rider.email)).userId).not.toBe(rider.userId);
 });
 
+test('codes that others ask for an address do not void its sign-in code', async () => {
+  const email = freshEmail();
+  await succeeded(world.anonymous.post('/auth/code', { email }));
+  const code = await codeIn(email);
+  for (let n = 0; n < 4; n += 1) {
+    await succeeded((await world.signIn()).post('/account/email/code', { email }));
+  }
+  expect((await world.anonymous.post('/auth/verify', { email, code })).status).toBe(200);
+});
+
 test('a code works for its own purpose and rider alone, and not after signing out everywhere', async () => {
   const [rider, other] = [await world.signIn(), await world.signIn()];
   const proof = await askToMove(rider);

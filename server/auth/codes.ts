@@ -1,5 +1,5 @@
-import { hash, randomInt, randomUUID } from 'node:crypto';
-import { and, desc, eq, gt, inArray, isNull, ne, not, notInArray, or } from 'drizzle-orm';
+import { hash, randomUUID } from 'node:crypto';
+import { and, eq, gt, inArray, isNull, not, or, type SQL } from 'drizzle-orm';
 import { CODE_LIFETIME_MINUTES } from '../../src/lib/contract/auth';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
@@ -15,8 +15,6 @@ import { judgeGuess, lockAddress } from './guesses';
 
 /** Keeps a stranger from flooding someone's inbox. */
 const MAILS_PER_ADDRESS = { name: 'codes-mailed', max: 10, windowMs: HOUR_MS };
-/** Mail can be slow, so asking again leaves the codes before it working. */
-const LIVE_CODES_PER_ADDRESS = 3;
 
 /** What a code is for. It works for nothing else. */
 export interface CodeUse {
@@ -38,6 +36,9 @@ export interface Guess {
 
 const addressed = (email: string, code: string): string => `${canonicalAddress(email)}\n${code}`;
 
+const liveCodesOf = (ctx: Context, email: string): SQL | undefined =>
+  and(codesOf(ctx, email), gt(signInCodes.expiresAt, new Date(ctx.clock.now())));
+
 const codeMail = (email: string, code: string, use: CodeUse): Mail => ({
   to: canonicalAddress(email),
   subject: `${code} is your Pay Per Use Vehicle code`,
@@ -48,22 +49,35 @@ const codeMail = (email: string, code: string, use: CodeUse): Mail => ({
   ].join('\n\n'),
 });
 
-function storeCode(ctx: Context, email: string, digest: string): Promise<void> {
+/** Without the server's secret, a seed says nothing about its code. */
+function codeFrom(ctx: Context, seed: string): string {
+  const bytes = Buffer.from(ctx.keyring.digest('code-seed', seed), 'base64url');
+  return String(bytes.readUIntBE(0, 6) % 1_000_000).padStart(6, '0');
+}
+
+/**
+ * The code that is live for this use, or else a new one, with its whole lifetime ahead. Mail can be
+ * slow, so asking again must not void a code, and a second live one would double a guess's chance.
+ */
+function issueCode(ctx: Context, email: string, use: CodeUse): Promise<string> {
   const address = addressDigest(ctx, email);
-  const expiresAt = new Date(ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS);
-  const ofAddress = codesOf(ctx, email);
+  const digestOf = (seed: string): string =>
+    ctx.keyring.digest(use.scope, addressed(email, codeFrom(ctx, seed)));
   return ctx.db.transaction(async (tx) => {
     await lockAddress(tx, address);
-    const stillLive = tx
-      .select({ codeDigest: signInCodes.codeDigest })
-      .from(signInCodes)
-      .where(and(ofAddress, ne(signInCodes.codeDigest, digest)))
-      .orderBy(desc(signInCodes.expiresAt))
-      .limit(LIVE_CODES_PER_ADDRESS - 1);
+    const unspent = and(liveCodesOf(ctx, email), isNull(signInCodes.usedBy));
+    const live = await tx.select().from(signInCodes).where(unspent);
+    const seed = live.find((row) => row.codeDigest === digestOf(row.seed))?.seed ?? randomUUID();
+    const expiresAt = new Date(ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS);
+    const fresh = { seed, expiresAt, usedBy: null };
     await tx
-      .delete(signInCodes)
-      .where(and(ofAddress, notInArray(signInCodes.codeDigest, stillLive)));
-    await tx.insert(signInCodes).values({ addressDigest: address, codeDigest: digest, expiresAt });
+      .insert(signInCodes)
+      .values({ addressDigest: address, codeDigest: digestOf(seed), ...fresh })
+      .onConflictDoUpdate({
+        target: [signInCodes.addressDigest, signInCodes.codeDigest],
+        set: fresh,
+      });
+    return codeFrom(ctx, seed);
   });
 }
 
@@ -71,9 +85,7 @@ function storeCode(ctx: Context, email: string, digest: string): Promise<void> {
 export async function sendCode(ctx: Context, email: string, use = SIGN_IN): Promise<void> {
   const address = addressDigest(ctx, email);
   await spend(ctx, address, MAILS_PER_ADDRESS);
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-
-  // Mailed before it is stored: an outage costs neither an earlier code nor the allowance.
+  const code = await issueCode(ctx, email, use);
   await ctx.mailer.send(codeMail(email, code, use)).catch(async (err: unknown) => {
     if (isRefusedForGood(err)) {
       refuseIssues([
@@ -83,7 +95,6 @@ export async function sendCode(ctx: Context, email: string, use = SIGN_IN): Prom
     await giveBack(ctx, address, MAILS_PER_ADDRESS);
     refuseOutage(ctx, 'mail')(err);
   });
-  await storeCode(ctx, email, ctx.keyring.digest(use.scope, addressed(email, code)));
 }
 
 /**
@@ -101,11 +112,9 @@ export async function checkCode(
     ctx.keyring.digests(use.scope, addressed(email, code)),
   );
   const usedBy = hash('sha256', attemptId);
-  const ofAddress = codesOf(ctx, email);
   const matching = and(
-    ofAddress,
+    liveCodesOf(ctx, email),
     isThisCode,
-    gt(signInCodes.expiresAt, new Date(ctx.clock.now())),
     or(isNull(signInCodes.usedBy), eq(signInCodes.usedBy, usedBy)),
   );
   await judgeGuess(
@@ -119,7 +128,7 @@ export async function checkCode(
       await lockAddress(tx, address);
       const spent = await tx.update(signInCodes).set({ usedBy }).where(matching).returning();
       if (spent.length === 0) throw new Refusal('code_invalid');
-      await tx.delete(signInCodes).where(and(ofAddress, not(isThisCode)));
+      await tx.delete(signInCodes).where(and(codesOf(ctx, email), not(isThisCode)));
     });
 }
 

@@ -34,6 +34,8 @@ export const ledgerEntries = pgTable(
     providerId: text(),
     reason: text(),
     card: jsonb().$type<CardName>(),
+    /** When a credit was given without reading Airwallex. In real time, to compare with its own. */
+    unreviewedAt: moment(),
   },
   (table) => [
     uniqueIndex('ledger_entries_seq').on(table.seq),

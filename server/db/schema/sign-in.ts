@@ -1,12 +1,14 @@
-import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
-/** The latest codes mailed to each address. Both are held as keyed digests. */
+/** The codes mailed to each address, one live for each use. Both are held as keyed digests. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
     addressDigest: text().notNull(),
     codeDigest: text().notNull(),
+    /** With the server's secret it gives the code, so that the same one can be mailed again. */
+    seed: uuid().notNull().defaultRandom(),
     /** A hash of the attempt that spent the code, which alone may repeat it. */
     usedBy: text(),
     expiresAt: moment().notNull(),
