@@ -49,7 +49,8 @@ export function makeRefund(
     amount: amountToReturn(gateway.account, intent, request.amount),
     currency: intent.currency,
     status: 'RECEIVED',
-    created_at: timestamp(),
+    // Finer than Airwallex's seconds, since one second here can be hours on the sandbox's clock.
+    created_at: new Date().toISOString().replace('Z', '+0000'),
   });
   saveRefund(gateway, { ...refund, status: gateway.refundsBecome });
   return refund;

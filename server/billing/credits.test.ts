@@ -116,6 +116,51 @@ test('a refund made at Airwallex becomes a credit within the hour, with no webho
   expect(trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
 });
 
+const refundAtAirwallex = (amount: string) => (trip) => world.airwallex.refund(trip.id, amount);
+const giveCredit = (amount: string) => (trip) => succeeded(trip.credit(amount));
+
+test.each([
+  ['before a credit adds to it', [refundAtAirwallex('20.00'), giveCredit('30.00')], '130.00'],
+  ['after a credit pays it', [giveCredit('30.00'), refundAtAirwallex('20.00')], '150.00'],
+  [
+    'between two credits pays the first alone',
+    [giveCredit('5.00'), refundAtAirwallex('20.00'), giveCredit('30.00')],
+    '130.00',
+  ],
+  [
+    'on each side of a credit adds to it once',
+    [refundAtAirwallex('20.00'), giveCredit('30.00'), refundAtAirwallex('30.00')],
+    '130.00',
+  ],
+  ['leaves a credit only what is left', [refundAtAirwallex('170.00'), giveCredit('30.00')], '0.00'],
+])('while Airwallex cannot be read, a refund made there %s', async (_, steps, net) => {
+  const trip = await forgottenTrip();
+  await world.faults({ payments: 'unreachable' });
+  for (const step of steps) {
+    await step(trip);
+    await world.advance(HOUR_S);
+  }
+  await world.faults({});
+  await world.advance(2 * HOUR_S);
+  expect(await trip.read()).toMatchObject({ cost: net, netPaid: net });
+});
+
+test('a refund of a payment whose reply was lost adds to a later credit', async () => {
+  const trip = await startTrip();
+  world.airwallex.intercept(async ({ name }, perform) => {
+    if (name !== 'confirmIntent') return perform();
+    await perform();
+    world.airwallex.intercept(async () => 'drop');
+    return 'drop';
+  });
+  await trip.finish();
+  await world.airwallex.refund(trip.id, '1.00');
+  expect(await succeeded(trip.credit('2.00'))).toMatchObject({ paid: null });
+  world.airwallex.intercept(null);
+  await world.advance(2 * HOUR_S);
+  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00', 'refund 2.00']);
+});
+
 test('a month costs what its trips cost in the end, by currency', async () => {
   const first = await startTrip();
   const { rider } = first;

@@ -16,21 +16,25 @@ async function postCredit(
   ctx: Context,
   tx: Db,
   charge: Charge,
-  credit: { id?: string; amountMinor: number; reason: string },
+  credit: { id?: string; amountMinor: number; reason: string; unreviewedAt?: Date },
 ): Promise<void> {
   await followAmountDue(ctx, tx, await postEntry(ctx, tx, charge, { ...credit, kind: 'credit' }));
   await recordEvent(ctx, tx, { type: 'charge.credited', subjectId: charge.sessionId });
 }
 
-/** So that what is left to credit allows for a refund or a chargeback that no webhook has brought. */
-export async function reviewBeforeCredit(ctx: Context, sessionId: string): Promise<void> {
+/**
+ * So that what is left to credit allows for a refund or a chargeback that no webhook has brought.
+ * Resolves to whether Airwallex was read. A credit does not wait for it.
+ */
+export async function reviewBeforeCredit(ctx: Context, sessionId: string): Promise<boolean> {
   const charge = await readCharge(ctx.db, sessionId);
-  if (!charge?.capturedMinor) return;
+  if (!charge?.capturedMinor) return false;
   try {
     await reviewPayment({ ...ctx, processor: ctx.processor.urgent() }, charge);
+    return true;
   } catch (error) {
-    // The credit does not wait for Airwallex: its refund looks again before it is made.
-    if (!(error instanceof ProcessorError)) throw error;
+    if (error instanceof ProcessorError) return false;
+    throw error;
   }
 }
 
@@ -38,9 +42,9 @@ export async function reviewBeforeCredit(ctx: Context, sessionId: string): Promi
 export async function giveCredit(
   ctx: Context,
   tx: Db,
-  credit: { id: string; sessionId: string; amount: string; reason: string },
+  credit: { id: string; sessionId: string; amount: string; reason: string; reviewed: boolean },
 ): Promise<boolean> {
-  const { id, sessionId, amount, reason } = credit;
+  const { id, sessionId, amount, reason, reviewed } = credit;
   const charge = await readCharge(tx, sessionId);
   if (!charge) throw new Refusal('not_billed');
   const { currency } = charge;
@@ -58,7 +62,8 @@ export async function giveCredit(
     const message = `At most ${toDecimal(money(leftMinor, currency))} ${currency} is left to credit.`;
     throw new Refusal('credit_too_large', [{ field: 'amount', message }]);
   }
-  await postCredit(ctx, tx, charge, { id, amountMinor, reason });
+  const unreviewedAt = reviewed ? undefined : new Date();
+  await postCredit(ctx, tx, charge, { id, amountMinor, reason, unreviewedAt });
   return true;
 }
 

@@ -41,6 +41,8 @@ interface Return {
 
 export interface ProcessorRefund extends Return, Pick<RefundRow, 'status'> {
   requestId: string | null;
+  /** By the processor's clock. */
+  madeAt: Date;
 }
 
 export interface Dispute extends Return, Pick<DisputeRow, 'state' | 'updatedAt'> {

@@ -3,7 +3,7 @@ import { overpaidMinorOf } from '../../src/lib/domain/ledger';
 import { DAY_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { refunds, type RefundRow } from '../db/schema/billing';
+import { ledgerEntries, refunds, type RefundRow } from '../db/schema/billing';
 import {
   IDLE,
   postEntry,
@@ -38,16 +38,28 @@ export async function hasRefundToWatch(ctx: Context, db: Db, sessionId: string):
   return (await db.$count(refunds, open)) > 0;
 }
 
-/** Whoever made it, a refund first returns what was overpaid. Any more is the insurer's credit. */
+/** What was credited after `at`, by an insurer who could not be shown Airwallex's refunds. */
+async function creditedUnawareMinor(tx: Db, sessionId: string, at: Date): Promise<number> {
+  const credits = await tx
+    .select({ minor: ledgerEntries.amountMinor })
+    .from(ledgerEntries)
+    .where(and(eq(ledgerEntries.sessionId, sessionId), gt(ledgerEntries.unreviewedAt, at)));
+  return credits.reduce((sum, { minor }) => sum + minor, 0);
+}
+
+/** A refund first returns what was overpaid when it was made. Any more is the insurer's credit. */
 async function postRefund(
   ctx: Context,
   tx: Db,
   charge: Charge,
-  { id: providerId, minor }: ProcessorRefund,
+  { id: providerId, minor, madeAt, isOurs }: ProcessorRefund & { isOurs: boolean },
 ): Promise<Charge> {
+  // Ours can follow its credit by less than two clocks differ.
+  const laterMinor = isOurs ? 0 : await creditedUnawareMinor(tx, charge.sessionId, madeAt);
+  const overpaidMinor = Math.max(0, overpaidMinorOf(charge) - laterMinor);
   const credited = await postEntry(ctx, tx, charge, {
     kind: 'credit',
-    amountMinor: Math.min(Math.max(0, minor - overpaidMinorOf(charge)), charge.dueMinor),
+    amountMinor: Math.min(Math.max(0, minor - overpaidMinor), charge.dueMinor),
     providerId,
     reason: OUTSIDE_REFUND_REASON,
   });
@@ -105,6 +117,6 @@ export async function recordRefund(
     return putOffAfterFailure(ctx, tx, charge, id);
   }
   if (known) return charge;
-  charge = await postRefund(ctx, tx, charge, refund);
+  charge = await postRefund(ctx, tx, charge, { ...refund, isOurs: answersRequest });
   return answersRequest ? charge : queueSettlement(ctx, tx, charge);
 }

@@ -15,6 +15,7 @@ export function intentIdOf({ intentId }: Charge): string {
 async function readReturns(ctx: Context, intentId: string): Promise<Change> {
   const refunds = await ctx.processor.findRefunds(intentId);
   const disputes = await ctx.processor.findDisputes(intentId);
+  refunds.sort((a, b) => a.madeAt.getTime() - b.madeAt.getTime());
   // Failures first, so that the refund which replaced one is not taken for a credit.
   refunds.sort((a, b) => Number(b.status === 'failed') - Number(a.status === 'failed'));
   return async (tx, current) => {

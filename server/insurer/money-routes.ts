@@ -48,10 +48,10 @@ export function moneyRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request) => {
-      await reviewBeforeCredit(ctx, request.params.id);
+      const reviewed = await reviewBeforeCredit(ctx, request.params.id);
       await ctx.db.transaction(async (tx) => {
         const { id: sessionId, currency } = found(await lockTourOf(ctx, tx, request.params.id)).row;
-        if (!(await giveCredit(ctx, tx, { ...request.body, sessionId }))) return;
+        if (!(await giveCredit(ctx, tx, { ...request.body, sessionId, reviewed }))) return;
         await recordAudit(tx, {
           at: new Date(ctx.clock.now()),
           keyId: keyIdOf(request),

@@ -105,6 +105,11 @@ const REFUND_ENDS: Record<string, ProcessorRefund['status']> = {
   FAILED: 'failed',
 };
 
+const time = z.pipe(
+  z.string(),
+  z.transform((text) => new Date(text)),
+);
+
 const rawReturn = z.object({
   id: z.string(),
   payment_intent_id: z.string(),
@@ -121,10 +126,11 @@ function returnOf(
 }
 
 export const refund = z.pipe(
-  z.extend(rawReturn, { request_id: z.nullish(z.string()) }),
+  z.extend(rawReturn, { request_id: z.nullish(z.string()), created_at: z.nullish(time) }),
   z.transform((raw): ProcessorRefund => ({
     ...returnOf(raw),
     requestId: raw.request_id ?? null,
+    madeAt: raw.created_at ?? new Date(),
     status: REFUND_ENDS[raw.status] ?? 'accepted',
   })),
 );
@@ -138,11 +144,6 @@ function disputeStateOf(stage: string, status: string): Dispute['state'] {
   if (stage === 'RFI') return 'inquiry';
   return stage === 'PRE_CHARGEBACK' && status !== 'ACCEPTED' ? 'inquiry' : 'taken';
 }
-
-const time = z.pipe(
-  z.string(),
-  z.transform((text) => new Date(text)),
-);
 
 export const dispute = z.pipe(
   z.extend(rawReturn, {
