@@ -54,7 +54,7 @@ export function addRecordCommands(insurer: Command): void {
   );
 
   listCommand(insurer, 'audit', 'list what keys have changed and read, newest first')
-    .option('--subject-id <id>', 'of a vehicle, session, rider, case or photo')
+    .option('--subject-id <id>', 'of a vehicle, session, rider, case, photo or key')
     .option('--key-id <id>', 'as `keys list` shows it')
     .action(
       list<AuditEntry>('/audit', ({ at, keyId, action, subjectId, detail }) => [

@@ -66,6 +66,16 @@ test('two keys work side by side, and revoking one stops only that one, at once'
   }
 });
 
+test('making and revoking a key are audited, once each', async () => {
+  const { id } = await createInsurerKey(world.ctx.db, 'Desk', new Date(), ['support']);
+  for (let n = 0; n < 2; n += 1) await revokeInsurerKey(world.ctx.db, id, new Date());
+  const { items } = await succeeded(world.insurer.get(`/insurer/audit?keyId=${id}`));
+  expect(items).toMatchObject([
+    { action: 'key.revoked', subjectId: id },
+    { action: 'key.created', subjectId: id, detail: { scopes: 'read,support' } },
+  ]);
+});
+
 test('a key is not stored', async () => {
   const { id, key } = await newKey();
   const stored = JSON.stringify(await world.ctx.db.select().from(insurerKeys));
@@ -139,7 +149,9 @@ test('each reply that says who a rider is gets an audit entry for that rider and
   };
   for (const path in calls) await succeeded(world.client(key).get(`/insurer${path}`));
   const { items } = await succeeded(world.insurer.get(`/insurer/audit?keyId=${keyId}`));
-  expect(items.reverse()).toMatchObject(
+  const [created, ...reads] = items.reverse();
+  expect(created.action).toBe('key.created');
+  expect(reads).toMatchObject(
     Object.values(calls)
       .filter(Boolean)
       .map((route) => ({

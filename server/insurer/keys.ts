@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { SCOPES, type Scope } from '../../src/lib/contract/back-office';
 import { id as idSchema } from '../../src/lib/contract/common';
+import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
@@ -19,8 +20,11 @@ const sha256 = (key: string): string => createHash('sha256').update(key).digest(
 /** Moving money and acting on riders is given only by name. */
 const DEFAULT_SCOPES: Scope[] = ['underwrite', 'administer'];
 
+/** The operator who makes or revokes a key acts with none, so the entry goes under that key. */
+const entryFor = (id: string, at: Date) => ({ at, keyId: id, subjectId: id });
+
 /** Every key may read. This is the only time that the key itself can be read. */
-export async function createInsurerKey(
+export function createInsurerKey(
   db: Db,
   name: string,
   now: Date,
@@ -28,11 +32,16 @@ export async function createInsurerKey(
 ): Promise<{ id: string; key: string; scopes: Scope[] }> {
   const scopes = SCOPES.filter((scope) => scope === 'read' || wanted.includes(scope));
   const key = PREFIX + randomBytes(KEY_BYTES).toString('base64url');
-  const [row] = await db
-    .insert(insurerKeys)
-    .values({ name, scopes, sha256: sha256(key), createdAt: now })
-    .returning({ id: insurerKeys.id });
-  return { id: found(row).id, key, scopes };
+  return db.transaction(async (tx) => {
+    const [row] = await tx
+      .insert(insurerKeys)
+      .values({ name, scopes, sha256: sha256(key), createdAt: now })
+      .returning({ id: insurerKeys.id });
+    const { id } = found(row);
+    const detail = { scopes: scopes.join() };
+    await recordAudit(tx, { ...entryFor(id, now), action: 'key.created', detail });
+    return { id, key, scopes };
+  });
 }
 
 export function listInsurerKeys(
@@ -45,12 +54,15 @@ export function listInsurerKeys(
 /** Resolves to false when no live key has this id. */
 export async function revokeInsurerKey(db: Db, id: string, now: Date): Promise<boolean> {
   if (!idSchema.safeParse(id).success) return false;
-  const revoked = await db
-    .update(insurerKeys)
-    .set({ revokedAt: now })
-    .where(and(eq(insurerKeys.id, id), isNull(insurerKeys.revokedAt)))
-    .returning({ id: insurerKeys.id });
-  return revoked.length > 0;
+  return db.transaction(async (tx) => {
+    const [revoked] = await tx
+      .update(insurerKeys)
+      .set({ revokedAt: now })
+      .where(and(eq(insurerKeys.id, id), isNull(insurerKeys.revokedAt)))
+      .returning({ id: insurerKeys.id });
+    if (revoked) await recordAudit(tx, { ...entryFor(id, now), action: 'key.revoked' });
+    return revoked !== undefined;
+  });
 }
 
 const findLiveKey = prepared((db, key: Slots<{ sha256: string }>) =>

@@ -41,6 +41,8 @@ export const AUDIT_ACTIONS = [
   'config.changed',
   'webhook.set',
   'webhook.removed',
+  'key.created',
+  'key.revoked',
 ] as const;
 
 export const auditEntry = z.object({
