@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, notLike } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { closeCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { disputes, ledgerEntries, type DisputeRow } from '../db/schema/billing';
+import { cases } from '../db/schema/cases';
 import { recordEvent } from '../events/events';
 import { placeHold } from '../holds/holds';
 import { postEntry, queueSettlement, type Charge } from './charge-record';
@@ -15,9 +16,21 @@ export function isDisputeNews(known: DisputeRow | undefined, dispute: Dispute): 
   return laterMs > 0 || (laterMs === 0 && dispute.state !== known.state);
 }
 
+const caseKey = (disputeId: string, takings: number): string => `${disputeId} ${takings}`;
+
 function timesTaken(db: Db, disputeId: string): PromiseLike<number> {
   const { kind, providerId } = ledgerEntries;
   return db.$count(ledgerEntries, and(eq(providerId, disputeId), eq(kind, 'chargeback')));
+}
+
+/** Whether a case is open for a dispute in which the bank has taken money, and not just asked. */
+export async function hasOpenChargeback(db: Db, userId: string): Promise<boolean> {
+  const open = and(
+    eq(cases.userId, userId),
+    eq(cases.kind, 'chargeback'),
+    eq(cases.status, 'open'),
+  );
+  return (await db.$count(cases, and(open, notLike(cases.about, caseKey('%', 0))))) > 0;
 }
 
 /** Records a dispute, or how it has moved on. The ledger follows the money that the bank holds. */
@@ -41,7 +54,7 @@ export async function recordDispute(
   const amount = toDecimal(money(minor, currency));
   // Each time that the bank takes the money is a new case, with a deadline and a hold of its own.
   const caseAfter = (takings: number) =>
-    ({ kind: 'chargeback', userId, sessionId, onceFor: `${id} ${takings}` }) as const;
+    ({ kind: 'chargeback', userId, sessionId, onceFor: caseKey(id, takings) }) as const;
   const before = await timesTaken(tx, id);
   if (moved && taken) await closeCase(ctx, tx, caseAfter(before));
   await openCase(ctx, tx, {

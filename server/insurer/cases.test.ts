@@ -74,6 +74,23 @@ test('a hold lasts until the last chargeback behind it is released', async () =>
   expect(causes).toEqual(['doubts', 'chargeback', 'chargeback', null]);
 });
 
+test.each([
+  ['doubts', 'dismiss'],
+  ['chargeback', 'release'],
+] as const)('a bank’s mere question does not keep up a hold for %s', async (kind, outcome) => {
+  const trip = await startTrip();
+  await succeeded(trip.rider.post(`/sessions/${trip.id}/end`, {}));
+  await world.advance(0);
+  await raise(trip, kind);
+  await world.airwallex.dispute(trip.id, undefined, { stage: 'RFI', status: 'REQUIRES_RESPONSE' });
+  await world.advance(HOUR_S);
+  const open = await trip.cases();
+  const [held, ...others] = open.filter(({ evidence }) => evidence.stage !== 'RFI');
+  expect([open.length, others]).toEqual([2, []]);
+  await succeeded(resolve(held.id, outcome));
+  expect(await holdOn(trip)).toBeNull();
+});
+
 test('a hold that one case upheld is not lifted by another’s outcome', async () => {
   const trip = await startTrip();
   await raise(trip, 'doubts');

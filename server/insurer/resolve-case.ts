@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import {
   CASE_OUTCOMES,
   type CaseKind,
@@ -6,6 +6,7 @@ import {
   type Resolution,
 } from '../../src/lib/contract/case';
 import { recordAudit } from '../audit/audit';
+import { hasOpenChargeback } from '../billing/chargebacks';
 import { writeOff } from '../billing/credits';
 import { retryCharge } from '../billing/retry';
 import { markResolved } from '../cases/cases';
@@ -28,12 +29,7 @@ async function liftHold(
   cause: 'doubts' | 'chargeback',
 ): Promise<void> {
   if ((await readHold(tx, userId))?.cause !== cause) return;
-  const open = and(
-    eq(cases.userId, userId),
-    eq(cases.kind, 'chargeback'),
-    eq(cases.status, 'open'),
-  );
-  const disputed = (await tx.$count(cases, open)) > 0;
+  const disputed = await hasOpenChargeback(tx, userId);
   if (disputed && cause === 'chargeback') return;
   await releaseHold(ctx, tx, userId);
   if (disputed) await placeHold(ctx, tx, { userId, cause: 'chargeback' });
