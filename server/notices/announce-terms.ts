@@ -1,10 +1,10 @@
-import { and, eq, exists, gt, isNull, lte, notExists } from 'drizzle-orm';
+import { and, eq, exists, gt, isNull, lte, not } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { termsAnnouncement } from '../db/schema/notices';
-import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
+import { isLeaving } from '../profile/leaving';
 import { queueNotice } from './queue';
 
 export const RIDERS_PER_BATCH = 200;
@@ -28,10 +28,6 @@ export function announceToNextBatch(ctx: Context): Promise<void> {
       .select({ id: vehicles.id })
       .from(vehicles)
       .where(and(eq(vehicles.userId, users.id), isNull(vehicles.deletedAt)));
-    const leaving = tx
-      .select({ id: deletionRequests.id })
-      .from(deletionRequests)
-      .where(eq(deletionRequests.userId, users.id));
     const riders = await tx
       .select({ id: users.id })
       .from(users)
@@ -40,7 +36,7 @@ export function announceToNextBatch(ctx: Context): Promise<void> {
           progress.afterUserId ? gt(users.id, progress.afterUserId) : undefined,
           lte(users.createdAt, progress.publishedAt),
           exists(ownVehicles),
-          notExists(leaving),
+          not(isLeaving(users.id)),
         ),
       )
       .orderBy(users.id)

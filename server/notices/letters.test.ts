@@ -52,6 +52,15 @@ async function whileMailIsDown(steps: () => Promise<unknown>): Promise<void> {
 
 const says = (pattern: RegExp) => expect.stringMatching(pattern);
 
+test('a rider who has asked for deletion is told that the request still bars cover', async () => {
+  const rider = await world.rider();
+  const vehicle = await addVehicle(rider);
+  await succeeded(rider.post('/deletion-requests', {}));
+  const next = await inboxOf(rider);
+  await decide(vehicle, { status: 'approved', ...RATES });
+  expect(await next()).toEqual([says(/approved[^]*delete your data[^]*cannot switch cover on/)]);
+});
+
 test('each decision is mailed once, with what to do next', async () => {
   const rider = await world.rider();
   const vehicle = await addVehicle(rider, { plate: 'LT 1' });

@@ -12,10 +12,13 @@ interface Facts {
   terms: { version: string; covered: string[]; notCovered: string[] } | null;
   vehicle: VehicleRow | null;
   hold: HoldRow | null;
+  leaving: boolean;
 }
 type Compose = (facts: Facts) => Letter | null;
 
 const RUNNING_COVER = 'This does not end cover that is running, and you can always switch it off.';
+const WHILE_LEAVING =
+  'You have asked us to delete your data. While that request stands, you cannot switch cover on or change a vehicle.';
 
 const nameOf = ({ make, model, plate }: VehicleRow): string => `${make} ${model} (${plate})`;
 
@@ -27,6 +30,10 @@ function ratesOf({ hourlyRateMinor, dailyCapMinor, currency }: VehicleRow): stri
 const listOf = (heading: string, points: string[]): string[] =>
   points.length > 0 ? [[heading, ...points.map((point) => `- ${point}`)].join('\n')] : [];
 
+/** What a letter says to do next may be refused to a rider who is waiting to be erased. */
+const notice = ({ policy, leaving }: Facts, subject: string, paragraphs: string[]): Letter =>
+  letter(policy, subject, leaving ? [...paragraphs, WHILE_LEAVING] : paragraphs);
+
 function whileVehicleIs(
   status: VehicleRow['status'],
   subject: string,
@@ -34,7 +41,7 @@ function whileVehicleIs(
 ): Compose {
   return (facts) =>
     facts.vehicle?.status === status && !facts.vehicle.deletedAt
-      ? letter(facts.policy, subject, write(facts.vehicle, facts))
+      ? notice(facts, subject, write(facts.vehicle, facts))
       : null;
 }
 
@@ -65,18 +72,18 @@ export const NOTICE_LETTERS: Record<NoticeRow['kind'], Compose> = {
     'You need do nothing now. The app shows the rate before you confirm, and you pay only for trips that you switch on.',
   ]),
 
-  held: ({ policy, hold }) =>
-    hold &&
-    letter(policy, 'Your account is on hold', [
+  held: (facts) =>
+    facts.hold &&
+    notice(facts, 'Your account is on hold', [
       `Your account is on hold, so you cannot switch cover on or renew it. ${RUNNING_COVER}`,
-      `The reason: ${hold.reason}`,
-      `To have the hold lifted, contact ${whomToContact(policy)}.`,
+      `The reason: ${facts.hold.reason}`,
+      `To have the hold lifted, contact ${whomToContact(facts.policy)}.`,
     ]),
 
-  released: ({ policy, hold }) =>
-    hold
+  released: (facts) =>
+    facts.hold
       ? null
-      : letter(policy, 'The hold on your account is lifted', [
+      : notice(facts, 'The hold on your account is lifted', [
           'We have lifted the hold on your account.',
           'This does not switch cover on. Before you ride or drive, open the app and switch it on.',
         ]),

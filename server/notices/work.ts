@@ -7,6 +7,7 @@ import { users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import type { Handlers } from '../jobs/jobs';
 import { deliver } from '../mail/deliver';
+import { isLeaving } from '../profile/leaving';
 import { announceToNextBatch } from './announce-terms';
 import { NOTICE_LETTERS } from './letters';
 
@@ -20,6 +21,7 @@ export function noticeHandlers(
         email: users.email,
         vehicle: vehicles,
         hold: holds,
+        leaving: isLeaving(users.id),
         policy,
         terms,
       })

@@ -1,15 +1,15 @@
-import { and, between, eq, inArray, notExists, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, not, sql } from 'drizzle-orm';
 import { LICENCE_WARNING_DAYS, licenceExpiresSoon } from '../../src/lib/domain/profile';
 import { calendarDateAt, HOUR_MS, type CalendarDate } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { PolicyRow } from '../db/schema/policy';
-import { deletionRequests } from '../db/schema/privacy';
 import { profiles, users } from '../db/schema/riders';
 import type { Handlers } from '../jobs/jobs';
 import type { Sweep } from '../jobs/sweep';
 import { deliver } from '../mail/deliver';
 import { letter, type Letter } from '../mail/wording';
 import { readPolicy } from '../policy/policy';
+import { isLeaving } from './leaving';
 
 const BATCH_SIZE = 200;
 
@@ -22,8 +22,7 @@ function licenceLetter(expiry: CalendarDate, policy: PolicyRow): Letter {
   ]);
 }
 
-const isStaying = ({ db }: Context) =>
-  notExists(db.select().from(deletionRequests).where(eq(deletionRequests.userId, profiles.userId)));
+const isStaying = not(isLeaving(profiles.userId));
 
 /** Queues one letter for each expiry date, however many instances look. */
 async function queueLetters(ctx: Context): Promise<boolean> {
@@ -31,7 +30,7 @@ async function queueLetters(ctx: Context): Promise<boolean> {
   const due = and(
     sql`${profiles.warnedOfExpiry} is distinct from ${profiles.licenceExpiry}`,
     between(profiles.licenceExpiry, today, sql`${today}::date + ${LICENCE_WARNING_DAYS}::int`),
-    isStaying(ctx),
+    isStaying,
   );
   return ctx.db.transaction(async (tx) => {
     const batch = await tx
@@ -61,7 +60,7 @@ export function licenceHandlers(ctx: Context): Pick<Handlers, 'licence-mail'> {
         .select({ email: users.email, expiry: profiles.licenceExpiry })
         .from(profiles)
         .innerJoin(users, eq(users.id, profiles.userId))
-        .where(and(eq(profiles.userId, userId), isStaying(ctx)));
+        .where(and(eq(profiles.userId, userId), isStaying));
       const policy = await readPolicy(ctx.db);
       const today = calendarDateAt(ctx.clock.now(), policy.timeZone);
       if (rider && licenceExpiresSoon(rider.expiry, today)) {
