@@ -2,7 +2,7 @@ import { isLoopback } from '../server/loopback';
 import { API_PREFIX } from '../src/lib/contract/common';
 import type { Problem } from '../src/lib/contract/problems';
 
-/** No call here does more than a few indexed queries, so a longer wait means the server is away. */
+/** Most calls do a few indexed queries, so a longer wait means that the server is away. */
 const TIMEOUT_MS = 30_000;
 
 export const EXIT = { refused: 1, usage: 2, unreachable: 3 } as const;
@@ -34,6 +34,12 @@ function readTarget(): { origin: string; key: string } {
 
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
+interface CallOptions {
+  body?: object;
+  accept?: string;
+  timeoutMs?: number;
+}
+
 function strangeReply({ url, status }: Response): Error {
   const message = `${new URL(url).origin} answered ${status}, but not as this API does.`;
   return new InsurerCommandError(message, EXIT.unreachable);
@@ -43,11 +49,11 @@ function strangeReply({ url, status }: Response): Error {
 export async function requestApi(
   method: Method,
   path: string,
-  { body, accept = '*/*' }: { body?: object; accept?: string } = {},
+  { body, accept = '*/*', timeoutMs = TIMEOUT_MS }: CallOptions = {},
 ): Promise<Response> {
   const { origin, key } = readTarget();
   const waiting = new AbortController();
-  const timer = setTimeout(() => waiting.abort(), TIMEOUT_MS);
+  const timer = setTimeout(() => waiting.abort(), timeoutMs);
   const response = await fetch(origin + path, {
     method,
     headers: {
@@ -78,8 +84,9 @@ export async function callInsurerApi<Reply>(
   method: Method,
   path: string,
   body?: object,
+  timeoutMs?: number,
 ): Promise<Reply> {
-  const response = await requestApi(method, `${API_PREFIX}/insurer${path}`, { body });
+  const response = await requestApi(method, `${API_PREFIX}/insurer${path}`, { body, timeoutMs });
   const reply: unknown = await response.json().catch(() => null);
   if (!reply) throw strangeReply(response);
   return reply as Reply;

@@ -28,6 +28,9 @@ interface PeriodOptions {
   to?: string;
 }
 
+/** The server reads the period from Airwallex, a page at a time. Node's fetch waits no longer. */
+const RECONCILE_TIMEOUT_MS = 300_000;
+
 const referenceOrPurged = (sessionId: string | null): string =>
   sessionId ? referenceOf(sessionId) : 'no trip';
 
@@ -130,7 +133,7 @@ function reconciliationLines({ compared, differences }: Reconciliation): string[
 
 async function reconcile({ from, to }: PeriodOptions): Promise<Reconciliation> {
   const path = withQuery('/ledger/reconciliation', { from, to });
-  const result = await callInsurerApi<Reconciliation>('GET', path);
+  const result = await callInsurerApi<Reconciliation>('GET', path, undefined, RECONCILE_TIMEOUT_MS);
   if (result.differences.length > 0) process.exitCode = EXIT.refused;
   return result;
 }
