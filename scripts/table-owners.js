@@ -6,6 +6,7 @@ const TABLE_OWNERS = {
   auth: ['users', 'addressChanges', 'signInCodes'],
   billing: [
     'ledgerEntries',
+    'ledgerHours',
     'charges',
     'refunds',
     'disputes',
