@@ -1,5 +1,5 @@
 import { useIonRouter } from '@ionic/react';
-import { use, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
+import { use, useLayoutEffect, useMemo, useRef, useSyncExternalStore } from 'react';
 import { useLocation } from 'react-router-dom';
 import type { Navigation, Navigator, NavigatorState } from '../lib/navigation/navigator';
 import { NavigatorContext, VisitContext } from '../providers/RiderProvider';
@@ -31,5 +31,21 @@ export function useFollowAddress(): void {
   const navigator = useNavigator();
   const router = useIonRouter();
   const { pathname, key } = useLocation();
-  useLayoutEffect(() => navigator.follow(pathname, router), [navigator, pathname, key, router]);
+  const entry = useRef<unknown>(null);
+  useLayoutEffect(() => {
+    entry.current = history.state;
+    navigator.follow(pathname, router);
+  }, [navigator, pathname, key, router]);
+
+  // The browser's Back cannot be cancelled. While there is typed text to lose, it is kept from the
+  // router, whose listener is added after this one, and the screen's entry is put back.
+  useLayoutEffect(() => {
+    function putBack(event: Event): void {
+      if (!navigator.refuseMove()) return;
+      event.stopImmediatePropagation();
+      history.pushState(entry.current, '', navigator.getState().visits.current?.path);
+    }
+    addEventListener('popstate', putBack);
+    return () => removeEventListener('popstate', putBack);
+  }, [navigator]);
 }

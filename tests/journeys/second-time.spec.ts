@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
+import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { succeeded } from '../support/client';
 import { end } from '../support/trips';
-import { test } from './fixtures';
+import { booksFor, test } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE, saveCard, SECOND_CARD } from './forms';
 import { stillness } from './walk/sight';
 
@@ -40,6 +41,47 @@ test('the profile can be edited, and a card added, twice in a row', async ({
   await app.shows('Account');
   await app.open('Add card', 'Add payment method');
   await expect(page.getByRole('checkbox', { name: /^I agree/ })).not.toBeChecked();
+});
+
+test('a rider whose second card is declined too can update it again', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  await sandbox.faults({ payments: 'decline' });
+  await succeeded(end(rider, trip.id));
+  await sandbox.advance(0);
+  await sandbox.faults({});
+  await app.signIn(rider.email);
+  for (const number of [TEST_CARDS.declinesCharges, SECOND_CARD]) {
+    await app.open('Update card', 'Add payment method');
+    await saveCard(page, number);
+    await app.shows('Home');
+  }
+  await booksFor(sandbox, trip).toEqual(['charge 5.00 USD']);
+});
+
+test('Add card reopens with no number, tick or challenge from the last time', async ({
+  page,
+  app,
+  rider,
+}) => {
+  const challenge = page.getByLabel('Code from your bank');
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Add card', 'Add payment method');
+  await saveCard(page, TEST_CARDS.challenged);
+  await expect(challenge).toBeVisible();
+  await app.open('Back', 'Account');
+
+  await app.open('Add card', 'Add payment method');
+  await expect(page.frameLocator('iframe').getByLabel('Card number')).toHaveValue('');
+  await expect(page.getByRole('checkbox')).not.toBeChecked();
+  await expect(challenge).toHaveCount(0);
+  await saveCard(page, SECOND_CARD);
+  await app.shows('Account');
 });
 
 test('what was typed survives a change of tab, and nothing else', async ({ page, app, rider }) => {
@@ -128,4 +170,40 @@ test('a tap on the tab in view asks before it throws typed text away', async ({
   await page.getByRole('tab', { name: 'Home' }).click();
   await app.answer('Discard');
   await app.shows('Home');
+});
+
+test('the browser’s Back asks before it throws typed text away', async ({ page, app, rider }) => {
+  await app.signIn(rider.email);
+  await app.openTab('Vehicles');
+  await app.open('Add vehicle', 'Add vehicle');
+  await app.fill({ Make: 'Bimota' });
+  await page.goBack();
+  await app.answer('Keep editing');
+  await expect(app.field('Make')).toHaveValue('Bimota');
+  await expect(page).toHaveURL('/vehicles/add-vehicle');
+
+  await page.goBack();
+  await app.answer('Discard');
+  await app.shows('Vehicles');
+  await app.open('Add vehicle', 'Add vehicle');
+  await page.goBack();
+  await app.shows('Vehicles');
+  await page.goBack();
+  await app.shows('Home');
+});
+
+test('a jump back through the browser’s history asks too, and the form still saves', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Edit profile', 'Edit profile');
+  await app.fill({ Phone: '+447700900123' });
+  await page.evaluate(() => history.go(-2));
+  await app.answer('Keep editing');
+  await app.open('Save', 'Account');
+  await expect(page).toHaveURL('/account');
+  await expect(app.text('+447700900123')).toBeVisible();
 });

@@ -27,6 +27,8 @@ export interface Navigator {
   /** Call it whenever the address or the router changes. */
   follow(path: string, router: Router): void;
   setAskToLeave(ask: (() => void) | null): void;
+  /** Call it when the browser has moved. If true, the rider is being asked, and it must be put back. */
+  refuseMove(): boolean;
   navigationFrom(visit: Visit | null): Navigation;
   /** Goes back from a visit, or takes it off its tab if the rider is elsewhere. */
   finish(visit: Visit | null): void;
@@ -39,6 +41,8 @@ export function createNavigator(address: () => string): Navigator {
   let router: Router | undefined;
   /** The browser goes back a moment after it is asked, and a second tap must not ask again. */
   let isGoingBack = false;
+  /** Where a refused move led, which is now the entry behind this one in the browser's history. */
+  let refused: string | undefined;
 
   function update(change: Partial<NavigatorState>): void {
     state = { ...state, ...change };
@@ -51,7 +55,7 @@ export function createNavigator(address: () => string): Navigator {
   function goBackTo(path: string): void {
     if (path === address()) return;
     isGoingBack = true;
-    if (router?.routeInfo.pushedByRoute === path) router.goBack();
+    if (router?.routeInfo.pushedByRoute === path && (refused ?? path) === path) router.goBack();
     else router?.push(path, 'back', 'pop');
   }
 
@@ -64,9 +68,16 @@ export function createNavigator(address: () => string): Navigator {
     follow(path, latest) {
       router = latest;
       isGoingBack = false;
+      refused = undefined;
       update({ visits: arriveAt(state.visits, path) });
     },
     setAskToLeave: (askToLeave) => update({ askToLeave }),
+    refuseMove() {
+      if (isGoingBack || !state.askToLeave) return false;
+      refused = address();
+      state.askToLeave();
+      return true;
+    },
     navigationFrom: (visit) => ({
       open(...destination) {
         if (isAt(visit)) router?.push(pathTo(tabOf(visit.path) ?? 'home', ...destination));
