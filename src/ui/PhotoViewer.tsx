@@ -15,10 +15,10 @@ interface Props {
 
 /** A photo on the whole screen, which can be enlarged until its small print reads. */
 export function PhotoViewer({ jpeg, title, onClose }: Props): ReactNode {
-  const [modal, isOpen] = useModal(true);
+  const modal = useModal(true);
   const [zoomed, setZoomed] = useState(false);
   return (
-    <IonModal ref={modal} isOpen={isOpen} aria-label={title} onDidDismiss={onClose}>
+    <IonModal ref={modal} aria-label={title} onDidDismiss={onClose}>
       <div className={styles.bar}>
         <Button icon={zoomed ? ZoomOut : ZoomIn} onClick={() => setZoomed(!zoomed)}>
           {zoomed ? 'Zoom out' : 'Zoom in'}

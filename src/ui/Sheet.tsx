@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: Props): ReactNode {
-  const [modal, isPresented] = useModal(isOpen);
+  const modal = useModal(isOpen);
 
   // Ionic reports no dismissal for a sheet that was closed before it had opened.
   const closed = useEffectEvent(onClose);
@@ -34,7 +34,6 @@ export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: 
       ref={modal}
       className={styles.sheet}
       aria-label={title}
-      isOpen={isPresented}
       breakpoints={BREAKPOINTS}
       initialBreakpoint={1}
       expandToScroll={false}

@@ -1,32 +1,36 @@
-import { useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
 
-/** Stops a presentation that was already waiting its turn, and would throw outside the document. */
-const NEVER_ATTACHES = {
-  attachViewToDom: () => new Promise<HTMLElement>(() => undefined),
-  removeViewFromDom: () => Promise.resolve(),
-};
+/** Ionic hides the page from screen readers until a modal is dismissed while in the document. */
+async function dismissUnseen(modal: HTMLIonModalElement): Promise<void> {
+  modal.style.display = 'none';
+  modal.animated = false;
+  document.body.append(modal);
+  await modal.dismiss();
+  modal.remove();
+}
 
-/** The `ref` and `isOpen` of an Ionic modal that may be unmounted at any moment, as at sign-out. */
-export function useModal(wantsOpen: boolean): [RefObject<HTMLIonModalElement | null>, boolean] {
+/**
+ * The `ref` of an Ionic modal that opens once, and may be unmounted at any moment, as at sign-out.
+ * Ionic's own `isOpen` presents a little later, and throws if the modal has been unmounted by then.
+ */
+export function useModal(isOpen: boolean): RefObject<HTMLIonModalElement | null> {
   const modal = useRef<HTMLIonModalElement>(null);
+  const hasOpened = useRef(false);
 
-  // Mounted open, a modal presents itself a frame later, and throws if it has been unmounted by then.
-  const [isLoaded, setLoaded] = useState(false);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => setLoaded(true));
+    if (!isOpen) return void modal.current?.dismiss();
+    // In a frame of its own, so that no render comes between this call and Ionic's first step.
+    const frame = requestAnimationFrame(() => {
+      if (!hasOpened.current) void modal.current?.present();
+      hasOpened.current = true;
+    });
     return () => cancelAnimationFrame(frame);
-  }, []);
+  }, [isOpen]);
 
-  // Until it is dismissed the page behind stays hidden from screen readers, and dismissing puts it
-  // back in the document.
   useLayoutEffect(() => {
     const element = modal.current;
-    return () => {
-      if (!element) return;
-      element.delegate = NEVER_ATTACHES;
-      void element.dismiss().finally(() => element.remove());
-    };
+    return () => queueMicrotask(() => void (element && dismissUnseen(element)));
   }, []);
 
-  return [modal, wantsOpen && isLoaded];
+  return modal;
 }

@@ -1,9 +1,14 @@
-import { expect } from '@playwright/test';
-import { approvedVehicle } from '../support/trips';
+import { expect, type Page } from '@playwright/test';
+import type { App } from '../support/app';
+import { succeeded } from '../support/client';
+import { approvedVehicle, end } from '../support/trips';
 import { test } from './fixtures';
 import { hold, resume } from './phone';
 
 test.use({ viewport: { width: 320, height: 568 } });
+
+/** Playwright would otherwise wait for frames. */
+const POLLING = { polling: 20 };
 
 test('on a small phone the viewfinder and its shutter are in view, for a retake too', async ({
   page,
@@ -76,33 +81,63 @@ test('running cover is at the top of Home, and in view on return', async ({
   await expect(running).toBeInViewport();
 });
 
-test('going back before the sheet has opened throws nothing', async ({
-  page,
-  app,
-  rider,
-  vehicle,
-}) => {
+test('an unpaid trip is in view on return to Home', async ({ app, sandbox, rider, trip }) => {
+  for (let count = 0; count < 5; count += 1) await approvedVehicle(sandbox, rider);
+  await sandbox.faults({ payments: 'decline' });
+  await succeeded(end(rider, trip.id));
+  await sandbox.advance(0);
   await app.signIn(rider.email);
-  await app.openTab('History');
+  await app.coverSwitch.nth(5).scrollIntoViewIfNeeded();
+  await expect(app.text('$5.00 is unpaid')).not.toBeInViewport();
+  await app.openTab('Account');
   await app.openTab('Home');
-  await expect(app.coverSwitch).toHaveAccessibleName(new RegExp(vehicle.model));
-  // A busy phone, whose next frame comes only after the rider has gone back.
-  await page.evaluate(() => {
-    const draw = requestAnimationFrame;
-    const waiting = new Map<number, FrameRequestCallback>();
-    let last = 1e6;
-    const cancel = cancelAnimationFrame;
-    window.cancelAnimationFrame = (id) => void (waiting.delete(id) || cancel(id));
-    window.requestAnimationFrame = (run) =>
-      document.querySelector('ion-modal.hydrated') ? (waiting.set(++last, run), last) : draw(run);
-    addEventListener('next-frame', () => waiting.forEach((run) => draw(run)));
+  await expect(app.text('$5.00 is unpaid')).toBeInViewport();
+});
+
+test.describe('on a busy phone, leaving Home as the sheet opens throws nothing', () => {
+  // Frames are held back from when the sheet is mounted, until `drawFrame` is called.
+  test.beforeEach(async ({ page, app, rider, vehicle }) => {
+    await app.signIn(rider.email);
+    await app.openTab('History');
+    await app.openTab('Home');
+    await page.evaluate(`{
+      const [request, cancel] = [requestAnimationFrame, cancelAnimationFrame];
+      const held = new Map();
+      let last = 1e6;
+      cancelAnimationFrame = (id) => void (held.delete(id) || cancel(id));
+      requestAnimationFrame = (run) =>
+        document.querySelector('ion-modal') ? (held.set(++last, run), last) : request(run);
+      window.drawFrame = () => {
+        requestAnimationFrame = request;
+        held.forEach((run) => run(performance.now()));
+      };
+    }`);
+    await page.getByRole('switch', { name: vehicle.plate }).click();
+    await page.waitForFunction(`document.querySelector('ion-modal.hydrated')`, null, POLLING);
   });
-  await app.coverSwitch.click();
-  await page.waitForFunction(() => document.querySelector('ion-modal.hydrated'), null, {
-    polling: 20,
+
+  async function sheetStillWorks(page: Page, app: App) {
+    await app.shows('History');
+    await expect(page.locator('ion-modal')).toHaveCount(0);
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await expect(app.button('Take front photo')).toBeVisible();
+  }
+
+  test('before its first frame', async ({ page, app }) => {
+    await page.goBack();
+    await page.waitForFunction(`!document.querySelector('ion-modal')`, null, POLLING);
+    await page.evaluate('drawFrame()');
+    await sheetStillWorks(page, app);
   });
-  await page.goBack();
-  await page.waitForFunction(() => !document.querySelector('ion-modal'), null, { polling: 20 });
-  await page.evaluate(() => dispatchEvent(new Event('next-frame')));
-  await app.shows('History');
+
+  test('in that very frame', async ({ page, app }) => {
+    await page.evaluate(`drawFrame(); document.querySelector('#tab-button-history').click()`);
+    await sheetStillWorks(page, app);
+  });
+
+  test('while it slides up', async ({ page, app }) => {
+    await page.evaluate(`addEventListener('ionModalWillPresent', () => history.back(), { once: true });
+      drawFrame()`);
+    await sheetStillWorks(page, app);
+  });
 });
