@@ -4,6 +4,7 @@ import { coveredPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-tri
 import { startWorld } from '../../../tests/support/world';
 import { HOUR_MS } from '../domain/time';
 import { proofOf } from './proof-statements';
+import { signOutWarning } from './sign-out-warning';
 import { tripStatement, tripStatus } from './trip-statement';
 import { signedOutCover } from './trips';
 
@@ -83,6 +84,16 @@ test('a renewal cancelled with no signal never shows as on, and costs nothing', 
   expect(shown().state).toBe('off');
   await reconnect();
   expect([shown().state, await bills()]).toEqual(['off', ['180.00']]);
+});
+
+test.each([
+  ['cancelRenewal', 'nextId', /^Your renewal is not cancelled yet/],
+  ['switchOff', 'id', /^Your switch-off has not been sent yet/],
+])('the warning at sign-out names what is unsent: %s', async (deed, session, words) => {
+  const { phone, ...trip } = await renewedThenOffline();
+  await phone.cover[deed](trip[session]);
+  await world.advance(30 * 3600);
+  expect(signOutWarning(phone.cover.getState(), phone.clock.now())).toMatch(words);
 });
 
 test('a renewal whose reply is lost leaves cover alone, and can be made again', async () => {

@@ -1,9 +1,9 @@
 import type { CoverState } from './state';
-import { signedOutCover } from './trips';
+import { phaseOf, signedOutCover } from './trips';
 
 /** What signing out would leave unfinished, or null. */
 export function signOutWarning(state: CoverState, nowMs: number): string | null {
-  const { home, queue } = state;
+  const { home, queue, offKeys } = state;
   const own = queue.filter(({ userId }) => userId === home?.user.id);
   if (own.some(({ kind }) => kind === 'attempt' || kind === 'abandon')) {
     return 'An activation is still being settled. If you sign out, that waits until you next sign in on this phone.';
@@ -11,7 +11,10 @@ export function signOutWarning(state: CoverState, nowMs: number): string | null 
   if (signedOutCover(state, nowMs).some((cover) => cover.state === 'on')) {
     return 'Cover is still on. It keeps running, and being billed, until you sign in again and switch it off.';
   }
-  return own.some(({ kind }) => kind === 'off')
-    ? 'Your switch-off has not been sent yet. It will still be sent, when the app is next open with a connection.'
-    : null;
+  const offs = own.filter(({ kind }) => kind === 'off');
+  if (offs.length === 0) return null;
+  const cancelling = offKeys.filter((key) => phaseOf(state, key, nowMs).state === 'cancelling');
+  return offs.every((off) => cancelling.some(({ sessionId }) => sessionId === off.sessionId))
+    ? 'Your renewal is not cancelled yet. The cancellation will still be sent, when the app is next open with a connection.'
+    : 'Your switch-off has not been sent yet. It will still be sent, when the app is next open with a connection.';
 }
