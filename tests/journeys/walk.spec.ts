@@ -1,9 +1,11 @@
+import { writeFile } from 'node:fs/promises';
 import { devices, expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { activate, addVehicle, end } from '../support/trips';
 import { test } from './fixtures';
 import { translate } from './phone';
 import { onePageShows } from './walk/checks';
+import { INTO_LAST_DAY } from './walk/elsewhere';
 import { stepsFor } from './walk/steps';
 import { walkerOn } from './walk/walker';
 
@@ -40,6 +42,11 @@ for (let walked = 0; walked < STEPS; walked += STRETCH) {
       test.setTimeout(300_000);
       await succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
       await addVehicle(rider);
+      if (seed % 5 < 3) {
+        const tour = await succeeded(activate(rider, vehicle));
+        await succeeded(rider.post(`/sessions/${tour.id}/seen`, {}));
+        await sandbox.advance(INTO_LAST_DAY);
+      }
       const trail: string[] = [];
       const walker = await walkerOn(page, sandbox, rider, trail);
       await page.reload();
@@ -58,6 +65,8 @@ for (let walked = 0; walked < STEPS; walked += STRETCH) {
           `After ${trail.length} steps, the last being:\n${trail.slice(-12).join('\n')}`,
           { cause },
         );
+      } finally {
+        await writeFile(test.info().outputPath('trail.txt'), trail.join('\n'));
       }
     });
   });

@@ -62,7 +62,11 @@ function listsVehicles({ text }: Sight, { home }: Truth): void {
 
 /** By title. A screen that is not here must still stop loading, and stop saying that it is offline. */
 const AGREEMENTS: Record<string, (sight: Sight, truth: Truth) => void> = {
-  Home: listsVehicles,
+  Home(sight, truth) {
+    listsVehicles(sight, truth);
+    const renewed = occurrences(sight.text, 'Renewed, with no gap');
+    expect(renewed, 'renewals').toBe(truth.home.renewals.length);
+  },
   Vehicles(sight, truth) {
     if (!isUnfiltered(sight)) return;
     listsVehicles(sight, truth);

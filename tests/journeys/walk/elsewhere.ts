@@ -2,12 +2,15 @@ import type { Home } from '../../../src/lib/contract/home';
 import type { Vehicle } from '../../../src/lib/contract/vehicle';
 import { succeeded } from '../../support/client';
 import type { Controls, Rider } from '../../support/controls';
-import { activate, end, submitVehicle } from '../../support/trips';
+import { activate, end, renew, submitVehicle } from '../../support/trips';
 import { choose } from './steps';
 
 export type Elsewhere = ReturnType<typeof elsewhereOf>;
 
 const RATES = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
+
+/** In seconds. Cover can be renewed by then. */
+export const INTO_LAST_DAY = 50 * 60 * 60;
 
 /** The rider's second phone, and the insurer. The server may refuse what they try. */
 export function elsewhereOf(sandbox: Controls, first: Rider) {
@@ -27,6 +30,21 @@ export function elsewhereOf(sandbox: Controls, first: Rider) {
     'deletes a vehicle': ({ id }) => rider.delete(`/vehicles/${id}`),
     'adds a vehicle': () => submitVehicle(rider),
     'switches on': (vehicle) => activate(rider, vehicle),
+    async 'starts a tour, and lets two days pass'(vehicle) {
+      const { status, body } = await activate(rider, vehicle);
+      if (status < 300) await rider.post(`/sessions/${body.id}/seen`, {});
+      await sandbox.advance(INTO_LAST_DAY);
+    },
+    renews: (_, { activeSessions, vehicles }) =>
+      Promise.all(
+        activeSessions.map(({ id, vehicleId }) =>
+          renew(
+            rider,
+            id,
+            vehicles.find((each) => each.id === vehicleId)!,
+          ),
+        ),
+      ),
     'switches off': (_, { activeSessions }) =>
       Promise.all(activeSessions.map(({ id }) => end(rider, id))),
     'changes the phone number': async (_vehicle, _now, choice) =>

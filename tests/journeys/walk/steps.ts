@@ -6,6 +6,7 @@ const WEIGHTS = {
   'tap twice': 4,
   'tap in a hurry': 6,
   'finish the form': 12,
+  'take cover': 4,
   'do it again': 8,
   tab: 10,
   back: 4,

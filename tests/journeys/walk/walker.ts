@@ -9,6 +9,10 @@ import { aimAt, sightOf, stillness, type Control, type Sight } from './sight';
 import { choose, type Step } from './steps';
 import { enter, enterCard } from './typing';
 
+/** Enough for two photos, with a wait for the camera before each. */
+const SHEET_TURNS = 10;
+const CAMERA_MS = 200;
+
 const isPressed = ({ kind }: Control) => ['button', 'submit', 'checkbox'].includes(kind);
 
 /** A restless rider, who knows no screen and uses whatever is in view. */
@@ -80,6 +84,25 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     await use(sight, main ?? choose(sight.controls, choice), choice);
   }
 
+  /** Switches on or renews, from the photos to Confirm, which chance alone would seldom do. */
+  async function takeCover(start: Sight, choice: number): Promise<void> {
+    if (start.path !== '/home') await openTab(start, 0);
+    await stillness(page);
+    const home = await onePageShows(page);
+    const switches = home.controls.filter(({ name }) => name.startsWith('Cover for'));
+    const renewal = home.controls.find(({ name }) => name === 'Keep cover on');
+    if (!home.hasDialog) await use(home, renewal ?? choose(switches, choice), choice);
+    for (let turn = 0; turn < SHEET_TURNS; turn += 1) {
+      await stillness(page);
+      const sight = await sightOf(page);
+      if (!sight.hasDialog) return;
+      const shutter = sight.controls.find(({ name }) => name.startsWith('Take '));
+      if (shutter) await tap(sight, shutter);
+      else if (/\d of \d/.test(sight.text)) await page.waitForTimeout(CAMERA_MS);
+      else return finishForm(sight, choice);
+    }
+  }
+
   async function signIn(): Promise<void> {
     line.mend();
     // Or the limit on codes for one address would be reached.
@@ -130,6 +153,7 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
       await (choice % 3 === 0 ? travel(-1) : openTab(await sightOf(page), choice >> 4));
     },
     'finish the form': finishForm,
+    'take cover': takeCover,
     'do it again'(sight, choice) {
       const known = openers.map((opener) => sight.controls.find(({ name }) => name === opener));
       return use(sight, known.find(Boolean) ?? choose(sight.controls, choice), choice);
