@@ -76,6 +76,10 @@ test('the limit of cards is shown before any is typed, and lost replies end in t
   await app.openTab('Account');
   await expect(app.text('You can keep 5 cards. Remove one to add another.')).toBeVisible();
   await expect(app.button('Add card')).toBeHidden();
+  await page.goto('/account/add-card');
+  await expect(app.text('You can keep 5 cards')).toBeVisible();
+  await expect(app.button('Save card')).toBeHidden();
+  await app.open('Back', 'Account');
 
   await loseReplies(page, '/payment-methods/*');
   const card = page.getByRole('group', { name: 'Mastercard ending 4444' });

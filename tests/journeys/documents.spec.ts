@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { referenceOf } from '../../src/lib/domain/session';
 import { succeeded } from '../support/client';
 import { end } from '../support/trips';
+import { axeFindings } from './access/checks';
 import { test } from './fixtures';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -54,4 +55,33 @@ test('a year’s statement is saved as CSV, after a first try with no connection
   const saved = page.waitForEvent('download');
   await app.button('Save as CSV').click();
   expect(await readFile(await (await saved).path(), 'utf8')).toContain(referenceOf(trip.id));
+});
+
+test('the printed pages are accessible, on a small phone and on paper', async ({
+  page,
+  rider,
+  trip,
+}) => {
+  async function inspect(request: object, title: string) {
+    await page.goto((await succeeded(rider.post('/document-links', request))).url);
+    await inspectPage(title);
+  }
+  async function inspectPage(title: string) {
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(new RegExp(title, 'i'));
+    const findings = await axeFindings(page);
+    const spills = await page.evaluate(() => document.documentElement.scrollWidth > 320);
+    await page.emulateMedia({ media: 'print' });
+    findings.push(...(await axeFindings(page)));
+    await page.emulateMedia({ media: 'screen' });
+    expect.soft({ findings, spills }, title).toEqual({ findings: [], spills: false });
+  }
+  await page.setViewportSize({ width: 320, height: 568 });
+  await inspect({ kind: 'certificate', sessionId: trip.id }, 'Certificate');
+  await succeeded(end(rider, trip.id));
+  await inspect({ kind: 'certificate', sessionId: trip.id }, 'Certificate');
+  await inspect({ kind: 'receipt', sessionId: trip.id }, 'Receipt');
+  const year = new Date(trip.startedAt!).getUTCFullYear();
+  await inspect({ kind: 'statement', year }, 'Statement');
+  await page.goto(`${page.url().slice(0, -4)}AAAA`);
+  await inspectPage('link');
 });

@@ -167,6 +167,8 @@ test('a rate that changes at Confirm is refused, shown, and must be accepted aga
   await expect(app.button('Confirm')).toBeDisabled();
   expect(await wasEverOn()).toBe(false);
 
+  await app.terms.check();
+  await expect(app.text(/^The rate or the terms have changed/)).toBeHidden();
   await app.confirm();
   expect(await sessionsOf(rider)).toContainEqual(
     expect.objectContaining({ state: 'active', ...rates }),
