@@ -1,4 +1,4 @@
-import { isLoopback } from '../server/loopback';
+import { isSafeInTransit } from '../server/loopback';
 import { API_PREFIX } from '../src/lib/contract/common';
 import type { Problem } from '../src/lib/contract/problems';
 
@@ -26,9 +26,7 @@ function readTarget(): { origin: string; key: string } {
     throw usageError('Set INSURER_KEY to one of the insurer’s keys.');
   const address = SERVER_URL || `http://127.0.0.1:${PORT || 8100}`;
   const url = URL.canParse(address) ? new URL(address) : null;
-  if (url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url))) {
-    return { origin: url.origin, key };
-  }
+  if (url && isSafeInTransit(url)) return { origin: url.origin, key };
   throw usageError('Set SERVER_URL to an https address. Plain http is for this computer only.');
 }
 

@@ -1,10 +1,8 @@
 #!/usr/bin/env node
-import { Command, Option } from 'commander';
+import { Command } from 'commander';
 import { packagePath, packageVersion } from '../server/package-root';
-import { SCOPES } from '../src/lib/contract/back-office';
 import { describeError } from './describe-error';
 import { addInsurerCommands } from './insurer-commands';
-import type * as KeyActions from './key-actions';
 import { addOperatorCommands } from './operator-commands';
 
 // Each action imports what it needs when it runs, so that --help does not load the server.
@@ -39,37 +37,6 @@ program
     const settings = (await import('./production-settings')).readProductionSettings(process.env);
     await (await import('./serve')).serve(settings);
   });
-
-function addKeyAction(command: Command, name: keyof typeof KeyActions): void {
-  command.option('--json', 'print JSON').action(async () => {
-    const { data, lines } = await (
-      await import('./key-actions')
-    )[name](command.args[0] ?? '', command.opts());
-    console.log(command.opts().json ? JSON.stringify(data, null, 2) : lines.join('\n'));
-  });
-}
-
-const keys = program
-  .command('keys')
-  .description('manage the keys to the insurer’s API, in the production database at DATABASE_URL');
-const scope = new Option(
-  '--scope <scope...>',
-  'what it may do besides read (default: underwrite and administer)',
-).choices(SCOPES);
-addKeyAction(
-  keys.command('create <name>').description('make a key and show it once').addOption(scope),
-  'createKey',
-);
-addKeyAction(keys.command('list').description('list keys, without their secrets'), 'listKeys');
-addKeyAction(keys.command('revoke <id>').description('stop a key working at once'), 'revokeKey');
-
-const dataKeys = program.command('data-keys').description('rotate the key for personal data');
-addKeyAction(
-  dataKeys
-    .command('reseal')
-    .description('re-encrypt with the first of DATA_KEYS (also needs APP_SECRET and DATABASE_URL)'),
-  'reseal',
-);
 
 addOperatorCommands(program);
 addInsurerCommands(program);

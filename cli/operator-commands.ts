@@ -1,39 +1,74 @@
-import type { Command } from 'commander';
+import { Option, type Command } from 'commander';
+import { SCOPES } from '../src/lib/contract/back-office';
 import type { Outcome } from './key-actions';
-import type * as Actions from './operator-actions';
 
-/** The actions load when one runs, so that --help does not load the server. */
-function runs(
-  command: Command,
-  run: (actions: typeof Actions, command: Command) => Promise<Outcome>,
-): void {
+// The actions load when one runs, so that --help does not load the server.
+const keyActions = () => import('./key-actions');
+const actions = () => import('./operator-actions');
+
+function runs(command: Command, run: (command: Command) => Promise<Outcome>): void {
   command.option('--json', 'print JSON').action(async () => {
-    const { data, lines } = await run(await import('./operator-actions'), command);
+    const { data, lines } = await run(command);
     console.log(command.opts().json ? JSON.stringify(data, null, 2) : lines.join('\n'));
   });
 }
 
+function addKeyCommands(program: Command): void {
+  const keys = program
+    .command('keys')
+    .description(
+      'manage the keys to the insurer’s API, in the production database at DATABASE_URL',
+    );
+  const scope = new Option(
+    '--scope <scope...>',
+    'what it may do besides read (default: underwrite and administer)',
+  ).choices(SCOPES);
+  runs(
+    keys.command('create <name>').description('make a key and show it once').addOption(scope),
+    async (command) => (await keyActions()).createKey(command.args[0] ?? '', command.opts()),
+  );
+  runs(keys.command('list').description('list keys, without their secrets'), async () =>
+    (await keyActions()).listKeys(),
+  );
+  runs(keys.command('revoke <id>').description('stop a key working at once'), async ({ args }) =>
+    (await keyActions()).revokeKey(args[0] ?? ''),
+  );
+
+  runs(
+    program
+      .command('data-keys')
+      .description('rotate the key for personal data')
+      .command('reseal')
+      .description(
+        're-encrypt with the first of DATA_KEYS (also needs APP_SECRET and DATABASE_URL)',
+      ),
+    async () => (await keyActions()).reseal(),
+  );
+}
+
 /** The commands that look after a deployment. They read the settings that `serve` does. */
 export function addOperatorCommands(program: Command): void {
+  addKeyCommands(program);
+
   runs(
     program
       .command('check')
       .description('try the database, bucket, mail, Firebase and Airwallex, and move no money')
       .option('--mail-to <address>', 'who gets the test message (default: MAIL_FROM)'),
-    async (actions, command) => {
-      const outcome = await actions.check(command.opts<{ mailTo?: string }>().mailTo);
+    async (command) => {
+      const outcome = await (await actions()).check(command.opts<{ mailTo?: string }>().mailTo);
       if (outcome.failed) process.exitCode = 1;
       return outcome;
     },
   );
 
   const jobs = program.command('jobs').description('see and retry background work, such as e-mail');
-  runs(jobs.command('list').description('show what waits or has given up, and why'), (actions) =>
-    actions.listJobs(),
+  runs(jobs.command('list').description('show what waits or has given up, and why'), async () =>
+    (await actions()).listJobs(),
   );
   runs(
     jobs.command('retry [queue]').description('try failed jobs again now, in one queue or in all'),
-    (actions, { args }) => actions.retryJobs(args[0]),
+    async ({ args }) => (await actions()).retryJobs(args[0]),
   );
 
   runs(
@@ -42,6 +77,6 @@ export function addOperatorCommands(program: Command): void {
       .description('rotate APP_SECRET')
       .command('retire')
       .description('carry over all that still needs OTHER_APP_SECRET, so that it can be unset'),
-    (actions) => actions.retireSecret(),
+    async () => (await actions()).retireSecret(),
   );
 }

@@ -5,6 +5,7 @@ import { createSecureContext } from 'node:tls';
 import * as z from 'zod/mini';
 import type { Bucket } from '../server/adapters/s3-store';
 import type { Config } from '../server/config';
+import { isSafeInTransit } from '../server/loopback';
 import { AIRWALLEX_ENVIRONMENTS } from '../src/lib/contract/app-config';
 import {
   address,
@@ -56,12 +57,7 @@ const networks = z.optional(
   list(required.check(z.refine(isNetwork, 'must hold IP addresses or ranges, such as 10.0.0.0/8'))),
 );
 
-const serviceUrl = address(
-  'must be an https address, unless it is on this host',
-  ({ protocol, hostname }) =>
-    protocol === 'https:' ||
-    (protocol === 'http:' && ['127.0.0.1', '[::1]', 'localhost'].includes(hostname)),
-);
+const serviceUrl = address('must be an https address, unless it is on this host', isSafeInTransit);
 
 const SETTINGS = {
   PUBLIC_URL: address(

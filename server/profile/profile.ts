@@ -19,9 +19,10 @@ export function sealNumbers(
   { keyring }: Pick<Context, 'keyring'>,
   userId: string,
   numbers: Pick<Profile, 'nationalId' | 'licenceNumber'>,
-): Pick<ProfileRow, 'nationalIdSealed' | 'licenceNumberSealed'> {
+): Pick<ProfileRow, 'nationalIdSealed' | 'nationalIdDigest' | 'licenceNumberSealed'> {
   return {
     nationalIdSealed: keyring.seal(`${userId}/national-id`, numbers.nationalId),
+    nationalIdDigest: keyring.digest('national-id', comparisonKey(numbers.nationalId)),
     licenceNumberSealed: keyring.seal(`${userId}/licence-number`, numbers.licenceNumber),
   };
 }
@@ -62,14 +63,13 @@ export function saveProfile(
     refuseIssues(profileIssues(profile, today).filter(({ field }) => field in changes));
 
     const isAnotherPerson = saved !== null && changesIdentity(saved, changes);
-    const { fullName, birthDate, phone, licenceExpiry, nationalId } = profile;
+    const { fullName, birthDate, phone, licenceExpiry } = profile;
     const values = {
       fullName,
       birthDate,
       phone,
       licenceExpiry,
       ...sealNumbers(ctx, userId, profile),
-      nationalIdDigest: ctx.keyring.digest('national-id', comparisonKey(nationalId)),
       ...(isAnotherPerson && { identityChangedAt: new Date(nowMs) }),
     };
     await archiveProfile(tx, userId);

@@ -1,5 +1,4 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { comparisonKey } from '../../src/lib/domain/text';
 import type { Context } from '../context';
 import { pastProfiles, profiles, users } from '../db/schema/riders';
 import { sealNumbers, toProfile } from './profile';
@@ -18,15 +17,14 @@ function resealRiders(
     const theirs = inArray(table.userId, userIds);
     for (const row of await tx.select().from(table).where(theirs).for('no key update')) {
       const { userId, nationalIdSealed, licenceNumberSealed } = row;
-      const numbers = toProfile(ctx, { ...row, phone: null });
-      const nationalIdDigest = ctx.keyring.digest('national-id', comparisonKey(numbers.nationalId));
+      const resealed = sealNumbers(ctx, userId, toProfile(ctx, { ...row, phone: null }));
       const isSealedAnew = [nationalIdSealed, licenceNumberSealed].every((sealed) =>
         sealed.startsWith(ctx.keyring.currentPrefix),
       );
-      if (isSealedAnew && row.nationalIdDigest === nationalIdDigest) continue;
+      if (isSealedAnew && row.nationalIdDigest === resealed.nationalIdDigest) continue;
       await tx
         .update(table)
-        .set({ ...sealNumbers(ctx, userId, numbers), nationalIdDigest })
+        .set(resealed)
         .where(and(eq(table.userId, userId), eq(table.nationalIdSealed, nationalIdSealed)));
       count += 1;
     }
