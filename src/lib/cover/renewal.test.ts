@@ -86,6 +86,11 @@ test('a renewal cancelled with no signal never shows as on, and costs nothing', 
   expect([shown().state, await bills()]).toEqual(['off', ['180.00']]);
 });
 
+test('the warning at sign-out does not promise cover beyond its deadline', async () => {
+  const { phone } = await renewable();
+  expect(signOutWarning(phone.cover.getState(), phone.clock.now())).toMatch(/or runs out/);
+});
+
 test.each([
   ['cancelRenewal', 'nextId', /^Your renewal is not cancelled yet/],
   ['switchOff', 'id', /^Your switch-off has not been sent yet/],

@@ -9,7 +9,7 @@ export function signOutWarning(state: CoverState, nowMs: number): string | null 
     return 'An activation is still being settled. If you sign out, that waits until you next sign in on this phone.';
   }
   if (signedOutCover(state, nowMs).some((cover) => cover.state === 'on')) {
-    return 'Cover is still on. It keeps running, and being billed, until you sign in again and switch it off.';
+    return 'Cover is still on, and signing out does not end it. It is billed until it is switched off or runs out.';
   }
   const offs = own.filter(({ kind }) => kind === 'off');
   if (offs.length === 0) return null;
