@@ -1,5 +1,5 @@
 .dialog {
-  width: calc(100vw - 32px);
+  width: calc(100vw - 48px);
   max-width: 20rem;
   padding: 0;
   border: 0;
@@ -45,12 +45,12 @@
   display: flex;
   flex-wrap: wrap;
   justify-content: end;
-  padding: 0 8px 8px;
+  padding: 0 10px 8px;
 }
 
 .answers button {
   min-height: 48px;
-  padding: 4px 16px;
+  padding: 4px 12px;
   background: none;
   color: var(--tint);
   font-size: var(--body);

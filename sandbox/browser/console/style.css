@@ -3,6 +3,7 @@
   --ground: light-dark(#f2f2f7, #000);
   --surface: light-dark(#fff, #1c1c1e);
   --separator: light-dark(#d1d1d6, #38383a);
+  --outline: light-dark(#8a8a92, #77777e);
   --text: light-dark(#111114, #f5f5f7);
   --secondary: light-dark(#5c5c64, #a6a6ad);
   --tint: light-dark(#0058d0, #64a8ff);
@@ -100,6 +101,9 @@ summary {
 .row label {
   flex: 1 1 5rem;
 }
+.row label:has(.sentence) {
+  flex-basis: 15rem;
+}
 .row label span,
 .note {
   color: var(--secondary);
@@ -138,7 +142,8 @@ summary {
   width: 100%;
   height: 100%;
   border-radius: 8px;
-  object-fit: cover;
+  object-fit: contain;
+  object-position: left;
 }
 .action {
   padding-top: 0.6rem;
@@ -148,6 +153,9 @@ summary {
 .edited {
   color: var(--waiting);
   font-weight: 600;
+}
+.edited .row {
+  align-items: center;
 }
 
 .status {
@@ -187,6 +195,10 @@ select {
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+input,
+select {
+  border-color: var(--outline);
 }
 input {
   width: 100%;

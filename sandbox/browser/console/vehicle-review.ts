@@ -50,6 +50,7 @@ export function vehicleReview(first: ReviewedVehicle): VehicleReview {
   const rate = amount(first.hourlyRate, SAMPLE_RATE_MINOR);
   const cap = amount(first.dailyCap, SAMPLE_CAP_MINOR);
   const reason = el('input', {
+    className: 'sentence',
     value: first.rejectionReason ?? 'The papers could not be checked.',
   });
 
