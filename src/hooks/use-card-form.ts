@@ -10,6 +10,7 @@ export interface HostedCardForm {
   form: CardForm | null;
   loadFailure: Error | null;
   retry: () => void;
+  empty: boolean;
   complete: boolean;
   error: string | null;
 }
@@ -21,7 +22,11 @@ export function useCardForm(): HostedCardForm {
   const [form, setForm] = useState<CardForm | null>(null);
   const [loadFailure, setLoadFailure] = useState<Error | null>(null);
   const [tries, setTries] = useState(0);
-  const [typed, onChange] = useState({ complete: false, error: null as string | null });
+  const [typed, onChange] = useState({
+    empty: true,
+    complete: false,
+    error: null as string | null,
+  });
 
   useEffect(() => {
     if (!container || !authContainer) return;

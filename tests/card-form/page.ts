@@ -6,7 +6,7 @@ declare global {
   interface Window {
     mountCardForm: typeof mountCardForm;
     form: CardForm;
-    changes: { complete: boolean; error: string | null }[];
+    changes: { empty: boolean; complete: boolean; error: string | null }[];
   }
 }
 

@@ -55,7 +55,7 @@ test('one tap fills in a test card, whose number the page never sees', async ({ 
     `window.heard = []; addEventListener('message', ({ data }) => heard.push(data))`,
   );
   await frame.getByRole('button', { name: 'Use a test card' }).click();
-  await lastChange(page).toEqual({ complete: true, error: null });
+  await lastChange(page).toEqual({ empty: false, complete: true, error: null });
   const setup = await beginSetup();
   expect(await confirm(page, setup)).toBe('saved');
   expect(await consentOf(setup)).toMatchObject({ chargeable: true, card: { last4: '0008' } });
@@ -68,10 +68,18 @@ test('a mistyped or refused card is explained, and can be corrected', async ({ p
   const frame = await open(page);
   await frame.getByLabel('Card number').fill('4035501000000009');
   await frame.getByLabel('Expiry').fill('0120');
-  await lastChange(page).toEqual({ complete: false, error: 'Check the card number.' });
+  await lastChange(page).toEqual({
+    empty: false,
+    complete: false,
+    error: 'Check the card number.',
+  });
   await frame.getByLabel('Card number').fill(TEST_CARDS.refusedAtOnce);
   await frame.getByLabel('CVC').fill('123');
-  await lastChange(page).toEqual({ complete: false, error: 'This card has expired.' });
+  await lastChange(page).toEqual({
+    empty: false,
+    complete: false,
+    error: 'This card has expired.',
+  });
   await frame.getByLabel('Expiry').fill('1299');
 
   const setup = await beginSetup();

@@ -92,6 +92,23 @@ test('the limit of cards is shown before any is typed, and lost replies end in t
   await expect(app.text('Connection needed')).toBeHidden();
 });
 
+test('a card’s refusal goes when another card is being typed, and comes back with its own', async ({
+  page,
+  app,
+  rider,
+}) => {
+  const refusal = app.text(/^Your bank declined this card/);
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Add card', 'Add payment method');
+  await saveCard(page, TEST_CARDS.refusedAtOnce);
+  await expect(refusal).toBeVisible();
+  await page.frameLocator('iframe').getByLabel('Card number').fill('55');
+  await expect(refusal).toBeHidden();
+  await saveCard(page, TEST_CARDS.refusedAtOnce);
+  await expect(refusal).toBeVisible();
+});
+
 test('a debt says what happened each time, and offers the saved card', async ({
   app,
   sandbox,

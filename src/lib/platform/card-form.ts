@@ -12,7 +12,7 @@ export interface CardFormOptions {
   /** Where a bank's 3-D Secure challenge is drawn. */
   authContainer: HTMLElement;
   dark: boolean;
-  onChange: (state: { complete: boolean; error: string | null }) => void;
+  onChange: (state: { empty: boolean; complete: boolean; error: string | null }) => void;
 }
 
 export interface CardForm {
@@ -78,7 +78,8 @@ export async function mountCardForm(options: CardFormOptions): Promise<CardForm>
     created.on('change', ({ detail }) => {
       // The types promise an error on every change, but a sound card has none.
       const error = detail.error as typeof detail.error | undefined;
-      options.onChange({ complete: detail.completed, error: error?.message ?? null });
+      const { empty, completed } = detail;
+      options.onChange({ empty, complete: completed, error: error?.message ?? null });
     });
     await Promise.race([new Promise((resolve) => created.on('ready', resolve)), timedOut]);
     return toCardForm(created);

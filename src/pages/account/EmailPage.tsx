@@ -6,9 +6,9 @@ import { useNavigation } from '../../hooks/use-navigation';
 import { Button } from '../../ui/Button';
 import { Fact, Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
-import { Screen } from '../../ui/Screen';
 import { CodeForm } from '../shared/CodeForm';
 import { EmailForm } from '../shared/EmailForm';
+import { FormScreen } from '../shared/FormScreen';
 import { ConfirmationForm } from './ConfirmationForm';
 
 export function EmailPage(): ReactNode {
@@ -17,10 +17,12 @@ export function EmailPage(): ReactNode {
   const { confirmation, address, isSent, requestCode, verify, startOver } = useEmailChange();
   const [oldEmail] = useState(user.email);
   const [isConfirmed, setConfirmed] = useState(false);
+  const [hasText, setHasText] = useState(false);
+  // Home can bring the news before the reply does, or when the reply is lost.
+  const isChanged = isConfirmed || user.email !== oldEmail;
 
   function step(): ReactNode {
-    // Home can bring the news before the reply does, or when the reply is lost.
-    if (isConfirmed || user.email !== oldEmail) {
+    if (isChanged) {
       return (
         <>
           <Notice icon={MailCheck} title="Your address has been changed">
@@ -55,14 +57,15 @@ export function EmailPage(): ReactNode {
           note="We send a code to the new address, and tell the present one once it has been changed."
           initial={address}
           onSubmit={requestCode}
+          onTyped={setHasText}
         />
       </>
     );
   }
 
   return (
-    <Screen title="Change e-mail" onBack={back}>
+    <FormScreen title="Change e-mail" stage={hasText && !isSent && !isChanged ? 'edited' : 'clean'}>
       {step()}
-    </Screen>
+    </FormScreen>
   );
 }

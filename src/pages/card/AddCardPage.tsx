@@ -1,8 +1,7 @@
 import { CircleCheck, CreditCard, ExternalLink } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAddCard, type AddCard } from '../../hooks/use-add-card';
 import { useHome, useToday } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
 import { useToast } from '../../hooks/use-toast';
 import { useVisit } from '../../hooks/use-visit';
 import { newCardStatement } from '../../lib/cover/debt-statement';
@@ -13,11 +12,17 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Lead, Note } from '../../ui/Text';
 import { Cards } from '../account/Cards';
+import { FormScreen } from '../shared/FormScreen';
 import { CardEntry } from './CardEntry';
 
 const TITLE = 'Add payment method';
 
-function NewCard({ adding }: { adding: AddCard }): ReactNode {
+interface NewCardProps {
+  adding: AddCard;
+  onTyped?: (hasText: boolean) => void;
+}
+
+function NewCard({ adding, onTyped }: NewCardProps): ReactNode {
   const { busy, failure } = adding;
   if (adding.outcome === 'unknown') {
     return (
@@ -36,7 +41,9 @@ function NewCard({ adding }: { adding: AddCard }): ReactNode {
     );
   }
   if (!adding.inBrowser) {
-    return <CardEntry busy={busy} failure={failure} onSave={adding.saveFromForm} />;
+    return (
+      <CardEntry busy={busy} failure={failure} onSave={adding.saveFromForm} onTyped={onTyped} />
+    );
   }
   return (
     <>
@@ -76,7 +83,7 @@ export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
 }
 
 export function AddCardPage(): ReactNode {
-  const { back } = useNavigation();
+  const [hasText, setHasText] = useState(false);
   const home = useHome();
   const { finish } = useVisit();
   const toast = useToast();
@@ -89,8 +96,9 @@ export function AddCardPage(): ReactNode {
     },
   });
   const isFull = home.paymentMethods.length >= MAX_CARDS && adding.outcome !== 'saved';
+  const isUnsent = hasText && !adding.busy && adding.outcome === null;
   return (
-    <Screen title={TITLE} onBack={back}>
+    <FormScreen title={TITLE} stage={isUnsent ? 'edited' : 'clean'}>
       {isFull ? (
         <>
           <Notice icon={CreditCard} title={`You can keep ${MAX_CARDS} cards`}>
@@ -101,9 +109,9 @@ export function AddCardPage(): ReactNode {
       ) : (
         <>
           <Lead>{text}</Lead>
-          <NewCard adding={adding} />
+          <NewCard adding={adding} onTyped={setHasText} />
         </>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

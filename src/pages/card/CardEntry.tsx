@@ -1,5 +1,5 @@
 import { Lock } from 'lucide-react';
-import { useRef, useState, type ReactNode, type SubmitEvent } from 'react';
+import { useEffect, useRef, useState, type ReactNode, type SubmitEvent } from 'react';
 import { useCardForm, type HostedCardForm } from '../../hooks/use-card-form';
 import { Button } from '../../ui/Button';
 import { Checkbox, FieldError, Form } from '../../ui/Field';
@@ -12,13 +12,23 @@ interface Props {
   busy: boolean;
   failure: string | null;
   onSave: (form: NonNullable<HostedCardForm['form']>) => void;
+  /** Told whether there is typed text to lose. */
+  onTyped?: (hasText: boolean) => void;
 }
 
-export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
+export function CardEntry({ busy, failure, onSave, onTyped }: Props): ReactNode {
   const { attachContainer, attachChallenge, form, loadFailure, ...card } = useCardForm();
   const [agreed, setAgreed] = useState(false);
   const [tried, setTried] = useState(false);
   const fields = useRef<HTMLDivElement>(null);
+  // A failure is about the card that was sent, and goes once another is being typed.
+  const [isRetyped, setRetyped] = useState(false);
+  if (tried && !card.empty && !card.complete && !isRetyped) setRetyped(true);
+
+  useEffect(() => {
+    onTyped?.(!card.empty);
+    return () => onTyped?.(false);
+  }, [card.empty, onTyped]);
 
   function save(event: SubmitEvent): void {
     // The bank's challenge may bring a form of its own.
@@ -26,7 +36,9 @@ export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
     event.preventDefault();
     setTried(true);
     if (!card.complete) fields.current?.scrollIntoView({ block: 'nearest' });
-    if (form && card.complete && agreed) onSave(form);
+    if (!form || !card.complete || !agreed) return;
+    setRetyped(false);
+    onSave(form);
   }
 
   return (
@@ -63,7 +75,7 @@ export function CardEntry({ busy, failure, onSave }: Props): ReactNode {
         </Checkbox>
       </Group>
       <div ref={attachChallenge} className={styles.challenge} />
-      {failure && <Notice tone="problem" title={failure} />}
+      {failure && !isRetyped && <Notice tone="problem" title={failure} />}
       <Button look="filled" icon={Lock} disabled={!form} busy={busy} type="submit">
         Save card
       </Button>

@@ -13,10 +13,12 @@ interface Props {
   note: string;
   initial: string;
   onSubmit: (email: string) => Promise<void>;
+  /** Told whether there is typed text to lose. */
+  onTyped?: (hasText: boolean) => void;
 }
 
 /** Asks for an address to send a code to. */
-export function EmailForm({ label, note, initial, onSubmit }: Props): ReactNode {
+export function EmailForm({ label, note, initial, onSubmit, onTyped }: Props): ReactNode {
   const { register, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initial },
     resolver: standardSchemaResolver(codeRequest),
@@ -45,6 +47,7 @@ export function EmailForm({ label, note, initial, onSubmit }: Props): ReactNode 
           spellCheck={false}
           enterKeyHint="send"
           error={errors.email?.message}
+          onInput={({ currentTarget }) => onTyped?.(currentTarget.value !== '')}
           {...register('email')}
         />
       </Group>
