@@ -30,8 +30,8 @@ test('a right code survives a restart, a resend and a lost reply', async ({ page
   const code = await app.requestCode(rider.email);
   await relaunch(page);
   await expect(app.text(rider.email)).toBeVisible();
-  await app.button('Send a new code').click();
-  await expect(app.text('A new code is on its way')).toBeVisible();
+  await app.button('Send the code again').click();
+  await expect(app.text('Another e-mail is on its way')).toBeVisible();
 
   await loseReply(page, '/auth/verify');
   await app.fill({ Code: code });

@@ -69,13 +69,13 @@ export function CodeForm({
         />
       </Group>
       {errors.root?.message && <Notice tone="problem" title={errors.root.message} />}
-      {resend === 'sent' && <Notice icon={MailCheck} title="A new code is on its way" />}
+      {resend === 'sent' && <Notice icon={MailCheck} title="Another e-mail is on its way" />}
       <Stack>
         <Button look="filled" type="submit" busy={isSubmitting}>
           {submitLabel}
         </Button>
         <Button busy={resend === 'sending'} onClick={sendAgain}>
-          Send a new code
+          Send the code again
         </Button>
         <Button onClick={onCancel}>{cancelLabel}</Button>
       </Stack>
