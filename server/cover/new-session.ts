@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { Quote } from '../../src/lib/contract/session';
 import { parseDecimal } from '../../src/lib/domain/money';
 import { plateKey } from '../../src/lib/domain/plate';
@@ -146,14 +147,19 @@ async function insert(
   return row;
 }
 
+const insertClaims = prepared(
+  (db, { digests, sessionId }: Slots<{ digests: string[]; sessionId: string }>) =>
+    db
+      .insert(photoClaims)
+      .values({ sha256: sql`unnest(${digests}::text[])`, sessionId })
+      .onConflictDoNothing()
+      .returning(),
+);
+
 async function claimPhotos(tx: Db, sessionId: string, photos: UploadedPhoto[]): Promise<void> {
   // Sorted, so that two riders claiming the same pair cannot deadlock.
   const digests = photos.map(({ sha256 }) => sha256).sort();
-  const claimed = await tx
-    .insert(photoClaims)
-    .values(digests.map((sha256) => ({ sha256, sessionId })))
-    .onConflictDoNothing()
-    .returning();
+  const claimed = await insertClaims(tx, { digests, sessionId });
   const issues = photos
     .filter((photo) => !claimed.some(({ sha256 }) => sha256 === photo.sha256))
     .map(({ field }) => ({ field, message: 'This photo was already used for another trip.' }));

@@ -6,11 +6,12 @@ import {
   PHOTO_MIN_LONG_SIDE_PX,
 } from '../../src/lib/domain/photo';
 import { readPixels, withImage } from './read-pixels';
-import { stripJpeg } from './strip-jpeg';
+import { pictureSegments, stripTo } from './strip-jpeg';
 
 /** A photo whose header is in order, and whose pixels have not been looked at. */
 export interface Undecoded {
-  stripped: Buffer;
+  sent: Buffer;
+  segments: Buffer[];
   width: number;
   height: number;
   /** EXIF's: 1 is upright. */
@@ -50,8 +51,8 @@ export async function inspectPhoto(
   isDocument: boolean,
 ): Promise<Undecoded | Refused> {
   // First, so that none of libvips's other decoders is ever given an upload.
-  const stripped = stripJpeg(sent);
-  if (!stripped) return NOT_A_JPEG;
+  const segments = pictureSegments(sent);
+  if (!segments) return NOT_A_JPEG;
   const header = await withImage(sent, { limitInputPixels: false }, (image) =>
     image.metadata(),
   ).catch(() => null);
@@ -65,7 +66,7 @@ export async function inspectPhoto(
   }
   const read = isProgressive || orientation in UPRIGHT ? 'heldWhole' : 'streamed';
   const isCostly = width * height > ORDINARY_PIXELS[read];
-  return { stripped, width, height, orientation, isProgressive, isCostly };
+  return { sent, segments, width, height, orientation, isProgressive, isCostly };
 }
 
 /** Optimised coding would hold a second copy of the whole picture. */
@@ -76,7 +77,8 @@ function encode(jpeg: Buffer, quality: number, change = (image: Sharp) => image)
 }
 
 async function decode(photo: Undecoded): Promise<Buffer> {
-  const { stripped, width, height, orientation, isProgressive, isCostly } = photo;
+  const { width, height, orientation, isProgressive, isCostly } = photo;
+  const stripped = stripTo(photo.segments, photo.sent);
   const turn = UPRIGHT[orientation];
   if (turn) {
     // Reading a progressive picture holds it whole, and so does turning it: one after the other, then.
@@ -87,7 +89,7 @@ async function decode(photo: Undecoded): Promise<Buffer> {
   return stripped;
 }
 
-/** The photo as it is stored, upright and without metadata, or why it is refused. */
+/** The photo as it is stored, upright and without metadata, or why it is refused. It uses up `sent`. */
 export function decodePhoto(photo: Undecoded): Promise<{ jpeg: Buffer } | Refused> {
   return decoding(() => decode(photo)).then(
     (jpeg) => ({ jpeg }),

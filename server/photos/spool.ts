@@ -22,12 +22,15 @@ interface Holder {
 
 /** What one request holds: its share of the memory, or else a file for each photo. */
 interface Holdings {
-  memoryBytes: number;
+  memory: Buffer;
+  filled: number;
   files: FileHandle[];
 }
 
 /** Room for hundreds of the app's uploads. Slow phones can keep more open, and those go to disk. */
 const MEMORY_BYTES = 48 * 2 ** 20;
+/** Two photos and their fields fit. */
+const SHARE_BYTES = 2.5 * PHOTO_MAX_BYTES;
 let freeBytes = MEMORY_BYTES;
 const holdings = new WeakMap<FastifyRequest, Holdings>();
 
@@ -36,18 +39,18 @@ function holdingsOf(request: FastifyRequest): Holdings {
   if (existing) return existing;
   // Node delivers no more of a body than its stated length.
   const length = Number(request.headers['content-length']);
-  const fresh = { memoryBytes: length <= freeBytes ? length : 0, files: [] };
-  freeBytes -= fresh.memoryBytes;
+  const memory = Buffer.allocUnsafeSlow(length <= Math.min(freeBytes, SHARE_BYTES) ? length : 0);
+  freeBytes -= memory.length;
+  const fresh = { memory, filled: 0, files: [] };
   holdings.set(request, fresh);
   return fresh;
 }
 
-function inMemory(capacityBytes: number): Holder {
-  const buffer = Buffer.allocUnsafeSlow(Math.min(capacityBytes, PHOTO_MAX_BYTES));
-  let filled = 0;
+function inMemory(held: Holdings): Holder {
+  const start = held.filled;
   return {
-    append: (chunk) => (filled += chunk.copy(buffer, filled)),
-    read: (sizeBytes) => Promise.resolve(buffer.subarray(0, sizeBytes)),
+    append: (chunk) => (held.filled += chunk.copy(held.memory, held.filled)),
+    read: (sizeBytes) => Promise.resolve(held.memory.subarray(start, start + sizeBytes)),
   };
 }
 
@@ -72,8 +75,8 @@ export async function spool(
   field: string,
   chunks: AsyncIterable<Buffer>,
 ): Promise<UploadedPhoto> {
-  const { memoryBytes, files } = holdingsOf(request);
-  const holder = memoryBytes > 0 ? inMemory(memoryBytes) : await onDisk(files);
+  const held = holdingsOf(request);
+  const holder = held.memory.length > 0 ? inMemory(held) : await onDisk(held.files);
   const hash = createHash('sha256');
   let sizeBytes = 0;
   for await (const chunk of chunks) {
@@ -89,7 +92,8 @@ export async function spool(
 }
 
 export async function releaseSpooled(request: FastifyRequest): Promise<void> {
-  const { memoryBytes = 0, files = [] } = holdings.get(request) ?? {};
-  freeBytes += memoryBytes;
+  const { memory, files = [] } = holdings.get(request) ?? {};
+  holdings.delete(request);
+  freeBytes += memory?.length ?? 0;
   await Promise.all(files.map((file) => file.close()));
 }

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { jpeg, withSegment } from '../../tests/support/photos';
 import { decodePhoto, inspectPhoto } from './check';
-import { stripJpeg } from './strip-jpeg';
+import { pictureSegments, stripTo } from './strip-jpeg';
 
+const stripJpeg = (bytes) => stripTo(pictureSegments(bytes), bytes);
 const picture = stripJpeg(await jpeg({ width: 64, height: 48 }));
 const options = { seed: 1, numRuns: 300 };
 const bytes = fc.uint8Array({ minLength: 20, maxLength: 200 }).map((array) => Buffer.from(array));
@@ -20,7 +21,7 @@ test('whatever metadata and trailing data are added, the picture alone remains',
 
 test('no shorter part of a JPEG passes for a whole one', () => {
   for (let length = 0; length < picture.length; length += 1) {
-    expect(stripJpeg(picture.subarray(0, length))).toBeNull();
+    expect(pictureSegments(picture.subarray(0, length))).toBeNull();
   }
 });
 

@@ -37,21 +37,17 @@ function endOfScan(jpeg: Buffer, start: number): number {
 }
 
 /** Some Samsung phones end the header with zeros. Decoders ignore those bytes, but ours warns. */
-function withWholeSpectrum(scan: Buffer): Buffer {
+function withWholeSpectrum(scan: Buffer): Buffer[] {
   const at = 2 + scan.readUInt16BE(2) - WHOLE_SPECTRUM.length;
-  if (at < 4 || WHOLE_SPECTRUM.equals(scan.subarray(at, at + WHOLE_SPECTRUM.length))) return scan;
-  return Buffer.concat([
-    scan.subarray(0, at),
-    WHOLE_SPECTRUM,
-    scan.subarray(at + WHOLE_SPECTRUM.length),
-  ]);
+  if (at < 4) return [scan];
+  return [scan.subarray(0, at), WHOLE_SPECTRUM, scan.subarray(at + WHOLE_SPECTRUM.length)];
 }
 
 /**
- * The same picture, not re-encoded, without EXIF, XMP, IPTC, comments, thumbnails or whatever
- * follows its end, where phones put further images and video. Null unless it is a whole JPEG.
+ * The picture's own segments, without EXIF, XMP, IPTC, comments, thumbnails or whatever follows its
+ * end, where phones put further images and video. Null unless it is a whole JPEG.
  */
-export function stripJpeg(jpeg: Buffer): Buffer | null {
+export function pictureSegments(jpeg: Buffer): Buffer[] | null {
   if (jpeg.length < 4 || jpeg.readUInt16BE(0) !== START_OF_IMAGE) return null;
   const kept = [jpeg.subarray(0, 2)];
   let at = 2;
@@ -60,7 +56,7 @@ export function stripJpeg(jpeg: Buffer): Buffer | null {
   for (let count = 0; count < MAX_SEGMENTS && jpeg[at] === 0xff; count += 1) {
     while (jpeg[at + 1] === 0xff) at += 1;
     const marker = jpeg[at + 1] ?? 0;
-    if (marker === END_OF_IMAGE) return Buffer.concat([...kept, jpeg.subarray(at, at + 2)]);
+    if (marker === END_OF_IMAGE) return [...kept, jpeg.subarray(at, at + 2)];
     if (at + 4 > jpeg.length) return null;
     let end = at + 2 + jpeg.readUInt16BE(at + 2);
     if (marker === START_OF_SCAN) {
@@ -69,9 +65,16 @@ export function stripJpeg(jpeg: Buffer): Buffer | null {
     }
     const segment = jpeg.subarray(at, end);
     isSequential ||= SEQUENTIAL_FRAMES.includes(marker);
-    if (marker === START_OF_SCAN && isSequential) kept.push(withWholeSpectrum(segment));
+    if (marker === START_OF_SCAN && isSequential) kept.push(...withWholeSpectrum(segment));
     else if (isPartOfPicture(marker, segment)) kept.push(segment);
     at = end;
   }
   return null;
+}
+
+/** Overwrites `jpeg`, since a copy of each photo would keep the garbage collector busy. */
+export function stripTo(segments: Buffer[], jpeg: Buffer): Buffer {
+  let length = 0;
+  for (const segment of segments) length += segment.copy(jpeg, length);
+  return jpeg.subarray(0, length);
 }
