@@ -60,12 +60,15 @@ test('a double click on Approve decides one vehicle, once', async ({ page, rider
   const [first, second] = [await addVehicle(rider), await addVehicle(rider)];
   const card = page.getByRole('article').filter({ hasText: second.vin });
   await card.getByRole('button', { name: 'Approve' }).hover();
+  const frames = page.getByText(/^Frame /);
+  const order = await frames.allTextContents();
   for (const clickCount of [1, 2]) {
     await page.mouse.down({ clickCount });
     await page.mouse.up({ clickCount });
     await expect(card.getByRole('button', { name: 'Set rates' })).toBeVisible();
   }
   await page.waitForResponse('**/insurer/vehicles?*');
+  await expect(frames, 'no other vehicle takes its place').toHaveText(order);
   expect((await succeeded(rider.get('/vehicles'))).items).toMatchObject([
     { id: first.id, status: 'pending' },
     { id: second.id, status: 'approved', revision: second.revision + 1 },
