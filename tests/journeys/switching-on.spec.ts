@@ -188,3 +188,27 @@ test('a vehicle that the server says is suspended is not switched on', async ({
   await expect(app.text('Not insured')).toBeVisible();
   expect(await wasEverOn()).toBe(false);
 });
+
+test('the reason for a refusal goes when the insurer lifts it', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  vehicle,
+}) => {
+  await app.signIn(rider.email);
+  await app.prepareActivation();
+  const upload = await hold(page, 'Request', '/sessions');
+  await app.button('Confirm').click();
+  await upload.reached;
+  await decide(sandbox, vehicle, { status: 'suspended', reason: 'Papers.' });
+  await upload.release();
+  await app.open('Cancel', 'Home');
+  await expect(app.button('See why')).toBeVisible();
+
+  const { hourlyRate, dailyCap, currency } = vehicle;
+  await decide(sandbox, vehicle, { status: 'approved', hourlyRate, dailyCap, currency });
+  await resume(page);
+  await expect(app.coverSwitch).toBeEnabled();
+  await expect(page.getByText(/suspended/i)).toBeHidden();
+});
