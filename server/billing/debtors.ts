@@ -1,8 +1,8 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { RiderDebt } from '../../src/lib/contract/ledger';
 import type { Db } from '../db/database';
 import { afterCursor, type Sequenced } from '../db/paging';
-import { charges, ledgerEntries } from '../db/schema/billing';
+import { charges } from '../db/schema/billing';
 import { users } from '../db/schema/riders';
 import { found } from '../refusal';
 import { paymentRecordOf, toDebt } from './payment-view';
@@ -13,14 +13,12 @@ export async function readDebts(
   cursor: string | undefined,
   limit: number,
 ): Promise<Sequenced<RiderDebt>[]> {
-  const { seq, sessionId } = ledgerEntries;
-  const firstEntry = sql`(select min(e.seq) from ledger_entries e where e.session_id = ${charges.sessionId})`;
+  const { seq, sessionId } = charges;
   const rows = await db
     .select({ seq, userId: users.id, email: users.email, record: paymentRecordOf(sessionId) })
     .from(charges)
     .innerJoin(users, eq(users.id, charges.userId))
-    .innerJoin(ledgerEntries, eq(seq, firstEntry))
-    .where(and(isNotNull(charges.debtReason), afterCursor(ledgerEntries, cursor, 'oldest')))
+    .where(and(isNotNull(charges.debtReason), afterCursor(charges, cursor, 'oldest')))
     .orderBy(seq)
     .limit(limit);
   return rows.map(({ record, ...rider }) => ({ ...rider, ...toDebt(found(record)) }));

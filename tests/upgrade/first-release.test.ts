@@ -94,6 +94,12 @@ test('debts keep their reasons, and queued letters are sent', async () => {
     { sessionId: trips.declined.id, amount: '5.00', reason: 'declined', declines: 1 },
     { sessionId: trips.untried.id, amount: '5.00', reason: 'no_usable_card', declines: 0 },
   ]);
+  const { items, nextCursor } = await succeeded(world.insurer.get('/insurer/debts?limit=1'));
+  const rest = await succeeded(world.insurer.get(`/insurer/debts?cursor=${nextCursor}`));
+  expect([...items, ...rest.items].map(({ sessionId }) => sessionId)).toEqual([
+    trips.declined.id,
+    trips.untried.id,
+  ]);
   const textsTo = async ({ email }) => (await world.mail(email)).map(({ text }) => text).join();
   expect(await textsTo(trips.declined)).toContain('was declined, so you owe US$5.00');
   expect(await textsTo(trips.paid)).toMatch(/You paid KWD\s1\.250/);

@@ -77,6 +77,7 @@ export const charges = pgTable(
     sessionId: uuid()
       .primaryKey()
       .references(() => sessions.id, { onDelete: 'cascade' }),
+    seq: sequence(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
@@ -116,6 +117,9 @@ export const charges = pgTable(
     index('charges_user').on(table.userId),
     index('charges_debts')
       .on(table.userId)
+      .where(sql`${table.debtReason} is not null`),
+    index('charges_debts_seq')
+      .on(table.seq)
       .where(sql`${table.debtReason} is not null`),
     index('charges_not_paid')
       .on(table.status)
