@@ -5,6 +5,7 @@ import { claimsIn, type Claim, type ClaimKind } from './claims';
 import type { Phone } from './phone';
 import { notificationsOn, receiptOn, wordsOn, type Said } from './screen';
 import { minorOf } from './trip';
+import { checkTimes } from './time-reader';
 import type { Witness } from './witness';
 
 /** How things really stand: by the server's sessions and the payment stand-in's books. */
@@ -112,6 +113,7 @@ export class ScreenReader {
       witness.require(isFree, `${id} was called free, and that was never taken back`);
     }
 
+    checkTimes(witness, phone, truth.sessions);
     const notifications = notificationsOn(phone);
     for (const { sessionId, text } of notifications) {
       const session = truth.sessions.find(({ id }) => id === sessionId);

@@ -2,6 +2,7 @@ import type { Session } from '../../src/lib/contract/session';
 import { debtStatement } from '../../src/lib/cover/debt-statement';
 import { homeStatements } from '../../src/lib/cover/home-statements';
 import { signedOutStatements } from '../../src/lib/cover/off-statements';
+import { proofOf } from '../../src/lib/cover/proof-statements';
 import { remindersFor } from '../../src/lib/cover/reminders';
 import { sheetStatement } from '../../src/lib/cover/sheet-statements';
 import { tripStatement, tripStatus } from '../../src/lib/cover/trip-statement';
@@ -36,7 +37,9 @@ export function wordsOn(phone: Phone): Said[] {
     ...home.vehicles.flatMap((vehicle) => {
       const sheet = sheetStatement(state, vehicle, nowMs);
       const cards = vehicleStatements(state, vehicle, nowMs);
+      const proof = proofOf(phone.switchOf(vehicle.id)!, cards).line;
       return [
+        ...(proof ? [said('card', { title: proof }, vehicle.id)] : []),
         ...(sheet ? [said('sheet', sheet, vehicle.id)] : []),
         ...cards.map((each) => said('card', each, vehicle.id)),
       ];
