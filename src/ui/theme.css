@@ -97,6 +97,11 @@ h3 {
   font: inherit;
 }
 
+/* A tap would leave an unseen caret. Once that is inert, Chromium searches every page for it in each frame. */
+:where(button) {
+  user-select: none;
+}
+
 :where(button:enabled, summary) {
   cursor: pointer;
 }
@@ -172,6 +177,11 @@ ion-toast::part(wrapper) {
 /* Ionic lets taps through a fading overlay, where they would ask for one that is about to close. */
 ion-modal {
   pointer-events: auto !important;
+}
+
+/* Ionic sets this a moment after a page is left, which would restyle all of it a second time. */
+.ion-page[inert] {
+  pointer-events: none;
 }
 
 /* A change of tab is instant, even while a page of the last one is still sliding. */
