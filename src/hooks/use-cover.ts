@@ -51,16 +51,30 @@ interface VehicleCover {
   statements: VehicleStatement[];
 }
 
-/** Redraws the caller when what is said of this vehicle changes, and each second while time can change it. */
-export function useDisplayedCover(vehicle: Vehicle): VehicleCover & { nowMs: number } {
-  const { cover, clock } = useServices();
-  const read = (state: CoverState, nowMs: number): VehicleCover => ({
-    shown: displayedCover(state, vehicle, nowMs),
-    statements: vehicleStatements(state, vehicle, nowMs),
-  });
-  useCoverState((state) => JSON.stringify(read(state, clock.now())));
-  const { shown, statements } = read(cover.getState(), clock.now());
+/** Redraws the caller each second while time can change what is shown. */
+function useNowFor(shown: DisplayedCover): number {
   const timed = shown.state === 'off' ? shown.ranOut : shown;
   const sinceMs = timed && ('startedAtMs' in timed ? timed.startedAtMs : 0);
-  return { shown, statements, nowMs: useNow(sinceMs ?? undefined) };
+  return useNow(sinceMs ?? undefined);
+}
+
+/** Redraws the caller when what is said of this vehicle changes. */
+export function useDisplayedCover(vehicle: Vehicle): VehicleCover & { nowMs: number } {
+  const { cover, clock } = useServices();
+  function read(state: CoverState): VehicleCover {
+    const nowMs = clock.now();
+    const shown = displayedCover(state, vehicle, nowMs);
+    return { shown, statements: vehicleStatements(state, vehicle, nowMs, shown) };
+  }
+  useCoverState((state) => JSON.stringify(read(state)));
+  const { shown, statements } = read(cover.getState());
+  return { shown, statements, nowMs: useNowFor(shown) };
+}
+
+/** Only what its switch shows, which costs a long list less to follow. */
+export function useSwitchState(vehicle: Vehicle): DisplayedCover['state'] {
+  const { cover, clock } = useServices();
+  const read = (state: CoverState): DisplayedCover => displayedCover(state, vehicle, clock.now());
+  useNowFor(read(cover.getState()));
+  return useCoverState((state) => read(state).state);
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { VehicleType } from '../lib/domain/vehicle';
 import { VehicleDrawing } from './VehicleDrawing';
 import styles from './VehicleHeading.module.css';
@@ -22,8 +22,14 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A vehicle's drawing, name and plate. */
-export function VehicleHeading({ type, name, plate, look = 'card', children }: Props): ReactNode {
+/** A vehicle's drawing, name and plate. A covered one's card is redrawn every second. */
+export const VehicleHeading = memo(function VehicleHeading({
+  type,
+  name,
+  plate,
+  look = 'card',
+  children,
+}: Props): ReactNode {
   const [Box, Name] = look === 'row' ? (['span', 'span'] as const) : (['div', 'h2'] as const);
   return (
     <Box className={clsx(styles.heading, styles[look])}>
@@ -41,4 +47,4 @@ export function VehicleHeading({ type, name, plate, look = 'card', children }: P
       </Box>
     </Box>
   );
-}
+});

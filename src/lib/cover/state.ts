@@ -105,6 +105,9 @@ export function createStore(): Store {
   return {
     get: () => state,
     update(change) {
+      // Every switch is worked out again for each change, and most polls set some things as they were.
+      const keys = Object.keys(change) as (keyof CoverState)[];
+      if (keys.every((key) => change[key] === state[key])) return;
       state = { ...state, ...change };
       for (const listener of listeners) listener();
     },

@@ -154,8 +154,8 @@ export function vehicleStatements(
   state: CoverState,
   vehicle: Vehicle,
   nowMs: number,
+  shown = displayedCover(state, vehicle, nowMs),
 ): VehicleStatement[] {
-  const shown = displayedCover(state, vehicle, nowMs);
   switch (shown.state) {
     case 'off':
       return whileOff(state, vehicle, shown, nowMs);

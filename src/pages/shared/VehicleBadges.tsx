@@ -1,6 +1,6 @@
 import { Clock, ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useDisplayedCover } from '../../hooks/use-cover';
+import { useSwitchState } from '../../hooks/use-cover';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { Badge, type BadgeProps } from '../../ui/Badge';
 import { VEHICLE_BADGES } from './badges';
@@ -14,7 +14,7 @@ const COVER_BADGES = {
 
 /** The insurer's decision, and what the vehicle's switch shows unless that is off. */
 export function VehicleBadges({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const { state } = useDisplayedCover(vehicle).shown;
+  const state = useSwitchState(vehicle);
   return (
     <>
       <Badge {...VEHICLE_BADGES[vehicle.status]} />{' '}
