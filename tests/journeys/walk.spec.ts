@@ -5,7 +5,7 @@ import { activate, addVehicle, end } from '../support/trips';
 import { test } from './fixtures';
 import { translate } from './phone';
 import { onePageShows } from './walk/checks';
-import { INTO_LAST_DAY } from './walk/elsewhere';
+import { startTour } from './walk/elsewhere';
 import { stepsFor } from './walk/steps';
 import { walkerOn } from './walk/walker';
 
@@ -19,6 +19,15 @@ test.use({
   sandboxName: 'walk',
   trace: 'off',
   permissions: ['camera', 'clipboard-read', 'clipboard-write'],
+});
+
+test('the walk can get through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
+  await startTour(sandbox, rider, vehicle);
+  const walker = await walkerOn(page, sandbox, rider, []);
+  await app.signIn(rider.email);
+  await expect(app.button('Keep cover on')).toBeVisible();
+  await walker.take({ kind: 'take cover', choice: 0 });
+  await expect.poll(async () => (await rider.get('/home')).body.renewals).toHaveLength(1);
 });
 
 for (let walked = 0; walked < STEPS; walked += STRETCH) {
@@ -42,11 +51,7 @@ for (let walked = 0; walked < STEPS; walked += STRETCH) {
       test.setTimeout(300_000);
       await succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
       await addVehicle(rider);
-      if (seed % 5 < 3) {
-        const tour = await succeeded(activate(rider, vehicle));
-        await succeeded(rider.post(`/sessions/${tour.id}/seen`, {}));
-        await sandbox.advance(INTO_LAST_DAY);
-      }
+      if (seed % 5 < 3) await startTour(sandbox, rider, vehicle);
       const trail: string[] = [];
       const walker = await walkerOn(page, sandbox, rider, trail);
       await page.reload();

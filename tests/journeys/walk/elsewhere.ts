@@ -9,8 +9,12 @@ export type Elsewhere = ReturnType<typeof elsewhereOf>;
 
 const RATES = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
 
-/** In seconds. Cover can be renewed by then. */
-export const INTO_LAST_DAY = 50 * 60 * 60;
+/** Switches cover on if the server will, and moves into its last day, when it can be renewed. */
+export async function startTour(sandbox: Controls, rider: Rider, vehicle: Vehicle): Promise<void> {
+  const { status, body } = await activate(rider, vehicle);
+  if (status < 300) await rider.post(`/sessions/${body.id}/seen`, {});
+  await sandbox.advance(50 * 60 * 60);
+}
 
 /** The rider's second phone, and the insurer. The server may refuse what they try. */
 export function elsewhereOf(sandbox: Controls, first: Rider) {
@@ -30,11 +34,7 @@ export function elsewhereOf(sandbox: Controls, first: Rider) {
     'deletes a vehicle': ({ id }) => rider.delete(`/vehicles/${id}`),
     'adds a vehicle': () => submitVehicle(rider),
     'switches on': (vehicle) => activate(rider, vehicle),
-    async 'starts a tour, and lets two days pass'(vehicle) {
-      const { status, body } = await activate(rider, vehicle);
-      if (status < 300) await rider.post(`/sessions/${body.id}/seen`, {});
-      await sandbox.advance(INTO_LAST_DAY);
-    },
+    'starts a tour, and lets two days pass': (vehicle) => startTour(sandbox, rider, vehicle),
     renews: (_, { activeSessions, vehicles }) =>
       Promise.all(
         activeSessions.map(({ id, vehicleId }) =>

@@ -10,7 +10,7 @@ export interface Control {
 
 export interface Sight {
   path: string;
-  /** One for each page that can be seen. A page that cannot be used has none. */
+  /** One for each page that can be seen. A page that cannot be used, or read aloud, has none. */
   titles: string[];
   selectedTab: string | undefined;
   hasDialog: boolean;
@@ -32,6 +32,11 @@ function look(): Sight {
   const dialog = all('ion-alert, dialog[open]').at(-1) ?? all('ion-modal.show-modal').at(-1);
   const top = dialog ?? pages.findLast((page) => !page.inert) ?? document.body;
 
+  // Class names are hashed, so a screen's main button is known by its colour.
+  const { style: tint } = document.createElement('i');
+  tint.color = getComputedStyle(document.body).getPropertyValue('--tint');
+  const isFilled = (element: Element) => getComputedStyle(element).backgroundColor === tint.color;
+
   const marks = window as unknown as { lastMark?: number };
   const usable = ':is(button, summary, input, select):not(:disabled, [aria-disabled=true])';
   const controls = all<HTMLInputElement>(`${usable}:not([type=radio]:checked)`, top).map(
@@ -40,7 +45,7 @@ function look(): Sight {
       const { type, localName } = element;
       const field = type === 'checkbox' || type === 'file' ? type : 'text';
       const isField = localName === 'input' && type !== 'radio';
-      const pressed = type === 'submit' || /filled/.test(element.className) ? 'submit' : 'button';
+      const pressed = type === 'submit' || isFilled(element) ? 'submit' : 'button';
       return {
         mark: Number(element.dataset.mark),
         name: (element.ariaLabel ?? (element.labels?.[0] ?? element).textContent).trim(),
@@ -50,10 +55,14 @@ function look(): Sight {
     },
   );
 
+  const isUsable = (page: HTMLElement) =>
+    !page.inert && (Boolean(dialog) || !page.closest('[aria-hidden=true]'));
   const text = top.innerText;
   return {
     path: location.pathname,
-    titles: pages.map((page) => (page.inert ? '' : (page.querySelector('h1')?.textContent ?? ''))),
+    titles: pages.map((page) =>
+      isUsable(page) ? (page.querySelector('h1')?.textContent ?? '') : '',
+    ),
     selectedTab: document.querySelector('.tab-selected')?.textContent.trim(),
     hasDialog: Boolean(dialog),
     text,

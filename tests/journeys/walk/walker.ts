@@ -9,10 +9,7 @@ import { aimAt, sightOf, stillness, type Control, type Sight } from './sight';
 import { choose, type Step } from './steps';
 import { enter, enterCard } from './typing';
 
-/** Enough for two photos, with a wait for the camera before each. */
-const SHEET_TURNS = 10;
-const CAMERA_MS = 200;
-
+const isShutter = ({ name }: Control) => name.startsWith('Take ');
 const isPressed = ({ kind }: Control) => ['button', 'submit', 'checkbox'].includes(kind);
 
 /** A restless rider, who knows no screen and uses whatever is in view. */
@@ -91,16 +88,30 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     const home = await onePageShows(page);
     const switches = home.controls.filter(({ name }) => name.startsWith('Cover for'));
     const renewal = home.controls.find(({ name }) => name === 'Keep cover on');
-    if (!home.hasDialog) await use(home, renewal ?? choose(switches, choice), choice);
-    for (let turn = 0; turn < SHEET_TURNS; turn += 1) {
-      await stillness(page);
-      const sight = await sightOf(page);
-      if (!sight.hasDialog) return;
-      const shutter = sight.controls.find(({ name }) => name.startsWith('Take '));
-      if (shutter) await tap(sight, shutter);
-      else if (/\d of \d/.test(sight.text)) await page.waitForTimeout(CAMERA_MS);
-      else return finishForm(sight, choice);
+    const opener = renewal ?? choose(switches, choice);
+    if (opener && !home.hasDialog) {
+      await tap(home, opener);
+      // The app first asks the server, which may be out of reach or say no.
+      const dialog = page.locator('ion-modal.show-modal, dialog[open]').first();
+      if (!line.isDown) await dialog.waitFor({ timeout: 5000 }).catch(() => note('(no sheet)'));
     }
+    for (let sight = await cameraReady(); sight.hasDialog; sight = await cameraReady()) {
+      const shutter = sight.controls.find(isShutter);
+      if (!shutter) return finishForm(sight, choice);
+      await tap(sight, shutter);
+    }
+  }
+
+  /** Waits while a photo is asked for and its shutter is busy. */
+  async function cameraReady(): Promise<Sight> {
+    let sight!: Sight;
+    await expect(async () => {
+      await stillness(page);
+      sight = await sightOf(page);
+      const isBusy = /Take \w+ photo/.test(sight.text) && !sight.controls.some(isShutter);
+      expect(isBusy, 'the shutter stays busy').toBe(false);
+    }).toPass(EVENTUALLY);
+    return sight;
   }
 
   async function signIn(): Promise<void> {
