@@ -113,7 +113,7 @@ test.describe('on a busy phone, leaving Home as the sheet opens throws nothing',
       };
     }`);
     await page.getByRole('switch', { name: vehicle.plate }).click();
-    await page.waitForFunction(`document.querySelector('ion-modal.hydrated')`, null, POLLING);
+    await page.waitForFunction(() => document.querySelector('ion-modal.hydrated'), null, POLLING);
   });
 
   async function sheetStillWorks(page: Page, app: App) {
@@ -125,7 +125,7 @@ test.describe('on a busy phone, leaving Home as the sheet opens throws nothing',
 
   test('before its first frame', async ({ page, app }) => {
     await page.goBack();
-    await page.waitForFunction(`!document.querySelector('ion-modal')`, null, POLLING);
+    await page.waitForFunction(() => !document.querySelector('ion-modal'), null, POLLING);
     await page.evaluate('drawFrame()');
     await sheetStillWorks(page, app);
   });
