@@ -108,7 +108,7 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     await expect(async () => {
       await stillness(page);
       sight = await sightOf(page);
-      const isBusy = /Take \w+ photo/.test(sight.text) && !sight.controls.some(isShutter);
+      const isBusy = /Take\s+\w+\s+photo/.test(sight.text) && !sight.controls.some(isShutter);
       expect(isBusy, 'the shutter stays busy').toBe(false);
     }).toPass(EVENTUALLY);
     return sight;
