@@ -15,6 +15,7 @@ import { judgeGuess, lockAddress } from './guesses';
 
 /** Keeps a stranger from flooding someone's inbox. */
 const MAILS_PER_ADDRESS = { name: 'codes-mailed', max: 10, windowMs: HOUR_MS };
+const LIFETIME_MS = CODE_LIFETIME_MINUTES * MINUTE_MS;
 
 /** What a code is for. It works for nothing else. */
 export interface CodeUse {
@@ -34,17 +35,22 @@ export interface Guess {
   attemptId?: string;
 }
 
+interface IssuedCode {
+  code: string;
+  minutesLeft: number;
+}
+
 const addressed = (email: string, code: string): string => `${canonicalAddress(email)}\n${code}`;
 
-const liveCodesOf = (ctx: Context, email: string): SQL | undefined =>
-  and(codesOf(ctx, email), gt(signInCodes.expiresAt, new Date(ctx.clock.now())));
+const codesLiveAt = (ctx: Context, email: string, atMs: number): SQL | undefined =>
+  and(codesOf(ctx, email), gt(signInCodes.expiresAt, new Date(atMs)));
 
-const codeMail = (email: string, code: string, use: CodeUse): Mail => ({
+const codeMail = (email: string, { code, minutesLeft }: IssuedCode, use: CodeUse): Mail => ({
   to: canonicalAddress(email),
   subject: `${code} is your Pay Per Use Vehicle code`,
   text: [
     `Your code to ${use.action} is ${code}.`,
-    `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Never give it to anyone.`,
+    `It works once, for ${minutesLeft} minutes. Never give it to anyone.`,
     'If you did not ask for it, you can ignore this message.',
   ].join('\n\n'),
 });
@@ -56,28 +62,32 @@ function codeFrom(ctx: Context, seed: string): string {
 }
 
 /**
- * The code that is live for this use, or else a new one, with its whole lifetime ahead. Mail can be
- * slow, so asking again must not void a code, and a second live one would double a guess's chance.
+ * Mail can be slow, so asking again voids no code. Each live one adds to a guess's chance, so a code
+ * is mailed again for the first half of its life, and no more than two are ever live for one use.
  */
-function issueCode(ctx: Context, email: string, use: CodeUse): Promise<string> {
+function issueCode(ctx: Context, email: string, use: CodeUse): Promise<IssuedCode> {
   const address = addressDigest(ctx, email);
   const digestOf = (seed: string): string =>
     ctx.keyring.digest(use.scope, addressed(email, codeFrom(ctx, seed)));
   return ctx.db.transaction(async (tx) => {
     await lockAddress(tx, address);
-    const unspent = and(liveCodesOf(ctx, email), isNull(signInCodes.usedBy));
-    const live = await tx.select().from(signInCodes).where(unspent);
-    const seed = live.find((row) => row.codeDigest === digestOf(row.seed))?.seed ?? randomUUID();
-    const expiresAt = new Date(ctx.clock.now() + CODE_LIFETIME_MINUTES * MINUTE_MS);
-    const fresh = { seed, expiresAt, usedBy: null };
+    const nowMs = ctx.clock.now();
+    const young = and(codesLiveAt(ctx, email, nowMs + LIFETIME_MS / 2), isNull(signInCodes.usedBy));
+    const rows = await tx.select().from(signInCodes).where(young);
+    const { seed, expiresAt } = rows.find((row) => row.codeDigest === digestOf(row.seed)) ?? {
+      seed: randomUUID(),
+      expiresAt: new Date(nowMs + LIFETIME_MS),
+    };
+    const unspent = { seed, expiresAt, usedBy: null };
     await tx
       .insert(signInCodes)
-      .values({ addressDigest: address, codeDigest: digestOf(seed), ...fresh })
+      .values({ addressDigest: address, codeDigest: digestOf(seed), ...unspent })
       .onConflictDoUpdate({
         target: [signInCodes.addressDigest, signInCodes.codeDigest],
-        set: fresh,
+        set: unspent,
       });
-    return codeFrom(ctx, seed);
+    const minutesLeft = Math.floor((expiresAt.getTime() - nowMs) / MINUTE_MS);
+    return { code: codeFrom(ctx, seed), minutesLeft };
   });
 }
 
@@ -85,8 +95,8 @@ function issueCode(ctx: Context, email: string, use: CodeUse): Promise<string> {
 export async function sendCode(ctx: Context, email: string, use = SIGN_IN): Promise<void> {
   const address = addressDigest(ctx, email);
   await spend(ctx, address, MAILS_PER_ADDRESS);
-  const code = await issueCode(ctx, email, use);
-  await ctx.mailer.send(codeMail(email, code, use)).catch(async (err: unknown) => {
+  const issued = await issueCode(ctx, email, use);
+  await ctx.mailer.send(codeMail(email, issued, use)).catch(async (err: unknown) => {
     if (isRefusedForGood(err)) {
       refuseIssues([
         { field: 'email', message: 'Mail cannot be delivered there. Check the address.' },
@@ -113,7 +123,7 @@ export async function checkCode(
   );
   const usedBy = hash('sha256', attemptId);
   const matching = and(
-    liveCodesOf(ctx, email),
+    codesLiveAt(ctx, email, ctx.clock.now()),
     isThisCode,
     or(isNull(signInCodes.usedBy), eq(signInCodes.usedBy, usedBy)),
   );

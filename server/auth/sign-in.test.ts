@@ -108,12 +108,27 @@ test('asking again, even at once or after a restart, gives a guess no second cod
   expect((await verify(email, code)).status).toBe(200);
 });
 
-test('a code that is mailed again lasts ten minutes from then', async () => {
-  const { email, code } = await mailedCode();
-  await world.advance(9 * 60);
-  await mailedCode(email);
-  await world.advance(9 * 60);
-  expect((await verify(email, code)).status).toBe(200);
+test('a code that is mailed again lasts no longer, and its letter says how long', async () => {
+  const first = await mailedCode();
+  expect(first.mail.text).toContain('for 10 minutes');
+  await world.advance(3.25 * 60);
+  const again = await mailedCode(first.email);
+  expect(again.code).toBe(first.code);
+  expect(again.mail.text).toContain('for 6 minutes');
+  await world.advance(6.75 * 60);
+  expect((await verify(first.email, first.code)).body.code).toBe('code_invalid');
+});
+
+test.each([
+  ['the earlier code still works', 0, 'earlier'],
+  ['the later code lasts its own ten minutes', 9 * 60, 'later'],
+])('after asking again late, %s', async (_, waitSeconds, which) => {
+  const earlier = await mailedCode();
+  await world.advance(6 * 60);
+  const [, later] = [await mailedCode(earlier.email), await mailedCode(earlier.email)];
+  expect(await world.ctx.db.$count(signInCodes, codesOf(world.ctx, earlier.email))).toBe(2);
+  await world.advance(waitSeconds);
+  expect((await verify(earlier.email, { earlier, later }[which].code)).status).toBe(200);
 });
 
 test('a code that was used or has expired is not mailed again', async () => {

@@ -30,7 +30,7 @@ test('a right code survives a restart, a resend and a lost reply', async ({ page
   const code = await app.requestCode(rider.email);
   await relaunch(page);
   await expect(app.text(rider.email)).toBeVisible();
-  await app.button('Send the code again').click();
+  await app.button('Send another e-mail').click();
   await expect(app.text('Another e-mail is on its way')).toBeVisible();
 
   await loseReply(page, '/auth/verify');

@@ -75,7 +75,7 @@ export function CodeForm({
           {submitLabel}
         </Button>
         <Button busy={resend === 'sending'} onClick={sendAgain}>
-          Send the code again
+          Send another e-mail
         </Button>
         <Button onClick={onCancel}>{cancelLabel}</Button>
       </Stack>
