@@ -109,6 +109,23 @@ test('a card’s refusal goes when another card is being typed, and comes back w
   await expect(refusal).toBeVisible();
 });
 
+test('a refusal is shown, though the card was being changed while it was on its way', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await app.open('Add card', 'Add payment method');
+  await page.route('**/card-setups/*/complete', async (route) => {
+    await page.frameLocator('iframe').getByLabel('Card number').fill('55');
+    await expect(app.text('Enter all of the card’s details.')).toBeVisible();
+    await route.continue();
+  });
+  await saveCard(page, TEST_CARDS.refusedAtOnce);
+  await expect(app.text(/^Your bank declined this card/)).toBeVisible();
+});
+
 test('a debt says what happened each time, and offers the saved card', async ({
   app,
   sandbox,

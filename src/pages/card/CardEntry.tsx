@@ -21,9 +21,14 @@ export function CardEntry({ busy, failure, onSave, onTyped }: Props): ReactNode 
   const [agreed, setAgreed] = useState(false);
   const [tried, setTried] = useState(false);
   const fields = useRef<HTMLDivElement>(null);
-  // A failure is about the card that was sent, and goes once another is being typed.
+  // A failure is about the card that was sent. It goes when typing begins after it has been shown.
   const [isRetyped, setRetyped] = useState(false);
-  if (tried && !card.empty && !card.complete && !isRetyped) setRetyped(true);
+  const isPartTyped = !card.empty && !card.complete;
+  const [wasPartTyped, setWasPartTyped] = useState(false);
+  if (isPartTyped !== wasPartTyped) {
+    setWasPartTyped(isPartTyped);
+    if (isPartTyped && failure) setRetyped(true);
+  }
 
   useEffect(() => {
     onTyped?.(!card.empty);
