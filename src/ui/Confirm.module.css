@@ -7,6 +7,8 @@
   background: var(--overlay);
   color: var(--text);
   overflow-wrap: anywhere;
+  /* A tap would leave a caret, and Chromium would search every page for its place in each frame. */
+  user-select: none;
 }
 
 .dialog::backdrop {

@@ -97,11 +97,6 @@ h3 {
   font: inherit;
 }
 
-/* A tap would leave an unseen caret. Once that is inert, Chromium searches every page for it in each frame. */
-:where(button) {
-  user-select: none;
-}
-
 :where(button:enabled, summary) {
   cursor: pointer;
 }

@@ -58,17 +58,3 @@ test('the edit form shows why it was rejected, and enlarges the registration', a
   await app.open('Submit for approval', 'Vehicle');
   await expect(app.text('Pending')).toBeVisible();
 });
-
-test('a tap on a row leaves no caret, which would slow every frame of a long list', async ({
-  page,
-  app,
-  rider,
-}) => {
-  await addVehicle(rider);
-  await app.signIn(rider.email);
-  await app.openTab('Vehicles');
-  await page.evaluate(() => getSelection()?.empty());
-  await app.button(/Panigale V4/).tap();
-  await expect(app.button('Delete vehicle')).toBeVisible();
-  expect(await page.evaluate(() => getSelection()?.type)).toBe('None');
-});

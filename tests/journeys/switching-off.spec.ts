@@ -16,6 +16,20 @@ test('keeping cover on at the question changes nothing', async ({ app, rider, tr
   expect(await sessionsOf(rider)).toMatchObject([{ id: trip.id, state: 'active' }]);
 });
 
+test('a tap on the question leaves no caret, which would slow every later frame', async ({
+  page,
+  app,
+  rider,
+  trip,
+}) => {
+  await app.signIn(rider.email);
+  await expect(app.text(trip.plate)).toBeVisible();
+  await app.coverSwitch.tap();
+  await page.evaluate(() => getSelection()?.empty());
+  await app.question.getByRole('heading').tap();
+  expect(await page.evaluate(() => getSelection()?.type)).toBe('None');
+});
+
 test('while requests hang, the app opens, switches off, and keeps trying', async ({
   page,
   app,
