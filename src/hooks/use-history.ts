@@ -30,6 +30,19 @@ export interface History {
   refresh: () => Promise<unknown>;
 }
 
+/** Whether no trip can lie between a page and the next, which was asked for with `cursor`. */
+function reaches(page: Trips | undefined, cursor: string, next: Trips | undefined): boolean {
+  if (!page) return false;
+  if (page.nextCursor === cursor || !next) return true;
+  return page.items.some(({ id }) => id === next.items[0]?.id);
+}
+
+/** Where pages overlap, the earlier one is the fresher. */
+function eachOnce(trips: Session[]): Session[] {
+  const seen = new Set<string>();
+  return trips.filter(({ id }) => !seen.has(id) && seen.add(id));
+}
+
 /** Each page is a query of its own, so that one is kept fresh without fetching all before it. */
 export function useHistory(vehicleId: string | undefined): History {
   const { api } = useServices();
@@ -43,11 +56,12 @@ export function useHistory(vehicleId: string | undefined): History {
 
   const [loaded, setLoaded] = useState({ vehicleId, cursors: [] as string[] });
   const cursors = loaded.vehicleId === vehicleId ? loaded.cursors : [];
+  // Once it has pages after it, the first must still reach them when new trips push its end up.
+  const limit = cursors.length > 0 ? PAGE_SIZE : FIRST_PAGE_SIZE;
   const pages = useQueries({
     queries: [undefined, ...cursors].map((cursor) => ({
       queryKey: [...TRIP_LISTS, { vehicleId, cursor }],
-      queryFn: () =>
-        api.sessions({ vehicleId, cursor, limit: cursor ? PAGE_SIZE : FIRST_PAGE_SIZE }),
+      queryFn: () => api.sessions({ vehicleId, cursor, limit }),
       enabled: showing,
       staleTime: ({ state }: { state: { data?: Trips } }) =>
         cursor && !state.data?.items.some(isSettling) ? SETTLED_FOR_MS : 0,
@@ -60,15 +74,16 @@ export function useHistory(vehicleId: string | undefined): History {
     enabled: showing,
   });
 
-  // A new trip moves the end of the first page, and the pages after it then no longer follow on.
-  const joined = cursors.findIndex((cursor, index) => pages[index]?.data?.nextCursor !== cursor);
-  if (joined >= 0) setLoaded({ vehicleId, cursors: cursors.slice(0, joined) });
+  const gap = cursors.findIndex(
+    (cursor, at) => !reaches(pages[at]?.data, cursor, pages[at + 1]?.data),
+  );
+  if (gap >= 0) setLoaded({ vehicleId, cursors: cursors.slice(0, gap) });
 
   const [first, ...earlier] = pages;
   const last = pages.at(-1);
   const nextCursor = last?.data?.nextCursor;
   return {
-    trips: pages.flatMap(({ data }) => data?.items ?? []),
+    trips: eachOnce(pages.flatMap(({ data }) => data?.items ?? [])),
     summary,
     isPending: first?.isPending ?? true,
     error: first?.error ?? null,

@@ -68,6 +68,30 @@ test('History pages from the newest trip back, and filters by vehicle', async ({
   await expect(rows).toHaveCount(5);
 });
 
+test('a new trip joins a list that has been paged, and no row is lost or doubled', async ({
+  app,
+  rider,
+  vehicle,
+}) => {
+  test.slow();
+  const ride = async () => succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
+  for (let count = 0; count < FIRST_PAGE + 2; count += 1) await ride();
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  const rows = app.button(ROWS);
+  await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
+  await expect(rows).toHaveCount(FIRST_PAGE + 2);
+  const oldest = await rows.last().elementHandle();
+
+  for (const count of [FIRST_PAGE + 3, FIRST_PAGE + 4]) {
+    await app.openTab('Account');
+    await ride();
+    await app.openTab('History');
+    await expect(rows).toHaveCount(count);
+    expect(await oldest.evaluate((row) => row.isConnected)).toBe(true);
+  }
+});
+
 test('with 150 trips loaded, Pending has turned to Paid after a resume', async ({
   page,
   app,
