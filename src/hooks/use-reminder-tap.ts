@@ -1,19 +1,15 @@
-import { useIonRouter } from '@ionic/react';
-import { useEffect, useEffectEvent } from 'react';
-import { pathTo } from '../lib/navigation/paths';
+import { useEffect } from 'react';
 import { isNative } from '../lib/platform/host';
+import { useNavigator } from './use-navigation';
 
 /** Each notification asks for something that is done on Home, so a tap on one opens it. */
 export function useHomeOnReminderTap(): void {
-  const router = useIonRouter();
-  const openHome = useEffectEvent(() => {
-    if (location.pathname !== pathTo('home')) router.push(pathTo('home'), 'none');
-  });
+  const navigator = useNavigator();
   useEffect(() => {
     if (!isNative) return;
     const listening = import('../lib/platform/reminders').then(({ onReminderTap }) =>
-      onReminderTap(() => openHome()),
+      onReminderTap(() => navigator.openHome()),
     );
     return () => void listening.then((stop) => stop());
-  }, []);
+  }, [navigator]);
 }

@@ -36,12 +36,12 @@ export function useVisit({ onReturn, askToLeave }: Options = {}): OwnVisit {
   });
 
   const ask = useEffectEvent(() => askToLeave?.());
-  const asks = showing && Boolean(askToLeave);
+  const asks = Boolean(askToLeave);
   useEffect(() => {
-    if (!asks) return;
-    navigator.setAskToLeave(() => ask());
-    return () => navigator.setAskToLeave(null);
-  }, [asks, navigator]);
+    if (!asks || !visit) return;
+    navigator.setAskToLeave(visit, () => ask());
+    return () => navigator.setAskToLeave(visit, null);
+  }, [asks, visit, navigator]);
 
   return { showing, finish: () => navigator.finish(visit) };
 }

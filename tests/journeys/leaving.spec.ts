@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
+import { succeeded } from '../support/client';
+import { end } from '../support/trips';
 import { test } from './fixtures';
 import { saveCard } from './forms';
 
@@ -16,6 +18,27 @@ test('a tap on the tab in view asks before it throws typed text away', async ({
   await expect(app.field('Make')).toHaveValue('Bimota');
   await page.getByRole('tab', { name: 'Home' }).click();
   await app.answer('Discard');
+  await app.shows('Home');
+});
+
+test('“Back to Home” on another tab asks before it throws a draft on Home’s tab away', async ({
+  page,
+  app,
+  rider,
+  trip,
+}) => {
+  await succeeded(end(rider, trip.id));
+  await app.signIn(rider.email);
+  await page.goto('/home/add-vehicle');
+  await app.shows('Add vehicle');
+  await app.fill({ Make: 'Bimota' });
+  for (const answer of ['Keep editing', 'Discard']) {
+    await expect(app.field('Make')).toHaveValue('Bimota');
+    await app.openTab('History');
+    await app.open(/^Ducati/, 'Receipt');
+    await app.button('Back to Home').click();
+    await app.answer(answer);
+  }
   await app.shows('Home');
 });
 

@@ -26,7 +26,9 @@ export interface Navigator {
   subscribe: (listener: () => void) => () => void;
   /** Call it whenever the address or the router changes. */
   follow(path: string, router: Router): void;
-  setAskToLeave(ask: (() => void) | null): void;
+  setAskToLeave(visit: Visit, ask: (() => void) | null): void;
+  /** Goes to Home, or to a draft on its tab that this would end, which then asks. */
+  openHome(): void;
   /** Call it when the browser has moved. If true, the rider is being asked, and it must be put back. */
   refuseMove(): boolean;
   navigationFrom(visit: Visit | null): Navigation;
@@ -44,8 +46,11 @@ export function createNavigator(address: () => string): Navigator {
   /** Where a refused move led, which is now the entry behind this one in the browser's history. */
   let refused: string | undefined;
 
-  function update(change: Partial<NavigatorState>): void {
-    state = { ...state, ...change };
+  const drafts = new Map<Visit | null, () => void>();
+  let askOnArrival: Visit | undefined;
+
+  function update(visits = state.visits): void {
+    state = { visits, askToLeave: drafts.get(visits.current) ?? null };
     for (const listener of listeners) listener();
   }
 
@@ -59,6 +64,14 @@ export function createNavigator(address: () => string): Navigator {
     else router?.push(path, 'back', 'pop');
   }
 
+  function openHome(): void {
+    const draft = state.visits.all.find((each) => drafts.has(each) && tabOf(each.path) === 'home');
+    const path = draft?.path ?? pathTo('home');
+    if (path === address()) return state.askToLeave?.();
+    askOnArrival = draft;
+    router?.push(path, 'none');
+  }
+
   return {
     getState: () => state,
     subscribe(listener) {
@@ -69,9 +82,16 @@ export function createNavigator(address: () => string): Navigator {
       router = latest;
       isGoingBack = false;
       refused = undefined;
-      update({ visits: arriveAt(state.visits, path) });
+      update(arriveAt(state.visits, path));
+      if (askOnArrival === state.visits.current) state.askToLeave?.();
+      askOnArrival = undefined;
     },
-    setAskToLeave: (askToLeave) => update({ askToLeave }),
+    setAskToLeave(visit, ask) {
+      if (ask) drafts.set(visit, ask);
+      else drafts.delete(visit);
+      update();
+    },
+    openHome,
     refuseMove() {
       if (isGoingBack || !state.askToLeave) return false;
       refused = address();
@@ -88,13 +108,13 @@ export function createNavigator(address: () => string): Navigator {
       home() {
         if (!isAt(visit)) return;
         if (tabOf(visit.path) === 'home') goBackTo(pathTo('home'));
-        else router?.push(pathTo('home'), 'none');
+        else openHome();
       },
     }),
     finish(visit) {
       if (isAt(visit)) goBackTo(pathBack(state.visits));
       else if (visit && !isInViewAbove(state.visits, visit)) {
-        update({ visits: endVisit(state.visits, visit) });
+        update(endVisit(state.visits, visit));
       }
     },
   };
