@@ -3,10 +3,9 @@ import { useState } from 'react';
 import type { Page } from '../lib/contract/common';
 import type { HistorySummary } from '../lib/contract/history';
 import type { Session } from '../lib/contract/session';
-import { isSettling } from '../lib/cover/trip-statement';
 import { MINUTE_MS } from '../lib/domain/time';
 import { useServices } from './use-services';
-import { pollWhileSettling, TRIP_LISTS } from './use-trips';
+import { hasSettling, pollWhileSettling, TRIP_LISTS } from './use-trips';
 import { useVisit } from './use-visit';
 
 /** More than a screenful, and no more, so that a long history opens as fast as a short one. */
@@ -64,7 +63,7 @@ export function useHistory(vehicleId: string | undefined): History {
       queryFn: () => api.sessions({ vehicleId, cursor, limit }),
       enabled: showing,
       staleTime: ({ state }: { state: { data?: Trips } }) =>
-        cursor && !state.data?.items.some(isSettling) ? SETTLED_FOR_MS : 0,
+        cursor && !hasSettling(state.data) ? SETTLED_FOR_MS : 0,
       refetchInterval: pollWhileSettling,
     })),
   });

@@ -26,11 +26,21 @@ export const TRIP_LISTS = ['trips', 'lists'];
 const pollMsAfter = (replies: number): number =>
   Math.min(FIRST_POLL_MS * Math.max(1, replies / 2), LONGEST_POLL_MS);
 
+/** Each page is asked at every draw of History, which may hold thousands of trips. */
+const settlingPages = new WeakMap<Page<Session>, boolean>();
+
+export function hasSettling(page: Page<Session> | undefined): boolean {
+  if (!page) return false;
+  const found = settlingPages.get(page) ?? page.items.some(isSettling);
+  settlingPages.set(page, found);
+  return found;
+}
+
 export function pollWhileSettling(query: {
   state: { data?: Page<Session>; dataUpdateCount: number };
 }): number | false {
   const { data, dataUpdateCount } = query.state;
-  return data?.items.some(isSettling) ? pollMsAfter(dataUpdateCount) : false;
+  return hasSettling(data) ? pollMsAfter(dataUpdateCount) : false;
 }
 
 export function useTripStatement(session: Session): TripStatement {

@@ -25,11 +25,13 @@
   background: var(--surface);
 }
 
-.rows > * {
+.rows > *,
+.run > * {
   position: relative;
 }
 
-.rows > * + *::before {
+.rows > * + *::before,
+.run > * + *::before {
   content: '';
   position: absolute;
   inset: 0 0 auto var(--inset);

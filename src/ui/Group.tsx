@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { ChevronRight, type LucideIcon } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { CSSProperties, ReactNode } from 'react';
 import styles from './Group.module.css';
 
 interface GroupProps {
@@ -17,6 +17,21 @@ export function Group({ title, note, children }: GroupProps): ReactNode {
       <div className={styles.rows}>{children}</div>
       {note && <p className={styles.note}>{note}</p>}
     </section>
+  );
+}
+
+/** Some of a group's rows, which look no different for being held together. */
+export function Run({
+  style,
+  children,
+}: {
+  style?: CSSProperties;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <div className={styles.run} style={style}>
+      {children}
+    </div>
   );
 }
 

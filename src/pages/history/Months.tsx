@@ -12,10 +12,17 @@ import { useNavigation } from '../../hooks/use-navigation';
 import type { HistorySummary } from '../../lib/contract/history';
 import type { Session } from '../../lib/contract/session';
 import { costText, monthName, tripsByMonth } from '../../lib/display/history';
-import { Fact, Group, LinkRow } from '../../ui/Group';
+import { Fact, Group, LinkRow, Run } from '../../ui/Group';
 import { TripRow } from '../shared/TripRow';
 
 const ROW_HEIGHT_REM = 6;
+/** In each frame the browser asks what has come near: of runs this long, and not of every row. */
+const RUN_ROWS = 8;
+
+const runsOf = (trips: Session[]): Session[][] =>
+  Array.from({ length: Math.ceil(trips.length / RUN_ROWS) }, (_, index) =>
+    trips.slice(index * RUN_ROWS, (index + 1) * RUN_ROWS),
+  );
 
 /** Spares the browser laying out years of trips that are off screen. */
 function drawnWhenNear(rows: number): CSSProperties {
@@ -39,8 +46,12 @@ const Month = memo(
       <div style={drawnWhenNear(trips.length)}>
         <Group title={monthName(month)}>
           <Fact label="Month’s total">{cost}</Fact>
-          {trips.map((trip) => (
-            <TripRow key={trip.id} session={trip} onOpen={onOpen} />
+          {runsOf(trips).map((run, index) => (
+            <Run key={index} style={index > 0 ? drawnWhenNear(run.length) : undefined}>
+              {run.map((trip) => (
+                <TripRow key={trip.id} session={trip} onOpen={onOpen} />
+              ))}
+            </Run>
           ))}
         </Group>
       </div>
