@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { problemFor } from '../../src/lib/contract/problems';
 import type { App } from '../support/app';
 import { succeeded } from '../support/client';
 import { approvedVehicle, end } from '../support/trips';
@@ -62,6 +63,30 @@ test('a hidden sheet keeps its photos and the reason for its failure, until they
   await app.coverSwitch.click();
   await expect(app.button('Take front photo')).toBeVisible();
   await expect(app.photo('Rear')).toBeHidden();
+});
+
+test('a photo’s refusal goes when that photo is taken again', async ({
+  page,
+  app,
+  rider,
+  vehicle,
+}) => {
+  const refusal = app.text('Cover is off, and nothing has been charged.');
+  const errors = [{ field: 'photoRear', message: 'This is not a complete JPEG photo.' }];
+  await app.signIn(rider.email);
+  await expect(app.text(vehicle.plate)).toBeVisible();
+  await app.prepareActivation();
+  await page.route(
+    '**/api/v1/sessions',
+    (route) => route.fulfill({ status: 422, json: problemFor('invalid_input', errors) }),
+    { times: 1 },
+  );
+  await app.button('Confirm').click();
+  await expect(refusal).toBeVisible();
+  await expect(app.photo('Front')).toBeVisible();
+  await app.button('Take rear photo').click();
+  await expect(refusal).toBeHidden();
+  await app.confirm();
 });
 
 test('running cover is at the top of Home, and in view on return', async ({
