@@ -1,6 +1,6 @@
 import { useIonRouter } from '@ionic/react';
 import { use, useLayoutEffect, useMemo, useRef, useSyncExternalStore } from 'react';
-import { useLocation } from 'react-router-dom';
+import { useLocation, useNavigationType } from 'react-router-dom';
 import type { Navigation, Navigator, NavigatorState } from '../lib/navigation/navigator';
 import { NavigatorContext, VisitContext } from '../providers/RiderProvider';
 
@@ -31,11 +31,12 @@ export function useFollowAddress(): void {
   const navigator = useNavigator();
   const router = useIonRouter();
   const { pathname, key } = useLocation();
+  const action = useNavigationType();
   const entry = useRef<unknown>(null);
   useLayoutEffect(() => {
     entry.current = history.state;
-    navigator.follow(pathname, router);
-  }, [navigator, pathname, key, router]);
+    navigator.follow({ path: pathname, key, action }, router);
+  }, [navigator, pathname, key, action, router]);
 
   // The browser's Back cannot be cancelled. While there is typed text to lose, it is kept from the
   // router, whose listener is added after this one, and the screen's entry is put back.

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { succeeded } from '../support/client';
-import { end } from '../support/trips';
+import { activate, approvedVehicle, end } from '../support/trips';
 import { test } from './fixtures';
-import { saveCard } from './forms';
+import { E_TYPE, saveCard } from './forms';
 
 test('a tap on the tab in view asks before it throws typed text away', async ({
   page,
@@ -60,6 +60,28 @@ test('the browser’s Back asks before it throws typed text away', async ({ page
   await app.shows('Vehicles');
   await page.goBack();
   await app.shows('Home');
+});
+
+test('Back stays on its tab, on a screen that the browser’s Back has led to', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  await succeeded(end(rider, trip.id));
+  await succeeded(activate(rider, await approvedVehicle(sandbox, rider, E_TYPE)));
+  await app.signIn(rider.email);
+  await app.open('Proof of cover', 'Proof of cover');
+  await app.open('Certificate of cover', 'Certificate');
+  await app.openTab('History');
+  await app.open(/^Ducati/, 'Receipt');
+  await app.open('Back to Home', 'Home');
+  await page.goBack();
+  // Ionic leads to the screen that it last opened another from, in the receipt's place.
+  await app.shows('Proof of cover');
+  await app.open('Back', 'Home');
+  await expect(page).toHaveURL('/home');
 });
 
 test('a jump back through the browser’s history asks too, and the form still saves', async ({

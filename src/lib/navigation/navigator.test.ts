@@ -7,7 +7,8 @@ function rider() {
   const router = { push: vi.fn(), goBack: vi.fn(), routeInfo: {} };
   const navigator = createNavigator(() => address);
   function visit(...paths) {
-    for (const path of paths) navigator.follow((address = path), router);
+    for (address of paths)
+      navigator.follow({ path: address, key: address, action: 'PUSH' }, router);
     return navigator.getState().visits.current;
   }
   const reopensOn = (tab) => pathToResume(navigator.getState().visits, tab);

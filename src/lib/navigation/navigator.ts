@@ -1,3 +1,4 @@
+import { createEntries, type Move } from './entries';
 import { pathTo, tabOf, type Destination } from './paths';
 import { arriveAt, endVisit, NO_VISITS, pathBack, type Visit, type Visits } from './visits';
 
@@ -25,7 +26,7 @@ export interface Navigator {
   getState: () => NavigatorState;
   subscribe: (listener: () => void) => () => void;
   /** Call it whenever the address or the router changes. */
-  follow(path: string, router: Router): void;
+  follow(move: Move, router: Router): void;
   setAskToLeave(visit: Visit, ask: (() => void) | null): void;
   /** Goes to Home, or to a draft on its tab that this would end, which then asks. */
   openHome(): void;
@@ -43,8 +44,7 @@ export function createNavigator(address: () => string): Navigator {
   let router: Router | undefined;
   /** The browser goes back a moment after it is asked, and a second tap must not ask again. */
   let isGoingBack = false;
-  /** Where a refused move led, which is now the entry behind this one in the browser's history. */
-  let refused: string | undefined;
+  const entries = createEntries();
 
   const drafts = new Map<Visit | null, () => void>();
   let askOnArrival: Visit | undefined;
@@ -60,7 +60,8 @@ export function createNavigator(address: () => string): Navigator {
   function goBackTo(path: string): void {
     if (path === address()) return;
     isGoingBack = true;
-    if (router?.routeInfo.pushedByRoute === path && (refused ?? path) === path) router.goBack();
+    // Ionic steps back through the browser's history on its own belief, which tabs can make wrong.
+    if (router?.routeInfo.pushedByRoute === path && entries.pathBehind() === path) router.goBack();
     else router?.push(path, 'back', 'pop');
   }
 
@@ -78,11 +79,11 @@ export function createNavigator(address: () => string): Navigator {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    follow(path, latest) {
+    follow(move, latest) {
       router = latest;
       isGoingBack = false;
-      refused = undefined;
-      update(arriveAt(state.visits, path));
+      entries.follow(move);
+      update(arriveAt(state.visits, move.path));
       if (askOnArrival === state.visits.current) state.askToLeave?.();
       askOnArrival = undefined;
     },
@@ -94,7 +95,7 @@ export function createNavigator(address: () => string): Navigator {
     openHome,
     refuseMove() {
       if (isGoingBack || !state.askToLeave) return false;
-      refused = address();
+      entries.putBackAfter(address());
       state.askToLeave();
       return true;
     },
