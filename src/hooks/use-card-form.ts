@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { mountCardForm, type CardForm } from '../lib/platform/card-form';
 import { serverUrl } from '../lib/platform/server-url';
+import { RETRY_MS } from './use-public-answer';
 import { useServices } from './use-services';
 
 export interface HostedCardForm {
@@ -34,11 +35,21 @@ export function useCardForm(): HostedCardForm {
     const mounted = loadConfig().then((config) =>
       mountCardForm({ config, serverUrl, container, authContainer, dark, onChange }),
     );
-    mounted.then(setForm, setLoadFailure);
+    let retry: ReturnType<typeof setTimeout> | undefined;
+    mounted.then(
+      (card) => {
+        setForm(card);
+        setLoadFailure(null);
+      },
+      (error: Error) => {
+        setLoadFailure(error);
+        retry = setTimeout(setTries, RETRY_MS, tries + 1);
+      },
+    );
     return () =>
       void mounted.then(
         (card) => card.destroy(),
-        () => undefined,
+        () => clearTimeout(retry),
       );
   }, [container, authContainer, loadConfig, tries]);
 

@@ -4,7 +4,7 @@ import { SECOND_MS } from '../lib/domain/time';
 import { useServices } from './use-services';
 
 /** A signal that was lost for a moment is back by then. */
-const RETRY_MS = 5 * SECOND_MS;
+export const RETRY_MS = 5 * SECOND_MS;
 
 /**
  * Asks until there is an answer, for the sign-in screen, which has no query cache. Null before the

@@ -126,6 +126,20 @@ test('a refusal is shown, though the card was being changed while it was on its 
   await expect(app.text(/^Your bank declined this card/)).toBeVisible();
 });
 
+test('a card form that could not load does so by itself once it can', async ({
+  page,
+  app,
+  rider,
+}) => {
+  await app.signIn(rider.email);
+  await page.route('**/api/v1/config', (route) => route.abort());
+  await page.goto('/account/add-card');
+  await expect(app.text('Connection needed')).toBeVisible();
+  await page.unrouteAll();
+  await expect(app.button('Save card')).toBeEnabled();
+  await expect(app.text('Connection needed')).toBeHidden();
+});
+
 test('a debt says what happened each time, and offers the saved card', async ({
   app,
   sandbox,
