@@ -33,6 +33,8 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     note(`“${control.name}”`);
     let aim: Awaited<ReturnType<typeof aimAt>> = null;
     await expect(async () => {
+      // A sheet can begin to slide in after the look that found this control.
+      await stillness(page);
       aim = await aimAt(page, control);
       expect(typeof aim, `“${control.name}” is covered by ${aim}`).not.toBe('string');
     }).toPass(EVENTUALLY);
