@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { money } from '../../src/lib/domain/money';
 import {
   addCard,
   errorsAbout,
@@ -11,7 +12,9 @@ import {
   world,
 } from '../../tests/support/billing';
 import { activate } from '../../tests/support/trips';
-import { hasUnsettledCharges } from './unsettled';
+import { lockRider } from '../db/lock-rider';
+import { setAmountDue } from './amount-due';
+import { hasUnpaidTrips, hasUnsettledCharges } from './unsettled';
 
 useBillingWorld();
 
@@ -85,6 +88,19 @@ test('a debt lowered to zero is gone, and its card can be chosen again', async (
   const chosen = await rider.put(`/payment-methods/${home.paymentMethods[0].id}/default`, {});
   expect(chosen.body.status).toBe('valid');
   expect((await activate(rider, vehicle)).status).toBe(201);
+});
+
+test('a debt lowered to zero is not owed even before its job has run', async () => {
+  const { id: sessionId, rider, finish } = await startTrip();
+  const { userId } = rider;
+  await world.faults({ payments: 'decline' });
+  await finish();
+  await world.ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    expect(await hasUnpaidTrips(tx, userId)).toBe(true);
+    await setAmountDue(world.ctx, tx, { sessionId, userId, due: money(0, 'USD') });
+    expect(await hasUnpaidTrips(tx, userId)).toBe(false);
+  });
 });
 
 test('a refund is watched until it settles, and made again if it fails', async () => {

@@ -1,9 +1,7 @@
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { charges } from '../db/schema/billing';
-import { found } from '../refusal';
 import { queueSettlement, readCharge, recordChargeEvent } from './charge-record';
-import { unpaidBy } from './unsettled';
+import { readUnpaidTrips } from './unsettled';
 
 /** Under the rider's lock: has each unpaid trip tried once with the default card, failed or not. */
 export async function retryUnpaidTrips(
@@ -11,12 +9,7 @@ export async function retryUnpaidTrips(
   tx: Db,
   card: { id: string; userId: string },
 ): Promise<void> {
-  const unpaid = await tx
-    .select({ sessionId: charges.sessionId })
-    .from(charges)
-    .where(unpaidBy(card.userId));
-  for (const { sessionId } of unpaid) {
-    const charge = found(await readCharge(tx, sessionId));
+  for (const charge of await readUnpaidTrips(tx, card.userId)) {
     await queueSettlement(ctx, tx, charge, {
       status: 'pending',
       retryCardId: card.id,

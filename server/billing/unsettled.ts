@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNotNull, min, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
+import { readCharge, type Charge } from './charge-record';
 
 /** The rider's charges that are pending or declined. */
 export function unpaidBy(userId: string): SQL | undefined {
@@ -12,8 +13,19 @@ async function anyCharge(db: Db, where: SQL | undefined): Promise<boolean> {
   return rows.length > 0;
 }
 
-export function hasUnpaidTrips(db: Db, userId: string): Promise<boolean> {
-  return anyCharge(db, unpaidBy(userId));
+/** A charge that was lowered to nothing stays pending until its job has run, and is not among these. */
+export async function readUnpaidTrips(db: Db, userId: string): Promise<Charge[]> {
+  const rows = await db.select({ id: charges.sessionId }).from(charges).where(unpaidBy(userId));
+  const unpaid: Charge[] = [];
+  for (const { id } of rows) {
+    const charge = await readCharge(db, id);
+    if (charge?.dueMinor) unpaid.push(charge);
+  }
+  return unpaid;
+}
+
+export async function hasUnpaidTrips(db: Db, userId: string): Promise<boolean> {
+  return (await readUnpaidTrips(db, userId)).length > 0;
 }
 
 export function hasDeclinedCharge(db: Db, userId: string): Promise<boolean> {
