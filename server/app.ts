@@ -4,7 +4,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, SERVER_TIME_HEADER } from '../src/lib/contract/common';
 import { riderAuthenticators } from './auth/authenticate';
 import { authRoutes } from './auth/routes';
-import { billingRoutes } from './billing/routes';
+import { billingRoutes } from './cards/routes';
 import type { Context } from './context';
 import { endTokenAuthenticator } from './cover/end-token';
 import { historyRoutes } from './cover/history';

@@ -1,7 +1,7 @@
 import type { Clock } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Identity } from './auth/identity';
-import type { Processor } from './billing/processor';
+import type { Processor } from './settlement/processor';
 import type { Config } from './config';
 import type { Db } from './db/database';
 import type { Jobs } from './jobs/jobs';

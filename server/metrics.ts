@@ -1,6 +1,6 @@
 import { Gauge, Histogram, Registry } from 'prom-client';
 import { SECOND_MS } from '../src/lib/domain/time';
-import { oldestUnsettledAt } from './billing/unsettled';
+import { oldestUnsettledAt } from './settlement/unsettled';
 import type { Context } from './context';
 import type { RequestSummary } from './http/request-log';
 import { readBacklog } from './jobs/backlog';

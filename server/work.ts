@@ -1,7 +1,7 @@
 import { addressHandlers } from './auth/address-letter';
 import { authSweeps } from './auth/sweeps';
-import { cardHandlers, cardSweeps } from './billing/card-work';
-import { billingHandlers, billingSweeps, resumeCharges } from './billing/work';
+import { cardHandlers, cardSweeps } from './cards/card-work';
+import { billingHandlers, billingSweeps, resumeCharges } from './settlement/work';
 import type { Context } from './context';
 import { coverSweeps } from './cover/sweeps';
 import { eventSweeps } from './events/positions';

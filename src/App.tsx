@@ -1,7 +1,7 @@
 import { IonApp, IonPage } from '@ionic/react';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useExitOnBack } from './hooks/use-back-button';
-import { useCoverState } from './hooks/use-cover';
+import { useExitOnBack } from './hooks/navigation/use-back-button';
+import { useCoverState } from './hooks/cover/use-cover';
 import { CARD_PAGE_PATH, readCardLink, type CardLink } from './lib/navigation/card-link';
 import { isReplacedTab } from './lib/platform/only-tab';
 import { CrashPage } from './pages/launch/CrashPage';

@@ -1,5 +1,5 @@
 import { createAirwallexProcessor } from '../../server/adapters/airwallex/processor';
-import { isProcessorError } from '../../server/billing/processor';
+import { isProcessorError } from '../../server/settlement/processor';
 import type { Config } from '../../server/config';
 import { faultWith } from './fault';
 

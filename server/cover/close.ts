@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { setAmountDue } from '../billing/amount-due';
+import { setAmountDue } from '../settlement/amount-due';
 import { closeCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';

@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { netCostsByMonth, type MonthCost } from '../billing/net-costs';
+import { netCostsByMonth, type MonthCost } from '../ledger/net-costs';
 import type { Db } from '../db/database';
 import { sessions } from '../db/schema/sessions';
 

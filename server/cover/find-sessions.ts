@@ -1,6 +1,6 @@
 import { and, desc, eq, not, type SQL } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
-import { paymentRecordOf } from '../billing/payment-view';
+import { paymentRecordOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import { afterCursor, type Sequenced } from '../db/paging';
 import { prepared, type Slots } from '../db/prepared';

@@ -6,8 +6,8 @@ import type {
 } from '../../src/lib/contract/insured-session';
 import { plateKey, samePlate } from '../../src/lib/domain/plate';
 import { idsOfReference } from '../../src/lib/domain/session';
-import { hasChargeStatus } from '../billing/conditions';
-import { paymentRecordOf } from '../billing/payment-view';
+import { hasChargeStatus } from '../ledger/conditions';
+import { paymentRecordOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';

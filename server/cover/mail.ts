@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { balanceOf } from '../../src/lib/domain/ledger';
-import { entriesOf } from '../billing/entries';
+import { entriesOf } from '../ledger/entries';
 import type { Context } from '../context';
 import { prepared, type Slots } from '../db/prepared';
 import { policy } from '../db/schema/policy';

@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Home } from '../../src/lib/contract/home';
 import type { Session } from '../../src/lib/contract/session';
-import { paymentRecordOf, type PaymentRecord } from '../billing/payment-view';
+import { paymentRecordOf, type PaymentRecord } from '../ledger/payment-view';
 import type { Context } from '../context';
 import { nestedRows } from '../db/nested-rows';
 import { users } from '../db/schema/riders';

@@ -3,7 +3,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { activationBlocker } from '../../src/lib/domain/activation';
 import { hasUsableDefault } from '../../src/lib/domain/card';
 import { calendarDateAt } from '../../src/lib/domain/time';
-import { hasDebt } from '../billing/conditions';
+import { hasDebt } from '../ledger/conditions';
 import type { Db } from '../db/database';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Slots } from '../db/prepared';

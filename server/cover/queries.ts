@@ -1,6 +1,6 @@
 import { and, desc, eq, gt, isNotNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { moneyMovedFor } from '../billing/conditions';
+import { moneyMovedFor } from '../ledger/conditions';
 import type { Db } from '../db/database';
 import { doubts, earlyAbandons, sessions } from '../db/schema/sessions';
 import { IS_OPEN } from './session-state';

@@ -1,4 +1,4 @@
-import { queuePaymentSearches } from '../billing/restore';
+import { queuePaymentSearches } from '../settlement/restore';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';

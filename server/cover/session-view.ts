@@ -1,6 +1,6 @@
 import type { Quote, Session } from '../../src/lib/contract/session';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { toPayment, type PaymentRecord } from '../billing/payment-view';
+import { toPayment, type PaymentRecord } from '../ledger/payment-view';
 import type { Context } from '../context';
 import type { SessionRow } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';

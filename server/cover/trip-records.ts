@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { paymentRecordOf } from '../billing/payment-view';
+import { paymentRecordOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import { doubts, sessions, transitions } from '../db/schema/sessions';
 import { asOf } from './session-state';

@@ -17,6 +17,46 @@ const RELEASED = [
     folderMillis: 1799118970746,
     hash: '07266135d7b026f9bf4665edce981d73808a37dc03b76d7a00adca2c19c93d69',
   },
+  {
+    folderMillis: 1799132000000,
+    hash: '631109ee3b8f7653e295efd5dd67fe22e0e4f2ddd6e5be8fc6656908d9a60e6e',
+  },
+  {
+    folderMillis: 1799132001000,
+    hash: '85f713ae2b07ac90e12274794dfabdf89783ec7efa52b83a027a67dd28c5601d',
+  },
+  {
+    folderMillis: 1799132002000,
+    hash: '9d4ff2cfeec5ea02e8fcad22df2eedc7bed290055bf120cc4eee30fd17a9e3b2',
+  },
+  {
+    folderMillis: 1799132003000,
+    hash: 'b829df8a04e207fb2341df2fee236af5c319b11483ef12161c83ea9c2c088e1f',
+  },
+  {
+    folderMillis: 1799132004000,
+    hash: '39b100493095043f19d1ca57796670f7956d30cd2c3517c1b5b5bba8467f51f2',
+  },
+  {
+    folderMillis: 1799132005000,
+    hash: '680013e3f4d645bde855b86cb27c26135d3964915e70a87c6ea248e59577a18f',
+  },
+  {
+    folderMillis: 1799132006000,
+    hash: 'ff660270d05651fe96f4beaaea84e3394d2c80d92f821317737f74913840a716',
+  },
+  {
+    folderMillis: 1799143825690,
+    hash: '20993f667eacf98e822ca02e0943f807ac310f84530a4b48a83d55b5315ef05e',
+  },
+  {
+    folderMillis: 1799144285723,
+    hash: 'e6b70ff56cca1f3e388a6eaa85ac75e70067dd1b69603ed6f96f2c1110c8e398',
+  },
+  {
+    folderMillis: 1799146106692,
+    hash: '5e8b726f5d86f6f63127886bf194333263913105f5ddd5ebeb58c8b7736ed140',
+  },
 ];
 
 test('released migrations are never edited', () => {

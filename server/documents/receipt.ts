@@ -6,7 +6,7 @@ import {
   outcomeOf,
   remarksOn,
   workingOf,
-} from '../../src/lib/contract/receipt';
+} from '../../src/lib/domain/receipt';
 import type { Session } from '../../src/lib/contract/session';
 import { fromDecimal } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';

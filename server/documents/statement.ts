@@ -5,7 +5,7 @@ import {
   OUTCOME_LABELS,
   outcomeOf,
   type MoneyLine,
-} from '../../src/lib/contract/receipt';
+} from '../../src/lib/domain/receipt';
 import type { Session } from '../../src/lib/contract/session';
 import { cardName } from '../../src/lib/domain/card';
 import { fromDecimal, money, toDecimal, type Money } from '../../src/lib/domain/money';

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { signedInBy, type Claim } from '../auth/authenticate';
-import { debtsOf } from '../billing/payment-view';
+import { debtsOf } from '../ledger/payment-view';
 import { homeColumns, termsVersionsOnHome } from '../cover/on-home';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Slots } from '../db/prepared';

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import * as z from 'zod/mini';
 import { home, type Home } from '../../src/lib/contract/home';
 import { claimOf } from '../auth/authenticate';
-import { toPaymentMethod } from '../billing/payment-method-view';
+import { toPaymentMethod } from '../cards/payment-method-view';
 import type { Context } from '../context';
 import { toCoverOnHome } from '../cover/on-home';
 import type { Api } from '../http/routes';

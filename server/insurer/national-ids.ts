@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Holder } from '../../src/lib/contract/review';
 import { comparisonKey } from '../../src/lib/domain/text';
-import { hasDebt } from '../billing/conditions';
+import { hasDebt } from '../ledger/conditions';
 import type { Context } from '../context';
 import { pastProfiles, profiles } from '../db/schema/riders';
 

@@ -6,9 +6,9 @@ import {
   type Resolution,
 } from '../../src/lib/contract/case';
 import { recordAudit } from '../audit/audit';
-import { hasOpenChargeback } from '../billing/chargebacks';
-import { writeOff } from '../billing/credits';
-import { retryCharge } from '../billing/retry';
+import { hasOpenChargeback } from '../settlement/chargebacks';
+import { writeOff } from '../settlement/credits';
+import { retryCharge } from '../settlement/retry';
 import { markResolved } from '../cases/cases';
 import type { Context } from '../context';
 import { settleLateOff, settleUnconfirmed } from '../cover/case-outcomes';

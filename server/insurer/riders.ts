@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { RiderRecord, RiderSummary } from '../../src/lib/contract/rider-record';
 import { MAX_VEHICLES } from '../../src/lib/domain/vehicle';
-import { debtsOf } from '../billing/payment-view';
+import { debtsOf } from '../ledger/payment-view';
 import { readCases } from '../cases/case-view';
 import type { Context } from '../context';
 import { listDoubts } from '../cover/doubts';

@@ -6,7 +6,7 @@ import { overpaidMinorOf } from '../../src/lib/domain/ledger';
 import { formatMoney, money } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
-import type { Charge } from '../billing/charge-record';
+import type { Charge } from '../settlement/charge-record';
 import type { Told } from '../db/schema/billing';
 import type { PolicyRow } from '../db/schema/policy';
 import { formatMoment, letter, type Letter } from './wording';

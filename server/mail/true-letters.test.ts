@@ -10,7 +10,7 @@ import {
   useCoverWorld,
   world,
 } from '../../tests/support/cover';
-import { findPayment } from '../billing/restore';
+import { findPayment } from '../settlement/restore';
 
 useCoverWorld();
 afterEach(() => world.faults({}));

@@ -1,8 +1,8 @@
 import { and, eq, lte } from 'drizzle-orm';
 import { eraseAddresses, eraseAuthId } from '../auth/erase-account';
-import { forgetCards } from '../billing/forget-cards';
-import { keepRejectedAsDebts } from '../billing/rejections';
-import { hasUnsettledCharges, needsCard } from '../billing/unsettled';
+import { forgetCards } from '../cards/forget-cards';
+import { keepRejectedAsDebts } from '../settlement/rejections';
+import { hasUnsettledCharges, needsCard } from '../settlement/unsettled';
 import type { Context } from '../context';
 import { deleteSessions, riderHasSessions } from '../cover/queries';
 import { lockRider } from '../db/lock-rider';

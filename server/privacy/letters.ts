@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Debt } from '../../src/lib/contract/payment';
 import { formatMoney, fromDecimal } from '../../src/lib/domain/money';
-import { debtsOf } from '../billing/payment-view';
+import { debtsOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import type { PolicyRow } from '../db/schema/policy';
 import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';

@@ -4,7 +4,7 @@ import { succeeded } from '../../tests/support/client';
 import { HOUR_S, renewTrip, startTrip } from '../../tests/support/cover';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
-import { ProcessorError } from '../billing/processor';
+import { ProcessorError } from '../settlement/processor';
 import { eraseRider } from './erase';
 
 let world: World;

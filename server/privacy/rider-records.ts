@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import { listCards } from '../billing/cards';
-import { toPaymentMethod } from '../billing/payment-method-view';
+import { listCards } from '../cards/cards';
+import { toPaymentMethod } from '../cards/payment-method-view';
 import { casesAndHoldOf } from '../cases/rider-records';
 import type { Context } from '../context';
 import { documentLinks } from '../db/schema/documents';

@@ -13,7 +13,10 @@ function screen<Props extends object>(
   Unavailable: FunctionComponent<Props> = UnavailablePage,
 ): OnDemand<Props> {
   const part = onDemand(async () => {
-    const [View, { withQueries }] = await Promise.all([load(), import('../hooks/with-queries')]);
+    const [View, { withQueries }] = await Promise.all([
+      load(),
+      import('../hooks/requests/with-queries'),
+    ]);
     return withQueries(View);
   }, Unavailable);
   preloads.push(part.preload);

@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 import { airwallexStandIn } from '../../sandbox/airwallex/stand-in';
 import { CHALLENGE_CODE, TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { createAirwallexProcessor } from '../../server/adapters/airwallex/processor';
-import type { Processor } from '../../server/billing/processor';
+import type { Processor } from '../../server/settlement/processor';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 import { bundle, confirm, HTML, mount } from './page';
 

@@ -1,12 +1,12 @@
 import type { Session } from '../../src/lib/contract/session';
-import { debtStatement } from '../../src/lib/cover/debt-statement';
-import { homeStatements } from '../../src/lib/cover/home-statements';
-import { signedOutStatements } from '../../src/lib/cover/off-statements';
-import { proofOf } from '../../src/lib/cover/proof-statements';
-import { remindersFor } from '../../src/lib/cover/reminders';
-import { sheetStatement } from '../../src/lib/cover/sheet-statements';
-import { tripStatement, tripStatus } from '../../src/lib/cover/trip-statement';
-import { vehicleStatements } from '../../src/lib/cover/vehicle-statements';
+import { debtStatement } from '../../src/lib/wording/debt';
+import { homeStatements } from '../../src/lib/wording/home';
+import { signedOutStatements } from '../../src/lib/wording/off';
+import { proofOf } from '../../src/lib/wording/proof';
+import { remindersFor } from '../../src/lib/wording/reminders';
+import { sheetStatement } from '../../src/lib/wording/sheet';
+import { tripStatement, tripStatus } from '../../src/lib/wording/trip';
+import { vehicleStatements } from '../../src/lib/wording/vehicle';
 import { formatMoney } from '../../src/lib/domain/money';
 import type { Phone } from './phone';
 

@@ -1,5 +1,5 @@
 import type { Session } from '../../src/lib/contract/session';
-import { proofOf } from '../../src/lib/cover/proof-statements';
+import { proofOf } from '../../src/lib/wording/proof';
 import { formatWhen, formatZonedDateTime } from '../../src/lib/display/time';
 import { DAY_MS } from '../../src/lib/domain/time';
 import type { Phone } from './phone';

@@ -1,8 +1,8 @@
 import type { Vehicle } from '../../src/lib/contract/vehicle';
-import { homeStatements } from '../../src/lib/cover/home-statements';
-import { remindersFor } from '../../src/lib/cover/reminders';
-import { sheetStatement } from '../../src/lib/cover/sheet-statements';
-import { vehicleStatements } from '../../src/lib/cover/vehicle-statements';
+import { homeStatements } from '../../src/lib/wording/home';
+import { remindersFor } from '../../src/lib/wording/reminders';
+import { sheetStatement } from '../../src/lib/wording/sheet';
+import { vehicleStatements } from '../../src/lib/wording/vehicle';
 import { quoteOf } from '../../src/lib/display/quote';
 import { CALLS, createNetwork, type Weather } from '../simulation/network';
 import { Phone } from '../simulation/phone';

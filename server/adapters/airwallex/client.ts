@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { MINUTE_MS, SECOND_MS } from '../../../src/lib/domain/time';
-import { ProcessorError } from '../../billing/processor';
+import { ProcessorError } from '../../settlement/processor';
 import type { Config } from '../../config';
 import { errorFor } from './errors';
 import { createThrottle } from './throttle';

@@ -1,4 +1,4 @@
-import { ProcessorError } from '../../billing/processor';
+import { ProcessorError } from '../../settlement/processor';
 
 const DECLINES = new Set([
   'issuer_declined',

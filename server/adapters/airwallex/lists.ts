@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import type { Dispute, Span } from '../../billing/processor';
+import type { Dispute, Span } from '../../settlement/processor';
 import type { Call } from './client';
 import { dispute } from './replies';
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as z from 'zod/mini';
-import { isProcessorError, type Processor } from '../../billing/processor';
+import { isProcessorError, type Processor } from '../../settlement/processor';
 import type { Config } from '../../config';
 import { createClient, type Call, type Client } from './client';
 import { collect, disputePages, numberedPages, within } from './lists';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { fromDecimal, toDecimal, type Money } from '../../../src/lib/domain/money';
-import type { Consent, Dispute, Intent, ProcessorRefund } from '../../billing/processor';
+import type { Consent, Dispute, Intent, ProcessorRefund } from '../../settlement/processor';
 import { OUTAGES } from './errors';
 
 // Airwallex counts in major units, as JSON numbers. Going through the decimal text, never through

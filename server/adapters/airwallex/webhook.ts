@@ -2,7 +2,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import * as z from 'zod/mini';
 import { MINUTE_MS } from '../../../src/lib/domain/time';
-import type { WebhookTopic } from '../../billing/processor';
+import type { WebhookTopic } from '../../settlement/processor';
 import { parseJson } from './client';
 
 /** Allows for slow delivery and for clocks that differ, and no more. */

@@ -3,9 +3,9 @@ import { succeeded } from '../../../tests/support/client';
 import { coveredPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-trips';
 import { startWorld } from '../../../tests/support/world';
 import { HOUR_MS } from '../domain/time';
-import { proofOf } from './proof-statements';
-import { signOutWarning } from './sign-out-warning';
-import { tripStatement, tripStatus } from './trip-statement';
+import { proofOf } from '../wording/proof';
+import { signOutWarning } from '../wording/sign-out';
+import { tripStatement, tripStatus } from '../wording/trip';
 import { signedOutCover } from './trips';
 
 let world;

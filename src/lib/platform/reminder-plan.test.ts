@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { remindersFor } from '../cover/reminders';
+import { remindersFor } from '../wording/reminders';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import { notificationsFor, planNotifications } from './reminder-plan';
 

@@ -1,4 +1,4 @@
-import type { Reminder } from '../cover/reminders';
+import type { Reminder } from '../wording/reminders';
 import { MINUTE_MS } from '../domain/time';
 
 /** Less than this between two readings of the clocks is network jitter, and moves nothing. */

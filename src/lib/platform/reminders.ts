@@ -1,6 +1,6 @@
 import { LocalNotifications, type Schedule } from '@capacitor/local-notifications';
 import type { Cover } from '../cover/cover';
-import { remindersFor, type Reminder } from '../cover/reminders';
+import { remindersFor, type Reminder } from '../wording/reminders';
 import type { ServerClock } from '../cover/server-clock';
 import { MINUTE_MS } from '../domain/time';
 import { createTurns } from './in-turn';

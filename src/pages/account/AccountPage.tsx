@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { ActionRow, Group, LinkRow } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
 import { Note } from '../../ui/Text';

@@ -1,8 +1,8 @@
 import { Check, CircleX, Clock, CreditCard, Plus } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useMakeDefaultCard, useRemoveCard } from '../../hooks/use-cards';
-import { useHome, useToday } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useMakeDefaultCard, useRemoveCard } from '../../hooks/cards/use-cards';
+import { useHome, useToday } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { PaymentMethod } from '../../lib/contract/account';
 import { cardName, isCardExpired, isCardExpiring, MAX_CARDS } from '../../lib/domain/card';
 import { Badge } from '../../ui/Badge';

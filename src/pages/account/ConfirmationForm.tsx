@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { Confirmation } from '../../hooks/use-confirmation';
-import { useHome } from '../../hooks/use-cover';
+import type { Confirmation } from '../../hooks/interaction/use-confirmation';
+import { useHome } from '../../hooks/cover/use-cover';
 import { Notice } from '../../ui/Notice';
 import { CodeForm } from '../shared/CodeForm';
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type SubmitEvent } from 'react';
-import { useRequestDeletion } from '../../hooks/use-account';
-import { isUnanswered } from '../../hooks/use-change';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useRequestDeletion } from '../../hooks/account/use-account';
+import { isUnanswered } from '../../hooks/requests/use-change';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { count, formatAmount, problemText } from '../../lib/display/words';
 import { comparisonKey } from '../../lib/domain/text';
 import { Button } from '../../ui/Button';

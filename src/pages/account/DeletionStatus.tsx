@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWithdrawDeletion } from '../../hooks/use-account';
+import { useWithdrawDeletion } from '../../hooks/account/use-account';
 import type { DeletionRequest } from '../../lib/contract/account';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

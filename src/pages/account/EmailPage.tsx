@@ -1,8 +1,8 @@
 import { MailCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useEmailChange } from '../../hooks/use-email-change';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useEmailChange } from '../../hooks/account/use-email-change';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { Button } from '../../ui/Button';
 import { Fact, Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';

@@ -1,7 +1,7 @@
 import { Download, FileCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useDataExport } from '../../hooks/use-account';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useDataExport } from '../../hooks/account/use-account';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { toApiError } from '../../lib/api/api-error';
 import { Button } from '../../ui/Button';
 import { Checkbox } from '../../ui/Field';

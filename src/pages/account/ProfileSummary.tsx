@@ -1,8 +1,8 @@
 import { Eye, EyeOff, Pencil } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useProfile } from '../../hooks/use-queries';
-import { useVisit } from '../../hooks/use-visit';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useProfile } from '../../hooks/requests/use-queries';
+import { useVisit } from '../../hooks/navigation/use-visit';
 import { formatCalendarDate } from '../../lib/display/time';
 import { ActionRow, Fact, Group } from '../../ui/Group';
 import { LoadFailure } from '../../ui/LoadFailure';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useSignOutEverywhere } from '../../hooks/use-account';
-import { isUnanswered } from '../../hooks/use-change';
-import { useCoverState, useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useSignOutEverywhere } from '../../hooks/account/use-account';
+import { isUnanswered } from '../../hooks/requests/use-change';
+import { useCoverState, useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { signOutWarning } from '../../lib/cover/sign-out-warning';
+import { signOutWarning } from '../../lib/wording/sign-out';
 import { Confirm } from '../../ui/Confirm';
 import { ActionRow, Fact, Group, LinkRow } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useActivationForm } from '../../hooks/use-activation-form';
-import { useCoverState, useDisplayedCover } from '../../hooks/use-cover';
-import type { OpenSheet } from '../../hooks/use-open-sheet';
-import { useTripPhotos } from '../../hooks/use-trip-photos';
+import { useActivationForm } from '../../hooks/cover/use-activation-form';
+import { useCoverState, useDisplayedCover } from '../../hooks/cover/use-cover';
+import type { OpenSheet } from '../../hooks/cover/use-open-sheet';
+import { useTripPhotos } from '../../hooks/trips/use-trip-photos';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { quoteChanges, sheetStatement } from '../../lib/cover/sheet-statements';
+import { quoteChanges, sheetStatement } from '../../lib/wording/sheet';
 import { problemText, vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';

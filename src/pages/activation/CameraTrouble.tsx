@@ -1,6 +1,6 @@
 import { CameraOff } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import type { Camera } from '../../hooks/use-camera';
+import type { Camera } from '../../hooks/device/use-camera';
 import { PHOTO_MIN_LONG_SIDE_PX } from '../../lib/domain/photo';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

@@ -1,7 +1,7 @@
 import { Camera, Check, RotateCcw } from 'lucide-react';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useCamera } from '../../hooks/use-camera';
-import type { TripPhotos } from '../../hooks/use-trip-photos';
+import { useCamera } from '../../hooks/device/use-camera';
+import type { TripPhotos } from '../../hooks/trips/use-trip-photos';
 import { PHOTO_MAX_AGE_MS, PHOTO_VIEWS, type PhotoView } from '../../lib/domain/photo';
 import { MINUTE_MS } from '../../lib/domain/time';
 import type { VehicleType } from '../../lib/domain/vehicle';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTerms } from '../../hooks/use-queries';
+import { useTerms } from '../../hooks/requests/use-queries';
 import type { Quote } from '../../lib/contract/session';
-import { billingNote } from '../../lib/cover/sheet-statements';
+import { billingNote } from '../../lib/wording/sheet';
 import { formatAmount } from '../../lib/display/words';
 import { Disclosure } from '../../ui/Disclosure';
 import { Checkbox } from '../../ui/Field';

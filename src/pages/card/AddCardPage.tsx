@@ -1,10 +1,10 @@
 import { CircleCheck, CreditCard, ExternalLink } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useAddCard, type AddCard } from '../../hooks/use-add-card';
-import { useHome, useToday } from '../../hooks/use-cover';
-import { useToast } from '../../hooks/use-toast';
-import { useVisit } from '../../hooks/use-visit';
-import { newCardStatement } from '../../lib/cover/debt-statement';
+import { useAddCard, type AddCard } from '../../hooks/cards/use-add-card';
+import { useHome, useToday } from '../../hooks/cover/use-cover';
+import { useToast } from '../../hooks/interaction/use-toast';
+import { useVisit } from '../../hooks/navigation/use-visit';
+import { newCardStatement } from '../../lib/wording/debt';
 import { MAX_CARDS } from '../../lib/domain/card';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';

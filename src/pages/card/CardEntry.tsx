@@ -1,6 +1,6 @@
 import { Lock } from 'lucide-react';
 import { useEffect, useRef, useState, type ReactNode, type SubmitEvent } from 'react';
-import { useCardForm, type HostedCardForm } from '../../hooks/use-card-form';
+import { useCardForm, type HostedCardForm } from '../../hooks/cards/use-card-form';
 import { Button } from '../../ui/Button';
 import { Checkbox, FieldError, Form } from '../../ui/Field';
 import { Cell, Group } from '../../ui/Group';

@@ -5,10 +5,10 @@ import {
   useOpenDocument,
   useShareLink,
   useShareStatementCsv,
-} from '../../hooks/use-document';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useToast } from '../../hooks/use-toast';
-import { useTrip } from '../../hooks/use-trips';
+} from '../../hooks/trips/use-document';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useToast } from '../../hooks/interaction/use-toast';
+import { useTrip } from '../../hooks/trips/use-trips';
 import type { DocumentLink, DocumentRequest } from '../../lib/contract/document';
 import { formatDateTime, formatZonedDateTime } from '../../lib/display/time';
 import { vehicleName } from '../../lib/display/words';

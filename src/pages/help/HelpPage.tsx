@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { APP_VERSION } from '../../lib/contract/app-version';
 import { CallButton } from '../../ui/Button';
 import { Cell, Fact, Group } from '../../ui/Group';

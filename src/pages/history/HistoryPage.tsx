@@ -1,9 +1,9 @@
 import { IonInfiniteScroll } from '@ionic/react';
 import { ReceiptText } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useHistory } from '../../hooks/use-history';
-import { useScreenfulFirst } from '../../hooks/use-screenful';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useHistory } from '../../hooks/trips/use-history';
+import { useScreenfulFirst } from '../../hooks/interaction/use-screenful';
 import type { HistorySummary } from '../../lib/contract/history';
 import { vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';

@@ -7,8 +7,8 @@ import {
   type CSSProperties,
   type ReactNode,
 } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { HistorySummary } from '../../lib/contract/history';
 import type { Session } from '../../lib/contract/session';
 import { costText, monthName, tripsByMonth } from '../../lib/display/history';

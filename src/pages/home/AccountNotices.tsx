@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useAppUpdate } from '../../hooks/use-app-update';
-import { useHome, useToday } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useAppUpdate } from '../../hooks/device/use-app-update';
+import { useHome, useToday } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { formatCalendarDate } from '../../lib/display/time';
 import { licenceExpiresSoon } from '../../lib/domain/profile';
 import { Button } from '../../ui/Button';

@@ -1,9 +1,9 @@
 import { ReceiptText, ShieldOff, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useCoverState, useNow } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useCoverState, useNow } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { homeStatements, type HomeStatement } from '../../lib/cover/home-statements';
+import { homeStatements, type HomeStatement } from '../../lib/wording/home';
 import { heldSession } from '../../lib/cover/trips';
 import { Button } from '../../ui/Button';
 import { ContactInsurer } from '../shared/ContactInsurer';

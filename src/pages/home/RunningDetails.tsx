@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { DisplayedCover } from '../../lib/cover/displayed';
 import { meterOf } from '../../lib/cover/meter';
-import { outlookOf } from '../../lib/cover/progress-statements';
+import { outlookOf } from '../../lib/wording/progress';
 import { formatClock } from '../../lib/display/time';
 import { formatAmount } from '../../lib/display/words';
 import { formatMoney } from '../../lib/domain/money';

@@ -1,9 +1,9 @@
 import { WifiOff } from 'lucide-react';
 import { memo, useId, type ReactNode } from 'react';
-import { useDisplayedCover } from '../../hooks/use-cover';
-import { useSwitchOn } from '../../hooks/use-switch-on';
+import { useDisplayedCover } from '../../hooks/cover/use-cover';
+import { useSwitchOn } from '../../hooks/cover/use-switch-on';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { connectionStatement } from '../../lib/cover/failure-statements';
+import { connectionStatement } from '../../lib/wording/failure';
 import { formatRates, quoteOf } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';

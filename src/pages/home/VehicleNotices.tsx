@@ -1,11 +1,11 @@
 import { ShieldCheck } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useCoverState } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useCoverState } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import type { SwitchOn } from '../../hooks/use-switch-on';
-import { CANCEL_RENEWAL_QUESTION } from '../../lib/cover/off-statements';
-import type { VehicleStatement } from '../../lib/cover/vehicle-statements';
+import type { SwitchOn } from '../../hooks/cover/use-switch-on';
+import { CANCEL_RENEWAL_QUESTION } from '../../lib/wording/off';
+import type { VehicleStatement } from '../../lib/wording/vehicle';
 import type { Destination } from '../../lib/navigation/paths';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';

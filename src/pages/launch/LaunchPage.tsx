@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useCoverState } from '../../hooks/use-cover';
+import { useCoverState } from '../../hooks/cover/use-cover';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/Button';
 import { LoadFailure } from '../../ui/LoadFailure';

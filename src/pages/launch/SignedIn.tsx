@@ -1,7 +1,7 @@
 import { IonPage } from '@ionic/react';
 import { useState, type ReactNode } from 'react';
-import { useCoverState } from '../../hooks/use-cover';
-import { useFinishOpenCardSetup } from '../../hooks/use-open-card-setup';
+import { useCoverState } from '../../hooks/cover/use-cover';
+import { useFinishOpenCardSetup } from '../../hooks/cards/use-open-card-setup';
 import { onboardingStep } from '../../lib/navigation/onboarding';
 import { tabOf, type Tab } from '../../lib/navigation/paths';
 import { AddCardStep, ProfileStep } from '../screens';

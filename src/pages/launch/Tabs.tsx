@@ -3,9 +3,13 @@ import { IonReactRouter } from '@ionic/react-router';
 import { CircleUserRound, History, House, Motorbike, type LucideIcon } from 'lucide-react';
 import { useState, type ComponentPropsWithoutRef, type ReactNode } from 'react';
 import { Navigate, Route, useLocation } from 'react-router-dom';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useFollowAddress, useNavigator, useNavigatorState } from '../../hooks/use-navigation';
-import { useHomeOnReminderTap } from '../../hooks/use-reminder-tap';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import {
+  useFollowAddress,
+  useNavigator,
+  useNavigatorState,
+} from '../../hooks/navigation/use-navigation';
+import { useHomeOnReminderTap } from '../../hooks/navigation/use-reminder-tap';
 import { pathTo, tabOf, TABS, type Tab } from '../../lib/navigation/paths';
 import { pathToResume } from '../../lib/navigation/visits';
 import { HomePage } from '../home/HomePage';

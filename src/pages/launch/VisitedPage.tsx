@@ -9,9 +9,9 @@ import {
   type RefObject,
 } from 'react';
 import { useResolvedPath } from 'react-router-dom';
-import { useNavigatorState } from '../../hooks/use-navigation';
+import { useNavigatorState } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { useVisit, VisitContext } from '../../hooks/use-visit';
+import { useVisit, VisitContext } from '../../hooks/navigation/use-visit';
 import { tabOf } from '../../lib/navigation/paths';
 import { idIn } from '../../lib/navigation/visits';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type SubmitEvent } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useHome } from '../../hooks/use-cover';
-import type { ProfileFormState } from '../../hooks/use-profile-form';
+import { useHome } from '../../hooks/cover/use-cover';
+import type { ProfileFormState } from '../../hooks/account/use-profile-form';
 import type { Profile } from '../../lib/contract/account';
 import { changesIdentity } from '../../lib/domain/profile';
 import type { ProfileValues } from '../../lib/forms/profile-form';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useProfileForm } from '../../hooks/use-profile-form';
-import { useProfile } from '../../hooks/use-queries';
-import { useToast } from '../../hooks/use-toast';
-import { useVisit } from '../../hooks/use-visit';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useProfileForm } from '../../hooks/account/use-profile-form';
+import { useProfile } from '../../hooks/requests/use-queries';
+import { useToast } from '../../hooks/interaction/use-toast';
+import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Profile } from '../../lib/contract/account';
 import { Button } from '../../ui/Button';
 import { LoadFailure } from '../../ui/LoadFailure';

@@ -1,9 +1,9 @@
 import { Phone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useDisplayedCover, useHome, useVehicle } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useDisplayedCover, useHome, useVehicle } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { PROOF_NOTE, proofOf } from '../../lib/cover/proof-statements';
+import { PROOF_NOTE, proofOf } from '../../lib/wording/proof';
 import { vehicleName } from '../../lib/display/words';
 import { referenceOf } from '../../lib/domain/session';
 import { CallButton } from '../../ui/Button';

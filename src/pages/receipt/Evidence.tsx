@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { usePhoto, useTerms } from '../../hooks/use-queries';
+import { usePhoto, useTerms } from '../../hooks/requests/use-queries';
 import type { Session } from '../../lib/contract/session';
 import { Button } from '../../ui/Button';
 import { Disclosure } from '../../ui/Disclosure';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useTripStatement } from '../../hooks/use-trips';
-import { workingOf } from '../../lib/contract/receipt';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useTripStatement } from '../../hooks/trips/use-trips';
+import { workingOf } from '../../lib/domain/receipt';
 import type { Session } from '../../lib/contract/session';
 import { formatDateTime } from '../../lib/display/time';
 import { formatAmount, vehicleName } from '../../lib/display/words';

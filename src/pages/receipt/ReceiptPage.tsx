@@ -1,8 +1,8 @@
 import { SearchX } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useSwitchOff } from '../../hooks/use-switch-off';
-import { useTrip } from '../../hooks/use-trips';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useSwitchOff } from '../../hooks/cover/use-switch-off';
+import { useTrip } from '../../hooks/trips/use-trips';
 import { hasCode } from '../../lib/api/api-error';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { Button } from '../../ui/Button';
 
 /** Opens Help. A sheet that would hide it closes itself in `onOpen`. */

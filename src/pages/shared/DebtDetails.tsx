@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useMakeDefaultCard, useRetryDebts } from '../../hooks/use-cards';
-import { useHome, useToday } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useToast } from '../../hooks/use-toast';
-import { withQueries } from '../../hooks/with-queries';
-import { debtStatement } from '../../lib/cover/debt-statement';
+import { useMakeDefaultCard, useRetryDebts } from '../../hooks/cards/use-cards';
+import { useHome, useToday } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useToast } from '../../hooks/interaction/use-toast';
+import { withQueries } from '../../hooks/requests/with-queries';
+import { debtStatement } from '../../lib/wording/debt';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 

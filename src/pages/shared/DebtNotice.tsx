@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useCoverState } from '../../hooks/use-cover';
+import { useCoverState } from '../../hooks/cover/use-cover';
 import { Notice } from '../../ui/Notice';
 import { onDemand } from '../../ui/on-demand';
 

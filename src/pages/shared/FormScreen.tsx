@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import type { FormStage, KeptForm } from '../../hooks/use-kept-form';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useVisit } from '../../hooks/use-visit';
+import type { FormStage, KeptForm } from '../../hooks/interaction/use-kept-form';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useVisit } from '../../hooks/navigation/use-visit';
 import { Confirm } from '../../ui/Confirm';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useCoverState } from '../../hooks/use-cover';
+import { useCoverState } from '../../hooks/cover/use-cover';
 import { formatWhen } from '../../lib/display/time';
 import { MINUTE_MS } from '../../lib/domain/time';
 

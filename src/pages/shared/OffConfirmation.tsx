@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { useCoverState, useNow } from '../../hooks/use-cover';
+import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useServices } from '../../hooks/use-services';
-import { offQuestion } from '../../lib/cover/off-statements';
+import { offQuestion } from '../../lib/wording/off';
 import { Confirm } from '../../ui/Confirm';
 
 interface Props {

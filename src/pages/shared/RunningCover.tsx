@@ -1,8 +1,8 @@
 import { ShieldCheck, ShieldOff, type LucideIcon } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { useCoverState, useNow } from '../../hooks/use-cover';
-import { useSwitchOff } from '../../hooks/use-switch-off';
-import { signedOutStatements } from '../../lib/cover/off-statements';
+import { useCoverState, useNow } from '../../hooks/cover/use-cover';
+import { useSwitchOff } from '../../hooks/cover/use-switch-off';
+import { signedOutStatements } from '../../lib/wording/off';
 import { Button } from '../../ui/Button';
 import { OffConfirmation } from './OffConfirmation';
 import { StatementNotice } from './StatementNotice';

@@ -1,6 +1,6 @@
 import { WifiOff } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useCoverState, useNow } from '../../hooks/use-cover';
+import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { formatWhen } from '../../lib/display/time';
 import { Notice } from '../../ui/Notice';
 

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { Statement } from '../../lib/cover/statement';
+import type { Statement } from '../../lib/wording/message';
 import { Notice } from '../../ui/Notice';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useCoverState, useNow } from '../../hooks/use-cover';
+import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useServices } from '../../hooks/use-services';
-import { stillOn } from '../../lib/cover/still-on';
+import { stillOn } from '../../lib/wording/still-on';
 import { Button } from '../../ui/Button';
 import { StatementNotice } from './StatementNotice';
 

@@ -1,7 +1,7 @@
 import { Maximize2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
-import { usePhoto } from '../../hooks/use-queries';
-import { useVisit } from '../../hooks/use-visit';
+import { usePhoto } from '../../hooks/requests/use-queries';
+import { useVisit } from '../../hooks/navigation/use-visit';
 import { LoadFailure } from '../../ui/LoadFailure';
 import { Photo } from '../../ui/Photo';
 import { PhotoViewer } from '../../ui/PhotoViewer';

@@ -1,6 +1,6 @@
 import { Ban, Check, CircleX, Clock, ShieldCheck, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { TripStatement, TripStatus } from '../../lib/cover/trip-statement';
+import type { TripStatement, TripStatus } from '../../lib/wording/trip';
 import { Badge, type BadgeProps } from '../../ui/Badge';
 
 const WAITING = { tone: 'waiting', icon: Clock } as const;

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useTripStatement } from '../../hooks/use-trips';
+import { useTripStatement } from '../../hooks/trips/use-trips';
 import type { Session } from '../../lib/contract/session';
 import { formatShortDateTime } from '../../lib/display/time';
 import { vehicleName } from '../../lib/display/words';

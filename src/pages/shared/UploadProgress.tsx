@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { uploadNote } from '../../lib/cover/progress-statements';
+import { uploadNote } from '../../lib/wording/progress';
 import { Progress } from '../../ui/Progress';
 import { Note } from '../../ui/Text';
 

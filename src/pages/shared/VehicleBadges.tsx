@@ -1,6 +1,6 @@
 import { Clock, ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { useSwitchState } from '../../hooks/use-cover';
+import { useSwitchState } from '../../hooks/cover/use-cover';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { Badge, type BadgeProps } from '../../ui/Badge';
 import { VEHICLE_BADGES } from './badges';

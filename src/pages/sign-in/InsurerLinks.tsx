@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { usePublicAnswer } from '../../hooks/use-public-answer';
+import { usePublicAnswer } from '../../hooks/requests/use-public-answer';
 import type { Api } from '../../lib/api/api';
 import { Group } from '../../ui/Group';
 import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useBackButton } from '../../hooks/use-back-button';
-import { useSignIn } from '../../hooks/use-sign-in';
+import { useBackButton } from '../../hooks/navigation/use-back-button';
+import { useSignIn } from '../../hooks/account/use-sign-in';
 import { Screen } from '../../ui/Screen';
 import { Lead } from '../../ui/Text';
 import { Garage } from '../../ui/VehicleDrawing';

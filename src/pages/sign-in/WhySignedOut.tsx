@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useCoverState } from '../../hooks/use-cover';
-import { useDeletionProgress } from '../../hooks/use-deletion-progress';
+import { useCoverState } from '../../hooks/cover/use-cover';
+import { useDeletionProgress } from '../../hooks/account/use-deletion-progress';
 import { useServices } from '../../hooks/use-services';
 import { Notice } from '../../ui/Notice';
 import { DeletionNotice } from '../shared/DeletionNotice';

@@ -1,7 +1,7 @@
 import { Camera, ImageUp } from 'lucide-react';
 import { useId, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import type { DocumentPhoto as PhotoChoice } from '../../hooks/use-document-photo';
+import type { DocumentPhoto as PhotoChoice } from '../../hooks/vehicles/use-document-photo';
 import type { VehicleSubmission, VehicleValues } from '../../lib/forms/vehicle-form';
 import { FieldError } from '../../ui/Field';
 import { ActionRow, Group } from '../../ui/Group';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useHome, useToday } from '../../hooks/use-cover';
-import { useDocumentPhoto } from '../../hooks/use-document-photo';
-import { useKeptForm } from '../../hooks/use-kept-form';
-import { useToast } from '../../hooks/use-toast';
-import { useSubmitVehicle } from '../../hooks/use-vehicle-changes';
-import { useVisit } from '../../hooks/use-visit';
+import { useHome, useToday } from '../../hooks/cover/use-cover';
+import { useDocumentPhoto } from '../../hooks/vehicles/use-document-photo';
+import { useKeptForm } from '../../hooks/interaction/use-kept-form';
+import { useToast } from '../../hooks/interaction/use-toast';
+import { useSubmitVehicle } from '../../hooks/vehicles/use-vehicle-changes';
+import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { problemText } from '../../lib/display/words';
 import { readVehicle, vehicleValues, type VehicleValues } from '../../lib/forms/vehicle-form';

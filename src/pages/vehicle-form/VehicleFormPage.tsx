@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useHome, useVehicle } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useHome, useVehicle } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { problemText } from '../../lib/display/words';
 import { isEditable, MAX_VEHICLES } from '../../lib/domain/vehicle';
 import { Notice } from '../../ui/Notice';

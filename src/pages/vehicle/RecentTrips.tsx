@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useRecentTrips } from '../../hooks/use-trips';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useRecentTrips } from '../../hooks/trips/use-trips';
 import { Cell, Group } from '../../ui/Group';
 import { LoadFailure } from '../../ui/LoadFailure';
 import { Loading } from '../../ui/Spinner';

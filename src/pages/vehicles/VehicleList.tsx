@@ -1,7 +1,7 @@
 import { Search } from 'lucide-react';
 import { memo, useState, type ReactNode } from 'react';
-import { useNavigation } from '../../hooks/use-navigation';
-import { useScreenfulFirst } from '../../hooks/use-screenful';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
+import { useScreenfulFirst } from '../../hooks/interaction/use-screenful';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { searchVehicles } from '../../lib/display/vehicle-search';
 import { vehicleName } from '../../lib/display/words';

@@ -1,9 +1,9 @@
 import { Plus } from 'lucide-react';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { useHome } from '../../hooks/use-cover';
-import { useNavigation } from '../../hooks/use-navigation';
+import { useHome } from '../../hooks/cover/use-cover';
+import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { useVisit } from '../../hooks/use-visit';
+import { useVisit } from '../../hooks/navigation/use-visit';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Refresher } from '../../ui/Refresher';

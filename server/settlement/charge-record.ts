@@ -1,0 +1,132 @@
+import { eq, sql } from 'drizzle-orm';
+import { balanceOf, type Balance } from '../../src/lib/domain/ledger';
+import { money, toDecimal } from '../../src/lib/domain/money';
+import { MINUTE_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { lockRider } from '../db/lock-rider';
+import { prepared, preparedUpdate, type Slots } from '../db/prepared';
+import { charges, ledgerEntries, type ChargeRow } from '../db/schema/billing';
+import { recordTransition, type Transition } from '../db/transitions';
+import { found } from '../refusal';
+import { entriesOf, type Entry } from '../ledger/entries';
+
+/** A charge whose job has not reported back by then gets another, in case its instance died. */
+export const JOB_LEASE_MS = 10 * MINUTE_MS;
+
+export const IDLE = { step: 'idle', requestId: null } as const;
+
+/** The state of the work, with what the session's ledger entries add up to. */
+export type Charge = ChargeRow & Balance & { entries: Omit<Entry, 'atMs'>[] };
+
+type NewEntry = Omit<typeof ledgerEntries.$inferInsert, 'seq'>;
+
+const select = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
+  db
+    .select({ row: charges, entries: entriesOf(sql`charges.session_id`) })
+    .from(charges)
+    .where(eq(charges.sessionId, sessionId)),
+);
+const insert = prepared((db, row: Slots<typeof charges.$inferInsert>) =>
+  db.insert(charges).values(row).returning(),
+);
+const update = preparedUpdate(charges, charges.sessionId);
+const insertEntry = prepared((db, entry: Slots<NewEntry>) =>
+  db.insert(ledgerEntries).values(entry),
+);
+
+function withEntries(row: ChargeRow, entries: Charge['entries']): Charge {
+  return { ...row, entries, ...balanceOf(entries) };
+}
+
+export async function readCharge(db: Db, sessionId: string): Promise<Charge | undefined> {
+  const [stored] = await select(db, { sessionId });
+  return stored && withEntries(stored.row, stored.entries);
+}
+
+/** A charge with nothing billed yet. */
+export async function openCharge(
+  ctx: Context,
+  tx: Db,
+  trip: Pick<ChargeRow, 'sessionId' | 'userId' | 'currency'>,
+): Promise<Charge> {
+  const createdAt = new Date(ctx.clock.now());
+  return withEntries(found((await insert(tx, { ...trip, status: 'pending', createdAt }))[0]), []);
+}
+
+/** Changes a charge under its rider's lock. */
+export async function saveCharge(
+  tx: Db,
+  charge: Charge,
+  changes: Partial<ChargeRow>,
+): Promise<Charge> {
+  await update(tx, charge.sessionId, changes);
+  return { ...charge, ...changes };
+}
+
+/** Adds to the ledger, dated now, under the rider's lock. An amount of nothing makes no entry. */
+export async function postEntry(
+  ctx: Context,
+  tx: Db,
+  charge: Charge,
+  entry: Omit<NewEntry, 'at' | 'sessionId' | 'currency'>,
+): Promise<Charge> {
+  if (entry.amountMinor === 0) return charge;
+  const { sessionId, currency } = charge;
+  await insertEntry(tx, { ...entry, sessionId, currency, at: new Date(ctx.clock.now()) });
+  const { kind, amountMinor: minor, reason = null, card = null } = entry;
+  return withEntries(charge, [...charge.entries, { kind, minor, reason, card }]);
+}
+
+/** Runs `change` on the charge as it is now, under its rider's lock. Undefined once it is purged. */
+export function withCharge(
+  ctx: Context,
+  { userId, sessionId }: Pick<ChargeRow, 'userId' | 'sessionId'>,
+  change: (tx: Db, current: Charge) => Promise<Charge>,
+): Promise<Charge | undefined> {
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    const current = await readCharge(tx, sessionId);
+    return current && change(tx, current);
+  });
+}
+
+/** Saves `changes`, marks the charge as having money to move, and queues the job that moves it. */
+export async function queueSettlement(
+  ctx: Context,
+  tx: Db,
+  charge: Charge,
+  changes: Partial<ChargeRow> = {},
+): Promise<Charge> {
+  await ctx.jobs.enqueue(tx, 'settle-charge', { sessionId: charge.sessionId });
+  const nowMs = ctx.clock.now();
+  return saveCharge(tx, charge, {
+    ...changes,
+    unsettledSince: charge.unsettledSince ?? new Date(nowMs),
+    checkAt: new Date(nowMs + JOB_LEASE_MS),
+  });
+}
+
+/** It is written when it is sent, and dropped if the rider's last letter still holds. */
+export function queueMoneyLetter(ctx: Context, tx: Db, { sessionId }: Charge): Promise<void> {
+  return ctx.jobs.enqueue(tx, 'rider-mail', { kind: 'receipt', sessionId });
+}
+
+/** Adds to the session's transitions, which tell the insurer how the work went. */
+export function recordChargeEvent(
+  ctx: Context,
+  tx: Db,
+  { sessionId, currency }: Charge,
+  {
+    minor,
+    detail,
+    ...transition
+  }: Pick<Transition, 'subject' | 'event' | 'detail'> & { minor: number },
+): Promise<void> {
+  return recordTransition(tx, {
+    ...transition,
+    sessionId,
+    at: new Date(ctx.clock.now()),
+    detail: { amount: toDecimal(money(minor, currency)), currency, ...detail },
+  });
+}

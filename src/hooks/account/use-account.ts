@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { hasCode } from '../../lib/api/api-error';
+import { EXPORT_FILE_NAME } from '../../lib/contract/account';
+import { shareTextFile } from '../../lib/platform/share';
+import { deletionReceiptNote } from '../../lib/platform/sign-in-notes';
+import { useChange, type Change } from '../requests/use-change';
+import { useConfirmation, type Confirmation } from '../interaction/use-confirmation';
+import { useServices } from '../use-services';
+
+export function useSignOutEverywhere(): Change<void> {
+  const { signOut } = useServices();
+  return useChange({
+    invalidates: ['home'],
+    async call(api) {
+      await api.signOutEverywhere();
+      await signOut({ kind: 'everywhere' });
+    },
+  });
+}
+
+export function useRequestDeletion(): Change<void> {
+  const { signOut } = useServices();
+  return useChange({
+    invalidates: ['home'],
+    async call(api) {
+      const receipt = (await deletionReceiptNote.read()) ?? crypto.randomUUID();
+      await deletionReceiptNote.write(receipt);
+      const request = await api.requestDeletion(receipt).catch(async (error: unknown) => {
+        if (hasCode(error, 'cover_running')) await deletionReceiptNote.erase();
+        throw error;
+      });
+      await signOut({ kind: 'deletion', request });
+    },
+  });
+}
+
+export function useWithdrawDeletion(): Change<void> {
+  const { cover } = useServices();
+  return useChange({
+    call: (api) => api.withdrawDeletion(),
+    invalidates: ['home'],
+    wasMade: () => cover.getState().home?.deletionRequest === null,
+  });
+}
+
+interface DataExport {
+  confirmation: Confirmation;
+  /** Its input is whether to include the photos. */
+  download: Change<boolean>;
+  isDelivered: boolean;
+}
+
+export function useDataExport(): DataExport {
+  const confirmation = useConfirmation();
+  const [isDelivered, setDelivered] = useState(false);
+  const download = useChange({
+    invalidates: [],
+    call: (api, withPhotos: boolean) =>
+      confirmation.attempt(async () => {
+        setDelivered(false);
+        await shareTextFile(EXPORT_FILE_NAME, await api.exportData(withPhotos));
+        setDelivered(true);
+      }),
+  });
+  return { confirmation, download, isDelivered };
+}

@@ -1,0 +1,24 @@
+import type { Api } from '../../lib/api/api';
+import { hasCode } from '../../lib/api/api-error';
+import type { DeletionProgress } from '../../lib/contract/account';
+import { deletionReceiptNote } from '../../lib/platform/sign-in-notes';
+import { usePublicAnswer } from '../requests/use-public-answer';
+
+async function readProgress(api: Api): Promise<DeletionProgress | null> {
+  const receipt = await deletionReceiptNote.read();
+  if (!receipt) return null;
+  const progress = await api.deletionProgress(receipt).catch((error: unknown) => {
+    if (hasCode(error, 'not_found')) return null;
+    throw error;
+  });
+  if (progress === null || progress.status === 'done') await deletionReceiptNote.erase();
+  return progress;
+}
+
+/**
+ * What became of the deletion that this phone asked for, read without signing in. Null when it
+ * asked for none, or none arrived. That it is done is said once.
+ */
+export function useDeletionProgress(): DeletionProgress | 'unanswered' | null {
+  return usePublicAnswer(readProgress);
+}

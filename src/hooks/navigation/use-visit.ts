@@ -1,0 +1,47 @@
+import { use, useEffect, useEffectEvent, useRef } from 'react';
+import { VisitContext } from '../../providers/RiderProvider';
+import { useNavigator, useNavigatorState } from './use-navigation';
+import { useOnResume } from '../device/use-resume';
+
+export { VisitContext };
+
+interface Options {
+  /** Called when the rider comes back to this screen, from another one or from another app. */
+  onReturn?: () => void;
+  /** Given while there is typed text to lose. It is called in place of going back. */
+  askToLeave?: (() => void) | null;
+}
+
+interface OwnVisit {
+  /** False under another screen, on a tab that is not in view, and once the visit has ended. */
+  showing: boolean;
+  /** For a screen whose work is done: goes back, or takes it off its tab if the rider is elsewhere. */
+  finish: () => void;
+}
+
+/** The visit that this component belongs to. Its state lasts as long as that does, and no longer. */
+export function useVisit({ onReturn, askToLeave }: Options = {}): OwnVisit {
+  const navigator = useNavigator();
+  const visit = use(VisitContext);
+  const showing = useNavigatorState(({ visits }) => visits.current === visit);
+
+  const wasShowing = useRef(showing);
+  const returned = useEffectEvent(() => onReturn?.());
+  useEffect(() => {
+    if (showing && !wasShowing.current) returned();
+    wasShowing.current = showing;
+  }, [showing]);
+  useOnResume(() => {
+    if (showing) onReturn?.();
+  });
+
+  const ask = useEffectEvent(() => askToLeave?.());
+  const asks = Boolean(askToLeave);
+  useEffect(() => {
+    if (!asks || !visit) return;
+    navigator.setAskToLeave(visit, () => ask());
+    return () => navigator.setAskToLeave(visit, null);
+  }, [asks, visit, navigator]);
+
+  return { showing, finish: () => navigator.finish(visit) };
+}

@@ -1,0 +1,171 @@
+import type { Vehicle } from '../contract/vehicle';
+import { formatRates } from '../display/quote';
+import { formatWhen } from '../display/time';
+import { problemText } from '../display/words';
+import type { ActivationBlocker } from '../domain/activation';
+import { formatMoney } from '../domain/money';
+import { displayedCover, type DisplayedCover } from '../cover/displayed';
+import { maybeOnElsewhere, reasonOf } from './failure';
+import { meterOf } from '../cover/meter';
+import { endingStatement } from './off';
+import type { CoverState } from '../cover/state';
+import type { Statement } from './message';
+
+export type VehicleStatement = Statement<
+  | ActivationBlocker
+  | 'not_started'
+  | 'maybe_on_elsewhere'
+  | 'past_deadline'
+  | 'interrupted'
+  | 'keep_or_cancel'
+  | 'clock_changed'
+  | 'off_unsaved'
+  | 'off_waiting'
+  | 'renewal_offered'
+  | 'renewal_failed'
+  | 'renewal_interrupted'
+  | 'renewal_booked'
+  | 'renewal_cancelling'
+>;
+
+function blocked(kind: ActivationBlocker, body?: string): VehicleStatement {
+  const isWait = kind === 'vehicle_pending' || kind === 'deletion_requested';
+  return { kind, tone: isWait ? 'waiting' : 'problem', title: problemText(kind), body };
+}
+
+type Shown<State> = DisplayedCover & { state: State };
+
+function whileOff(
+  state: CoverState,
+  vehicle: Vehicle,
+  off: Shown<'off'>,
+  nowMs: number,
+): VehicleStatement[] {
+  const said = off.blocker ? [blocked(off.blocker)] : [];
+  const failed = state.failedAttempts[vehicle.id];
+  if (failed) {
+    const what = failed.renewalOf ? 'The renewal' : 'Cover';
+    said.push(
+      maybeOnElsewhere(failed, state) ?? {
+        kind: failed.renewalOf ? 'renewal_failed' : 'not_started',
+        tone: 'waiting',
+        title: `${what} did not start, and nothing was charged.`,
+        body: reasonOf(failed, state),
+        sessionId: failed.sessionId,
+      },
+    );
+  }
+  if (off.ranOut) {
+    said.push({
+      kind: 'past_deadline',
+      tone: 'waiting',
+      title: 'Cover is past its latest end',
+      body: `That was ${formatWhen(off.ranOut.autoOffAtMs, nowMs)}. We have not heard since whether another phone ended it sooner, or renewed it.`,
+      sessionId: off.ranOut.session.id,
+    });
+  }
+  return said;
+}
+
+function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleStatement {
+  const about = { tone: 'waiting', sessionId: shown.sessionId } as const;
+  if (shown.why === 'choice') {
+    const cost = formatMoney(meterOf(shown.session, shown, nowMs).cost);
+    return {
+      ...about,
+      kind: 'keep_or_cancel',
+      title: `Cover started ${formatWhen(shown.startedAtMs, nowMs)}, while the app was closed`,
+      body: `Keep it, and it is billed from then: ${cost} so far. Cancel it, and nothing is charged, but you were not insured.`,
+    };
+  }
+  return shown.why === 'clock'
+    ? {
+        ...about,
+        kind: 'clock_changed',
+        title: 'This phone’s clock was changed',
+        body: 'It cannot tell whether your cover has run out. Connect to find out.',
+      }
+    : {
+        ...about,
+        kind: 'interrupted',
+        title: 'Do not rely on cover yet',
+        body: 'Switching on was interrupted, and we are asking whether it went through. Cancel it, and nothing is charged unless another phone has shown it as on.',
+      };
+}
+
+function whileOn(
+  state: CoverState,
+  vehicle: Vehicle,
+  on: Shown<'on'>,
+  nowMs: number,
+): VehicleStatement[] {
+  const { renewal } = on;
+  if (!renewal || renewal.state === 'sending') return [];
+  const handover = formatWhen(on.autoOffAtMs, nowMs);
+  const ends = `Your present cover ends ${handover}.`;
+  const say = (kind: VehicleStatement['kind'], title: string, body: string, sessionId?: string) => [
+    {
+      kind,
+      tone: kind === 'renewal_booked' ? 'neutral' : 'waiting',
+      title,
+      body,
+      sessionId,
+    } as const,
+  ];
+  if (renewal.state === 'booked') {
+    return say(
+      'renewal_booked',
+      'Renewed, with no gap',
+      `A new trip begins ${handover}, billed on its own at ${formatRates(renewal.session)}. Until then, cancelling it is free.`,
+      renewal.session.id,
+    );
+  }
+  if (renewal.state === 'checking') {
+    return say(
+      'renewal_interrupted',
+      'Do not rely on the renewal yet',
+      `We are asking whether it went through. ${ends}`,
+      renewal.sessionId,
+    );
+  }
+  if (renewal.state === 'cancelling') {
+    const how = renewal.saved
+      ? 'This is sent when the app has a connection.'
+      : 'This phone could not save that, so keep the app open until it is sent.';
+    return say('renewal_cancelling', 'Cancelling the renewal', `${how} ${ends}`);
+  }
+  if (renewal.blocker)
+    return [blocked(renewal.blocker, `${ends} It cannot be renewed as things stand.`)];
+  const failed = state.failedAttempts[vehicle.id];
+  if (failed?.renewalOf !== on.session.id) {
+    return say(
+      'renewal_offered',
+      `Cover ends ${handover}`,
+      'To ride on with no gap, renew it with two new photos.',
+      on.session.id,
+    );
+  }
+  const reason = reasonOf(failed, state)?.replace(/\.?$/, '. ') ?? '';
+  return say('renewal_failed', 'Cover was not renewed', `${reason}${ends}`, failed.sessionId);
+}
+
+/** All that is said beside a vehicle's switch. */
+export function vehicleStatements(
+  state: CoverState,
+  vehicle: Vehicle,
+  nowMs: number,
+  shown = displayedCover(state, vehicle, nowMs),
+): VehicleStatement[] {
+  switch (shown.state) {
+    case 'off':
+      return whileOff(state, vehicle, shown, nowMs);
+    case 'checking':
+      return [whileChecking(shown, nowMs)];
+    case 'on':
+      return whileOn(state, vehicle, shown, nowMs);
+    case 'ending':
+      return [{ ...endingStatement(shown, nowMs), sessionId: shown.session.id }];
+    case 'activating':
+      return [];
+  }
+}
