@@ -1,57 +1,19 @@
-import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { startSandbox } from '../../cli/sandbox';
-import { createLog } from '../../server/log';
 import { succeeded } from '../support/client';
-import { connectToSandbox } from '../support/controls';
-import { createPostgresDatabase, query } from '../support/database';
-import { removeDirectory, temporaryDirectory } from '../support/temporary';
 import { end } from '../support/trips';
 import fixture from './first-release/sandbox.json' with { type: 'json' };
+import { openRelease } from './release';
 
 // The first release's sandbox wrote these files. It was killed in a payment outage, just after an off.
 
 const { trips } = fixture;
-const fixturePath = (name) => join(import.meta.dirname, 'first-release', name);
-
-let dataDir, database, sandbox, world;
-
-async function loadDump() {
-  const dump = await readFile(fixturePath('database.sql'), 'utf8');
-  if (process.env.TEST_DATABASE_URL) {
-    database = await createPostgresDatabase();
-    return query(database.url, dump);
-  }
-  const embedded = await PGlite.create(join(dataDir, 'database'));
-  await embedded.exec(dump);
-  await embedded.close();
-}
+let world;
 
 beforeAll(async () => {
-  dataDir = await temporaryDirectory();
-  const directory = join(dataDir, 'sandbox');
-  await mkdir(directory);
-  await cp(fixturePath('airwallex.jsonl'), join(directory, 'airwallex/books.jsonl'));
-  await cp(fixturePath('firebase.jsonl'), join(directory, 'firebase/accounts.jsonl'));
-  await writeFile(join(directory, 'secrets.json'), JSON.stringify(fixture.secrets));
-  await loadDump();
-  const offsetMs = Date.parse(fixture.dumpedAt) + 60_000 - Date.now();
-  await writeFile(join(directory, 'clock-offset-ms.json'), String(offsetMs));
-
-  const log = createLog('silent');
-  sandbox = await startSandbox({ port: 0, dataDir, databaseUrl: database?.url, log });
-  world = await connectToSandbox(sandbox.url);
-  await world.advance(0);
+  world = await openRelease('first-release');
   await world.advance(3600);
-}, 120_000);
-
-afterAll(async () => {
-  await sandbox?.stop();
-  await database?.drop();
-  await removeDirectory(dataDir);
 });
+afterAll(() => world?.close());
 
 const entriesOf = async ({ id }) =>
   (await succeeded(world.insurer.get(`/insurer/ledger?sessionId=${id}`))).items;
