@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 const pictures = new Map<string, Promise<Buffer>>();
 
@@ -11,14 +11,19 @@ export function withSegment(jpeg: Buffer, marker: number, content: Buffer | stri
   return Buffer.concat([jpeg.subarray(0, 2), header, body, jpeg.subarray(2)]);
 }
 
+/** A light half over a dark one, since a photo of one colour is refused. */
+export function plainScene(width: number, height: number): Sharp {
+  const skyAndRoad = Buffer.from([207, 224, 240, 138, 28, 28]);
+  return sharp(skyAndRoad, { raw: { width: 1, height: 2, channels: 3 } }).resize(width, height, {
+    fit: 'fill',
+    kernel: 'nearest',
+  });
+}
+
 /** A valid JPEG whose bytes differ on every call. Each size is encoded only once. */
 export async function jpeg({ width = 1600, height = 1200 } = {}): Promise<Buffer> {
   const size = `${width}x${height}`;
-  const picture =
-    pictures.get(size) ??
-    sharp({ create: { width, height, channels: 3, background: '#8a1c1c' } })
-      .jpeg()
-      .toBuffer();
+  const picture = pictures.get(size) ?? plainScene(width, height).jpeg().toBuffer();
   pictures.set(size, picture);
   const COMMENT = 0xfe;
   return withSegment(await picture, COMMENT, randomBytes(16).toString('hex'));
