@@ -4,13 +4,12 @@ import { reportedSession, session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import { pageQuery, toPage } from '../db/paging';
 import { riderId } from '../http/access';
-import { isFromFirstRelease } from '../http/app-version';
 import { idParams, type Api } from '../http/routes';
 import { abandonSession } from './abandon';
 import { acknowledgeEndNotice, markSeen } from './confirm';
 import { endSession } from './end';
 import { findSession, findSessionIfAny, listSessions } from './find-sessions';
-import { forFirstRelease, withoutPersonalData } from './session-view';
+import { withoutPersonalData } from './session-view';
 import { startRoutes } from './start-routes';
 
 const TIME_MESSAGE = 'Give a time in ISO 8601, such as 2027-05-01T09:30:00Z.';
@@ -51,8 +50,7 @@ export function coverRoutes(api: Api, ctx: Context): void {
         },
       );
       const ended = await findSession(ctx, riderId(request), params.id);
-      const shown = request.principal?.kind === 'end-token' ? withoutPersonalData(ended) : ended;
-      return isFromFirstRelease(request.headers) ? forFirstRelease(shown) : shown;
+      return request.principal?.kind === 'end-token' ? withoutPersonalData(ended) : ended;
     },
   );
 

@@ -80,13 +80,3 @@ export function withoutPersonalData(session: Session): Session {
     credits: session.credits.map((credit) => ({ ...credit, reason: '' })),
   };
 }
-
-/** The first release's app would take a value that it does not know for a failure, and resend its off for ever. */
-export function forFirstRelease(session: Session): Session {
-  const { endReason, chargeStatus } = session;
-  return {
-    ...session,
-    endReason: endReason === 'insurer' ? null : endReason,
-    chargeStatus: chargeStatus === 'charged_back' ? 'paid' : chargeStatus,
-  };
-}

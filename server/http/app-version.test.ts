@@ -28,13 +28,10 @@ test('versions are compared by number', () => {
   expect(isOutdated('1.0.0', null)).toBe(false);
 });
 
-test.for([
-  ['names an old release', { 'app-version': '1.9.0' }],
-  ['is the first release, which names none', { origin: 'capacitor://localhost' }],
-])('an app that %s cannot start or renew cover, but can switch off', async ([, headers]) => {
+test('an app of an old release cannot start or renew cover, but can switch off', async () => {
   const rider = await world.rider();
   const vehicle = await approvedVehicle(world, rider);
-  const old = appOf(rider, headers);
+  const old = appOf(rider, { 'app-version': '1.9.0' });
   const refusal = { code: 'app_outdated', detail: 'Update the app to switch cover on.' };
   expect((await activate(old, vehicle)).body).toMatchObject(refusal);
   expect((await old.post(`/sessions/${randomUUID()}/renewal`, {})).body).toMatchObject(refusal);

@@ -1,4 +1,7 @@
+import { home, type Home } from '../../src/lib/contract/home';
 import type { KeyValueStore } from '../../src/lib/cover/ports';
+import { upgradeSnapshot } from '../../src/lib/cover/stored-format';
+import captured from './phone-storage-2.0.0-on-hold.json';
 
 /** A phone's storage. It outlives the app, and can be made to refuse writes as a full disk does. */
 export interface PhoneStorage extends KeyValueStore {
@@ -19,4 +22,9 @@ export function phoneStorage(): PhoneStorage {
     },
   };
   return storage;
+}
+
+/** A whole Home in today's format, for tests that need no server. Each call makes a new copy. */
+export function storedHome(): Home {
+  return home.parse(upgradeSnapshot(captured.secure.cover).home);
 }

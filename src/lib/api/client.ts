@@ -3,6 +3,7 @@ import { API_PREFIX } from '../contract/common';
 import { problem } from '../contract/problems';
 import { ApiError, hasCode } from './api-error';
 import type { ClockSampler, HttpReply, HttpRequest, Tokens, Transport } from './ports';
+import { parseReply } from './unknown-values';
 
 /** One bar of signal answers within this. Past it, a rider is better served by a retry. */
 const TIMEOUT_MS = 10_000;
@@ -50,7 +51,7 @@ export interface Client {
 
 async function read<Value>(reply: HttpReply, schema: z.ZodMiniType<Value>): Promise<Value | null> {
   try {
-    return schema.parse(JSON.parse(await reply.body.text()));
+    return parseReply(schema, JSON.parse(await reply.body.text()));
   } catch {
     return null;
   }

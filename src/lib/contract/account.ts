@@ -25,7 +25,7 @@ export const paymentMethod = z.object({
   isDefault: z.boolean(),
   status: z.enum(CARD_STATUSES),
   /** The card's last good day. After it the card cannot be used, whatever its `status`. */
-  expiresOn: z._default(z.nullable(calendarDate), null),
+  expiresOn: z.nullable(calendarDate),
 });
 export type PaymentMethod = z.infer<typeof paymentMethod>;
 

@@ -17,18 +17,18 @@ export const home = z.object({
   vehicles: z.array(vehicle),
   activeSessions: z.array(session),
   /** Renewals that have yet to start, each with its end token. */
-  renewals: z._default(z.array(session), []),
+  renewals: z.array(session),
   /** Sessions that ran to auto-off unrenewed, until the rider acknowledges each. */
   autoOffNotices: z.array(session),
   /** Sessions that the insurer ended, until the rider acknowledges each. */
-  insurerEndNotices: z._default(z.array(session), []),
+  insurerEndNotices: z.array(session),
   /** What each vehicle's latest trip ran under. */
-  lastQuotes: z._default(z.array(z.object({ vehicleId: id, ...quote.shape })), []),
-  hold: z._default(z.nullable(z.object({ reason: z.string() })), null),
+  lastQuotes: z.array(z.object({ vehicleId: id, ...quote.shape })),
+  hold: z.nullable(z.object({ reason: z.string() })),
   deletionRequest: z.nullable(deletionRequest),
   insurer,
   /** An older app can switch off and show proof, but not start cover. */
-  minAppVersion: z._default(z.nullable(z.string()), null),
+  minAppVersion: z.nullable(z.string()),
   /** The current terms, and those of each active session and renewal. */
   terms: z.array(termsSummary),
 });

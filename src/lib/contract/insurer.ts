@@ -5,11 +5,11 @@ import { currencyCode, decimal } from './common';
 export const insurer = z.object({
   name: z.string(),
   claimsPhone: z.nullable(z.string()),
-  supportPhone: z._default(z.nullable(z.string()), null),
-  supportEmail: z._default(z.nullable(z.string()), null),
+  supportPhone: z.nullable(z.string()),
+  supportEmail: z.nullable(z.string()),
   /** What to do after an accident, in order. */
-  accidentSteps: z._default(z.array(z.string()), []),
-  privacyNoticeUrl: z._default(z.nullable(z.string()), null),
+  accidentSteps: z.array(z.string()),
+  privacyNoticeUrl: z.nullable(z.string()),
   currency: currencyCode,
   timeZone: z.string(),
   /** A motorcycle under 600 cc is eligible when its declared value is above this. */

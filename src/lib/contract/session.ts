@@ -24,20 +24,17 @@ export const session = z.object({
   autoOffAt: z.nullable(instant),
   endReason: z.nullable(z.enum(END_REASONS)),
   /** Why the insurer ended this cover, or cancelled this renewal. */
-  insurerReason: z._default(z.nullable(z.string()), null),
+  insurerReason: z.nullable(z.string()),
   /** False until a phone has shown the cover as on or switched it off, and again after a restore. */
-  confirmed: z._default(z.boolean(), true),
+  confirmed: z.boolean(),
   /** It ended unconfirmed, so `amount` is zero until a phone or the insurer has it billed. */
-  billWithheld: z._default(z.boolean(), false),
+  billWithheld: z.boolean(),
   /** The session that takes over at `autoOffAt`, or took over then. */
-  renewal: z._default(z.nullable(z.object({ id, startsAt: instant })), null),
+  renewal: z.nullable(z.object({ id, startsAt: instant })),
   /** The session that this one renews. A renewal that is `failed` was cancelled. */
-  renewalOf: z._default(z.nullable(id), null),
+  renewalOf: z.nullable(id),
   /** An earlier off that came too late, or during a hold, to change the trip by itself. */
-  lateOff: z._default(
-    z.nullable(z.object({ offAt: instant, status: z.enum(LATE_OFF_STATUSES) })),
-    null,
-  ),
+  lateOff: z.nullable(z.object({ offAt: instant, status: z.enum(LATE_OFF_STATUSES) })),
   /** Null for an activation that was abandoned before its upload arrived. */
   photoFrontUrl: z.nullable(z.string()),
   photoRearUrl: z.nullable(z.string()),
@@ -64,5 +61,5 @@ export const reportedSession = z.object({ session: z.nullable(session) });
 /** The running session after a request to renew it, with the whole of the session that follows. */
 export const renewedSession = z.object({
   ...session.shape,
-  renewalSession: z._default(z.nullable(session), null),
+  renewalSession: z.nullable(session),
 });

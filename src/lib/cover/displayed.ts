@@ -6,7 +6,7 @@ import { activationBlocker, type ActivationBlocker } from '../domain/activation'
 import { canRenew, isOver, periodOf, type Period } from '../domain/period';
 import { calendarDateAt } from '../domain/time';
 import { findQueued, type CoverState, type Queued } from './state';
-import { isDisowned, needsRidersChoice, openSessions, phaseOf } from './trips';
+import { isDisowned, isOpen, needsRidersChoice, openSessions, phaseOf } from './trips';
 import type { Ending, Phase } from './trips';
 
 type Running = Period & { session: Session };
@@ -29,8 +29,11 @@ export type DisplayedCover =
       ranOut: Running | null;
     }
   | { state: 'activating'; progress: number }
-  /** The app died while switching on, or the clock was changed around the deadline. */
-  | { state: 'checking'; why: 'interrupted' | 'clock'; sessionId: string }
+  /**
+   * The app died while switching on, the clock was changed around the deadline, or the session is
+   * in a state that only a newer app knows.
+   */
+  | { state: 'checking'; why: 'interrupted' | 'clock' | 'unknown_state'; sessionId: string }
   /** It had switched on after all, so long ago that the rider must keep it or cancel it. */
   | ({ state: 'checking'; why: 'choice'; sessionId: string } & Running)
   | ({ state: 'on'; confirmedAtMs: number; renewal: DisplayedRenewal | null } & Running)
@@ -83,7 +86,7 @@ function renewalOf(state: CoverState, attempt?: Queued, next?: Trip): DisplayedR
       : { state: 'sending', progress };
   }
   if (next?.phase.state === 'cancelling') return { state: 'cancelling', saved: next.phase.saved };
-  return next ? { ...next, state: 'booked' } : null;
+  return next?.session.state === 'scheduled' ? { ...next, state: 'booked' } : null;
 }
 
 /** `nowMs` is on the server's scale. */
@@ -113,6 +116,9 @@ export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: numbe
     return isOver(running, nowMs - state.clockSetBackMs)
       ? { state: 'off', blocker: blockerOf(home, vehicle, nowMs), ranOut: running }
       : { state: 'checking', why: 'clock', sessionId: running.session.id };
+  }
+  if (!isOpen(running.session, nowMs)) {
+    return { state: 'checking', why: 'unknown_state', sessionId: running.session.id };
   }
   const next = owned.find(({ session }) => session.renewalOf === running.session.id);
   const offer = (): DisplayedRenewal | null =>

@@ -3,6 +3,7 @@ import type { ClockSampler } from '../api/ports';
 import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import type { DeviceClock, KeyValueStore } from './ports';
 import { readJson, writeJson } from './stored';
+import { upgradeClock } from './stored-format';
 
 const KEY = 'clock';
 /** Less than this between the two device clocks is rounding, not someone setting the time. */
@@ -14,8 +15,8 @@ const storedClock = z.object({
   offsetMs: z.number(),
   lastMs: z.number(),
   trusted: z.boolean(),
-  leapMs: z._default(z.number(), 0),
-  setBackMs: z._default(z.number(), 0),
+  leapMs: z.number(),
+  setBackMs: z.number(),
 });
 
 /** The server's time as this phone best knows it, whatever the phone's own clock says. */
@@ -85,7 +86,9 @@ export function createServerClock(device: DeviceClock, ...stores: KeyValueStore[
       };
     },
     async load() {
-      const copies = await Promise.all(stores.map((store) => readJson(store, KEY, storedClock)));
+      const copies = await Promise.all(
+        stores.map((store) => readJson(store, KEY, storedClock, upgradeClock)),
+      );
       const stored = copies.find((copy) => copy !== null);
       if (!stored || sampled) return;
       ({ offsetMs, leapMs, setBackMs } = stored);

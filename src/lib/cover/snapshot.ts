@@ -1,16 +1,14 @@
 import * as z from 'zod/mini';
 import { home as homeSchema, type Home } from '../contract/home';
 import { periodOf } from '../domain/period';
-import { HOUR_MS } from '../domain/time';
 import type { KeyValueStore } from './ports';
 import { closing, findQueued, news, type Closing, type CoverState, type News } from './state';
 import type { OffKey, Store } from './state';
 import { readJson, writeJson } from './stored';
+import { SNAPSHOT_FORMAT, upgradeSnapshot } from './stored-format';
 import { openSessions } from './trips';
 
 const KEY = 'cover';
-/** The first release stored no deadline with a key, and gave every session this long. */
-const FIRST_RELEASE_LIMIT_MS = 72 * HOUR_MS;
 /** More trips than one rider has running when a backup is made. */
 const CLOSINGS_KEPT = 50;
 
@@ -19,8 +17,8 @@ const storedKey = z.object({
   userId: z.string(),
   endToken: z.string(),
   startedAtMs: z.number(),
-  autoOffAtMs: z.optional(z.number()),
-  renewalOf: z._default(z.nullable(z.string()), null),
+  autoOffAtMs: z.number(),
+  renewalOf: z.nullable(z.string()),
 });
 
 // What this release cannot read is fetched again. It must not take the off keys with it.
@@ -63,7 +61,7 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
     const { home, offKeys, news, closings } = store.get();
     // In turn, so that an older state cannot land on a newer one.
     return (lastWrite = lastWrite.then(() =>
-      writeJson(storage, KEY, { home, offKeys, news, closings }),
+      writeJson(storage, KEY, { format: SNAPSHOT_FORMAT, home, offKeys, news, closings }),
     ));
   }
 
@@ -89,13 +87,8 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
     version: () => version,
     setNews: (news) => save({ news }),
     async load() {
-      const read = await readJson(storage, KEY, stored);
-      if (!read) return;
-      const offKeys = read.offKeys.map((key) => ({
-        ...key,
-        autoOffAtMs: key.autoOffAtMs ?? key.startedAtMs + FIRST_RELEASE_LIMIT_MS,
-      }));
-      store.update({ ...read, offKeys });
+      const read = await readJson(storage, KEY, stored, upgradeSnapshot);
+      if (read) store.update(read);
     },
     amend(change, news) {
       const { home } = store.get();

@@ -1,5 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import captured from '../../../tests/support/phone-storage-1.0.0.json';
+import withQueue from '../../../tests/support/phone-storage-2.0.0.json';
+import onHold from '../../../tests/support/phone-storage-2.0.0-on-hold.json';
 import { phoneStorage } from '../../../tests/support/phone-storage';
 import { createCover } from './cover';
 import { signedOutCover } from './trips';
@@ -23,6 +25,13 @@ const VERSION_1 = {
   },
 };
 
+function storesOf({ queue, secure }) {
+  return [queue, secure].map((stored) => {
+    const texts = Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]);
+    return Object.assign(phoneStorage(), { values: new Map(texts) });
+  });
+}
+
 test('what version 1 stored on a phone opens whole', async () => {
   const [queueStore, secureStore] = [VERSION_1.queue, VERSION_1.secure].map((stored) =>
     Object.assign(phoneStorage(), { values: new Map(Object.entries(stored)) }),
@@ -45,10 +54,7 @@ test('what version 1 stored on a phone opens whole', async () => {
 });
 
 test('a Home and an off captured from version 1 are shown, copied and sent', async () => {
-  const [queueStore, secureStore] = [captured.queue, captured.secure].map((stored) => {
-    const texts = Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]);
-    return Object.assign(phoneStorage(), { values: new Map(texts) });
-  });
+  const [queueStore, secureStore] = storesOf(captured);
   const [offKey, off] = Object.entries(captured.queue).find(([key]) => key.includes(':off:'));
   const { home, offKeys } = captured.secure.cover;
   const device = { wallMs: () => off.atMs + 60_000, monotonicMs: () => 0 };
@@ -68,4 +74,46 @@ test('a Home and an off captured from version 1 are shown, copied and sent', asy
   const tappedAt = new Date(off.atMs).toISOString();
   expect(api.endSession.mock.calls).toEqual([[off.sessionId, tappedAt, offKeys[0].endToken]]);
   expect(JSON.parse(secureStore.values.get(offKey))).toEqual(off);
+});
+
+// If this fails, Home or a session has gained a field that has no line in stored-format.ts.
+test('version 2’s tour, hold, notices and queued off open whole, and again once rewritten', async () => {
+  const [queueStore, secureStore] = storesOf(onHold);
+  const { home, offKeys, news, closings } = onHold.secure.cover;
+  const { hold, ...kept } = home;
+  const device = { wallMs: () => Date.parse(home.asOf) + 60_000, monotonicMs: () => 0 };
+  async function launch() {
+    const clock = createServerClock(device, queueStore, secureStore);
+    const cover = createCover({ clock, queueStore, secureStore });
+    await cover.start(Promise.resolve(true));
+    return cover;
+  }
+
+  const cover = await launch();
+  const state = cover.getState();
+  expect(state).toMatchObject({ home: kept, offKeys, news, closings });
+  expect(JSON.stringify(state.home)).toContain(hold.reason);
+  expect(home.vehicles.map((each) => displayedCover(state, each, device.wallMs()))).toMatchObject([
+    { state: 'on', renewal: { state: 'booked' } },
+    { state: 'ending' },
+    { state: 'off', blocker: 'on_hold' },
+    { state: 'off', blocker: 'on_hold' },
+  ]);
+
+  cover.dismissNews(news[0].session.id);
+  await vi.waitFor(() => expect(JSON.parse(secureStore.values.get('cover')).format).toBe(3));
+  expect((await launch()).getState().home).toEqual(state.home);
+});
+
+test('version 2’s queued off and abandon open whole', async () => {
+  const [queueStore, secureStore] = storesOf(withQueue);
+  const clock = createServerClock({ wallMs: Date.now, monotonicMs: () => 0 }, queueStore);
+  const cover = createCover({ clock, queueStore, secureStore });
+  await cover.start(Promise.resolve(true));
+
+  const { home, offKeys, queue } = cover.getState();
+  const stored = withQueue.secure.cover;
+  expect(home.renewals).toMatchObject(stored.home.renewals);
+  expect(offKeys).toEqual(stored.offKeys);
+  expect(queue.map(({ kind }) => kind).sort()).toEqual(['abandon', 'off']);
 });

@@ -18,13 +18,15 @@ export function orElse<Value>(
   });
 }
 
+/** Null if nothing readable is stored. `upgrade` brings an older format up to `schema`. */
 export function readJson<Value>(
   store: KeyValueStore,
   key: string,
   schema: z.ZodMiniType<Value>,
+  upgrade = (stored: Record<string, unknown>): unknown => stored,
 ): Promise<Value | null> {
   const parse = (text: string | null): Value | null =>
-    text ? schema.parse(JSON.parse(text)) : null;
+    text ? schema.parse(upgrade(JSON.parse(text) as Record<string, unknown>)) : null;
   return orElse(store.get(key).then(parse), null, READ_TIMEOUT_MS);
 }
 

@@ -35,6 +35,7 @@ export function tripStatus(session: Session, state: CoverState, nowMs: number): 
   if (hasOffBefore(session, session.endedAt, state)) return 'ending';
   if (session.endReason !== 'rider' && findQueued(state, 'abandon', session.id)) return 'checking';
   if (session.state === 'ended') return outcome;
+  if (session.state === 'activating') return 'checking';
   const cover = signedOutCover(state, nowMs).find(({ sessionId }) => sessionId === session.id);
   if (cover) return cover.state === 'on' ? 'active' : 'ending';
   return outcome === 'scheduled' && nowMs < Date.parse(session.startedAt ?? '')

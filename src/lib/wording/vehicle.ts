@@ -19,6 +19,7 @@ export type VehicleStatement = Statement<
   | 'interrupted'
   | 'keep_or_cancel'
   | 'clock_changed'
+  | 'unknown_state'
   | 'off_unsaved'
   | 'off_waiting'
   | 'renewal_offered'
@@ -76,6 +77,14 @@ function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleStatemen
       kind: 'keep_or_cancel',
       title: `Cover started ${formatWhen(shown.startedAtMs, nowMs)}, while the app was closed`,
       body: `Keep it, and it is billed from then: ${cost} so far. Cancel it, and nothing is charged, but you were not insured.`,
+    };
+  }
+  if (shown.why === 'unknown_state') {
+    return {
+      ...about,
+      kind: 'unknown_state',
+      title: 'Do not rely on cover yet',
+      body: 'Update the app to see where this trip stands. It may be billed until it is switched off.',
     };
   }
   return shown.why === 'clock'

@@ -44,6 +44,7 @@ export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Pr
         return go('Add card', 'add-card');
       case 'past_deadline':
       case 'clock_changed':
+      case 'unknown_state':
         return [['Switch off to be sure', () => onSwitchOff(sessionId)]];
       case 'interrupted':
         return [['Cancel activation', cancel]];

@@ -1,0 +1,79 @@
+import { HOUR_MS } from '../domain/time';
+
+// Brings what an older release stored on a phone up to today's format, so that the wire's schemas
+// need no defaults. A field that Home or a session gains gets a line here, with what to assume
+// until the server next answers.
+
+type Stored = Record<string, unknown>;
+
+/** Formats 1 and 2 carry no number. One step upgrades both, since it only adds what is missing. */
+export const SNAPSHOT_FORMAT = 3;
+
+const each = (list: unknown, upgrade: (item: Stored) => Stored): Stored[] =>
+  ((list ?? []) as Stored[]).map(upgrade);
+
+const session = (old: Stored): Stored => ({
+  insurerReason: null,
+  confirmed: true,
+  billWithheld: false,
+  renewal: null,
+  renewalOf: null,
+  lateOff: null,
+  cost: null,
+  paid: null,
+  netPaid: null,
+  credits: [],
+  refunded: null,
+  chargeback: null,
+  debtReason: null,
+  ...old,
+});
+
+const debt = (old: Stored): Stored => ({
+  delayed: false,
+  reason: 'declined',
+  card: null,
+  declines: 1,
+  declinedAt: null,
+  ...old,
+});
+
+const insurer = (old: Stored): Stored => ({
+  supportPhone: null,
+  supportEmail: null,
+  accidentSteps: [],
+  privacyNoticeUrl: null,
+  ...old,
+});
+
+const home = (old: Stored): Stored => ({
+  lastQuotes: [],
+  hold: null,
+  minAppVersion: null,
+  ...old,
+  insurer: insurer(old.insurer as Stored),
+  debts: each(old.debts, debt),
+  paymentMethods: each(old.paymentMethods, (card) => ({ expiresOn: null, ...card })),
+  activeSessions: each(old.activeSessions, session),
+  renewals: each(old.renewals, session),
+  autoOffNotices: each(old.autoOffNotices, session),
+  insurerEndNotices: each(old.insurerEndNotices, session),
+});
+
+const endToken = (old: Stored): Stored => ({
+  autoOffAtMs: Number(old.startedAtMs) + 72 * HOUR_MS,
+  renewalOf: null,
+  ...old,
+});
+
+export function upgradeSnapshot(old: Stored): Stored {
+  if (old.format === SNAPSHOT_FORMAT) return old;
+  return {
+    ...old,
+    home: old.home && home(old.home as Stored),
+    offKeys: each(old.offKeys, endToken),
+    news: each(old.news, (item) => ({ ...item, session: session(item.session as Stored) })),
+  };
+}
+
+export const upgradeClock = (old: Stored): Stored => ({ leapMs: 0, setBackMs: 0, ...old });
