@@ -18,6 +18,7 @@ export class InsurerCommandError extends Error {
 }
 
 export const usageError = (message: string): Error => new InsurerCommandError(message, EXIT.usage);
+export const refusal = (message: string): Error => new InsurerCommandError(message, EXIT.refused);
 
 function readTarget(): { origin: string; key: string } {
   const { SERVER_URL, INSURER_KEY, PORT } = process.env;
@@ -77,15 +78,25 @@ export async function requestApi(
   throw new InsurerCommandError(message, exitCode, problem);
 }
 
-/** Calls `path` under `/api/v1/insurer`. */
-export async function callInsurerApi<Reply>(
+export async function callApi<Reply>(
+  method: Method,
+  path: string,
+  options?: CallOptions,
+): Promise<Reply> {
+  const response = await requestApi(method, path, options);
+  const reply: unknown = await response.json().catch(() => null);
+  if (!reply) throw strangeReply(response);
+  return reply as Reply;
+}
+
+export const INSURER_API = `${API_PREFIX}/insurer`;
+
+/** Calls `path` under `INSURER_API`. */
+export function callInsurerApi<Reply>(
   method: Method,
   path: string,
   body?: object,
   timeoutMs?: number,
 ): Promise<Reply> {
-  const response = await requestApi(method, `${API_PREFIX}/insurer${path}`, { body, timeoutMs });
-  const reply: unknown = await response.json().catch(() => null);
-  if (!reply) throw strangeReply(response);
-  return reply as Reply;
+  return callApi(method, INSURER_API + path, { body, timeoutMs });
 }

@@ -1,21 +1,25 @@
 import { domainToASCII } from 'node:url';
 import { InvalidArgumentError, type Command } from 'commander';
 import { id, type Page } from '../src/lib/contract/common';
+import type { ReviewedVehicle } from '../src/lib/contract/review';
 import type { RiderSummary } from '../src/lib/contract/rider-record';
 import { tidy } from '../src/lib/domain/text';
-import { callInsurerApi, EXIT, InsurerCommandError, usageError } from './insurer-api';
+import { callInsurerApi, refusal, usageError } from './insurer-api';
+import { pageLines, report } from './insurer-output';
+import { readBound, readTime } from './insurer-time';
 
-export const TRIP_HELP = 'its id, or the reference on its receipt';
-export const RIDER_HELP = 'the rider’s id or e-mail address';
-export const BOUND_HELP = 'a date in the insurer’s time zone, or a time such as 2027-06-01T14:30Z';
+export const TRIP_HELP = 'the reference on the trip’s receipt, or the trip’s id';
+export const RIDER_HELP = 'the rider’s e-mail address or id';
+export const VEHICLE_HELP = 'the vehicle’s plate or id';
+export const PLATE_HELP = 'a plate, with or without its spaces';
 
 export function wholeNumberOption(text: string): number {
   if (!/^\d{1,9}$/.test(text)) throw new InvalidArgumentError('Use a whole number.');
   return Number(text);
 }
 
-/** `path` with those of `filters` that were given. Times go as typed: the server reads them. */
-export function withQuery(path: string, filters: Record<string, unknown>): string {
+/** `path` with those of `filters` that were given. */
+function withQuery(path: string, filters: Record<string, unknown>): string {
   const given = Object.entries(filters).filter(([, value]) => value !== undefined);
   const query = new URLSearchParams(
     given.map(([name, value]): [string, string] => [name, String(value)]),
@@ -23,42 +27,91 @@ export function withQuery(path: string, filters: Record<string, unknown>): strin
   return given.length > 0 ? `${path}?${query}` : path;
 }
 
+const asId = (typed: string): string | undefined => id.safeParse(typed.trim()).data;
+
+async function search<Item>(path: string, filters: Record<string, string>): Promise<Item[]> {
+  return (await callInsurerApi<Page<Item>>('GET', withQuery(path, filters))).items;
+}
+
 /** Never picks one of several, since the command may go on to move money. */
 function onlyId(items: { id: string }[], noun: string, typed: string): string {
   const [only, ...others] = items;
-  if (only && others.length === 0) return only.id;
-  const message = only
-    ? `More than one ${noun} fits “${typed}”. Give its id: ${items.map((item) => item.id).join(', ')}`
-    : `No ${noun} fits “${typed}”.`;
-  throw new InsurerCommandError(message, EXIT.refused);
+  if (!only) throw refusal(`No ${noun} fits “${typed}”.`);
+  if (others.length === 0) return only.id;
+  const ids = items.map((item) => item.id).join(', ');
+  throw refusal(`More than one ${noun} fits “${typed}”. Give its id: ${ids}`);
+}
+
+/** A blank filter is no filter, and would fit everything. */
+function required(typed: string, help: string): string {
+  if (!typed.trim()) throw usageError(`Give ${help}.`);
+  return typed;
 }
 
 /** From a session's id, or the reference printed on its receipt. */
 export async function resolveSessionId(typed: string): Promise<string> {
-  if (id.safeParse(typed.trim()).success) return typed.trim();
-  // A blank filter is no filter, and would fit every trip.
-  if (!typed) throw usageError(`Name the trip by ${TRIP_HELP}.`);
-  const search = withQuery('/sessions', { reference: typed });
-  return onlyId((await callInsurerApi<Page<{ id: string }>>('GET', search)).items, 'trip', typed);
+  const reference = required(typed, TRIP_HELP);
+  return asId(typed) ?? onlyId(await search('/sessions', { reference }), 'trip', typed);
+}
+
+/** The vehicles that have this plate and have not been deleted. */
+export function vehiclesWithPlate(plate: string): Promise<ReviewedVehicle[]> {
+  return search('/vehicles', { plate: required(plate, VEHICLE_HELP) });
+}
+
+export async function resolveVehicleId(typed: string): Promise<string> {
+  return asId(typed) ?? onlyId(await vehiclesWithPlate(typed), 'vehicle', typed);
 }
 
 /** From a rider's id or whole address. Part of a name could fit somebody else. */
 export async function resolveRiderId(typed: string): Promise<string> {
-  if (id.safeParse(typed.trim()).success) return typed.trim();
-  if (!typed.includes('@'))
-    throw usageError('Give the rider’s id or e-mail address. `riders` finds them.');
+  const riderId = asId(typed);
+  if (riderId) return riderId;
+  if (!typed.includes('@')) throw usageError(`Give ${RIDER_HELP}. \`riders\` finds them.`);
   const plain = (email: string): string =>
     email.toLowerCase().replace(/[^@]*$/, (domain) => domainToASCII(domain) || domain);
-  const { items } = await callInsurerApi<Page<RiderSummary>>(
-    'GET',
-    withQuery('/riders', { q: typed }),
-  );
-  const riders = items.filter(({ email }) => email && plain(email) === plain(tidy(typed)));
+  const found = await search<RiderSummary>('/riders', { q: typed });
+  const riders = found.filter(({ email }) => email && plain(email) === plain(tidy(typed)));
   return onlyId(riders, 'rider', typed);
 }
 
-export interface ListOptions {
-  json?: boolean;
+/** The options that are not sent as they were typed. */
+export type Filters = { json?: boolean } & Partial<
+  Record<'rider' | 'trip' | 'from' | 'to' | 'at' | 'q' | 'plate' | 'reference', string>
+>;
+
+/** `path` with each option as the filter of its name. Riders and trips go as ids, times as moments. */
+export async function withFilters(
+  path: string,
+  { rider, trip, from, to, at, ...others }: Filters,
+): Promise<string> {
+  return withQuery(path, {
+    ...others,
+    json: undefined,
+    userId: rider === undefined ? undefined : await resolveRiderId(rider),
+    sessionId: trip === undefined ? undefined : await resolveSessionId(trip),
+    from: from === undefined ? undefined : await readBound('--from', from),
+    to: to === undefined ? undefined : await readBound('--to', to),
+    at: at === undefined ? undefined : await readTime('--at', at),
+  });
+}
+
+export async function readFiltered<Reply>(
+  path: string,
+  filters: Filters,
+  timeoutMs?: number,
+): Promise<Reply> {
+  return callInsurerApi('GET', await withFilters(path, filters), undefined, timeoutMs);
+}
+
+/** Adds `--from` and `--to`, which `withFilters` reads. */
+export function withPeriod(command: Command, { required = false } = {}): Command {
+  const add = required ? 'requiredOption' : 'option';
+  command[add]('--from <time>', 'the start, as a date or time: 2027-06-01 or "2027-06-01 14:30"');
+  return command[add]('--to <time>', 'the end, which is left out: for all of June, 2027-07-01');
+}
+
+export interface ListOptions extends Filters {
   cursor?: string;
   limit?: number;
 }
@@ -69,15 +122,17 @@ export function listCommand(insurer: Command, name: string, description: string)
     .command(name)
     .description(description)
     .option('--limit <number>', 'how many to list (default: 50, at most 200)', wholeNumberOption)
-    .option('--cursor <cursor>', 'continue from the page before');
+    .option('--cursor <cursor>', 'show the next page; each page ends with the cursor to give');
 }
 
-/** Sends each option of a list as the filter of its name, and `rider` and `trip` as ids. */
-export async function readPage<Item>(
+export const readPage = <Item>(path: string, options: ListOptions): Promise<Page<Item>> =>
+  readFiltered(path, options);
+
+/** The action of a `listCommand`. `summary` follows the count, as in "3 listed". */
+export function printsList<Item>(
   path: string,
-  { rider, trip, ...filters }: ListOptions & { rider?: string; trip?: string; q?: string },
-): Promise<Page<Item>> {
-  const userId = rider === undefined ? undefined : await resolveRiderId(rider);
-  const sessionId = trip === undefined ? undefined : await resolveSessionId(trip);
-  return callInsurerApi('GET', withQuery(path, { ...filters, userId, sessionId, json: undefined }));
+  toLines: (item: Item) => string | string[],
+  summary = 'listed',
+): (options: ListOptions) => Promise<void> {
+  return (options) => report(options, readPage<Item>(path, options), pageLines(summary, toLines));
 }

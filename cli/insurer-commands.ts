@@ -9,26 +9,29 @@ import { addTripCommands } from './insurer-trips';
 import { addVehicleCommands } from './insurer-vehicles';
 
 const HELP = `
+Times are typed and printed in the insurer's time zone, as in "2027-06-08 23:30".
+With --json, a command prints the API's reply, whose times are in UTC.
+
 Environment:
   SERVER_URL   the server's address (default: the sandbox on this computer)
-  INSURER_KEY  one of the insurer's keys
+  INSURER_KEY  your key to the insurer's API
 
-Exit codes: 0 done, ${EXIT.refused} refused, ${EXIT.usage} wrong usage, ${EXIT.unreachable} server unreachable or failing`;
+Exit codes: 0 done, ${EXIT.refused} refused, ${EXIT.usage} typed wrongly, ${EXIT.unreachable} the server is unreachable or failing`;
 
 /** These speak HTTP alone, so they start without loading the server. */
 export function addInsurerCommands(program: Command): void {
   const insurer = program
     .command('insurer')
-    .description('do the back office’s work, through a running server')
+    .description('for the insurer’s staff: review vehicles, help riders and check the money')
     .addHelpText('afterAll', HELP)
     .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT.usage));
 
-  addVehicleCommands(insurer);
-  addTripCommands(insurer);
-  addRiderCommands(insurer);
-  addCaseCommands(insurer);
-  addMoneyCommands(insurer);
-  addRecordCommands(insurer);
+  addVehicleCommands(insurer.commandsGroup('Vehicles:'));
+  addTripCommands(insurer.commandsGroup('Trips:'));
+  addRiderCommands(insurer.commandsGroup('Riders:'));
+  addCaseCommands(insurer.commandsGroup('Cases:'));
+  addMoneyCommands(insurer.commandsGroup('Money:'));
+  addRecordCommands(insurer.commandsGroup('Records and settings:'));
   addConfigureCommand(insurer);
 
   for (const command of insurer.commands) command.option('--json', 'print the reply as JSON');

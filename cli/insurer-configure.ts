@@ -76,26 +76,33 @@ function configurationLines(config: Configuration): string[] {
 export function addConfigureCommand(insurer: Command): void {
   insurer
     .command('configure')
-    .description('change the configuration, or with no options show it')
+    .description('show the insurer’s settings, or change those that you give')
     .option('--name <name>', 'the insurer’s name, as riders see it')
-    .option('--claims-phone <number>', 'the number on the proof of cover, or "none"')
-    .option('--support-phone <number>', 'for Help and letters, or "none"')
-    .option('--support-email <address>', 'for Help and letters, or "none"')
+    .option('--claims-phone <number>', 'the number to call after an accident, or "none"')
+    .option('--support-phone <number>', 'shown in the app’s Help and in e-mails, or "none"')
+    .option('--support-email <address>', 'shown in the app’s Help and in e-mails, or "none"')
     .option('--accident-steps <step...>', 'what to do after an accident, in order, or "none"')
-    .option('--privacy-notice-url <url>', 'linked at sign-in and in Account, or "none"')
+    .option('--privacy-notice-url <url>', 'the address of your privacy notice, or "none"')
     .option('--currency <code>', 'the currency of declared values; give --threshold with it')
-    .option('--threshold <amount>', 'the value above which a motorcycle under 600 cc is eligible')
-    .option('--time-zone <zone>', 'an IANA zone, such as Europe/London')
-    .option('--deletion-wait-days <days>', 'the wait before a rider is erased', wholeNumberOption)
+    .option(
+      '--threshold <amount>',
+      'a motorcycle under 600 cc can be insured if worth more than this',
+    )
+    .option('--time-zone <zone>', 'the zone of dates and times, such as Europe/London')
+    .option(
+      '--deletion-wait-days <days>',
+      'how long a deletion request waits before data is erased',
+      wholeNumberOption,
+    )
     .option(
       '--retention-days <days>',
-      'when an erased rider’s trips are purged, or "never"',
+      'after how many days an erased rider’s trips are deleted too, or "never"',
       (text) => (text === 'never' ? text : wholeNumberOption(text)),
     )
     .option('--terms-file <path>', 'publish the terms in this UTF-8 text file')
-    .option('--terms-version <version>', 'their version, such as 2027-01')
-    .option('--covered <statement...>', 'what they cover, in short')
-    .option('--not-covered <statement...>', 'what they do not cover')
+    .option('--terms-version <version>', 'the version of those terms, such as 2027-01')
+    .option('--covered <statement...>', 'what those terms cover, in short')
+    .option('--not-covered <statement...>', 'what those terms do not cover')
     .action((options: ConfigureOptions & Record<string, unknown>) =>
       report(options, configure(options), configurationLines),
     );

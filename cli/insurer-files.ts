@@ -2,10 +2,11 @@ import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { API_PREFIX } from '../src/lib/contract/common';
-import { EXIT, InsurerCommandError, requestApi, usageError } from './insurer-api';
+import { EXIT, INSURER_API, InsurerCommandError, requestApi, usageError } from './insurer-api';
+import { withFilters, type Filters } from './insurer-arguments';
 
 /** For its owner's eyes alone, since it is personal data. The file appears only once it is whole. */
-export async function download(path: string, file: string, accept?: string): Promise<string> {
+async function download(path: string, file: string, accept?: string): Promise<string> {
   const unwritable = (): never => {
     throw usageError(`Could not write ${file}.`);
   };
@@ -23,6 +24,15 @@ export async function download(path: string, file: string, accept?: string): Pro
     await handle.close();
     await rm(partial, { force: true });
   }
+}
+
+/** Saves the reply of a call under `INSURER_API`. `savedLines` prints the result. */
+export async function saveReply(
+  path: string,
+  file: string,
+  { filters = {}, accept }: { filters?: Filters; accept?: string } = {},
+): Promise<{ files: string[] }> {
+  return { files: [await download(await withFilters(INSURER_API + path, filters), file, accept)] };
 }
 
 /** `photo` is its URL or its id. */

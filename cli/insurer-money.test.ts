@@ -43,7 +43,7 @@ test('month end: a credit by reference, the ledger, totals, debtors and reconcil
     /^USD\n {2}Billed +10\.00\n {2}Credited +2\.00\n[^]*Net paid +3\.00\n.*still open/,
   );
   expect(debtors.stdout).toBe(
-    `${referenceOf(owed.id)}  5.00 USD  declined  ${owed.rider.email}\n1 owed.\n`,
+    `${referenceOf(owed.id)}  5.00 USD  0 days old  declined  ${owed.rider.email}\n1 owed.\n`,
   );
   expect(agreed).toMatchObject({ code: 0, stdout: '2 compared, 0 different.\n' });
 

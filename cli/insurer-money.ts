@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Command } from 'commander';
-import { API_PREFIX } from '../src/lib/contract/common';
 import type { InsuredSession } from '../src/lib/contract/insured-session';
 import type {
   LedgerEntry,
@@ -11,22 +10,17 @@ import type {
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi, EXIT, InsurerCommandError } from './insurer-api';
 import {
-  BOUND_HELP,
   listCommand,
-  readPage,
+  printsList,
+  readFiltered,
   resolveSessionId,
   TRIP_HELP,
-  withQuery,
+  withPeriod,
+  type Filters,
   type ListOptions,
 } from './insurer-arguments';
-import { download } from './insurer-files';
-import { fieldLines, pageLines, report, savedLines } from './insurer-output';
-
-interface PeriodOptions {
-  json?: boolean;
-  from?: string;
-  to?: string;
-}
+import { saveReply } from './insurer-files';
+import { cells, fieldLines, report, savedLines } from './insurer-output';
 
 /** The server reads the period from Airwallex, a page at a time. Node's fetch waits no longer. */
 const RECONCILE_TIMEOUT_MS = 300_000;
@@ -60,31 +54,17 @@ function creditLines({ id, cost, currency, refund, refunded }: InsuredSession): 
   ];
 }
 
-async function saveCsv(
-  file: string,
-  { from, to, trip }: PeriodOptions & { trip?: string },
-): Promise<{ files: string[] }> {
-  const sessionId = trip === undefined ? undefined : await resolveSessionId(trip);
-  const path = withQuery(`${API_PREFIX}/insurer/ledger`, { from, to, sessionId });
-  return { files: [await download(path, file, 'text/csv')] };
+function entryLine(entry: LedgerEntry): string {
+  const { at, sessionId, kind, providerId, reason } = entry;
+  const amount = `${entry.amount} ${entry.currency}`.padStart(14);
+  return cells(at, referenceOrPurged(sessionId), kind.padEnd(19), amount, providerId, reason);
 }
 
-function entryLines({
-  at,
-  sessionId,
-  kind,
-  amount,
-  currency,
-  providerId,
-  reason,
-}: LedgerEntry): string[] {
-  const cells = [
-    at,
-    referenceOrPurged(sessionId),
-    kind.padEnd(19),
-    `${amount} ${currency}`.padStart(14),
-  ];
-  return [[...cells, providerId, reason].filter(Boolean).join('  ')];
+/** The ledger finds a trip by its reference itself, since a finance key cannot look trips up. */
+function ledger({ csv, trip, ...options }: ListOptions & { csv?: string }): Promise<void> {
+  const filters = { ...options, reference: trip };
+  if (csv === undefined) return printsList('/ledger', entryLine)(filters);
+  return report(options, saveReply('/ledger', csv, { filters, accept: 'text/csv' }), savedLines);
 }
 
 function totalsLines({ closed, totals }: PeriodTotals): string[] {
@@ -110,15 +90,14 @@ function totalsLines({ closed, totals }: PeriodTotals): string[] {
   ];
 }
 
-function debtLines({ sessionId, amount, currency, reason, email, userId }: RiderDebt): string[] {
-  return [
-    [
-      referenceOf(sessionId),
-      `${amount} ${currency}`,
-      reason,
-      email ?? `erased rider ${userId}`,
-    ].join('  '),
-  ];
+function debtLine(debt: RiderDebt): string {
+  return cells(
+    referenceOf(debt.sessionId),
+    `${debt.amount} ${debt.currency}`,
+    `${debt.ageDays} ${debt.ageDays === 1 ? 'day' : 'days'} old`,
+    debt.reason,
+    debt.email ?? `erased rider ${debt.userId}`,
+  );
 }
 
 function reconciliationLines({ compared, differences }: Reconciliation): string[] {
@@ -131,64 +110,44 @@ function reconciliationLines({ compared, differences }: Reconciliation): string[
   ];
 }
 
-async function reconcile({ from, to }: PeriodOptions): Promise<Reconciliation> {
-  const path = withQuery('/ledger/reconciliation', { from, to });
-  const result = await callInsurerApi<Reconciliation>('GET', path, undefined, RECONCILE_TIMEOUT_MS);
+async function reconcile(period: Filters): Promise<Reconciliation> {
+  const result = await readFiltered<Reconciliation>(
+    '/ledger/reconciliation',
+    period,
+    RECONCILE_TIMEOUT_MS,
+  );
   if (result.differences.length > 0) process.exitCode = EXIT.refused;
   return result;
 }
 
 export function addMoneyCommands(insurer: Command): void {
-  const [FROM, TO] = [`the period’s start: ${BOUND_HELP}`, 'its end, which is left out'];
-
   insurer
     .command('credit')
-    .description('lower what a trip costs: refunded if paid, written off if owed')
+    .description('take an amount off a trip’s cost, and refund it if it was paid')
     .argument('<trip>', TRIP_HELP)
     .argument('<amount>', 'in the trip’s currency, such as 20.00')
-    .requiredOption('--reason <text>', 'the rider sees it')
-    .option('--id <uuid>', 'to repeat a credit whose reply was lost')
+    .requiredOption('--reason <text>', 'why; the rider reads this')
+    .option('--id <uuid>', 'only to try again after no reply; the error gives the id')
     .action((trip: string, amount: string, options: { json?: boolean; reason: string }) =>
       report(options, credit(trip, amount, options), creditLines),
     );
 
-  listCommand(insurer, 'ledger', 'list ledger entries, oldest first')
-    .option('--from <time>', FROM)
-    .option('--to <time>', TO)
+  withPeriod(listCommand(insurer, 'ledger', 'list every bill, credit and payment, oldest first'))
     .option('--trip <trip>', TRIP_HELP)
-    .option('--csv <file>', 'save all of them to this file')
-    .action(({ csv, ...options }: ListOptions & PeriodOptions & { csv?: string }) =>
-      csv === undefined
-        ? report(
-            options,
-            readPage<LedgerEntry>('/ledger', options),
-            pageLines('listed', entryLines),
-          )
-        : report(options, saveCsv(csv, options), savedLines),
+    .option('--csv <file>', 'save the whole list to this file, for a spreadsheet')
+    .action(ledger);
+
+  withPeriod(insurer.command('totals'))
+    .description('add up what was billed and paid in a period, in each currency')
+    .action((period: Filters) =>
+      report(period, readFiltered<PeriodTotals>('/ledger/totals', period), totalsLines),
     );
 
-  insurer
-    .command('totals')
-    .description('print a period’s totals, by currency')
-    .option('--from <time>', FROM)
-    .option('--to <time>', TO)
-    .action(({ json, ...period }: PeriodOptions) =>
-      report(
-        { json },
-        callInsurerApi<PeriodTotals>('GET', withQuery('/ledger/totals', period)),
-        totalsLines,
-      ),
-    );
-
-  listCommand(insurer, 'debtors', 'list every debt with its rider, oldest first').action(
-    (options: ListOptions) =>
-      report(options, readPage<RiderDebt>('/debts', options), pageLines('owed', debtLines)),
+  listCommand(insurer, 'debtors', 'list unpaid trips with their riders, oldest first').action(
+    printsList('/debts', debtLine, 'owed'),
   );
 
-  insurer
-    .command('reconcile')
+  withPeriod(insurer.command('reconcile'), { required: true })
     .description('compare up to a month of the ledger with Airwallex; exits 1 if they differ')
-    .requiredOption('--from <time>', FROM)
-    .requiredOption('--to <time>', TO)
-    .action((options: PeriodOptions) => report(options, reconcile(options), reconciliationLines));
+    .action((period: Filters) => report(period, reconcile(period), reconciliationLines));
 }

@@ -3,9 +3,9 @@ import { DELETION_STATUSES } from '../src/lib/contract/account';
 import type { AuditEntry, TrackedDeletion } from '../src/lib/contract/back-office';
 import type { InsurerEvent } from '../src/lib/contract/event';
 import { callInsurerApi, usageError } from './insurer-api';
-import { listCommand, readPage, type ListOptions } from './insurer-arguments';
+import { listCommand, printsList } from './insurer-arguments';
 import { downloadPhoto } from './insurer-files';
-import { factsOf, pageLines, report, savedLines } from './insurer-output';
+import { cells, factsOf, report, savedLines } from './insurer-output';
 
 interface WebhookOptions {
   json?: boolean;
@@ -34,53 +34,39 @@ async function savePhoto(photo: string, file: string): Promise<{ files: string[]
   return { files: [await downloadPhoto(photo, file)] };
 }
 
-function list<Item>(path: string, toParts: (item: Item) => (string | null | undefined)[]) {
-  const lines = pageLines('listed', (item: Item) => [toParts(item).filter(Boolean).join('  ')]);
-  return (options: ListOptions) => report(options, readPage<Item>(path, options), lines);
-}
-
 export function addRecordCommands(insurer: Command): void {
-  listCommand(
-    insurer,
-    'events',
-    'list what webhooks carry, oldest first, each with its cursor',
-  ).action(
-    list<InsurerEvent>('/events', (event) => [
-      event.cursor,
-      event.timestamp,
-      event.type,
-      event.subjectId,
-    ]),
+  listCommand(insurer, 'events', 'list the events that webhooks report, oldest first').action(
+    printsList('/events', ({ cursor, timestamp, type, subjectId }: InsurerEvent) =>
+      cells(cursor, timestamp, type, subjectId),
+    ),
   );
 
-  listCommand(insurer, 'audit', 'list what keys have changed and read, newest first')
-    .option('--subject-id <id>', 'of a vehicle, session, rider, case, photo or key')
-    .option('--key-id <id>', 'as `keys list` shows it')
+  listCommand(insurer, 'audit', 'list what each key has changed or read, newest first')
+    .option('--subject-id <id>', 'only about this vehicle, trip, rider, case, photo or key')
+    .option('--key-id <id>', 'only by this key; `keys list` shows the ids')
     .action(
-      list<AuditEntry>('/audit', ({ at, keyId, action, subjectId, detail }) => [
-        at,
-        `key ${keyId}`,
-        action,
-        subjectId,
-        factsOf(detail),
-      ]),
+      printsList('/audit', ({ at, keyId, action, subjectId, detail }: AuditEntry) =>
+        cells(at, `key ${keyId}`, action, subjectId, factsOf(detail)),
+      ),
     );
 
-  listCommand(insurer, 'deletions', 'list deletion requests, newest first')
-    .addOption(new Option('--status <status>', 'only these').choices(DELETION_STATUSES))
+  listCommand(insurer, 'deletions', 'list riders’ requests to delete their data, newest first')
+    .addOption(new Option('--status <status>', 'only with this status').choices(DELETION_STATUSES))
     .action(
-      list<TrackedDeletion>('/deletion-requests', (request) => [
-        request.requestedAt,
-        `rider ${request.userId}`,
-        request.status,
-        request.recordsKept ? 'records kept' : null,
-      ]),
+      printsList('/deletion-requests', (request: TrackedDeletion) =>
+        cells(
+          request.requestedAt,
+          `rider ${request.userId}`,
+          request.status,
+          request.recordsKept && 'records kept',
+        ),
+      ),
     );
 
   insurer
     .command('photo')
-    .description('save one photo')
-    .argument('<photo>', 'its URL or id')
+    .description('save one photo to a file')
+    .argument('<photo>', 'the photo’s URL or id')
     .requiredOption('--out <file>', 'the JPEG file to write')
     .action((photo: string, options: { json?: boolean; out: string }) =>
       report(options, savePhoto(photo, options.out), savedLines),
@@ -88,9 +74,9 @@ export function addRecordCommands(insurer: Command): void {
 
   insurer
     .command('webhook')
-    .description('set where webhooks go, or with no options show it')
+    .description('show or set the address that is told of each event')
     .option('--url <url>', 'an https address')
     .option('--secret <secret>', 'a signing secret of your own (default: a new one)')
-    .addOption(new Option('--remove', 'stop sending them').conflicts(['url', 'secret']))
+    .addOption(new Option('--remove', 'stop sending webhooks').conflicts(['url', 'secret']))
     .action((options: WebhookOptions) => report(options, webhook(options), webhookLines));
 }

@@ -1,30 +1,32 @@
 import type { Command } from 'commander';
-import { API_PREFIX } from '../src/lib/contract/common';
 import type { RiderRecord, RiderSummary } from '../src/lib/contract/rider-record';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi, type Method } from './insurer-api';
 import {
   listCommand,
-  readPage,
+  printsList,
   resolveRiderId,
   RIDER_HELP,
   type ListOptions,
 } from './insurer-arguments';
 import { caseLine } from './insurer-cases';
-import { download } from './insurer-files';
-import { fieldLines, pageLines, report, savedLines, type Field } from './insurer-output';
-import { tripLine } from './insurer-trips';
+import { saveReply } from './insurer-files';
+import { cells, each, fieldLines, report, savedLines, type Field } from './insurer-output';
+import { renewalText, tripLine } from './insurer-trips';
 
 interface Options {
   json?: boolean;
 }
 
 function riderLine({ id, email, fullName, phone, hold }: RiderSummary): string {
-  const parts = [id, email ?? 'erased', fullName, phone, hold && 'ON HOLD'];
-  return parts.filter(Boolean).join('  ');
+  return cells(id, email ?? 'erased', fullName, phone, hold && 'ON HOLD');
 }
 
-const each = (label: string, values: string[]): Field[] => values.map((value) => [label, value]);
+const coverFields = ({ activeSessions }: RiderRecord): Field[] =>
+  activeSessions.flatMap((trip): Field[] => [
+    ['Cover', tripLine(trip)],
+    ['Renewal', renewalText(trip)],
+  ]);
 
 function recordLines(rider: RiderRecord): string[] {
   const { holder, hold, deletionRequest: deletion } = rider;
@@ -50,7 +52,7 @@ function recordLines(rider: RiderRecord): string[] {
         ['Hold', hold && `since ${hold.placedAt} (${hold.cause}): ${hold.reason}`],
         ['Deletion', deletion && `${deletion.status}, requested ${deletion.requestedAt}`],
         ...each('Vehicle', vehicles),
-        ...each('Cover', rider.activeSessions.map(tripLine)),
+        ...coverFields(rider),
         ...each('Debt', debts),
         ...each('Doubt', doubts),
         ...each('Case', rider.openCases.map(caseLine)),
@@ -71,42 +73,47 @@ const done =
   (words: string) =>
   (rider: RiderSummary): string[] => [riderLine(rider), words];
 
-async function saveExport(rider: string, file: string): Promise<{ files: string[] }> {
-  const path = `${API_PREFIX}/insurer/riders/${await resolveRiderId(rider)}/export`;
-  return { files: [await download(path, file)] };
+async function hold(rider: string, reason: string): Promise<RiderRecord> {
+  const { id } = await callRider<RiderSummary>('PUT', rider, '/hold', { reason });
+  return callRider('GET', id, '');
 }
+
+function heldLines(rider: RiderRecord): string[] {
+  const cover = fieldLines(coverFields(rider), '  ');
+  const goesOn = 'A hold stops neither running cover nor a booked renewal. `end` stops both:';
+  return [...done('On hold.')(rider), ...(cover.length > 0 ? [goesOn, ...cover] : [])];
+}
+
+const saveExport = async (rider: string, file: string): Promise<{ files: string[] }> =>
+  saveReply(`/riders/${await resolveRiderId(rider)}/export`, file);
 
 export function addRiderCommands(insurer: Command): void {
   const riderCommand = (name: string, description: string): Command =>
     insurer.command(name).description(description).argument('<rider>', RIDER_HELP);
 
   listCommand(insurer, 'riders', 'find riders')
-    .argument('[words...]', 'an e-mail address, name, phone, plate or trip’s reference')
+    .argument(
+      '[words...]',
+      'an e-mail address, name, phone, plate, frame number or trip’s reference',
+    )
     .action((words: string[], options: ListOptions) =>
-      report(
-        options,
-        readPage<RiderSummary>('/riders', { ...options, q: words.join(' ') }),
-        pageLines('found', (rider) => [riderLine(rider)]),
-      ),
+      printsList('/riders', riderLine, 'found')({ ...options, q: words.join(' ') }),
     );
 
-  riderCommand('rider', 'show a rider, with vehicles, cover, debts, doubts and cases').action(
+  riderCommand('rider', 'show a rider, with their vehicles, cover, debts and cases').action(
     (rider: string, options: Options) =>
       report(options, callRider<RiderRecord>('GET', rider, ''), recordLines),
   );
 
-  riderCommand('hold', 'bar a rider from switching on and renewing')
-    .requiredOption('--reason <text>', 'the rider sees it')
+  riderCommand('hold', 'stop a rider from switching cover on or renewing it')
+    .requiredOption('--reason <text>', 'why; the rider reads this')
     .action((rider: string, { json, reason }: Options & { reason: string }) =>
-      report(
-        { json },
-        callRider<RiderSummary>('PUT', rider, '/hold', { reason }),
-        done('On hold. Cover that is running goes on.'),
-      ),
+      report({ json }, hold(rider, reason), heldLines),
     );
 
-  riderCommand('release', 'lift a hold').action((rider: string, options: Options) =>
-    report(options, callRider<RiderSummary>('DELETE', rider, '/hold'), done('Not on hold.')),
+  riderCommand('release', 'lift a hold, so that the rider can switch on again').action(
+    (rider: string, options: Options) =>
+      report(options, callRider<RiderSummary>('DELETE', rider, '/hold'), done('Not on hold.')),
   );
 
   riderCommand('sign-out', 'sign a rider out on every phone').action(
@@ -118,7 +125,7 @@ export function addRiderCommands(insurer: Command): void {
       ),
   );
 
-  riderCommand('change-email', 'move an account to another address, and sign it out')
+  riderCommand('change-email', 'move an account to another e-mail address, and sign it out')
     .argument('<new-address>', 'where sign-in codes go from now on')
     .action((rider: string, email: string, options: Options) =>
       report(
@@ -128,7 +135,7 @@ export function addRiderCommands(insurer: Command): void {
       ),
     );
 
-  riderCommand('export', 'save all that is held on a rider, for an access request')
+  riderCommand('export', 'save all the data that we hold on a rider, when they ask for it')
     .requiredOption('--out <file>', 'the JSON file to write')
     .action((rider: string, options: Options & { out: string }) =>
       report(options, saveExport(rider, options.out), savedLines),

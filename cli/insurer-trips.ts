@@ -4,31 +4,49 @@ import type {
   InsuredSession,
   SessionTransition,
 } from '../src/lib/contract/insured-session';
+import { OUTCOME_LABELS, outcomeOf } from '../src/lib/domain/receipt';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi } from './insurer-api';
 import {
-  BOUND_HELP,
   listCommand,
+  PLATE_HELP,
+  printsList,
+  readFiltered,
   readPage,
   resolveSessionId,
   RIDER_HELP,
   TRIP_HELP,
-  withQuery,
-  type ListOptions,
+  vehiclesWithPlate,
+  withPeriod,
+  type Filters,
 } from './insurer-arguments';
 import { withPhotosSaved } from './insurer-files';
-import { factsOf, fieldLines, pageLines, report, savedLines } from './insurer-output';
+import { cells, each, factsOf, fieldLines, ratesText, report, savedLines } from './insurer-output';
 
 type Trip = InsuredSession & { transitions?: SessionTransition[]; files?: string[] };
 
-export function tripLine(trip: InsuredSession): string {
-  const bill = trip.chargeStatus && `${trip.amount} ${trip.currency} ${trip.chargeStatus}`;
-  const parts = [referenceOf(trip.id), trip.startedAt, trip.state, trip.plate, bill];
-  return parts.filter(Boolean).join('  ');
+/** In the word that the rider's receipt uses. Null while the trip has not ended. */
+function paymentOf(trip: InsuredSession): string | null {
+  return trip.chargeStatus && OUTCOME_LABELS[outcomeOf({ ...trip, endToken: null })].toLowerCase();
 }
 
+export function tripLine(trip: InsuredSession): string {
+  const payment = paymentOf(trip);
+  const bill = payment && `billed ${trip.amount} ${trip.currency}, ${payment}`;
+  return cells(referenceOf(trip.id), trip.startedAt, trip.state, trip.plate, bill);
+}
+
+export function renewalText({ renewal }: InsuredSession): string | null {
+  return renewal && `${referenceOf(renewal.id)}, booked from ${renewal.startsAt}`;
+}
+
+const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
+  `${make} ${model}, ${plate}, frame ${vin}`;
+
 function tripLines(trip: Trip): string[] {
-  const { currency, chargeStatus, lateOff, renewal } = trip;
+  const { currency, lateOff, netPaid } = trip;
+  const payment = paymentOf(trip);
+  const credits = trip.credits.map(({ amount, reason }) => `${amount} ${currency}: ${reason}`);
   const ending = [trip.endReason, trip.insurerReason].filter(Boolean).join(': ');
   return [
     `${trip.id}  ${trip.state}${trip.confirmed ? '' : ', unconfirmed'}`,
@@ -37,21 +55,15 @@ function tripLines(trip: Trip): string[] {
         ['Reference', referenceOf(trip.id)],
         ['Holder', trip.holderName],
         ['Rider', trip.userId],
-        ['Vehicle', `${trip.make} ${trip.model}, ${trip.plate}, frame ${trip.vin}`],
+        ['Vehicle', vehicleText(trip)],
         ['Started', trip.startedAt],
         trip.endedAt ? ['Ended', `${trip.endedAt} (${ending})`] : ['Auto-off', trip.autoOffAt],
-        ['Renewal', renewal && `${renewal.id} from ${renewal.startsAt}`],
+        ['Renewal', renewalText(trip)],
         ['Late off', lateOff && `${lateOff.offAt}, ${lateOff.status}`],
-        ['Rates', `${trip.hourlyRate} ${currency} an hour, at most ${trip.dailyCap} a day`],
-        [
-          'Bill',
-          chargeStatus && `${trip.amount} ${currency} for ${trip.billedHours} h, ${chargeStatus}`,
-        ],
-        ...trip.credits.map(({ amount, reason }): [string, string] => [
-          'Credit',
-          `${amount} ${currency}: ${reason}`,
-        ]),
-        ['Net paid', chargeStatus && `${trip.netPaid} ${currency}`],
+        ['Rates', ratesText(trip)],
+        ['Bill', payment && `${trip.amount} ${currency} for ${trip.billedHours} h, ${payment}`],
+        ...each('Credit', credits),
+        ['Net paid', netPaid && `${netPaid} ${currency}`],
       ],
       '  ',
     ),
@@ -75,61 +87,85 @@ async function end(typed: string, reason: string): Promise<Trip> {
   return callInsurerApi('POST', `/sessions/${await resolveSessionId(typed)}/end`, { reason });
 }
 
-function coverageLines({ matches }: Coverage): string[] {
-  if (matches.length === 0) return ['Not covered.'];
-  return matches.map(
-    ({ sessionId, confirmed }) =>
-      `Covered, by session ${sessionId}${confirmed ? '' : ', which no phone has shown yet'}.`,
-  );
+interface CoverageAnswer extends Coverage {
+  /** The trips that cover the plate. */
+  trips: InsuredSession[];
+  /** Whether any vehicle has this plate, or any trip was made with it. */
+  plateKnown: boolean;
+}
+
+async function lookUp(plate: string, { at }: Filters): Promise<CoverageAnswer> {
+  const coverage = await readFiltered<Coverage>('/coverage', { plate, at });
+  const trips = (
+    await Promise.all(
+      // From the list, which leaves out the holder's identity documents.
+      coverage.matches.map(({ sessionId }) =>
+        readPage<InsuredSession>('/sessions', { reference: sessionId }),
+      ),
+    )
+  ).flatMap(({ items }) => items);
+  const plateKnown =
+    coverage.covered ||
+    (await vehiclesWithPlate(plate)).length > 0 ||
+    (await readPage('/sessions', { plate, limit: 1 })).items.length > 0;
+  return { ...coverage, trips, plateKnown };
+}
+
+function coverageLines({ trips, plateKnown }: CoverageAnswer): string[] {
+  if (!plateKnown)
+    return ['Not covered. No vehicle or trip has this plate, so check its spelling.'];
+  if (trips.length === 0) return ['Not covered. We know this plate, but its cover was not on.'];
+  return trips.flatMap((trip) => [
+    `Covered, by trip ${referenceOf(trip.id)}${trip.confirmed ? '' : ', which no phone has shown yet'}.`,
+    ...fieldLines(
+      [
+        ['Holder', trip.holderName],
+        ['Vehicle', vehicleText(trip)],
+        ['From', trip.startedAt],
+        ['Until', trip.endedAt ?? `${trip.autoOffAt} at the latest`],
+        ['Renewal', renewalText(trip)],
+        ['Trip id', trip.id],
+      ],
+      '  ',
+    ),
+  ]);
 }
 
 export function addTripCommands(insurer: Command): void {
-  listCommand(insurer, 'trips', 'list trips, newest first')
+  withPeriod(listCommand(insurer, 'trips', 'list trips by when they started, newest first'))
     .option('--rider <rider>', RIDER_HELP)
-    .option('--vehicle-id <id>', 'of this vehicle')
-    .option('--plate <plate>', 'with or without its spaces')
-    .option('--reference <reference>', 'as on a receipt')
+    .option('--vehicle-id <id>', 'only this vehicle’s trips')
+    .option('--plate <plate>', PLATE_HELP)
+    .option('--reference <reference>', 'the reference on a receipt')
     .option('--state <state>', 'scheduled, active, ended or failed')
     .option('--charge-status <status>', 'pending, paid, declined or charged_back')
-    .option('--late', 'only those whose off or abandon arrived late')
-    .option('--from <time>', `started at or after ${BOUND_HELP}`)
-    .option('--to <time>', 'started before this')
-    .action((options: ListOptions) =>
-      report(
-        options,
-        readPage<InsuredSession>('/sessions', options),
-        pageLines('listed', (trip) => [tripLine(trip)]),
-      ),
-    );
+    .option('--late', 'only trips whose switch-off or cancellation reached us late')
+    .action(printsList('/sessions', tripLine));
 
   insurer
     .command('trip')
-    .description('show a trip, with all that happened to it')
+    .description('show a trip, with everything that happened to it')
     .argument('<trip>', TRIP_HELP)
-    .option('--photos <directory>', 'save its photos there')
+    .option('--photos <directory>', 'save its photos in this folder')
     .action((trip: string, options: { json?: boolean; photos?: string }) =>
       report(options, show(trip, options.photos), tripLines),
     );
 
   insurer
     .command('end')
-    .description('end cover now, with any renewal')
+    .description('end a trip’s cover now, and cancel its renewal if it has one')
     .argument('<trip>', TRIP_HELP)
-    .requiredOption('--reason <text>', 'the rider sees it')
+    .requiredOption('--reason <text>', 'why; the rider reads this')
     .action((trip: string, options: { json?: boolean; reason: string }) =>
       report(options, end(trip, options.reason), tripLines),
     );
 
   insurer
     .command('coverage')
-    .description('say whether a plate was covered at a moment')
-    .argument('<plate>', 'with or without its spaces')
-    .option('--at <time>', 'with Z or an offset, such as 2027-06-01T14:30Z (default: now)')
-    .action((plate: string, { json, at }: { json?: boolean; at?: string }) =>
-      report(
-        { json },
-        callInsurerApi<Coverage>('GET', withQuery('/coverage', { plate, at })),
-        coverageLines,
-      ),
+    .description('say whether a plate was covered at a given time')
+    .argument('<plate>', PLATE_HELP)
+    .option('--at <time>', 'such as "2027-06-08 23:30" (default: now)')
+    .action((plate: string, options: Filters) =>
+      report(options, lookUp(plate, options), coverageLines),
     );
 }

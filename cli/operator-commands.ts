@@ -21,7 +21,7 @@ function addKeyCommands(program: Command): void {
     );
   const scope = new Option(
     '--scope <scope...>',
-    'what it may do besides read (default: underwrite and administer)',
+    'what it may do (default: underwrite and administer). Each can also read everything, except finance, which reads only money',
   ).choices(SCOPES);
   runs(
     keys.command('create <name>').description('make a key and show it once').addOption(scope),

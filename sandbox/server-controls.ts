@@ -4,8 +4,10 @@ import { grantSignIn } from '../server/auth/grant';
 import type { Context } from '../server/context';
 import { users } from '../server/db/schema/riders';
 import type { Api } from '../server/http/routes';
+import { createInsurerKey } from '../server/insurer/keys';
 import { refuseIssues } from '../server/refusal';
 import { codeRequest } from '../src/lib/contract/auth';
+import { SCOPES } from '../src/lib/contract/back-office';
 import type { SandboxClock } from './clock';
 import { exchangeCustomToken, onboardRider, type Services } from './riders';
 
@@ -27,6 +29,14 @@ export function serverControls(
   const now = (): string => new Date(clock.now()).toISOString();
 
   controls.get('/info', () => ({ now: now(), insurerKey: server().insurerKey }));
+
+  const scopeMessage = `Give a list of scopes, from ${SCOPES.join(', ')}.`;
+  const scopes = z
+    .array(z.enum(SCOPES, scopeMessage), scopeMessage)
+    .check(z.minLength(1, scopeMessage));
+  controls.post('/keys', { schema: { body: z.object({ scopes }) } }, ({ body }) =>
+    createInsurerKey(server().ctx.db, 'Sandbox', new Date(clock.now()), body.scopes),
+  );
 
   const message = 'Give a number of seconds, zero or more.';
   const advance = z.object({ advanceSeconds: z.number(message).check(z.gte(0, message)) });

@@ -2,6 +2,7 @@ import { CHANGED } from './console/calls';
 import { clockPanel } from './console/clock';
 import { el, note } from './console/dom';
 import { faultsPanel } from './console/faults';
+import { keysPanel } from './console/keys';
 import { mailPanel } from './console/mail';
 import { paymentsPanel } from './console/payments';
 import './console/style.css';
@@ -12,7 +13,7 @@ const REFRESH_MS = 1500;
 
 const columns = [
   [mailPanel(), vehiclesPanel()],
-  [clockPanel(), faultsPanel(), paymentsPanel()],
+  [clockPanel(), faultsPanel(), paymentsPanel(), keysPanel()],
 ];
 const away = el('p', { className: 'problem', role: 'status' });
 

@@ -9,7 +9,9 @@ import { keyIdOf } from './access';
 export function requireWriteScopes(api: Api): void {
   api.addHook('onRoute', ({ method, url, config }) => {
     const reads = method === 'GET' || method === 'HEAD';
-    if (!reads && (config?.scope ?? 'read') === 'read') throw new Error(`${url} needs a scope`);
+    const scope = config?.scope ?? 'read';
+    if (!reads && (scope === 'read' || scope === 'finance'))
+      throw new Error(`${url} needs a scope`);
   });
 }
 

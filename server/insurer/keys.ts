@@ -23,14 +23,15 @@ const DEFAULT_SCOPES: Scope[] = ['underwrite', 'administer'];
 /** The operator who makes or revokes a key acts with none, so the entry goes under that key. */
 const entryFor = (id: string, at: Date) => ({ at, keyId: id, subjectId: id });
 
-/** Every key may read. This is the only time that the key itself can be read. */
+/** A key that may write may also read. This is the only time that the key itself can be seen. */
 export function createInsurerKey(
   db: Db,
   name: string,
   now: Date,
   wanted: readonly Scope[] = DEFAULT_SCOPES,
 ): Promise<{ id: string; key: string; scopes: Scope[] }> {
-  const scopes = SCOPES.filter((scope) => scope === 'read' || wanted.includes(scope));
+  const reads = wanted.some((scope) => scope !== 'finance');
+  const scopes = SCOPES.filter((scope) => (scope === 'read' ? reads : wanted.includes(scope)));
   const key = PREFIX + randomBytes(KEY_BYTES).toString('base64url');
   return db.transaction(async (tx) => {
     const [row] = await tx
@@ -77,6 +78,8 @@ export function insurerAuthenticator(ctx: Context): Authenticator {
   return async (token) => {
     if (!token.startsWith(PREFIX)) return null;
     const [key] = await findLiveKey(ctx.db, { sha256: sha256(token) });
-    return key ? { kind: 'insurer', ...key } : null;
+    if (!key) return null;
+    const scopes: Scope[] = key.scopes.includes('read') ? [...key.scopes, 'finance'] : key.scopes;
+    return { kind: 'insurer', keyId: key.keyId, scopes };
   };
 }

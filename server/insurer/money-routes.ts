@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { periodQuery } from '../../src/lib/contract/back-office';
 import { id, pageOf } from '../../src/lib/contract/common';
-import { insuredSession } from '../../src/lib/contract/insured-session';
+import { insuredSession, sessionFilter } from '../../src/lib/contract/insured-session';
 import {
   creditInput,
   ledgerEntry,
@@ -20,13 +20,13 @@ import { ProcessorError } from '../settlement/processor';
 import { reconcile } from '../settlement/reconcile';
 import { readTotals } from '../ledger/totals';
 import type { Context } from '../context';
-import { readInsuredSession } from '../cover/insured-sessions';
+import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessions';
 import { lockTourOf } from '../cover/tour';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { found, Refusal } from '../refusal';
-import { insurerOnly, keyIdOf, needs } from './access';
+import { keyIdOf, needs, readsMoney } from './access';
 import { readPeriod } from './period';
 
 /** A month, with room for a change of clocks. Each hundred payments cost a call to Airwallex. */
@@ -34,6 +34,13 @@ const MAX_RECONCILED_MS = 32 * DAY_MS;
 
 const wantsCsv = ({ headers }: FastifyRequest): boolean =>
   /\btext\/csv\b/i.test(headers.accept ?? '');
+
+async function tripIdOf(ctx: Context, reference: string): Promise<string> {
+  const [trip, another] = await listInsuredSessions(ctx, { reference }, 2);
+  if (trip && !another) return trip.id;
+  const message = trip ? 'More than one trip fits. Give its whole id.' : 'No trip fits.';
+  throw new Refusal('invalid_input', [{ field: 'reference', message }]);
+}
 
 export function moneyRoutes(api: Api, ctx: Context): void {
   api.post(
@@ -67,17 +74,23 @@ export function moneyRoutes(api: Api, ctx: Context): void {
   api.get(
     '/insurer/ledger',
     {
-      config: insurerOnly,
+      config: readsMoney,
       // Most of an entry is random ids, and compressing those takes longer than reading them.
       compress: false,
       schema: {
         summary: 'Ledger entries, oldest first. With `Accept: text/csv`, all of them as CSV',
-        querystring: z.object({ ...periodQuery, sessionId: z.optional(id), ...pageQuery }),
+        querystring: z.object({
+          ...periodQuery,
+          sessionId: z.optional(id),
+          reference: sessionFilter.shape.reference,
+          ...pageQuery,
+        }),
         response: { 200: pageOf(ledgerEntry) },
       },
     },
     async (request, reply) => {
-      const { sessionId, cursor, limit } = request.query;
+      const { reference, cursor, limit } = request.query;
+      const sessionId = request.query.sessionId ?? (reference && (await tripIdOf(ctx, reference)));
       const filter = { ...(await readPeriod(ctx.db, request.query)), sessionId };
       if (wantsCsv(request)) {
         reply.type('text/csv; charset=utf-8');
@@ -93,7 +106,7 @@ export function moneyRoutes(api: Api, ctx: Context): void {
   api.get(
     '/insurer/ledger/totals',
     {
-      config: insurerOnly,
+      config: readsMoney,
       schema: {
         summary: 'A period’s totals, by currency',
         querystring: z.object(periodQuery),
@@ -106,7 +119,7 @@ export function moneyRoutes(api: Api, ctx: Context): void {
   api.get(
     '/insurer/ledger/reconciliation',
     {
-      config: insurerOnly,
+      config: readsMoney,
       schema: {
         summary: 'Where the ledger and Airwallex differ, in a period of up to a month',
         querystring: z.object(periodQuery),
@@ -129,14 +142,13 @@ export function moneyRoutes(api: Api, ctx: Context): void {
   api.get(
     '/insurer/debts',
     {
-      config: insurerOnly,
+      config: readsMoney,
       schema: {
         summary: 'Every debt with its rider, oldest first',
         querystring: z.object(pageQuery),
         response: { 200: pageOf(riderDebt) },
       },
     },
-    async ({ query }) =>
-      toPage(await readDebts(ctx.db, query.cursor, query.limit + 1), query.limit),
+    async ({ query }) => toPage(await readDebts(ctx, query.cursor, query.limit + 1), query.limit),
   );
 }

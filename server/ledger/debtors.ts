@@ -1,6 +1,7 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { RiderDebt } from '../../src/lib/contract/ledger';
-import type { Db } from '../db/database';
+import { DAY_MS } from '../../src/lib/domain/time';
+import type { Context } from '../context';
 import { afterCursor, type Sequenced } from '../db/paging';
 import { charges } from '../db/schema/billing';
 import { users } from '../db/schema/riders';
@@ -9,17 +10,27 @@ import { paymentRecordOf, toDebt } from './payment-view';
 
 /** Every rider's debts, in the order in which they were billed. */
 export async function readDebts(
-  db: Db,
+  { db, clock }: Context,
   cursor: string | undefined,
   limit: number,
 ): Promise<Sequenced<RiderDebt>[]> {
-  const { seq, sessionId } = charges;
+  const { seq, sessionId, createdAt } = charges;
   const rows = await db
-    .select({ seq, userId: users.id, email: users.email, record: paymentRecordOf(sessionId) })
+    .select({
+      seq,
+      createdAt,
+      userId: users.id,
+      email: users.email,
+      record: paymentRecordOf(sessionId),
+    })
     .from(charges)
     .innerJoin(users, eq(users.id, charges.userId))
     .where(and(isNotNull(charges.debtReason), afterCursor(charges, cursor, 'oldest')))
     .orderBy(seq)
     .limit(limit);
-  return rows.map(({ record, ...rider }) => ({ ...rider, ...toDebt(found(record)) }));
+  return rows.map(({ record, createdAt, ...rider }) => ({
+    ...rider,
+    ...toDebt(found(record)),
+    ageDays: Math.floor((clock.now() - createdAt.getTime()) / DAY_MS),
+  }));
 }

@@ -229,3 +229,12 @@ button:disabled {
 .destructive {
   color: var(--problem);
 }
+
+.key {
+  overflow-wrap: anywhere;
+  font-family: ui-monospace, monospace;
+}
+
+.key:empty {
+  display: none;
+}

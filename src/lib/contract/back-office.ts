@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 import { DELETION_STATUSES, deletionRequest } from './account';
 import { calendarDate, id, instant } from './common';
 
-export const SCOPES = ['read', 'underwrite', 'support', 'administer'] as const;
+/** `finance` reads money alone. `read` reads everything, money included. The others write. */
+export const SCOPES = ['read', 'finance', 'underwrite', 'support', 'administer'] as const;
 export type Scope = (typeof SCOPES)[number];
 
 export const EVENT_TYPES = [

@@ -47,6 +47,8 @@ export const riderDebt = z.object({
   userId: id,
   /** Null once the rider has been erased. */
   email: z.nullable(z.string()),
+  /** Whole days since the trip was billed. */
+  ageDays: z.int(),
 });
 export type RiderDebt = z.infer<typeof riderDebt>;
 
