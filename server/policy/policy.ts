@@ -16,6 +16,7 @@ export function toInsurer(row: PolicyRow): Insurer {
     supportPhone: row.supportPhone,
     supportEmail: row.supportEmail,
     accidentSteps: row.accidentSteps,
+    pause: null,
     privacyNoticeUrl: row.privacyNoticeUrl,
     currency: row.currency,
     timeZone: row.timeZone,

@@ -1,6 +1,6 @@
 import type { Session } from '../../src/lib/contract/session';
 import type { Payment } from '../support/controls';
-import { LONGEST_MS, minorOf, price, SLACK_MS, type Trip } from './trip';
+import { LONGEST_MS, minorOf, price, SLACK_MS, type WitnessedTrip } from './trip';
 import type { Witness } from './witness';
 
 /** What the payment stand-in's books hold for one trip. */
@@ -18,11 +18,11 @@ export function booksOf(books: Payment[], id: string) {
 }
 
 /** The first off or insurer's end that the server was given, for the trip or one that it renews. */
-const firstEndMs = (trip: Trip): number =>
+const firstEndMs = (trip: WitnessedTrip): number =>
   Math.min(...trip.lineage.flatMap((each) => [...each.offsAtMs, ...each.insurerEndsAtMs]));
 
 /** The first tap whose time the phone knew and promised to keep. */
-function firstTapMs(trip: Trip): number {
+function firstTapMs(trip: WitnessedTrip): number {
   const taps = trip.lineage.flatMap((each) => each.taps);
   return Math.min(...taps.filter((tap) => tap.promised && tap.clockKnown).map(({ atMs }) => atMs));
 }

@@ -1,12 +1,12 @@
 import type { Session } from '../../src/lib/contract/session';
-import { debtStatement } from '../../src/lib/wording/debt';
-import { homeStatements } from '../../src/lib/wording/home';
-import { signedOutStatements } from '../../src/lib/wording/off';
+import { debtText } from '../../src/lib/wording/debt';
+import { homeNotices } from '../../src/lib/wording/home';
+import { signedOutNotices } from '../../src/lib/wording/off';
 import { proofOf } from '../../src/lib/wording/proof';
 import { remindersFor } from '../../src/lib/wording/reminders';
-import { sheetStatement } from '../../src/lib/wording/sheet';
-import { tripStatement, tripStatus } from '../../src/lib/wording/trip';
-import { vehicleStatements } from '../../src/lib/wording/vehicle';
+import { sheetNotice } from '../../src/lib/wording/sheet';
+import { tripSummary, tripStatus } from '../../src/lib/wording/trip';
+import { vehicleNotices } from '../../src/lib/wording/vehicle';
 import { formatMoney } from '../../src/lib/domain/money';
 import type { Phone } from './phone';
 
@@ -30,13 +30,13 @@ export function wordsOn(phone: Phone): Said[] {
   const [state, nowMs] = [phone.cover.getState(), phone.clock.now()];
   const { home } = state;
   if (!home || state.phase !== 'signed_in') {
-    return signedOutStatements(state, nowMs).map((each) => said('notice', each));
+    return signedOutNotices(state, nowMs).map((each) => said('notice', each));
   }
-  const debt = debtStatement(home, new Date(nowMs).toISOString().slice(0, 10));
+  const debt = debtText(home, new Date(nowMs).toISOString().slice(0, 10));
   return [
     ...home.vehicles.flatMap((vehicle) => {
-      const sheet = sheetStatement(state, vehicle, nowMs);
-      const cards = vehicleStatements(state, vehicle, nowMs);
+      const sheet = sheetNotice(state, vehicle, nowMs);
+      const cards = vehicleNotices(state, vehicle, nowMs);
       const proof = proofOf(phone.switchOf(vehicle.id)!, cards).line;
       return [
         ...(proof ? [said('card', { title: proof }, vehicle.id)] : []),
@@ -44,7 +44,7 @@ export function wordsOn(phone: Phone): Said[] {
         ...cards.map((each) => said('card', each, vehicle.id)),
       ];
     }),
-    ...homeStatements(state, nowMs).map((each) => said('notice', each)),
+    ...homeNotices(state, nowMs).map((each) => said('notice', each)),
     ...(debt ? [said('debt', debt)] : []),
   ];
 }
@@ -59,7 +59,7 @@ export function notificationsOn(phone: Phone) {
 /** The receipt, with its figures put into the sentences that they stand for. */
 export function receiptOn(phone: Phone, session: Session): Said {
   const status = tripStatus(session, phone.cover.getState(), phone.clock.now());
-  const { explanation, cost, lines, remarks } = tripStatement(session, status);
+  const { explanation, cost, lines, remarks } = tripSummary(session, status);
   const figures = lines.map(({ label, amount }) => {
     const meaning = /^Paid/.test(label) ? 'You paid' : label === 'Refunded' && 'We have refunded';
     return meaning && `${meaning} ${formatMoney(amount)}`;

@@ -132,8 +132,9 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
       case 'tick':
         return void phone.cover.tick();
       case 'dismiss': {
-        const { news, home } = phone.cover.getState();
-        for (const { session, checked } of news) if (checked) phone.cover.dismissNews(session.id);
+        const { tripUpdates, home } = phone.cover.getState();
+        for (const { session, checked } of tripUpdates)
+          if (checked) phone.cover.dismissUpdate(session.id);
         const ends = [...(home?.autoOffNotices ?? []), ...(home?.insurerEndNotices ?? [])];
         return ends.forEach(({ id }) => void phone.cover.acknowledgeEnd(id));
       }

@@ -23,9 +23,9 @@ export interface Tap {
 }
 
 /** What the witness has seen happen to one session. */
-export class Trip {
+export class WitnessedTrip {
   quote?: Quote;
-  renewalOf?: Trip;
+  renewalOf?: WitnessedTrip;
   /** The server heard from a phone that had shown it, before any abandon. */
   confirmed = false;
   /** An abandon came first. */
@@ -42,7 +42,7 @@ export class Trip {
   shownOnBy = new Set<Phone>();
 
   /** Itself, then the sessions that it renews. Whatever ends one of those reaches it too. */
-  get lineage(): Trip[] {
+  get lineage(): WitnessedTrip[] {
     return [this, ...(this.renewalOf?.lineage ?? [])];
   }
 }

@@ -1,17 +1,17 @@
 import type { DisplayedCover } from '../../src/lib/cover/displayed';
 import type { Exchange } from './network';
 import type { Phone } from './phone';
-import { LONGEST_MS, SLACK_MS, Trip } from './trip';
+import { LONGEST_MS, SLACK_MS, WitnessedTrip } from './trip';
 
 /** Watches the riders' switches and the wire, and keeps the list of broken promises. */
 export class Witness {
   readonly broken = new Set<string>();
-  private readonly trips = new Map<string, Trip>();
+  private readonly trips = new Map<string, WitnessedTrip>();
 
   constructor(readonly trueNow: () => number) {}
 
-  trip(id: string): Trip {
-    const trip = this.trips.get(id) ?? new Trip();
+  trip(id: string): WitnessedTrip {
+    const trip = this.trips.get(id) ?? new WitnessedTrip();
     this.trips.set(id, trip);
     return trip;
   }
@@ -20,7 +20,7 @@ export class Witness {
     if (!holds) this.broken.add(promise);
   }
 
-  private confirm(trip: Trip | undefined): void {
+  private confirm(trip: WitnessedTrip | undefined): void {
     if (!trip?.voided) for (const each of trip?.lineage ?? []) each.confirmed = true;
   }
 

@@ -1,8 +1,8 @@
 import type { Vehicle } from '../../src/lib/contract/vehicle';
-import { homeStatements } from '../../src/lib/wording/home';
+import { homeNotices } from '../../src/lib/wording/home';
 import { remindersFor } from '../../src/lib/wording/reminders';
-import { sheetStatement } from '../../src/lib/wording/sheet';
-import { vehicleStatements } from '../../src/lib/wording/vehicle';
+import { sheetNotice } from '../../src/lib/wording/sheet';
+import { vehicleNotices } from '../../src/lib/wording/vehicle';
 import { quoteOf } from '../../src/lib/display/quote';
 import { CALLS, createNetwork, type Weather } from '../simulation/network';
 import { Phone } from '../simulation/phone';
@@ -38,9 +38,9 @@ export async function phoneOf(world: World, rider: Rider, vehicle: Vehicle) {
     renew: async (renewalOf: string) =>
       phone.cover.activate({ ...request, ...(await photos()), renewalOf }),
     shown: () => phone.switchOf(vehicle.id),
-    beside: () => vehicleStatements(now()[0], vehicle, now()[1]),
-    sheet: () => sheetStatement(now()[0], vehicle, now()[1]),
-    notices: () => homeStatements(...now()),
+    beside: () => vehicleNotices(now()[0], vehicle, now()[1]),
+    sheet: () => sheetNotice(now()[0], vehicle, now()[1]),
+    notices: () => homeNotices(...now()),
     reminders: () => remindersFor(...now()),
     sessions: async () => (await succeeded(rider.get('/sessions'))).items,
     async reconnect() {
@@ -60,5 +60,5 @@ export async function coveredPhone(world: World) {
   const trip = await newPhone(world);
   await trip.settled(trip.activate());
   trip.phone.weather = OFFLINE;
-  return { ...trip, id: trip.phone.cover.getState().offKeys[0]!.sessionId };
+  return { ...trip, id: trip.phone.cover.getState().endTokens[0]!.sessionId };
 }

@@ -3,7 +3,7 @@ import type { Vehicle } from '../../lib/contract/vehicle';
 import { displayedCover, type DisplayedCover } from '../../lib/cover/displayed';
 import { contentOf, type HomeContent } from '../../lib/cover/home-content';
 import type { CoverState } from '../../lib/cover/state';
-import { vehicleStatements, type VehicleStatement } from '../../lib/wording/vehicle';
+import { vehicleNotices, type VehicleNotice } from '../../lib/wording/vehicle';
 import { calendarDateAt, SECOND_MS, type CalendarDate } from '../../lib/domain/time';
 import { useServices } from '../use-services';
 
@@ -48,7 +48,7 @@ export function useNow(sinceMs?: number): number {
 
 interface VehicleCover {
   shown: DisplayedCover;
-  statements: VehicleStatement[];
+  notices: VehicleNotice[];
 }
 
 /** Redraws the caller each second while time can change what is shown. */
@@ -64,11 +64,11 @@ export function useDisplayedCover(vehicle: Vehicle): VehicleCover & { nowMs: num
   function read(state: CoverState): VehicleCover {
     const nowMs = clock.now();
     const shown = displayedCover(state, vehicle, nowMs);
-    return { shown, statements: vehicleStatements(state, vehicle, nowMs, shown) };
+    return { shown, notices: vehicleNotices(state, vehicle, nowMs, shown) };
   }
   useCoverState((state) => JSON.stringify(read(state)));
-  const { shown, statements } = read(cover.getState());
-  return { shown, statements, nowMs: useNowFor(shown) };
+  const { shown, notices } = read(cover.getState());
+  return { shown, notices, nowMs: useNowFor(shown) };
 }
 
 /** Only what its switch shows, which costs a long list less to follow. */

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Page } from '../../lib/contract/common';
 import type { Session } from '../../lib/contract/session';
 import { stillOn } from '../../lib/wording/still-on';
-import { isSettling, tripStatement, tripStatus, type TripStatement } from '../../lib/wording/trip';
+import { isSettling, tripSummary, tripStatus, type TripSummary } from '../../lib/wording/trip';
 import { heldSession } from '../../lib/cover/trips';
 import { SECOND_MS } from '../../lib/domain/time';
 import { useCoverState } from '../cover/use-cover';
@@ -38,10 +38,10 @@ export function pollWhileSettling(query: {
   return hasSettling(data) ? pollMsAfter(dataUpdateCount) : false;
 }
 
-export function useTripStatement(session: Session): TripStatement {
+export function useTripSummary(session: Session): TripSummary {
   const { clock } = useServices();
   const status = useCoverState((state) => tripStatus(session, state, clock.now()));
-  return tripStatement(session, status);
+  return tripSummary(session, status);
 }
 
 export function useRecentTrips(vehicleId: string): UseQueryResult<Page<Session>> {
@@ -88,14 +88,17 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   const session = query.data ?? held;
   const hasEnded = session?.state === 'ended';
   // The receipt takes the place of word of its trip, unless Home turns out to hold a later one.
-  const isTold = useCoverState((state) =>
-    state.news.some(
-      (news) => news.session.id === id && news.checked && !stillOn(state, news, clock.now()),
+  const hasUnreadUpdate = useCoverState((state) =>
+    state.tripUpdates.some(
+      (tripUpdates) =>
+        tripUpdates.session.id === id &&
+        tripUpdates.checked &&
+        !stillOn(state, tripUpdates, clock.now()),
     ),
   );
   useEffect(() => {
-    if (showing && hasEnded && isTold) cover.dismissNews(id);
-  }, [cover, id, showing, hasEnded, isTold]);
+    if (showing && hasEnded && hasUnreadUpdate) cover.dismissUpdate(id);
+  }, [cover, id, showing, hasEnded, hasUnreadUpdate]);
   // A debt blocks every switch, so Home must agree with the receipt before the rider gets back to it.
   const isDebt = Boolean(query.data?.debtReason);
   const chargeStatus = query.data?.chargeStatus;

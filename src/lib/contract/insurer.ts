@@ -17,6 +17,8 @@ export const insurer = z.object({
   /** Null until the insurer has published terms. No vehicle can be approved before then. */
   termsVersion: z.nullable(z.string()),
   deletionWaitDays: z.int(),
+  /** While it is set, nobody can switch on. With `renewals`, nobody can renew either. */
+  pause: z.nullable(z.object({ reason: z.string(), renewals: z.boolean() })),
 });
 export type Insurer = z.infer<typeof insurer>;
 

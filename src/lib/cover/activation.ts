@@ -44,9 +44,13 @@ export function createActivation(
     store.update({ failedAttempts: { ...failedAttempts, [vehicleId]: failure } });
   }
 
-  function markFailed(attempt: Attempt, error: ApiError | null, behindAbandon = false): void {
+  function markFailed(
+    attempt: Attempt,
+    error: ApiError | null,
+    earlierAbandonUnsent = false,
+  ): void {
     const { sessionId, vehicleId, renewalOf = null } = attempt;
-    setFailure(vehicleId, { sessionId, renewalOf, error, behindAbandon, atMs: clock.now() });
+    setFailure(vehicleId, { sessionId, renewalOf, error, earlierAbandonUnsent, atMs: clock.now() });
   }
 
   async function giveUp(attempt: Attempt): Promise<boolean> {
@@ -65,9 +69,9 @@ export function createActivation(
     const session = await (renewalOf
       ? api.renewSession(renewalOf, { ...upload, id }, onProgress)
       : api.startSession({ ...upload, id, vehicleId }, onProgress));
-    const { home, closings } = store.get();
+    const { home, deliveredEnds } = store.get();
     if (session?.id !== id || !isOpen(session, clock.now())) throw new ApiError('internal');
-    if (closings.some(({ sessionId }) => sessionId === renewalOf)) {
+    if (deliveredEnds.some(({ sessionId }) => sessionId === renewalOf)) {
       throw new ApiError('cover_not_running');
     }
     if (home?.user.id !== userId) throw new ApiError('unauthorized');
@@ -84,7 +88,7 @@ export function createActivation(
         renewals: [...home.renewals.filter(stays), ...own('scheduled')],
       }),
       // Word of this vehicle's last end would read as word of the new cover.
-      store.get().news.filter((each) => each.cause === 'abandon' || stays(each.session)),
+      store.get().tripUpdates.filter((each) => each.cause === 'abandon' || stays(each.session)),
     );
   }
 
@@ -99,7 +103,9 @@ export function createActivation(
     const isEarlier = ({ userId, kind }: Message): boolean =>
       userId === attempt.userId && (kind === 'off' || kind === 'abandon');
     await delivery.flush(isEarlier);
-    const behindAbandon = store.get().queue.some((sent) => isEarlier(sent) && sent.kind !== 'off');
+    const earlierAbandonUnsent = store
+      .get()
+      .queue.some((sent) => isEarlier(sent) && sent.kind !== 'off');
     try {
       const session = await send(attempt, request);
       await keep(session);
@@ -107,7 +113,7 @@ export function createActivation(
       return { kind: 'on', session };
     } catch (thrown) {
       const error = toApiError(thrown);
-      markFailed(attempt, error, behindAbandon);
+      markFailed(attempt, error, earlierAbandonUnsent);
       // Even after a refusal: a copy of the request may still be on its way to the server.
       return (await giveUp(attempt)) ? { kind: 'failed', error } : { kind: 'checking' };
     }

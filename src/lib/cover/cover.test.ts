@@ -113,7 +113,7 @@ test('after a forced sign-out, off is offered and sent, and nothing personal is 
 
   await phone.cover.switchOff(id);
   expect((await sessions())[0].state).toBe('ended');
-  expect(JSON.parse(phone.secureStorage.values.get('cover')).offKeys).toEqual([]);
+  expect(JSON.parse(phone.secureStorage.values.get('cover')).endTokens).toEqual([]);
 });
 
 test('cover runs out offline too, and the notice is given once', async () => {
@@ -172,8 +172,8 @@ test('an off that a restored database has forgotten is sent again, and never sho
   const { atMs } = phone.cover.getState().queue[0];
   for (const { values } of [phone.queueStorage, phone.secureStorage])
     values.delete(`queue:off:${id}`);
-  const closings = [{ sessionId: id, offAtMs: atMs }];
-  const stored = { home: { ...home, activeSessions: [] }, offKeys: [], closings };
+  const deliveredEnds = [{ sessionId: id, offAtMs: atMs }];
+  const stored = { home: { ...home, activeSessions: [] }, endTokens: [], deliveredEnds };
   phone.secureStorage.values.set('cover', JSON.stringify(stored));
   await world.advance(9 * 3600);
   await settled(phone.launch());
@@ -183,7 +183,7 @@ test('an off that a restored database has forgotten is sent again, and never sho
   await reconnect();
   expect(states).not.toContain('on');
   expect(await sessions()).toMatchObject([{ state: 'ended', billedHours: 1 }]);
-  expect(phone.cover.getState().closings).toEqual(closings);
+  expect(phone.cover.getState().deliveredEnds).toEqual(deliveredEnds);
 });
 
 test('an unchanged Home costs no body, yet confirms cover, and a change is seen at once', async () => {

@@ -6,7 +6,7 @@ import type { Session } from '../contract/session';
 import { SECOND_MS } from '../domain/time';
 import { createActivation, type ActivationOutcome, type ActivationRequest } from './activation';
 import { createDelivery } from './delivery';
-import { newsAfter, rereadNews } from './news';
+import { updatesAfter, rereadUpdates } from './trip-updates';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
 import { createReconciler } from './reconcile';
@@ -55,7 +55,7 @@ export interface Cover {
   /** Does nothing once the renewal has begun. It works offline. */
   cancelRenewal(sessionId: string): Promise<void>;
   /** The rider has read what became of a session. */
-  dismissNews(sessionId: string): void;
+  dismissUpdate(sessionId: string): void;
   /** The rider has read of an auto-off, or of an end by the insurer. */
   acknowledgeEnd(sessionId: string): Promise<void>;
   dismissFailure(vehicleId: string): void;
@@ -91,11 +91,11 @@ export function createCover(options: CoverOptions): Cover {
     // What happened here meanwhile may be newer than this reply.
     if (isOvertaken()) return refresh();
     lastReply = reply;
-    const saved = snapshot.replace(reply.value, newsAfter(store.get(), reply.value));
+    const saved = snapshot.replace(reply.value, updatesAfter(store.get(), reply.value));
     store.update({ fresh: true, failure: null, clockSetBackMs: clock.setBackMs() });
     await Promise.all([reconciler.decideAttempts(), clock.save(), saved]);
     await reconciler.confirmShown();
-    void rereadNews(context);
+    void rereadUpdates(context);
     // A failed message waits for the timer. These are new, or were waiting to learn who is signed in.
     void flush((entry) => entry.failure === null);
     return null;
@@ -119,11 +119,12 @@ export function createCover(options: CoverOptions): Cover {
     await Promise.all([cleared, ...reports.map((entry) => queue.remove(entry))]);
   }
 
-  const offKeyOf = (id?: string | null) => store.get().offKeys.find((key) => key.sessionId === id);
+  const endTokenFor = (id?: string | null) =>
+    store.get().endTokens.find((key) => key.sessionId === id);
 
   async function sendOff(sessionId: string): Promise<void> {
     const atMs = clock.isTrusted() ? clock.now() : null;
-    const userId = offKeyOf(sessionId)?.userId ?? store.get().home?.user.id;
+    const userId = endTokenFor(sessionId)?.userId ?? store.get().home?.user.id;
     if (!userId) return;
     await queue.add({ kind: 'off', sessionId, userId, atMs });
     if (await delivery.flush((entry) => entry.kind === 'off' && entry.sessionId === sessionId)) {
@@ -156,11 +157,11 @@ export function createCover(options: CoverOptions): Cover {
     },
     async tick() {
       void queue.load();
-      const { failure, fresh, home, offKeys } = store.get();
+      const { failure, fresh, home, endTokens } = store.get();
       ticksSinceRefresh += 1;
       const unsettled = failure !== null || !fresh || home?.debts.some((debt) => debt.retrying);
       const due = refreshing === 0 && (unsettled || ticksSinceRefresh >= TICKS_PER_REFRESH);
-      await Promise.all([due ? sync() : flush(), offKeys.length > 0 && clock.save()]);
+      await Promise.all([due ? sync() : flush(), endTokens.length > 0 && clock.save()]);
     },
     async activate(request) {
       const outcome = await activation.activate(request);
@@ -181,18 +182,18 @@ export function createCover(options: CoverOptions): Cover {
     async switchOff(sessionId) {
       const tappedAtMs = clock.now();
       // Sent to the older of two, it ends whichever the server finds running at that time.
-      await sendOff(offKeyOf(offKeyOf(sessionId)?.renewalOf)?.sessionId ?? sessionId);
+      await sendOff(endTokenFor(endTokenFor(sessionId)?.renewalOf)?.sessionId ?? sessionId);
       const session = heldSession(store.get(), sessionId);
       const endedAtMs = Date.parse(session?.endedAt ?? '');
       return session?.endReason === 'rider' && endedAtMs > tappedAtMs - TICK_MS ? session : null;
     },
     async cancelRenewal(sessionId) {
-      if (clock.now() < (offKeyOf(sessionId)?.startedAtMs ?? 0)) await sendOff(sessionId);
+      if (clock.now() < (endTokenFor(sessionId)?.startedAtMs ?? 0)) await sendOff(sessionId);
     },
-    dismissNews(sessionId) {
-      const { news } = store.get();
-      const unread = news.filter(({ session }) => session.id !== sessionId);
-      if (unread.length < news.length) void snapshot.setNews(unread);
+    dismissUpdate(sessionId) {
+      const { tripUpdates } = store.get();
+      const unread = tripUpdates.filter(({ session }) => session.id !== sessionId);
+      if (unread.length < tripUpdates.length) void snapshot.setUpdates(unread);
     },
     async acknowledgeEnd(sessionId) {
       const userId = store.get().home?.user.id;

@@ -1,7 +1,7 @@
 import { hasCode, toApiError } from '../api/api-error';
 import type { Session } from '../contract/session';
 import type { CoverContext } from './context';
-import { withNews } from './news';
+import { withUpdate } from './trip-updates';
 import { keyOf } from './queue';
 import type { Queued } from './state';
 import { heldSession } from './trips';
@@ -20,7 +20,7 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
 
   const isSignedIn = ({ userId }: Queued): boolean => store.get().home?.user.id === userId;
   const endTokenOf = ({ sessionId }: Queued): string | undefined =>
-    store.get().offKeys.find((key) => key.sessionId === sessionId)?.endToken;
+    store.get().endTokens.find((key) => key.sessionId === sessionId)?.endToken;
 
   /** The end token comes first, since it needs neither Firebase nor anyone signed in. */
   async function sendOff(off: Off): Promise<Session> {
@@ -52,20 +52,24 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
   }
 
   function applyOff(off: Off, reply: Session | null): Promise<boolean> {
-    const { news } = store.get();
+    const { tripUpdates } = store.get();
     const offAtMs = Math.min(off.atMs ?? Infinity, clock.now());
-    const told = reply && isSignedIn(off) ? withNews(news, 'off', endedBy(reply)) : news;
+    const told =
+      reply && isSignedIn(off) ? withUpdate(tripUpdates, 'off', endedBy(reply)) : tripUpdates;
     return snapshot.close({ sessionId: off.sessionId, offAtMs }, told);
   }
 
   function applyAbandon({ sessionId }: Queued, session: Session | null): Promise<boolean> {
-    const { news, failedAttempts } = store.get();
+    const { tripUpdates, failedAttempts } = store.get();
     if (!session || session.state === 'failed') {
-      return snapshot.close({ sessionId, offAtMs: null }, news);
+      return snapshot.close({ sessionId, offAtMs: null }, tripUpdates);
     }
     store.update({ failedAttempts: { ...failedAttempts, [session.vehicleId]: undefined } });
     const isOwn = store.get().home?.user.id === session.userId;
-    return snapshot.amend(() => ({}), isOwn ? withNews(news, 'abandon', session) : news);
+    return snapshot.amend(
+      () => ({}),
+      isOwn ? withUpdate(tripUpdates, 'abandon', session) : tripUpdates,
+    );
   }
 
   /** Resolves to whether the snapshot in storage now agrees with the message. */

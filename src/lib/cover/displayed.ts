@@ -6,11 +6,11 @@ import { activationBlocker, type ActivationBlocker } from '../domain/activation'
 import { canRenew, isOver, periodOf, type Period } from '../domain/period';
 import { calendarDateAt } from '../domain/time';
 import { findQueued, type CoverState, type Queued } from './state';
-import { isDisowned, isOpen, needsRidersChoice, openSessions, phaseOf } from './trips';
+import { isStartUnsettled, isOpen, needsRidersChoice, openSessions, phaseOf } from './trips';
 import type { Ending, Phase } from './trips';
 
 type Running = Period & { session: Session };
-type Trip = Running & { phase: Phase };
+type OpenSession = Running & { phase: Phase };
 
 /** What follows running cover. None of these changes that cover itself. */
 export type DisplayedRenewal =
@@ -55,7 +55,7 @@ function blockerOf(home: Home, vehicle: Vehicle, atMs: number): ActivationBlocke
   });
 }
 
-function tripsOf(state: CoverState, vehicle: Vehicle, nowMs: number): Trip[] {
+function tripsOf(state: CoverState, vehicle: Vehicle, nowMs: number): OpenSession[] {
   return openSessions(state.home).flatMap((session) => {
     const period = session.vehicleId === vehicle.id && periodOf(session);
     if (!period) return [];
@@ -67,7 +67,7 @@ function tripsOf(state: CoverState, vehicle: Vehicle, nowMs: number): Trip[] {
 function undecided(
   state: CoverState,
   { sessionId }: Queued,
-  trips: Trip[],
+  trips: OpenSession[],
   nowMs: number,
 ): DisplayedCover {
   const progress = state.uploads[sessionId];
@@ -78,7 +78,11 @@ function undecided(
     : { state: 'checking', why: 'interrupted', sessionId };
 }
 
-function renewalOf(state: CoverState, attempt?: Queued, next?: Trip): DisplayedRenewal | null {
+function renewalOf(
+  state: CoverState,
+  attempt?: Queued,
+  next?: OpenSession,
+): DisplayedRenewal | null {
   if (attempt) {
     const progress = state.uploads[attempt.sessionId];
     return progress === undefined
@@ -93,8 +97,9 @@ function renewalOf(state: CoverState, attempt?: Queued, next?: Trip): DisplayedR
 export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: number): DisplayedCover {
   const { home } = state;
   const trips = tripsOf(state, vehicle, nowMs);
-  const owned = trips.filter(({ session }) => !isDisowned(state, session.id));
-  const isBegun = ({ phase }: Trip) => phase.state !== 'waiting' && phase.state !== 'cancelling';
+  const owned = trips.filter(({ session }) => !isStartUnsettled(state, session.id));
+  const isBegun = ({ phase }: OpenSession) =>
+    phase.state !== 'waiting' && phase.state !== 'cancelling';
   const current = owned.filter(isBegun).at(-1);
   const attempt = state.queue.find(
     (entry): entry is Queued & { kind: 'attempt' } =>

@@ -25,7 +25,7 @@ export function createReconciler(
     repeatForgotten(home) {
       const unbilled = home.autoOffNotices.filter((each) => each.billWithheld && !each.lateOff);
       const revived = [...openSessions(home), ...unbilled];
-      const repeats = store.get().closings.flatMap(({ sessionId, offAtMs: atMs }) => {
+      const repeats = store.get().deliveredEnds.flatMap(({ sessionId, offAtMs: atMs }) => {
         const session = revived.find(({ id }) => id === sessionId);
         if (!session || (atMs === null && session.confirmed)) return [];
         const about = { sessionId, userId: home.user.id };

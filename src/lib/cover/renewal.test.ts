@@ -5,7 +5,7 @@ import { startWorld } from '../../../tests/support/world';
 import { HOUR_MS } from '../domain/time';
 import { proofOf } from '../wording/proof';
 import { signOutWarning } from '../wording/sign-out';
-import { tripStatement, tripStatus } from '../wording/trip';
+import { tripSummary, tripStatus } from '../wording/trip';
 import { signedOutCover } from './trips';
 
 let world;
@@ -77,7 +77,7 @@ test('a renewal cancelled with no signal never shows as on, and costs nothing', 
   const renewal = state.home.renewals[0];
   expect([
     reminders().at(-1).title,
-    tripStatement(renewal, tripStatus(renewal, state, nowMs)).label,
+    tripSummary(renewal, tripStatus(renewal, state, nowMs)).label,
   ]).toEqual(['Your renewal is not cancelled yet', 'Cancelling']);
   expect([shown().state, kinds(beside())]).toEqual(['on', ['renewal_cancelling']]);
   await world.advance(30 * 3600);

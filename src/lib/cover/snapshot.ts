@@ -2,15 +2,22 @@ import * as z from 'zod/mini';
 import { home as homeSchema, type Home } from '../contract/home';
 import { periodOf } from '../domain/period';
 import type { KeyValueStore } from './ports';
-import { closing, findQueued, news, type Closing, type CoverState, type News } from './state';
-import type { OffKey, Store } from './state';
+import {
+  deliveredEnd,
+  findQueued,
+  tripUpdate,
+  type DeliveredEnd,
+  type CoverState,
+  type TripUpdate,
+} from './state';
+import type { HeldEndToken, Store } from './state';
 import { readJson, writeJson } from './stored';
 import { SNAPSHOT_FORMAT, upgradeSnapshot } from './stored-format';
 import { openSessions } from './trips';
 
 const KEY = 'cover';
 /** More trips than one rider has running when a backup is made. */
-const CLOSINGS_KEPT = 50;
+const DELIVERED_ENDS_KEPT = 50;
 
 const storedKey = z.object({
   sessionId: z.string(),
@@ -21,12 +28,12 @@ const storedKey = z.object({
   renewalOf: z.nullable(z.string()),
 });
 
-// What this release cannot read is fetched again. It must not take the off keys with it.
+// What this release cannot read is fetched again. It must not take the end tokens with it.
 const stored = z.object({
   home: z.catch(z.nullable(homeSchema), null),
   offKeys: z.array(storedKey),
-  news: z.catch(z.array(news), []),
-  closings: z.catch(z.array(closing), []),
+  news: z.catch(z.array(tripUpdate), []),
+  closings: z.catch(z.array(deliveredEnd), []),
 });
 
 /** The server's last word, kept in secure storage because it holds tokens and personal data. */
@@ -35,16 +42,16 @@ export interface Snapshot {
   /** Rises with every change of cover, so that a reply can tell whether it has been overtaken. */
   version(): number;
   /** These change memory at once, and resolve to whether storage followed. */
-  replace(home: Home, news?: News[]): Promise<boolean>;
-  amend(change: (home: Home) => Partial<Home>, news?: News[]): Promise<boolean>;
-  setNews(news: News[]): Promise<boolean>;
+  replace(home: Home, tripUpdates?: TripUpdate[]): Promise<boolean>;
+  amend(change: (home: Home) => Partial<Home>, tripUpdates?: TripUpdate[]): Promise<boolean>;
+  setUpdates(tripUpdates: TripUpdate[]): Promise<boolean>;
   /** Forgets the rider. The keys of queued offs always stay. */
   clear(keepRunning: boolean): Promise<boolean>;
   /** The session is no longer open, and nor is its renewal. */
-  close(closed: Closing, news: News[]): Promise<boolean>;
+  close(closed: DeliveredEnd, tripUpdates: TripUpdate[]): Promise<boolean>;
 }
 
-function keysOf(home: Home): OffKey[] {
+function keysOf(home: Home): HeldEndToken[] {
   return openSessions(home).flatMap((session) => {
     const { id: sessionId, userId, endToken, renewalOf } = session;
     const period = periodOf(session);
@@ -58,7 +65,7 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
 
   function save(change: Partial<CoverState>): Promise<boolean> {
     store.update(change);
-    const { home, offKeys, news, closings } = store.get();
+    const { home, endTokens: offKeys, tripUpdates: news, deliveredEnds: closings } = store.get();
     // In turn, so that an older state cannot land on a newer one.
     return (lastWrite = lastWrite.then(() =>
       writeJson(storage, KEY, { format: SNAPSHOT_FORMAT, home, offKeys, news, closings }),
@@ -70,41 +77,49 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
     return save(change);
   }
 
-  const isQueued = ({ sessionId }: OffKey): boolean => !!findQueued(store.get(), 'off', sessionId);
+  const isQueued = ({ sessionId }: HeldEndToken): boolean =>
+    !!findQueued(store.get(), 'off', sessionId);
 
-  function replace(home: Home, news = store.get().news): Promise<boolean> {
+  function replace(home: Home, tripUpdates = store.get().tripUpdates): Promise<boolean> {
     const open = keysOf(home);
     const waiting = store
       .get()
-      .offKeys.filter(
+      .endTokens.filter(
         (key) => isQueued(key) && !open.some((own) => own.sessionId === key.sessionId),
       );
-    return commit({ home, news, offKeys: [...open, ...waiting] });
+    return commit({ home, tripUpdates, endTokens: [...open, ...waiting] });
   }
 
   return {
     replace,
     version: () => version,
-    setNews: (news) => save({ news }),
+    setUpdates: (tripUpdates) => save({ tripUpdates }),
     async load() {
       const read = await readJson(storage, KEY, stored, upgradeSnapshot);
-      if (read) store.update(read);
+      if (!read) return;
+      const { offKeys: endTokens, news: tripUpdates, closings: deliveredEnds, ...rest } = read;
+      store.update({ ...rest, endTokens, tripUpdates, deliveredEnds });
     },
-    amend(change, news) {
+    amend(change, tripUpdates) {
       const { home } = store.get();
-      return home ? replace({ ...home, ...change(home) }, news) : commit({});
+      return home ? replace({ ...home, ...change(home) }, tripUpdates) : commit({});
     },
     clear(keepRunning) {
-      const offKeys = store.get().offKeys.filter((key) => keepRunning || isQueued(key));
-      return commit({ home: null, news: [], offKeys, ...(!keepRunning && { closings: [] }) });
+      const endTokens = store.get().endTokens.filter((key) => keepRunning || isQueued(key));
+      return commit({
+        home: null,
+        tripUpdates: [],
+        endTokens,
+        ...(!keepRunning && { deliveredEnds: [] }),
+      });
     },
-    close(closed, news) {
-      const { home, offKeys, closings } = store.get();
+    close(closed, tripUpdates) {
+      const { home, endTokens, deliveredEnds } = store.get();
       const { sessionId } = closed;
       const stays = ({ id, renewalOf }: { id: string; renewalOf: string | null }): boolean =>
         id !== sessionId && renewalOf !== sessionId;
       return commit({
-        news,
+        tripUpdates,
         home: home && {
           ...home,
           activeSessions: home.activeSessions.filter(stays),
@@ -112,12 +127,13 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
           // What was said of its auto-off no longer holds.
           autoOffNotices: home.autoOffNotices.filter(stays),
         },
-        offKeys: offKeys.filter(
+        endTokens: endTokens.filter(
           (key) => key.sessionId !== sessionId && (key.renewalOf !== sessionId || isQueued(key)),
         ),
-        closings: [...closings.filter((each) => each.sessionId !== sessionId), closed].slice(
-          -CLOSINGS_KEPT,
-        ),
+        deliveredEnds: [
+          ...deliveredEnds.filter((each) => each.sessionId !== sessionId),
+          closed,
+        ].slice(-DELIVERED_ENDS_KEPT),
       });
     },
   };

@@ -28,7 +28,7 @@ export type Queued = Message & {
 };
 
 /** Enough to switch a session off with nobody signed in, and nothing personal. */
-export interface OffKey extends Period {
+export interface HeldEndToken extends Period {
   sessionId: string;
   userId: string;
   endToken: string;
@@ -36,18 +36,18 @@ export interface OffKey extends Period {
 }
 
 /** Something that became of a session, kept until the rider has read it. */
-export const news = z.object({
+export const tripUpdate = z.object({
   /** This phone's off arrived, its abandon met cover that had started, or the session left Home. */
   cause: z.enum(['off', 'abandon', 'left_home']),
   session,
   /** Whether Home has been fetched since, so that any later trip is known too. */
   checked: z.boolean(),
 });
-export type News = z.infer<typeof news>;
+export type TripUpdate = z.infer<typeof tripUpdate>;
 
 /** A delivered off, or with no time an abandon. A restored database may have forgotten it. */
-export const closing = z.object({ sessionId: z.string(), offAtMs: z.nullable(z.number()) });
-export type Closing = z.infer<typeof closing>;
+export const deliveredEnd = z.object({ sessionId: z.string(), offAtMs: z.nullable(z.number()) });
+export type DeliveredEnd = z.infer<typeof deliveredEnd>;
 
 /** An attempt that was given up. */
 export interface FailedAttempt {
@@ -57,7 +57,7 @@ export interface FailedAttempt {
   /** Null when there was no refusal, or it no longer needs saying. */
   error: ApiError | null;
   /** It left while the server had yet to hear of an earlier abandon. */
-  behindAbandon: boolean;
+  earlierAbandonUnsent: boolean;
 }
 
 export interface CoverState {
@@ -70,13 +70,13 @@ export interface CoverState {
   /** Why the last refresh failed, or null if it succeeded. */
   failure: ApiError | null;
   queue: Queued[];
-  offKeys: OffKey[];
+  endTokens: HeldEndToken[];
   /** How much has been sent of each upload that this launch is making, by session id. */
   uploads: Record<string, number>;
   /** By vehicle id. */
   failedAttempts: Record<string, FailedAttempt | undefined>;
-  news: News[];
-  closings: Closing[];
+  tripUpdates: TripUpdate[];
+  deliveredEnds: DeliveredEnd[];
   /** How far the phone's clock has been set back since the server last gave the time. */
   clockSetBackMs: number;
 }
@@ -95,11 +95,11 @@ export function createStore(): Store {
     fresh: false,
     failure: null,
     queue: [],
-    offKeys: [],
+    endTokens: [],
     uploads: {},
     failedAttempts: {},
-    news: [],
-    closings: [],
+    tripUpdates: [],
+    deliveredEnds: [],
     clockSetBackMs: 0,
   };
   return {

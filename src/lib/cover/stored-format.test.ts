@@ -47,7 +47,7 @@ test('what version 1 stored on a phone opens whole', async () => {
       .slice(1)
       .map((text) => JSON.parse(text)),
   );
-  expect(state.offKeys).toMatchObject([{ endToken: 'end_1', autoOffAtMs: 1800249200000 }]);
+  expect(state.endTokens).toMatchObject([{ endToken: 'end_1', autoOffAtMs: 1800249200000 }]);
   expect(signedOutCover(state, clock.now())).toMatchObject([
     { state: 'ending', endsAtMs: 1799999000000 },
   ]);
@@ -91,7 +91,12 @@ test('version 2’s tour, hold, notices and queued off open whole, and again onc
 
   const cover = await launch();
   const state = cover.getState();
-  expect(state).toMatchObject({ home: kept, offKeys, news, closings });
+  expect(state).toMatchObject({
+    home: kept,
+    endTokens: offKeys,
+    tripUpdates: news,
+    deliveredEnds: closings,
+  });
   expect(JSON.stringify(state.home)).toContain(hold.reason);
   expect(home.vehicles.map((each) => displayedCover(state, each, device.wallMs()))).toMatchObject([
     { state: 'on', renewal: { state: 'booked' } },
@@ -100,7 +105,7 @@ test('version 2’s tour, hold, notices and queued off open whole, and again onc
     { state: 'off', blocker: 'on_hold' },
   ]);
 
-  cover.dismissNews(news[0].session.id);
+  cover.dismissUpdate(news[0].session.id);
   await vi.waitFor(() => expect(JSON.parse(secureStore.values.get('cover')).format).toBe(3));
   expect((await launch()).getState().home).toEqual(state.home);
 });
@@ -111,9 +116,9 @@ test('version 2’s queued off and abandon open whole', async () => {
   const cover = createCover({ clock, queueStore, secureStore });
   await cover.start(Promise.resolve(true));
 
-  const { home, offKeys, queue } = cover.getState();
+  const { home, endTokens, queue } = cover.getState();
   const stored = withQueue.secure.cover;
   expect(home.renewals).toMatchObject(stored.home.renewals);
-  expect(offKeys).toEqual(stored.offKeys);
+  expect(endTokens).toEqual(stored.offKeys);
   expect(queue.map(({ kind }) => kind).sort()).toEqual(['abandon', 'off']);
 });

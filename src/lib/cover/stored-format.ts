@@ -43,6 +43,7 @@ const insurer = (old: Stored): Stored => ({
   supportEmail: null,
   accidentSteps: [],
   privacyNoticeUrl: null,
+  pause: null,
   ...old,
 });
 

@@ -3,7 +3,7 @@ import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import { endWithin, isOver, periodOf, type Period } from '../domain/period';
 import { MINUTE_MS } from '../domain/time';
-import { findQueued, type CoverState, type OffKey } from './state';
+import { findQueued, type CoverState, type HeldEndToken } from './state';
 
 /** Past this, the rider may have given the trip up, and is asked before being billed for it. */
 const ASK_AFTER_MS = 15 * MINUTE_MS;
@@ -39,13 +39,13 @@ export function needsRidersChoice(session: Session, nowMs: number): boolean {
 }
 
 /** This phone has yet to learn, or has denied, that the session began. */
-export function isDisowned(state: CoverState, sessionId: string): boolean {
+export function isStartUnsettled(state: CoverState, sessionId: string): boolean {
   return !!(findQueued(state, 'abandon', sessionId) ?? findQueued(state, 'attempt', sessionId));
 }
 
 export function phaseOf(
   state: CoverState,
-  trip: Period & Pick<OffKey, 'sessionId' | 'renewalOf'>,
+  trip: Period & Pick<HeldEndToken, 'sessionId' | 'renewalOf'>,
   nowMs: number,
 ): Phase {
   // An off on a session reaches its renewal too.
@@ -64,13 +64,14 @@ export function phaseOf(
 }
 
 /** Cover that the sign-in screen offers to switch off, or is still switching off. */
-export type SignedOutCover = Pick<OffKey, 'sessionId' | 'startedAtMs'> & ({ state: 'on' } | Ending);
+export type SignedOutCover = Pick<HeldEndToken, 'sessionId' | 'startedAtMs'> &
+  ({ state: 'on' } | Ending);
 
 export function signedOutCover(state: CoverState, nowMs: number): SignedOutCover[] {
-  const shown = state.offKeys.flatMap((key): (SignedOutCover & OffKey)[] => {
+  const shown = state.endTokens.flatMap((key): (SignedOutCover & HeldEndToken)[] => {
     const phase = phaseOf(state, key, nowMs);
     if (phase.state === 'ending') return [{ ...key, ...phase }];
-    return phase.state === 'on' && !isDisowned(state, key.sessionId)
+    return phase.state === 'on' && !isStartUnsettled(state, key.sessionId)
       ? [{ ...key, state: 'on' }]
       : [];
   });
@@ -78,9 +79,12 @@ export function signedOutCover(state: CoverState, nowMs: number): SignedOutCover
 }
 
 /** What the phone already knows of a session, without asking. */
-export function heldSession({ home, news }: CoverState, sessionId: string): Session | undefined {
+export function heldSession(
+  { home, tripUpdates }: CoverState,
+  sessionId: string,
+): Session | undefined {
   return [
-    ...news.map(({ session }) => session).filter(({ endedAt }) => endedAt !== null),
+    ...tripUpdates.map(({ session }) => session).filter(({ endedAt }) => endedAt !== null),
     ...(home ? [...home.autoOffNotices, ...home.insurerEndNotices] : []),
     ...openSessions(home),
   ].find(({ id }) => id === sessionId);

@@ -11,6 +11,8 @@ export interface ActivationFacts {
   owesMoney: boolean;
   deletionRequested: boolean;
   onHold: boolean;
+  /** The insurer's pause applies to this start or renewal. */
+  paused?: boolean;
   /** Judged by the app. The server refuses an old app before it reads the upload. */
   appOutdated?: boolean;
   alreadyCovered: boolean;
@@ -21,6 +23,7 @@ export type ActivationBlocker =
   | 'already_covered'
   | 'app_outdated'
   | 'on_hold'
+  | 'cover_paused'
   | `vehicle_${Exclude<VehicleStatus, 'approved'>}`
   | 'profile_incomplete'
   | 'licence_expired'
@@ -34,6 +37,7 @@ export function activationBlocker(facts: ActivationFacts): ActivationBlocker | n
   if (facts.appOutdated) return 'app_outdated';
   if (facts.onHold) return 'on_hold';
   if (facts.vehicleStatus !== 'approved') return `vehicle_${facts.vehicleStatus}`;
+  if (facts.paused) return 'cover_paused';
   if (facts.licenceExpiry === null) return 'profile_incomplete';
   if (!isLicenceValid(facts.licenceExpiry, facts.today)) return 'licence_expired';
   if (facts.owesMoney) return 'payment_declined';

@@ -11,8 +11,8 @@ const trip = {
   renewalOf: null,
 };
 const hoursIn = (list) => list.map(({ atMs }) => (atMs - START_MS) / HOUR_MS);
-const wantedFor = (offKeys, { aheadMs = 0, nowMs = START_MS, queue = [] } = {}) =>
-  notificationsFor(remindersFor({ offKeys, queue }, nowMs), aheadMs);
+const wantedFor = (endTokens, { aheadMs = 0, nowMs = START_MS, queue = [] } = {}) =>
+  notificationsFor(remindersFor({ endTokens, queue }, nowMs), aheadMs);
 const scheduled = wantedFor([trip]);
 
 test('a trip is reminded of in good time, under ids that Android accepts', () => {

@@ -15,7 +15,7 @@ function owedText(debts: Debt[]): string {
     .join(' + ');
 }
 
-export interface DebtStatement {
+export interface DebtText {
   kind: 'trying' | 'delayed' | Debt['reason'];
   title: string;
   body: string;
@@ -25,7 +25,7 @@ export interface DebtStatement {
   offer: { cardId: string; label: string } | null;
 }
 
-function offerOf(cards: PaymentMethod[], today: CalendarDate): DebtStatement['offer'] {
+function offerOf(cards: PaymentMethod[], today: CalendarDate): DebtText['offer'] {
   const usable = cards.filter((card) => isCardUsable(card, today));
   const sound = usable.find(({ isDefault }) => isDefault) ?? usable.at(-1);
   if (sound) return { cardId: sound.id, label: `Pay with ${cardName(sound)}` };
@@ -44,10 +44,7 @@ function causeOf({ reason, card, declines, declinedAt }: Debt): string {
 }
 
 /** The one thing that every screen says about what the rider owes. Null when that is nothing. */
-export function debtStatement(
-  { debts, paymentMethods }: Wallet,
-  today: CalendarDate,
-): DebtStatement | null {
+export function debtText({ debts, paymentMethods }: Wallet, today: CalendarDate): DebtText | null {
   const waiting = debts.filter(({ retrying }) => !retrying);
   const debt = waiting.at(-1) ?? debts.find(({ delayed }) => delayed) ?? debts[0];
   if (!debt) return null;
@@ -80,16 +77,13 @@ export function debtStatement(
       };
 }
 
-export interface NewCardStatement {
+export interface NewCardText {
   kind: 'pays_debts' | 'replaces_default' | 'nothing_charged';
   text: string;
 }
 
 /** What saving a card will do. The server is told, and charges nothing that this did not announce. */
-export function newCardStatement(
-  { debts, paymentMethods }: Wallet,
-  today: CalendarDate,
-): NewCardStatement {
+export function newCardText({ debts, paymentMethods }: Wallet, today: CalendarDate): NewCardText {
   if (debts.length > 0) {
     return {
       kind: 'pays_debts',

@@ -1,7 +1,7 @@
 import type { ApiError } from '../api/api-error';
 import type { DisplayedCover } from '../cover/displayed';
 import type { CoverState, FailedAttempt } from '../cover/state';
-import type { Statement } from './message';
+import type { NoticeText } from './notice-text';
 
 const ONCE_PASSED: Record<string, string | undefined> = {
   offline: 'The connection was lost',
@@ -12,11 +12,11 @@ const ONCE_PASSED: Record<string, string | undefined> = {
 
 /** Why an attempt failed, in words that stay true. The server's "already on" never does. */
 export function reasonOf(
-  { error, behindAbandon }: FailedAttempt,
+  { error, earlierAbandonUnsent }: FailedAttempt,
   state: CoverState,
 ): string | undefined {
   if (!error) return undefined;
-  if (behindAbandon && error.code.startsWith('already'))
+  if (earlierAbandonUnsent && error.code.startsWith('already'))
     return 'Your last try was still being cancelled';
   if (error.code === state.failure?.code) return error.message;
   return ONCE_PASSED[error.code] ?? error.issues[0]?.message ?? error.message;
@@ -26,9 +26,10 @@ export function reasonOf(
 export function maybeOnElsewhere(
   failed: FailedAttempt,
   state: CoverState,
-): Statement<'maybe_on_elsewhere'> | null {
+): NoticeText<'maybe_on_elsewhere'> | null {
   const isUnchecked = Date.parse(state.home?.asOf ?? '') < failed.atMs;
-  if (failed.error?.code !== 'already_covered' || failed.behindAbandon || !isUnchecked) return null;
+  if (failed.error?.code !== 'already_covered' || failed.earlierAbandonUnsent || !isUnchecked)
+    return null;
   return {
     kind: 'maybe_on_elsewhere',
     tone: 'waiting',
@@ -38,10 +39,10 @@ export function maybeOnElsewhere(
 }
 
 /** A tap to switch on or renew that is slow to reach the server, or has not. */
-export function connectionStatement(
+export function connectionNotice(
   shown: DisplayedCover,
   trouble: 'slow' | ApiError,
-): Statement | null {
+): NoticeText | null {
   if (shown.state !== 'off' && (shown.state !== 'on' || shown.renewal?.state !== 'offered'))
     return null;
   if (trouble === 'slow') return { kind: 'connecting', tone: 'waiting', title: 'Still connecting' };

@@ -3,12 +3,12 @@ import type { Session } from '../contract/session';
 import { formatShortDateTime } from '../display/time';
 import { vehicleWithPlate } from '../display/words';
 import { formatMoney } from '../domain/money';
-import { isReplaced } from '../cover/news';
-import { findQueued, type CoverState, type News } from '../cover/state';
-import type { Statement } from './message';
+import { isReplaced } from '../cover/trip-updates';
+import { findQueued, type CoverState, type TripUpdate } from '../cover/state';
+import type { NoticeText } from './notice-text';
 import { stillOn } from './still-on';
 
-export type HomeStatement = Statement<
+export type HomeNotice = NoticeText<
   | 'still_on'
   | 'did_start'
   | 'voided'
@@ -20,8 +20,8 @@ export type HomeStatement = Statement<
   | 'ended_by_insurer'
   | 'on_hold'
 > & {
-  /** With it, the notice is put away by `dismissNews`. Other ends are acknowledged to the server. */
-  newsId?: string;
+  /** With it, the notice is put away by `dismissUpdate`. Other ends are acknowledged to the server. */
+  updateId?: string;
 };
 
 const dateOf = (time: string | null): string => formatShortDateTime(Date.parse(time ?? ''));
@@ -33,7 +33,7 @@ function summary(session: Session): string {
   return `Cover for ${vehicleWithPlate(session)} ended on ${dateOf(session.endedAt)}. ${cost}`;
 }
 
-function didStart(session: Session): HomeStatement {
+function didStart(session: Session): HomeNotice {
   const name = vehicleWithPlate(session);
   const words =
     session.state === 'scheduled'
@@ -48,7 +48,7 @@ function didStart(session: Session): HomeStatement {
   return { kind: 'did_start', tone: 'problem', sessionId: session.id, ...words };
 }
 
-function neverRan(session: Session): HomeStatement {
+function neverRan(session: Session): HomeNotice {
   const [sessionId, name] = [session.id, vehicleWithPlate(session)];
   return session.renewalOf
     ? {
@@ -67,7 +67,7 @@ function neverRan(session: Session): HomeStatement {
       };
 }
 
-function worded(state: CoverState, { cause, session, checked }: News): HomeStatement | null {
+function worded(state: CoverState, { cause, session, checked }: TripUpdate): HomeNotice | null {
   if (findQueued(state, 'off', session.id)) return null;
   if (cause === 'abandon' && session.state !== 'failed') return didStart(session);
   // Unless Home cannot be had, wait for it: it may hold a later trip.
@@ -100,7 +100,7 @@ function worded(state: CoverState, { cause, session, checked }: News): HomeState
       };
 }
 
-function endedUnasked(session: Session): HomeStatement {
+function endedUnasked(session: Session): HomeNotice {
   const about = { sessionId: session.id, body: summary(session) };
   if (session.endReason === 'insurer') {
     const body = `${about.body} Their reason: ${session.insurerReason ?? 'none was given.'}`;
@@ -121,20 +121,20 @@ function endedUnasked(session: Session): HomeStatement {
 }
 
 /** The notices at the top of Home. */
-export function homeStatements(state: CoverState, nowMs: number): HomeStatement[] {
+export function homeNotices(state: CoverState, nowMs: number): HomeNotice[] {
   const { home } = state;
   if (!home) return [];
-  const news = state.news.flatMap((each) => {
-    const statement = stillOn(state, each, nowMs) ?? worded(state, each);
-    return statement ? [{ ...statement, newsId: each.session.id }] : [];
+  const tripUpdates = state.tripUpdates.flatMap((each) => {
+    const notice = stillOn(state, each, nowMs) ?? worded(state, each);
+    return notice ? [{ ...notice, updateId: each.session.id }] : [];
   });
   // An end that the rider's own off or abandon is about to overrule is left out.
   const ends = [...home.insurerEndNotices, ...home.autoOffNotices].filter(
     ({ id }) =>
       !state.queue.some((entry) => entry.sessionId === id && entry.kind !== 'seen') &&
-      !news.some(({ sessionId }) => sessionId === id),
+      !tripUpdates.some(({ sessionId }) => sessionId === id),
   );
-  const hold: HomeStatement[] = home.hold
+  const hold: HomeNotice[] = home.hold
     ? [
         {
           kind: 'on_hold',
@@ -144,5 +144,5 @@ export function homeStatements(state: CoverState, nowMs: number): HomeStatement[
         },
       ]
     : [];
-  return [...news, ...ends.map(endedUnasked), ...hold];
+  return [...tripUpdates, ...ends.map(endedUnasked), ...hold];
 }

@@ -4,8 +4,8 @@ import type { Debt } from '../contract/payment';
 import { outcomeOf } from '../domain/receipt';
 import type { Session } from '../contract/session';
 import { toDecimal } from '../domain/money';
-import { debtStatement, newCardStatement } from './debt';
-import { tripStatement } from './trip';
+import { debtText, newCardText } from './debt';
+import { tripSummary } from './trip';
 
 const AT = '2027-03-01T10:00:00.000Z';
 const VISA = { brand: 'visa', last4: '0008' };
@@ -45,7 +45,7 @@ const PAID = {
 } as const;
 const UNBILLED = { amount: '0.00', cost: null };
 
-const said = (changes: Partial<Session>) => tripStatement(trip(changes), outcomeOf(trip(changes)));
+const said = (changes: Partial<Session>) => tripSummary(trip(changes), outcomeOf(trip(changes)));
 
 describe('a receipt', () => {
   test.each<[string, Partial<Session>, string | null, string[]]>([
@@ -82,12 +82,10 @@ describe('a receipt', () => {
       ['paid 180.00', 'charged_back 180.00', 'net_paid 0.00'],
     ],
   ])('reads "%s" from the money that moved', (label, changes, cost, lines) => {
-    const statement = said(changes);
-    expect(statement.label).toBe(label);
-    expect(statement.cost && toDecimal(statement.cost)).toBe(cost);
-    expect(statement.lines.map(({ kind, amount }) => `${kind} ${toDecimal(amount)}`)).toEqual(
-      lines,
-    );
+    const notice = said(changes);
+    expect(notice.label).toBe(label);
+    expect(notice.cost && toDecimal(notice.cost)).toBe(cost);
+    expect(notice.lines.map(({ kind, amount }) => `${kind} ${toDecimal(amount)}`)).toEqual(lines);
   });
 
   test.each<[Partial<Session>, string[]]>([
@@ -106,7 +104,7 @@ describe('a receipt', () => {
 
   test('states no amount while an off is still on its way', () => {
     const nothing = { cost: null, endMs: null, lines: [], remarks: [] };
-    expect(tripStatement(trip(PAID), 'ending')).toMatchObject(nothing);
+    expect(tripSummary(trip(PAID), 'ending')).toMatchObject(nothing);
   });
 });
 
@@ -132,17 +130,17 @@ describe('with cards', () => {
 
   test('a debt adds up, and offers only a card that could pay it', () => {
     const debts = [debt, debt];
-    expect(debtStatement({ debts, paymentMethods: [expired, spare] }, TODAY)).toMatchObject({
+    expect(debtText({ debts, paymentMethods: [expired, spare] }, TODAY)).toMatchObject({
       title: '$10.00 is unpaid',
       body: expect.stringMatching(/^No card was tried/),
       offer: { cardId: 'spare' },
     });
-    expect(debtStatement({ debts, paymentMethods: [expired] }, TODAY)?.offer).toBeNull();
+    expect(debtText({ debts, paymentMethods: [expired] }, TODAY)?.offer).toBeNull();
   });
 
   test('Add card promises no charge only when none can follow', () => {
     const kindFor = (debts: Debt[], ...paymentMethods: PaymentMethod[]) =>
-      newCardStatement({ debts, paymentMethods }, TODAY).kind;
+      newCardText({ debts, paymentMethods }, TODAY).kind;
     expect(kindFor([])).toBe('nothing_charged');
     expect(kindFor([], { ...spare, isDefault: true })).toBe('nothing_charged');
     expect(kindFor([], expired, spare)).toBe('replaces_default');

@@ -4,7 +4,7 @@ import { formatMoney } from '../domain/money';
 import { displayedCover } from '../cover/displayed';
 import { meterOf } from '../cover/meter';
 import type { CoverState } from '../cover/state';
-import type { Statement } from './message';
+import type { NoticeText } from './notice-text';
 import { heldSession, signedOutCover, type Ending } from '../cover/trips';
 
 export interface OffQuestion {
@@ -37,10 +37,10 @@ export const CANCEL_RENEWAL_QUESTION =
   'It costs nothing. Your present cover carries on, and then ends by itself.';
 
 /** What a rider needs to know about an off that the server has not confirmed. */
-export function endingStatement(
+export function endingNotice(
   { saved, endsAtMs, failure }: Ending,
   nowMs: number,
-): Statement<'off_unsaved' | 'off_waiting'> {
+): NoticeText<'off_unsaved' | 'off_waiting'> {
   if (!saved) {
     return {
       kind: 'off_unsaved',
@@ -64,14 +64,14 @@ export function endingStatement(
 }
 
 /** What is said where Home is out of reach. `lastOffId` is what was last switched off there. */
-export function signedOutStatements(
+export function signedOutNotices(
   state: CoverState,
   nowMs: number,
   lastOffId: string | null = null,
-): Statement[] {
-  const running = signedOutCover(state, nowMs).map((entry): Statement => {
+): NoticeText[] {
+  const running = signedOutCover(state, nowMs).map((entry): NoticeText => {
     const { sessionId } = entry;
-    if (entry.state === 'ending') return { ...endingStatement(entry, nowMs), sessionId };
+    if (entry.state === 'ending') return { ...endingNotice(entry, nowMs), sessionId };
     const session = heldSession(state, sessionId);
     return {
       kind: 'left_on',

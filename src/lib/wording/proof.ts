@@ -1,10 +1,10 @@
 import { formatZonedDateTime } from '../display/time';
 import type { DisplayedCover } from '../cover/displayed';
-import type { VehicleStatement } from './vehicle';
+import type { VehicleNotice } from './vehicle';
 
 export interface Proof {
   line: string | null;
-  notices: VehicleStatement[];
+  notices: VehicleNotice[];
   /** Empty unless cover is on. */
   times: [label: string, time: string][];
 }
@@ -12,7 +12,7 @@ export interface Proof {
 export const PROOF_NOTE = 'Cover ends sooner if it is switched off.';
 
 /** What the proof of cover says, given what is said beside the vehicle's switch. */
-export function proofOf(shown: DisplayedCover, beside: VehicleStatement[]): Proof {
+export function proofOf(shown: DisplayedCover, beside: VehicleNotice[]): Proof {
   if (shown.state === 'on') {
     const next = shown.renewal?.state === 'booked' ? shown.renewal : null;
     const times: Proof['times'] = [['Started', formatZonedDateTime(shown.startedAtMs)]];

@@ -1,8 +1,8 @@
 import { formatWhen } from '../display/time';
 import { warningsFor, type Warning } from '../domain/period';
 import { HOUR_MS } from '../domain/time';
-import type { CoverState, OffKey } from '../cover/state';
-import { isDisowned, phaseOf } from '../cover/trips';
+import type { CoverState, HeldEndToken } from '../cover/state';
+import { isStartUnsettled, phaseOf } from '../cover/trips';
 
 const STILL_RIDING_AFTER_MS = 3 * HOUR_MS;
 
@@ -36,7 +36,7 @@ function warningOf({ kind, warnAtMs: atMs, happensAtMs }: Warning): Omit<Reminde
       };
 }
 
-function tripReminders(key: OffKey, isRenewed: boolean): Reminder[] {
+function tripReminders(key: HeldEndToken, isRenewed: boolean): Reminder[] {
   const all: Omit<Reminder, 'sessionId'>[] = [
     {
       kind: 'still_riding',
@@ -59,10 +59,10 @@ function tripReminders(key: OffKey, isRenewed: boolean): Reminder[] {
 
 /** Every notification that should be waiting or showing. Any other is cancelled or taken back. */
 export function remindersFor(state: CoverState, nowMs: number): Reminder[] {
-  const keys = state.offKeys.map((key) => ({ ...key, phase: phaseOf(state, key, nowMs).state }));
+  const keys = state.endTokens.map((key) => ({ ...key, phase: phaseOf(state, key, nowMs).state }));
   const live = keys.filter(
     ({ sessionId, phase }) =>
-      !isDisowned(state, sessionId) && phase !== 'ending' && phase !== 'cancelling',
+      !isStartUnsettled(state, sessionId) && phase !== 'ending' && phase !== 'cancelling',
   );
   const trips = live.flatMap((key) =>
     tripReminders(

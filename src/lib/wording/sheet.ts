@@ -7,18 +7,18 @@ import { HOUR_MS } from '../domain/time';
 import { displayedCover } from '../cover/displayed';
 import { maybeOnElsewhere, reasonOf } from './failure';
 import type { CoverState } from '../cover/state';
-import type { Statement } from './message';
+import type { NoticeText } from './notice-text';
 
 /**
  * Why the sheet cannot go on, or did not, and what that means for cover. `obstacle` is a reason
  * that only the sheet knows. Null when there is nothing to say.
  */
-export function sheetStatement(
+export function sheetNotice(
   state: CoverState,
   vehicle: Vehicle,
   nowMs: number,
   obstacle?: string,
-): Statement | null {
+): NoticeText | null {
   const shown = displayedCover(state, vehicle, nowMs);
   const subject = shown.state === 'on' ? shown.renewal : shown;
   if (subject?.state !== 'off' && subject?.state !== 'offered') return null;
@@ -54,11 +54,11 @@ export function billingNote(handoverMs: number | null, nowMs: number): string {
 export function quoteChanges(
   { home }: CoverState,
   vehicle: Vehicle,
-): Statement<'new_rate' | 'new_terms'>[] {
+): NoticeText<'new_rate' | 'new_terms'>[] {
   const quote = quoteOf(vehicle);
   const last = home?.lastQuotes.find(({ vehicleId }) => vehicleId === vehicle.id);
   if (!quote || !last) return [];
-  const changes: Statement<'new_rate' | 'new_terms'>[] = [];
+  const changes: NoticeText<'new_rate' | 'new_terms'>[] = [];
   if (formatRates(quote) !== formatRates(last)) {
     changes.push({
       kind: 'new_rate',

@@ -3,7 +3,7 @@ import { phaseOf, signedOutCover } from '../cover/trips';
 
 /** What signing out would leave unfinished, or null. */
 export function signOutWarning(state: CoverState, nowMs: number): string | null {
-  const { home, queue, offKeys } = state;
+  const { home, queue, endTokens } = state;
   const own = queue.filter(({ userId }) => userId === home?.user.id);
   if (own.some(({ kind }) => kind === 'attempt' || kind === 'abandon')) {
     return 'An activation is still being settled. If you sign out, that waits until you next sign in on this phone.';
@@ -13,7 +13,7 @@ export function signOutWarning(state: CoverState, nowMs: number): string | null 
   }
   const offs = own.filter(({ kind }) => kind === 'off');
   if (offs.length === 0) return null;
-  const cancelling = offKeys.filter((key) => phaseOf(state, key, nowMs).state === 'cancelling');
+  const cancelling = endTokens.filter((key) => phaseOf(state, key, nowMs).state === 'cancelling');
   return offs.every((off) => cancelling.some(({ sessionId }) => sessionId === off.sessionId))
     ? 'Your renewal is not cancelled yet. The cancellation will still be sent, when the app is next open with a connection.'
     : 'Your switch-off has not been sent yet. It will still be sent, when the app is next open with a connection.';

@@ -1,15 +1,15 @@
 import { formatWhen } from '../display/time';
 import { vehicleWithPlate } from '../display/words';
 import { displayedCover } from '../cover/displayed';
-import type { CoverState, News } from '../cover/state';
-import type { Statement } from './message';
+import type { CoverState, TripUpdate } from '../cover/state';
+import type { NoticeText } from './notice-text';
 
 /** An off that ended one trip, while another on the same vehicle runs on. */
 export function stillOn(
   state: CoverState,
-  { cause, session: ended }: News,
+  { cause, session: ended }: TripUpdate,
   nowMs: number,
-): Statement<'still_on'> | null {
+): NoticeText<'still_on'> | null {
   const vehicle = state.home?.vehicles.find(({ id }) => id === ended.vehicleId);
   const shown = cause === 'off' && vehicle && displayedCover(state, vehicle, nowMs);
   if (!shown || shown.state !== 'on') return null;

@@ -57,7 +57,7 @@ const EXPLANATIONS: Record<TripStatus, string | null> = {
   checking: 'This trip’s latest state has not arrived yet.',
 };
 
-export interface TripStatement {
+export interface TripSummary {
   kind: TripStatus;
   label: string;
   explanation: string | null;
@@ -83,7 +83,7 @@ function briefOf({ paid }: Session, lines: MoneyLine[]): string {
 }
 
 /** All that History and the receipt say about a trip. */
-export function tripStatement(session: Session, kind: TripStatus): TripStatement {
+export function tripSummary(session: Session, kind: TripStatus): TripSummary {
   const stands = !['scheduled', 'active', 'ending', 'cancelling', 'checking'].includes(kind);
   const hasEnded = stands && session.state === 'ended';
   const lines = stands ? moneyLinesOf(session) : [];

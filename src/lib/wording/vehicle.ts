@@ -7,11 +7,11 @@ import { formatMoney } from '../domain/money';
 import { displayedCover, type DisplayedCover } from '../cover/displayed';
 import { maybeOnElsewhere, reasonOf } from './failure';
 import { meterOf } from '../cover/meter';
-import { endingStatement } from './off';
+import { endingNotice } from './off';
 import type { CoverState } from '../cover/state';
-import type { Statement } from './message';
+import type { NoticeText } from './notice-text';
 
-export type VehicleStatement = Statement<
+export type VehicleNotice = NoticeText<
   | ActivationBlocker
   | 'not_started'
   | 'maybe_on_elsewhere'
@@ -29,7 +29,7 @@ export type VehicleStatement = Statement<
   | 'renewal_cancelling'
 >;
 
-function blocked(kind: ActivationBlocker, body?: string): VehicleStatement {
+function blocked(kind: ActivationBlocker, body?: string): VehicleNotice {
   const isWait = kind === 'vehicle_pending' || kind === 'deletion_requested';
   return { kind, tone: isWait ? 'waiting' : 'problem', title: problemText(kind), body };
 }
@@ -41,7 +41,7 @@ function whileOff(
   vehicle: Vehicle,
   off: Shown<'off'>,
   nowMs: number,
-): VehicleStatement[] {
+): VehicleNotice[] {
   const said = off.blocker ? [blocked(off.blocker)] : [];
   const failed = state.failedAttempts[vehicle.id];
   if (failed) {
@@ -68,7 +68,7 @@ function whileOff(
   return said;
 }
 
-function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleStatement {
+function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleNotice {
   const about = { tone: 'waiting', sessionId: shown.sessionId } as const;
   if (shown.why === 'choice') {
     const cost = formatMoney(meterOf(shown.session, shown, nowMs).cost);
@@ -107,12 +107,12 @@ function whileOn(
   vehicle: Vehicle,
   on: Shown<'on'>,
   nowMs: number,
-): VehicleStatement[] {
+): VehicleNotice[] {
   const { renewal } = on;
   if (!renewal || renewal.state === 'sending') return [];
   const handover = formatWhen(on.autoOffAtMs, nowMs);
   const ends = `Your present cover ends ${handover}.`;
-  const say = (kind: VehicleStatement['kind'], title: string, body: string, sessionId?: string) => [
+  const say = (kind: VehicleNotice['kind'], title: string, body: string, sessionId?: string) => [
     {
       kind,
       tone: kind === 'renewal_booked' ? 'neutral' : 'waiting',
@@ -159,12 +159,12 @@ function whileOn(
 }
 
 /** All that is said beside a vehicle's switch. */
-export function vehicleStatements(
+export function vehicleNotices(
   state: CoverState,
   vehicle: Vehicle,
   nowMs: number,
   shown = displayedCover(state, vehicle, nowMs),
-): VehicleStatement[] {
+): VehicleNotice[] {
   switch (shown.state) {
     case 'off':
       return whileOff(state, vehicle, shown, nowMs);
@@ -173,7 +173,7 @@ export function vehicleStatements(
     case 'on':
       return whileOn(state, vehicle, shown, nowMs);
     case 'ending':
-      return [{ ...endingStatement(shown, nowMs), sessionId: shown.session.id }];
+      return [{ ...endingNotice(shown, nowMs), sessionId: shown.session.id }];
     case 'activating':
       return [];
   }

@@ -4,13 +4,13 @@ import { useCoverState, useDisplayedCover } from '../../hooks/cover/use-cover';
 import type { OpenSheet } from '../../hooks/cover/use-open-sheet';
 import { useTripPhotos } from '../../hooks/trips/use-trip-photos';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { quoteChanges, sheetStatement } from '../../lib/wording/sheet';
+import { quoteChanges, sheetNotice } from '../../lib/wording/sheet';
 import { problemText, vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Inline } from '../../ui/Text';
 import { Plate } from '../../ui/VehicleHeading';
-import { StatementNotice } from '../shared/StatementNotice';
+import { WordedNotice } from '../shared/WordedNotice';
 import { UploadProgress } from '../shared/UploadProgress';
 import { PhotoSteps } from './PhotoSteps';
 import { Agreement, QuoteAndTerms } from './QuoteAndTerms';
@@ -41,12 +41,12 @@ export function ActivationSheet({ vehicle, sheet, rooted, onClose }: Props): Rea
     : form.quoteChanged
       ? problemText('quote_changed')
       : undefined;
-  const refusal = idle && sheetStatement(state, vehicle, nowMs, obstacle);
+  const refusal = idle && sheetNotice(state, vehicle, nowMs, obstacle);
 
   const footer = (
     <>
       {upload && <UploadProgress fraction={upload.progress} renewing={renewalOf !== undefined} />}
-      {refusal && <StatementNotice statement={refusal} />}
+      {refusal && <WordedNotice notice={refusal} />}
       {!upload && quote && <Agreement quote={quote} agreed={agreed} onAgree={form.agree} />}
       <Button
         look="filled"
@@ -74,7 +74,7 @@ export function ActivationSheet({ vehicle, sheet, rooted, onClose }: Props): Rea
       </Inline>
       {isOpen && <PhotoSteps type={vehicle.type} trip={form.photos} locked={sending} />}
       {quoteChanges(state, vehicle).map((change) => (
-        <StatementNotice key={change.kind} statement={change} />
+        <WordedNotice key={change.kind} notice={change} />
       ))}
       {quote && <QuoteAndTerms quote={quote} handoverMs={handoverMs} nowMs={nowMs} />}
     </Sheet>

@@ -4,7 +4,7 @@ import { useAddCard, type AddCard } from '../../hooks/cards/use-add-card';
 import { useHome, useToday } from '../../hooks/cover/use-cover';
 import { useToast } from '../../hooks/interaction/use-toast';
 import { useVisit } from '../../hooks/navigation/use-visit';
-import { newCardStatement } from '../../lib/wording/debt';
+import { newCardText } from '../../lib/wording/debt';
 import { MAX_CARDS } from '../../lib/domain/card';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -60,7 +60,7 @@ function NewCard({ adding, onTyped }: NewCardProps): ReactNode {
 
 /** Onboarding moves on by itself once Home shows the card. */
 export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
-  const { kind, text } = newCardStatement(useHome(), useToday());
+  const { kind, text } = newCardText(useHome(), useToday());
   const adding = useAddCard({ paysDebts: kind !== 'nothing_charged' });
   if (adding.outcome === 'saved') {
     return (
@@ -87,7 +87,7 @@ export function AddCardPage(): ReactNode {
   const home = useHome();
   const { finish } = useVisit();
   const toast = useToast();
-  const { kind, text } = newCardStatement(home, useToday());
+  const { kind, text } = newCardText(home, useToday());
   const adding = useAddCard({
     paysDebts: kind !== 'nothing_charged',
     onSaved() {

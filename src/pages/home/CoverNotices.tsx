@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { homeStatements, type HomeStatement } from '../../lib/wording/home';
+import { homeNotices, type HomeNotice } from '../../lib/wording/home';
 import { heldSession } from '../../lib/cover/trips';
 import { Button } from '../../ui/Button';
 import { ContactInsurer } from '../shared/ContactInsurer';
-import { StatementNotice } from '../shared/StatementNotice';
+import { WordedNotice } from '../shared/WordedNotice';
 
-const ICONS: Partial<Record<HomeStatement['kind'], LucideIcon>> = {
+const ICONS: Partial<Record<HomeNotice['kind'], LucideIcon>> = {
   off_received: ReceiptText,
   auto_off: ShieldOff,
   ended_elsewhere: ShieldOff,
@@ -25,12 +25,12 @@ export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNod
   const { cover } = useServices();
   const state = useCoverState((current) => current);
   const { open } = useNavigation();
-  const statements = homeStatements(state, useNow());
+  const notices = homeNotices(state, useNow());
 
-  function actionsFor({ kind, sessionId, newsId }: HomeStatement): ReactNode {
+  function actionsFor({ kind, sessionId, updateId }: HomeNotice): ReactNode {
     if (!sessionId) return <ContactInsurer />;
     function putAway(id: string): void {
-      if (newsId) cover.dismissNews(newsId);
+      if (updateId) cover.dismissUpdate(updateId);
       else void cover.acknowledgeEnd(id);
     }
     function openReceipt(id: string): void {
@@ -52,14 +52,14 @@ export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNod
     );
   }
 
-  return statements
+  return notices
     .filter(({ kind, sessionId }) => kind !== 'still_on' && sessionId !== awaitedReceiptId)
-    .map((statement) => (
-      <StatementNotice
-        key={statement.newsId ?? statement.sessionId ?? statement.kind}
-        statement={statement}
-        icon={ICONS[statement.kind]}
-        actions={actionsFor(statement)}
+    .map((notice) => (
+      <WordedNotice
+        key={notice.updateId ?? notice.sessionId ?? notice.kind}
+        notice={notice}
+        icon={ICONS[notice.kind]}
+        actions={actionsFor(notice)}
       />
     ));
 }

@@ -8,7 +8,7 @@ import { useScreenfulFirst } from '../../hooks/interaction/use-screenful';
 import { useSwitchOff } from '../../hooks/cover/use-switch-off';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { hasNews } from '../../lib/cover/news';
+import { hasCoverNotices } from '../../lib/cover/trip-updates';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -22,7 +22,7 @@ import { VehicleCard } from './VehicleCard';
 
 export function HomePage(): ReactNode {
   const { vehicles, activeSessions, debts, deletionRequest } = useHome();
-  const hasNotices = useCoverState(hasNews);
+  const hasNotices = useCoverState(hasCoverNotices);
   const { open } = useNavigation();
   const rooted = useRooted();
   const { sheet, open: openSheet, close: closeSheet } = useOpenSheet();

@@ -3,13 +3,13 @@ import { memo, useId, type ReactNode } from 'react';
 import { useDisplayedCover } from '../../hooks/cover/use-cover';
 import { useSwitchOn } from '../../hooks/cover/use-switch-on';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { connectionStatement } from '../../lib/wording/failure';
+import { connectionNotice } from '../../lib/wording/failure';
 import { formatRates, quoteOf } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
 import { CoverSwitch } from '../../ui/CoverSwitch';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { StatementNotice } from '../shared/StatementNotice';
+import { WordedNotice } from '../shared/WordedNotice';
 import { UploadProgress } from '../shared/UploadProgress';
 import { RunningDetails } from './RunningDetails';
 import { VehicleNotices } from './VehicleNotices';
@@ -24,20 +24,20 @@ interface Props {
 }
 
 function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): ReactNode {
-  const { shown, statements, nowMs } = useDisplayedCover(vehicle);
+  const { shown, notices, nowMs } = useDisplayedCover(vehicle);
   const switchOn = useSwitchOn(() => onSwitchOn(vehicle.id));
   const detailsId = useId();
   const name = vehicleName(vehicle);
   const canSwitchOn = shown.state === 'off' && !shown.blocker && !rooted;
   const quote = quoteOf(vehicle);
-  const connection = switchOn.trouble && connectionStatement(shown, switchOn.trouble);
-  const notices = (
+  const connection = switchOn.trouble && connectionNotice(shown, switchOn.trouble);
+  const beside = (
     <>
-      {connection && <StatementNotice statement={connection} icon={WifiOff} />}
-      {statements.length > 0 && !underSheet && (
+      {connection && <WordedNotice notice={connection} icon={WifiOff} />}
+      {notices.length > 0 && !underSheet && (
         <VehicleNotices
           vehicleId={vehicle.id}
-          statements={statements}
+          notices={notices}
           renew={shown.state === 'on' && !rooted ? switchOn : null}
           onSwitchOff={onSwitchOff}
         />
@@ -63,7 +63,7 @@ function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): 
     >
       {shown.state === 'on' || shown.state === 'ending' ? (
         <RunningDetails id={detailsId} running={shown} nowMs={nowMs}>
-          {notices}
+          {beside}
         </RunningDetails>
       ) : (
         <PanelDetails id={detailsId}>
@@ -72,7 +72,7 @@ function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): 
             <p>Cover cannot be switched on from this phone.</p>
           )}
           {shown.state === 'activating' && <UploadProgress fraction={shown.progress} />}
-          {notices}
+          {beside}
         </PanelDetails>
       )}
     </CoverPanel>

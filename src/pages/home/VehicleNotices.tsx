@@ -5,31 +5,31 @@ import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import type { SwitchOn } from '../../hooks/cover/use-switch-on';
 import { CANCEL_RENEWAL_QUESTION } from '../../lib/wording/off';
-import type { VehicleStatement } from '../../lib/wording/vehicle';
+import type { VehicleNotice } from '../../lib/wording/vehicle';
 import type { Destination } from '../../lib/navigation/paths';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
-import { StatementNotice } from '../shared/StatementNotice';
+import { WordedNotice } from '../shared/WordedNotice';
 
 type Action = [label: string, act: () => unknown];
 
 interface Props {
   vehicleId: string;
-  statements: VehicleStatement[];
+  notices: VehicleNotice[];
   /** Null unless cover is running and this phone could renew it. */
   renew: SwitchOn | null;
   onSwitchOff: (sessionId: string) => void;
 }
 
 /** What is said beside a switch, with what the rider can do about each. */
-export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Props): ReactNode {
+export function VehicleNotices({ vehicleId, notices, renew, onSwitchOff }: Props): ReactNode {
   const { cover } = useServices();
   const { open } = useNavigation();
   const [cancelling, setCancelling] = useState<string | null>(null);
   const isPaying = useCoverState(({ home }) => home?.debts.every(({ retrying }) => retrying));
   const go = (label: string, ...to: Destination): Action[] => [[label, () => open(...to)]];
 
-  function actionsFor({ kind, sessionId = '' }: VehicleStatement): Action[] {
+  function actionsFor({ kind, sessionId = '' }: VehicleNotice): Action[] {
     const cancel = () => cover.cancelActivation(sessionId);
     switch (kind) {
       case 'vehicle_rejected':
@@ -67,8 +67,8 @@ export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Pr
 
   return (
     <>
-      {statements.map((statement) => {
-        const buttons = actionsFor(statement).map(([label, act]) => (
+      {notices.map((notice) => {
+        const buttons = actionsFor(notice).map(([label, act]) => (
           <Button
             key={label}
             busy={act === renew?.begin && renew.connecting}
@@ -78,15 +78,15 @@ export function VehicleNotices({ vehicleId, statements, renew, onSwitchOff }: Pr
           </Button>
         ));
         return (
-          <StatementNotice
-            key={statement.kind}
-            statement={statement}
-            icon={statement.kind === 'renewal_booked' ? ShieldCheck : undefined}
+          <WordedNotice
+            key={notice.kind}
+            notice={notice}
+            icon={notice.kind === 'renewal_booked' ? ShieldCheck : undefined}
             actions={buttons.length > 0 && buttons}
           />
         );
       })}
-      {statements.some(
+      {notices.some(
         ({ kind, sessionId }) => kind === 'renewal_booked' && sessionId === cancelling,
       ) && (
         <Confirm

@@ -12,15 +12,15 @@ import { Fact, Group, LinkRow } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
 import { TermsList } from '../../ui/TermsList';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { StatementNotice } from '../shared/StatementNotice';
+import { WordedNotice } from '../shared/WordedNotice';
 import { VehicleGone } from '../shared/VehicleGone';
 
 function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { insurer, terms } = useHome();
   const { open } = useNavigation();
-  const { shown, statements } = useDisplayedCover(vehicle);
+  const { shown, notices: beside } = useDisplayedCover(vehicle);
   const on = shown.state === 'on' ? shown : null;
-  const { line, notices, times } = proofOf(shown, statements);
+  const { line, notices, times } = proofOf(shown, beside);
   // What is insured is the vehicle as it was when cover started.
   const insured = on?.session ?? vehicle;
   const summary = terms.find(({ version }) => version === on?.session.termsVersion);
@@ -36,7 +36,7 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <PanelDetails>
           {line && <p>{line}</p>}
           {notices.map((each) => (
-            <StatementNotice key={each.kind} statement={each} />
+            <WordedNotice key={each.kind} notice={each} />
           ))}
         </PanelDetails>
       </CoverPanel>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
-import { useTripStatement } from '../../hooks/trips/use-trips';
+import { useTripSummary } from '../../hooks/trips/use-trips';
 import { workingOf } from '../../lib/domain/receipt';
 import type { Session } from '../../lib/contract/session';
 import { formatDateTime } from '../../lib/display/time';
@@ -36,8 +36,8 @@ function Working({ session, durationMs }: { session: Session; durationMs: number
 
 export function Receipt({ session }: { session: Session }): ReactNode {
   const { open } = useNavigation();
-  const statement = useTripStatement(session);
-  const { startMs, endMs, cost, explanation, lines, remarks } = statement;
+  const summary = useTripSummary(session);
+  const { startMs, endMs, cost, explanation, lines, remarks } = summary;
   const isDebt = useHome().debts.some(({ sessionId }) => sessionId === session.id);
   const hadCover = session.state !== 'failed';
 
@@ -52,7 +52,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
         <div className={styles.total}>
           {cost && <p className={styles.amount}>{formatMoney(cost)}</p>}
           <p role="status">
-            <TripBadge statement={statement} />
+            <TripBadge summary={summary} />
           </p>
         </div>
         {explanation && <p className={styles.explanation}>{explanation}</p>}
@@ -64,7 +64,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
         </Notice>
       ))}
       <Group title="Trip">
-        <Fact label={statement.startLabel}>{formatDateTime(startMs)}</Fact>
+        <Fact label={summary.startLabel}>{formatDateTime(startMs)}</Fact>
         {endMs !== null && (
           <>
             <Fact label="Ended">{formatDateTime(endMs)}</Fact>
@@ -78,7 +78,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           <span translate="no">{referenceOf(session.id)}</span>
         </Fact>
       </Group>
-      {endMs !== null && statement.billed && (
+      {endMs !== null && summary.billed && (
         <Working session={session} durationMs={endMs - startMs} />
       )}
       {lines.length > 0 && (

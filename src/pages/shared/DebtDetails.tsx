@@ -4,18 +4,18 @@ import { useHome, useToday } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useToast } from '../../hooks/interaction/use-toast';
 import { withQueries } from '../../hooks/requests/with-queries';
-import { debtStatement } from '../../lib/wording/debt';
+import { debtText } from '../../lib/wording/debt';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
 export function DebtDetails({ onReceipt }: { onReceipt?: boolean }): ReactNode {
-  const statement = debtStatement(useHome(), useToday());
+  const debt = debtText(useHome(), useToday());
   const { open } = useNavigation();
   const toast = useToast();
   const choice = useMakeDefaultCard();
   const retry = useRetryDebts();
-  if (!statement) return null;
-  const { kind, title, body, offer, sessionId } = statement;
+  if (!debt) return null;
+  const { kind, title, body, offer, sessionId } = debt;
   // The try may have been made all the same, and then this notice says how it went.
   const onError = ({ message }: Error) => toast(message);
 

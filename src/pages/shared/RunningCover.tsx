@@ -2,31 +2,31 @@ import { ShieldCheck, ShieldOff, type LucideIcon } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useSwitchOff } from '../../hooks/cover/use-switch-off';
-import { signedOutStatements } from '../../lib/wording/off';
+import { signedOutNotices } from '../../lib/wording/off';
 import { Button } from '../../ui/Button';
 import { OffConfirmation } from './OffConfirmation';
-import { StatementNotice } from './StatementNotice';
+import { WordedNotice } from './WordedNotice';
 
 const ICONS: Record<string, LucideIcon> = { left_on: ShieldCheck, trip_off: ShieldOff };
 
 /** Offers off wherever Home is out of reach. It needs nobody signed in. */
 export function RunningCover(): ReactNode {
   const state = useCoverState((current) => current);
-  const nowMs = useNow(state.offKeys[0]?.startedAtMs);
+  const nowMs = useNow(state.endTokens[0]?.startedAtMs);
   const switchOff = useSwitchOff();
   const [asking, setAsking] = useState<string>();
   const [lastOff, setLastOff] = useState<string | null>(null);
 
   return (
     <>
-      {signedOutStatements(state, nowMs, lastOff).map((statement) => (
-        <StatementNotice
-          key={statement.sessionId}
-          statement={statement}
-          icon={ICONS[statement.kind]}
+      {signedOutNotices(state, nowMs, lastOff).map((notice) => (
+        <WordedNotice
+          key={notice.sessionId}
+          notice={notice}
+          icon={ICONS[notice.kind]}
           actions={
-            statement.kind === 'left_on' && (
-              <Button onClick={() => setAsking(statement.sessionId)}>Switch cover off</Button>
+            notice.kind === 'left_on' && (
+              <Button onClick={() => setAsking(notice.sessionId)}>Switch cover off</Button>
             )
           }
         />

@@ -3,7 +3,7 @@ import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useServices } from '../../hooks/use-services';
 import { stillOn } from '../../lib/wording/still-on';
 import { Button } from '../../ui/Button';
-import { StatementNotice } from './StatementNotice';
+import { WordedNotice } from './WordedNotice';
 
 interface Props {
   onSwitchOff: (sessionId: string) => void;
@@ -14,19 +14,17 @@ export function StillOnNotices({ onSwitchOff }: Props): ReactNode {
   const { cover } = useServices();
   const state = useCoverState((current) => current);
   const nowMs = useNow();
-  return state.news.map((news) => {
-    const statement = stillOn(state, news, nowMs);
+  return state.tripUpdates.map((update) => {
+    const notice = stillOn(state, update, nowMs);
     return (
-      statement && (
-        <StatementNotice
-          key={news.session.id}
-          statement={statement}
+      notice && (
+        <WordedNotice
+          key={update.session.id}
+          notice={notice}
           actions={
             <>
-              <Button onClick={() => onSwitchOff(statement.sessionId ?? '')}>
-                Switch cover off
-              </Button>
-              <Button onClick={() => cover.dismissNews(news.session.id)}>Dismiss</Button>
+              <Button onClick={() => onSwitchOff(notice.sessionId ?? '')}>Switch cover off</Button>
+              <Button onClick={() => cover.dismissUpdate(update.session.id)}>Dismiss</Button>
             </>
           }
         />

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { useTripStatement } from '../../hooks/trips/use-trips';
+import { useTripSummary } from '../../hooks/trips/use-trips';
 import type { Session } from '../../lib/contract/session';
 import { formatShortDateTime } from '../../lib/display/time';
 import { vehicleName } from '../../lib/display/words';
@@ -16,8 +16,8 @@ interface Props {
 }
 
 export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactNode {
-  const statement = useTripStatement(session);
-  const { startMs, endMs, cost, brief } = statement;
+  const summary = useTripSummary(session);
+  const { startMs, endMs, cost, brief } = summary;
   return (
     <LinkRow onClick={() => onOpen(session.id)}>
       <span className={styles.line}>
@@ -32,7 +32,7 @@ export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactN
         </span>
       </span>{' '}
       <span className={styles.line}>
-        <span className={styles.brief}>{brief}</span> <TripBadge statement={statement} />
+        <span className={styles.brief}>{brief}</span> <TripBadge summary={summary} />
       </span>
     </LinkRow>
   );

@@ -10,7 +10,7 @@ let world;
 beforeAll(async () => void (world = await startWorld()));
 afterAll(() => world.close());
 
-const kinds = (statements) => statements.map(({ kind }) => kind);
+const kinds = (notices) => notices.map(({ kind }) => kind);
 
 test('a second try behind a stuck abandon says that cover is off, and a third starts it', async () => {
   const { phone, activate, settled, sheet, shown, sessions } = await newPhone(world);

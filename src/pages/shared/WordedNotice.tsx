@@ -1,15 +1,15 @@
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { Statement } from '../../lib/wording/message';
+import type { NoticeText } from '../../lib/wording/notice-text';
 import { Notice } from '../../ui/Notice';
 
 interface Props {
-  statement: Statement;
+  notice: NoticeText;
   icon?: LucideIcon;
   actions?: ReactNode;
 }
 
-export function StatementNotice({ statement: { tone, title, body }, ...rest }: Props): ReactNode {
+export function WordedNotice({ notice: { tone, title, body }, ...rest }: Props): ReactNode {
   return (
     <Notice tone={tone} title={title} {...rest}>
       {body}

@@ -1,5 +1,5 @@
-/** Something that the app asserts about cover or money. Screens only draw it. */
-export interface Statement<Kind extends string = string> {
+/** The words of a notice, which is a banner in the app. Screens only draw it. */
+export interface NoticeText<Kind extends string = string> {
   kind: Kind;
   tone: 'neutral' | 'waiting' | 'problem';
   title: string;
