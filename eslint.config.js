@@ -34,7 +34,7 @@ const zones = [
 ].map(([target, from]) => ({ target, from }));
 zones.push({ target: 'server', from: 'src', except: ['./lib/domain', './lib/contract'] });
 zones.push({
-  target: ['server/!(cover|db)/**', 'server/*.ts', 'cli', 'sandbox'],
+  target: ['server/!(cover|db|emails)/**', 'server/*.ts', 'cli', 'sandbox'],
   from: 'server/db/schema/sessions.ts',
   message: 'Ask cover, which owns these tables: see server/cover/queries.ts.',
 });

@@ -6,7 +6,7 @@ import type { Config } from './config';
 import type { Db } from './db/database';
 import type { Jobs } from './jobs/jobs';
 import type { Keyring } from './keyring';
-import type { Mailer } from './mail/mailer';
+import type { Mailer } from './outbox/mailer';
 import type { PhotoStore } from './photos/store';
 
 /** Everything outside the process that the capabilities use. The command puts it together. */

@@ -1,6 +1,6 @@
 import { createSmtpMailer } from '../../server/adapters/smtp';
 import type { Config } from '../../server/config';
-import { isRefusedForGood } from '../../server/mail/mailer';
+import { isRefusedForGood } from '../../server/outbox/mailer';
 import { faultWith } from './fault';
 
 const MENDS: Record<string, string> = {

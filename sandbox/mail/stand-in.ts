@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
-import type { Mail } from '../../server/mail/mailer';
+import type { Mail } from '../../server/outbox/mailer';
 import { openLedger } from '../ledger';
 
 export interface MailStandIn {

@@ -2,7 +2,7 @@ import { isIP } from 'node:net';
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
 import { isLoopback } from '../loopback';
-import type { Mailer } from '../mail/mailer';
+import type { Mailer } from '../outbox/mailer';
 
 /** A rider is waiting for the code, so a silent mail server is given up on soon. */
 const CONNECT_TIMEOUT_MS = 5000;

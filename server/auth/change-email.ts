@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { addressChanges, users } from '../db/schema/riders';
+import { queueEmail } from '../outbox/queue';
 import { found, Refusal, refuseIssues } from '../refusal';
 import { addressSpellings, canonicalAddress } from './address';
 import { checkCode, sendCode, type CodeUse, type Guess } from './codes';
@@ -47,7 +48,7 @@ export async function changeEmail(
     .insert(addressChanges)
     .values({ userId, oldEmail: user.email, changedBy: by, changedAt: new Date(ctx.clock.now()) })
     .returning();
-  await ctx.jobs.enqueue(tx, 'address-mail', { addressChangeId: found(change).id });
+  await queueEmail(ctx, tx, { kind: 'address_changed', userId, subjectId: found(change).id });
 }
 
 /** Signing out everywhere raises the generation, and so voids a change that was under way. */

@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { signInCodes } from '../db/schema/sign-in';
 import { giveBack, networkDigest, spend } from '../http/rate-limit';
-import { isRefusedForGood, type Mail } from '../mail/mailer';
+import { isRefusedForGood, type Mail } from '../outbox/mailer';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
 import { canonicalAddress } from './address';

@@ -3,6 +3,7 @@ import { isCardExpiring, lastDayOf, warningDayOf } from '../../src/lib/domain/ca
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { paymentMethods } from '../db/schema/cards';
+import { queueEmail } from '../outbox/queue';
 import { insurersToday } from './card-rules';
 
 const BATCH_SIZE = 100;
@@ -53,6 +54,7 @@ export async function reviewCard(ctx: Context, paymentMethodId: string): Promise
         ...(!consent.chargeable && { status: 'failed' }),
       })
       .where(saved);
-    if (warn) await ctx.jobs.enqueue(tx, 'card-expiry-mail', { paymentMethodId });
+    if (!warn) return;
+    await queueEmail(ctx, tx, { kind: 'card_expiring', userId: card.userId, subjectId: card.id });
   });
 }

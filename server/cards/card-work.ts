@@ -2,13 +2,11 @@ import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Handlers } from '../jobs/jobs';
 import type { Sweep } from '../jobs/sweep';
-import { mailCardExpiry } from './card-letter';
 import { queueCardReviews, reviewCard } from './card-review';
 import { finishCardSetup } from './card-setup';
 import { disableCard, withdrawSetup } from './forget-cards';
 
-type CardJob =
-  'disable-card' | 'finish-card-setup' | 'withdraw-card-setup' | 'review-card' | 'card-expiry-mail';
+type CardJob = 'disable-card' | 'finish-card-setup' | 'withdraw-card-setup' | 'review-card';
 
 export function cardHandlers(ctx: Context): Pick<Handlers, CardJob> {
   return {
@@ -19,7 +17,6 @@ export function cardHandlers(ctx: Context): Pick<Handlers, CardJob> {
       await withdrawSetup(ctx, setupId);
     },
     'review-card': ({ paymentMethodId }) => reviewCard(ctx, paymentMethodId),
-    'card-expiry-mail': ({ paymentMethodId }, jobId) => mailCardExpiry(ctx, paymentMethodId, jobId),
   };
 }
 

@@ -8,7 +8,7 @@ import { UPLOADS_PER_RIDER } from '../photos/upload';
 import { Refusal } from '../refusal';
 import { failSession } from './close';
 import { raiseDoubt } from './doubts';
-import { UNCONFIRMED_AFTER_MS } from './letter-schedule';
+import { UNCONFIRMED_AFTER_MS } from './email-schedule';
 import { saveSession } from './save-session';
 import { isConfirmed, periodOfRow } from './session-state';
 import { lockTour, type SessionKey } from './tour';

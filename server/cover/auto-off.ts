@@ -4,10 +4,10 @@ import type { Db } from '../db/database';
 import type { SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { recordEvent } from '../events/events';
+import { queueEmail } from '../outbox/queue';
 import { closeSession } from './close';
 import { wasRestored } from './database-mark';
 import { raiseDoubt } from './doubts';
-import { queueLetter } from './letter-schedule';
 import { readOpenSessions } from './open-sessions';
 import { unconfirmOpenSessions } from './restore';
 import { saveSession } from './save-session';
@@ -49,5 +49,6 @@ async function switchOff(ctx: Context, tx: Db, row: SessionRow): Promise<void> {
   const ending = endingAt(row, autoOffAtMs, 'auto_off');
   await closeSession(ctx, tx, row, 'auto_off', ending);
   if (ending.unbilled) await raiseDoubt(ctx, tx, row, 'unconfirmed', autoOffAtMs);
-  if (!row.renewalId) await queueLetter(ctx, tx, 'ran_out', row.id);
+  if (!row.renewalId)
+    await queueEmail(ctx, tx, { kind: 'ran_out', userId: row.userId, subjectId: row.id });
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { queueEmail } from '../outbox/queue';
 import { setAmountDue } from '../settlement/amount-due';
 import { closeCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
@@ -7,7 +8,7 @@ import type { Db } from '../db/database';
 import { photoClaims, type SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { recordEvent } from '../events/events';
-import { mayHaveBeenTold, queueLetter } from './letter-schedule';
+import { mayHaveBeenTold } from './email-schedule';
 import { saveSession } from './save-session';
 import { billUntil } from './session-state';
 
@@ -102,6 +103,6 @@ export async function failSession(
   await tx.delete(photoClaims).where(eq(photoClaims.sessionId, row.id));
   if (row.renewalOf) await saveSession(tx, row.renewalOf, { renewalId: null });
   if (changes.insurerReason || mayHaveBeenTold(row, ctx.clock.now())) {
-    await queueLetter(ctx, tx, 'voided', row.id);
+    await queueEmail(ctx, tx, { kind: 'voided', userId: row.userId, subjectId: row.id });
   }
 }

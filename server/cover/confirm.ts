@@ -2,9 +2,9 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
+import { queueEmail } from '../outbox/queue';
 import { found } from '../refusal';
 import { closeSession } from './close';
-import { queueLetter } from './letter-schedule';
 import { saveSession } from './save-session';
 import { billUntil, isConfirmed, isOpen } from './session-state';
 import { lockTour, type SessionKey } from './tour';
@@ -29,7 +29,8 @@ export async function confirmSessions(ctx: Context, tx: Db, rows: SessionRow[]):
     if (row.state === 'failed' || isConfirmed(row)) continue;
     await saveSession(tx, row.id, { seenAt: at });
     await recordTransition(tx, { sessionId: row.id, at, subject: 'session', event: 'seen' });
-    if (isOpen(row) && !row.restoredAt) await queueLetter(ctx, tx, 'started', row.id);
+    if (isOpen(row) && !row.restoredAt)
+      await queueEmail(ctx, tx, { kind: 'started', userId: row.userId, subjectId: row.id });
     // The rider has said that it ended earlier, and the insurer has yet to decide when.
     if (row.lateOffStatus !== 'in_review') await billIfWithheld(ctx, tx, row);
   }

@@ -2,12 +2,12 @@ import { isLate } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { SessionRow } from '../db/schema/sessions';
+import { queueEmail } from '../outbox/queue';
 import { found } from '../refusal';
 import { closeSession, failSession } from './close';
 import { billIfWithheld, confirmSessions } from './confirm';
 import { raiseDoubt } from './doubts';
 import { isPastLimits, recordLateOff } from './late-off';
-import { queueLetter } from './letter-schedule';
 import { costsMinor, effectOf, rewritesThePast } from './off-effects';
 import { saveSession } from './save-session';
 import { endingAt, isOpen } from './session-state';
@@ -89,5 +89,6 @@ async function endEarlier(
     late: isLate(endedAtMs, times.endReceivedAt.getTime()),
   });
   // A new bill brings a letter of its own, with the new end in it.
-  if (hadEnded && !billChanged) await queueLetter(ctx, tx, 'end_corrected', row.id);
+  if (hadEnded && !billChanged)
+    await queueEmail(ctx, tx, { kind: 'end_corrected', userId: row.userId, subjectId: row.id });
 }

@@ -1,9 +1,9 @@
 import { endWithin } from '../../src/lib/domain/period';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { queueEmail } from '../outbox/queue';
 import { found } from '../refusal';
 import { closeSession, failSession } from './close';
-import { queueLetter } from './letter-schedule';
 import { endingAt, isOpen, periodOfRow } from './session-state';
 import { lockTourOf } from './tour';
 
@@ -26,7 +26,11 @@ export async function endByInsurer(
     } else {
       const ending = endingAt(each, endWithin(periodOfRow(each), nowMs), 'insurer');
       await closeSession(ctx, tx, each, 'ended_by_insurer', { ...ending, insurerReason });
-      await queueLetter(ctx, tx, 'ended_by_insurer', each.id);
+      await queueEmail(ctx, tx, {
+        kind: 'ended_by_insurer',
+        userId: each.userId,
+        subjectId: each.id,
+      });
     }
   }
   return open.length > 0;

@@ -11,7 +11,7 @@ import { recordTransition } from '../db/transitions';
 import { recordEvent } from '../events/events';
 import type { UploadedPhoto } from '../photos/spool';
 import { found, Refusal } from '../refusal';
-import { UNCONFIRMED_AFTER_MS } from './letter-schedule';
+import { UNCONFIRMED_AFTER_MS } from './email-schedule';
 import type { Preconditions } from './preconditions';
 
 type NewSession = typeof sessions.$inferInsert;

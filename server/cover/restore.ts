@@ -1,3 +1,4 @@
+import { queueEmail } from '../outbox/queue';
 import { queuePaymentSearches } from '../settlement/restore';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -5,7 +6,7 @@ import { lockRider } from '../db/lock-rider';
 import { sessions } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { markAnew, markIfIntact } from './database-mark';
-import { queueLetter, UNCONFIRMED_AFTER_MS } from './letter-schedule';
+import { UNCONFIRMED_AFTER_MS } from './email-schedule';
 import { readOpenSessions } from './open-sessions';
 import { saveSession } from './save-session';
 import { IS_OPEN } from './session-state';
@@ -17,7 +18,12 @@ export async function unconfirmOpenSessions(ctx: Context, tx: Db, userId: string
     if (restoredAt && !seenAt) continue;
     await saveSession(tx, id, { seenAt: null, restoredAt: at });
     await recordTransition(tx, { sessionId: id, at, subject: 'session', event: 'restored' });
-    await queueLetter(ctx, tx, 'may_be_on', id, new Date(at.getTime() + UNCONFIRMED_AFTER_MS));
+    await queueEmail(
+      ctx,
+      tx,
+      { kind: 'may_be_on', userId, subjectId: id },
+      new Date(at.getTime() + UNCONFIRMED_AFTER_MS),
+    );
   }
 }
 

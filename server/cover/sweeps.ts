@@ -5,8 +5,9 @@ import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import type { Sweep } from '../jobs/sweep';
+import { queueEmail } from '../outbox/queue';
 import { closeOverdue } from './auto-off';
-import { queueLetter, scheduleOf } from './letter-schedule';
+import { scheduleOf } from './email-schedule';
 import { watchForRestores } from './restore';
 import { saveSession } from './save-session';
 import { asOf, isOpen } from './session-state';
@@ -14,7 +15,7 @@ import { asOf, isOpen } from './session-state';
 const BATCH_SIZE = 200;
 /** Leaves most of the pool to riders while a backlog clears. */
 const RIDERS_AT_ONCE = 4;
-/** Only charges and letters wait for this. Every reader applies auto-off as it falls due. */
+/** Only charges and e-mails wait for this. Every reader applies auto-off as it falls due. */
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 /** No upload is still on its way after this long. */
 const EARLY_ABANDON_LIFETIME_MS = 30 * DAY_MS;
@@ -45,7 +46,7 @@ async function sweepAutoOffs(ctx: Context): Promise<boolean> {
   return due.length === BATCH_SIZE && closed.includes(true);
 }
 
-function sweepLetters(ctx: Context): Promise<boolean> {
+function sweepEmails(ctx: Context): Promise<boolean> {
   const nowMs = ctx.clock.now();
   return ctx.db.transaction(async (tx) => {
     const rows = await tx
@@ -58,7 +59,8 @@ function sweepLetters(ctx: Context): Promise<boolean> {
       const schedule = isOpen(asOf(row, nowMs)) ? scheduleOf(row) : [];
       const unsent = schedule.filter(({ atMs }) => atMs >= Number(row.nextLetterAt));
       for (const { kind, atMs } of unsent) {
-        if (atMs <= nowMs) await queueLetter(ctx, tx, kind, row.id);
+        if (atMs <= nowMs)
+          await queueEmail(ctx, tx, { kind, userId: row.userId, subjectId: row.id });
       }
       const next = unsent.find(({ atMs }) => atMs > nowMs);
       await saveSession(tx, row.id, { nextLetterAt: next ? new Date(next.atMs) : null });
@@ -78,7 +80,7 @@ export function coverSweeps(ctx: Context): Sweep[] {
   const autoOff = (): Promise<boolean> => checkForRestore().then(() => sweepAutoOffs(ctx));
   return [
     { name: 'auto-off', everyMs: SWEEP_EVERY_MS, run: autoOff },
-    { name: 'cover-letters', everyMs: SWEEP_EVERY_MS, run: () => sweepLetters(ctx) },
+    { name: 'cover-emails', everyMs: SWEEP_EVERY_MS, run: () => sweepEmails(ctx) },
     { name: 'early-abandons', everyMs: HOUR_MS, run: () => sweepEarlyAbandons(ctx) },
   ];
 }

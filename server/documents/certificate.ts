@@ -4,7 +4,7 @@ import { referenceOf } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
 import { terms } from '../db/schema/policy';
-import { formatMoment } from '../mail/wording';
+import { formatMoment } from '../policy/format-moment';
 import { html, typed, type Html } from './html';
 import { facts, type Document, type Issue } from './page';
 import { insuredFacts } from './trip-facts';

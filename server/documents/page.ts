@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { formatMoney, type Money } from '../../src/lib/domain/money';
 import type { PolicyRow } from '../db/schema/policy';
-import { formatMoment } from '../mail/wording';
+import { formatMoment } from '../policy/format-moment';
 import { html, Html, typed, type Content } from './html';
 import { STYLE } from './style';
 

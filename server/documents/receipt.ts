@@ -11,7 +11,7 @@ import type { Session } from '../../src/lib/contract/session';
 import { fromDecimal } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
-import { formatMoment } from '../mail/wording';
+import { formatMoment } from '../policy/format-moment';
 import { html, typed, type Content, type Html } from './html';
 import { amountText, facts, type Document, type Issue } from './page';
 import { insuredFacts } from './trip-facts';

@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import { holds, type HoldRow } from '../db/schema/holds';
 import { recordEvent } from '../events/events';
-import { queueNotice } from '../notices/queue';
+import { queueEmail } from '../outbox/queue';
 
 interface HoldByRule {
   userId: string;
@@ -37,7 +37,7 @@ export async function placeHold(ctx: Context, tx: Db, hold: NewHold): Promise<vo
     .values({ userId, cause, reason, placedAt: new Date(ctx.clock.now()) })
     .onConflictDoUpdate({ target: holds.userId, set: { cause, reason } });
   if (before?.reason === reason) return;
-  await queueNotice(ctx, tx, { userId, kind: 'held' });
+  await queueEmail(ctx, tx, { kind: 'held', userId, subjectId: userId });
   await recordEvent(ctx, tx, { type: 'rider.held', subjectId: userId });
 }
 
@@ -55,7 +55,7 @@ export async function upholdHold(
 export async function releaseHold(ctx: Context, tx: Db, userId: string): Promise<void> {
   const released = await tx.delete(holds).where(eq(holds.userId, userId)).returning();
   if (released.length === 0) return;
-  await queueNotice(ctx, tx, { userId, kind: 'released' });
+  await queueEmail(ctx, tx, { kind: 'released', userId, subjectId: userId });
   await recordEvent(ctx, tx, { type: 'rider.released', subjectId: userId });
 }
 

@@ -7,7 +7,7 @@ import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { policy, terms } from '../db/schema/policy';
-import { announceTerms } from '../notices/announce-terms';
+import { announceTerms } from './announce-terms';
 import { toInsurer } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 

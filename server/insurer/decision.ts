@@ -5,9 +5,9 @@ import { rateIssues } from '../../src/lib/domain/rates';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
-import type { NoticeRow } from '../db/schema/notices';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
-import { queueNotice } from '../notices/queue';
+import type { VehicleEmailKind } from '../outbox/kinds';
+import { queueEmail } from '../outbox/queue';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal, refuseIssues } from '../refusal';
 import { saveDecision } from '../vehicles/save-decision';
@@ -35,7 +35,7 @@ function readRates(input: RatesInput): Rates {
 }
 
 /** What the rider is told. Nothing, when a decision is repeated. */
-function newsOf(before: VehicleRow, { verdict, rates }: Change): NoticeRow['kind'] | null {
+function emailFor(before: VehicleRow, { verdict, rates }: Change): VehicleEmailKind | null {
   const differs = (changes: object): boolean =>
     Object.entries(changes).some(([column, value]) => before[column as keyof VehicleRow] !== value);
   if (verdict && differs(verdict)) return verdict.status;
@@ -64,8 +64,8 @@ async function apply(
     }
 
     await saveDecision(tx, before, { ...verdict, ...rates });
-    const kind = newsOf(before, change);
-    if (kind) await queueNotice(ctx, tx, { userId, kind, vehicleId });
+    const kind = emailFor(before, change);
+    if (kind) await queueEmail(ctx, tx, { kind, userId, subjectId: vehicleId });
     await recordAudit(tx, {
       at: new Date(ctx.clock.now()),
       keyId,

@@ -119,7 +119,7 @@ test('a purge leaves a period’s totals, and nothing that leads to the rider', 
   for (const entry of kept) {
     expect(entry).toMatchObject({ sessionId: null, providerId: null, reason: null, card: null });
   }
-  for (const table of ['charges', 'refunds', 'disputes', 'money_letters']) {
+  for (const table of ['charges', 'refunds', 'disputes', 'money_emails']) {
     const its = sql`${sql.identifier(table)} where session_id = ${trip.id}`;
     expect(await world.ctx.db.$count(its)).toBe(0);
   }

@@ -37,10 +37,9 @@ function post(
 
 export function webhookHandlers(ctx: Context): Pick<Handlers, 'insurer-webhook'> {
   return {
-    async 'insurer-webhook'({ eventId, type, subjectId, at }, jobId) {
+    async 'insurer-webhook'({ eventId: id, type, subjectId, at }) {
       const endpoint = await readEndpoint(ctx);
       if (!endpoint) return;
-      const id = eventId ?? jobId;
       const [event] = await withSubjects(ctx, [{ id, type, subjectId, at: new Date(at) }]);
       // A withdrawn request is deleted, so its event never has a subject.
       if (!event?.data && type !== 'deletion.withdrawn') return;

@@ -1,6 +1,6 @@
 import type { QueueOptions } from 'pg-boss';
 import type { EventType } from '../../src/lib/contract/back-office';
-import type { CoverLetterKind } from '../mail/cover-letter-kind';
+import type { QueuedEmail } from '../outbox/kinds';
 import { retried } from './retries';
 
 /** Each job's data. Ids only: jobs outlive a rider's erasure, so they hold nothing personal. */
@@ -11,21 +11,9 @@ export interface JobData {
   'finish-card-setup': { setupId: string };
   'withdraw-card-setup': { setupId: string };
   'review-card': { paymentMethodId: string };
-  'card-expiry-mail': { paymentMethodId: string };
-  'rider-mail': {
-    kind: CoverLetterKind | 'receipt' | 'declined' | 'refunded';
-    sessionId: string;
-  };
-  'deletion-mail': { deletionRequestId: string };
-  'erasure-mail': { deletionRequestId: string };
-  'withdrawal-mail': { userId: string };
-  'address-mail': { addressChangeId: string };
-  'licence-mail': { userId: string };
+  email: QueuedEmail;
   'revoke-sign-in': { deletionRequestId: string };
-  /** A job that was queued before events were listed has no `eventId`. */
-  'insurer-webhook': { eventId?: string; type: EventType; subjectId: string; at: string };
-  'notice-mail': { noticeId: string; userId: string };
-  'terms-mail': { noticeId: string };
+  'insurer-webhook': { eventId: string; type: EventType; subjectId: string; at: string };
   'terms-announcement': Record<string, never>;
 }
 export type JobName = keyof JobData;
@@ -37,17 +25,9 @@ export const QUEUES: Record<JobName, QueueOptions> = {
   'finish-card-setup': retried(),
   'withdraw-card-setup': retried(),
   'review-card': retried(),
-  'card-expiry-mail': retried(),
-  'rider-mail': retried(),
-  'deletion-mail': retried(),
-  'erasure-mail': retried(),
-  'withdrawal-mail': retried(),
-  'address-mail': retried(),
-  'licence-mail': retried(),
+  email: retried(),
   'revoke-sign-in': retried(),
   'insurer-webhook': retried(80),
-  'notice-mail': retried(),
-  'terms-mail': retried(),
   'terms-announcement': retried(),
 };
 
@@ -55,15 +35,21 @@ export const QUEUES: Record<JobName, QueueOptions> = {
 export const WORKERS: Partial<Record<JobName, number>> = {
   // Forty charges at once can use all of Airwallex’s 20 a second when each takes two seconds.
   'settle-charge': 4,
-  'rider-mail': 4,
+  email: 4,
   'insurer-webhook': 4,
 };
 
 /**
- * Jobs about the same thing take turns across all instances, so that no letter can overtake the one
- * that it takes back.
+ * Jobs with the same key run one at a time across all instances, and a run stands in for every job
+ * that waits with the same data. pg-boss cannot add turns to a queue that exists already.
  */
 export const TURNS: { [Name in JobName]?: (data: JobData[Name]) => string } = {
-  'rider-mail': ({ sessionId }) => sessionId,
-  'notice-mail': ({ userId }) => userId,
+  // So that no e-mail can arrive after the one that takes it back.
+  email: ({ userId }) => userId,
+};
+
+/** Jobs that wait until their queue has nothing else to do. */
+export const LAST_IN_LINE: { [Name in JobName]?: (data: JobData[Name]) => boolean } = {
+  // New terms go to every rider at once.
+  email: ({ kind }) => kind === 'new_terms',
 };

@@ -3,7 +3,7 @@ import { fromDrizzle, PgBoss, type Clock, type DrizzleTransactionLike } from 'pg
 import type { Logger } from 'pino';
 import type { Connection, Db } from '../db/database';
 import { backlogAlarm } from './backlog';
-import { TURNS, WORKERS, type JobData, type JobName } from './catalogue';
+import { LAST_IN_LINE, TURNS, WORKERS, type JobData, type JobName } from './catalogue';
 import { drainDueJobs } from './drain';
 import { declareQueues, JOB_NAMES, retryNow } from './queues';
 import { startSweep, type RunningSweep, type Sweep } from './sweep';
@@ -11,7 +11,7 @@ import { startWorkers } from './workers';
 
 /** A handler may run more than once for a job, and throws to have it retried. */
 export type Handlers = {
-  [Name in JobName]: (data: JobData[Name], jobId: string) => Promise<void>;
+  [Name in JobName]: (data: JobData[Name]) => Promise<void>;
 };
 
 export interface Jobs {
@@ -45,8 +45,8 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
   return {
     async enqueue(tx, name, data, startAfter) {
       const db = fromDrizzle(tx as DrizzleTransactionLike, sql);
-      const turn = TURNS[name]?.(data);
-      const options = { db, ...(turn && { group: { id: turn } }) };
+      const priority = LAST_IN_LINE[name]?.(data) ? -1 : 0;
+      const options = { db, priority, singletonKey: TURNS[name]?.(data) };
       if (startAfter) {
         // A retry overwrites `startAfter`, and the backlog counts from when the job was first due.
         await boss.send(name, { ...data, notBefore: startAfter }, { ...options, startAfter });
@@ -60,7 +60,7 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
         startWorkers<JobData[Name]>(
           boss,
           log,
-          { name, count: WORKERS[name] ?? 1, inTurns: name in TURNS },
+          { name, count: WORKERS[name] ?? 1, turnOf: TURNS[name] },
           handlers[name],
         );
       for (const name of JOB_NAMES) wakers.set(name, await start(name));

@@ -1,5 +1,5 @@
 import type { JobWithMetadata, PgBoss, Queue } from 'pg-boss';
-import { QUEUES, type JobName } from './catalogue';
+import { QUEUES, TURNS, type JobName } from './catalogue';
 import { KEPT } from './retries';
 
 /** Where a job waits once it has used up its retries. Nothing works this queue. */
@@ -22,7 +22,9 @@ async function declareQueue(
   options: Omit<Queue, 'name'>,
 ): Promise<void> {
   const stored = await boss.getQueue(name);
-  if (!stored) return boss.createQueue(name, options);
+  const policy = name in TURNS ? 'singleton' : 'standard';
+  if (!stored) return boss.createQueue(name, { ...options, policy });
+  if (stored.policy !== policy) throw new Error(`The queue ${name} needs a new name`);
   if (Object.entries(options).every(([key, value]) => stored[key as keyof Queue] === value)) return;
   // Each job has its own copy of the options. The queue goes last, so that a kill loses nothing.
   for await (const { id } of waitingIn(boss, name)) {

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Job, JobResult, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import { summariseError } from '../log';
@@ -18,12 +19,20 @@ const WAKE_DELAY_MS = 25;
 export async function startWorkers<Data>(
   boss: PgBoss,
   log: Logger,
-  { name, count, inTurns }: { name: string; count: number; inTurns: boolean },
-  handle: (data: Data, jobId: string) => Promise<void>,
+  { name, count, turnOf }: { name: string; count: number; turnOf?: (data: Data) => string },
+  handle: (data: Data) => Promise<void>,
 ): Promise<() => void> {
+  /** The run that is about to begin will see all that they were queued for. */
+  async function deleteRepeats(key: string, data: Data): Promise<void> {
+    const waiting = await boss.findJobs<Data>(name, { key, queued: true });
+    const ids = waiting.filter((job) => isDeepStrictEqual(job.data, data)).map(({ id }) => id);
+    if (ids.length > 0) await boss.deleteJob(name, ids);
+  }
+
   async function attempt({ id, data }: Job<Data>): Promise<JobResult> {
     try {
-      await handle(data, id);
+      if (turnOf) await deleteRepeats(turnOf(data), data);
+      await handle(data);
       return { id, status: 'completed' };
     } catch (err) {
       log.warn({ err, job: name, jobId: id }, 'A job failed');
@@ -31,13 +40,14 @@ export async function startWorkers<Data>(
     }
   }
 
-  const options = { ...OPTIONS, ...(inTurns && { groupConcurrency: 1 }) };
   const workers = Array.from({ length: count }, () => ({ id: '', busy: false }));
   for (const worker of workers) {
-    worker.id = await boss.work(name, options, async (jobs: Job<Data>[]) => {
+    worker.id = await boss.work(name, OPTIONS, async (jobs: Job<Data>[]) => {
       worker.busy = true;
       const results = await Promise.all(jobs.map(attempt));
       worker.busy = false;
+      // Another job may have been waiting for its turn.
+      if (turnOf) boss.notifyWorker(worker.id);
       return results;
     });
   }

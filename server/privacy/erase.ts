@@ -1,6 +1,8 @@
 import { and, eq, lte } from 'drizzle-orm';
 import { eraseAddresses, eraseAuthId } from '../auth/erase-account';
 import { forgetCards } from '../cards/forget-cards';
+import type { Db } from '../db/database';
+import { queueEmail } from '../outbox/queue';
 import { keepRejectedAsDebts } from '../settlement/rejections';
 import { hasUnsettledCharges, needsCard } from '../settlement/unsettled';
 import type { Context } from '../context';
@@ -22,7 +24,7 @@ function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | 
     if (user.email) {
       await tx
         .update(deletionRequests)
-        .set({ lastLetterTo: user.email })
+        .set({ lastEmailTo: user.email })
         .where(eq(deletionRequests.userId, userId));
     }
     await forgetDocumentLinks(tx, userId);
@@ -73,8 +75,16 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
       })
       .where(inStatus(userId, 'processing'))
       .returning();
-    if (done) await ctx.jobs.enqueue(tx, 'erasure-mail', { deletionRequestId: done.id });
+    if (done) await queueEmail(ctx, tx, { kind: 'deletion_done', userId, subjectId: done.id });
   });
+}
+
+/** The address is held only until it has been told that erasure is done. */
+export async function forgetLastAddress(db: Db, userId: string): Promise<void> {
+  await db
+    .update(deletionRequests)
+    .set({ lastEmailTo: null })
+    .where(eq(deletionRequests.userId, userId));
 }
 
 /** Destroys what was kept of an erased rider, debts included. As safe to repeat as `eraseRider`. */

@@ -22,7 +22,6 @@ const GOES_AT = {
     'document_links',
     'doubts',
     'early_abandons',
-    'notices',
     'payment_methods',
   ],
   purge: [
@@ -32,7 +31,7 @@ const GOES_AT = {
     'holds',
     'kept_end_tokens',
     'ledger_entries',
-    'money_letters',
+    'money_emails',
     'past_profiles',
     'photo_claims',
     'photos',

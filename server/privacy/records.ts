@@ -2,7 +2,6 @@ import { eraseCases } from '../cases/rider-records';
 import { deleteAllButCover, photosOfSessions, riderHasSessions } from '../cover/queries';
 import type { Db } from '../db/database';
 import { eraseHold } from '../holds/holds';
-import { eraseNotices } from '../notices/queue';
 import { discardPhotosExcept } from '../photos/discard';
 import { eraseProfiles } from '../profile/erase';
 import { eraseVehicles, registrationPhotosOf } from '../vehicles/erase';
@@ -15,7 +14,6 @@ export async function keepOnlyEvidence(tx: Db, userId: string, now: Date): Promi
   await deleteAllButCover(tx, userId);
   await eraseVehicles(tx, userId, now);
   await eraseProfiles(tx, userId);
-  await eraseNotices(tx, userId);
   if (!(await riderHasSessions(tx, userId))) {
     await eraseCases(tx, userId);
     await eraseHold(tx, userId);

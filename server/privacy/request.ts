@@ -9,6 +9,7 @@ import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';
 import { recordEvent } from '../events/events';
+import { queueEmail } from '../outbox/queue';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 
@@ -64,7 +65,7 @@ export function requestDeletion(
 
     const job = { deletionRequestId: row.id };
     await ctx.jobs.enqueue(tx, 'revoke-sign-in', job, new Date(nowMs + REVOKE_BACKSTOP_MS));
-    await ctx.jobs.enqueue(tx, 'deletion-mail', job);
+    await queueEmail(ctx, tx, { kind: 'deletion_requested', userId, subjectId: row.id });
     await recordEvent(ctx, tx, {
       type: 'deletion.requested',
       subjectId: row.id,

@@ -7,8 +7,8 @@ import { readPolicy } from '../policy/policy';
 import { eraseRider, purgeRider } from './erase';
 
 const BATCH_SIZE = 20;
-/** An erased rider's address is not held for ever for a letter that cannot be sent. */
-const LAST_LETTER_WAIT_MS = 30 * DAY_MS;
+/** An erased rider's address is not held for ever for an e-mail that cannot be sent. */
+const LAST_EMAIL_WAIT_MS = 30 * DAY_MS;
 
 /** Each pass walks through every due request once, so one that is stuck holds up no other. */
 function sweepRequests(
@@ -39,12 +39,12 @@ function sweepRequests(
   };
 }
 
-async function giveUpLastLetters(ctx: Context): Promise<boolean> {
-  const erasedBy = new Date(ctx.clock.now() - LAST_LETTER_WAIT_MS);
+async function giveUpLastEmails(ctx: Context): Promise<boolean> {
+  const erasedBy = new Date(ctx.clock.now() - LAST_EMAIL_WAIT_MS);
   await ctx.db
     .update(deletionRequests)
-    .set({ lastLetterTo: null })
-    .where(and(isNotNull(deletionRequests.lastLetterTo), lte(deletionRequests.erasedAt, erasedBy)));
+    .set({ lastEmailTo: null })
+    .where(and(isNotNull(deletionRequests.lastEmailTo), lte(deletionRequests.erasedAt, erasedBy)));
   return false;
 }
 
@@ -63,6 +63,6 @@ export function privacySweeps(ctx: Context): Sweep[] {
   return [
     sweepRequests(ctx, 'erasure', pastWaiting, eraseRider),
     sweepRequests(ctx, 'purge', pastRetention, purgeRider),
-    { name: 'last-letters', everyMs: HOUR_MS, run: () => giveUpLastLetters(ctx) },
+    { name: 'last-emails', everyMs: HOUR_MS, run: () => giveUpLastEmails(ctx) },
   ];
 }

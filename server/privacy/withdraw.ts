@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
 import { recordEvent } from '../events/events';
+import { queueEmail } from '../outbox/queue';
 import { Refusal } from '../refusal';
 import { readDeletionRequest } from './request';
 
@@ -16,6 +17,6 @@ export function withdrawDeletion(ctx: Context, userId: string): Promise<void> {
 
     await recordEvent(ctx, tx, { type: 'deletion.withdrawn', subjectId: request.id });
     await tx.delete(deletionRequests).where(eq(deletionRequests.id, request.id));
-    await ctx.jobs.enqueue(tx, 'withdrawal-mail', { userId });
+    await queueEmail(ctx, tx, { kind: 'deletion_withdrawn', userId, subjectId: request.id });
   });
 }

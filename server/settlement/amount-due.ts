@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import {
   openCharge,
   postEntry,
-  queueMoneyLetter,
+  queueMoneyEmail,
   queueSettlement,
   readCharge,
   recordChargeEvent,
@@ -30,7 +30,7 @@ export async function lowerBill(
 /** After a bill or a credit: has the money follow, and clears a debt of which nothing is left. */
 export async function followAmountDue(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
   // Its next try may be a day away, and until then its last letter would have the old amount.
-  if (isDelayed(charge, ctx.clock.now())) await queueMoneyLetter(ctx, tx, charge);
+  if (isDelayed(charge, ctx.clock.now())) await queueMoneyEmail(ctx, tx, charge);
   const cleared = charge.dueMinor === 0 && charge.debtReason !== null;
   return queueSettlement(ctx, tx, charge, cleared ? { debtReason: null, status: 'pending' } : {});
 }

@@ -8,6 +8,7 @@ import { lockRider } from '../db/lock-rider';
 import { prepared, preparedUpdate, type Slots } from '../db/prepared';
 import { charges, ledgerEntries, type ChargeRow } from '../db/schema/billing';
 import { recordTransition, type Transition } from '../db/transitions';
+import { queueEmail } from '../outbox/queue';
 import { found } from '../refusal';
 import { entriesOf, type Entry } from '../ledger/entries';
 
@@ -107,9 +108,13 @@ export async function queueSettlement(
   });
 }
 
-/** It is written when it is sent, and dropped if the rider's last letter still holds. */
-export function queueMoneyLetter(ctx: Context, tx: Db, { sessionId }: Charge): Promise<void> {
-  return ctx.jobs.enqueue(tx, 'rider-mail', { kind: 'receipt', sessionId });
+/** It is written when it is sent, and dropped if the rider's last e-mail still holds. */
+export function queueMoneyEmail(
+  ctx: Context,
+  tx: Db,
+  { userId, sessionId }: Charge,
+): Promise<void> {
+  return queueEmail(ctx, tx, { kind: 'trip_money', userId, subjectId: sessionId });
 }
 
 /** Adds to the session's transitions, which tell the insurer how the work went. */

@@ -7,7 +7,7 @@ import type { Db } from '../db/database';
 import type { ChargeRow } from '../db/schema/billing';
 import { recordEvent } from '../events/events';
 import {
-  queueMoneyLetter,
+  queueMoneyEmail,
   recordChargeEvent,
   saveCharge,
   withCharge,
@@ -35,7 +35,7 @@ async function markSettled(ctx: Context, tx: Db, charge: Charge): Promise<Charge
   const { sessionId, userId } = charge;
   if (charge.unsettledSince) {
     await recordEvent(ctx, tx, { type: 'charge.settled', subjectId: sessionId });
-    await queueMoneyLetter(ctx, tx, charge);
+    await queueMoneyEmail(ctx, tx, charge);
   }
   const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(ctx, tx, sessionId));
   // A refund that has failed before is not trusted until it has settled.

@@ -7,7 +7,7 @@ import { ledgerEntries, refunds, type RefundRow } from '../db/schema/billing';
 import {
   IDLE,
   postEntry,
-  queueMoneyLetter,
+  queueMoneyEmail,
   queueSettlement,
   recordChargeEvent,
   saveCharge,
@@ -77,7 +77,7 @@ async function putOffAfterFailure(
   const failed = and(eq(refunds.sessionId, sessionId), eq(refunds.status, 'failed'));
   const failures = await tx.$count(refunds, failed);
   const retryAt = new Date(ctx.clock.now() + retryDelayMs(failures));
-  await queueMoneyLetter(ctx, tx, charge);
+  await queueMoneyEmail(ctx, tx, charge);
   if (failures < FAILURES_BEFORE_CASE || overpaidMinorOf(charge) === 0) {
     return queueSettlement(ctx, tx, charge, { retryAt, setbacks: charge.setbacks + 1 });
   }

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { queueMoneyLetter, saveCharge, type Charge } from './charge-record';
+import { queueMoneyEmail, saveCharge, type Charge } from './charge-record';
 import { openRejectionCase } from './rejections';
 
 const FIRST_RETRY_MS = 5 * SECOND_MS;
@@ -45,7 +45,7 @@ export async function recordSetback(
   const retryAt = new Date(nowMs + Math.min(FIRST_RETRY_MS * 2 ** setbacks, longestMs));
   const later = await saveCharge(tx, charge, { setbacks: setbacks + 1, retryAt, checkAt: retryAt });
   if (isDelayed(later, nowMs)) {
-    await queueMoneyLetter(ctx, tx, charge);
+    await queueMoneyEmail(ctx, tx, charge);
     if (later.rejectionCode) await openRejectionCase(ctx, tx, later);
   }
   return later;

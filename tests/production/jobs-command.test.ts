@@ -34,5 +34,8 @@ test('a database that has never served has no jobs, and an unknown queue is refu
   const list = command(['jobs', 'list'], env);
   expect([await list.exited, list.output()]).toEqual([0, 'No job is waiting.\n']);
   const retry = command(['jobs', 'retry', 'post'], env);
-  expect([await retry.exited, retry.output()]).toEqual([1, expect.stringContaining('rider-mail')]);
+  expect([await retry.exited, retry.output()]).toEqual([
+    1,
+    expect.stringContaining('insurer-webhook'),
+  ]);
 });

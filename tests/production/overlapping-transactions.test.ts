@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { recordEvent } from '../../server/events/events';
-import { mailHandlers } from '../../server/mail/work';
+import { emailHandlers } from '../../server/emails/catalogue';
 import { succeeded } from '../support/client';
 import { HOUR_S, startTrip, useCoverWorld, world } from '../support/cover';
 
@@ -34,15 +34,15 @@ test('a receipt is written from one moment, though an earlier off arrives meanwh
   await trip.off();
   await world.advance(0);
   const { db } = world.ctx;
-  await db.execute(sql`delete from money_letters where session_id = ${trip.id}`);
+  await db.execute(sql`delete from money_emails where session_id = ${trip.id}`);
 
   const send = vi.fn();
-  const handlers = mailHandlers({ ...world.ctx, mailer: { ...world.ctx.mailer, send } });
+  const handlers = emailHandlers({ ...world.ctx, mailer: { ...world.ctx.mailer, send } });
   let sending;
   await db.transaction(async (tx) => {
-    await tx.execute(sql`lock table money_letters`);
-    sending = handlers['rider-mail']({ kind: 'receipt', sessionId: trip.id }, 'job');
-    const waiting = sql`select from pg_locks where relation = 'money_letters'::regclass and not granted`;
+    await tx.execute(sql`lock table money_emails`);
+    sending = handlers.email({ kind: 'trip_money', userId: trip.rider.userId, subjectId: trip.id });
+    const waiting = sql`select from pg_locks where relation = 'money_emails'::regclass and not granted`;
     await expect
       .poll(async () => (await tx.execute(waiting)).rowCount, { timeout: 10_000 })
       .toBe(1);

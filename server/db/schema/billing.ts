@@ -174,20 +174,3 @@ export const processorScan = pgTable('processor_scan', {
   readUpTo: moment(),
   dueAt: moment(),
 });
-
-/** What the rider's last letter about a trip's money said, so that each change is told once. */
-export const moneyLetters = pgTable('money_letters', {
-  sessionId: ofCharge().primaryKey(),
-  told: jsonb().$type<Told>().notNull(),
-});
-
-export interface Told {
-  status: ChargeRow['status'];
-  billedMinor: number;
-  dueMinor: number;
-  refundedMinor: number;
-  chargedBackMinor: number;
-  credits: number;
-  declines: number;
-  debtReason: ChargeRow['debtReason'];
-}

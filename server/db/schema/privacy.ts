@@ -23,16 +23,16 @@ export const deletionRequests = pgTable(
     /** Of a secret that the asking phone made, with which it can read the status when signed out. */
     receiptSha256: text(),
     /** The closed account's address, held only until it has been told that erasure is done. */
-    lastLetterTo: text(),
+    lastEmailTo: text(),
   },
   (table) => [
     uniqueIndex('deletion_requests_user').on(table.userId),
     uniqueIndex('deletion_requests_seq').on(table.seq),
     index('deletion_requests_status').on(table.status, table.seq),
     index('deletion_requests_receipt').on(table.receiptSha256),
-    index('deletion_requests_last_letter')
+    index('deletion_requests_last_email')
       .on(table.erasedAt)
-      .where(sql`${table.lastLetterTo} is not null`),
+      .where(sql`${table.lastEmailTo} is not null`),
     index('deletion_requests_kept')
       .on(table.erasedAt)
       .where(sql`${table.recordsKept}`),

@@ -1,12 +1,4 @@
 import type { PolicyRow } from '../db/schema/policy';
-import type { Mail } from './mailer';
-
-export type Letter = Omit<Mail, 'to'>;
-
-/** Subjects are fixed text, so no plate or amount in one can pass for a six-digit sign-in code. */
-export function letter(policy: PolicyRow, subject: string, paragraphs: string[]): Letter {
-  return { subject, text: `${[...paragraphs, policy.insurerName].join('\n\n')}\n` };
-}
 
 /** Making one takes far longer than using it. */
 const formatters = new Map<string, Intl.DateTimeFormat>();

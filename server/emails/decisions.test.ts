@@ -6,7 +6,7 @@ import { HOUR_S, useCoverWorld, world } from '../../tests/support/cover';
 import { addVehicle, approvedVehicle } from '../../tests/support/trips';
 import { users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
-import { announceToNextBatch, RIDERS_PER_BATCH } from './announce-terms';
+import { announceToNextBatch, RIDERS_PER_BATCH } from '../insurer/announce-terms';
 
 useCoverWorld();
 

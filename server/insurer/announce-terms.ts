@@ -1,15 +1,16 @@
 import { and, eq, exists, gt, isNull, lte, not } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { termsAnnouncement } from '../db/schema/notices';
+import { termsAnnouncement } from '../db/schema/emails';
 import { users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
+import { queueEmail } from '../outbox/queue';
+import { readPolicy } from '../policy/policy';
 import { isLeaving } from '../profile/leaving';
-import { queueNotice } from './queue';
 
 export const RIDERS_PER_BATCH = 200;
 
-/** Costs the same for any number of riders: their letters are queued afterwards, in batches. */
+/** Costs the same for any number of riders: their e-mails are queued afterwards, in batches. */
 export async function announceTerms(ctx: Context, tx: Db): Promise<void> {
   const start = { publishedAt: new Date(ctx.clock.now()), afterUserId: null };
   await tx
@@ -19,11 +20,12 @@ export async function announceTerms(ctx: Context, tx: Db): Promise<void> {
   await ctx.jobs.enqueue(tx, 'terms-announcement', {});
 }
 
-/** To riders who have a vehicle. Its place is saved with its letters, so a repeat sends none twice. */
+/** To riders who have a vehicle. Its place is saved with its e-mails, so a repeat sends none twice. */
 export function announceToNextBatch(ctx: Context): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const [progress] = await tx.select().from(termsAnnouncement).for('update');
-    if (!progress) return;
+    const { termsVersion } = await readPolicy(tx);
+    if (!progress || termsVersion === null) return;
     const ownVehicles = tx
       .select({ id: vehicles.id })
       .from(vehicles)
@@ -41,7 +43,9 @@ export function announceToNextBatch(ctx: Context): Promise<void> {
       )
       .orderBy(users.id)
       .limit(RIDERS_PER_BATCH);
-    for (const { id } of riders) await queueNotice(ctx, tx, { userId: id, kind: 'terms' });
+    for (const { id } of riders) {
+      await queueEmail(ctx, tx, { kind: 'new_terms', userId: id, subjectId: termsVersion });
+    }
 
     const last = riders[RIDERS_PER_BATCH - 1];
     if (!last) return void (await tx.delete(termsAnnouncement));

@@ -29,7 +29,11 @@ test('a receipt gives the duration, the working and the card, once', async () =>
   await world.advance(2 * HOUR_S);
   await succeeded(end(trip.rider, trip.id, new Date(Date.parse(startedAt) + 110 * 60_000)));
   await world.advance(HOUR_S);
-  await world.ctx.jobs.enqueue(world.ctx.db, 'rider-mail', { kind: 'receipt', sessionId: trip.id });
+  await world.ctx.jobs.enqueue(world.ctx.db, 'email', {
+    kind: 'trip_money',
+    userId: trip.rider.userId,
+    subjectId: trip.id,
+  });
   await world.advance(HOUR_S);
 
   const [{ subject, text }, ...more] = await trip.letters();

@@ -1,14 +1,19 @@
+import { eq } from 'drizzle-orm';
+import { balanceOf } from '../../src/lib/domain/ledger';
 import { formatMoney, money } from '../../src/lib/domain/money';
 import { warningsFor, type Warning } from '../../src/lib/domain/period';
 import { referenceOf } from '../../src/lib/domain/session';
+import { readOpenSessions } from '../cover/open-sessions';
+import { asOf, billUntil, isConfirmed, isOpen, periodOfRow } from '../cover/session-state';
 import type { PolicyRow } from '../db/schema/policy';
-import type { SessionRow } from '../db/schema/sessions';
-import { formatMoment, letter, type Letter } from '../mail/wording';
-import type { CoverLetterKind } from '../mail/cover-letter-kind';
-import { billUntil, isConfirmed, isOpen, periodOfRow } from './session-state';
+import { sessions, type SessionRow } from '../db/schema/sessions';
+import { entriesOf } from '../ledger/entries';
+import type { Draft, WriteEmail } from '../outbox/draft';
+import type { CoverEmailKind } from '../outbox/kinds';
+import { formatMoment } from '../policy/format-moment';
 
 /** All as they stand at `nowMs`. */
-export interface Trip {
+interface CoverFacts {
   session: SessionRow;
   /** By the ledger. After a restore, it is what the trip was found to have paid. */
   billedMinor: number;
@@ -18,22 +23,38 @@ export interface Trip {
   nowMs: number;
 }
 
-const vehicleOf = ({ session }: Trip): string =>
+const vehicleOf = ({ session }: CoverFacts): string =>
   `${session.make} ${session.model} (${session.plate})`;
-const price = ({ session }: Trip, minor: number): string =>
+const price = ({ session }: CoverFacts, minor: number): string =>
   formatMoney(money(minor, session.currency), 'en-GB');
-const startOf = ({ session, policy }: Trip): string =>
+const startOf = ({ session, policy }: CoverFacts): string =>
   formatMoment(periodOfRow(session).startedAtMs, policy);
-const deadlineOf = (session: SessionRow, { policy }: Trip): string =>
+const deadlineOf = (session: SessionRow, { policy }: CoverFacts): string =>
   formatMoment(periodOfRow(session).autoOffAtMs, policy);
 
-function write(trip: Trip, subject: string, paragraphs: (string | false)[]): Letter {
-  const reference = `Reference: ${referenceOf(trip.session.id)}`;
-  return letter(trip.policy, subject, [...paragraphs.filter((text) => text !== false), reference]);
+function write({ session }: CoverFacts, subject: string, paragraphs: Draft['paragraphs']): Draft {
+  return { subject, paragraphs: [...paragraphs, `Reference: ${referenceOf(session.id)}`] };
+}
+
+function aboutTrip(compose: (trip: CoverFacts) => Draft | null): WriteEmail {
+  return async ({ db, clock }, { userId, subjectId, policy }) => {
+    const [row] = await db
+      .select({ session: sessions, entries: entriesOf(sessions.id) })
+      .from(sessions)
+      .where(eq(sessions.id, subjectId));
+    if (!row) return null;
+    const nowMs = clock.now();
+    const others = (await readOpenSessions(db, userId))
+      .filter(({ id, vehicleId }) => vehicleId === row.session.vehicleId && id !== subjectId)
+      .map((other) => asOf(other, nowMs))
+      .filter(isOpen);
+    const { billedMinor } = balanceOf(row.entries);
+    return compose({ session: asOf(row.session, nowMs), billedMinor, others, policy, nowMs });
+  };
 }
 
 /** Where the vehicle stands now that this session no longer covers it. */
-function coverNow(trip: Trip): string {
+function coverNow(trip: CoverFacts): string {
   const last = trip.others.at(-1);
   if (!last) return 'The vehicle is not insured until you switch cover on again in the app.';
   return trip.others.every(isConfirmed)
@@ -41,13 +62,13 @@ function coverNow(trip: Trip): string {
     : 'The vehicle may have other cover. Open the app to check before you set off.';
 }
 
-const notBilled = ({ session, billedMinor }: Trip): string | false =>
+const notBilled = ({ session, billedMinor }: CoverFacts): string | false =>
   session.unbilled === 'withheld' &&
   billedMinor === 0 &&
   'No phone has confirmed this trip, so it is not being billed for now. Open the app, so that your phone can report what became of it. If it does not, the insurer will decide.';
 
-function newDay(kind: Warning['kind']): (trip: Trip) => Letter | null {
-  return (trip) => {
+function newDay(kind: Warning['kind']): WriteEmail {
+  return aboutTrip((trip) => {
     const { session, policy, nowMs } = trip;
     if (session.state !== 'active') return null;
     const risesAtMs = warningsFor(periodOfRow(session)).find(
@@ -59,12 +80,11 @@ function newDay(kind: Warning['kind']): (trip: Trip) => Letter | null {
       `If cover for your ${vehicleOf(trip)} is left on past ${formatMoment(risesAtMs, policy)}, the trip begins its ${after.billedHours}th hour and another day. Its cost then rises from ${price(trip, before.amount.minor)} to ${price(trip, after.amount.minor)}.`,
       'If you have finished, switch cover off in the app before then.',
     ]);
-  };
+  });
 }
 
-/** Each gives null when what it would say has stopped being true since its job was queued. */
-export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | null> = {
-  started(trip) {
+export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
+  started: aboutTrip((trip) => {
     const { session, policy } = trip;
     if (!isOpen(session) || !isConfirmed(session)) return null;
     const ahead = session.state === 'scheduled';
@@ -81,9 +101,9 @@ export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | nul
       ].join('\n'),
       'Switch cover off in the app when your trip ends. The app always shows whether it is still on.',
     ]);
-  },
+  }),
 
-  may_be_on(trip) {
+  may_be_on: aboutTrip((trip) => {
     const { session } = trip;
     if (!isOpen(session) || isConfirmed(session)) return null;
     const ahead = session.state === 'scheduled';
@@ -94,9 +114,9 @@ export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | nul
         : `${cover} was asked for, but no phone has confirmed it.`,
       'Open the app now to see how it stands. Do not rely on this cover until the app shows it.',
     ]);
-  },
+  }),
 
-  voided(trip) {
+  voided: aboutTrip((trip) => {
     const { session, others } = trip;
     if (session.state !== 'failed' || !session.startedAt) return null;
     const { renewalOf, insurerReason } = session;
@@ -106,21 +126,21 @@ export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | nul
       insurerReason !== null && `Reason: ${insurerReason}`,
       coverNow(trip),
     ]);
-  },
+  }),
 
   second_day: newDay('second_day'),
   third_day: newDay('third_day'),
 
-  auto_off_warning(trip) {
+  auto_off_warning: aboutTrip((trip) => {
     const { session } = trip;
     if (session.state !== 'active' || session.renewalId) return null;
     return write(trip, 'Your cover switches off soon', [
       `Cover for your ${vehicleOf(trip)} switches off by itself on ${deadlineOf(session, trip)}, if you have not switched it off by then. After that the vehicle is not insured.`,
       'To stay covered without a gap, stop somewhere safe, open the app and choose “Keep cover on”.',
     ]);
-  },
+  }),
 
-  ran_out(trip) {
+  ran_out: aboutTrip((trip) => {
     const { session } = trip;
     if (session.endReason !== 'auto_off') return null;
     return write(trip, 'Your cover has switched off', [
@@ -128,9 +148,9 @@ export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | nul
       coverNow(trip),
       notBilled(trip),
     ]);
-  },
+  }),
 
-  ended_by_insurer(trip) {
+  ended_by_insurer: aboutTrip((trip) => {
     const { session, policy } = trip;
     if (session.endReason !== 'insurer' || !session.endedAt) return null;
     return write(trip, 'The insurer has ended your cover', [
@@ -140,14 +160,14 @@ export const COVER_LETTERS: Record<CoverLetterKind, (trip: Trip) => Letter | nul
       'To ask about this, open Account in the app, then Help.',
       notBilled(trip),
     ]);
-  },
+  }),
 
-  end_corrected(trip) {
+  end_corrected: aboutTrip((trip) => {
     const { session, policy } = trip;
     if (session.endReason !== 'rider' || !session.endedAt) return null;
     return write(trip, 'Your trip’s end time is corrected', [
       `An earlier switch-off for your ${vehicleOf(trip)} has reached us. The trip that began on ${startOf(trip)} ended on ${formatMoment(session.endedAt, policy)}.`,
       `Its bill for that time is ${price(trip, trip.billedMinor)}. The receipt in the app shows the corrected times.`,
     ]);
-  },
+  }),
 };

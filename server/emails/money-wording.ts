@@ -7,15 +7,16 @@ import { formatMoney, money } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
 import type { Charge } from '../settlement/charge-record';
-import type { Told } from '../db/schema/billing';
+import type { EmailedMoney } from '../db/schema/emails';
 import type { PolicyRow } from '../db/schema/policy';
-import { formatMoment, letter, type Letter } from './wording';
+import type { Draft } from '../outbox/draft';
+import { formatMoment } from '../policy/format-moment';
 
 export interface TripMoney {
   session: Session;
   charge: Charge;
-  /** Null when the rider has had no letter about this trip's money. */
-  told: Told | null;
+  /** Null when the rider has had no e-mail about this trip's money. */
+  lastSaid: EmailedMoney | null;
   /** A usable card that is not the default, and so has not been tried. */
   spareCard: CardName | null;
   policy: PolicyRow;
@@ -64,18 +65,18 @@ function working(trip: TripMoney): string[] {
 type Standing = [subject: string, ...paragraphs: string[]];
 
 function debtStanding(trip: TripMoney): Standing {
-  const { charge, told, spareCard } = trip;
+  const { charge, lastSaid, spareCard } = trip;
   const owed = price(trip, charge.dueMinor);
   const remedy = spareCard
     ? `Your ${cardName(spareCard)} is saved and has not been tried. Open the app to pay with it, or to add another card.`
     : 'Add another card in the app, under Account, and we will try again at once.';
   const advice = `${remedy} ${BLOCKS}`;
   const alreadyTold =
-    told?.status === 'declined' &&
-    told.declines === charge.declines &&
-    told.debtReason === charge.debtReason;
+    lastSaid?.status === 'declined' &&
+    lastSaid.declines === charge.declines &&
+    lastSaid.debtReason === charge.debtReason;
   if (alreadyTold) {
-    return told.dueMinor > charge.dueMinor
+    return lastSaid.dueMinor > charge.dueMinor
       ? ['You now owe less', `You now owe ${owed} for ${tripName(trip)}.`, advice]
       : ['A trip is unpaid', `You still owe ${owed} for ${tripName(trip)}.`, advice];
   }
@@ -113,7 +114,7 @@ function unpaidStanding(trip: TripMoney): Standing {
 }
 
 function paidStanding(trip: TripMoney): Standing {
-  const { charge, told } = trip;
+  const { charge, lastSaid } = trip;
   const { capturedMinor, refundedMinor, chargedBackMinor, netPaidMinor, entries } = charge;
   const card = entries.find(({ kind }) => kind === 'payment')?.card;
   const overpaidMinor = overpaidMinorOf(charge);
@@ -130,22 +131,25 @@ function paidStanding(trip: TripMoney): Standing {
     .filter(Boolean)
     .join(' ');
   if (overpaidMinor > 0) return ['Your refund is delayed', facts];
-  if (refundedMinor > (told?.refundedMinor ?? 0)) return ['Your refund is on its way', facts];
+  if (refundedMinor > (lastSaid?.refundedMinor ?? 0)) return ['Your refund is on its way', facts];
   if (chargedBackMinor > 0) return ['Your payment was disputed', facts];
   return ['Your receipt', facts];
 }
 
-/** How the trip's money stands now, led by whatever is new since the last letter. */
-export function moneyLetter(trip: TripMoney): Letter {
-  const { session, charge, told, policy } = trip;
+/** How the trip's money stands now, led by whatever is new since the last e-mail. */
+export function moneyDraft(trip: TripMoney): Draft {
+  const { session, charge, lastSaid } = trip;
   const [subject, ...standing] = (charge.capturedMinor > 0 ? paidStanding : unpaidStanding)(trip);
-  const newCredits = creditsOf(charge).slice(told?.credits ?? 0);
-  return letter(policy, newCredits.length > 0 ? 'You have been given a credit' : subject, [
-    ...newCredits.map(
-      ({ minor, reason }) => `The insurer has credited ${price(trip, minor)}.\nReason: ${reason}`,
-    ),
-    ...standing,
-    [...working(trip), `Reference: ${referenceOf(session.id)}`].join('\n'),
-    'A vehicle whose cover is off is not insured.',
-  ]);
+  const newCredits = creditsOf(charge).slice(lastSaid?.credits ?? 0);
+  return {
+    subject: newCredits.length > 0 ? 'You have been given a credit' : subject,
+    paragraphs: [
+      ...newCredits.map(
+        ({ minor, reason }) => `The insurer has credited ${price(trip, minor)}.\nReason: ${reason}`,
+      ),
+      ...standing,
+      [...working(trip), `Reference: ${referenceOf(session.id)}`].join('\n'),
+      'A vehicle whose cover is off is not insured.',
+    ],
+  };
 }

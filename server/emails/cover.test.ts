@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { HOUR_S, renewTrip, startTrip, useCoverWorld, world } from '../../tests/support/cover';
-import { COVER_LETTERS } from './letters';
-import { sendCoverLetter } from './mail';
+import { emailHandlers } from './catalogue';
+import { COVER_EMAILS } from './cover';
 
 useCoverWorld();
 
@@ -65,9 +65,9 @@ test('an auto-off is announced during a payment outage', async () => {
 
 test('a job that runs late says nothing that is no longer true, and nothing to an erased rider', async () => {
   const [ended, ranOut] = [await startTrip(), await startTrip()];
-  const sendAll = async ({ id }) => {
-    for (const kind of Object.keys(COVER_LETTERS).filter((kind) => kind !== 'end_corrected'))
-      await sendCoverLetter(world.ctx, { kind, sessionId: id }, 'job');
+  const sendAll = async ({ id, rider }) => {
+    for (const kind of Object.keys(COVER_EMAILS).filter((kind) => kind !== 'end_corrected'))
+      await emailHandlers(world.ctx).email({ kind, userId: rider.userId, subjectId: id });
   };
   await ended.off();
   const sent = await ended.subjects();

@@ -1,0 +1,33 @@
+import { readHold } from '../holds/holds';
+import type { WriteEmail } from '../outbox/draft';
+import type { HoldEmailKind } from '../outbox/kinds';
+import { whomToContact } from '../policy/policy';
+import { RUNNING_COVER, whileLeaving } from './phrases';
+
+export const HOLD_EMAILS: Record<HoldEmailKind, WriteEmail> = {
+  async held({ db }, facts) {
+    const hold = await readHold(db, facts.userId);
+    if (!hold) return null;
+    return {
+      subject: 'Your account is on hold',
+      paragraphs: [
+        `Your account is on hold, so you cannot switch cover on or renew it. ${RUNNING_COVER}`,
+        `The reason: ${hold.reason}`,
+        `To have the hold lifted, contact ${whomToContact(facts.policy)}.`,
+        whileLeaving(facts),
+      ],
+    };
+  },
+
+  async released({ db }, facts) {
+    if (await readHold(db, facts.userId)) return null;
+    return {
+      subject: 'The hold on your account is lifted',
+      paragraphs: [
+        'We have lifted the hold on your account.',
+        'This does not switch cover on. Before you ride or drive, open the app and switch it on.',
+        whileLeaving(facts),
+      ],
+    };
+  },
+};

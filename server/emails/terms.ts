@@ -1,0 +1,20 @@
+import { eq } from 'drizzle-orm';
+import { terms } from '../db/schema/policy';
+import type { WriteEmail } from '../outbox/draft';
+
+const listOf = (heading: string, points: string[]): string | false =>
+  points.length > 0 && [heading, ...points.map((point) => `- ${point}`)].join('\n');
+
+export const newTerms: WriteEmail = async ({ db }, { subjectId: version, policy }) => {
+  const [published] = await db.select().from(terms).where(eq(terms.version, version));
+  if (!published || version !== policy.termsVersion) return null;
+  return {
+    subject: 'We have new terms',
+    paragraphs: [
+      `Version ${version} of our terms applies from your next trip. A trip or renewal that you have already confirmed keeps its terms.`,
+      listOf('Covered:', published.covered),
+      listOf('Not covered:', published.notCovered),
+      'Read them in full in the app, under Help in Account, before you next switch cover on. Confirming a trip accepts them.',
+    ],
+  };
+};
