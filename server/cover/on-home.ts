@@ -50,7 +50,12 @@ interface HomeRows {
 
 type CoverOnHome = Pick<
   Home,
-  'activeSessions' | 'renewals' | 'autoOffNotices' | 'insurerEndNotices' | 'lastQuotes'
+  | 'activeSessions'
+  | 'renewals'
+  | 'autoOffNotices'
+  | 'insurerEndNotices'
+  | 'endedByInsurer'
+  | 'lastQuotes'
 >;
 
 export function toCoverOnHome(ctx: Context, read: HomeRows, nowMs: number): CoverOnHome {
@@ -66,6 +71,7 @@ export function toCoverOnHome(ctx: Context, read: HomeRows, nowMs: number): Cove
     renewals: those(({ state }) => state === 'scheduled'),
     autoOffNotices: those((row) => row.autoOffNoticeDue && row.endReason === 'auto_off'),
     insurerEndNotices: those((row) => row.autoOffNoticeDue && row.endReason === 'insurer'),
+    endedByInsurer: those((row) => row.endReason === 'insurer'),
     lastQuotes: read.latestTrips
       .map((row) => ({ vehicleId: row.vehicleId, ...toQuote(row) }))
       .sort((a, b) => (a.vehicleId < b.vehicleId ? -1 : 1)),

@@ -39,6 +39,11 @@ export function toSession(ctx: Context, row: SessionRow, payment: PaymentRecord 
     endReason: row.endReason,
     insurerReason: row.insurerReason,
     confirmed: isConfirmed(row),
+    everConfirmed: isConfirmed(row),
+    review: row.lateOffStatus && {
+      of: 'off',
+      status: row.lateOffStatus === 'refused' ? 'refused' : 'open',
+    },
     billWithheld: row.unbilled === 'withheld',
     renewal:
       row.renewalId && row.autoOffAt

@@ -26,7 +26,7 @@ export const readHome = prepared((db, claim: Slots<Claim>) =>
         paymentMethods,
         and(eq(paymentMethods.userId, users.id), isNull(paymentMethods.removedAt)),
       ),
-      hold: { reason: holds.reason },
+      hold: holds,
       debts: debtsOf(users.id),
       vehicles: nestedRows(
         vehicles,

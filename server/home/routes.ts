@@ -41,6 +41,16 @@ export function homeRoutes(api: Api, ctx: Context): void {
         debts: row.debts,
         vehicles: row.vehicles.sort(bySeq).map((vehicle) => toVehicle(vehicle, row.policy)),
         ...toCoverOnHome(ctx, row, nowMs),
+        holds: row.hold
+          ? [
+              {
+                ...row.hold,
+                id: row.user.id,
+                sessionId: null,
+                placedAt: row.hold.placedAt.toISOString(),
+              },
+            ]
+          : [],
         hold: row.hold,
         deletionRequest: row.deletions.map(toDeletionRequest)[0] ?? null,
         insurer: toInsurer(row.policy),

@@ -42,7 +42,12 @@ export async function readRiderSummaries(db: Db, ids: string[]): Promise<RiderSu
     .map((row) => ({
       ...row,
       createdAt: row.createdAt.toISOString(),
-      hold: row.hold && { ...row.hold, placedAt: row.hold.placedAt.toISOString() },
+      hold: row.hold && {
+        ...row.hold,
+        id: row.id,
+        sessionId: null,
+        placedAt: row.hold.placedAt.toISOString(),
+      },
     }));
 }
 

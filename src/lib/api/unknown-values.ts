@@ -1,7 +1,14 @@
 import type * as z from 'zod/mini';
 import { CARD_STATUSES, DELETION_STATUSES } from '../contract/account';
+import { HOLD_CAUSES } from '../contract/hold';
 import { DEBT_REASONS, PAYMENT_STATUSES, REFUND_STATUSES } from '../contract/payment';
-import { END_REASONS, LATE_OFF_STATUSES, SESSION_STATES } from '../domain/session';
+import {
+  END_REASONS,
+  LATE_OFF_STATUSES,
+  REVIEW_STATUSES,
+  REVIEW_SUBJECTS,
+  SESSION_STATES,
+} from '../domain/session';
 import { VEHICLE_STATUSES, VEHICLE_TYPES } from '../domain/vehicle';
 
 const row = <Value extends string>(known: readonly Value[], readAs: NoInfer<Value> | null) =>
@@ -15,6 +22,9 @@ const READ_AS = new Map<string, string | null>([
   row(SESSION_STATES, 'activating'),
   row(END_REASONS, null),
   row(LATE_OFF_STATUSES, 'in_review'),
+  row(REVIEW_SUBJECTS, 'off'),
+  row(REVIEW_STATUSES, 'open'),
+  row(HOLD_CAUSES, 'insurer'),
   row(PAYMENT_STATUSES, 'pending'),
   row(REFUND_STATUSES, 'pending'),
   row(DEBT_REASONS, 'not_collected'),

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { deletionRequest, paymentMethod } from './account';
 import { calendarDate, id, instant } from './common';
+import { hold } from './hold';
 import { insurer, termsSummary } from './insurer';
 import { debt } from './payment';
 import { quote, session } from './session';
@@ -18,12 +19,20 @@ export const home = z.object({
   activeSessions: z.array(session),
   /** Renewals that have yet to start, each with its end token. */
   renewals: z.array(session),
-  /** Sessions that ran to auto-off unrenewed, until the rider acknowledges each. */
+  /** Sessions that ran to auto-off unrenewed, until acknowledged or the vehicle is on again. */
   autoOffNotices: z.array(session),
-  /** Sessions that the insurer ended, until the rider acknowledges each. */
+  /**
+   * Each vehicle's latest cover, if the insurer ended it or cancelled it as a booked renewal. It is
+   * here until the vehicle is on again, so that every phone can say why.
+   */
+  endedByInsurer: z.array(session),
+  /** Those of `endedByInsurer` that had started, until the rider acknowledges each. */
   insurerEndNotices: z.array(session),
   /** What each vehicle's latest trip ran under. */
   lastQuotes: z.array(z.object({ vehicleId: id, ...quote.shape })),
+  /** Oldest first. Any one blocks switching on and renewing. */
+  holds: z.array(hold),
+  /** The oldest of `holds`. */
   hold: z.nullable(z.object({ reason: z.string() })),
   deletionRequest: z.nullable(deletionRequest),
   insurer,

@@ -1,5 +1,11 @@
 import * as z from 'zod/mini';
-import { END_REASONS, LATE_OFF_STATUSES, SESSION_STATES } from '../domain/session';
+import {
+  END_REASONS,
+  LATE_OFF_STATUSES,
+  REVIEW_STATUSES,
+  REVIEW_SUBJECTS,
+  SESSION_STATES,
+} from '../domain/session';
 import { VEHICLE_TYPES } from '../domain/vehicle';
 import { currencyCode, decimal, id, instant } from './common';
 import { payment } from './payment';
@@ -27,14 +33,18 @@ export const session = z.object({
   insurerReason: z.nullable(z.string()),
   /** False until a phone has shown the cover as on or switched it off, and again after a restore. */
   confirmed: z.boolean(),
+  /** A phone has shown it or switched it off, so no abandon changes it. A restore leaves this true. */
+  everConfirmed: z.boolean(),
   /** It ended unconfirmed, so `amount` is zero until a phone or the insurer has it billed. */
   billWithheld: z.boolean(),
   /** The session that takes over at `autoOffAt`, or took over then. */
   renewal: z.nullable(z.object({ id, startsAt: instant })),
   /** The session that this one renews. A renewal that is `failed` was cancelled. */
   renewalOf: z.nullable(id),
-  /** An earlier off that came too late, or during a hold, to change the trip by itself. */
+  /** An earlier off that went to the insurer, and has not changed the trip. */
   lateOff: z.nullable(z.object({ offAt: instant, status: z.enum(LATE_OFF_STATUSES) })),
+  /** The off or the abandon that went to the insurer, and how that case stands. */
+  review: z.nullable(z.object({ of: z.enum(REVIEW_SUBJECTS), status: z.enum(REVIEW_STATUSES) })),
   /** Null for an activation that was abandoned before its upload arrived. */
   photoFrontUrl: z.nullable(z.string()),
   photoRearUrl: z.nullable(z.string()),

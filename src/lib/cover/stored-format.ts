@@ -19,6 +19,8 @@ const session = (old: Stored): Stored => ({
   renewal: null,
   renewalOf: null,
   lateOff: null,
+  review: null,
+  everConfirmed: old.confirmed ?? true,
   cost: null,
   paid: null,
   netPaid: null,
@@ -50,6 +52,7 @@ const insurer = (old: Stored): Stored => ({
 const home = (old: Stored): Stored => ({
   lastQuotes: [],
   hold: null,
+  holds: [],
   minAppVersion: null,
   ...old,
   insurer: insurer(old.insurer as Stored),
@@ -59,6 +62,7 @@ const home = (old: Stored): Stored => ({
   renewals: each(old.renewals, session),
   autoOffNotices: each(old.autoOffNotices, session),
   insurerEndNotices: each(old.insurerEndNotices, session),
+  endedByInsurer: each(old.insurerEndNotices, session),
 });
 
 const endToken = (old: Stored): Stored => ({

@@ -15,6 +15,8 @@ export const SESSION_STATES = [
 ] as const;
 export const END_REASONS = ['rider', 'auto_off', 'insurer'] as const;
 export const LATE_OFF_STATUSES = ['in_review', 'refused'] as const;
+export const REVIEW_SUBJECTS = ['off', 'abandon'] as const;
+export const REVIEW_STATUSES = ['open', 'accepted', 'refused'] as const;
 export const DOUBT_KINDS = ['late_off', 'late_abandon', 'unconfirmed'] as const;
 
 /** What a new session is given. One that exists has its own `autoOffAt`. */
