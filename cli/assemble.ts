@@ -28,22 +28,6 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-/** With the drain before it and the jobs after, shutdown fits an orchestrator's usual 30 s. */
-const REQUEST_GRACE_MS = 8000;
-const IDLE_CHECK_MS = 100;
-
-/** Node closes only the connections that are idle to begin with, and would wait for the rest. */
-async function closeApp(app: FastifyInstance): Promise<void> {
-  const closeIdle = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
-  const cutOff = setTimeout(() => app.server.closeAllConnections(), REQUEST_GRACE_MS);
-  try {
-    await app.close();
-  } finally {
-    clearInterval(closeIdle);
-    clearTimeout(cutOff);
-  }
-}
-
 /** The one place where the server meets its adapters. Background work starts at once. */
 export function assemble(config: Config, clock: Clock, log: Logger): Promise<Server> {
   return startInParts(async (teardown) => {
@@ -73,7 +57,7 @@ export function assemble(config: Config, clock: Clock, log: Logger): Promise<Ser
     const { registry, observeRequest } = createMetrics(ctx);
     const draining = new AbortController();
     const app = await buildApp(ctx, observeRequest, draining.signal);
-    teardown.add(() => closeApp(app));
+    teardown.add(() => app.close());
     await app.ready();
     await startWork(ctx);
     return {

@@ -15,6 +15,7 @@ import { homeRoutes } from './home/routes';
 import { guardAccess } from './http/access';
 import { ignoreBlanks } from './http/blanks';
 import { isAmong } from './http/client-address';
+import { manageConnections, protocolOptions } from './http/connections';
 import { allowAppOrigins } from './http/cross-origin';
 import { replyWithProblem } from './http/errors';
 import { healthRoutes } from './http/health';
@@ -34,8 +35,6 @@ import { profileRoutes } from './profile/routes';
 import { vehicleRoutes } from './vehicles/routes';
 
 const JSON_LIMIT_BYTES = 64 * 1024;
-/** Two 2 MiB photos arrive within this at 300 kbit/s. */
-const REQUEST_TIMEOUT_MS = 120_000;
 /** A smaller reply fits the first flight of packets, so compressing it would save no round trip. */
 const COMPRESS_FROM_BYTES = 8 * 1024;
 
@@ -89,14 +88,14 @@ export async function buildApp(
     loggerInstance,
     // Fastify's own lines hold the query string and the client's address.
     logController: new LogController({ disableRequestLogging: true }),
-    https: tls ?? null,
+    ...protocolOptions(tls),
     trustProxy: trustedProxies ? isAmong(trustedProxies) : false,
     bodyLimit: JSON_LIMIT_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
     // A request that arrives during shutdown is still answered: it may be a rider's off.
     return503OnClosing: false,
     frameworkErrors: replyWithProblem,
   });
+  manageConnections(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(checkReplies);
   app.setErrorHandler(replyWithProblem);

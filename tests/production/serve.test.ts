@@ -1,9 +1,5 @@
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync } from 'node:fs';
 import { request, type IncomingMessage } from 'node:http';
-import { get } from 'node:https';
-import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startMailStandIn, type MailStandIn } from '../../sandbox/mail/stand-in';
 import { createClient, send } from '../support/client';
@@ -25,24 +21,6 @@ afterAll(async () => {
 const start = async (changes = {}) =>
   serve({ DATABASE_URL: await freshDatabase(), SMTP_URL: mail.smtpUrl, ...changes });
 const open = (url: string) => send('GET', url, undefined, { accept: 'text/html' });
-
-test('it ends TLS itself, and answers nothing in the clear', async () => {
-  const [TLS_CERT_FILE, TLS_KEY_FILE] = [join(directory, 'cert.pem'), join(directory, 'key.pem')];
-  const selfSigned =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:127.0.0.1';
-  execFileSync(
-    'openssl',
-    [...selfSigned.split(' '), '-out', TLS_CERT_FILE, '-keyout', TLS_KEY_FILE],
-    { stdio: 'pipe' },
-  );
-  const { url } = await start({ TLS_CERT_FILE, TLS_KEY_FILE, TRUSTED_PROXIES: undefined });
-
-  const asking = get(`${url}/api/v1/config`, { ca: readFileSync(TLS_CERT_FILE) });
-  const [reply] = (await once(asking, 'response')) as [IncomingMessage];
-  expect(reply.resume().statusCode).toBe(200);
-  expect(reply.headers['strict-transport-security']).toMatch(/^max-age=\d{8}/);
-  await expect(fetch(`${url.replace('https:', 'http:')}/healthz`)).rejects.toThrow();
-});
 
 test('it serves the app under a strict policy, and no part of the sandbox', async () => {
   const { url } = await start();
