@@ -4,9 +4,20 @@ import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { importOrder } from './scripts/import-order.js';
 import { tableOwners } from './scripts/table-owners.js';
 
 const TESTS = ['**/*.test.ts', 'tests/**'];
+
+/** Every folder and file directly under server/, lowest first. Each imports only those before it. */
+const SERVER_ORDER = [
+  ...['config', 'keyring', 'log', 'loopback', 'package-root', 'refusal'],
+  ...['db', 'context', 'outage', 'outbox', 'jobs', 'http'],
+  ...['audit', 'events', 'policy', 'auth', 'holds', 'cases'],
+  ...['ledger', 'settlement', 'cards', 'photos', 'cover', 'vehicles', 'profile'],
+  ...['documents', 'privacy', 'home', 'insurer', 'emails'],
+  ...['adapters', 'metrics', 'work', 'app'],
+];
 
 /** Each layer, and what it may not import. */
 const zones = [
@@ -26,11 +37,6 @@ const zones = [
   ['src/lib/cover', ['src/lib/wording', 'src/lib/platform']],
   ['src/lib/wording', ['src/lib/platform']],
   ['server', ['sandbox', 'cli']],
-  ['server/{cards,ledger,settlement}/**', ['server/cover']],
-  ...['auth', 'cards', 'settlement', 'cover', 'photos', 'profile', 'vehicles'].map((capability) => [
-    `server/${capability}`,
-    ['server/insurer', 'server/privacy', 'server/adapters'],
-  ]),
 ].map(([target, from]) => ({ target, from }));
 zones.push({ target: 'server', from: 'src', except: ['./lib/domain', './lib/contract'] });
 zones.push({
@@ -73,7 +79,10 @@ export default defineConfig(
     ignores: TESTS,
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
-    plugins: { 'import-x': importX, own: { rules: { 'table-owners': tableOwners } } },
+    plugins: {
+      'import-x': importX,
+      own: { rules: { 'table-owners': tableOwners, 'import-order': importOrder } },
+    },
     settings: {
       ...importX.flatConfigs.typescript.settings,
       'import-x/resolver-next': [createTypeScriptImportResolver()],
@@ -88,6 +97,11 @@ export default defineConfig(
         { considerDefaultExhaustiveForUnions: true },
       ],
     },
+  },
+  {
+    files: ['server/**/*.ts'],
+    ignores: TESTS,
+    rules: { 'own/import-order': ['error', SERVER_ORDER] },
   },
   {
     files: ['src/**/*.{ts,tsx}'],

@@ -10,7 +10,7 @@ import { profiles } from '../db/schema/riders';
 import { readPolicy } from '../policy/policy';
 import { Refusal, refuseIssues } from '../refusal';
 import { reviewVehiclesAgain } from '../vehicles/review-again';
-import { lockOpenAccount } from './lock-account';
+import { lockOpenAccount } from '../db/lock-account';
 import { archiveProfile } from './past-profiles';
 
 type ProfileRow = Omit<typeof profiles.$inferSelect, 'identityChangedAt' | 'warnedOfExpiry'>;

@@ -12,7 +12,7 @@ import { removeDiscarded } from '../photos/discard';
 import { savePhotos } from '../photos/save';
 import type { UploadedPhoto } from '../photos/spool';
 import { readPolicy } from '../policy/policy';
-import { lockOpenAccount } from '../profile/lock-account';
+import { lockOpenAccount } from '../db/lock-account';
 import { found, Refusal } from '../refusal';
 import { findVehicle, heldBy } from './find-vehicle';
 import { refuseWhileCovered, releaseRegistrationPhoto } from './history';

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
-import { deletionRequests } from '../db/schema/privacy';
+import type { Db } from './database';
+import { lockRider } from './lock-rider';
+import { deletionRequests } from './schema/privacy';
 import { Refusal } from '../refusal';
 
 /** Takes the rider's lock, and refuses to change an account that is waiting to be erased. */
