@@ -46,7 +46,7 @@ export function addRecordCommands(insurer: Command): void {
     .option('--key-id <id>', 'only by this key; `keys list` shows the ids')
     .action(
       printsList('/audit', ({ at, keyId, action, subjectId, detail }: AuditEntry) =>
-        cells(at, `key ${keyId}`, action, subjectId, factsOf(detail)),
+        cells(at, keyId ? `key ${keyId}` : 'no key', action, subjectId, factsOf(detail)),
       ),
     );
 

@@ -5,6 +5,7 @@ import type { Outcome } from './key-actions';
 // The actions load when one runs, so that --help does not load the server.
 const keyActions = () => import('./key-actions');
 const actions = () => import('./operator-actions');
+const reviewCodeActions = () => import('./operator-review-code');
 
 function runs(command: Command, run: (command: Command) => Promise<Outcome>): void {
   command.option('--json', 'print JSON').action(async () => {
@@ -46,9 +47,29 @@ function addKeyCommands(program: Command): void {
   );
 }
 
+function addReviewCodeCommands(program: Command): void {
+  const reviewCode = program
+    .command('review-code')
+    .description('manage the reusable sign-in code that app store reviewers use');
+  runs(
+    reviewCode
+      .command('create <email>')
+      .description('give this account the code, in place of any earlier one, and show it once'),
+    async ({ args }) => (await reviewCodeActions()).create(args[0] ?? ''),
+  );
+  runs(reviewCode.command('status').description('show which account has the code'), async () =>
+    (await reviewCodeActions()).status(),
+  );
+  runs(
+    reviewCode.command('revoke').description('stop the code working, and sign its account out'),
+    async () => (await reviewCodeActions()).revoke(),
+  );
+}
+
 /** The commands that look after a deployment. They read the settings that `serve` does. */
 export function addOperatorCommands(program: Command): void {
   addKeyCommands(program);
+  addReviewCodeCommands(program);
 
   runs(
     program

@@ -3,7 +3,7 @@ import { relative, sep } from 'node:path';
 /** The folder of server/ that alone may write to each table. Triggers write `riderSearchTerms`. */
 const TABLE_OWNERS = {
   audit: ['auditLog'],
-  auth: ['users', 'addressChanges', 'signInCodes'],
+  auth: ['users', 'addressChanges', 'signInCodes', 'reviewCodes'],
   cards: ['customers', 'cardSetups', 'paymentMethods'],
   ledger: ['ledgerEntries', 'ledgerHours'],
   settlement: ['charges', 'refunds', 'disputes', 'processorScan'],

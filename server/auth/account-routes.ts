@@ -1,5 +1,10 @@
 import { signInGrant } from '../../src/lib/contract/account';
-import { codeRequest, confirmationRequest, verifyRequest } from '../../src/lib/contract/auth';
+import {
+  codeRequest,
+  confirmationRequest,
+  knownPhone,
+  verifyRequest,
+} from '../../src/lib/contract/auth';
 import { empty } from '../../src/lib/contract/common';
 import { DAY_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
@@ -7,8 +12,9 @@ import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import type { Api } from '../http/routes';
 import { confirmNewAddress, sendNewAddressCode } from './change-email';
+import { issuePhoneToken } from './known-phones';
 import { needRecentSignIn, redeemConfirmationCode, sendConfirmationCode } from './recent-sign-in';
-import { signOutEverywhere } from './sign-out';
+import { signOutEverywhere, stopTokenRenewal } from './sign-out';
 
 /** Room for slips and slow mail, and none for mailing strangers in the insurer's name. */
 const NEW_ADDRESS_CODES = { name: 'new-address-codes', max: 10, windowMs: DAY_MS };
@@ -19,6 +25,7 @@ export function accountRoutes(api: Api, ctx: Context): void {
     { schema: { summary: 'Refuse every token issued until now', response: { 200: empty } } },
     async (request) => {
       await ctx.db.transaction((tx) => signOutEverywhere(ctx, tx, riderId(request)));
+      await stopTokenRenewal(ctx, riderId(request));
       return {};
     },
   );
@@ -75,12 +82,12 @@ export function accountRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Move the account to the address that got this code. Safe to repeat',
         body: verifyRequest,
-        response: { 200: empty },
+        response: { 200: knownPhone },
       },
     },
     async (request) => {
       await confirmNewAddress(ctx, riderId(request), { ...request.body, ip: request.ip });
-      return {};
+      return { phoneToken: issuePhoneToken(ctx, request.body.email) };
     },
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { claimsOf, unsignedToken } from '../../sandbox/firebase/tokens';
 import { exchangeCustomToken, latestCode } from '../../sandbox/riders';
@@ -127,10 +127,64 @@ test('a code works for its own purpose and rider alone, and not after signing ou
 });
 
 test('that an address has an account is told only to someone who can read its mail', async () => {
-  const [rider, other] = [await world.signIn(), await world.signIn()];
+  const [rider, other] = [await world.signIn(), await world.rider()];
   const proof = await askToMove(rider, other.email);
   expect(await move(rider, proof)).toMatchObject({ status: 409, body: { code: 'email_taken' } });
   expect(await emailOf(rider)).toBe(rider.email);
+});
+
+test('an account that was only signed in to gives way to a move, and its phone is signed out', async () => {
+  const [rider, stray] = [await world.rider(), await world.signIn()];
+  await succeeded(move(rider, await askToMove(rider, stray.email)));
+  expect((await world.signIn(stray.email)).userId).toBe(rider.userId);
+  expect((await stray.get('/home')).status).toBe(401);
+  expect((await world.insurer.get(`/insurer/riders/${stray.userId}`)).status).toBe(404);
+});
+
+test('an account with a hold and nothing else does not give way', async () => {
+  const [rider, held] = [await world.signIn(), await world.signIn()];
+  await succeeded(world.insurer.put(`/insurer/riders/${held.userId}/hold`, { reason: 'Checks' }));
+  expect((await move(rider, await askToMove(rider, held.email))).body.code).toBe('email_taken');
+});
+
+test('strangers who ask to move to an address neither flood it nor block its owner', async () => {
+  const email = freshEmail();
+  for (let n = 0; n < 3; n += 1) await askToMove(await world.signIn(), email);
+  const rider = await world.signIn();
+  const proof = await askToMove(rider, email);
+  expect(await world.mail(email)).toHaveLength(1);
+  await succeeded(move(rider, proof));
+});
+
+test.each([
+  ['the rider', (rider) => rider.post('/account/sign-out-everywhere', {})],
+  ['the insurer', ({ userId }) => world.insurer.post(`/insurer/riders/${userId}/sign-out`, {})],
+  ['a deletion request', (rider) => rider.post('/deletion-requests', {})],
+])('a sign-out by %s, repeated after a restore, brings no token back', async (_, signOut) => {
+  const revoke = vi.spyOn(world.ctx.identity, 'revoke').mockResolvedValue();
+  const first = await world.signIn();
+  const row = eq(users.id, first.userId);
+  const [dumped] = await world.ctx.db.select().from(users).where(row);
+  await succeeded(signOut(first));
+  expect(revoke).toHaveBeenCalledWith(dumped.authId);
+  const stolen = await world.signIn(first.email);
+  await succeeded(stolen.post('/deletion-requests/withdrawal', {}));
+  await succeeded(signOut(stolen));
+  await succeeded((await world.signIn(first.email)).post('/deletion-requests/withdrawal', {}));
+
+  await world.ctx.db.update(users).set(dumped).where(row);
+  expect((await stolen.get('/home')).status).toBe(401);
+  await succeeded(signOut(await world.signIn(first.email)));
+  expect([(await first.get('/home')).status, (await stolen.get('/home')).status]).toEqual([
+    401, 401,
+  ]);
+});
+
+test('signing out everywhere works while Firebase is down', async () => {
+  vi.spyOn(world.ctx.identity, 'revoke').mockRejectedValue(new Error('Down'));
+  const rider = await world.signIn();
+  await succeeded(rider.post('/account/sign-out-everywhere', {}));
+  expect((await rider.get('/home')).status).toBe(401);
 });
 
 test('the insurer’s change of address signs out every phone', async () => {

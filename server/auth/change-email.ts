@@ -1,14 +1,18 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
+import { CODE_LIFETIME_MINUTES } from '../../src/lib/contract/auth';
+import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { addressChanges, users } from '../db/schema/riders';
 import { queueEmail } from '../outbox/queue';
+import { countUse, reachedUntilMs, type RateRule } from '../http/rate-limit';
 import { found, Refusal, refuseIssues } from '../refusal';
 import { addressSpellings, canonicalAddress } from './address';
-import { checkCode, sendCode, type CodeUse, type Guess } from './codes';
+import { checkCode, sendCode, type Guess } from './codes';
+import { deleteIfEmpty } from './empty-account';
 import { addressDigest, forgetAddress } from './forget-address';
-import { lockAddress } from './guesses';
+import { takeTurn } from './guesses';
 import { readUser, type User } from './read-user';
 import { signOutEverywhere } from './sign-out';
 
@@ -34,9 +38,11 @@ export async function changeEmail(
   await lockRider(tx, userId);
   const user = await readUser(tx, userId);
   if (holds(user, email)) return;
-  await lockAddress(tx, addressDigest(ctx, email));
+  await takeTurn(tx, addressDigest(ctx, email));
   const others = and(inArray(users.email, addressSpellings(email)), ne(users.id, userId));
-  if ((await tx.$count(users, others)) > 0) throw new Refusal('email_taken');
+  for (const other of await tx.select().from(users).where(others)) {
+    if (!(await deleteIfEmpty(tx, other.id))) throw new Refusal('email_taken');
+  }
 
   await forgetAddress(ctx, tx, user.email);
   await tx
@@ -51,10 +57,15 @@ export async function changeEmail(
   await queueEmail(ctx, tx, { kind: 'address_changed', userId, subjectId: found(change).id });
 }
 
-/** Signing out everywhere raises the generation, and so voids a change that was under way. */
-const moveOf = ({ id, tokenGeneration }: User): CodeUse => ({
-  scope: `new-address-code/${id}/${tokenGeneration}`,
-  action: 'move your account to this address',
+/**
+ * Everyone who asks to move to an address shares its code, so that none can flood or block it. This
+ * notes who asked, which takes a recent sign-in. Signing out everywhere cancels the note.
+ */
+const moveAskedBy = ({ id, tokenGeneration }: User): RateRule => ({
+  name: `move-asked:${id}/${tokenGeneration}`,
+  max: 1,
+  windowMs: CODE_LIFETIME_MINUTES * MINUTE_MS,
+  sliding: true,
 });
 
 /** Mails an address that has an account too: only someone who can read it learns that. */
@@ -66,13 +77,18 @@ export async function sendNewAddressCode(
   const user = await readUser(ctx.db, userId);
   if (holds(user, email))
     refuseIssues([{ field: 'email', message: 'That is your address already.' }]);
-  await sendCode(ctx, email, moveOf(user));
+  await sendCode(ctx, email, 'new-address-code');
+  await countUse(ctx.db, addressDigest(ctx, email), moveAskedBy(user), ctx.clock.now());
 }
 
 export async function confirmNewAddress(ctx: Context, userId: string, guess: Guess): Promise<void> {
   const user = await readUser(ctx.db, userId);
   if (holds(user, guess.email)) return;
-  const spendCode = await checkCode(ctx, guess, moveOf(user));
+  const askedUntilMs = await reachedUntilMs(ctx.db, addressDigest(ctx, guess.email), [
+    moveAskedBy(user),
+  ]);
+  if (askedUntilMs <= ctx.clock.now()) throw new Refusal('code_invalid');
+  const spendCode = await checkCode(ctx, guess, 'new-address-code');
   await ctx.db.transaction((tx) =>
     changeEmail(ctx, tx, { userId, email: guess.email, by: 'rider' }),
   );

@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { addressChanges, users } from '../db/schema/riders';
 import { forgetAddress } from './forget-address';
+import { eraseReviewCode } from './review-code';
 import { signOutEverywhere } from './sign-out';
 
 /** Nobody can sign in to the account afterwards, and its address is free. Safe to repeat. */
@@ -13,6 +14,7 @@ export async function eraseAddresses(
 ): Promise<void> {
   if (email) await forgetAddress(ctx, tx, email);
   await tx.delete(addressChanges).where(eq(addressChanges.userId, id));
+  await eraseReviewCode(tx, id);
   await tx.update(users).set({ email: null }).where(eq(users.id, id));
   await signOutEverywhere(ctx, tx, id);
 }

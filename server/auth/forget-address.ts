@@ -5,24 +5,26 @@ import { signInCodes } from '../db/schema/sign-in';
 import { forgetCounts } from '../http/rate-limit';
 import { canonicalAddress } from './address';
 
-export function addressDigest(ctx: Context, email: string): string {
+type Keys = Pick<Context, 'keyring'>;
+
+export function addressDigest(ctx: Keys, email: string): string {
   return ctx.keyring.digest('address', canonicalAddress(email));
 }
 
 /** Also as an earlier secret wrote it. */
-const addressDigests = (ctx: Context, email: string): string[] =>
+const addressDigests = (ctx: Keys, email: string): string[] =>
   ctx.keyring.digests('address', canonicalAddress(email));
 
-export function codesOf(ctx: Context, email: string): SQL {
+export function codesOf(ctx: Keys, email: string): SQL {
   return inArray(signInCodes.addressDigest, addressDigests(ctx, email));
 }
 
-export async function voidCodes(ctx: Context, tx: Db, email: string): Promise<void> {
+export async function voidCodes(ctx: Keys, tx: Db, email: string): Promise<void> {
   await tx.delete(signInCodes).where(codesOf(ctx, email));
 }
 
 /** Erases an address's codes and everything counted against it. */
-export async function forgetAddress(ctx: Context, tx: Db, email: string): Promise<void> {
+export async function forgetAddress(ctx: Keys, tx: Db, email: string): Promise<void> {
   await voidCodes(ctx, tx, email);
   await forgetCounts(tx, addressDigests(ctx, email));
 }

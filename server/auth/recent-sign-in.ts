@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
-import { redeemCode, sendCode, type CodeUse, type Guess } from './codes';
+import { redeemCode, sendCode, type Guess } from './codes';
 import { readUser } from './read-user';
 
 /** After this, the phone may be in other hands. */
@@ -17,14 +17,9 @@ export function needRecentSignIn(ctx: Context): (request: FastifyRequest) => Pro
   };
 }
 
-const confirmationOf = (userId: string): CodeUse => ({
-  scope: `confirmation-code/${userId}`,
-  action: 'confirm that it is you',
-});
-
 export async function sendConfirmationCode(ctx: Context, userId: string): Promise<void> {
   const { email } = await readUser(ctx.db, userId);
-  await sendCode(ctx, email, confirmationOf(userId));
+  await sendCode(ctx, email, 'confirmation-code');
 }
 
 /** A custom token for the same rider, which counts as a sign-in made now. */
@@ -34,5 +29,6 @@ export async function redeemConfirmationCode(
   guess: Omit<Guess, 'email'>,
 ): Promise<string> {
   const { email } = await readUser(ctx.db, userId);
-  return redeemCode(ctx, { ...guess, email }, confirmationOf(userId));
+  // The caller is signed in, so a stranger's wrong codes must not count against them.
+  return redeemCode(ctx, { ...guess, email, knownPhone: 'signed-in' }, 'confirmation-code');
 }

@@ -1,20 +1,43 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/riders';
 import { found } from '../refusal';
 import { voidCodes } from './forget-address';
+import { readUser } from './read-user';
+
+/** Our own check already refuses the tokens, so a slow Firebase need not hold the reply. */
+const REVOKE_WAIT_MS = 2000;
 
 /**
  * Refuses every token and code issued so far, from the moment that `tx` commits. End tokens go on
  * working, because off always does.
  */
-export async function signOutEverywhere(ctx: Context, tx: Db, userId: string): Promise<void> {
+export async function signOutEverywhere(
+  ctx: Pick<Context, 'keyring' | 'clock'>,
+  tx: Db,
+  userId: string,
+): Promise<void> {
+  // The time, since a restored database would count up to a generation that tokens already hold.
+  const next = sql`greatest(${users.tokenGeneration} + 1, ${ctx.clock.now()}::bigint)`;
   const [user] = await tx
     .update(users)
-    .set({ tokenGeneration: sql`${users.tokenGeneration} + 1` })
+    .set({ tokenGeneration: next })
     .where(eq(users.id, userId))
     .returning();
   const { email } = found(user);
   if (email) await voidCodes(ctx, tx, email);
+}
+
+/**
+ * Call it after a sign-out has committed. Firebase then renews none of the old tokens, even if our
+ * database is restored to before the sign-out.
+ */
+export async function stopTokenRenewal(ctx: Context, userId: string): Promise<void> {
+  const { authId } = await readUser(ctx.db, userId);
+  const revoked = ctx.identity.revoke(authId).catch((err: unknown) => {
+    ctx.log.warn({ err }, 'Firebase was not told of a sign-out');
+  });
+  await Promise.race([revoked, sleep(REVOKE_WAIT_MS, undefined, { ref: false })]);
 }

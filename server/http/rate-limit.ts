@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, max, or, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
@@ -70,18 +70,27 @@ export class Throttled extends Refusal {
   }
 }
 
-export async function spend(ctx: Context, subject: string, rule: RateRule): Promise<void> {
+export async function spend(
+  ctx: Context,
+  subject: string,
+  rule: RateRule,
+  db = ctx.db,
+): Promise<void> {
   const nowMs = ctx.clock.now();
-  const { count, expiresAt } = await countUse(ctx.db, subject, rule, nowMs);
+  const { count, expiresAt } = await countUse(db, subject, rule, nowMs);
   if (count > rule.max) throw new Throttled('rate_limited', expiresAt, nowMs);
 }
 
-/** Undoes one `spend`, for work that then could not be done. */
-export async function giveBack(ctx: Context, subject: string, { name }: RateRule): Promise<void> {
-  await ctx.db
-    .update(counters)
-    .set({ count: sql`${counters.count} - 1` })
-    .where(and(eq(counters.subject, subject), eq(counters.name, name)));
+/** Until when one of these rules is at its `max`. A time that has passed means that none is. */
+export async function reachedUntilMs(db: Db, subject: string, rules: RateRule[]): Promise<number> {
+  const reached = rules.map((rule) =>
+    and(eq(counters.name, rule.name), gte(counters.count, rule.max)),
+  );
+  const [row] = await db
+    .select({ until: max(counters.expiresAt) })
+    .from(counters)
+    .where(and(eq(counters.subject, subject), or(...reached)));
+  return row?.until?.getTime() ?? 0;
 }
 
 export async function forgetCounts(tx: Db, subjects: string[]): Promise<void> {

@@ -12,7 +12,7 @@ import {
 } from '../../src/lib/contract/rider-record';
 import { recordAudit } from '../audit/audit';
 import { changeEmail } from '../auth/change-email';
-import { signOutEverywhere } from '../auth/sign-out';
+import { signOutEverywhere, stopTokenRenewal } from '../auth/sign-out';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
@@ -109,8 +109,13 @@ export function riderRoutes(api: Api, ctx: Context): void {
   api.post(
     '/insurer/riders/:id/sign-out',
     { config, schema: { summary: 'Sign a rider out everywhere. Off still works', ...onRider } },
-    (request) =>
-      act(request, 'rider.signed_out', (tx, userId) => signOutEverywhere(ctx, tx, userId)),
+    async (request) => {
+      const rider = await act(request, 'rider.signed_out', (tx, id) =>
+        signOutEverywhere(ctx, tx, id),
+      );
+      await stopTokenRenewal(ctx, rider.id);
+      return rider;
+    },
   );
 
   api.put(

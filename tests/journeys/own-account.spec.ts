@@ -45,13 +45,29 @@ test('a right code survives a restart, a resend and a lost reply', async ({ page
   await expect(app.field('E-mail')).toBeEmpty();
 });
 
-test('a refusal for rate says how long to wait', async ({ app, sandbox }) => {
-  const email = freshEmail();
-  for (let n = 0; n < 10; n += 1) await sandbox.anonymous.post('/auth/code', { email });
+test('a lockout says how long to wait, and spares a phone that has signed in before', async ({
+  app,
+  sandbox,
+  rider,
+}) => {
+  const { email } = rider;
+  async function lockOut() {
+    for (let n = 0; n < 5; n += 1) {
+      await sandbox.anonymous.post('/auth/verify', { email, code: '0'.repeat(24) });
+    }
+  }
+  await lockOut();
   await sandbox.advance(18 * MINUTE);
-  await app.fill({ 'E-mail': email });
-  await app.button('Send code').click();
-  await expect(app.text('Too many attempts. Try again in 42 minutes.')).toBeVisible();
+  await app.fill({ Code: await app.requestCode(email) });
+  await app.button('Sign in').click();
+  await expect(app.text('Too many wrong codes. Try again in 42 minutes.')).toBeVisible();
+  await sandbox.advance(42 * MINUTE);
+  await app.button('Use another address').click();
+  await app.signIn(email);
+  await app.signOut();
+
+  await lockOut();
+  await app.signIn(email);
 });
 
 test('the address is changed twice: at once, then with a code and a lost reply', async ({

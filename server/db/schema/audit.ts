@@ -10,9 +10,8 @@ export const auditLog = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     seq: sequence(),
     at: moment().notNull(),
-    keyId: uuid()
-      .notNull()
-      .references(() => insurerKeys.id),
+    /** Null for what was done without a key: all that concerns the review code. */
+    keyId: uuid().references(() => insurerKeys.id),
     action: text({ enum: AUDIT_ACTIONS }).notNull(),
     /** Of what the action begins with. An identity goes by its rider's id. */
     subjectId: uuid(),

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
 
 export const users = pgTable('users', {
@@ -7,8 +7,8 @@ export const users = pgTable('users', {
   /** The Firebase uid. It and `email` are null once the rider has been erased. */
   authId: text().unique('users_auth_id'),
   email: text().unique('users_email'),
-  /** A claim in every token. Raising it revokes them all without asking Firebase. */
-  tokenGeneration: integer().notNull().default(0),
+  /** A claim that every token must match. Signing out everywhere sets it to the time, in ms. */
+  tokenGeneration: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: moment().notNull(),
 });
 

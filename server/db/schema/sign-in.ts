@@ -1,14 +1,14 @@
 import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from './columns';
+import { users } from './riders';
 
-/** The codes mailed to each address, one live for each use. Both are held as keyed digests. */
+/** The codes e-mailed to each address. Both are held as keyed digests. */
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
     addressDigest: text().notNull(),
     codeDigest: text().notNull(),
-    /** With the server's secret it gives the code, so that the same one can be mailed again. */
-    seed: uuid().notNull().defaultRandom(),
+    purpose: text().notNull(),
     /** A hash of the attempt that spent the code, which alone may repeat it. */
     usedBy: text(),
     expiresAt: moment().notNull(),
@@ -18,6 +18,15 @@ export const signInCodes = pgTable(
     index('sign_in_codes_expiry').on(table.expiresAt),
   ],
 );
+
+/** The reusable sign-in code for the app stores' reviewers. It holds one row, or none. */
+export const reviewCodes = pgTable('review_codes', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  codeSha256: text().notNull(),
+  createdAt: moment().notNull(),
+});
 
 /** What rate limits and sign-in locks count, shared by every instance. */
 export const counters = pgTable(

@@ -3,6 +3,12 @@ import { asciiDigits, tidy } from '../domain/text';
 import { id } from './common';
 
 export const CODE_LIFETIME_MINUTES = 10;
+/** An address is sent a code this often at most. Half a code's life, so at most two are live. */
+export const CODE_PACE_MINUTES = CODE_LIFETIME_MINUTES / 2;
+/** The code for the app stores' reviewers is all digits too, so that the same keypad types it. */
+export const REVIEW_CODE_DIGITS = 24;
+/** A phone keeps one for each of the last addresses that it signed in to. */
+export const MAX_PHONE_TOKENS = 5;
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
 const CODE_MESSAGE = 'Enter the six digits from the e-mail.';
@@ -22,10 +28,21 @@ export const codeRequest = z.object({ email });
 export const confirmationRequest = z.object({
   code: z.string(CODE_MESSAGE).check(
     z.overwrite((typed) => asciiDigits(tidy(typed)).replace(/[ \p{Pd}]/gu, '')),
-    z.regex(/^\d{6}$/, CODE_MESSAGE),
+    z.regex(new RegExp(`^(\\d{6}|\\d{${REVIEW_CODE_DIGITS}})$`), CODE_MESSAGE),
   ),
   /** Random, and kept by the phone. A spent code works again for the attempt that spent it. */
   attemptId: z.optional(id),
 });
 
 export const verifyRequest = z.object({ email, ...confirmationRequest.shape });
+
+/** Sent back at a later sign-in, it gives the phone its own count of wrong codes. */
+export const knownPhone = z.object({ phoneToken: z.string() });
+
+const phoneTokens = z.optional(z.array(z.string()).check(z.maxLength(MAX_PHONE_TOKENS)));
+
+export const signInCodeRequest = z.object({ email, phoneTokens });
+
+export const signInRequest = z.object({ ...verifyRequest.shape, phoneTokens });
+
+export const signInReply = z.object({ customToken: z.string(), ...knownPhone.shape });

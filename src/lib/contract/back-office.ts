@@ -34,6 +34,9 @@ export const AUDIT_ACTIONS = [
   'rider.held',
   'rider.released',
   'rider.signed_out',
+  'rider.review_code_created',
+  'rider.review_code_used',
+  'rider.review_code_revoked',
   'rider.email_changed',
   'rider.exported',
   'case.resolved',
@@ -49,7 +52,8 @@ export const AUDIT_ACTIONS = [
 export const auditEntry = z.object({
   id,
   at: instant,
-  keyId: id,
+  /** Null for what concerns the review code, which takes no key. */
+  keyId: z.nullable(id),
   action: z.enum(AUDIT_ACTIONS),
   subjectId: z.nullable(id),
   detail: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
