@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { EXIT } from './insurer-api';
 import { addCaseCommands } from './insurer-cases';
+import { addClosingCommands } from './insurer-closing';
 import { addConfigureCommand } from './insurer-configure';
 import { addMoneyCommands } from './insurer-money';
 import { addRecordCommands } from './insurer-records';
@@ -29,6 +30,7 @@ export function addInsurerCommands(program: Command): void {
   addVehicleCommands(insurer.commandsGroup('Vehicles:'));
   addTripCommands(insurer.commandsGroup('Trips:'));
   addRiderCommands(insurer.commandsGroup('Riders:'));
+  addClosingCommands(insurer);
   addCaseCommands(insurer.commandsGroup('Cases:'));
   addMoneyCommands(insurer.commandsGroup('Money:'));
   addRecordCommands(insurer.commandsGroup('Records and settings:'));

@@ -115,9 +115,11 @@ test('each scope gives its own writes and no others, and money is never a defaul
   expect(await powersOf(['administer'])).toEqual(administer);
   expect(await powersOf()).toEqual([...underwrite, ...administer].sort());
   expect(await powersOf(['support'])).toEqual([
+    'DELETE /riders/{id}/deletion',
     'DELETE /riders/{id}/hold',
     'GET /riders/{id}/export',
     'POST /cases/{id}/resolution',
+    'POST /riders/{id}/deletion',
     'POST /riders/{id}/sign-out',
     'POST /sessions/{id}/credits',
     'POST /sessions/{id}/end',

@@ -20,6 +20,7 @@ export async function readDeletions(
   return rows.map((row) => ({
     ...toDeletionRequest(row),
     seq: row.seq,
+    notify: row.notify,
     erasedAt: row.erasedAt?.toISOString() ?? null,
     recordsKept: row.recordsKept,
   }));

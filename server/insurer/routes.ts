@@ -1,6 +1,7 @@
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { caseRoutes } from './case-routes';
+import { deletionRoutes } from './deletion-routes';
 import { auditIdentityReads, refuseUnknownFilters, requireWriteScopes } from './guards';
 import { moneyRoutes } from './money-routes';
 import { recordRoutes } from './record-routes';
@@ -18,6 +19,7 @@ export function insurerRoutes(parent: Api, ctx: Context): void {
     vehicleReviewRoutes(api, ctx);
     sessionLookUpRoutes(api, ctx);
     riderRoutes(api, ctx);
+    deletionRoutes(api, ctx);
     caseRoutes(api, ctx);
     settingsRoutes(api, ctx);
     moneyRoutes(api, ctx);

@@ -11,7 +11,8 @@ const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } 
 
 async function deliver(ctx: Context, facts: EmailFacts, draft: Draft): Promise<void> {
   const { to = facts.address, subject } = draft;
-  if (!to) return;
+  // Staff who close an account may ask for no e-mail at all, whatever its kind.
+  if (!to || facts.deletion?.notify === false) return;
   const paragraphs = [...draft.paragraphs, facts.policy.insurerName].filter(Boolean);
   try {
     await ctx.mailer.send({ to, subject, text: `${paragraphs.join('\n\n')}\n` });

@@ -16,7 +16,7 @@ import { found } from '../refusal';
 import { keepOnlyEvidence } from './records';
 
 /** Shuts the account and erases its rows. Resolves to null while money is still on its way. */
-function closeAccount(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
+function eraseRows(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
   return ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
     if (await needsCard(tx, userId)) return null;
@@ -58,7 +58,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
   await forgetCards(ctx, userId);
 
   // The account is shut before the Firebase user goes, because a sign-in would make that user again.
-  const closed = await closeAccount(ctx, userId);
+  const closed = await eraseRows(ctx, userId);
   if (!closed) return;
   if (closed.authId) await ctx.identity.deleteUser(closed.authId);
   await removeDiscarded(ctx, userId);

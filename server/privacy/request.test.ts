@@ -24,7 +24,7 @@ const confirmations = async ({ email }) =>
   (await world.mail(email)).filter(({ subject }) => subject.includes('delete your data'));
 
 const withdraw = (rider) => rider.post('/deletion-requests/withdrawal', {});
-const lettersAbout = async ({ email }, words) =>
+const emailsAbout = async ({ email }, words) =>
   (await world.mail(email)).filter(({ subject }) => subject.includes(words));
 
 test('a request signs out every phone at once and is confirmed by e-mail', async () => {
@@ -146,7 +146,7 @@ test('a phone whose reply was lost reads the status with its receipt, to the ver
   await world.advance(7 * DAY_S);
   await world.advance(DAY_S);
   expect((await progress()).body.status).toBe('done');
-  expect(await lettersAbout(rider, 'has been erased')).toMatchObject([
+  expect(await emailsAbout(rider, 'has been erased')).toMatchObject([
     { text: expect.stringContaining('nothing personal') },
   ]);
 });
@@ -162,7 +162,7 @@ test('a withdrawn request erases nothing, even in a sweep that had already picke
   await eraseRider(world.ctx, rider.userId);
 
   expect((await back.get('/home')).body.deletionRequest).toBeNull();
-  expect(await lettersAbout(rider, 'withdrawn')).toHaveLength(1);
+  expect(await emailsAbout(rider, 'withdrawn')).toHaveLength(1);
   await succeeded(end(back, (await succeeded(activate(back, vehicle))).id));
   await requestDeletion(back);
   await eraseRider(world.ctx, rider.userId);
@@ -193,7 +193,7 @@ test('both letters name a debt, and the last waits out a mail outage', async () 
 
   const owing = [{ text: expect.stringMatching(/You still owe US\$5\.00/) }];
   expect(await confirmations(rider)).toMatchObject(owing);
-  expect(await lettersAbout(rider, 'has been erased')).toMatchObject(owing);
+  expect(await emailsAbout(rider, 'has been erased')).toMatchObject(owing);
 });
 
 test('it is refused while a renewal waits or runs', async () => {
@@ -223,5 +223,5 @@ test('erasure waits 30 days for a charge that Airwallex keeps rejecting, then ke
     chargeStatus: 'declined',
     debtReason: 'not_collected',
   });
-  expect((await lettersAbout(trip.rider, 'has been erased'))[0].text).toContain('US$5.00');
+  expect((await emailsAbout(trip.rider, 'has been erased'))[0].text).toContain('US$5.00');
 });

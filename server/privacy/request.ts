@@ -13,9 +13,6 @@ import { queueEmail } from '../outbox/queue';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 
-/** The route revokes at Firebase itself. The job, this much later, makes up for a failure there. */
-const REVOKE_BACKSTOP_MS = 30_000;
-
 /** A rider has at most one. */
 export async function readDeletionRequest(
   db: Db,
@@ -47,30 +44,37 @@ export function requestDeletion(
 
     await closeOverdue(ctx, tx, userId);
     if (await hasOpenCover(tx, userId)) throw new Refusal('cover_running');
-
-    const nowMs = ctx.clock.now();
-    const { deletionWaitDays } = await readPolicy(tx);
-    const [inserted] = await tx
-      .insert(deletionRequests)
-      .values({
-        userId,
-        status: 'received',
-        receiptSha256: receipt && hash('sha256', receipt),
-        requestedAt: new Date(nowMs),
-        processAfter: new Date(nowMs + deletionWaitDays * DAY_MS),
-      })
-      .returning();
-    const row = found(inserted);
-    await signOutEverywhere(ctx, tx, userId);
-
-    const job = { deletionRequestId: row.id };
-    await ctx.jobs.enqueue(tx, 'revoke-sign-in', job, new Date(nowMs + REVOKE_BACKSTOP_MS));
-    await queueEmail(ctx, tx, { kind: 'deletion_requested', userId, subjectId: row.id });
-    await recordEvent(ctx, tx, {
-      type: 'deletion.requested',
-      subjectId: row.id,
-      at: row.requestedAt,
-    });
-    return { row, isNew: true };
+    const receiptSha256 = receipt && hash('sha256', receipt);
+    return { row: await startDeletion(ctx, tx, { userId, receiptSha256 }), isNew: true };
   });
+}
+
+/** Begins the waiting period of a rider who has no cover and no request. Hold the rider's lock. */
+export async function startDeletion(
+  ctx: Context,
+  tx: Db,
+  request: Pick<typeof deletionRequests.$inferInsert, 'userId' | 'receiptSha256' | 'notify'>,
+): Promise<DeletionRequestRow> {
+  const { userId } = request;
+  const nowMs = ctx.clock.now();
+  const { deletionWaitDays } = await readPolicy(tx);
+  const [inserted] = await tx
+    .insert(deletionRequests)
+    .values({
+      ...request,
+      status: 'received',
+      requestedAt: new Date(nowMs),
+      processAfter: new Date(nowMs + deletionWaitDays * DAY_MS),
+    })
+    .returning();
+  const row = found(inserted);
+  await signOutEverywhere(ctx, tx, userId);
+  await ctx.jobs.enqueue(tx, 'revoke-sign-in', { deletionRequestId: row.id });
+  await queueEmail(ctx, tx, { kind: 'deletion_requested', userId, subjectId: row.id });
+  await recordEvent(ctx, tx, {
+    type: 'deletion.requested',
+    subjectId: row.id,
+    at: row.requestedAt,
+  });
+  return row;
 }

@@ -1,10 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import * as z from 'zod/mini';
 import { deletionProgress, deletionRequest } from '../../src/lib/contract/account';
 import { empty, id, pageOf } from '../../src/lib/contract/common';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import { needRecentSignIn } from '../auth/recent-sign-in';
 import type { Context } from '../context';
+import { lockRider } from '../db/lock-rider';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
@@ -12,11 +12,8 @@ import { found, Refusal } from '../refusal';
 import { toDeletionRequest } from './deletion-view';
 import { EXPORT_HEADERS, exportRider } from './export';
 import { findByReceipt, readDeletionRequest, requestDeletion } from './request';
-import { revokeAtFirebase } from './revoke';
 import { withdrawDeletion } from './withdraw';
 
-/** Our own check already refuses the rider's tokens, so a slow Firebase need not hold the reply. */
-const REVOKE_WAIT_MS = 2000;
 /** Each reads all of a rider's photos. */
 const EXPORTS = { name: 'exports', max: 5, windowMs: HOUR_MS };
 
@@ -34,12 +31,6 @@ export function privacyRoutes(api: Api, ctx: Context): void {
       // A form is not parsed, and would pass for no body at all.
       if (request.isMultipart()) throw new Refusal('unsupported_media_type');
       const { row, isNew } = await requestDeletion(ctx, riderId(request), request.body?.receipt);
-      if (isNew) {
-        const revoked = revokeAtFirebase(ctx, row.id).catch((err: unknown) => {
-          request.log.warn({ err }, 'Revoking at Firebase is left to its job');
-        });
-        await Promise.race([revoked, sleep(REVOKE_WAIT_MS, undefined, { ref: false })]);
-      }
       return reply.code(isNew ? 201 : 200).send(toDeletionRequest(row));
     },
   );
@@ -67,7 +58,11 @@ export function privacyRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request) => {
-      await withdrawDeletion(ctx, riderId(request));
+      const userId = riderId(request);
+      await ctx.db.transaction(async (tx) => {
+        await lockRider(tx, userId);
+        await withdrawDeletion(ctx, tx, userId);
+      });
       return {};
     },
   );

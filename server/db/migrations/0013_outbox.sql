@@ -4,6 +4,7 @@ ALTER TABLE "money_emails" RENAME CONSTRAINT "money_letters_session_id_charges_s
 ALTER TABLE "money_emails" RENAME COLUMN "told" TO "last_said";--> statement-breakpoint
 ALTER TABLE "deletion_requests" RENAME COLUMN "last_letter_to" TO "last_email_to";--> statement-breakpoint
 ALTER INDEX "deletion_requests_last_letter" RENAME TO "deletion_requests_last_email";--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD COLUMN "notify" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 
 -- Moves every e-mail that waits, or has given up, to the one queue. A new database has no jobs yet.
 DO $$
@@ -67,5 +68,10 @@ BEGIN
   -- A webhook that was queued before events were listed goes by its job's id.
   UPDATE pgboss.job SET data = data || jsonb_build_object('eventId', coalesce(source_root_id, id))
   WHERE 'insurer-webhook' IN (name, source_name) AND state < 'completed' AND data->'eventId' IS NULL;
+
+  -- Revoking a second time would sign out a rider who has come back to see the status.
+  DELETE FROM pgboss.job j USING deletion_requests d
+  WHERE 'revoke-sign-in' IN (j.name, j.source_name) AND d.id::text = j.data->>'deletionRequestId' AND d.revoked_at_firebase;
 END $$;--> statement-breakpoint
+ALTER TABLE "deletion_requests" DROP COLUMN "revoked_at_firebase";--> statement-breakpoint
 DROP TABLE "notices";

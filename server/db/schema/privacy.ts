@@ -15,7 +15,8 @@ export const deletionRequests = pgTable(
     status: text({ enum: DELETION_STATUSES }).notNull(),
     requestedAt: moment().notNull(),
     processAfter: moment().notNull(),
-    revokedAtFirebase: boolean().notNull().default(false),
+    /** False when staff have asked that the rider get no e-mail at all, as after a death. */
+    notify: boolean().notNull().default(true),
     /** When the request became `done`. The retention period runs from here. */
     erasedAt: moment(),
     /** The rider had cover, and the records of it have not been purged yet. */

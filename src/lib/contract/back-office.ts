@@ -39,6 +39,8 @@ export const AUDIT_ACTIONS = [
   'rider.review_code_revoked',
   'rider.email_changed',
   'rider.exported',
+  'rider.closed',
+  'rider.reopened',
   'case.resolved',
   'identity.read',
   'photo.read',
@@ -70,8 +72,13 @@ export const trackedDeletion = z.object({
   erasedAt: z.nullable(instant),
   /** True from the erasure of a rider who had cover until their records are purged. */
   recordsKept: z.boolean(),
+  /** False when staff have asked that the rider get no e-mail at all. */
+  notify: z.boolean(),
 });
 export type TrackedDeletion = z.infer<typeof trackedDeletion>;
+
+/** Strict, because a misspelt `notify` that was ignored would e-mail someone who has died. */
+export const accountClosing = z.strictObject({ notify: z.optional(z.boolean()) });
 
 const MOMENT_MESSAGE = 'Use ISO 8601 with Z or an offset, such as 2027-06-01T14:30+02:00.';
 const BOUND_MESSAGE = `${MOMENT_MESSAGE} A date alone is midnight in the insurer’s time zone.`;

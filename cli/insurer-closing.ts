@@ -1,0 +1,48 @@
+import type { Command } from 'commander';
+import type { TrackedDeletion } from '../src/lib/contract/back-office';
+import { callInsurerApi } from './insurer-api';
+import { resolveRiderId, RIDER_HELP } from './insurer-arguments';
+import { report } from './insurer-output';
+
+interface Options {
+  json?: boolean;
+  /** Left out when neither flag is given, so that repeating the command changes nothing. */
+  email?: boolean;
+}
+
+const call = async <Reply>(
+  method: 'POST' | 'DELETE',
+  rider: string,
+  body?: object,
+): Promise<Reply> =>
+  callInsurerApi(method, `/riders/${await resolveRiderId(rider)}/deletion`, body);
+
+const closedLines = ({ processAfter, notify }: TrackedDeletion): string[] => [
+  'The account is closed: it has no cover, and is signed out everywhere.',
+  `Erasure begins at ${processAfter}. Until then, \`reopen\` withdraws it.`,
+  notify ? 'The rider is told by e-mail.' : 'No e-mail is sent, not even a receipt.',
+];
+
+const reopenedLines = (): string[] => [
+  'The account is open, and nothing will be erased. Cover that was ended stays ended.',
+];
+
+export function addClosingCommands(insurer: Command): void {
+  insurer
+    .command('close')
+    .description('close an account, after a death or on request: end its cover and delete its data')
+    .argument('<rider>', RIDER_HELP)
+    .option('--email', 'tell the rider by e-mail, as a first closing does unless told otherwise')
+    .option('--no-email', 'send the rider no e-mail at all from now on, as after a death')
+    .action((rider: string, { json, email: notify }: Options) =>
+      report({ json }, call<TrackedDeletion>('POST', rider, { notify }), closedLines),
+    );
+
+  insurer
+    .command('reopen')
+    .description('withdraw a closing, or the rider’s own request for deletion')
+    .argument('<rider>', RIDER_HELP)
+    .action((rider: string, options: Options) =>
+      report(options, call('DELETE', rider), reopenedLines),
+    );
+}
