@@ -5,6 +5,7 @@ import {
   PHOTO_MAX_PIXELS,
   PHOTO_MIN_LONG_SIDE_PX,
 } from '../../src/lib/domain/photo';
+import { blankKind } from '../../src/lib/domain/photo-content';
 import { readPixels, withImage } from './read-pixels';
 import { pictureSegments, stripTo } from './strip-jpeg';
 
@@ -19,6 +20,7 @@ export interface Undecoded {
   isProgressive: boolean;
   /** Decoding it takes much memory or time, whatever the size of its file. */
   isCostly: boolean;
+  isDocument: boolean;
 }
 
 export interface Refused {
@@ -26,6 +28,7 @@ export interface Refused {
 }
 
 const NOT_A_JPEG = { problem: 'This is not a complete JPEG photo.' };
+const BLANK = { problem: 'This photo shows nothing. Uncover the lens, and take it again.' };
 const TURNED_QUALITY = 85;
 const INTERIM_QUALITY = 95;
 /** Above these a photo is costly. One that is progressive or has to be turned is held whole. */
@@ -66,7 +69,7 @@ export async function inspectPhoto(
   }
   const read = isProgressive || orientation in UPRIGHT ? 'heldWhole' : 'streamed';
   const isCostly = width * height > ORDINARY_PIXELS[read];
-  return { sent, segments, width, height, orientation, isProgressive, isCostly };
+  return { sent, segments, width, height, orientation, isProgressive, isCostly, isDocument };
 }
 
 /** Optimised coding would hold a second copy of the whole picture. */
@@ -76,23 +79,19 @@ function encode(jpeg: Buffer, quality: number, change = (image: Sharp) => image)
   );
 }
 
-async function decode(photo: Undecoded): Promise<Buffer> {
-  const { width, height, orientation, isProgressive, isCostly } = photo;
+async function decode(photo: Undecoded): Promise<{ jpeg: Buffer } | Refused> {
+  const { width, height, orientation, isProgressive, isCostly, isDocument } = photo;
   const stripped = stripTo(photo.segments, photo.sent);
   const turn = UPRIGHT[orientation];
-  if (turn) {
-    // Reading a progressive picture holds it whole, and so does turning it: one after the other, then.
-    const flat = isProgressive && isCostly ? await encode(stripped, INTERIM_QUALITY) : stripped;
-    return encode(flat, TURNED_QUALITY, turn);
-  }
-  await readPixels(stripped, width, height);
-  return stripped;
+  // Reading a progressive picture holds it whole, and so does turning it: one after the other, then.
+  const flat = turn && isProgressive && isCostly ? await encode(stripped, INTERIM_QUALITY) : stripped;
+  const pixels = await readPixels(flat, width, height);
+  // Whether a pale document can be read is for the insurer to judge.
+  if (!isDocument && blankKind(pixels)) return BLANK;
+  return { jpeg: turn ? await encode(flat, TURNED_QUALITY, turn) : flat };
 }
 
 /** The photo as it is stored, upright and without metadata, or why it is refused. It uses up `sent`. */
 export function decodePhoto(photo: Undecoded): Promise<{ jpeg: Buffer } | Refused> {
-  return decoding(() => decode(photo)).then(
-    (jpeg) => ({ jpeg }),
-    () => NOT_A_JPEG,
-  );
+  return decoding(() => decode(photo)).catch(() => NOT_A_JPEG);
 }

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
 import { PHOTO_MAX_BYTES } from '../../src/lib/domain/photo';
 import { succeeded } from '../../tests/support/client';
-import { jpeg, withSegment } from '../../tests/support/photos';
+import { jpeg, plainScene, withSegment } from '../../tests/support/photos';
 import { storedPhotos } from '../../tests/support/stored-photos';
 import { activate, approvedVehicle, end, submitVehicle } from '../../tests/support/trips';
 import { startWorld } from '../../tests/support/world';
@@ -13,7 +13,14 @@ const rider = await world.rider();
 const vehicle = await approvedVehicle(world, rider);
 
 const noise = { type: 'gaussian', mean: 128, sigma: 20 };
-const grain = await sharp({ create: { width: 1280, height: 720, channels: 3, noise } })
+const onlyNoise = await sharp({ create: { width: 1280, height: 720, channels: 3, noise } })
+  .png({ compressionLevel: 0 })
+  .toBuffer();
+const oneColour = (background, height = 720) =>
+  sharp({ create: { width: 1280, height, channels: 3, background } });
+const grain = await plainScene(1280, 720)
+  .composite([{ input: onlyNoise, blend: 'hard-light' }])
+  .removeAlpha()
   .png({ compressionLevel: 0 })
   .toBuffer();
 const whole = await sharp(grain).jpeg().toBuffer();
@@ -54,6 +61,15 @@ test.each([
   ['a JPEG without its last rows', cut(whole, 300), 422],
   ['a progressive JPEG cut short', cut(progressive, 300), 422],
   ['a Samsung JPEG without its last rows', cut(fromSamsung(whole), 300), 422],
+  ['a black photo', await oneColour('black').jpeg().toBuffer(), 422],
+  ['a white photo of an odd height', await oneColour('white', 723).jpeg().toBuffer(), 422],
+  ['a blank in greys', await oneColour('grey').toColourspace('b-w').jpeg().toBuffer(), 422],
+  [
+    'a red photo on its side',
+    await oneColour('red').withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    422,
+  ],
+  ['nothing but noise', await sharp(onlyNoise).jpeg().toBuffer(), 422],
   ['a long side of 1279 px', await jpeg({ width: 1279, height: 1279 }), 422],
   ['over 25 megapixels', await jpeg({ width: 5001, height: 5000 }), 422],
   ['a byte over 2 MiB', paddedTo(PHOTO_MAX_BYTES + 1, whole), 413],
@@ -127,8 +143,9 @@ test.each([1, 6])('orientation %i is stored upright, in colour, without metadata
   expect(Math.min(...(await sharp(kept).extract(spot).raw().toBuffer()))).toBeGreaterThan(240);
 });
 
-test('a registration photo may be small, but is checked like any other', async () => {
-  const small = withSegment(await jpeg({ width: 600, height: 400 }), 0xfe, 'SECRET');
+test('a registration photo may be small and pale, but is checked like any other', async () => {
+  const pale = await oneColour('white').resize(600).jpeg().toBuffer();
+  const small = withSegment(pale, 0xfe, 'SECRET');
   const added = await succeeded(submitVehicle(rider, { registrationPhoto: small }));
   expect(String((await rider.get(added.registrationPhotoUrl)).body)).not.toContain('SECRET');
   const { body } = await submitVehicle(rider, { registrationPhoto: cut(whole, 300) });
