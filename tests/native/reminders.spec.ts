@@ -11,7 +11,7 @@ const hoursUntilDue = (phone: Phone, fromMs = Date.now()) =>
   );
 
 onPhones(() => {
-  test('on schedules reminders, and an offline off swaps them for one that repeats until it is sent', async ({
+  test('on schedules reminders, and an offline off swaps them for one that sounds every half hour until it is sent', async ({
     phone,
     rider,
     app,
@@ -31,12 +31,14 @@ onPhones(() => {
     await app.switchOff();
     const all = () => [...notifications.pending, ...notifications.delivered];
     await expect
-      .poll(all)
-      .toMatchObject([
-        { title: 'Your switch-off has not been sent', schedule: { every: 'minute', count: 30 } },
-      ]);
+      .poll(() => [...new Set(all().map(({ title }) => title))])
+      .toEqual(['Your switch-off has not been sent']);
+    const soundedAt = notifications.sleep(10 * 60);
+    expect(soundedAt.map((minute) => minute - soundedAt[0]!)).toEqual(
+      Array.from({ length: 20 }, (_, earlier) => earlier * 30),
+    );
+    expect(soundedAt[0]).toBeLessThanOrEqual(30);
 
-    notifications.delivered.push(...notifications.pending);
     await phone.setConnected(true);
     await expect.poll(all).toEqual([]);
   });

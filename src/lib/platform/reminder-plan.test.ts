@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { remindersFor } from '../wording/reminders';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
-import { notificationsFor, planNotifications } from './reminder-plan';
+import { notificationsFor, planNotifications, spellOutRepeats } from './reminder-plan';
 
 const START_MS = Date.parse('2030-06-01T09:00:00Z');
 const trip = {
@@ -62,4 +62,19 @@ test('the reminder of an unsent off is set once, and left to repeat', () => {
     cancel: [],
     schedule: [],
   });
+});
+
+test('spelled out, it comes every half hour for 72 hours from when the app was last opened', () => {
+  const queue = [{ kind: 'off', sessionId: trip.sessionId, atMs: START_MS, storage: 'saved' }];
+  const repeating = wantedFor([trip], { queue });
+  const all = spellOutRepeats([...scheduled, ...repeating], START_MS);
+  const halfHours = Array.from({ length: 144 }, (_, at) => (at + 1) / 2);
+  expect(hoursIn(all)).toEqual([...hoursIn(scheduled), ...halfHours]);
+  expect(new Set(all.map(({ id }) => id)).size).toBe(all.length);
+  expect(all.every(({ id }) => id >= 0 && id < 2 ** 31)).toBe(true);
+
+  const later = spellOutRepeats(repeating, START_MS + 10 * HOUR_MS);
+  const { cancel, schedule } = planNotifications(later, all, START_MS + 10 * HOUR_MS);
+  expect(cancel).toEqual(all);
+  expect(hoursIn(schedule)).toEqual(halfHours.map((hours) => hours + 10));
 });

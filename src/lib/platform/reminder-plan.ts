@@ -1,8 +1,15 @@
 import type { Reminder } from '../wording/reminders';
+import { AUTO_OFF_AFTER_MS } from '../domain/session';
 import { MINUTE_MS } from '../domain/time';
 
 /** Less than this between two readings of the clocks is network jitter, and moves nothing. */
 const DRIFT_MS = MINUTE_MS;
+
+/** A closed app sends nothing, so the rider is asked this often until they have opened it. */
+export const REPEAT_MINUTES = 30;
+/** As long as a trip can run. Android allows an app 500 alarms. */
+const REPEATS = AUTO_OFF_AFTER_MS / (REPEAT_MINUTES * MINUTE_MS);
+const LARGEST_ID = 2 ** 31 - 1;
 
 const KINDS: Reminder['kind'][] = [
   'still_riding',
@@ -29,6 +36,22 @@ export function notificationsFor(reminders: Reminder[], phoneAheadMs: number): N
     title,
     body,
   }));
+}
+
+/**
+ * For Android, where a repeating notification does not wake the phone, and is silent while the last
+ * one still shows. Each repeat becomes a notification of its own, with an id above those of the rest.
+ */
+export function spellOutRepeats(notifications: Notification[], phoneNowMs: number): Notification[] {
+  return notifications.flatMap((notification) =>
+    notification.atMs === null
+      ? Array.from({ length: REPEATS }, (_, earlier) => ({
+          ...notification,
+          id: LARGEST_ID - (notification.id % 100_000) * REPEATS - earlier,
+          atMs: phoneNowMs + (earlier + 1) * REPEAT_MINUTES * MINUTE_MS,
+        }))
+      : notification,
+  );
 }
 
 export function planNotifications(

@@ -3,16 +3,18 @@ import type { Cover } from '../cover/cover';
 import { remindersFor, type Reminder } from '../wording/reminders';
 import type { ServerClock } from '../cover/server-clock';
 import { MINUTE_MS } from '../domain/time';
+import { isIos } from './host';
 import { createTurns } from './in-turn';
 import { onResume } from './lifecycle';
-import { notificationsFor, planNotifications } from './reminder-plan';
+import { notificationsFor, planNotifications, REPEAT_MINUTES, spellOutRepeats } from './reminder-plan';
 import { unsubscriber } from './subscription';
 
-/** A closed app sends nothing, so the rider is asked this often until they have opened it. */
-const REPEATING: Schedule = { every: 'minute', count: 30 };
+const REPEATING: Schedule = { every: 'minute', count: REPEAT_MINUTES };
 
 async function sync(reminders: Reminder[], phoneAheadMs: number): Promise<void> {
-  const wanted = notificationsFor(reminders, phoneAheadMs);
+  const notifications = notificationsFor(reminders, phoneAheadMs);
+  // iOS repeats by itself, and keeps only 64 waiting notifications.
+  const wanted = isIos ? notifications : spellOutRepeats(notifications, Date.now());
   // Each platform reports `schedule.at` in a format of its own, so the time travels in `extra`.
   const scheduled = (await LocalNotifications.getPending()).notifications.map(({ id, extra }) => ({
     id,
