@@ -8,6 +8,23 @@ const config: CapacitorConfig = {
   loggingBehavior: 'none',
   // The oldest WebView that the build's syntax and CSS run on. An older one gets the error page.
   android: { minWebViewVersion: 111 },
+  // Every plugin but capacitor-native-settings, whose private addresses Apple's review may reject.
+  ios: {
+    includePlugins: [
+      '@aparajita/capacitor-secure-storage',
+      '@capacitor/app',
+      '@capacitor/browser',
+      '@capacitor/camera',
+      '@capacitor/filesystem',
+      '@capacitor/haptics',
+      '@capacitor/keyboard',
+      '@capacitor/local-notifications',
+      '@capacitor/network',
+      '@capacitor/share',
+      '@capacitor/status-bar',
+      '@capgo/capacitor-is-root',
+    ],
+  },
   server: { errorPath: 'cannot-start.html' },
   plugins: {
     SystemBars: { insetsHandling: 'css', initialViewportFitValueHint: 'cover' },

@@ -12,9 +12,10 @@ onPhones((os) => {
     await expect(page.locator('input[type=file]')).toHaveCount(0);
 
     await app.button('Open settings').click();
+    const { bridge } = phone;
     await expect
-      .poll(() => phone.bridge.callsTo('NativeSettings.open'))
-      .toEqual([{ optionAndroid: 'application_details', optionIOS: 'app' }]);
+      .poll(() => [...bridge.openedOutside, ...bridge.callsTo('NativeSettings.openAndroid')])
+      .toEqual([os === 'ios' ? 'app-settings:' : { option: 'application_details' }]);
 
     const checks = () => phone.bridge.callsTo('Camera.checkPermissions').length;
     const checksBefore = checks();

@@ -1,10 +1,11 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import plist from 'plist';
 import { describe, expect, test } from 'vitest';
 import config from '../../capacitor.config';
 import { serverOrigin } from '../../scripts/native/vite-plugin';
 import { APP_VERSION } from '../../src/lib/contract/app-version';
+import { linkedPlugins } from './phone/plugin-headers';
 
 const text = (path: string) => readFileSync(path, 'utf8');
 const xml = (path: string) =>
@@ -90,6 +91,16 @@ describe('the iOS project', () => {
       'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
+  });
+
+  test('links every plugin that Android does, except those with private addresses', () => {
+    const hasPrivateAddress = (root: string) =>
+      readdirSync(`${root}/ios`, { recursive: true, encoding: 'utf8' }).some(
+        (file) => /\.(swift|m)$/.test(file) && /App-prefs:/i.test(text(`${root}/ios/${file}`)),
+      );
+    expect(linkedPlugins('ios')).toEqual(
+      linkedPlugins('android').filter((root) => !hasPrivateAddress(root)),
+    );
   });
 
   test('makes no exception to transport security, and lets the jailbreak check ask', () => {

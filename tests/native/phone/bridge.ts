@@ -15,11 +15,15 @@ const CAPACITORS_OWN_SCRIPT = {
   ios: 'node_modules/@capacitor/ios/Capacitor/Capacitor/assets/native-bridge.js',
 };
 
-/** iOS answers the script's two start-up questions, about cookies and HTTP, through `prompt`. */
+/**
+ * iOS answers the script's two start-up questions, about cookies and HTTP, through `prompt`. It
+ * hands a new window's address to the system, and opens one only straight after a tap.
+ */
 const MESSAGE_PORT = {
   android: `window.androidBridge = { postMessage: (json) => toPhone(json) };`,
   ios: `window.webkit = { messageHandlers: { bridge: { postMessage: (call) => toPhone(JSON.stringify(call)) } } };
-    window.prompt = () => 'false';`,
+    window.prompt = () => 'false';
+    window.open = (url) => (navigator.userActivation.isActive && toSystem(url), null);`,
 };
 
 /** Capacitor's own bridge script runs in the page, and only the native end of it is fake. */
@@ -27,6 +31,8 @@ export class Bridge {
   readonly calls: Call[] = [];
   /** Calls that no fake answers. A test that makes one fails. */
   readonly unanswered: string[] = [];
+  /** The addresses that iOS was asked to open outside the app. */
+  readonly openedOutside: string[] = [];
   private listeners: Call[] = [];
 
   constructor(
@@ -37,6 +43,7 @@ export class Bridge {
   async install(os: Os, origin: string) {
     const headers = pluginHeaders(os);
     await this.page.exposeFunction('toPhone', (json: string) => this.receive(JSON.parse(json)));
+    await this.page.exposeFunction('toSystem', (url: string) => this.openedOutside.push(url));
     await this.page.addInitScript(`if (location.origin === '${origin}') {
       window.WEBVIEW_SERVER_URL = '${origin}';
       window.Capacitor = { DEBUG: false, isLoggingEnabled: false, Plugins: {} };

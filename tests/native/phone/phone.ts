@@ -42,7 +42,7 @@ export class Phone {
       IsRoot: { isRooted: () => ({ result: this.isRooted }) },
       Keyboard: { setAccessoryBarVisible: done, getResizeMode: () => ({ mode: 'native' }) },
       LocalNotifications: this.notifications.plugin,
-      NativeSettings: { open: () => ({ status: true }) },
+      NativeSettings: { openAndroid: () => ({ status: true }) },
       SecureStorage: this.keystore.plugin,
       Share: { canShare: () => ({ value: true }), share: () => ({}) },
       StatusBar: { setStyle: done },
