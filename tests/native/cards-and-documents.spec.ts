@@ -3,7 +3,7 @@ import { succeeded } from '../support/client';
 import { activate, end } from '../support/trips';
 import { onPhones, test } from './fixtures';
 
-onPhones(() => {
+onPhones((os) => {
   test('a card confirmed in the browser has the holder’s name, and outlives a kill of the app', async ({
     page,
     context,
@@ -36,7 +36,7 @@ onPhones(() => {
     expect((await rider.get('/payment-methods')).body.items).toHaveLength(2);
   });
 
-  test('a statement goes to the share sheet, as a link and as a file', async ({
+  test('a statement opens where it can be printed, and is shared as a link and as a file', async ({
     phone,
     sandbox,
     rider,
@@ -46,14 +46,39 @@ onPhones(() => {
     const shared = () => phone.bridge.callsTo('Share.share');
     await app.openTab('History');
     await app.open(/^Statement for/, 'Statement');
+    await app.button('Open to print or save').click();
     await app.button('Share link').click();
     await app.button('Save as CSV').click();
     await expect.poll(shared).toHaveLength(2);
 
     const [link, file] = shared();
     expect(link!.url).toContain(`${sandbox.url}/documents/`);
+    const inApp = phone.bridge.callsTo('Browser.open').map(({ url }) => url);
+    expect({ inApp, inSafari: phone.bridge.openedOutside }).toEqual(
+      os === 'ios' ? { inApp: [], inSafari: [link!.url] } : { inApp: [link!.url], inSafari: [] },
+    );
     const csv = phone.files.byPath.get(String(file!.files).replace('file://', ''))!.toString();
     expect(csv).toMatch(/^\uFEFFreference,/);
     expect(csv).toContain(rider.vehicle.plate);
   });
+});
+
+test('“Download my data” crosses the bridge in pieces, and arrives whole', async ({
+  page,
+  phone,
+  app,
+}) => {
+  // Characters of two, three and four bytes, so that pieces end inside some of them.
+  const data = JSON.stringify({ fullName: 'é名🏍'.repeat(350_000) });
+  await page.route('**/account/export?*', (route) => route.fulfill({ body: data }));
+  await app.openTab('Account');
+  await app.open('Download my data', 'Your data');
+  for (const times of [1, 2]) {
+    await app.button('Download').click();
+    await expect.poll(() => phone.bridge.callsTo('Share.share')).toHaveLength(times);
+    const path = String(phone.bridge.callsTo('Share.share').at(-1)!.files).replace('file://', '');
+    expect(phone.files.byPath.get(path)!.equals(Buffer.from(data))).toBe(true);
+  }
+  const sizes = phone.bridge.calls.map(({ options }) => Buffer.byteLength(String(options?.data)));
+  expect(Math.max(...sizes)).toBeLessThan(1e6);
 });

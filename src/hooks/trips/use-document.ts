@@ -1,27 +1,51 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { DocumentLink, DocumentRequest } from '../../lib/contract/document';
-import { openInBrowser } from '../../lib/platform/browser';
+import { openToPrint } from '../../lib/platform/browser';
+import { isIos } from '../../lib/platform/host';
 import { shareLink, shareTextFile } from '../../lib/platform/share';
+import { useNow } from '../cover/use-cover';
+import { useVisit } from '../navigation/use-visit';
 import { useChange, type Change } from '../requests/use-change';
 import { useServices } from '../use-services';
 
-/** Made as the screen opens, since a browser shares or opens a page only straight after a tap. */
-export function useDocumentLink(request: DocumentRequest): UseQueryResult<DocumentLink> {
-  const { api } = useServices();
-  return useQuery({
-    queryKey: ['document-link', request],
-    queryFn: () => api.documentLink(request),
-    staleTime: Infinity,
-  });
+interface LiveLink {
+  /** Null until there is one, and from the moment that it expires. */
+  link: DocumentLink | null;
+  /** Why there is none. Null while one is being made. */
+  error: Error | null;
+  retry: () => Promise<unknown>;
 }
 
+/**
+ * Made as the screen opens, since a browser shares or opens a page only straight after a tap. It is
+ * made again on each return, because a link can be closed early and shows no trip made after it.
+ */
+export function useDocumentLink(request: DocumentRequest): LiveLink {
+  const { api } = useServices();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['document-link', request],
+    queryFn: () => api.documentLink(request),
+    gcTime: 0,
+  });
+  const { showing } = useVisit({ onReturn: () => void refetch() });
+  const nowMs = useNow(showing ? 0 : undefined);
+  const hasExpired = data !== undefined && Date.parse(data.expiresAt) <= nowMs;
+  useEffect(() => {
+    if (hasExpired) void refetch({ cancelRefetch: false });
+  }, [hasExpired, refetch]);
+
+  const link = data && !hasExpired ? data : null;
+  return { link, error: link ? null : error, retry: refetch };
+}
+
+/** Null where the page's own button is all that a rider needs. */
+export const PDF_ADVICE: string | null = isIos
+  ? 'It opens in Safari, or your usual browser. For a PDF, choose Print there, then Share, then Save to Files.'
+  : null;
+
 export function useOpenDocument(): UseMutationResult<void, Error, string> {
-  return useMutation({ mutationFn: openInBrowser });
+  return useMutation({ mutationFn: openToPrint });
 }
 
 export function useShareLink(): UseMutationResult<

@@ -1,4 +1,4 @@
-import { isNative } from './host';
+import { isIos, isNative } from './host';
 import { unsubscriber } from './subscription';
 
 /** Opens a page in the system browser, and resolves when the rider comes back from it. */
@@ -13,4 +13,13 @@ export async function openInBrowser(url: string): Promise<void> {
     stopListening = unsubscriber(Browser.addListener('browserFinished', () => resolve()));
     Browser.open({ url }).catch(reject);
   }).finally(() => stopListening?.());
+}
+
+/**
+ * Opens a page where it can be printed or saved as a PDF. An iPhone's in-app browser may do nothing
+ * when asked to print, so there it goes to Safari itself, as any new window does in Capacitor.
+ */
+export async function openToPrint(url: string): Promise<void> {
+  if (isIos) open(url, '_blank');
+  else await openInBrowser(url);
 }

@@ -1,6 +1,7 @@
 import { ExternalLink, FileSpreadsheet, Share } from 'lucide-react';
 import type { ReactNode } from 'react';
 import {
+  PDF_ADVICE,
   useDocumentLink,
   useOpenDocument,
   useShareLink,
@@ -18,7 +19,7 @@ import { LoadFailure } from '../../ui/LoadFailure';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
-import { Lead, Stack } from '../../ui/Text';
+import { Lead, Note, Stack } from '../../ui/Text';
 import { VehicleHeading } from '../../ui/VehicleHeading';
 import styles from './DocumentPage.module.css';
 
@@ -44,6 +45,7 @@ function LinkActions({ title, link, children }: LinkProps): ReactNode {
         <Button look="filled" icon={ExternalLink} onClick={() => opening.mutate(url)}>
           Open to print or save
         </Button>
+        {PDF_ADVICE && <Note centred>{PDF_ADVICE}</Note>}
         <Button look="tinted" icon={Share} onClick={share}>
           Share link
         </Button>
@@ -98,15 +100,15 @@ interface Props {
 }
 
 function DocumentPage({ title, lead, request, children }: Props): ReactNode {
-  const { data, error, isPending, refetch } = useDocumentLink(request);
+  const { link, error, retry } = useDocumentLink(request);
   return (
     <Screen title={title} onBack={useNavigation().back}>
       <Lead>{lead}</Lead>
       {'sessionId' in request && <Subject id={request.sessionId} />}
-      {isPending && <Loading>Making its link…</Loading>}
-      {error && <LoadFailure what="Its link" error={error} onRetry={refetch} />}
-      {data ? (
-        <LinkActions title={title} link={data}>
+      {!link && !error && <Loading>Making its link…</Loading>}
+      {error && <LoadFailure what="Its link" error={error} onRetry={retry} />}
+      {link ? (
+        <LinkActions title={title} link={link}>
           {children}
         </LinkActions>
       ) : (

@@ -38,6 +38,10 @@ export class Files {
       this.byPath.set(this.pathOf(place), Buffer.from(place.data));
       return { uri: `file://${this.pathOf(place)}` };
     },
+    appendFile: (place) => {
+      const path = this.existing('appendFile', place);
+      this.byPath.set(path, Buffer.concat([this.byPath.get(path)!, Buffer.from(place.data)]));
+    },
     deleteFile: (place) => void this.byPath.delete(this.existing('deleteFile', place)),
     rmdir: (place) => {
       for (const path of this.byPath.keys()) {
