@@ -84,7 +84,8 @@ async function decode(photo: Undecoded): Promise<{ jpeg: Buffer } | Refused> {
   const stripped = stripTo(photo.segments, photo.sent);
   const turn = UPRIGHT[orientation];
   // Reading a progressive picture holds it whole, and so does turning it: one after the other, then.
-  const flat = turn && isProgressive && isCostly ? await encode(stripped, INTERIM_QUALITY) : stripped;
+  const flat =
+    turn && isProgressive && isCostly ? await encode(stripped, INTERIM_QUALITY) : stripped;
   const pixels = await readPixels(flat, width, height);
   // Whether a pale document can be read is for the insurer to judge.
   if (!isDocument && blankKind(pixels)) return BLANK;

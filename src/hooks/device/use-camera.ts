@@ -70,6 +70,7 @@ export function useCamera(): Camera {
 
   async function take(): Promise<Blob | null> {
     setTaking(true);
+    setRetakeReason(null);
     const shot: Shot | undefined = await (inPage
       ? viewfinder.current?.capture()
       : takeNativePhoto());

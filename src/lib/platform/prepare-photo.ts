@@ -1,4 +1,5 @@
 import { isLargeEnough, PHOTO_MAX_BYTES, PHOTO_MIN_LONG_SIDE_PX } from '../domain/photo';
+import { blankKind, wasReplaced } from '../domain/photo-content';
 
 export type Shot =
   | { kind: 'photo'; jpeg: Blob }
@@ -26,26 +27,49 @@ const TOO_SMALL: Shot = {
   reason: `That photo is too small. Take one at least ${PHOTO_MIN_LONG_SIDE_PX} pixels on its long side.`,
 };
 
-/** Drawing on a canvas leaves every piece of metadata behind, the location included. */
-export async function encodePhoto(
-  source: CanvasImageSource,
-  size: { width: number; height: number },
-  use: PhotoUse,
-): Promise<Shot> {
-  // Whether a small document can be read is for the insurer to judge.
-  if (use === 'trip' && !isLargeEnough(size)) return TOO_SMALL;
-  const { longSidePx, qualities, budgetBytes } = USES[use];
-  const scale = Math.min(1, longSidePx / Math.max(size.width, size.height));
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.max(1, Math.round(size.width * scale));
-  canvas.height = Math.max(1, Math.round(size.height * scale));
-  const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!context) return UNREADABLE;
+const BLANK = {
+  black: {
+    kind: 'retake',
+    reason:
+      'That photo is black. Uncover the lens, add light, or turn camera access on in your phone’s quick settings.',
+  },
+  one_colour: {
+    kind: 'retake',
+    reason:
+      'That photo is all one colour. Check that nothing covers the lens, and stand back to fit the vehicle in.',
+  },
+} satisfies Record<string, Shot>;
+const REPLACED: Shot = {
+  kind: 'retake',
+  reason:
+    'This browser replaces photos with a pattern, to resist fingerprinting. Allow this site to use canvas image data, at the icon beside the address, or use another browser.',
+};
 
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(source, 0, 0, canvas.width, canvas.height);
-  // WebKit can draw nothing of a video, with no error, and a blank must not pass for a photo.
-  if (use === 'trip' && context.getImageData(0, 0, 1, 1).data[3] === 0) return UNREADABLE;
+/** The server reads a photo fastest when its height is a whole number of JPEG's blocks. */
+const JPEG_BLOCK_PX = 8;
+
+/** Writes a few pixels and reads them back. The canvas is left clear. */
+function replacesPixels(context: CanvasRenderingContext2D): boolean {
+  const drawn = new ImageData(Math.min(8, context.canvas.width), 1);
+  for (let at = 0; at < drawn.data.length; at += 4) drawn.data.set([40, 120, 200, 255], at);
+  context.putImageData(drawn, 0, 0);
+  const readBack = context.getImageData(0, 0, drawn.width, 1);
+  context.clearRect(0, 0, drawn.width, 1);
+  return wasReplaced(drawn.data, readBack.data);
+}
+
+function refuseIfBlank(context: CanvasRenderingContext2D): Shot | null {
+  const { width, height } = context.canvas;
+  const { data } = context.getImageData(0, 0, width, height);
+  // WebKit can draw nothing of a video, with no error.
+  if (data[3] === 0) return UNREADABLE;
+  const kind = blankKind({ data, width, height, channels: 4 });
+  return kind && BLANK[kind];
+}
+
+async function toJpeg(context: CanvasRenderingContext2D, use: PhotoUse): Promise<Shot> {
+  const { canvas } = context;
+  const { qualities, budgetBytes } = USES[use];
   // JPEG has no transparency, and a scan's would turn black.
   context.globalCompositeOperation = 'destination-over';
   context.fillStyle = 'white';
@@ -56,9 +80,35 @@ export async function encodePhoto(
     jpeg = await new Promise<Blob | null>((done) => canvas.toBlob(done, 'image/jpeg', quality));
     if (!jpeg || jpeg.size <= budgetBytes) break;
   }
-  // iOS caps the memory of all canvases together, and is slow to collect them.
-  canvas.width = 0;
   return jpeg && jpeg.size <= PHOTO_MAX_BYTES ? { kind: 'photo', jpeg } : UNREADABLE;
+}
+
+/** Drawing on a canvas leaves every piece of metadata behind, the location included. */
+export async function encodePhoto(
+  source: CanvasImageSource,
+  size: { width: number; height: number },
+  use: PhotoUse,
+): Promise<Shot> {
+  // Whether a small or pale document can be read is for the insurer to judge.
+  const isOfTrip = use === 'trip';
+  if (isOfTrip && !isLargeEnough(size)) return TOO_SMALL;
+  const scale = Math.min(1, USES[use].longSidePx / Math.max(size.width, size.height));
+  const width = Math.max(1, Math.round(size.width * scale));
+  const height = Math.max(1, Math.round(size.height * scale));
+  const canvas = document.createElement('canvas');
+  canvas.width = width;
+  canvas.height = isOfTrip ? height - (height % JPEG_BLOCK_PX) : height;
+  try {
+    const context = canvas.getContext('2d', { willReadFrequently: true });
+    if (!context) return UNREADABLE;
+    if (replacesPixels(context)) return REPLACED;
+    context.imageSmoothingQuality = 'high';
+    context.drawImage(source, 0, 0, width, height);
+    return (isOfTrip ? refuseIfBlank(context) : null) ?? (await toJpeg(context, use));
+  } finally {
+    // iOS caps the memory of all canvases together, and is slow to collect them.
+    canvas.width = 0;
+  }
 }
 
 /** Turns any image that this device can decode into an upright JPEG within the limits. */

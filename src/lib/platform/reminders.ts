@@ -6,7 +6,12 @@ import { MINUTE_MS } from '../domain/time';
 import { isIos } from './host';
 import { createTurns } from './in-turn';
 import { onResume } from './lifecycle';
-import { notificationsFor, planNotifications, REPEAT_MINUTES, spellOutRepeats } from './reminder-plan';
+import {
+  notificationsFor,
+  planNotifications,
+  REPEAT_MINUTES,
+  spellOutRepeats,
+} from './reminder-plan';
 import { unsubscriber } from './subscription';
 
 const REPEATING: Schedule = { every: 'minute', count: REPEAT_MINUTES };

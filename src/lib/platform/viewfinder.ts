@@ -5,7 +5,7 @@ import { serverUrl } from './server-url';
 
 /** A camera that shows nothing new for this long has been unplugged or taken by another app. */
 const FRAME_TIMEOUT_MS = 5 * SECOND_MS;
-/** A frame that cannot be read is usually followed by one that can. */
+/** A camera's first frames can be black or unreadable, and are usually followed by good ones. */
 const FRAMES_TRIED = 10;
 
 export type Viewfinder =
@@ -47,11 +47,12 @@ export async function openViewfinder(
   };
   // Waiting for a new frame keeps a frozen picture from being sent as both views.
   async function capture(): Promise<Shot> {
+    let shot = UNREADABLE;
     for (let tries = 0; tries < FRAMES_TRIED && (await nextFrame(video)); tries += 1) {
-      const shot = await encodePhoto(video, size(), 'trip');
-      if (shot !== UNREADABLE) return shot;
+      shot = await encodePhoto(video, size(), 'trip');
+      if (shot.kind === 'photo') break;
     }
-    return UNREADABLE;
+    return shot;
   }
 
   try {

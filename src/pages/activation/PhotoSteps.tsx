@@ -25,6 +25,11 @@ const INSTRUCTIONS: Record<VehicleType, Record<PhotoView, string>> = {
   },
 };
 
+/** On a small phone, a refusal would appear above the part of the sheet that is showing. */
+function bringIntoView(element: HTMLElement | null): void {
+  element?.scrollIntoView({ block: 'nearest' });
+}
+
 interface Props {
   type: VehicleType;
   trip: TripPhotos;
@@ -61,7 +66,11 @@ export function PhotoSteps({ type, trip, locked }: Props): ReactNode {
         </Notice>
       )}
       {inTrouble && (next || !camera.inPage) && <CameraTrouble camera={camera} />}
-      {camera.retakeReason && <Notice tone="problem" title={camera.retakeReason} />}
+      {camera.retakeReason && (
+        <div ref={bringIntoView}>
+          <Notice tone="problem" title={camera.retakeReason} />
+        </div>
+      )}
       {next && (
         <section ref={stage} className={styles.stage} hidden={inTrouble}>
           <div className={styles.frame}>
