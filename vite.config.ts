@@ -26,7 +26,7 @@ const offlineWebApp = () =>
       clientsClaim: true,
       inlineWorkboxRuntime: true,
       // The app's own screens and nothing else: the API, the sandbox and Firebase share its origin.
-      navigateFallbackAllowlist: [/^\/(home|vehicles|history|account)?([/?]|$)/],
+      navigateFallbackAllowlist: [/^\/(home|vehicles|history|account|help)?([/?]|$)/],
     },
   });
 
@@ -39,8 +39,6 @@ const EVERY_LAUNCH = [
   'src/ui/Group.tsx',
   'src/pages/shared/DeletionNotice.tsx',
   'src/pages/shared/InsurerRows.tsx',
-  'ion-router-outlet.js',
-  'ion-tab-bar.js',
 ];
 
 /**

@@ -1,17 +1,15 @@
-import { iosTransitionAnimation, mdTransitionAnimation, setupIonicReact } from '@ionic/react';
+import { setupIonicReact } from '@ionic/react';
 import { createRoot } from 'react-dom/client';
 // Before the components, whose styles build on it.
 import './ui/theme.css';
 import { App } from './App';
 import { surviveTranslation } from './lib/platform/translation';
+import { isAnimated } from './ui/motion';
 
 setupIonicReact({
-  animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
+  animated: isAnimated,
   // These serve Ionic's own inputs, which the app does not use.
   inputShims: false,
-  // Left to itself Ionic fetches this at the first navigation, which may be made with no signal.
-  navAnimation: (outlet: HTMLElement, options: Parameters<typeof mdTransitionAnimation>[1]) =>
-    (options.mode === 'ios' ? iosTransitionAnimation : mdTransitionAnimation)(outlet, options),
 });
 
 surviveTranslation();

@@ -26,7 +26,7 @@ function createSlot(): { take: QueriesSlot; stop: () => void } {
 /** Holds what is in memory about one rider. It goes when they sign out and this unmounts. */
 export function RiderProvider({ children }: { children: ReactNode }): ReactNode {
   const [slot] = useState(createSlot);
-  const [navigator] = useState(() => createNavigator(() => location.pathname));
+  const [navigator] = useState(createNavigator);
   useEffect(() => slot.stop, [slot]);
   return (
     <QueriesSlotContext value={slot.take}>

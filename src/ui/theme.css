@@ -173,13 +173,3 @@ ion-toast::part(wrapper) {
 ion-modal {
   pointer-events: auto !important;
 }
-
-/* Ionic sets this a moment after a page is left, which would restyle all of it a second time. */
-.ion-page[inert] {
-  pointer-events: none;
-}
-
-/* A change of tab is instant, even while a page of the last one is still sliding. */
-.ion-page[data-other-tab] {
-  display: none;
-}

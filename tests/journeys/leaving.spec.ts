@@ -78,10 +78,9 @@ test('Back stays on its tab, on a screen that the browser’s Back has led to', 
   await app.open(/^Ducati/, 'Receipt');
   await app.open('Back to Home', 'Home');
   await page.goBack();
-  // Ionic leads to the screen that it last opened another from, in the receipt's place.
-  await app.shows('Proof of cover');
-  await app.open('Back', 'Home');
-  await expect(page).toHaveURL('/home');
+  await app.shows('Receipt');
+  await app.open('Back', 'History');
+  await expect(page).toHaveURL('/history');
 });
 
 test('a jump back through the browser’s history asks too, and the form still saves', async ({

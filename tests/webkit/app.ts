@@ -18,7 +18,7 @@ function findControl(selector: string, pattern: string) {
   const found = [...(dialog ?? document).querySelectorAll<HTMLElement>(selector)].filter(
     (element) =>
       element.getClientRects().length > 0 &&
-      !element.matches(':disabled, [aria-disabled=true], .ion-page-hidden *') &&
+      !element.matches(':disabled, [aria-disabled=true]') &&
       new RegExp(pattern).test(nameOf(element).trim()),
   );
   found[0]?.scrollIntoView({ block: 'center' });
@@ -69,7 +69,7 @@ export function appIn(browser: WebKit) {
     async look(name: string) {
       const flaws = () =>
         browser.evaluate(() =>
-          [...document.querySelectorAll('.ion-page:not(.ion-page-hidden) :is(h1, p, button, img)')]
+          [...document.querySelectorAll('.ion-page :is(h1, p, button, img)')]
             .filter((element) => {
               const { left, right, width } = element.getBoundingClientRect();
               const broken = element instanceof HTMLImageElement && element.naturalWidth === 0;

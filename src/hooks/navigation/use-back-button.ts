@@ -2,7 +2,7 @@ import type { BackButtonEvent } from '@ionic/react';
 import { useEffect, useEffectEvent } from 'react';
 import { exitApp } from '../../lib/platform/lifecycle';
 
-/** The highest wins. Ionic's router has 0, and an open sheet or alert 100. */
+/** The highest wins. An open sheet has 100. */
 const PRIORITIES = { app: 1, tabs: 2, screen: 3 };
 
 /** Takes Android's back button for as long as `onBack` is given. */

@@ -1,6 +1,6 @@
 import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { VisitContext } from '../../providers/RiderProvider';
-import { useNavigator, useNavigatorState } from './use-navigation';
+import { useNavigator, useVisits } from './use-navigation';
 import { useOnResume } from '../device/use-resume';
 
 export { VisitContext };
@@ -23,7 +23,7 @@ interface OwnVisit {
 export function useVisit({ onReturn, askToLeave }: Options = {}): OwnVisit {
   const navigator = useNavigator();
   const visit = use(VisitContext);
-  const showing = useNavigatorState(({ visits }) => visits.current === visit);
+  const showing = useVisits(({ current }) => current === visit);
 
   const wasShowing = useRef(showing);
   const returned = useEffectEvent(() => onReturn?.());

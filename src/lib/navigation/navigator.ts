@@ -1,122 +1,128 @@
-import { createEntries, type Move } from './entries';
-import { pathTo, tabOf, type Destination } from './paths';
-import { arriveAt, endVisit, NO_VISITS, pathBack, type Visit, type Visits } from './visits';
+import { pathTo, tabOf, type Destination, type Tab } from './paths';
+import {
+  arriveAt,
+  endVisit,
+  NO_VISITS,
+  pathBack,
+  pathToResume,
+  type Visit,
+  type Visits,
+} from './visits';
 
-/** What is needed of Ionic's router. */
-export interface Router {
-  push(path: string, direction?: 'back' | 'none', action?: 'pop'): void;
-  goBack(): void;
-  routeInfo: { pushedByRoute?: string };
-}
+/** In the browser's history, `back` leaves no entry behind for the screen that was left. */
+export type Move = [path: string, direction: 'forward' | 'back'];
 
 /** Each does nothing if the rider has moved on, as they may while a call is under way. */
 export interface Navigation {
   open: (...destination: Destination) => void;
   back: () => void;
   home: () => void;
+  /** Goes to Home, which brings this vehicle's switch into view. */
+  showSwitch: (vehicleId: string) => void;
 }
 
-export interface NavigatorState {
-  visits: Visits;
-  /** Set while the screen in view has typed text to lose. It asks the rider, and then goes back. */
-  askToLeave: (() => void) | null;
-}
-
+/** Only a screen's own `back` and `finish` throw typed text away. Every other move asks first. */
 export interface Navigator {
-  getState: () => NavigatorState;
+  getVisits: () => Visits;
   subscribe: (listener: () => void) => () => void;
-  /** Call it whenever the address or the router changes. */
-  follow(move: Move, router: Router): void;
+  recordWith(record: (...move: Move) => void): void;
+  /** The browser has moved by itself: it has opened a link, or gone back or forward. */
+  follow(path: string): void;
+  /** While a visit has typed text to lose, `ask` is called in place of ending it. */
   setAskToLeave(visit: Visit, ask: (() => void) | null): void;
-  /** Goes to Home, or to a draft on its tab that this would end, which then asks. */
+  hasDraft(visit: Visit): boolean;
+  /** Another tab reopens where it was left, and the tab in view goes to its first screen. */
+  openTab(tab: Tab): void;
   openHome(): void;
-  /** Call it when the browser has moved. If true, the rider is being asked, and it must be put back. */
-  refuseMove(): boolean;
+  goBack: () => void;
   navigationFrom(visit: Visit | null): Navigation;
   /** Goes back from a visit, or takes it off its tab if the rider is elsewhere. */
   finish(visit: Visit | null): void;
 }
 
-/** The visits under way, and the moves between them. `address` is where the browser is this instant. */
-export function createNavigator(address: () => string): Navigator {
+/** Decides every move. The pages and the address bar both follow its visits. */
+export function createNavigator(): Navigator {
   const listeners = new Set<() => void>();
-  let state: NavigatorState = { visits: NO_VISITS, askToLeave: null };
-  let router: Router | undefined;
-  /** The browser goes back a moment after it is asked, and a second tap must not ask again. */
-  let isGoingBack = false;
-  const entries = createEntries();
-
   const drafts = new Map<Visit | null, () => void>();
-  let askOnArrival: Visit | undefined;
+  let visits = NO_VISITS;
+  let record: ((...move: Move) => void) | undefined;
 
-  function update(visits = state.visits): void {
-    state = { visits, askToLeave: drafts.get(visits.current) ?? null };
+  function update(next: Visits): void {
+    visits = next;
     for (const listener of listeners) listener();
   }
 
-  const isAt = (visit: Visit | null): visit is Visit =>
-    visit === state.visits.current && visit?.path === address() && !isGoingBack;
+  const isAt = (visit: Visit | null): visit is Visit => visit !== null && visit === visits.current;
+  const isOn = (tab: Tab): boolean => tabOf(visits.current?.path ?? '') === tab;
 
-  function goBackTo(path: string): void {
-    if (path === address()) return;
-    isGoingBack = true;
-    // Ionic steps back through the browser's history on its own belief, which tabs can make wrong.
-    if (router?.routeInfo.pushedByRoute === path && entries.pathBehind() === path) router.goBack();
-    else router?.push(path, 'back', 'pop');
+  function go(...[path, direction]: Move): void {
+    if (path === visits.current?.path) return;
+    update(arriveAt(visits, path));
+    record?.(path, direction);
   }
 
-  function openHome(): void {
-    const draft = state.visits.all.find((each) => drafts.has(each) && tabOf(each.path) === 'home');
-    const path = draft?.path ?? pathTo('home');
-    if (path === address()) return state.askToLeave?.();
-    askOnArrival = draft;
-    router?.push(path, 'none');
+  function draftEndedBy(path: string): Visit | undefined {
+    const kept = arriveAt(visits, path).all;
+    return visits.all.findLast((visit) => drafts.has(visit) && !kept.includes(visit));
   }
+
+  /** A move that would end a draft leads to that draft instead, which asks. */
+  function goOrAsk(...[path, direction]: Move): void {
+    const draft = draftEndedBy(path);
+    go(draft?.path ?? path, direction);
+    if (draft) drafts.get(draft)?.();
+  }
+
+  const openHome = (): void => goOrAsk(pathTo('home'), isOn('home') ? 'back' : 'forward');
 
   return {
-    getState: () => state,
+    getVisits: () => visits,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    follow(move, latest) {
-      router = latest;
-      isGoingBack = false;
-      entries.follow(move);
-      update(arriveAt(state.visits, move.path));
-      if (askOnArrival === state.visits.current) state.askToLeave?.();
-      askOnArrival = undefined;
+    recordWith(latest) {
+      record = latest;
+    },
+    follow(path) {
+      if (path === visits.current?.path) return;
+      const draft = drafts.has(visits.current) ? visits.current : draftEndedBy(path);
+      update(arriveAt(visits, draft?.path ?? path));
+      if (!draft) return;
+      // The browser's move cannot be cancelled, so the draft's address is put back on top of it.
+      record?.(draft.path, 'forward');
+      drafts.get(draft)?.();
     },
     setAskToLeave(visit, ask) {
       if (ask) drafts.set(visit, ask);
       else drafts.delete(visit);
-      update();
+    },
+    hasDraft: (visit) => drafts.has(visit),
+    openTab(tab) {
+      if (isOn(tab)) goOrAsk(pathTo(tab), 'back');
+      else go(pathToResume(visits, tab), 'forward');
     },
     openHome,
-    refuseMove() {
-      if (isGoingBack || !state.askToLeave) return false;
-      entries.putBackAfter(address());
-      state.askToLeave();
-      return true;
-    },
+    goBack: () => goOrAsk(pathBack(visits), 'back'),
     navigationFrom: (visit) => ({
       open(...destination) {
-        if (isAt(visit)) router?.push(pathTo(tabOf(visit.path) ?? 'home', ...destination));
+        if (isAt(visit)) goOrAsk(pathTo(tabOf(visit.path) ?? 'home', ...destination), 'forward');
       },
       back() {
-        if (isAt(visit)) goBackTo(pathBack(state.visits));
+        if (isAt(visit)) go(pathBack(visits), 'back');
       },
       home() {
+        if (isAt(visit)) openHome();
+      },
+      showSwitch(soughtVehicleId) {
         if (!isAt(visit)) return;
-        if (tabOf(visit.path) === 'home') goBackTo(pathTo('home'));
-        else openHome();
+        openHome();
+        update({ ...visits, soughtVehicleId });
       },
     }),
     finish(visit) {
-      if (isAt(visit)) goBackTo(pathBack(state.visits));
-      else if (visit && !isInViewAbove(state.visits, visit)) {
-        update(endVisit(state.visits, visit));
-      }
+      if (isAt(visit)) go(pathBack(visits), 'back');
+      else if (visit && !isInViewAbove(visits, visit)) update(endVisit(visits, visit));
     },
   };
 }

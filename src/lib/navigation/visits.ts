@@ -1,4 +1,4 @@
-import { pathTo, tabOf, type Tab } from './paths';
+import { pathTo, screenIn, tabOf, type Tab } from './paths';
 
 /** One stay on a screen: from opening it until leaving it for good. A change of tab does not end it. */
 export interface Visit {
@@ -12,14 +12,13 @@ export interface Visits {
   /** The one in view. */
   current: Visit | null;
   nextId: number;
+  /** The vehicle whose switch the rider came to Home for. The next move forgets it. */
+  soughtVehicleId?: string;
 }
 
 export const NO_VISITS: Visits = { all: [], current: null, nextId: 1 };
 
-/** Which vehicle or trip a screen is about, or '' if it is about none. */
-export const idIn = (path: string): string => path.split('/')[3] ?? '';
-
-const stackOf = (all: Visit[], tab: Tab | undefined): Visit[] =>
+export const stackOf = (all: Visit[], tab: Tab | undefined): Visit[] =>
   all.filter(({ path }) => tabOf(path) === tab);
 
 /** Ends a visit, and those that were opened from it. */
@@ -29,7 +28,7 @@ export function endVisit(visits: Visits, { id, path }: Visit): Visits {
 }
 
 /** A receipt is read once. Its tab reopens on the screen that it was opened from. */
-const endsWithItsTab = ({ path }: Visit): boolean => path.split('/')[2] === 'receipt';
+const endsWithItsTab = ({ path }: Visit): boolean => screenIn(path) === 'receipt';
 
 /** The rider is now at `path`: back on a visit under way, which ends those above it, or on a new one. */
 export function arriveAt(before: Visits, path: string): Visits {

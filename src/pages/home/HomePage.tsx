@@ -40,7 +40,8 @@ export function HomePage(): ReactNode {
   const sheetVehicle = vehicles.find(({ id }) => id === sheet?.photos.vehicleId);
 
   // Running cover and unpaid trips are at the top, where the rider must find them.
-  const toTop = () => void content.current?.scrollToTop();
+  // A tab comes into view with the next frame, and cannot be scrolled before.
+  const toTop = () => void requestAnimationFrame(() => void content.current?.scrollToTop());
   const { showing } = useVisit({
     onReturn() {
       if (running.size > 0 || debts.length > 0 || hasNotices) toTop();

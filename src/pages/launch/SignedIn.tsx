@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useCoverState } from '../../hooks/cover/use-cover';
 import { useFinishOpenCardSetup } from '../../hooks/cards/use-open-card-setup';
 import { onboardingStep } from '../../lib/navigation/onboarding';
-import { tabOf, type Tab } from '../../lib/navigation/paths';
+import { pathTo } from '../../lib/navigation/paths';
 import { AddCardStep, ProfileStep } from '../screens';
 import { Tabs } from './Tabs';
 
@@ -14,17 +14,14 @@ export function SignedIn(): ReactNode {
   const needsVehicle = useCoverState(
     ({ home }) => home?.vehicles.length === 0 && !home.deletionRequest,
   );
-  const asAddressed = (): { startAt: Tab | null } => ({
-    startAt: tabOf(location.pathname) ? null : 'home',
-  });
-  const [tabs, setTabs] = useState(step ? null : asAddressed);
-  if (!step && !tabs) setTabs({ startAt: needsVehicle ? 'vehicles' : 'home' });
+  const [startAt, setStartAt] = useState(step ? null : location.pathname);
+  if (!step && !startAt) setStartAt(pathTo(needsVehicle ? 'vehicles' : 'home'));
 
-  if (tabs) return <Tabs startAt={tabs.startAt} />;
+  if (startAt) return <Tabs startAt={startAt} />;
   const Step = step === 'profile' ? ProfileStep : AddCardStep;
   return (
     <IonPage key={step}>
-      <Step onSkip={() => setTabs(asAddressed())} />
+      <Step onSkip={() => setStartAt(location.pathname)} />
     </IonPage>
   );
 }
