@@ -39,6 +39,7 @@ const EVERY_LAUNCH = [
   'src/ui/Group.tsx',
   'src/pages/shared/DeletionNotice.tsx',
   'src/pages/shared/InsurerRows.tsx',
+  'ion-tab-bar.js',
 ];
 
 /**

@@ -3,14 +3,19 @@ import { approvedVehicle } from '../support/trips';
 import { test } from './fixtures';
 import { stillness } from './walk/sight';
 
-/** Drags a finger from the left edge to `x`, and rests there before lifting it. */
+/** Drags a finger from the left edge to `x`, too slowly for a flick. */
 async function swipeTo(page: Page, x: number, whileHeld?: () => Promise<unknown>) {
   await stillness(page);
   const devtools = await page.context().newCDPSession(page);
+  let timestamp = Date.now() / 1000;
   const touch = (type, ...xs: number[]) =>
-    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x) => ({ x, y: 90 })) });
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x) => ({ x, y: 90 })),
+      timestamp: (timestamp += 0.5),
+    });
   await touch('touchStart', 5);
-  for (const at of [25, 45, x, x, x + 1]) {
+  for (const at of [25, 45, x]) {
     await touch('touchMove', at);
     await stillness(page);
   }

@@ -7,6 +7,7 @@ import {
   loadDraft,
   type PhotoDraft,
 } from '../../lib/platform/photo-draft';
+import { useNavigator } from '../navigation/use-navigation';
 import { useServices } from '../use-services';
 
 export type ChangePhotos = (change: (photos: PhotoDraft) => PhotoDraft) => void;
@@ -21,6 +22,7 @@ export interface OpenSheet {
 /** Each vehicle's photos outlast its sheet, until they are used or grow too old. */
 export function useOpenSheet(): OpenSheet {
   const { cover, clock } = useServices();
+  const navigator = useNavigator();
   const [opened, setOpened] = useState<{ vehicleId: string; renewalOf?: string } | null>(null);
   const [kept, setKept] = useState<Record<string, PhotoDraft | undefined>>({});
 
@@ -32,13 +34,13 @@ export function useOpenSheet(): OpenSheet {
       const shown = vehicle && displayedCover(state, vehicle, clock.now());
       const wanted = shown?.state === 'on' ? shown.renewal : shown;
       const canOpen = wanted && 'blocker' in wanted && !wanted.blocker;
-      if (!canOpen || location.pathname !== pathTo('home')) return false;
+      if (!canOpen || navigator.getVisits().current?.path !== pathTo('home')) return false;
       const renewalOf = shown?.state === 'on' ? shown.session.id : undefined;
       setKept((all) => ({ ...all, [vehicleId]: freshPhotos(all[vehicleId] ?? draft) }));
       setOpened((already) => already ?? { vehicleId, renewalOf });
       return true;
     },
-    [cover, clock],
+    [cover, clock, navigator],
   );
 
   // A stored draft means that the app was killed with the sheet open.

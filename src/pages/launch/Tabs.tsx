@@ -47,9 +47,10 @@ function TabsInRouter(): ReactNode {
         <IonTabBar>
           {TABS.map((tab) => {
             const [label, Icon] = BUTTONS[tab];
-            const open = (): void => navigator.openTab(tab);
+            // Given a bare path, the bar would load it by itself at a tap on the tab in view.
+            const href = location.origin + pathTo(tab);
             return (
-              <IonTabButton key={tab} tab={tab} href={pathTo(tab)} onClick={open}>
+              <IonTabButton key={tab} tab={tab} href={href} selected={tab === selected} onClick={() => navigator.openTab(tab)}>
                 <Icon />
                 {label}
               </IonTabButton>
