@@ -25,6 +25,8 @@ const offlineWebApp = () =>
     workbox: {
       clientsClaim: true,
       inlineWorkboxRuntime: true,
+      // The HEIC decoder is 3 MB, and few riders ever need it.
+      globIgnores: ['**/heic-to-*.js'],
       // The app's own screens and nothing else: the API, the sandbox and Firebase share its origin.
       navigateFallbackAllowlist: [/^\/(home|vehicles|history|account|help)?([/?]|$)/],
     },
