@@ -38,7 +38,8 @@ export function Sheet({ title, isOpen, closeLabel, footer, onClose, children }: 
       initialBreakpoint={1}
       expandToScroll={false}
       handle={false}
-      onDidDismiss={onClose}
+      // One that was taken down as it opened is dismissed afterwards, and the rider has not closed it.
+      onDidDismiss={() => modal.current && onClose()}
     >
       <div className={styles.bar}>
         <h1 className={styles.title}>{title}</h1>

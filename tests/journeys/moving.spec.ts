@@ -7,7 +7,7 @@ import { stillness } from './walk/sight';
 async function swipeTo(page: Page, x: number, whileHeld?: () => Promise<unknown>) {
   await stillness(page);
   const devtools = await page.context().newCDPSession(page);
-  let timestamp = Date.now() / 1000;
+  let timestamp = Date.now() / 1000 - 3;
   const touch = (type, ...xs: number[]) =>
     devtools.send('Input.dispatchTouchEvent', {
       type,
@@ -38,17 +38,14 @@ test.describe('on an iPhone', () => {
     await swipeTo(page, 80, () => expect(page.locator('h1:visible')).toHaveCount(2));
     await app.shows('Add vehicle');
 
-    await app.fill({ Make: 'Bimota' });
-    await swipeTo(page, 300);
-    await app.shows('Add vehicle');
-    await app.fill({ Make: '' });
     await swipeTo(page, 300);
     await app.shows('Vehicles');
     await expect(page).toHaveURL('/vehicles');
 
     await app.open('Add vehicle', 'Add vehicle');
-    await swipeTo(page, 300);
-    await app.shows('Vehicles');
+    await app.fill({ Make: 'Bimota' });
+    await swipeTo(page, 300, () => expect(page.locator('h1:visible')).toHaveCount(1));
+    await app.shows('Add vehicle');
   });
 });
 

@@ -50,7 +50,13 @@ function TabsInRouter(): ReactNode {
             // Given a bare path, the bar would load it by itself at a tap on the tab in view.
             const href = location.origin + pathTo(tab);
             return (
-              <IonTabButton key={tab} tab={tab} href={href} selected={tab === selected} onClick={() => navigator.openTab(tab)}>
+              <IonTabButton
+                key={tab}
+                tab={tab}
+                href={href}
+                selected={tab === selected}
+                onClick={() => navigator.openTab(tab)}
+              >
                 <Icon />
                 {label}
               </IonTabButton>
