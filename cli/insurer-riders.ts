@@ -50,7 +50,11 @@ function recordLines(rider: RiderRecord): string[] {
         ...each('Same ID as', rider.sharesNationalIdWith),
         ['Licence', holder && `${holder.licenceNumber}, valid until ${holder.licenceExpiry}`],
         ['Hold', hold && `since ${hold.placedAt} (${hold.cause}): ${hold.reason}`],
-        ['Deletion', deletion && `${deletion.status}, requested ${deletion.requestedAt}`],
+        [
+          'Deletion',
+          deletion &&
+            `${deletion.status}, requested ${deletion.requestedAt}${deletion.notify ? '' : ', no e-mail is sent'}`,
+        ],
         ...each('Vehicle', vehicles),
         ...coverFields(rider),
         ...each('Debt', debts),

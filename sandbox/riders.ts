@@ -43,7 +43,7 @@ export async function exchangeCustomToken(origin: string, token: string): Promis
   return (reply as { idToken: string }).idToken;
 }
 
-/** The latest code in an inbox. Other letters are sent by jobs, and may arrive after it. */
+/** The latest code in an inbox. Other e-mails are sent by jobs, and may arrive after it. */
 export function latestCode(inbox: { subject: string }[]): string {
   const [code] = inbox.flatMap(({ subject }) => /^\d{6}\b/.exec(subject) ?? []);
   if (!code) throw new Error('No code has been mailed');

@@ -31,7 +31,7 @@ const publish = (version: string) =>
     }),
   );
 
-/** Each call gives the letters that have come since the one before. */
+/** Each call gives the e-mails that have come since the one before. */
 async function inboxOf({ email }: Rider) {
   await world.advance(0);
   let read = (await world.mail(email)).length;

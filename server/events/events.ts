@@ -30,7 +30,5 @@ export async function recordEvent(
   { type, subjectId, at = new Date(ctx.clock.now()) }: NewEvent & { at?: Date },
 ): Promise<void> {
   const { id, hasEndpoint } = found((await insertEvent(tx, { type, subjectId, at }))[0]);
-  if (!hasEndpoint) return;
-  const job = { eventId: id, type, subjectId, at: at.toISOString() };
-  await ctx.jobs.enqueue(tx, 'insurer-webhook', job);
+  if (hasEndpoint) await ctx.jobs.enqueue(tx, 'insurer-webhook', { eventId: id });
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import dns from 'node:dns/promises';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
@@ -6,6 +5,7 @@ import os from 'node:os';
 import { afterEach, expect, test, vi } from 'vitest';
 import { useCoverWorld, world } from '../../tests/support/cover';
 import type { Context } from '../context';
+import { events } from '../db/schema/events';
 import { listInsurerKeys } from './keys';
 import { OwnNetworkError, resolveEndpoint } from './webhook-address';
 import { removeEndpoint, setEndpoint } from './webhook-endpoint';
@@ -75,12 +75,13 @@ test('it is checked when it is set, and again whenever it is called', async () =
     config: { ...world.ctx.config, mode: 'production', webhookNetworks },
   });
   const [{ id: keyId }] = await listInsurerKeys(world.ctx.db);
-  const job = {
+  const event = {
     type: 'rider.held',
     subjectId: (await world.rider()).userId,
-    at: new Date().toISOString(),
-  };
-  const deliver = (ctx: Context) => webhookHandlers(ctx)['insurer-webhook'](job, randomUUID());
+    at: new Date(),
+  } as const;
+  const [{ id: eventId }] = await world.ctx.db.insert(events).values(event).returning();
+  const deliver = (ctx: Context) => webhookHandlers(ctx)['insurer-webhook']({ eventId });
 
   const lookup = resolvesTo('127.0.0.1');
   await expect(setEndpoint(production(), { url }, keyId)).rejects.toMatchObject({

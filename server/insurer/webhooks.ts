@@ -2,10 +2,12 @@ import type { LookupAddress } from 'node:dns';
 import http from 'node:http';
 import https from 'node:https';
 import type { LookupFunction } from 'node:net';
+import { eq } from 'drizzle-orm';
 import { Webhook } from 'standardwebhooks';
 import * as z from 'zod/mini';
 import { insurerEvent } from '../../src/lib/contract/event';
 import type { Context } from '../context';
+import { events } from '../db/schema/events';
 import type { Handlers } from '../jobs/jobs';
 import { withSubjects } from './events';
 import { resolveEndpoint } from './webhook-address';
@@ -37,12 +39,13 @@ function post(
 
 export function webhookHandlers(ctx: Context): Pick<Handlers, 'insurer-webhook'> {
   return {
-    async 'insurer-webhook'({ eventId: id, type, subjectId, at }) {
+    async 'insurer-webhook'({ eventId: id }) {
       const endpoint = await readEndpoint(ctx);
       if (!endpoint) return;
-      const [event] = await withSubjects(ctx, [{ id, type, subjectId, at: new Date(at) }]);
+      const stored = await ctx.db.select().from(events).where(eq(events.id, id));
+      const [event] = await withSubjects(ctx, stored);
       // A withdrawn request is deleted, so its event never has a subject.
-      if (!event?.data && type !== 'deletion.withdrawn') return;
+      if (!event?.data && event?.type !== 'deletion.withdrawn') return;
 
       const url = new URL(endpoint.url);
       const addresses = await resolveEndpoint(ctx.config, url);

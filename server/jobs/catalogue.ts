@@ -1,5 +1,4 @@
 import type { QueueOptions } from 'pg-boss';
-import type { EventType } from '../../src/lib/contract/back-office';
 import type { QueuedEmail } from '../outbox/kinds';
 import { retried } from './retries';
 
@@ -13,7 +12,7 @@ export interface JobData {
   'review-card': { paymentMethodId: string };
   email: QueuedEmail;
   'revoke-sign-in': { deletionRequestId: string };
-  'insurer-webhook': { eventId: string; type: EventType; subjectId: string; at: string };
+  'insurer-webhook': { eventId: string };
   'terms-announcement': Record<string, never>;
 }
 export type JobName = keyof JobData;

@@ -26,7 +26,7 @@ export function toInsurer(row: PolicyRow): Insurer {
   };
 }
 
-/** Completes "Contact …" in a letter. */
+/** Completes "Contact …" in an e-mail. */
 export function whomToContact({ supportPhone, supportEmail, claimsPhone }: PolicyRow): string {
   const ways = [supportPhone && `on ${supportPhone}`, supportEmail && `at ${supportEmail}`];
   const support = ways.filter(Boolean).join(' or ');

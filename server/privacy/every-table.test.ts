@@ -57,8 +57,8 @@ async function tablesHolding(values: string[]): Promise<string[]> {
     .sort();
 }
 
-/** Mail is left down, so that the letters which wait keep their rows. */
-async function leaveLettersWaiting({ userId }, vehicle, words: string) {
+/** Mail is left down, so that the e-mails which wait keep their rows. */
+async function leaveEmailsWaiting({ userId }, vehicle, words: string) {
   await world.faults({ mailDown: true });
   await succeeded(world.insurer.put(`/insurer/riders/${userId}/hold`, { reason: words }));
   await succeeded(
@@ -160,7 +160,7 @@ test('of a rider who never had cover, erasure leaves only ids', async () => {
       year: new Date(world.ctx.clock.now()).getUTCFullYear(),
     }),
   );
-  await leaveLettersWaiting(rider, vehicle, 'Uncovered Words');
+  await leaveEmailsWaiting(rider, vehicle, 'Uncovered Words');
   await succeeded(rider.post('/deletion-requests', {}));
   await world.advance(7 * DAY_S);
   expect(await tablesHolding([rider.userId, vehicle.id])).toEqual(GOES_AT.never);
@@ -170,7 +170,7 @@ test('of a rider who never had cover, erasure leaves only ids', async () => {
 
 test('of a rider who had cover, erasure leaves its evidence, and the purge only ids and totals', async () => {
   const { trip, rider, ids } = await busyRider('Erased Words');
-  await leaveLettersWaiting(rider, trip.vehicle, 'Erased Words');
+  await leaveEmailsWaiting(rider, trip.vehicle, 'Erased Words');
   const { email } = (await succeeded(rider.get('/home'))).user;
   await succeeded(rider.post('/deletion-requests', {}));
   expect(await tablesHolding(ids)).toEqual(ALL);

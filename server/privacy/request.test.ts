@@ -177,7 +177,7 @@ test('once erasure has begun, a request cannot be withdrawn', async () => {
   expect((await withdraw(await world.rider(rider.email))).body.code).toBe('deletion_begun');
 });
 
-test('both letters name a debt, and the last waits out a mail outage', async () => {
+test('both e-mails name a debt, and the last waits out a mail outage', async () => {
   const rider = await world.rider();
   const trip = await succeeded(activate(rider, await approvedVehicle(world, rider)));
   await world.faults({ payments: 'decline' });

@@ -4,7 +4,7 @@ import type { World } from '../support/world';
 import { audit } from './audit';
 import type { ClaimKind } from './claims';
 import { RETRY_GAP_S } from './insurer';
-import { readLetters } from './letter-reader';
+import { readEmails } from './email-reader';
 import type { Scenario } from './scenario';
 import { setStage } from './stage';
 
@@ -64,6 +64,6 @@ export async function play(
 
   const { sessions, books } = await truth();
   audit(witness, sessions, books);
-  readLetters(witness, { sessions, books }, (await world.mail(rider.email)).reverse(), met);
+  readEmails(witness, { sessions, books }, (await world.mail(rider.email)).reverse(), met);
   return { sessions, broken: [...witness.broken] };
 }

@@ -50,7 +50,7 @@ test('the totals count what was stored', async () => {
   ]);
 });
 
-test('debts keep their reasons, and queued letters are sent', async () => {
+test('debts keep their reasons, and queued e-mails are sent', async () => {
   const rider = await world.rider(trips.declined.email);
   expect((await rider.get('/home')).body.debts).toMatchObject([
     { sessionId: trips.declined.id, amount: '5.00', reason: 'declined', declines: 1 },

@@ -9,7 +9,7 @@ import { createPostgresDatabase, query } from '../support/database';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 
 /** Starts today's sandbox on what a release's own sandbox stored, a minute after it was dumped. */
-export function openRelease(folder: 'first-release' | 'second-release') {
+export function openRelease(folder: 'first-release' | 'second-release', moreSql = '') {
   const path = (name: string) => join(import.meta.dirname, folder, name);
   return startInParts(async (teardown) => {
     const dataDir = await temporaryDirectory();
@@ -22,7 +22,7 @@ export function openRelease(folder: 'first-release' | 'second-release') {
     await cp(path('firebase.jsonl'), join(directory, 'firebase/accounts.jsonl'));
     await writeFile(join(directory, 'secrets.json'), JSON.stringify(secrets));
 
-    const dump = await readFile(path('database.sql'), 'utf8');
+    const dump = (await readFile(path('database.sql'), 'utf8')) + moreSql;
     const database = process.env.TEST_DATABASE_URL ? await createPostgresDatabase() : undefined;
     if (database) {
       teardown.add(() => database.drop());

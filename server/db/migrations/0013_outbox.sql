@@ -65,9 +65,13 @@ BEGIN
   DELETE FROM pgboss.job WHERE name = ANY (former) OR (name = 'given-up' AND source_name = ANY (former));
   PERFORM pgboss.delete_queue(name) FROM pgboss.queue WHERE name = ANY (former);
 
-  -- A webhook that was queued before events were listed goes by its job's id.
-  UPDATE pgboss.job SET data = data || jsonb_build_object('eventId', coalesce(source_root_id, id))
-  WHERE 'insurer-webhook' IN (name, source_name) AND state < 'completed' AND data->'eventId' IS NULL;
+  -- A webhook's job names its event. One from before events were listed gets an event, under the job's id.
+  INSERT INTO events (id, type, subject_id, at)
+  SELECT id, data->>'type', (data->>'subjectId')::uuid, (data->>'at')::timestamptz FROM pgboss.job
+  WHERE 'insurer-webhook' IN (name, source_name) AND state < 'completed' AND data->'eventId' IS NULL
+  ORDER BY created_on;
+  UPDATE pgboss.job SET data = jsonb_build_object('eventId', coalesce(data->>'eventId', id::text))
+  WHERE 'insurer-webhook' IN (name, source_name) AND state < 'completed';
 
   -- Revoking a second time would sign out a rider who has come back to see the status.
   DELETE FROM pgboss.job j USING deletion_requests d

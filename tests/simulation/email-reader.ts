@@ -20,12 +20,12 @@ function checkTrip(
   witness: Witness,
   session: Session,
   { books, sessions }: Truth,
-  letters: string[],
+  emails: string[],
 ): void {
   const { id, state, endedAt } = session;
   const trip = witness.trip(id);
   const { charges, refunded, net } = booksOf(books, id);
-  const claims = letters.flatMap(claimsIn);
+  const claims = emails.flatMap(claimsIn);
   const last = (...kinds: ClaimKind[]) => claims.findLast(({ kind }) => kinds.includes(kind));
   const require = (holds: unknown, promise: string) => witness.require(holds, `${id}: ${promise}`);
 
@@ -38,10 +38,10 @@ function checkTrip(
       paid: minor === charges[0],
       refunded: minor <= refunded,
     };
-    require(truths[kind] ?? true, `a letter said “${sentence}”, untruly`);
+    require(truths[kind] ?? true, `an e-mail said “${sentence}”, untruly`);
   }
 
-  // A cancelled renewal that another replaced needs no letter: the vehicle's cover is as it said.
+  // A cancelled renewal that another replaced needs no e-mail: the vehicle's cover is as it said.
   const lastOnCover = last(...COVER_WORDS);
   const isReplaced = sessions.some(
     (other) =>
@@ -54,35 +54,35 @@ function checkTrip(
   }
   if (charges.length > 0) {
     require(last('paid'), 'no receipt was sent');
-    require((last('refunded')?.minor ?? 0) === refunded, 'the last letter has the wrong refund');
+    require((last('refunded')?.minor ?? 0) === refunded, 'the last e-mail has the wrong refund');
   }
   const lastOnMoney = last(...MONEY_WORDS);
   const isRight = { paid: true, owed: false, free: net === 0 }[lastOnMoney?.kind ?? 'paid'];
   require(isRight, `“${lastOnMoney?.sentence}” was the last word on its money`);
 
-  const statedMs = letters.flatMap(endStatedIn).at(-1);
+  const statedMs = emails.flatMap(endStatedIn).at(-1);
   if (statedMs !== undefined && endedAt && !trip.waived) {
     const isClose = Math.abs(Date.parse(endedAt) - statedMs) < 60_000;
-    require(isClose, 'the last letter has the wrong end');
+    require(isClose, 'the last e-mail has the wrong end');
   }
 }
 
-/** Once all is settled: no letter said what was never so, and the last word on each trip stands. */
-export function readLetters(
+/** Once all is settled: no e-mail said what was never so, and the last word on each trip stands. */
+export function readEmails(
   witness: Witness,
   truth: Truth,
   oldestFirst: { subject: string; text: string }[],
   met: Set<ClaimKind>,
 ): void {
-  const letters = oldestFirst.map(({ subject, text }) => `${subject}\n${text}`);
-  for (const { kind } of letters.flatMap(claimsIn)) met.add(kind);
+  const emails = oldestFirst.map(({ subject, text }) => `${subject}\n${text}`);
+  for (const { kind } of emails.flatMap(claimsIn)) met.add(kind);
   for (const session of truth.sessions) {
     const reference = `Reference: ${referenceOf(session.id)}`;
     checkTrip(
       witness,
       session,
       truth,
-      letters.filter((text) => text.includes(reference)),
+      emails.filter((text) => text.includes(reference)),
     );
   }
 }
