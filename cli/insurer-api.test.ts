@@ -1,19 +1,14 @@
-import { Command } from 'commander';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addInsurerCommands } from './insurer-commands';
+import { runInsurerCommand } from '../tests/support/insurer-command';
 
 afterEach(() => {
   vi.useRealTimers();
   vi.restoreAllMocks();
-  vi.unstubAllEnvs();
-  process.exitCode = undefined;
 });
 
 /** What a command prints when its reply takes two minutes. */
 async function outputOfSlow(args: string[], reply: object): Promise<string> {
   vi.useFakeTimers();
-  vi.stubEnv('INSURER_KEY', 'ppuv_key');
-  vi.stubEnv('SERVER_URL', 'http://127.0.0.1');
   vi.spyOn(globalThis, 'fetch').mockImplementation(
     (_url, options) =>
       new Promise((resolve, reject) => {
@@ -21,16 +16,10 @@ async function outputOfSlow(args: string[], reply: object): Promise<string> {
         options!.signal!.addEventListener('abort', reject);
       }),
   );
-  let output = '';
-  for (const stream of [process.stdout, process.stderr]) {
-    vi.spyOn(stream, 'write').mockImplementation((text) => Boolean((output += text)));
-  }
-  const program = new Command();
-  addInsurerCommands(program);
-  const run = program.parseAsync(['insurer', ...args], { from: 'user' });
+  const run = runInsurerCommand({ url: 'http://127.0.0.1', insurerKey: 'ppuv_key' }, args);
   await vi.advanceTimersByTimeAsync(120_000);
-  await run;
-  return output;
+  const { stdout, stderr } = await run;
+  return stdout + stderr;
 }
 
 test('reconciliation waits while the server reads a busy month from Airwallex', async () => {

@@ -1,12 +1,14 @@
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { vehicles } from '../server/db/schema/vehicles';
 import { runInsurerCommand } from '../tests/support/insurer-command';
-import { addVehicle } from '../tests/support/trips';
+import { addVehicle, approvedVehicle } from '../tests/support/trips';
 import { startWorld, type World } from '../tests/support/world';
 
 let world: World;
@@ -37,6 +39,34 @@ test('a vehicle is reviewed and approved, but only at the revision that was read
   expect(JSON.parse(approved.stdout)).toMatchObject({ status: 'approved', hourlyRate: '5.00' });
   const suspended = await insurer(['decide', id, 'suspend', '--revision', '3', '--reason', 'Sold']);
   expect(suspended.stdout).toMatch(/suspended[^]*Reason +Sold/);
+});
+
+test('a sale: the buyer’s vehicle is approved only on purpose while the seller holds it', async () => {
+  const sold = await approvedVehicle(world, await world.rider());
+  const { id } = await addVehicle(await world.rider(), { vin: sold.vin, plate: sold.plate });
+  const approve = ['approve', '--revision', '1', ...RATES];
+  const [byPlate, held] = await Promise.all([
+    insurer(['decide', sold.plate, ...approve]),
+    insurer(['decide', id, ...approve]),
+  ]);
+  expect(byPlate).toMatchObject({ code: 1, stderr: expect.stringContaining(`${sold.id}, ${id}`) });
+  expect(held).toMatchObject({ code: 1, stderr: expect.stringContaining('--allow-shared-frame') });
+  expect((await insurer(['decide', id, ...approve, '--allow-shared-frame'])).stdout).toMatch(
+    /approved[^]*Warning +Another rider[^]*has this plate/,
+  );
+});
+
+test('a change is shown and approved by its plate, with a warning for a foreign currency', async () => {
+  const rider = await world.rider();
+  const { id } = await approvedVehicle(world, rider, { plate: 'OLD 7' });
+  await rider.post(`/vehicles/${id}/changes`, { plate: 'NEW 7' });
+  expect((await insurer(['vehicle', 'new7'])).stdout).toMatch(
+    /Approved +last on .* for 5\.00 USD[^]*Changed +Plate was OLD 7, now NEW 7\n$/,
+  );
+  const inEuros = [...RATES.slice(0, -1), 'EUR'];
+  expect(
+    (await insurer(['decide', 'NEW 7', 'approve', '--revision', '3', ...inEuros])).stdout,
+  ).toMatch(/approved[^]*Warning +Its rates are not in the currency/);
 });
 
 test('a rider’s text cannot drive the terminal, and its JSON still reads back the same', async () => {
@@ -88,6 +118,15 @@ test('configure changes settings, publishes terms from a file and shows the resu
   });
   await insurer(['configure', '--retention-days', 'never']);
   expect((await insurer(['configure'])).stdout).toMatch(/version v9[^]*Retention +for ever/);
+});
+
+test('as a program of its own, it ends with the refusal’s exit code', async () => {
+  const env = { ...process.env, SERVER_URL: world.url, INSURER_KEY: world.insurerKey };
+  const args = ['--import', 'tsx', 'cli/main.ts', 'insurer', 'vehicle', 'NO 1'];
+  await expect(promisify(execFile)(process.execPath, args, { env })).rejects.toMatchObject({
+    code: 1,
+    stderr: 'error: No vehicle fits “NO 1”.\n',
+  });
 });
 
 test('each kind of failure has its own exit code and says what to do', async () => {

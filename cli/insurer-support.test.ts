@@ -2,9 +2,11 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { referenceOf } from '../src/lib/domain/session';
+import { succeeded } from '../tests/support/client';
 import { freshEmail } from '../tests/support/controls';
 import { HOUR_S, startTrip, useCoverWorld, world } from '../tests/support/cover';
 import { runInsurerCommand } from '../tests/support/insurer-command';
+import { renew } from '../tests/support/trips';
 
 useCoverWorld();
 
@@ -72,7 +74,24 @@ test('a case is listed, shown with its outcomes and resolved, and the events say
   const [id] = (await printed('cases', '--trip', referenceOf(trip.id))).split(' ');
   expect(await printed('case', id)).toMatch(/amount +180\.00[^]*Outcome +waive: /);
   expect(await printed('resolve', id, 'waive', '--note', 'Never rode')).toMatch(/Resolved +waive/);
+  const waived = await printed('trip', trip.id);
+  expect(waived).toMatch(/Bill .*nothing to pay/);
+  expect(waived).not.toContain('Net paid');
   expect(await printed('events', '--limit', '200')).toContain(`case.resolved  ${id}`);
+});
+
+test('a rider and their hold both say that a renewal is booked', async () => {
+  const { id, rider, vehicleId } = await startTrip();
+  await world.advance(50 * HOUR_S);
+  const vehicle = await succeeded(rider.get(`/vehicles/${vehicleId}`));
+  const { renewal } = await succeeded(renew(rider, id, vehicle));
+  const booked = expect.stringMatching(`Renewal +${referenceOf(renewal.id)}, booked from`);
+  expect(
+    await Promise.all([
+      printed('rider', rider.email),
+      printed('hold', rider.email, '--reason', 'Call us'),
+    ]),
+  ).toEqual([booked, booked]);
 });
 
 test('help, the webhook and deletion requests are within reach too', async () => {

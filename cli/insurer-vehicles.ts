@@ -1,26 +1,25 @@
 import { Argument, Option, type Command } from 'commander';
 import type { ReviewedVehicle } from '../src/lib/contract/review';
+import { differenceText, FLAG_TEXTS } from '../src/lib/domain/review';
 import { VEHICLE_STATUSES } from '../src/lib/domain/vehicle';
-import { callInsurerApi, usageError } from './insurer-api';
+import { callInsurerApi, InsurerCommandError, usageError } from './insurer-api';
 import {
   listCommand,
-  readPage,
+  PLATE_HELP,
+  printsList,
+  resolveVehicleId,
   RIDER_HELP,
+  VEHICLE_HELP,
   wholeNumberOption,
   type ListOptions,
 } from './insurer-arguments';
 import { withPhotosSaved } from './insurer-files';
-import { fieldLines, pageLines, report, savedLines } from './insurer-output';
+import { each, fieldLines, ratesText, report, savedLines } from './insurer-output';
 
 const DECISIONS = { approve: 'approved', reject: 'rejected', suspend: 'suspended' } as const;
 
-const FLAGS: Record<ReviewedVehicle['flags'][number], string> = {
-  frame_held_by_another_rider: 'another rider holds this make and frame number',
-  frame_was_suspended: 'a vehicle with this make and frame number was suspended',
-  national_id_held_by_another_rider: 'another account has this national ID',
-  national_id_matches_debt: 'this national ID matches an unpaid debt',
-  identity_changed: 'the rider has changed their name, birth date or national ID',
-};
+const FRAME_HELD =
+  'Another rider still holds this make and frame number, so both could be covered. `riders <frame number>` finds them. Ask them to delete their vehicle, or add --allow-shared-frame to approve even so.';
 
 interface DecideOptions {
   json?: boolean;
@@ -29,10 +28,12 @@ interface DecideOptions {
   dailyCap?: string;
   currency?: string;
   reason?: string;
+  allowSharedFrame?: boolean;
 }
 
 function vehicleLines(vehicle: ReviewedVehicle & { files?: string[] }): string[] {
-  const { holder, hourlyRate, dailyCap, currency } = vehicle;
+  const { holder } = vehicle;
+  const earlier = vehicle.status === 'approved' ? null : vehicle.lastApproved;
   const kind = vehicle.type.replace('_', ' ');
   return [
     `${vehicle.id}  ${vehicle.status}, revision ${vehicle.revision}`,
@@ -49,10 +50,15 @@ function vehicleLines(vehicle: ReviewedVehicle & { files?: string[] }): string[]
         ['Rider', vehicle.userId],
         ['Licence', holder && `valid until ${holder.licenceExpiry}`],
         ['Photo', vehicle.registrationPhotoUrl],
-        ['Rates', hourlyRate && `${hourlyRate} ${currency} an hour, at most ${dailyCap} a day`],
+        ['Rates', ratesText(vehicle)],
         ['Reason', vehicle.rejectionReason],
         ['Deleted', vehicle.deletedAt],
-        ...vehicle.flags.map((flag): [string, string] => ['FLAG', FLAGS[flag]]),
+        ['Approved', earlier && `last on ${earlier.at}, for ${ratesText(earlier)}`],
+        ...each('Changed', earlier?.differences.map(differenceText) ?? []),
+        ...each(
+          'Warning',
+          vehicle.flags.map((flag) => FLAG_TEXTS[flag]),
+        ),
       ],
       '  ',
     ),
@@ -60,89 +66,93 @@ function vehicleLines(vehicle: ReviewedVehicle & { files?: string[] }): string[]
   ];
 }
 
-const pathOf = (vehicleId: string): string => `/vehicles/${encodeURIComponent(vehicleId.trim())}`;
+const pathOf = async (typed: string): Promise<string> =>
+  `/vehicles/${await resolveVehicleId(typed)}`;
 
-function list(options: ListOptions & { status?: string }): Promise<void> {
-  const page = readPage<ReviewedVehicle>('/vehicles', options);
-  const lines = pageLines(options.status ?? 'listed', (vehicle: ReviewedVehicle) => [
-    ...vehicleLines(vehicle),
-    '',
-  ]);
-  return report(options, page, lines);
-}
+const list = (options: ListOptions & { status?: string }): Promise<void> =>
+  printsList(
+    '/vehicles',
+    (vehicle: ReviewedVehicle) => [...vehicleLines(vehicle), ''],
+    options.status,
+  )(options);
 
-async function show(vehicleId: string, directory?: string): Promise<ReviewedVehicle> {
-  const vehicle = await callInsurerApi<ReviewedVehicle>('GET', pathOf(vehicleId));
+async function show(typed: string, directory?: string): Promise<ReviewedVehicle> {
+  const vehicle = await callInsurerApi<ReviewedVehicle>('GET', await pathOf(typed));
   return withPhotosSaved(vehicle, directory, { registration: vehicle.registrationPhotoUrl });
 }
 
+function explainHeldFrame(error: unknown): never {
+  if (!(error instanceof InsurerCommandError) || error.problem?.code !== 'frame_held') throw error;
+  throw new InsurerCommandError(FRAME_HELD, error.exitCode, error.problem);
+}
+
 async function decide(
-  vehicleId: string,
+  typed: string,
   verb: keyof typeof DECISIONS,
-  { revision, hourlyRate, dailyCap, currency, reason }: DecideOptions,
+  options: DecideOptions,
 ): Promise<ReviewedVehicle> {
+  const { revision, hourlyRate, dailyCap, currency, reason } = options;
   if (verb === 'approve' && !(hourlyRate && dailyCap && currency && revision !== undefined)) {
     throw usageError('To approve, give --revision, --hourly-rate, --daily-cap and --currency.');
   }
   if (verb !== 'approve' && !reason) throw usageError(`To ${verb}, give --reason.`);
-  const decision = { status: DECISIONS[verb], revision, hourlyRate, dailyCap, currency, reason };
-  return callInsurerApi('POST', `${pathOf(vehicleId)}/decision`, decision);
+  const decision = { ...options, status: DECISIONS[verb] };
+  return callInsurerApi<ReviewedVehicle>('POST', `${await pathOf(typed)}/decision`, decision).catch(
+    explainHeldFrame,
+  );
 }
+
+const reprice = async (typed: string, rates: DecideOptions): Promise<ReviewedVehicle> =>
+  callInsurerApi('POST', `${await pathOf(typed)}/rates`, rates);
 
 export function addVehicleCommands(insurer: Command): void {
   const status = (help: string): Option =>
     new Option('--status <status>', help).choices(VEHICLE_STATUSES);
+  const vehicleCommand = (name: string, description: string): Command =>
+    insurer.command(name).description(description).argument('<vehicle>', VEHICLE_HELP);
 
-  listCommand(insurer, 'queue', 'list the vehicles that await a decision, oldest first')
-    .addOption(status('list others').default('pending'))
+  listCommand(insurer, 'queue', 'list the vehicles that wait for a decision, oldest first')
+    .addOption(status('list those with another status').default('pending'))
     .action(list);
 
   listCommand(insurer, 'vehicles', 'list vehicles, oldest first')
-    .addOption(status('only these'))
+    .addOption(status('only with this status'))
     .option('--rider <rider>', RIDER_HELP)
-    .option('--plate <plate>', 'with or without its spaces')
+    .option('--plate <plate>', PLATE_HELP)
     .action(list);
 
-  insurer
-    .command('vehicle')
-    .description('show a vehicle, also a deleted one')
-    .argument('<vehicle-id>', 'as the queue shows it')
-    .option('--photos <directory>', 'save its registration photo there')
-    .action((vehicleId: string, options: { json?: boolean; photos?: string }) =>
-      report(options, show(vehicleId, options.photos), vehicleLines),
+  vehicleCommand('vehicle', 'show a vehicle; for a deleted one, give its id')
+    .option('--photos <directory>', 'save its registration photo in this folder')
+    .action((vehicle: string, options: { json?: boolean; photos?: string }) =>
+      report(options, show(vehicle, options.photos), vehicleLines),
     );
 
-  insurer
-    .command('decide')
-    .description('approve, reject or suspend a vehicle')
-    .argument('<vehicle-id>', 'as the queue shows it')
+  vehicleCommand('decide', 'approve, reject or suspend a vehicle')
     .addArgument(new Argument('<decision>', 'what to do').choices(Object.keys(DECISIONS)))
     .option(
       '--revision <number>',
-      'the one that you reviewed; needed to approve',
+      'to approve: the revision that `queue` showed, so that no later edit is approved unread',
       wholeNumberOption,
     )
-    .option('--hourly-rate <amount>', 'to approve, such as 5.00')
-    .option('--daily-cap <amount>', 'to approve, such as 60.00')
-    .option('--currency <code>', 'to approve, such as USD')
-    .option('--reason <text>', 'to reject or suspend; the rider sees it')
-    .action((vehicleId: string, verb: keyof typeof DECISIONS, options: DecideOptions) =>
-      report(options, decide(vehicleId, verb, options), vehicleLines),
+    .option('--hourly-rate <amount>', 'to approve: the price of an hour, such as 5.00')
+    .option('--daily-cap <amount>', 'to approve: the most that 24 hours cost, such as 60.00')
+    .option('--currency <code>', 'to approve: the currency of both, such as USD')
+    .option('--allow-shared-frame', 'approve although another rider still holds this frame number')
+    .option('--reason <text>', 'to reject or suspend: why; the rider reads this')
+    .action((vehicle: string, verb: keyof typeof DECISIONS, { json, ...options }: DecideOptions) =>
+      report({ json }, decide(vehicle, verb, options), vehicleLines),
     );
 
-  insurer
-    .command('rates')
-    .description('change a vehicle’s rates, and leave its status as it is')
-    .argument('<vehicle-id>', 'as the queue shows it')
-    .requiredOption('--hourly-rate <amount>', 'such as 5.00')
-    .requiredOption('--daily-cap <amount>', 'such as 60.00')
-    .requiredOption('--currency <code>', 'such as USD')
-    .option('--revision <number>', 'refuse if it has changed since this one', wholeNumberOption)
-    .action((vehicleId: string, { json, ...rates }: DecideOptions) =>
-      report(
-        { json },
-        callInsurerApi<ReviewedVehicle>('POST', `${pathOf(vehicleId)}/rates`, rates),
-        vehicleLines,
-      ),
+  vehicleCommand('rates', 'change a vehicle’s rates, and leave its status as it is')
+    .requiredOption('--hourly-rate <amount>', 'the price of an hour, such as 5.00')
+    .requiredOption('--daily-cap <amount>', 'the most that 24 hours cost, such as 60.00')
+    .requiredOption('--currency <code>', 'the currency of both, such as USD')
+    .option(
+      '--revision <number>',
+      'refuse if the vehicle has changed since this revision',
+      wholeNumberOption,
+    )
+    .action((vehicle: string, { json, ...rates }: DecideOptions) =>
+      report({ json }, reprice(vehicle, rates), vehicleLines),
     );
 }

@@ -10,6 +10,9 @@ import { RUNNING_COVER, whileLeaving } from './phrases';
 
 const nameOf = ({ make, model, plate }: VehicleRow): string => `${make} ${model} (${plate})`;
 
+const valueOf = ({ declaredValueMinor, declaredValueCurrency }: VehicleRow): string =>
+  formatMoney(money(declaredValueMinor, declaredValueCurrency), 'en-GB');
+
 function ratesOf({ hourlyRateMinor, dailyCapMinor, currency }: VehicleRow): string {
   const price = (minor: number | null): string => formatMoney(money(minor ?? 0, currency), 'en-GB');
   return `${price(hourlyRateMinor)} for each hour begun, and at most ${price(dailyCapMinor)} for each 24 hours begun`;
@@ -17,7 +20,7 @@ function ratesOf({ hourlyRateMinor, dailyCapMinor, currency }: VehicleRow): stri
 
 function whileVehicleIs(
   status: VehicleRow['status'],
-  subject: string,
+  subject: string | ((vehicle: VehicleRow) => string),
   write: (vehicle: VehicleRow, facts: { policy: PolicyRow; isHeld: boolean }) => string[],
 ): WriteEmail {
   return async ({ db }, facts) => {
@@ -25,7 +28,10 @@ function whileVehicleIs(
     if (vehicle?.status !== status || vehicle.deletedAt) return null;
     const isHeld = (await readHold(db, facts.userId)) !== null;
     const paragraphs = write(vehicle, { policy: facts.policy, isHeld });
-    return { subject, paragraphs: [...paragraphs, whileLeaving(facts)] };
+    return {
+      subject: typeof subject === 'string' ? subject : subject(vehicle),
+      paragraphs: [...paragraphs, whileLeaving(facts)],
+    };
   };
 }
 
@@ -34,18 +40,25 @@ export const VEHICLE_EMAILS: Record<VehicleEmailKind, WriteEmail> = {
     'approved',
     'Your vehicle is approved',
     (vehicle, { isHeld, policy }) => [
-      `Your ${nameOf(vehicle)} is approved. Cover costs ${ratesOf(vehicle)}.`,
+      `Your ${nameOf(vehicle)} is approved, with a declared value of ${valueOf(vehicle)}. Cover costs ${ratesOf(vehicle)}.`,
       isHeld
         ? `Your account is on hold, so you cannot switch cover on yet. Contact ${whomToContact(policy)}.`
         : 'It is insured only while you have cover switched on. Before you ride or drive, open the app, switch cover on and take the two photos.',
     ],
   ),
 
-  rejected: whileVehicleIs('rejected', 'Your vehicle was not approved', (vehicle, { policy }) => [
-    `We could not approve your ${nameOf(vehicle)}, so cover cannot be switched on for it.`,
-    `The reason: ${vehicle.rejectionReason}`,
-    `To put it right, open the vehicle in the app, edit it and submit it again. If anything is unclear, contact ${whomToContact(policy)}.`,
-  ]),
+  rejected: whileVehicleIs(
+    'rejected',
+    ({ lastApproved }) =>
+      lastApproved ? 'Your vehicle’s details need correcting' : 'Your vehicle was not approved',
+    (vehicle, { policy }) => [
+      vehicle.lastApproved
+        ? `We cannot accept the details that we now have for your ${nameOf(vehicle)}, so cover cannot be switched on for it until they are corrected and approved. Its trips stay as they are.`
+        : `We could not approve your ${nameOf(vehicle)}, so cover cannot be switched on for it.`,
+      `The reason: ${vehicle.rejectionReason}`,
+      `To put it right, open the vehicle in the app, edit it and submit it again. If anything is unclear, contact ${whomToContact(policy)}.`,
+    ],
+  ),
 
   suspended: whileVehicleIs('suspended', 'Your vehicle is suspended', (vehicle, { policy }) => [
     `We have suspended your ${nameOf(vehicle)}, so cover cannot be switched on or renewed for it. ${RUNNING_COVER}`,

@@ -128,33 +128,6 @@ test('each scope gives its own writes and no others, and money is never a defaul
   ]);
 });
 
-test('a finance key, made by the sandbox, reads money and can do nothing else', async () => {
-  const made = await fetch(`${world.url}/sandbox/keys`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ scopes: ['finance'] }),
-  });
-  const { key, scopes } = await made.json();
-  expect(scopes).toEqual(['finance']);
-  const finance = world.client(key);
-  const allowed = [];
-  for (const { name, method, path } of await insurerOperations()) {
-    const { status } = await finance[method](
-      path,
-      ['get', 'delete'].includes(method) ? undefined : {},
-    );
-    if (status !== 403) allowed.push(name);
-  }
-  expect(allowed.sort()).toEqual([
-    'GET /insurer/debts',
-    'GET /insurer/ledger',
-    'GET /insurer/ledger/reconciliation',
-    'GET /insurer/ledger/totals',
-  ]);
-  const { photoFrontUrl } = await startTrip({ on: world });
-  expect((await finance.get(photoFrontUrl)).status).toBe(403);
-});
-
 test('every insurer route refuses a query parameter that it does not know', async () => {
   for (const { name, method, path } of await insurerOperations()) {
     const { status, body } = await world.insurer[method](`${path}?userid=1`);
@@ -189,4 +162,31 @@ test('each reply that says who a rider is gets an audit entry for that rider and
         detail: { call: `GET /api/v1/insurer${route}` },
       })),
   );
+});
+
+test('a finance key, made by the sandbox, reads money and can do nothing else', async () => {
+  const made = await fetch(`${world.url}/sandbox/keys`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ scopes: ['finance'] }),
+  });
+  const { key, scopes } = await made.json();
+  expect(scopes).toEqual(['finance']);
+  const finance = world.client(key);
+  const allowed = [];
+  for (const { name, method, path } of await insurerOperations()) {
+    const { status } = await finance[method](
+      path,
+      ['get', 'delete'].includes(method) ? undefined : {},
+    );
+    if (status !== 403) allowed.push(name);
+  }
+  expect(allowed.sort()).toEqual([
+    'GET /insurer/debts',
+    'GET /insurer/ledger',
+    'GET /insurer/ledger/reconciliation',
+    'GET /insurer/ledger/totals',
+  ]);
+  const { photoFrontUrl } = await startTrip({ on: world });
+  expect((await finance.get(photoFrontUrl)).status).toBe(403);
 });

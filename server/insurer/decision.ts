@@ -11,6 +11,7 @@ import { queueEmail } from '../outbox/queue';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal, refuseIssues } from '../refusal';
 import { saveDecision } from '../vehicles/save-decision';
+import { twinColumns } from './twins';
 
 interface Rates {
   hourlyRateMinor: number;
@@ -22,6 +23,7 @@ interface Change {
   revision: number | undefined;
   verdict?: { status: Decision['status']; rejectionReason: string | null };
   rates?: Rates;
+  allowSharedFrame?: boolean;
 }
 
 function readRates(input: RatesInput): Rates {
@@ -56,23 +58,38 @@ async function apply(
 
   await ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
-    const before = found((await tx.select().from(vehicles).where(live))[0]);
+    const { frameHeldByAnother } = twinColumns(tx);
+    const [row] = await tx
+      .select({ before: vehicles, frameHeldByAnother })
+      .from(vehicles)
+      .where(live);
+    const { before, frameHeldByAnother: isFrameShared } = found(row);
     const { revision } = before;
     if ((change.revision ?? revision) !== revision) throw new Refusal('vehicle_changed');
     if (verdict?.status === 'approved' && (await readPolicy(tx)).termsVersion === null) {
       throw new Refusal('terms_missing');
     }
+    // After a sale, the seller and the buyer could both be covered.
+    const sharesFrame =
+      verdict?.status === 'approved' && before.status !== 'approved' && isFrameShared;
+    if (sharesFrame && !change.allowSharedFrame) {
+      const message =
+        'Another rider still holds this frame number. Send true to approve it even so.';
+      throw new Refusal('frame_held', [{ field: 'allowSharedFrame', message }]);
+    }
 
-    await saveDecision(tx, before, { ...verdict, ...rates });
+    const at = new Date(ctx.clock.now());
+    await saveDecision(tx, before, { ...verdict, ...rates }, at);
     const kind = emailFor(before, change);
     if (kind) await queueEmail(ctx, tx, { kind, userId, subjectId: vehicleId });
     await recordAudit(tx, {
-      at: new Date(ctx.clock.now()),
+      at,
       keyId,
       action: `vehicle.${verdict?.status ?? 'repriced'}`,
       subjectId: vehicleId,
       detail: {
         revision,
+        ...(sharesFrame && { override: 'frame_held' }),
         ...(rates && {
           hourlyRate: toDecimal(money(rates.hourlyRateMinor, rates.currency)),
           dailyCap: toDecimal(money(rates.dailyCapMinor, rates.currency)),
@@ -92,7 +109,11 @@ export function decide(
   const { status, revision } = decision;
   const change =
     decision.status === 'approved'
-      ? { verdict: { status, rejectionReason: null }, rates: readRates(decision) }
+      ? {
+          verdict: { status, rejectionReason: null },
+          rates: readRates(decision),
+          allowSharedFrame: decision.allowSharedFrame,
+        }
       : { verdict: { status, rejectionReason: decision.reason } };
   return apply(ctx, vehicleId, { ...change, revision }, keyId);
 }

@@ -1,16 +1,18 @@
-import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import { FLAGS, type ReviewedVehicle } from '../../src/lib/contract/review';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { ReviewedVehicle } from '../../src/lib/contract/review';
 import { plateKey, samePlate } from '../../src/lib/domain/plate';
+import { FLAGS, type Flag } from '../../src/lib/domain/review';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
 import { profiles, users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import { readPolicy } from '../policy/policy';
+import { toLastApproved } from '../vehicles/last-approved';
 import { toVehicle } from '../vehicles/vehicle-view';
 import { toHolder } from './holder';
 import { matchNationalIds } from './national-ids';
+import { twinColumns } from './twins';
 
 /** A condition for the vehicles that have this plate, however it was written. */
 export async function withPlate(db: Db, typed: string): Promise<SQL | undefined> {
@@ -26,26 +28,13 @@ export async function readVehicles(
   where: SQL | undefined,
   limit: number,
 ): Promise<Sequenced<ReviewedVehicle>[]> {
-  const twin = alias(vehicles, 'twin');
-  const twins = (where: SQL | undefined) =>
-    ctx.db
-      .select({ id: twin.id })
-      .from(twin)
-      .where(and(eq(twin.frameKey, vehicles.frameKey), where))
-      .limit(1);
-  const heldByAnother = twins(and(ne(twin.userId, vehicles.userId), isNull(twin.deletedAt)));
-  // Deleted ones count, or adding a vehicle again would wipe its suspension.
-  const suspended = twins(and(ne(twin.id, vehicles.id), sql`${twin.status} = 'suspended'`));
-
   const policy = await readPolicy(ctx.db);
   const rows = await ctx.db
     .select({
       vehicle: vehicles,
       profile: profiles,
       email: users.email,
-      // Scalar subqueries are probed for each row, where EXISTS may be planned as a hash of the table.
-      heldByAnother: sql<boolean>`${heldByAnother} is not null`,
-      wasSuspended: sql<boolean>`${suspended} is not null`,
+      ...twinColumns(ctx.db),
     })
     .from(vehicles)
     .innerJoin(users, eq(users.id, vehicles.userId))
@@ -60,14 +49,21 @@ export async function readVehicles(
   }));
   const matches = await matchNationalIds(ctx, held);
 
-  return held.map(({ vehicle, profile, holder, heldByAnother, wasSuspended }) => {
+  return held.map(({ vehicle, profile, holder, ...twins }) => {
     const match = matches.get(vehicle.userId);
-    const raised: Record<ReviewedVehicle['flags'][number], unknown> = {
-      frame_held_by_another_rider: heldByAnother,
-      frame_was_suspended: wasSuspended,
+    const lastApproved = toLastApproved(vehicle);
+    const changedAt = profile?.identityChangedAt?.toISOString() ?? '';
+    const raised: Record<Flag, unknown> = {
+      frame_held_by_another_rider: twins.frameHeldByAnother,
+      frame_was_suspended: twins.frameWasSuspended,
+      plate_held_by_another_vehicle: twins.similarPlates.some((plate) =>
+        samePlate(plate, vehicle.plate),
+      ),
       national_id_held_by_another_rider: match?.sharedWith.length,
       national_id_matches_debt: match?.matchesDebt,
-      identity_changed: vehicle.status !== 'approved' && profile?.identityChangedAt,
+      identity_changed: vehicle.status !== 'approved' && changedAt > (lastApproved?.at ?? ''),
+      rates_in_another_currency:
+        vehicle.hourlyRateMinor !== null && vehicle.currency !== policy.currency,
     };
     return {
       ...toVehicle(vehicle, policy),
@@ -75,6 +71,7 @@ export async function readVehicles(
       submittedAt: vehicle.submittedAt.toISOString(),
       deletedAt: vehicle.deletedAt?.toISOString() ?? null,
       holder,
+      lastApproved,
       flags: FLAGS.filter((flag) => raised[flag]),
     };
   });

@@ -1,6 +1,7 @@
-import { and, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { id, type Page } from '../../src/lib/contract/common';
+import { plateKey } from '../../src/lib/domain/plate';
 import { asciiDigits } from '../../src/lib/domain/text';
 import { addressSpellings, canonicalAddress } from '../auth/address';
 import { ridersOfTrips } from '../cover/insured-sessions';
@@ -50,11 +51,13 @@ function named(db: Db, typed: string): Promise<string[]> {
   return idsOf(db, inArray(users.email, spellings), spellings.length);
 }
 
-async function byPlateOrReference(db: Db, typed: string): Promise<string[]> {
+async function byVehicleOrTrip(db: Db, typed: string): Promise<string[]> {
+  // A frame number outlasts plates and owners, so a deleted vehicle that is still stored counts.
+  const hasFrame = sql`split_part(${vehicles.frameKey}, '/', 2) = ${plateKey(typed)}`;
   const owners = await db
     .selectDistinct({ userId: vehicles.userId })
     .from(vehicles)
-    .where(and(await withPlate(db, typed), isNull(vehicles.deletedAt)));
+    .where(or(and(await withPlate(db, typed), isNull(vehicles.deletedAt)), hasFrame));
   return [...new Set([...owners.map(({ userId }) => userId), ...(await ridersOfTrips(db, typed))])];
 }
 
@@ -111,7 +114,7 @@ async function findHits(
   const isAhead = ({ userId }: Hit): boolean => !after || (!after.term && userId > after.userId);
   const own = await named(db, typed);
   if (own.length > 0) return exactly(own).filter(isAhead);
-  const except = await byPlateOrReference(db, typed);
+  const except = await byVehicleOrTrip(db, typed);
   return [
     ...exactly(except).filter(isAhead),
     ...(await byTerm(db, typed, { after, except, limit })),

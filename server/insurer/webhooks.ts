@@ -44,8 +44,9 @@ export function webhookHandlers(ctx: Context): Pick<Handlers, 'insurer-webhook'>
       if (!endpoint) return;
       const stored = await ctx.db.select().from(events).where(eq(events.id, id));
       const [event] = await withSubjects(ctx, stored);
-      // A withdrawn request is deleted, so its event never has a subject.
-      if (!event?.data && event?.type !== 'deletion.withdrawn') return;
+      // These two say that their subject has gone, so they are sent without it.
+      const saysGone = event?.type === 'deletion.withdrawn' || event?.type === 'vehicle.deleted';
+      if (!event?.data && !saysGone) return;
 
       const url = new URL(endpoint.url);
       const addresses = await resolveEndpoint(ctx.config, url);

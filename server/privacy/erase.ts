@@ -29,7 +29,7 @@ function eraseRows(ctx: Context, userId: string): Promise<{ authId: string | nul
     }
     await forgetDocumentLinks(tx, userId);
     await eraseAddresses(ctx, tx, user);
-    await keepOnlyEvidence(tx, userId, new Date(ctx.clock.now()));
+    await keepOnlyEvidence(ctx, tx, userId);
     return user;
   });
 }
@@ -93,7 +93,7 @@ export async function purgeRider(ctx: Context, userId: string): Promise<void> {
     await lockRider(tx, userId);
     if (await hasUnsettledCharges(tx, userId)) return false;
     await deleteSessions(tx, userId);
-    await keepOnlyEvidence(tx, userId, new Date(ctx.clock.now()));
+    await keepOnlyEvidence(ctx, tx, userId);
     return true;
   });
   if (!purged) return;

@@ -9,6 +9,7 @@ import { vehicles } from '../db/schema/vehicles';
 import { readPolicy } from '../policy/policy';
 import { readProfile, toProfile } from '../profile/profile';
 import { found } from '../refusal';
+import { toLastApproved } from '../vehicles/last-approved';
 import { toVehicle } from '../vehicles/vehicle-view';
 import { toDeletionRequest } from './deletion-view';
 import { readDeletionRequest } from './request';
@@ -48,6 +49,7 @@ export async function readRiderRecords(ctx: Context, userId: string): Promise<ob
     paymentMethods: (await listCards(db, userId)).map(toPaymentMethod),
     vehicles: owned.map((row) => ({
       ...toVehicle(row, policy),
+      lastApproved: toLastApproved(row),
       submittedAt: row.submittedAt,
       deletedAt: row.deletedAt,
     })),

@@ -13,9 +13,9 @@ import {
   submitVehicle,
 } from '../../tests/support/trips';
 import { startWorld } from '../../tests/support/world';
+import { isVehicleCovered } from '../cover/queries';
 import { policy } from '../db/schema/policy';
 import { vehicles } from '../db/schema/vehicles';
-import { refuseWhileCovered } from './history';
 
 const world = await startWorld();
 afterAll(() => world.close());
@@ -110,9 +110,11 @@ test('a covered vehicle can be neither edited nor deleted, even once rejected', 
 test('cover that has run out blocks nothing, though its session is still open', async () => {
   const { vehicle, session } = await covered();
   const runsOutAtMs = Date.parse(session.startedAt) + AUTO_OFF_AFTER_MS;
-  const checkAt = (nowMs) => refuseWhileCovered(world.ctx.db, vehicle.id, nowMs);
-  await expect(checkAt(runsOutAtMs - 1)).rejects.toThrow('vehicle_covered');
-  await expect(checkAt(runsOutAtMs)).resolves.toBeUndefined();
+  const isCoveredAt = (nowMs) => isVehicleCovered(world.ctx.db, vehicle.id, nowMs);
+  expect([await isCoveredAt(runsOutAtMs - 1), await isCoveredAt(runsOutAtMs)]).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('deleting a vehicle without history leaves nothing of it', async () => {

@@ -13,11 +13,26 @@ import { readParts, type UploadBody } from '../photos/parts';
 import { parseFields, readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
 import { readPolicy } from '../policy/policy';
 import { refuseIssues } from '../refusal';
-import { addVehicle, deleteVehicle, editVehicle } from './changes';
+import { addVehicle, changeVehicle, deleteVehicle } from './changes';
 import { findVehicle, heldBy } from './find-vehicle';
 import { toVehicle } from './vehicle-view';
 
 const PHOTO_FIELDS = ['registrationPhoto'] as const;
+
+const CHANGE_ROUTES = [
+  {
+    by: 'edit',
+    method: 'PATCH',
+    url: '/vehicles/:id',
+    summary: 'Change a pending or rejected vehicle, which submits it again',
+  },
+  {
+    by: 'request',
+    method: 'POST',
+    url: '/vehicles/:id/changes',
+    summary: 'Request a change to an approved vehicle, which makes it pending. Safe to repeat',
+  },
+] as const;
 
 export function vehicleRoutes(api: Api, ctx: Context): void {
   const limitUploads = limitRate(ctx, UPLOADS_PER_RIDER);
@@ -73,30 +88,31 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
   );
 
   const editSchema = uploadSchema(vehicleEdit, PHOTO_FIELDS, 'optional');
-  api.patch(
-    '/vehicles/:id',
-    {
+  for (const { by, method, url, summary } of CHANGE_ROUTES) {
+    api.route({
+      method,
+      url,
       onRequest: limitUploads,
       schema: {
-        summary: 'Change a pending or rejected vehicle, which submits it again',
+        summary,
         params: idParams,
         body: editSchema.body,
         consumes: [...editSchema.consumes, 'application/json'],
         response: { 200: vehicle },
       },
-    },
-    async (request) => {
-      const { values, photos }: UploadBody<'registrationPhoto', unknown> = request.isMultipart()
-        ? await readParts(request, Object.keys(vehicleEdit.shape), PHOTO_FIELDS)
-        : { values: request.body, photos: {} };
-      const changes = parseFields(vehicleEdit, values);
-      if (Object.keys(changes).length === 0 && !photos.registrationPhoto) {
-        refuseIssues([{ field: 'body', message: 'Send at least one change.' }]);
-      }
-      const own = { userId: riderId(request), id: request.params.id };
-      return editVehicle(ctx, own, changes, photos.registrationPhoto);
-    },
-  );
+      async handler(request) {
+        const { values, photos }: UploadBody<'registrationPhoto', unknown> = request.isMultipart()
+          ? await readParts(request, Object.keys(vehicleEdit.shape), PHOTO_FIELDS)
+          : { values: request.body, photos: {} };
+        const changes = parseFields(vehicleEdit, values);
+        if (Object.keys(changes).length === 0 && !photos.registrationPhoto) {
+          refuseIssues([{ field: 'body', message: 'Send at least one change.' }]);
+        }
+        const own = { userId: riderId(request), id: request.params.id, by };
+        return changeVehicle(ctx, own, changes, photos.registrationPhoto);
+      },
+    });
+  }
 
   api.delete(
     '/vehicles/:id',

@@ -1,17 +1,22 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
+import { toApprovedVersion } from './last-approved';
 
 type Decided = 'status' | 'rejectionReason' | 'hourlyRateMinor' | 'dailyCapMinor' | 'currency';
 
 /** Saves what the insurer decided as the vehicle's next revision. Call it under the rider's lock. */
 export async function saveDecision(
   tx: Db,
-  { id, revision }: VehicleRow,
+  before: VehicleRow,
   decided: Partial<Pick<VehicleRow, Decided>>,
+  now: Date,
 ): Promise<void> {
+  const after = { ...before, ...decided };
+  const lastApproved =
+    after.status === 'approved' ? toApprovedVersion(after, now.toISOString()) : before.lastApproved;
   await tx
     .update(vehicles)
-    .set({ ...decided, revision: revision + 1 })
-    .where(eq(vehicles.id, id));
+    .set({ ...decided, lastApproved, revision: before.revision + 1 })
+    .where(eq(vehicles.id, before.id));
 }

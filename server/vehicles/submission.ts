@@ -16,6 +16,7 @@ export type Submission = Omit<
   | 'registrationDigest'
   | 'repeatsFrame'
   | 'revision'
+  | 'lastApproved'
   | 'deletedAt'
 >;
 
@@ -76,8 +77,25 @@ const DETAILS = [
   'vin',
   'engineCc',
   'declaredValueMinor',
+  'declaredValueCurrency',
 ] as const;
 
-export function hasSameDetails(row: VehicleRow, submission: Submission): boolean {
-  return DETAILS.every((detail) => row[detail] === submission[detail]);
+export function changesNothing(
+  row: VehicleRow,
+  submission: Submission,
+  photo?: { digest: string },
+): boolean {
+  const samePhoto = !photo || photo.digest === row.registrationDigest;
+  return samePhoto && DETAILS.every((detail) => row[detail] === submission[detail]);
+}
+
+/** An approval belongs to one make and frame number. Only a rejection lets the rider correct them. */
+export function refuseAnotherVehicle(row: VehicleRow, submission: Submission): void {
+  if (row.status === 'rejected' || (row.status === 'pending' && !row.lastApproved)) return;
+  const message = 'Another make or frame number is another vehicle. Add it as a new one.';
+  refuseIssues(
+    (['make', 'vin'] as const)
+      .filter((field) => plateKey(row[field]) !== plateKey(submission[field]))
+      .map((field) => ({ field, message })),
+  );
 }

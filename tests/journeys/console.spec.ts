@@ -84,7 +84,7 @@ test('the console shows what a decision rests on, and an edit must be read first
   await addVehicle(await sandbox.rider(), { vin });
   const card = page.getByRole('article', { name: 'Diavel' });
   await expect(card).toContainText(`Frame ${vin} · 1103 cc · 24000.00 USD`);
-  await expect(card).toContainText('frame held by another rider');
+  await expect(card).toContainText('Another rider still holds this make and frame number');
   await card.getByLabel('Hourly').fill('9.25');
   await card.getByRole('img').scrollIntoViewIfNeeded();
   await expect(card.getByRole('img')).toHaveJSProperty('naturalWidth', 1600);
@@ -93,8 +93,28 @@ test('the console shows what a decision rests on, and an edit must be read first
   await expect(card).toContainText('900000.00 USD');
   await expect(card.getByRole('button', { name: 'Approve' })).toBeDisabled();
   await card.getByRole('button', { name: 'I have read it' }).click();
+  await card.getByLabel('Approve although').check();
   await card.getByRole('button', { name: 'Approve' }).click();
   await expect.poll(async () => (await rider.get(`/vehicles/${id}`)).body.hourlyRate).toBe('9.25');
+});
+
+test('on approving again the console offers the last rates, and says what differs', async ({
+  page,
+  sandbox,
+  rider,
+}) => {
+  const { id } = await approvedVehicle(sandbox, rider, { model: 'Scrambler', hourlyRate: '7.00' });
+  const card = page.getByRole('article', { name: 'Scrambler' });
+  await expect(card).toContainText('Motorcycle');
+  const rates = { hourlyRate: '8.00', dailyCap: '80.00', currency: 'EUR' };
+  await succeeded(sandbox.insurer.post(`/insurer/vehicles/${id}/rates`, rates));
+  await expect(card.getByLabel('Hourly (EUR)')).toHaveValue('8.00');
+
+  await succeeded(rider.post(`/vehicles/${id}/changes`, { declaredValue: '50000' }));
+  await page.reload();
+  await expect(card).toContainText('Declared value was 24000.00 USD, now 50000.00 USD');
+  await card.getByRole('button', { name: 'Approve' }).click();
+  await expect.poll(async () => (await rider.get(`/vehicles/${id}`)).body).toMatchObject(rates);
 });
 
 test('the console lists vehicles beyond the first page', async ({ page, rider }) => {

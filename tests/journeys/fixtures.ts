@@ -83,5 +83,11 @@ export async function sandboxDate(sandbox: Controls, { years = 0, days = 0 }) {
 
 export async function decide({ insurer }: Controls, { id }: Vehicle, decision: object) {
   const { revision } = await succeeded(insurer.get(`/insurer/vehicles/${id}`));
-  return succeeded(insurer.post(`/insurer/vehicles/${id}/decision`, { revision, ...decision }));
+  return succeeded(
+    insurer.post(`/insurer/vehicles/${id}/decision`, {
+      revision,
+      allowSharedFrame: true,
+      ...decision,
+    }),
+  );
 }

@@ -55,7 +55,14 @@ export async function approvedVehicle(
   { hourlyRate = '5.00', dailyCap = '60.00', currency = 'USD', ...overrides }: Overrides = {},
 ): Promise<Vehicle> {
   const { id, revision } = await addVehicle(rider, overrides);
-  const decision = { status: 'approved', hourlyRate, dailyCap, currency, revision };
+  const decision = {
+    status: 'approved',
+    hourlyRate,
+    dailyCap,
+    currency,
+    revision,
+    allowSharedFrame: true,
+  };
   await succeeded(insurer.post(`/insurer/vehicles/${id}/decision`, decision));
   return succeeded(rider.get(`/vehicles/${id}`));
 }

@@ -98,7 +98,7 @@ test('a newcomer signs up and takes a first trip', async () => {
 
   const [{ id, revision }] = (await succeeded(sandbox.insurer.get('/insurer/vehicles'))).items;
   const rates = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
-  const decision = { status: 'approved', revision, ...rates };
+  const decision = { status: 'approved', allowSharedFrame: true, revision, ...rates };
   await succeeded(sandbox.insurer.post(`/insurer/vehicles/${id}/decision`, decision));
   await app.says('Approved');
 

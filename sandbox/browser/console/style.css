@@ -238,3 +238,13 @@ button:disabled {
 .key:empty {
   display: none;
 }
+
+.override:not([hidden]) {
+  display: flex;
+  align-items: center;
+  gap: 0.5rem;
+}
+.override input {
+  flex: none;
+  width: 1.375rem;
+}

@@ -1,8 +1,35 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { VEHICLE_STATUSES, VEHICLE_TYPES } from '../../../src/lib/domain/vehicle';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { VEHICLE_STATUSES, VEHICLE_TYPES, type VehicleType } from '../../../src/lib/domain/vehicle';
 import { minorUnits, moment, sequence } from './columns';
 import { users } from './riders';
+
+/** A vehicle as the insurer approved it, at a time written in ISO 8601. */
+export interface ApprovedVersion {
+  at: string;
+  type: VehicleType;
+  make: string;
+  model: string;
+  year: number;
+  plate: string;
+  vin: string;
+  engineCc: number;
+  registrationPhotoId: string;
+  declaredValueMinor: number;
+  declaredValueCurrency: string;
+  hourlyRateMinor: number;
+  dailyCapMinor: number;
+  currency: string;
+}
 
 export const vehicles = pgTable(
   'vehicles',
@@ -36,6 +63,9 @@ export const vehicles = pgTable(
     dailyCapMinor: minorUnits(),
     currency: text().notNull(),
     revision: integer().notNull().default(1),
+    /** What a later review is compared with. Null until the first approval. */
+    lastApproved: jsonb().$type<ApprovedVersion>(),
+    /** Set by every change to the details. */
     submittedAt: moment().notNull(),
     deletedAt: moment(),
   },
@@ -44,6 +74,7 @@ export const vehicles = pgTable(
       .on(table.frameKey, table.userId)
       .where(sql`${table.deletedAt} is null and not ${table.repeatsFrame}`),
     index('vehicles_frame').on(table.frameKey),
+    index('vehicles_frame_number').on(sql`split_part(${table.frameKey}, '/', 2)`),
     index('vehicles_plate').on(table.plateKey, table.seq),
     index('vehicles_suspended_frames')
       .on(table.frameKey)

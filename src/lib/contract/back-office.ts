@@ -8,6 +8,7 @@ export type Scope = (typeof SCOPES)[number];
 
 export const EVENT_TYPES = [
   'vehicle.submitted',
+  'vehicle.deleted',
   'session.started',
   'session.renewed',
   'session.ended',

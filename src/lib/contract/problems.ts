@@ -25,6 +25,7 @@ export const PROBLEMS = {
   vehicle_not_editable: [409, 'A vehicle can be edited only while it is pending or rejected.'],
   vehicle_covered: [409, 'Switch this vehicle’s cover off first.'],
   vehicle_changed: [409, 'The vehicle changed after you read it. Review it again.'],
+  frame_held: [409, 'Another rider still holds a vehicle of this make with this frame number.'],
   case_resolved: [409, 'This case is already resolved, with another outcome.'],
   rider_erased: [409, 'This rider’s account has been erased.'],
   terms_missing: [409, 'Publish the terms before approving a vehicle.'],

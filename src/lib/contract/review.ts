@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { DETAILS, FLAGS } from '../domain/review';
 import { VEHICLE_STATUSES } from '../domain/vehicle';
 import { profile } from './account';
 import { currencyCode, decimal, id, instant } from './common';
@@ -13,13 +14,16 @@ export const holder = z.object({
 });
 export type Holder = z.infer<typeof holder>;
 
-export const FLAGS = [
-  'frame_held_by_another_rider',
-  'frame_was_suspended',
-  'national_id_held_by_another_rider',
-  'national_id_matches_debt',
-  'identity_changed',
-] as const;
+const lastApproved = z.object({
+  /** When it was approved, or had its rates changed while approved. */
+  at: instant,
+  hourlyRate: decimal,
+  dailyCap: decimal,
+  currency: currencyCode,
+  /** Each detail that has changed since. A replaced photo is kept only if a trip began with it. */
+  differences: z.array(z.object({ field: z.enum(DETAILS), was: z.string(), now: z.string() })),
+});
+export type LastApproved = z.infer<typeof lastApproved>;
 
 export const reviewedVehicle = z.object({
   ...vehicle.shape,
@@ -28,6 +32,7 @@ export const reviewedVehicle = z.object({
   /** Null until the rider has completed a profile. */
   holder: z.nullable(holder),
   flags: z.array(z.enum(FLAGS)),
+  lastApproved: z.nullable(lastApproved),
 });
 export type ReviewedVehicle = z.infer<typeof reviewedVehicle>;
 
@@ -46,7 +51,13 @@ export type RatesInput = z.output<typeof ratesInput>;
 export const decisionInput = z.discriminatedUnion(
   'status',
   [
-    z.object({ status: z.literal('approved'), ...rates, revision }),
+    z.object({
+      status: z.literal('approved'),
+      ...rates,
+      revision,
+      /** Approves it although another rider still holds its make and frame number. */
+      allowSharedFrame: z.optional(z.boolean('Use true or false.')),
+    }),
     z.object({
       status: z.enum(['rejected', 'suspended']),
       reason: line('a reason', 500),

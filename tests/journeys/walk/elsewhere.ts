@@ -31,6 +31,8 @@ export function elsewhereOf(sandbox: Controls, first: Rider) {
   const deeds: Record<string, (vehicle: Vehicle, now: Home, choice: number) => Promise<unknown>> = {
     'changes a plate': ({ id }, _, choice) =>
       rider.patch(`/vehicles/${id}`, { plate: `P ${choice}` }),
+    'requests a change': ({ id }, _, choice) =>
+      rider.post(`/vehicles/${id}/changes`, { plate: `C ${choice}` }),
     'deletes a vehicle': ({ id }) => rider.delete(`/vehicles/${id}`),
     'adds a vehicle': () => submitVehicle(rider),
     'switches on': (vehicle) => activate(rider, vehicle),
@@ -49,7 +51,8 @@ export function elsewhereOf(sandbox: Controls, first: Rider) {
       Promise.all(activeSessions.map(({ id }) => end(rider, id))),
     'changes the phone number': async (_vehicle, _now, choice) =>
       rider.put('/profile', { ...(await rider.get('/profile')).body, phone: `07700${choice}9` }),
-    approves: (vehicle) => decide(vehicle, { status: 'approved', ...RATES }),
+    approves: (vehicle) =>
+      decide(vehicle, { status: 'approved', allowSharedFrame: true, ...RATES }),
     rejects: (vehicle) => decide(vehicle, { status: 'rejected', reason: 'Unclear.' }),
     'lets a day and an hour pass': () => sandbox.advance(25 * 60 * 60),
   };
