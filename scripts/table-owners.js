@@ -5,7 +5,7 @@ const TABLE_OWNERS = {
   audit: ['auditLog'],
   auth: ['users', 'addressChanges', 'signInCodes', 'reviewCodes'],
   cards: ['customers', 'cardSetups', 'paymentMethods'],
-  ledger: ['ledgerEntries', 'ledgerHours'],
+  ledger: ['ledgerEntries'],
   settlement: ['charges', 'refunds', 'disputes', 'processorScan'],
   cases: ['cases'],
   cover: ['sessions', 'photoClaims', 'earlyAbandons', 'doubts', 'keptEndTokens', 'databaseMark'],

@@ -4,7 +4,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { API_PREFIX, SERVER_TIME_HEADER } from '../src/lib/contract/common';
 import { riderAuthenticators } from './auth/authenticate';
 import { authRoutes } from './auth/routes';
-import { billingRoutes } from './cards/routes';
+import { cardRoutes } from './cards/routes';
 import type { Context } from './context';
 import { endTokenAuthenticator } from './cover/end-token';
 import { historyRoutes } from './cover/history';
@@ -45,7 +45,7 @@ const CAPABILITIES: ((api: Api, ctx: Context) => void)[] = [
   profileRoutes,
   vehicleRoutes,
   photoRoutes,
-  (api: Api, ctx: Context) => billingRoutes(api, ctx, hasOpenCover),
+  (api: Api, ctx: Context) => cardRoutes(api, ctx, hasOpenCover),
   coverRoutes,
   historyRoutes,
   documentRoutes,

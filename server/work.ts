@@ -1,9 +1,10 @@
 import { authSweeps } from './auth/sweeps';
-import { cardHandlers, cardSweeps } from './cards/card-work';
+import { cardHandlers, cardSweeps } from './cards/work';
 import { emailHandlers } from './emails/catalogue';
 import { announceToNextBatch } from './insurer/announce-terms';
-import { billingHandlers, billingSweeps, resumeCharges } from './settlement/work';
+import { resumeSettlement, settlementHandlers, settlementSweeps } from './settlement/work';
 import type { Context } from './context';
+import { settlementContext } from './cover/settlement-context';
 import { coverSweeps } from './cover/sweeps';
 import { eventSweeps } from './events/positions';
 import { counterSweeps } from './http/rate-limit';
@@ -16,10 +17,10 @@ import { licenceSweeps } from './profile/licence-warnings';
 
 /** Starts everything that the server does without being asked. */
 export async function startWork(ctx: Context): Promise<void> {
-  await resumeCharges(ctx);
+  await resumeSettlement(ctx);
   await ctx.jobs.work(
     {
-      ...billingHandlers(ctx),
+      ...settlementHandlers(settlementContext(ctx)),
       ...cardHandlers(ctx),
       ...emailHandlers(ctx),
       ...webhookHandlers(ctx),
@@ -28,7 +29,7 @@ export async function startWork(ctx: Context): Promise<void> {
     },
     [
       ...coverSweeps(ctx),
-      ...billingSweeps(ctx),
+      ...settlementSweeps(ctx),
       ...cardSweeps(ctx),
       ...privacySweeps(ctx),
       ...photoSweeps(ctx),

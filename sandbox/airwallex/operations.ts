@@ -37,6 +37,11 @@ function operation<Shape extends z.core.$ZodShape>(
 
 const reference = z.string().check(z.minLength(1), z.maxLength(64));
 export const requestFields = { request_id: reference };
+const metadata = z.optional(
+  z
+    .record(z.string().check(z.maxLength(50)), z.string().check(z.maxLength(500)))
+    .check(z.refine((pairs) => Object.keys(pairs).length <= 50)),
+);
 
 function read(path: string, kind: 'intent' | 'consent' | 'method'): Operation {
   return operation(`GET /${path}/:id`, {}, ({ account }, _query, id) => account.get(kind, id));
@@ -120,6 +125,7 @@ export const OPERATIONS = {
       ...requestFields,
       merchant_order_id: reference,
       customer_id: z.optional(z.string()),
+      metadata,
       amount: z.number(),
       currency: z.string().check(z.regex(/^[A-Z]{3}$/)),
     },
@@ -190,6 +196,7 @@ export const OPERATIONS = {
     {
       ...requestFields,
       payment_intent_id: z.string(),
+      metadata,
       amount: z.optional(z.number().check(z.positive())),
     },
     makeRefund,

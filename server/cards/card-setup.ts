@@ -17,7 +17,7 @@ import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
-import { insurersToday } from './card-rules';
+import { insurersToday } from './insurers-today';
 import { listCards, payWith, setDefault } from './cards';
 import { hasDebt } from '../ledger/conditions';
 import type { Processor } from '../settlement/processor';

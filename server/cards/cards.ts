@@ -5,7 +5,7 @@ import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { found, Refusal } from '../refusal';
-import { insurersToday } from './card-rules';
+import { insurersToday } from './insurers-today';
 import { retryUnpaidTrips } from '../settlement/retry';
 import { hasUnpaidTrips } from '../settlement/unsettled';
 
@@ -16,6 +16,14 @@ export function listCards(db: Db, userId: string): Promise<PaymentMethodRow[]> {
     .from(paymentMethods)
     .where(and(eq(paymentMethods.userId, userId), isNull(paymentMethods.removedAt)))
     .orderBy(paymentMethods.seq);
+}
+
+export async function setCardStatus(
+  tx: Db,
+  id: string,
+  status: PaymentMethodRow['status'],
+): Promise<void> {
+  await tx.update(paymentMethods).set({ status }).where(eq(paymentMethods.id, id));
 }
 
 export async function setDefault(tx: Db, card: PaymentMethodRow): Promise<void> {

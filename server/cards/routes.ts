@@ -10,7 +10,7 @@ import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
 import { chooseDefaultCard, listCards, removeCard, type IsCovered } from './cards';
 import { toPaymentMethod } from './payment-method-view';
-import { debtRoutes } from '../settlement/debt-routes';
+import { debtRoutes } from './debt-routes';
 import { ProcessorError } from '../settlement/processor';
 import { webhookRoutes } from './webhook-routes';
 
@@ -19,7 +19,7 @@ const cardSetupQuery = z.object({
   paysDebts: z.optional(z.enum(['true', 'false'])),
 });
 
-export function billingRoutes(api: Api, ctx: Context, isCovered: IsCovered): void {
+export function cardRoutes(api: Api, ctx: Context, isCovered: IsCovered): void {
   // Each of these calls spends the account's allowance, and could be used to test stolen cards.
   const hourly = (name: string, max: number): ReturnType<typeof limitRate> =>
     limitRate(ctx, { name, max, windowMs: HOUR_MS });

@@ -61,7 +61,7 @@ test.each(['prompt', 'late', 'doubled', 'reordered'])(
     await world.advance(0);
     await hearWebhooks();
     expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
-    expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, checkAt: null });
+    expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, step: 'idle' });
     expect((await trip.events()).filter((event) => /paid|declined/.test(event))).toEqual([
       'charge declined',
       'charge paid',
@@ -110,8 +110,8 @@ test('a refund that fails after it had settled is made again', async () => {
   await trip.lowerTo('4.00');
   await world.advance(0);
   await hearWebhooks();
-  const { intentId, checkAt } = await trip.charge();
-  expect(checkAt).toBeNull();
+  const { intentId, step } = await trip.charge();
+  expect(step).toBe('idle');
 
   world.airwallex.failRefund(world.airwallex.refundsOf(intentId)[0].id);
   await hearWebhooks();

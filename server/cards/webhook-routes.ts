@@ -6,19 +6,19 @@ import type { Api } from '../http/routes';
 import { Refusal } from '../refusal';
 import { followConsent, followSetupIntent } from './card-events';
 import type { WebhookTopic } from '../settlement/processor';
-import { queueReviews } from '../settlement/scan';
+import { queueReview } from '../settlement/review-trip';
 
 /** A webhook only starts a job that reads the processor, so a late or doubled one is harmless. */
 async function actOn(ctx: Context, topic: WebhookTopic): Promise<void> {
   if (topic.about === 'consent') return followConsent(ctx, topic);
-  if (topic.about !== 'payment') return void (await queueReviews(ctx, [topic.intentId]));
   const [charge] = await ctx.db
-    .select({ sessionId: charges.sessionId, checkAt: charges.checkAt })
+    .select({ sessionId: charges.sessionId, step: charges.step })
     .from(charges)
     .where(eq(charges.intentId, topic.intentId));
   if (!charge) return followSetupIntent(ctx, topic.intentId);
-  const { sessionId, checkAt } = charge;
-  if (checkAt) await ctx.jobs.enqueue(ctx.db, 'settle-charge', { sessionId });
+  const { sessionId, step } = charge;
+  if (topic.about !== 'payment') await queueReview(ctx, sessionId);
+  else if (step !== 'idle') await ctx.jobs.enqueue(ctx.db, 'settle-charge', { sessionId });
 }
 
 export function webhookRoutes(api: Api, ctx: Context): void {

@@ -1,5 +1,5 @@
 import { queueEmail } from '../outbox/queue';
-import { queuePaymentSearches } from '../settlement/restore';
+import { hurryScan } from '../settlement/scan';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
@@ -52,6 +52,5 @@ async function unconfirmAll(ctx: Context): Promise<void> {
       await unconfirmOpenSessions(ctx, tx, userId);
     });
   }
-  const running = ctx.db.select({ sessionId: sessions.id, userId: sessions.userId }).from(sessions);
-  await queuePaymentSearches(ctx, ctx.db, await running.where(IS_OPEN));
+  await hurryScan(ctx.db);
 }

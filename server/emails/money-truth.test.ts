@@ -10,7 +10,8 @@ import {
   useCoverWorld,
   world,
 } from '../../tests/support/cover';
-import { findPayment } from '../settlement/restore';
+import { settlementContext } from '../cover/settlement-context';
+import { reviewTrip } from '../settlement/review-trip';
 
 useCoverWorld();
 afterEach(() => world.faults({}));
@@ -54,7 +55,7 @@ test('a delayed payment promises no cover, and a credit or a lower bill is told 
 
 test('a trip whose off a restore lost is not called unbilled, and its end is corrected', async () => {
   const trip = await startTrip({ seen: false });
-  const { id: sessionId, userId } = trip;
+  const { id: sessionId } = trip;
   await trip.off();
   await world.advance(0);
   await world.ctx.db.transaction(async (tx) => {
@@ -64,7 +65,7 @@ test('a trip whose off a restore lost is not called unbilled, and its end is cor
     await tx.execute(sql`update sessions set state = 'active', ended_at = null, end_reason = null,
       end_received_at = null, restored_at = started_at where id = ${sessionId}`);
   });
-  await findPayment(world.ctx, { sessionId, userId });
+  await reviewTrip(settlementContext(world.ctx), sessionId);
   await world.advance(0);
   await world.advance(72 * HOUR_S);
   for (const { text } of await trip.letters()) expect.soft(text).not.toContain('not being billed');

@@ -20,16 +20,13 @@ async function paidTrip(rates) {
   return trip;
 }
 
-test('reconciliation names what the ledger lacks, and has it read again', async () => {
+test('reconciliation records what the ledger lacks, and is right the first time', async () => {
   const trip = await paidTrip();
   await world.airwallex.refund(trip.id, '2.00');
   const [from, to] = [-1, 1].map((days) => new Date(Date.now() + days * 86_400_000).toISOString());
   const compare = () => world.insurer.get(`/insurer/ledger/reconciliation?from=${from}&to=${to}`);
-  expect((await compare()).body.differences).toMatchObject([
-    { kind: 'refund', sessionId: trip.id, ledger: '0.00', airwallex: '2.00' },
-  ]);
-  await world.advance(0);
   expect((await compare()).body).toEqual({ compared: 2, differences: [] });
+  expect(await trip.ledger()).toContain('refund 2.00');
 
   await world.faults({ payments: 'unreachable' });
   expect((await compare()).status).toBe(503);

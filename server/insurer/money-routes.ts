@@ -21,6 +21,7 @@ import { reconcile } from '../settlement/reconcile';
 import { readTotals } from '../ledger/totals';
 import type { Context } from '../context';
 import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessions';
+import { settlementContext } from '../cover/settlement-context';
 import { lockTourOf } from '../cover/tour';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
@@ -132,7 +133,7 @@ export function moneyRoutes(api: Api, ctx: Context): void {
         const message = 'Give `from` and `to`, at most a month apart.';
         throw new Refusal('invalid_input', [{ field: from ? 'to' : 'from', message }]);
       }
-      return reconcile(ctx, { from, to }).catch((error: unknown) => {
+      return reconcile(settlementContext(ctx), { from, to }).catch((error: unknown) => {
         if (!(error instanceof ProcessorError)) throw error;
         return refuseOutage(ctx, 'airwallex')(error);
       });

@@ -4,8 +4,8 @@ import { retried } from './retries';
 
 /** Each job's data. Ids only: jobs outlive a rider's erasure, so they hold nothing personal. */
 export interface JobData {
-  'settle-charge': { sessionId: string; review?: boolean };
-  'find-payment': { sessionId: string; userId: string };
+  'settle-charge': { sessionId: string };
+  'review-trip': { sessionId: string };
   'disable-card': { paymentMethodId: string };
   'finish-card-setup': { setupId: string };
   'withdraw-card-setup': { setupId: string };
@@ -19,7 +19,7 @@ export type JobName = keyof JobData;
 
 export const QUEUES: Record<JobName, QueueOptions> = {
   'settle-charge': retried(),
-  'find-payment': retried(),
+  'review-trip': retried(),
   'disable-card': retried(),
   'finish-card-setup': retried(),
   'withdraw-card-setup': retried(),

@@ -22,6 +22,13 @@ export interface Jobs {
     data: JobData[Name],
     startAfter?: Date,
   ): Promise<void>;
+  /** As `enqueue`, but moves the job that is waiting under `key`, if there is one. */
+  schedule<Name extends JobName>(
+    tx: Db,
+    name: Name,
+    data: JobData[Name],
+    when: { key: string; startAfter: Date },
+  ): Promise<void>;
   work(handlers: Handlers, sweeps: Sweep[]): Promise<void>;
   /** Runs a queue's failed jobs again without their wait. Resolves to how many there were. */
   retryNow(name: JobName): Promise<number>;
@@ -54,6 +61,10 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
         await boss.send(name, data, options);
         wakers.get(name)?.();
       }
+    },
+    async schedule(tx, name, data, { key, startAfter }) {
+      const options = { db: fromDrizzle(tx as DrizzleTransactionLike, sql), singletonKey: key };
+      await boss.upsert(name, { ...data, notBefore: startAfter }, { ...options, startAfter });
     },
     async work(handlers, sweeps) {
       const start = <Name extends JobName>(name: Name): Promise<() => void> =>

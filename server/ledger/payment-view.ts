@@ -11,7 +11,7 @@ export interface PaymentRecord {
   status: NonNullable<Payment['chargeStatus']>;
   intentId: string | null;
   debtReason: Debt['reason'] | null;
-  setbacks: number;
+  failedTries: number;
   declines: number;
   declinedAtMs: number | null;
   card: CardName | null;
@@ -19,7 +19,7 @@ export interface PaymentRecord {
 }
 
 const record = sql`json_build_object('sessionId', c.session_id, 'currency', c.currency,
-  'status', c.status, 'intentId', c.intent_id, 'debtReason', c.debt_reason, 'setbacks', c.setbacks,
+  'status', c.status, 'intentId', c.intent_id, 'debtReason', c.debt_reason, 'failedTries', c.failed_tries,
   'declines', c.declines, 'declinedAtMs', extract(epoch from c.declined_at) * 1000, 'card', c.card,
   'entries', ${entriesOf(sql`c.session_id`)})`;
 
@@ -45,7 +45,7 @@ export function toDebt(debt: PaymentRecord): Debt {
     amount: toDecimal(money(balanceOf(debt.entries).dueMinor, currency)),
     currency,
     retrying: status === 'pending',
-    delayed: status === 'pending' && debt.setbacks > 0,
+    delayed: status === 'pending' && debt.failedTries > 0,
     reason: debt.debtReason ?? 'declined',
     card,
     declines,

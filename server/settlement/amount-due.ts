@@ -10,7 +10,7 @@ import {
   recordChargeEvent,
   type Charge,
 } from './charge-record';
-import { isDelayed } from './setbacks';
+import { isDelayed } from './failed-tries';
 
 /** A credit and a later, lower bill do not add up, so the bill takes back the credit that it spans. */
 export async function lowerBill(

@@ -1,26 +1,21 @@
 import { eq, sql } from 'drizzle-orm';
 import { balanceOf, type Balance } from '../../src/lib/domain/ledger';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { prepared, preparedUpdate, type Slots } from '../db/prepared';
-import { charges, ledgerEntries, type ChargeRow } from '../db/schema/billing';
+import { charges, type ChargeRow } from '../db/schema/billing';
 import { recordTransition, type Transition } from '../db/transitions';
 import { queueEmail } from '../outbox/queue';
 import { found } from '../refusal';
-import { entriesOf, type Entry } from '../ledger/entries';
+import { addEntry, entriesOf, type Entry, type NewEntry } from '../ledger/entries';
 
-/** A charge whose job has not reported back by then gets another, in case its instance died. */
-export const JOB_LEASE_MS = 10 * MINUTE_MS;
-
-export const IDLE = { step: 'idle', requestId: null } as const;
+/** The changes that mark a charge's request as answered, or as no longer needed. */
+export const NO_REQUEST = { step: 'plan', requestId: null } as const;
 
 /** The state of the work, with what the session's ledger entries add up to. */
-export type Charge = ChargeRow & Balance & { entries: Omit<Entry, 'atMs'>[] };
-
-type NewEntry = Omit<typeof ledgerEntries.$inferInsert, 'seq'>;
+export type Charge = ChargeRow & Balance & { entries: Entry[] };
 
 const select = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
   db
@@ -32,9 +27,6 @@ const insert = prepared((db, row: Slots<typeof charges.$inferInsert>) =>
   db.insert(charges).values(row).returning(),
 );
 const update = preparedUpdate(charges, charges.sessionId);
-const insertEntry = prepared((db, entry: Slots<NewEntry>) =>
-  db.insert(ledgerEntries).values(entry),
-);
 
 function withEntries(row: ChargeRow, entries: Charge['entries']): Charge {
   return { ...row, entries, ...balanceOf(entries) };
@@ -74,9 +66,9 @@ export async function postEntry(
 ): Promise<Charge> {
   if (entry.amountMinor === 0) return charge;
   const { sessionId, currency } = charge;
-  await insertEntry(tx, { ...entry, sessionId, currency, at: new Date(ctx.clock.now()) });
-  const { kind, amountMinor: minor, reason = null, card = null } = entry;
-  return withEntries(charge, [...charge.entries, { kind, minor, reason, card }]);
+  const at = new Date(ctx.clock.now());
+  const added = await addEntry(tx, { ...entry, sessionId, currency, at });
+  return withEntries(charge, [...charge.entries, added]);
 }
 
 /** Runs `change` on the charge as it is now, under its rider's lock. Undefined once it is purged. */
@@ -100,12 +92,21 @@ export async function queueSettlement(
   changes: Partial<ChargeRow> = {},
 ): Promise<Charge> {
   await ctx.jobs.enqueue(tx, 'settle-charge', { sessionId: charge.sessionId });
-  const nowMs = ctx.clock.now();
   return saveCharge(tx, charge, {
     ...changes,
-    unsettledSince: charge.unsettledSince ?? new Date(nowMs),
-    checkAt: new Date(nowMs + JOB_LEASE_MS),
+    step: charge.requestId ? charge.step : 'plan',
+    unsettledSince: charge.unsettledSince ?? new Date(ctx.clock.now()),
   });
+}
+
+/** Has the charge's job run at that time. A later call for the same charge replaces this one. */
+export function settleAt(
+  { jobs }: Context,
+  tx: Db,
+  { sessionId }: Pick<ChargeRow, 'sessionId'>,
+  startAfter: Date,
+): Promise<void> {
+  return jobs.schedule(tx, 'settle-charge', { sessionId }, { key: sessionId, startAfter });
 }
 
 /** It is written when it is sent, and dropped if the rider's last e-mail still holds. */

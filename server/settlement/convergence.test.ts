@@ -12,6 +12,7 @@ import {
   useBillingWorld,
   world,
 } from '../../tests/support/billing';
+import { settlementContext } from '../cover/settlement-context';
 import { settleCharge } from './settle';
 
 useBillingWorld();
@@ -88,7 +89,7 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
 
   await trip.finish();
   for (const round of rounds) {
-    if (round === 'crowd') await Promise.all([1, 2, 3].map(() => settleCharge(world.ctx, trip.id)));
+    if (round === 'crowd') await Promise.all([1, 2, 3].map(() => settleCharge(settlementContext(world.ctx), trip.id)));
     if (round === 'retry') await retry();
     if (round === 'lower' || round === 'zero') await lower(round === 'zero' ? 0 : 70);
     const refund = airwallex
@@ -106,9 +107,9 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
   for (let day = 0; day < 5; day += 1) {
     await airwallex.webhooksTried();
     await world.advance(24 * HOUR_S);
-    const { status, checkAt } = await trip.charge();
+    const { status, step } = await trip.charge();
     if (status === 'declined') await retry();
-    else if (!checkAt) break;
+    else if (step === 'idle') break;
   }
   for (const arrive of delayed) await arrive();
 
@@ -125,7 +126,7 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
     refundedMinor: total('refund'),
     status: 'paid',
     debtReason: null,
-    checkAt: null,
+    step: 'idle',
   });
 }
 

@@ -10,7 +10,7 @@ import { Refusal, refuseIssues } from '../refusal';
 import { followAmountDue } from './amount-due';
 import { postEntry, readCharge, type Charge } from './charge-record';
 import { ProcessorError } from './processor';
-import { reviewPayment } from './review';
+import { reviewPayment } from './read-returns';
 
 async function postCredit(
   ctx: Context,

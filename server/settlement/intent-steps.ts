@@ -1,12 +1,13 @@
 import { money } from '../../src/lib/domain/money';
-import type { Context } from '../context';
-import { IDLE, readCharge, recordChargeEvent, saveCharge, type Charge } from './charge-record';
-import { recordDeclined, recordPaid } from './outcomes';
+import type { SettlementContext } from './context';
+import { NO_REQUEST, readCharge, recordChargeEvent, saveCharge, type Charge } from './charge-record';
+import { recordDeclined, recordPaid } from './paid-or-declined';
+import { creditsOf } from './lost-credits';
 import { payerOf, type Payer } from './payer';
-import { storeRequest, NotYet, type Change, type Step } from './plan';
+import { NotYet, requestIdOf, storeRequest, type Change, type Step } from './plan';
 import { isProcessorError, type Intent } from './processor';
-import { intentIdOf, toFoundPayment } from './review';
-import { recordSetback } from './setbacks';
+import { intentIdOf, toFoundPayment } from './read-returns';
+import { recordFailedTry } from './failed-tries';
 
 // Why a session is never charged twice: only the stored intent is ever confirmed, an intent can be
 // paid only once, and it is replaced only after the processor has shown it cancelled. Each intent
@@ -16,16 +17,16 @@ import { recordSetback } from './setbacks';
  * An id that is refused as used, with nothing to show for it, may be another worker's in flight or
  * be missing from a lagging list. If that lasts, a request that failed has used it up.
  */
-const SETBACKS_BEFORE_NEW_ID = 2;
+const TRIES_BEFORE_NEW_ID = 2;
 
 const toCancel: Change = (tx, charge) => storeRequest(tx, charge, 'cancel');
 
-function toDeclined(ctx: Context, code: string): Change {
+function toDeclined(ctx: SettlementContext, code: string): Change {
   return async (tx, charge) => toCancel(tx, await recordDeclined(ctx, tx, charge, code));
 }
 
 /** What follows from an intent that has been tried or closed. */
-async function concluded(ctx: Context, intent: Intent): Promise<Change> {
+async function concluded(ctx: SettlementContext, intent: Intent): Promise<Change> {
   if (intent.state === 'paid') return toFoundPayment(ctx, intent);
   if (intent.state !== 'failed' && intent.state !== 'cancelled') throw new NotYet(intent.state);
   return async (tx, current) => {
@@ -33,7 +34,7 @@ async function concluded(ctx: Context, intent: Intent): Promise<Change> {
     if (charge.cardId && intent.declineCode) {
       charge = await recordDeclined(ctx, tx, charge, intent.declineCode);
     } else if (charge.step === 'confirm') {
-      charge = await recordSetback(ctx, tx, charge, 'attempt_interrupted');
+      charge = await recordFailedTry(ctx, tx, charge, 'attempt_interrupted');
     }
     if (intent.state === 'failed') return toCancel(tx, charge);
     await recordChargeEvent(ctx, tx, charge, {
@@ -42,11 +43,11 @@ async function concluded(ctx: Context, intent: Intent): Promise<Change> {
       minor: intent.amountMinor,
       detail: { intentId: intent.id },
     });
-    return saveCharge(tx, charge, { ...IDLE, cardId: null });
+    return saveCharge(tx, charge, { ...NO_REQUEST, cardId: null });
   };
 }
 
-function adopt(ctx: Context, { id: intentId, amountMinor, state }: Intent): Change {
+function adopt(ctx: SettlementContext, { id: intentId, amountMinor, state }: Intent): Change {
   return async (tx, charge) => {
     const payer = await payerOf(ctx, tx, charge);
     const next = await storeRequest(tx, charge, state === 'open' ? 'confirm' : 'cancel', {
@@ -67,7 +68,7 @@ function adopt(ctx: Context, { id: intentId, amountMinor, state }: Intent): Chan
 
 /** A list may lag, and show as live an intent that has been cancelled. Each is read to be sure. */
 export async function findLiveIntent(
-  { processor }: Context,
+  { processor }: SettlementContext,
   sessionId: string,
 ): Promise<Intent | undefined> {
   const isLive = ({ state }: Intent): boolean => state !== 'cancelled';
@@ -77,34 +78,32 @@ export async function findLiveIntent(
 }
 
 export const createIntent: Step = async (ctx, charge) => {
-  const { sessionId, requestId, requestMinor, currency } = charge;
+  const { sessionId, requestMinor, currency } = charge;
   // Even a first request looks: a database restored from a backup has forgotten what it charged.
   const earlier = await findLiveIntent(ctx, sessionId);
   if (earlier?.state === 'paid') return toFoundPayment(ctx, earlier);
   if (earlier) return adopt(ctx, earlier);
 
   // Starting over is safe: should the request still arrive, its intent is never confirmed.
-  const startOver: Change = (tx, current) => saveCharge(tx, current, IDLE);
+  const startOver: Change = (tx, current) => saveCharge(tx, current, NO_REQUEST);
   const payer = await payerOf(ctx, ctx.db, charge);
   if (!payer || requestMinor !== charge.dueMinor) return startOver;
   const { customerId } = payer;
   const amount = money(requestMinor, currency);
   try {
-    return adopt(
-      ctx,
-      await ctx.processor.createIntent({ requestId, sessionId, customerId, amount }),
-    );
+    const request = { requestId: requestIdOf(charge), amount, credits: creditsOf(charge) };
+    return adopt(ctx, await ctx.processor.createIntent({ ...request, sessionId, customerId }));
   } catch (error) {
     if (!isProcessorError(error, 'conflict')) throw error;
     const made = await findLiveIntent(ctx, sessionId);
     if (made) return adopt(ctx, made);
-    if (charge.setbacks < SETBACKS_BEFORE_NEW_ID) throw error;
-    return async (tx, current) => startOver(tx, await recordSetback(ctx, tx, current, error.code));
+    if (charge.failedTries < TRIES_BEFORE_NEW_ID) throw error;
+    return async (tx, current) => startOver(tx, await recordFailedTry(ctx, tx, current, error.code));
   }
 };
 
 /** The payer, if the stored confirm is still for the right amount and the right card. */
-async function payerIfCurrent(ctx: Context, charge: Charge): Promise<Payer | null> {
+async function payerIfCurrent(ctx: SettlementContext, charge: Charge): Promise<Payer | null> {
   const current = await readCharge(ctx.db, charge.sessionId);
   if (current?.requestId !== charge.requestId || current.dueMinor !== charge.requestMinor) {
     return null;
@@ -123,7 +122,7 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
   const payer = await payerIfCurrent(ctx, charge);
   if (!payer) return toCancel;
   try {
-    const { requestId } = charge;
+    const requestId = requestIdOf(charge);
     const intent = await processor.confirmIntent({ requestId, intentId, ...payer });
     if (intent.state === 'paid') return (tx, current) => recordPaid(ctx, tx, current, intent);
     return concluded(ctx, intent);
@@ -137,8 +136,8 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
     const { chargeable } = await processor.readConsent(payer.consentId);
     if (!(await payerIfCurrent(ctx, charge))) return toCancel;
     if (!chargeable) return toDeclined(ctx, 'consent_unusable');
-    if (error.kind === 'rejected' || charge.setbacks < SETBACKS_BEFORE_NEW_ID) throw error;
-    return async (tx, current) => toCancel(tx, await recordSetback(ctx, tx, current, error.code));
+    if (error.kind === 'rejected' || charge.failedTries < TRIES_BEFORE_NEW_ID) throw error;
+    return async (tx, current) => toCancel(tx, await recordFailedTry(ctx, tx, current, error.code));
   }
 };
 
@@ -151,7 +150,7 @@ export const cancelIntent: Step = async (ctx, charge, unsent) => {
     if (!cancellable(intent)) return concluded(ctx, intent);
   }
   try {
-    return concluded(ctx, await processor.cancelIntent({ requestId: charge.requestId, intentId }));
+    return concluded(ctx, await processor.cancelIntent({ requestId: requestIdOf(charge), intentId }));
   } catch (error) {
     if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
     const intent = await processor.readIntent(intentId);

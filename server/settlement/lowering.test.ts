@@ -42,7 +42,7 @@ test.each([
   await trip.finish();
   expect(trip.moved()).toEqual(moved);
   expect(trip.intentStatuses()[0]).toBe('CANCELLED');
-  expect(await trip.charge()).toMatchObject({ status: 'paid', checkAt: null });
+  expect(await trip.charge()).toMatchObject({ status: 'paid', step: 'idle' });
 });
 
 test('a bill lowered again while its refund is in flight gets a second refund', async () => {
@@ -138,7 +138,7 @@ test('a refund that never settles is watched for two weeks only', async () => {
   await trip.lowerTo('2.00');
   await world.advance(0);
   await world.advance(14 * 24 * HOUR_S);
-  expect(await trip.charge()).toMatchObject({ refundedMinor: 300, checkAt: null });
+  expect(await trip.charge()).toMatchObject({ refundedMinor: 300, step: 'idle' });
 });
 
 test('a refund that an operator makes for a stuck one is taken as that one', async () => {
@@ -151,6 +151,7 @@ test('a refund that an operator makes for a stuck one is taken as that one', asy
     requestId: crypto.randomUUID(),
     intentId: (await trip.charge()).intentId,
     amount: { minor: 100, currency: 'USD' },
+    credits: [],
   });
   await world.advance(HOUR_S);
   expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);

@@ -71,7 +71,7 @@ describe('a decline', () => {
     expect(await trip.charge()).toMatchObject({
       status: 'declined',
       debtReason: 'declined',
-      checkAt: null,
+      step: 'idle',
     });
     expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'failed' }]);
     expect(trip.intentStatuses()).toEqual(['CANCELLED']);
@@ -125,7 +125,7 @@ describe('no decline', () => {
   async function expectPaidLater(trip) {
     expect(await trip.charge()).toMatchObject({ status: 'pending', debtReason: null });
     await world.advance(HOUR_S);
-    expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, checkAt: null });
+    expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, step: 'idle' });
     expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'valid' }]);
     expect(trip.moved()).toEqual(['charge 5.00']);
   }
@@ -194,7 +194,7 @@ test('retries back off, and a charge that stays stuck is logged with ids only', 
   await trip.finish();
   const waits = [];
   for (let retry = 0; retry < 12; retry += 1) {
-    const waitMs = (await trip.charge()).checkAt - world.ctx.clock.now();
+    const waitMs = (await trip.charge()).retryAt - world.ctx.clock.now();
     waits.push(Math.ceil(waitMs / 5000) * 5);
     await world.advance(waitMs / 1000 + 1);
   }

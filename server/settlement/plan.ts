@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { overpaidMinorOf } from '../../src/lib/domain/ledger';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import { closeCase } from '../cases/cases';
-import type { Context } from '../context';
+import type { SettlementContext } from './context';
 import type { Db } from '../db/database';
 import type { ChargeRow } from '../db/schema/billing';
 import { recordEvent } from '../events/events';
@@ -10,28 +10,34 @@ import {
   queueMoneyEmail,
   recordChargeEvent,
   saveCharge,
+  settleAt,
   withCharge,
   type Charge,
 } from './charge-record';
-import { NO_USABLE_CARD, recordDeclined } from './outcomes';
+import { NO_USABLE_CARD, recordDeclined } from './paid-or-declined';
 import { payerOf } from './payer';
 import { hasRefundToWatch } from './refunds';
 
 /** A refund takes days to settle and can fail until it has, perhaps with no webhook to say so. */
 const REFUND_WATCH_MS = HOUR_MS;
 
+const REQUEST_STEPS = ['create', 'confirm', 'cancel', 'refund'] as const;
+
+export const hasRequestOut = ({ step }: Charge): boolean =>
+  REQUEST_STEPS.some((request) => request === step);
+
 /** The request is sent only after this has committed. */
 export function storeRequest(
   tx: Db,
   charge: Charge,
-  step: Exclude<ChargeRow['step'], 'idle'>,
+  step: (typeof REQUEST_STEPS)[number],
   changes: Partial<ChargeRow> = {},
 ): Promise<Charge> {
   return saveCharge(tx, charge, { ...changes, step, requestId: randomUUID() });
 }
 
 /** No money is left to move. The insurer and the rider are told how it ended. */
-async function markSettled(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+async function markSettled(ctx: SettlementContext, tx: Db, charge: Charge): Promise<Charge> {
   const { sessionId, userId } = charge;
   if (charge.unsettledSince) {
     await recordEvent(ctx, tx, { type: 'charge.settled', subjectId: sessionId });
@@ -45,23 +51,25 @@ async function markSettled(ctx: Context, tx: Db, charge: Charge): Promise<Charge
   if (waived) {
     await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'waived', minor: 0 });
   }
+  if (watching) await settleAt(ctx, tx, charge, new Date(ctx.clock.now() + REFUND_WATCH_MS));
   return saveCharge(tx, charge, {
+    step: watching ? 'watch_refund' : 'idle',
     ...(waived && { status: 'paid' }),
     unsettledSince: null,
-    checkAt: watching ? new Date(ctx.clock.now() + REFUND_WATCH_MS) : null,
-    setbacks: 0,
+    failedTries: 0,
     retryAt: null,
     ...(mended && { rejectionCode: null }),
   });
 }
 
 /** Chooses the next request for a charge that has none out, from what is due and what has moved. */
-async function plan(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
+async function plan(ctx: SettlementContext, tx: Db, charge: Charge): Promise<Charge> {
   const { dueMinor, capturedMinor, retryAt } = charge;
   const toCharge = capturedMinor === 0 && dueMinor > 0 && charge.status === 'pending';
   if (!toCharge && overpaidMinorOf(charge) === 0) return markSettled(ctx, tx, charge);
   if (retryAt && retryAt.getTime() > ctx.clock.now()) {
-    return saveCharge(tx, charge, { checkAt: retryAt });
+    await settleAt(ctx, tx, charge, retryAt);
+    return charge;
   }
   if (!toCharge) return storeRequest(tx, charge, 'refund');
   if (await payerOf(ctx, tx, charge)) {
@@ -73,30 +81,36 @@ async function plan(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
 export type Change = (tx: Db, current: Charge) => Promise<Charge>;
 
 /** A charge after a step. `unsent`: this worker has just stored its request, so none has sent it. */
-export type Progress = { charge: Charge; unsent: boolean } | undefined;
+type Progress = { charge: Charge; unsent: boolean } | undefined;
 
 /**
  * Records what became of `seen`'s request, unless another worker has done so already, and plans the
  * next one in the same transaction.
  */
-export async function advance(ctx: Context, seen: Charge, change?: Change): Promise<Progress> {
+export async function advance(ctx: SettlementContext, seen: Charge, change?: Change): Promise<Progress> {
   let unsent = false;
   const charge = await withCharge(ctx, seen, async (tx, current) => {
     const ours = current.requestId === seen.requestId;
     const changed = ours && change ? await change(tx, current) : current;
-    const planned = changed.step === 'idle' ? await plan(ctx, tx, changed) : changed;
+    const toPlan = changed.step === 'plan' || changed.step === 'watch_refund';
+    const planned = toPlan ? await plan(ctx, tx, changed) : changed;
     unsent = planned.requestId !== current.requestId;
     return planned;
   });
   return charge && { charge, unsent };
 }
 
-/** A step that has a request out. It resolves to the change that records the answer, if any is left. */
+/** Asks Airwallex, and resolves to the change that records the answer, if any is left. */
 export type Step = (
-  ctx: Context,
-  charge: Charge & { requestId: string },
+  ctx: SettlementContext,
+  charge: Charge,
   unsent: boolean,
 ) => Promise<Change | undefined>;
+
+export function requestIdOf({ requestId }: Charge): string {
+  if (requestId === null) throw new Error('This step needs a request id');
+  return requestId;
+}
 
 /** The processor has not finished, or has not said. The charge is looked at again later. */
 export class NotYet extends Error {}

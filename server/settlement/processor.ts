@@ -2,6 +2,12 @@ import type { IncomingHttpHeaders } from 'node:http';
 import type { Money } from '../../src/lib/domain/money';
 import type { DisputeRow, RefundRow } from '../db/schema/billing';
 
+/** A credit in our ledger, as a payment or a refund carries it. */
+export interface Credit {
+  id: string;
+  minor: number;
+}
+
 export interface Intent {
   id: string;
   /** The session's id, for a trip's intent. */
@@ -16,6 +22,7 @@ export interface Intent {
   /** Set when the last attempt failed because of the card, rather than an outage. */
   declineCode: string | null;
   consentId: string | null;
+  credits: Credit[];
 }
 
 export interface Consent {
@@ -43,10 +50,13 @@ export interface ProcessorRefund extends Return, Pick<RefundRow, 'status'> {
   requestId: string | null;
   /** By the processor's clock. */
   madeAt: Date;
+  credits: Credit[];
 }
 
 export interface Dispute extends Return, Pick<DisputeRow, 'state' | 'updatedAt'> {
   dueAt: Date | null;
+  /** It waits for the merchant's answer or the bank's decision. */
+  isOpen: boolean;
   /** In the processor's own words, for whoever answers it there. */
   stage: string;
   status: string;
@@ -109,6 +119,7 @@ export interface Processor {
     sessionId: string;
     customerId: string;
     amount: Money;
+    credits: Credit[];
   }): Promise<Intent>;
   findIntents(sessionId: string): Promise<Intent[]>;
   readIntent(intentId: string): Promise<Intent>;
@@ -125,6 +136,7 @@ export interface Processor {
     requestId: string;
     intentId: string;
     amount: Money;
+    credits: Credit[];
   }): Promise<ProcessorRefund>;
   findRefunds(intentId: string): Promise<ProcessorRefund[]>;
   findDisputes(intentId: string): Promise<Dispute[]>;

@@ -1,11 +1,11 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, notInArray } from 'drizzle-orm';
 import { overpaidMinorOf } from '../../src/lib/domain/ledger';
 import { DAY_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { ledgerEntries, refunds, type RefundRow } from '../db/schema/billing';
 import {
-  IDLE,
+  NO_REQUEST,
   postEntry,
   queueMoneyEmail,
   queueSettlement,
@@ -13,6 +13,7 @@ import {
   saveCharge,
   type Charge,
 } from './charge-record';
+import { recordLostCredits } from './lost-credits';
 import type { ProcessorRefund } from './processor';
 import { openRejectionCase } from './rejections';
 
@@ -28,7 +29,7 @@ const retryDelayMs = (failures: number): number =>
 /** A refund only ever moves on through these, whatever a stale reading says. */
 const ORDER: (RefundRow['status'] | undefined)[] = [undefined, 'accepted', 'settled', 'failed'];
 
-export function isRefundNews(known: RefundRow | undefined, { status }: ProcessorRefund): boolean {
+function isRefundNews(known: RefundRow | undefined, { status }: ProcessorRefund): boolean {
   return ORDER.indexOf(status) > ORDER.indexOf(known?.status);
 }
 
@@ -38,13 +39,20 @@ export async function hasRefundToWatch(ctx: Context, db: Db, sessionId: string):
   return (await db.$count(refunds, open)) > 0;
 }
 
-/** What was credited after `at`, by an insurer who could not be shown Airwallex's refunds. */
-async function creditedUnawareMinor(tx: Db, sessionId: string, at: Date): Promise<number> {
-  const credits = await tx
-    .select({ minor: ledgerEntries.amountMinor })
+/** What was credited after the refund, by an insurer who could not be shown Airwallex's refunds. */
+async function creditedUnawareMinor(
+  tx: Db,
+  { sessionId }: Charge,
+  { madeAt, credits }: ProcessorRefund,
+): Promise<number> {
+  const { id, amountMinor, unreviewedAt } = ledgerEntries;
+  // One that the refund itself names came before it, and has been sent again since a restore.
+  const unnamed = notInArray(id, credits.map((credit) => credit.id));
+  const later = await tx
+    .select({ minor: amountMinor })
     .from(ledgerEntries)
-    .where(and(eq(ledgerEntries.sessionId, sessionId), gt(ledgerEntries.unreviewedAt, at)));
-  return credits.reduce((sum, { minor }) => sum + minor, 0);
+    .where(and(eq(ledgerEntries.sessionId, sessionId), gt(unreviewedAt, madeAt), unnamed));
+  return later.reduce((sum, { minor }) => sum + minor, 0);
 }
 
 /** A refund first returns what was overpaid when it was made. Any more is the insurer's credit. */
@@ -52,14 +60,17 @@ async function postRefund(
   ctx: Context,
   tx: Db,
   charge: Charge,
-  { id: providerId, minor, madeAt, isOurs }: ProcessorRefund & { isOurs: boolean },
+  refund: ProcessorRefund & { isOurs: boolean },
 ): Promise<Charge> {
+  const { id: providerId, minor, credits, isOurs } = refund;
   // Ours can follow its credit by less than two clocks differ.
-  const laterMinor = isOurs ? 0 : await creditedUnawareMinor(tx, charge.sessionId, madeAt);
+  const laterMinor = isOurs ? 0 : await creditedUnawareMinor(tx, charge, refund);
   const overpaidMinor = Math.max(0, overpaidMinorOf(charge) - laterMinor);
-  const credited = await postEntry(ctx, tx, charge, {
+  const creditMinor = Math.min(Math.max(0, minor - overpaidMinor), charge.dueMinor);
+  const restored = await recordLostCredits(ctx, tx, charge, credits, creditMinor);
+  const credited = await postEntry(ctx, tx, restored, {
     kind: 'credit',
-    amountMinor: Math.min(Math.max(0, minor - overpaidMinor), charge.dueMinor),
+    amountMinor: creditMinor - (charge.dueMinor - restored.dueMinor),
     providerId,
     reason: OUTSIDE_REFUND_REASON,
   });
@@ -79,7 +90,7 @@ async function putOffAfterFailure(
   const retryAt = new Date(ctx.clock.now() + retryDelayMs(failures));
   await queueMoneyEmail(ctx, tx, charge);
   if (failures < FAILURES_BEFORE_CASE || overpaidMinorOf(charge) === 0) {
-    return queueSettlement(ctx, tx, charge, { retryAt, setbacks: charge.setbacks + 1 });
+    return queueSettlement(ctx, tx, charge, { retryAt, failedTries: charge.failedTries + 1 });
   }
   const later = await queueSettlement(ctx, tx, charge, { retryAt, rejectionCode: 'refund_failed' });
   await openRejectionCase(ctx, tx, later);
@@ -94,8 +105,8 @@ export async function recordRefund(
   refund: ProcessorRefund,
 ): Promise<Charge> {
   const { id, minor, status } = refund;
-  const answersRequest = current.step === 'refund' && refund.requestId === current.requestId;
-  let charge = answersRequest ? await saveCharge(tx, current, IDLE) : current;
+  const answersRequest = refund.requestId !== null && refund.requestId === current.requestId;
+  let charge = answersRequest ? await saveCharge(tx, current, NO_REQUEST) : current;
   const [known] = await tx.select().from(refunds).where(eq(refunds.id, id));
   if (!isRefundNews(known, refund)) return charge;
 

@@ -6,7 +6,7 @@ import { openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
-import { IDLE, recordChargeEvent, saveCharge, withCharge, type Charge } from './charge-record';
+import { recordChargeEvent, saveCharge, withCharge, type Charge } from './charge-record';
 import { unpaidBy } from './unsettled';
 
 const ERASURE_WAITS_MS = 30 * DAY_MS;
@@ -34,12 +34,12 @@ export async function keepRejectedAsDebts(ctx: Context, userId: string): Promise
       const minor = charge.dueMinor;
       await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'given_up', minor });
       return saveCharge(tx, charge, {
-        ...IDLE,
+        step: 'idle',
+        requestId: null,
         ...(minor > 0 ? { status: 'declined', debtReason: 'not_collected' } : { status: 'paid' }),
         cardId: null,
         retryCardId: null,
         unsettledSince: null,
-        checkAt: null,
         retryAt: null,
         rejectionCode: null,
       });

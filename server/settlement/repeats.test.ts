@@ -11,6 +11,7 @@ import {
   world,
 } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { settlementContext } from '../cover/settlement-context';
 import { settleCharge } from './settle';
 
 useBillingWorld();
@@ -57,7 +58,7 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
       await finish();
       await world.advance(HOUR_S);
       expect(intentStatuses()).toEqual(['CANCELLED']);
-      expect(await charge()).toMatchObject({ status: 'declined', checkAt: null });
+      expect(await charge()).toMatchObject({ status: 'declined', step: 'idle' });
     });
   });
 
@@ -80,7 +81,7 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
 
   test('twenty workers on one charge move its money once', async () => {
     const { id, finish, lowerTo, moved, events } = await trip();
-    const crowd = () => Promise.all(Array.from({ length: 20 }, () => settleCharge(world.ctx, id)));
+    const crowd = () => Promise.all(Array.from({ length: 20 }, () => settleCharge(settlementContext(world.ctx), id)));
     mishaps(['createIntent', loseRequest]);
     await finish();
     await crowd();

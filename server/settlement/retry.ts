@@ -14,7 +14,7 @@ export async function retryUnpaidTrips(
       status: 'pending',
       retryCardId: card.id,
       retryAt: null,
-      ...(charge.status === 'declined' && { setbacks: 0 }),
+      ...(charge.status === 'declined' && { failedTries: 0 }),
     });
     if (charge.status !== 'declined') continue;
     const minor = charge.dueMinor;

@@ -4,7 +4,7 @@ import { isProcessorError, type Processor } from '../../settlement/processor';
 import type { Config } from '../../config';
 import { createClient, type Call, type Client } from './client';
 import { collect, disputePages, numberedPages, within } from './lists';
-import { consent, intent, refund, toMajor } from './replies';
+import { consent, intent, refund, toMajor, toMetadata } from './replies';
 import { readWebhook } from './webhook';
 
 const PRODUCT = { name: 'Vehicle insurance for one trip', sku: 'trip-cover', type: 'service' };
@@ -67,7 +67,7 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
     disableConsent: (id) => disable('payment_consents', id),
     disableMethod: (id) => disable('payment_methods', id),
 
-    createIntent: ({ requestId, sessionId, customerId, amount }) =>
+    createIntent: ({ requestId, sessionId, customerId, amount, credits }) =>
       call({
         path: '/payment_intents/create',
         body: {
@@ -76,6 +76,7 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
           customer_id: customerId,
           amount: toMajor(amount),
           currency: amount.currency,
+          metadata: toMetadata(credits),
           // For Airwallex's fraud checks, which expect to be told what is bought.
           order: { products: [{ ...PRODUCT, quantity: 1, unit_price: toMajor(amount) }] },
         },
@@ -105,10 +106,10 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
         reply: intent,
       }),
 
-    createRefund: ({ requestId, intentId, amount }) =>
+    createRefund: ({ requestId, intentId, amount, credits }) =>
       call({
         path: '/refunds/create',
-        body: { request_id: requestId, payment_intent_id: intentId, amount: toMajor(amount) },
+        body: { request_id: requestId, payment_intent_id: intentId, amount: toMajor(amount), metadata: toMetadata(credits) },
         reply: refund,
       }),
     findRefunds: (intentId) =>

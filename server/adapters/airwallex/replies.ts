@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { fromDecimal, toDecimal, type Money } from '../../../src/lib/domain/money';
-import type { Consent, Dispute, Intent, ProcessorRefund } from '../../settlement/processor';
+import type { Consent, Credit, Dispute, Intent, ProcessorRefund } from '../../settlement/processor';
 import { OUTAGES } from './errors';
 
 // Airwallex counts in major units, as JSON numbers. Going through the decimal text, never through
@@ -9,6 +9,26 @@ export const toMajor = (amount: Money): number => Number(toDecimal(amount));
 const toMinor = (major: number, currency: string): number =>
   fromDecimal(String(major), currency).minor;
 
+/** Airwallex takes 50 keys of 50 characters. An older credit was carried by an earlier refund. */
+const MAX_METADATA_KEYS = 50;
+const CREDIT_KEY = /^credit_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+
+export const toMetadata = (credits: Credit[]): Record<string, string> =>
+  Object.fromEntries(
+    credits.slice(-MAX_METADATA_KEYS).map(({ id, minor }) => [`credit_${id}`, String(minor)]),
+  );
+
+/** Whoever else uses the account may put anything in metadata. */
+const creditsInMetadata = z.pipe(
+  z.nullish(z.record(z.string(), z.unknown())),
+  z.transform((metadata): Credit[] =>
+    Object.entries(metadata ?? {}).flatMap(([key, value]) => {
+      const [id, minor] = [CREDIT_KEY.exec(key)?.[1], Number(value)];
+      return id && Number.isSafeInteger(minor) && minor > 0 ? [{ id, minor }] : [];
+    }),
+  ),
+);
+
 const rawIntent = z.object({
   id: z.string(),
   status: z.string(),
@@ -16,6 +36,7 @@ const rawIntent = z.object({
   currency: z.string(),
   merchant_order_id: z.nullish(z.string()),
   payment_consent_id: z.nullish(z.string()),
+  metadata: z.optional(creditsInMetadata),
   latest_payment_attempt: z.nullish(
     // A list gives only the attempt's id. Such an intent reads as processing until it is read alone.
     z.object({
@@ -62,6 +83,7 @@ export const intent = z.pipe(
     amountMinor: toMinor(raw.amount, raw.currency),
     currency: raw.currency,
     consentId: raw.payment_consent_id ?? null,
+    credits: raw.metadata ?? [],
     ...outcomeOf(raw),
   })),
 );
@@ -126,10 +148,11 @@ function returnOf(
 }
 
 export const refund = z.pipe(
-  z.extend(rawReturn, { request_id: z.nullish(z.string()), created_at: z.nullish(time) }),
+  z.extend(rawReturn, { request_id: z.nullish(z.string()), created_at: z.nullish(time), metadata: z.optional(creditsInMetadata) }),
   z.transform((raw): ProcessorRefund => ({
     ...returnOf(raw),
     requestId: raw.request_id ?? null,
+    credits: raw.metadata ?? [],
     madeAt: raw.created_at ?? new Date(),
     status: REFUND_ENDS[raw.status] ?? 'accepted',
   })),
@@ -155,6 +178,7 @@ export const dispute = z.pipe(
   z.transform(({ stage, ...raw }): Dispute => ({
     ...returnOf(raw),
     state: disputeStateOf(stage, raw.status),
+    isOpen: raw.status === 'REQUIRES_RESPONSE' || raw.status === 'CHALLENGED',
     stage,
     status: raw.status,
     reason: raw.reason?.type ?? null,

@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import {
-  boolean,
   check,
   index,
   integer,
@@ -48,27 +47,22 @@ export const ledgerEntries = pgTable(
   ],
 );
 
-/**
- * The ledger added up by the hour. A trigger adds rows as entries are made, and never changes one,
- * so no writer waits for another. A sweep folds them into one row for each hour, currency and kind.
- */
-export const ledgerHours = pgTable(
-  'ledger_hours',
-  {
-    seq: sequence().primaryKey(),
-    hour: moment().notNull(),
-    currency: text().notNull(),
-    kind: text({ enum: ENTRY_KINDS }).notNull(),
-    amountMinor: minorUnits().notNull(),
-    folded: boolean().notNull().default(false),
-  },
-  (table) => [
-    index('ledger_hours_hour').on(table.hour),
-    index('ledger_hours_new')
-      .on(table.hour)
-      .where(sql`not ${table.folded}`),
-  ],
-);
+/** What a charge is doing. It has a job in every step but `idle`. */
+const CHARGE_STEPS = [
+  // Nothing is left to do. A declined charge rests here until its rider acts.
+  'idle',
+  // Money may have to move, and the next request has yet to be chosen.
+  'plan',
+  // That request to Airwallex is out, or about to be.
+  'create',
+  'confirm',
+  'cancel',
+  'refund',
+  // A refund is due, and Airwallex makes none until a chargeback has been decided.
+  'await_dispute',
+  // A refund has been accepted, and can fail until it has settled.
+  'watch_refund',
+] as const;
 
 /** The state of the work that moves a billed session's money. Its amounts are in the ledger. */
 export const charges = pgTable(
@@ -89,10 +83,8 @@ export const charges = pgTable(
     declinedAt: moment(),
     /** The latest intent. Another is made only once this one is known to be cancelled. */
     intentId: text(),
-    /** The request that is out, or about to be. It is stored first, so it can be looked up. */
-    step: text({ enum: ['idle', 'create', 'confirm', 'cancel', 'refund'] })
-      .notNull()
-      .default('idle'),
+    step: text({ enum: CHARGE_STEPS }).notNull().default('idle'),
+    /** The step's request. It is stored before it is sent, so that it can be looked up. */
     requestId: uuid(),
     /** What the intent is for. */
     requestMinor: minorUnits().notNull().default(0),
@@ -104,9 +96,8 @@ export const charges = pgTable(
     retryCardId: uuid(),
     /** Since when money has been waiting to move. Null once paid, declined or refunded. */
     unsettledSince: moment(),
-    /** When to look at the charge again. Null when there is nothing left to do or to watch. */
-    checkAt: moment(),
-    setbacks: integer().notNull().default(0),
+    /** How often in a row Airwallex gave no answer, or would not act. A decline is not counted. */
+    failedTries: integer().notNull().default(0),
     /** No new intent or refund is begun before this. */
     retryAt: moment(),
     /** Why Airwallex would not take the charge or the refund, until it has. */
@@ -125,12 +116,9 @@ export const charges = pgTable(
       .on(table.status)
       .where(sql`${table.status} <> 'paid'`),
     index('charges_intent').on(table.intentId),
-    index('charges_check')
-      .on(table.checkAt)
-      .where(sql`${table.checkAt} is not null`),
-    index('charges_unsettled')
+    index('charges_at_work')
       .on(table.unsettledSince)
-      .where(sql`${table.unsettledSince} is not null`),
+      .where(sql`${table.step} <> 'idle'`),
   ],
 );
 export type ChargeRow = typeof charges.$inferSelect;
@@ -167,7 +155,7 @@ export const disputes = pgTable(
 );
 export type DisputeRow = typeof disputes.$inferSelect;
 
-/** One row: how far Airwallex's refunds and disputes have been read for what no webhook brought. */
+/** One row: how far Airwallex's lists have been read for what the ledger lacks. */
 export const processorScan = pgTable('processor_scan', {
   id: integer().primaryKey().default(1),
   /** By Airwallex's clock. */

@@ -1,9 +1,8 @@
-import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { SettlementContext } from './context';
 import type { Db } from '../db/database';
-import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { lowerBill } from './amount-due';
-import { IDLE, postEntry, recordChargeEvent, saveCharge, type Charge } from './charge-record';
+import { NO_REQUEST, postEntry, recordChargeEvent, saveCharge, type Charge } from './charge-record';
+import { recordLostCredits } from './lost-credits';
 import { payerOf } from './payer';
 import type { Intent } from './processor';
 import { hasDeclinedCharge } from './unsettled';
@@ -11,36 +10,33 @@ import { hasDeclinedCharge } from './unsettled';
 /** The decline code for a charge that no card was tried for. */
 export const NO_USABLE_CARD = 'no_usable_card';
 
-async function markCard(tx: Db, id: string, status: PaymentMethodRow['status']): Promise<void> {
-  await tx.update(paymentMethods).set({ status }).where(eq(paymentMethods.id, id));
-}
-
 export async function recordPaid(
-  ctx: Context,
+  ctx: SettlementContext,
   tx: Db,
   charge: Charge,
-  { id: intentId, amountMinor: minor }: Intent,
+  { id: intentId, amountMinor: minor, credits }: Intent,
 ): Promise<Charge> {
   const { sessionId, userId, cardId, retryCardId } = charge;
   const card = cardId && intentId === charge.intentId ? charge.card : null;
   let paid = await saveCharge(tx, charge, {
-    ...IDLE,
+    ...NO_REQUEST,
     intentId,
     status: 'paid',
     debtReason: null,
     cardId: null,
     retryCardId: null,
-    setbacks: 0,
+    failedTries: 0,
     retryAt: null,
   });
   const payment = { kind: 'payment', amountMinor: minor, providerId: intentId, card } as const;
   paid = await postEntry(ctx, tx, paid, payment);
   // A card that covered one debt and not the next still needs the rider's attention.
   if (cardId && cardId === retryCardId && !(await hasDeclinedCharge(tx, userId))) {
-    await markCard(tx, cardId, 'valid');
+    await ctx.setCardStatus(tx, cardId, 'valid');
   }
   const detail = { intentId };
   await recordChargeEvent(ctx, tx, paid, { subject: 'charge', event: 'paid', minor, detail });
+  paid = await recordLostCredits(ctx, tx, paid, credits, Math.max(0, paid.dueMinor - minor));
   if (minor >= paid.dueMinor) return paid;
 
   // Only a restored database bills more than was paid: it has forgotten the off that was charged.
@@ -50,13 +46,13 @@ export async function recordPaid(
 
 /** The charge becomes a debt. It stays pending if the rider has meanwhile offered another card. */
 export async function recordDeclined(
-  ctx: Context,
+  ctx: SettlementContext,
   tx: Db,
   charge: Charge,
   code: string,
 ): Promise<Charge> {
   const { userId, intentId, cardId, dueMinor: minor } = charge;
-  if (cardId) await markCard(tx, cardId, 'failed');
+  if (cardId) await ctx.setCardStatus(tx, cardId, 'failed');
   const retryCardId = charge.retryCardId === cardId ? null : charge.retryCardId;
   const waitsForRider = minor > 0 && !(await payerOf(ctx, tx, { userId, retryCardId }));
   const tried = code !== NO_USABLE_CARD;

@@ -8,9 +8,9 @@ import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import type { Api } from '../http/routes';
 import { Refusal } from '../refusal';
-import { payerOf } from './payer';
-import { retryUnpaidTrips } from './retry';
-import { hasUnpaidTrips } from './unsettled';
+import { payerOf } from '../settlement/payer';
+import { retryUnpaidTrips } from '../settlement/retry';
+import { hasUnpaidTrips } from '../settlement/unsettled';
 
 export function debtRoutes(api: Api, ctx: Context): void {
   api.post(

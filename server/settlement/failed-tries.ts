@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { queueMoneyEmail, saveCharge, type Charge } from './charge-record';
+import { queueMoneyEmail, saveCharge, settleAt, type Charge } from './charge-record';
 import { openRejectionCase } from './rejections';
 
 const FIRST_RETRY_MS = 5 * SECOND_MS;
@@ -18,21 +18,23 @@ function waitedMs({ unsettledSince }: Charge, nowMs: number): number {
 }
 
 export function isDelayed(charge: Charge, nowMs: number): boolean {
-  return charge.setbacks > 0 && waitedMs(charge, nowMs) >= DELAYED_AFTER_MS;
+  if (charge.step === 'await_dispute') return true;
+  return charge.failedTries > 0 && waitedMs(charge, nowMs) >= DELAYED_AFTER_MS;
 }
 
 /** Puts the charge off, for twice as long each time. `reason` is a code, fit for the log. */
-export async function recordSetback(
+export async function recordFailedTry(
   ctx: Context,
   tx: Db,
   charge: Charge,
   reason: string,
 ): Promise<Charge> {
-  const { sessionId, intentId, step, setbacks, unsettledSince } = charge;
+  const { sessionId, intentId, step, failedTries, unsettledSince } = charge;
   const nowMs = ctx.clock.now();
   // Jobs that webhooks start between two retries do not lengthen the wait.
   if (charge.retryAt && charge.retryAt.getTime() > nowMs) {
-    return saveCharge(tx, charge, { checkAt: charge.retryAt });
+    await settleAt(ctx, tx, charge, charge.retryAt);
+    return charge;
   }
   const fields = { sessionId, intentId, step, reason };
   if (waitedMs(charge, nowMs) >= STUCK_AFTER_MS) {
@@ -42,8 +44,9 @@ export async function recordSetback(
   }
   const blocksRider = charge.debtReason !== null && charge.rejectionCode === null;
   const longestMs = blocksRider ? LONGEST_DEBT_RETRY_MS : LONGEST_RETRY_MS;
-  const retryAt = new Date(nowMs + Math.min(FIRST_RETRY_MS * 2 ** setbacks, longestMs));
-  const later = await saveCharge(tx, charge, { setbacks: setbacks + 1, retryAt, checkAt: retryAt });
+  const retryAt = new Date(nowMs + Math.min(FIRST_RETRY_MS * 2 ** failedTries, longestMs));
+  const later = await saveCharge(tx, charge, { failedTries: failedTries + 1, retryAt });
+  await settleAt(ctx, tx, charge, retryAt);
   if (isDelayed(later, nowMs)) {
     await queueMoneyEmail(ctx, tx, charge);
     if (later.rejectionCode) await openRejectionCase(ctx, tx, later);
@@ -51,7 +54,7 @@ export async function recordSetback(
   return later;
 }
 
-/** A setback that no retry will mend by itself. If it lasts, it opens a case. */
+/** A failed try that no retry will mend by itself. If it lasts, it opens a case. */
 export async function recordRejection(
   ctx: Context,
   tx: Db,
@@ -60,5 +63,5 @@ export async function recordRejection(
 ): Promise<Charge> {
   const { sessionId } = charge;
   ctx.log.error({ sessionId, reason }, 'The processor rejected a charge or a refund');
-  return recordSetback(ctx, tx, await saveCharge(tx, charge, { rejectionCode: reason }), reason);
+  return recordFailedTry(ctx, tx, await saveCharge(tx, charge, { rejectionCode: reason }), reason);
 }

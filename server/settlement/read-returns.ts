@@ -1,9 +1,10 @@
 import type { Context } from '../context';
 import { withCharge, type Charge } from './charge-record';
 import { recordDispute } from './chargebacks';
-import { recordPaid } from './outcomes';
+import type { SettlementContext } from './context';
+import { recordPaid } from './paid-or-declined';
 import type { Change } from './plan';
-import type { Intent } from './processor';
+import type { Dispute, Intent } from './processor';
 import { recordRefund } from './refunds';
 
 export function intentIdOf({ intentId }: Charge): string {
@@ -11,28 +12,32 @@ export function intentIdOf({ intentId }: Charge): string {
   return intentId;
 }
 
-/** Reads what has gone back of a payment. What a lagging list omits still stands. */
-async function readReturns(ctx: Context, intentId: string): Promise<Change> {
+/** Reads a payment's returns: its refunds and disputes. What a lagging list omits still stands. */
+export async function readReturns(
+  ctx: Context,
+  intentId: string,
+): Promise<{ disputes: Dispute[]; record: Change }> {
   const refunds = await ctx.processor.findRefunds(intentId);
   const disputes = await ctx.processor.findDisputes(intentId);
   refunds.sort((a, b) => a.madeAt.getTime() - b.madeAt.getTime());
   // Failures first, so that the refund which replaced one is not taken for a credit.
   refunds.sort((a, b) => Number(b.status === 'failed') - Number(a.status === 'failed'));
-  return async (tx, current) => {
+  const record: Change = async (tx, current) => {
     let charge = current;
     for (const refund of refunds) charge = await recordRefund(ctx, tx, charge, refund);
     for (const dispute of disputes) charge = await recordDispute(ctx, tx, charge, dispute);
     return charge;
   };
+  return { disputes, record };
 }
 
 /** Brings a paid charge up to date with Airwallex's refunds and disputes. */
 export async function reviewPayment(ctx: Context, seen: Charge): Promise<Charge | undefined> {
-  return withCharge(ctx, seen, await readReturns(ctx, intentIdOf(seen)));
+  return withCharge(ctx, seen, (await readReturns(ctx, intentIdOf(seen))).record);
 }
 
 /** For a payment that was found and not just made, since part of it may have gone back since. */
-export async function toFoundPayment(ctx: Context, intent: Intent): Promise<Change> {
-  const recordReturns = await readReturns(ctx, intent.id);
-  return async (tx, charge) => recordReturns(tx, await recordPaid(ctx, tx, charge, intent));
+export async function toFoundPayment(ctx: SettlementContext, intent: Intent): Promise<Change> {
+  const { record } = await readReturns(ctx, intent.id);
+  return async (tx, charge) => record(tx, await recordPaid(ctx, tx, charge, intent));
 }

@@ -1,0 +1,40 @@
+import type { Context } from '../context';
+import { lockRider } from '../db/lock-rider';
+import { openCharge, postEntry, queueSettlement, readCharge } from './charge-record';
+import type { SettlementContext } from './context';
+import { findLiveIntent } from './intent-steps';
+import { reviewPayment, toFoundPayment } from './read-returns';
+
+export function queueReview({ jobs, db }: Context, sessionId: string): Promise<void> {
+  return jobs.enqueue(db, 'review-trip', { sessionId });
+}
+
+/**
+ * Records whatever Airwallex knows of a trip and the ledger does not, in any state of the trip.
+ * Resolves to false if a payment is still undecided there and no charge is watching it.
+ */
+export async function reviewTrip(ctx: SettlementContext, sessionId: string): Promise<boolean> {
+  const known = await readCharge(ctx.db, sessionId);
+  if (known?.capturedMinor) return reviewPayment(ctx, known).then(() => true);
+
+  const trip = await ctx.readTrip(ctx.db, sessionId);
+  const intent = trip && (await findLiveIntent(ctx, sessionId));
+  if (!trip || !intent) return true;
+  if (intent.state !== 'paid') return intent.state !== 'processing' || known?.status === 'pending';
+
+  const { userId } = trip;
+  const recordPayment = await toFoundPayment(ctx, intent);
+  await ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    let charge = await readCharge(tx, sessionId);
+    if (charge?.capturedMinor) return;
+    charge ??= await openCharge(ctx, tx, { sessionId, userId, currency: intent.currency });
+    // With no bill, the payment shows what the bill was.
+    if (charge.billedMinor === 0 && !(await ctx.readTrip(tx, sessionId))?.isFree) {
+      const amountMinor = intent.credits.reduce((sum, { minor }) => sum + minor, intent.amountMinor);
+      charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor });
+    }
+    await queueSettlement(ctx, tx, await recordPayment(tx, charge));
+  });
+  return true;
+}
