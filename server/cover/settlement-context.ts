@@ -10,7 +10,9 @@ export function settlementContext(ctx: Context): SettlementContext {
     setCardStatus,
     async readTrip(db, sessionId) {
       const [row] = await db.select().from(sessions).where(eq(sessions.id, sessionId));
-      return row && { userId: row.userId, isFree: row.state === 'failed' || row.unbilled === 'waived' };
+      return (
+        row && { userId: row.userId, isFree: row.state === 'failed' || row.unbilled === 'waived' }
+      );
     },
   };
 }

@@ -28,7 +28,9 @@ export async function addEntry(tx: Db, entry: NewEntry): Promise<Entry> {
 
 /** A session's ledger entries as one column, oldest first. */
 export function entriesOf(sessionId: SQLWrapper): SQL<Entry[]> {
+  // Nested, or a query of one table would drop the column's table and so name the entry's own id.
+  const its = sql`e.session_id = ${sessionId}`;
   return sql`(select coalesce(json_agg(json_build_object('id', e.id, 'kind', e.kind, 'minor', e.amount_minor,
       'atMs', extract(epoch from e.at) * 1000, 'reason', e.reason, 'card', e.card) order by e.seq), '[]')
-    from ledger_entries e where e.session_id = ${sessionId})`;
+    from ledger_entries e where ${its})`;
 }

@@ -89,7 +89,8 @@ async function play({ currency, repeats, webhooks, failures, fates, rounds }) {
 
   await trip.finish();
   for (const round of rounds) {
-    if (round === 'crowd') await Promise.all([1, 2, 3].map(() => settleCharge(settlementContext(world.ctx), trip.id)));
+    if (round === 'crowd')
+      await Promise.all([1, 2, 3].map(() => settleCharge(settlementContext(world.ctx), trip.id)));
     if (round === 'retry') await retry();
     if (round === 'lower' || round === 'zero') await lower(round === 'zero' ? 0 : 70);
     const refund = airwallex

@@ -1,6 +1,12 @@
 import { money } from '../../src/lib/domain/money';
 import type { SettlementContext } from './context';
-import { NO_REQUEST, readCharge, recordChargeEvent, saveCharge, type Charge } from './charge-record';
+import {
+  NO_REQUEST,
+  readCharge,
+  recordChargeEvent,
+  saveCharge,
+  type Charge,
+} from './charge-record';
 import { recordDeclined, recordPaid } from './paid-or-declined';
 import { creditsOf } from './lost-credits';
 import { payerOf, type Payer } from './payer';
@@ -98,7 +104,8 @@ export const createIntent: Step = async (ctx, charge) => {
     const made = await findLiveIntent(ctx, sessionId);
     if (made) return adopt(ctx, made);
     if (charge.failedTries < TRIES_BEFORE_NEW_ID) throw error;
-    return async (tx, current) => startOver(tx, await recordFailedTry(ctx, tx, current, error.code));
+    return async (tx, current) =>
+      startOver(tx, await recordFailedTry(ctx, tx, current, error.code));
   }
 };
 
@@ -150,7 +157,10 @@ export const cancelIntent: Step = async (ctx, charge, unsent) => {
     if (!cancellable(intent)) return concluded(ctx, intent);
   }
   try {
-    return concluded(ctx, await processor.cancelIntent({ requestId: requestIdOf(charge), intentId }));
+    return concluded(
+      ctx,
+      await processor.cancelIntent({ requestId: requestIdOf(charge), intentId }),
+    );
   } catch (error) {
     if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
     const intent = await processor.readIntent(intentId);

@@ -66,7 +66,12 @@ export async function compareWithLedger(db: Db, page: Movement[]): Promise<Compa
   const trips = await db
     .select({ sessionId: charges.sessionId, intentId: charges.intentId })
     .from(charges)
-    .where(inArray(charges.intentId, page.map(({ intentId }) => intentId)));
+    .where(
+      inArray(
+        charges.intentId,
+        page.map(({ intentId }) => intentId),
+      ),
+    );
   const known = page.some(({ dispute }) => dispute)
     ? await db.select().from(disputes).where(inArray(disputes.id, ids))
     : [];
@@ -77,7 +82,10 @@ export async function compareWithLedger(db: Db, page: Movement[]): Promise<Compa
     const ledgerMinor = its.length > 0 ? balanceOf(its)[TOTAL_OF[movement.kind]] : null;
     const trip = trips.find(({ intentId }) => intentId === movement.intentId);
     const isNews = dispute
-      ? isDisputeNews(known.find((row) => row.id === dispute.id), dispute)
+      ? isDisputeNews(
+          known.find((row) => row.id === dispute.id),
+          dispute,
+        )
       : (ledgerMinor ?? 0) !== movement.minor || (intent?.state === 'processing' && !trip);
     const sessionId = trip?.sessionId ?? id.safeParse(intent?.orderId).data ?? null;
     return { ...movement, ledgerMinor, sessionId, isNews };

@@ -87,7 +87,11 @@ type Progress = { charge: Charge; unsent: boolean } | undefined;
  * Records what became of `seen`'s request, unless another worker has done so already, and plans the
  * next one in the same transaction.
  */
-export async function advance(ctx: SettlementContext, seen: Charge, change?: Change): Promise<Progress> {
+export async function advance(
+  ctx: SettlementContext,
+  seen: Charge,
+  change?: Change,
+): Promise<Progress> {
   let unsent = false;
   const charge = await withCharge(ctx, seen, async (tx, current) => {
     const ours = current.requestId === seen.requestId;

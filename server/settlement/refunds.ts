@@ -47,7 +47,10 @@ async function creditedUnawareMinor(
 ): Promise<number> {
   const { id, amountMinor, unreviewedAt } = ledgerEntries;
   // One that the refund itself names came before it, and has been sent again since a restore.
-  const unnamed = notInArray(id, credits.map((credit) => credit.id));
+  const unnamed = notInArray(
+    id,
+    credits.map((credit) => credit.id),
+  );
   const later = await tx
     .select({ minor: amountMinor })
     .from(ledgerEntries)

@@ -81,7 +81,8 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
 
   test('twenty workers on one charge move its money once', async () => {
     const { id, finish, lowerTo, moved, events } = await trip();
-    const crowd = () => Promise.all(Array.from({ length: 20 }, () => settleCharge(settlementContext(world.ctx), id)));
+    const crowd = () =>
+      Promise.all(Array.from({ length: 20 }, () => settleCharge(settlementContext(world.ctx), id)));
     mishaps(['createIntent', loseRequest]);
     await finish();
     await crowd();

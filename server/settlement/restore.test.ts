@@ -37,7 +37,9 @@ async function backUp() {
       await tx.execute(sql`set local session_replication_role = replica`);
       await tx.execute(forEachTable('delete from %I'));
       await tx.execute(
-        forEachTable('insert into %1$I (%2$s) overriding system value select %2$s from backup.%1$I'),
+        forEachTable(
+          'insert into %1$I (%2$s) overriding system value select %2$s from backup.%1$I',
+        ),
       );
     });
 }

@@ -31,7 +31,10 @@ export async function reviewTrip(ctx: SettlementContext, sessionId: string): Pro
     charge ??= await openCharge(ctx, tx, { sessionId, userId, currency: intent.currency });
     // With no bill, the payment shows what the bill was.
     if (charge.billedMinor === 0 && !(await ctx.readTrip(tx, sessionId))?.isFree) {
-      const amountMinor = intent.credits.reduce((sum, { minor }) => sum + minor, intent.amountMinor);
+      const amountMinor = intent.credits.reduce(
+        (sum, { minor }) => sum + minor,
+        intent.amountMinor,
+      );
       charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor });
     }
     await queueSettlement(ctx, tx, await recordPayment(tx, charge));

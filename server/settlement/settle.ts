@@ -23,7 +23,9 @@ const takeStep: Step = async (ctx, charge, unsent) => {
       return createRefund(ctx, charge, unsent);
     case 'plan':
     case 'watch_refund':
-      return charge.capturedMinor > 0 ? (await readReturns(ctx, intentIdOf(charge))).record : undefined;
+      return charge.capturedMinor > 0
+        ? (await readReturns(ctx, intentIdOf(charge))).record
+        : undefined;
     case 'idle':
       return undefined;
   }

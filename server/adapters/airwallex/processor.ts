@@ -109,7 +109,12 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
     createRefund: ({ requestId, intentId, amount, credits }) =>
       call({
         path: '/refunds/create',
-        body: { request_id: requestId, payment_intent_id: intentId, amount: toMajor(amount), metadata: toMetadata(credits) },
+        body: {
+          request_id: requestId,
+          payment_intent_id: intentId,
+          amount: toMajor(amount),
+          metadata: toMetadata(credits),
+        },
         reply: refund,
       }),
     findRefunds: (intentId) =>

@@ -148,7 +148,11 @@ function returnOf(
 }
 
 export const refund = z.pipe(
-  z.extend(rawReturn, { request_id: z.nullish(z.string()), created_at: z.nullish(time), metadata: z.optional(creditsInMetadata) }),
+  z.extend(rawReturn, {
+    request_id: z.nullish(z.string()),
+    created_at: z.nullish(time),
+    metadata: z.optional(creditsInMetadata),
+  }),
   z.transform((raw): ProcessorRefund => ({
     ...returnOf(raw),
     requestId: raw.request_id ?? null,
