@@ -35,6 +35,10 @@ export const CoverNotices = screen(
   async () => (await import('./home/CoverNotices')).CoverNotices,
   UnavailableNotices,
 );
+export const LostCoverNotices = screen(
+  async () => (await import('./home/CoverNotices')).LostCoverNotices,
+  UnavailableNotices,
+);
 export const ReceiptPage = screen(async () => (await import('./receipt/ReceiptPage')).ReceiptPage);
 export const SignInPage = onDemand(
   async () => (await import('./sign-in/SignInPage')).SignInPage,

@@ -18,8 +18,12 @@ export function booksOf(books: Payment[], id: string) {
 }
 
 /** The first off or insurer's end that the server was given, for the trip or one that it renews. */
-const firstEndMs = (trip: WitnessedTrip): number =>
-  Math.min(...trip.lineage.flatMap((each) => [...each.offsAtMs, ...each.insurerEndsAtMs]));
+const firstEndMs = (trip: WitnessedTrip, time: 'datedMs' | 'receivedMs' = 'datedMs'): number =>
+  Math.min(
+    ...trip.lineage.flatMap((each) => each.ends.map((end) => end[time])),
+    // One that went to the insurer ended the cover on its arrival.
+    trip.abandonedAtMs ?? Infinity,
+  );
 
 /** The first tap whose time the phone knew and promised to keep. */
 function firstTapMs(trip: WitnessedTrip): number {
@@ -32,16 +36,21 @@ function auditEnd(witness: Witness, session: Session, sessions: Session[]): void
   const trip = witness.trip(id);
   const [startMs, endMs] = [Date.parse(session.startedAt!), Date.parse(session.endedAt!)];
   const within = (atMs: number) => Math.min(Math.max(atMs, startMs), startMs + LONGEST_MS);
+  // An off that the insurer refused still ends the cover on its arrival.
+  const latestMs = firstEndMs(trip, trip.tour.offRefused ? 'receivedMs' : 'datedMs');
   witness.require(
-    Math.abs(endMs - within(firstEndMs(trip))) <= SLACK_MS,
+    endMs >= within(firstEndMs(trip)) - SLACK_MS && endMs <= within(latestMs) + SLACK_MS,
     `${id} did not end at the earliest end that the server was given`,
   );
-  witness.require(endMs <= within(firstTapMs(trip)) + SLACK_MS, `${id} ran on past its tap`);
+  witness.require(
+    trip.tour.offRefused || endMs <= within(firstTapMs(trip)) + SLACK_MS,
+    `${id} ran on past its tap`,
+  );
 
   const taps = sessions.flatMap((each) =>
     each.vehicleId === vehicleId ? witness.trip(each.id).taps : [],
   );
-  for (const offAtMs of trip.offsAtMs) {
+  for (const { datedMs: offAtMs } of trip.ends.filter(({ by }) => by === 'rider')) {
     const isTapped = taps.some(
       (tap) => !tap.clockKnown || Math.abs(tap.atMs - offAtMs) <= SLACK_MS,
     );
@@ -50,7 +59,7 @@ function auditEnd(witness: Witness, session: Session, sessions: Session[]): void
   if (!renewalOf) return;
   const renewed = sessions.find((each) => each.id === renewalOf);
   witness.require(renewed?.endedAt === session.startedAt, `${id} left a gap or an overlap`);
-  witness.require(firstEndMs(trip) > startMs - SLACK_MS, `${id} began after its tour had ended`);
+  witness.require(latestMs > startMs - SLACK_MS, `${id} began after its tour had ended`);
 }
 
 /** Once faults have stopped: off always worked, and each trip got one right charge. */
@@ -63,7 +72,9 @@ export function audit(witness: Witness, sessions: Session[], books: Payment[]): 
     require(charges.length <= 1, 'was charged twice');
     require(currencies.every((currency) => currency === session.currency), 'changed currency');
     require(session.refund?.status !== 'pending', 'is still waiting for its refund');
-    require(charges.length === 0 || trip.shownOnBy.size > 0, 'was charged, yet never shown');
+    require(charges.length === 0 ||
+      trip.shownOnBy.size > 0 ||
+      trip.billedByInsurer, 'was charged, yet never shown');
 
     if (state === 'failed') {
       const cancelled =

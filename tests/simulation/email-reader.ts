@@ -34,7 +34,7 @@ function checkTrip(
       on: trip.confirmed,
       renewed: trip.confirmed && !!trip.renewalOf,
       void: state === 'failed',
-      by_insurer: trip.lineage.some(({ insurerEndsAtMs }) => insurerEndsAtMs.length > 0),
+      by_insurer: trip.lineage.some(({ ends }) => ends.some(({ by }) => by === 'insurer')),
       paid: minor === charges[0],
       refunded: minor <= refunded,
     };

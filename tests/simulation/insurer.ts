@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import type { InsurerCase } from '../../src/lib/contract/case';
+import type { Hold } from '../../src/lib/contract/hold';
 import type { Session } from '../../src/lib/contract/session';
 import { send, succeeded } from '../support/client';
 import type { Rider } from '../support/controls';
@@ -19,7 +21,8 @@ function decimalLike(like: string, minor: number): string {
 /** The back office, and the bank behind it. `pick` chooses among the trips that an act could be for. */
 export function playInsurer(world: World, rider: Rider, witness: Witness) {
   const post = (path: string, body: object) => world.insurer.post(`/insurer${path}`, body);
-  const holdPath = `/insurer/riders/${rider.userId}/hold`;
+  const riderPath = `/insurer/riders/${rider.userId}`;
+  const holds = async (): Promise<Hold[]> => (await succeeded(rider.get('/home'))).holds;
 
   async function choose(
     pick: number,
@@ -29,12 +32,40 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
     return fitting[pick % fitting.length];
   }
 
+  /** Cover that no phone showed is billed only when its rider cancelled it late and is not believed. */
+  async function decide({ kind, sessionId, openedAt }: InsurerCase, believes: boolean) {
+    if (kind === 'chargeback') return 'release';
+    if (kind === 'charge_rejected') return 'retry';
+    const session: Session = await succeeded(rider.get(`/sessions/${sessionId}`));
+    const trip = witness.trip(session.id);
+    const isAbandon = kind === 'unconfirmed_cover' && session.review?.of === 'abandon';
+    if (kind === 'late_off' || isAbandon) {
+      witness.referrals.push({
+        session,
+        atMs: isAbandon ? trip.abandonedAtMs! : Date.parse(openedAt),
+      });
+    }
+    trip.tour.hadCase = true;
+    trip.tour.firstOutcomeAtMs = Math.min(trip.tour.firstOutcomeAtMs, witness.trueNow());
+    if (kind === 'late_off') {
+      trip.tour.offRefused ||= !believes;
+      return believes ? 'accept' : 'refuse';
+    }
+    trip.waived = isAbandon ? believes : trip.shownOnBy.size === 0;
+    trip.voided ||= isAbandon && believes;
+    trip.billedByInsurer = !trip.waived;
+    return trip.waived ? 'waive' : 'bill';
+  }
+
   return {
     async endCover(pick: number) {
-      const session = await choose(pick, ({ state }) => state === 'active');
+      const { activeSessions, renewals } = await succeeded(rider.get('/home'));
+      const open: Session[] = [...renewals, ...activeSessions];
+      const session = open[pick % open.length];
       if (!session) return;
       await succeeded(post(`/sessions/${session.id}/end`, { reason: 'Reported stolen' }));
-      witness.trip(session.id).insurerEndsAtMs.push(witness.trueNow());
+      const nowMs = witness.trueNow();
+      witness.trip(session.id).ends.push({ by: 'insurer', datedMs: nowMs, receivedMs: nowMs });
     },
 
     /** Each is sent twice, as after a lost reply. */
@@ -66,24 +97,34 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
       witness.trip(session.id).ceilingMinor = net - minor;
     },
 
-    hold: () => succeeded(world.insurer.put(holdPath, { reason: 'Under review' })),
+    async hold(pick: number) {
+      const reason = `Under review, file ${pick % 3}`;
+      await succeeded(world.insurer.put(`${riderPath}/hold`, { reason }));
+      witness.holds.add(reason);
+    },
 
-    /** Believes the rider, bills only what a phone showed, and lifts any hold. */
-    async workCases() {
+    /** Decides every open case, and then lifts its own holds, one at a time. */
+    async workCases(believes = true) {
       const open = `/insurer/cases?status=open&userId=${rider.userId}`;
       for (let found; (found = (await succeeded(world.insurer.get(open))).items[0]);) {
-        const trip = witness.trip(found.sessionId);
-        if (found.kind === 'unconfirmed_cover') trip.waived = trip.shownOnBy.size === 0;
-        const outcome = {
-          doubts: 'dismiss',
-          late_off: 'accept',
-          unconfirmed_cover: trip.waived ? 'waive' : 'bill',
-          chargeback: 'release',
-          charge_rejected: 'retry',
-        }[found.kind];
+        const outcome = await decide(found, believes);
         await succeeded(post(`/cases/${found.id}/resolution`, { outcome, note: 'Looked into' }));
+        if (outcome === 'accept' || outcome === 'waive')
+          witness.restartsAtMs.push(witness.trueNow());
       }
-      await succeeded(world.insurer.delete(holdPath, { reason: 'Cleared' }));
+      for (;;) {
+        const standing = await holds();
+        witness.require(
+          String(standing.map(({ reason }) => reason).sort()) === String([...witness.holds].sort()),
+          'With no case open, the holds were not those that the insurer had placed',
+        );
+        const [first] = standing;
+        if (!first) return;
+        await succeeded(
+          world.insurer.delete(`${riderPath}/holds/${first.id}`, { reason: 'Cleared' }),
+        );
+        witness.holds.delete(first.reason);
+      }
     },
   };
 }

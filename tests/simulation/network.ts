@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { ApiError } from '../../src/lib/api/api-error';
 import type { HttpReply, HttpRequest } from '../../src/lib/api/ports';
 import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
 import { DAY_MS } from '../../src/lib/domain/time';
@@ -22,7 +23,10 @@ export const FATES = [
 export type Fate = (typeof FATES)[number] | 'ok';
 
 /** What becomes of each kind of call. It does not depend on timing, so a seed replays. */
-export type Weather = Partial<Record<Call, Fate>>;
+export type Weather = Partial<Record<Call, Fate>> & {
+  /** Each call that needs the rider's token waits for the next release, or fails. An off needs none. */
+  token?: 'ok' | 'delayed' | 'fails';
+};
 
 export interface Exchange {
   call: Call;
@@ -38,6 +42,7 @@ export interface Network {
     weather: Weather,
     heard: (reply: Exchange) => void,
   ): Promise<HttpReply>;
+  refreshToken(weather: Weather): Promise<void>;
   /** Lets everything that was held back arrive, in the order sent or the reverse. */
   release(reversed: boolean): Promise<void>;
   /** Whether any request or reply is being held back. */
@@ -67,6 +72,7 @@ export function createNetwork(
   trueNow: () => number,
 ): Network {
   let busy = 0;
+  const onIdle: (() => void)[] = [];
   let held: (() => unknown)[] = [];
 
   async function serve(request: HttpRequest): Promise<Exchange & HttpReply> {
@@ -84,18 +90,23 @@ export function createNetwork(
       };
     } finally {
       busy -= 1;
+      if (busy === 0) for (const wake of onIdle.splice(0)) wake();
     }
   }
 
   async function quiet(): Promise<void> {
     for (let idleTurns = 0; idleTurns < 2; idleTurns = busy > 0 ? 0 : idleTurns + 1) {
-      await (busy > 0 ? new Promise((resolve) => setTimeout(resolve, 1)) : setImmediate());
+      await (busy > 0 ? new Promise<void>((wake) => onIdle.push(wake)) : setImmediate());
     }
   }
 
   return {
     quiet,
     isHolding: () => held.length > 0,
+    async refreshToken({ token }) {
+      if (token === 'fails') throw new ApiError('offline');
+      if (token === 'delayed') await new Promise((resolve) => held.push(() => resolve(null)));
+    },
     async carry(request, weather, heard) {
       const fate = weather[identify(request).call] ?? 'ok';
       const badGateway = { status: 502, serverTime: null, body: bodyOf('<h1>Bad Gateway</h1>') };

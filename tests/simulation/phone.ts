@@ -72,7 +72,7 @@ export class Phone {
     const api = createApi({
       serverUrl,
       clock,
-      tokens: { idToken: async () => this.token },
+      tokens: { idToken: () => network.refreshToken(this.weather).then(() => this.token) },
       onUnauthorized: () => undefined,
       transport: (request) =>
         ifAlive(() =>

@@ -1,6 +1,7 @@
 import type { Session } from '../../src/lib/contract/session';
 import { succeeded } from '../support/client';
 import type { World } from '../support/world';
+import { auditAllowance } from './allowance';
 import { audit } from './audit';
 import type { ClaimKind } from './claims';
 import { RETRY_GAP_S } from './insurer';
@@ -18,7 +19,7 @@ export async function play(
   world: World,
   scenario: Scenario,
   met: Set<ClaimKind>,
-): Promise<{ sessions: Session[]; broken: string[] }> {
+): Promise<{ sessions: Session[]; broken: string[]; pressed: Set<string> }> {
   const { witness, network, rider, phones, vehicleIds, perform, truth } = await setStage(
     world,
     scenario,
@@ -56,7 +57,7 @@ export async function play(
   }
 
   await world.faults({});
-  await perform({ kind: 'work_cases' });
+  await perform({ kind: 'work_cases', believes: true });
   await world.advance(RETRY_GAP_S);
   await perform({ kind: 'fix_card', addNew: false });
   await world.advance(RETRY_GAP_S);
@@ -64,6 +65,7 @@ export async function play(
 
   const { sessions, books } = await truth();
   audit(witness, sessions, books);
+  auditAllowance(witness, sessions);
   readEmails(witness, { sessions, books }, (await world.mail(rider.email)).reverse(), met);
-  return { sessions, broken: [...witness.broken] };
+  return { sessions, broken: [...witness.broken], pressed: witness.pressed };
 }

@@ -13,11 +13,15 @@ const fate = fc.oneof(
   { weight: 2, arbitrary: fc.constant('ok' as const) },
   { weight: 1, arbitrary: fc.constantFrom(...FATES) },
 );
+const token = fc.constantFrom('ok', 'ok', 'ok', 'ok', 'delayed', 'fails');
 export const OFFLINE: Weather = Object.fromEntries(CALLS.map((call) => [call, 'lose_request']));
 const weather = fc.oneof(
   { weight: 2, arbitrary: fc.constant<Weather>({}) },
   { weight: 1, arbitrary: fc.constant(OFFLINE) },
-  { weight: 5, arbitrary: fc.record(Object.fromEntries(CALLS.map((call) => [call, fate]))) },
+  {
+    weight: 5,
+    arbitrary: fc.record({ ...Object.fromEntries(CALLS.map((call) => [call, fate])), token }),
+  },
 );
 
 /** Most taps are survived. After the others the app dies at its first, second, third… write. */
@@ -53,12 +57,13 @@ function step<Kind extends string, Fields>(
 
 const anyStep = fc.oneof(
   step(260, 'tap', { phone, vehicle, weather, writesToLive, keeps: fc.boolean() }),
-  step(10, 'renew', { phone, vehicle, weather, writesToLive }),
+  step(16, 'button', { phone, vehicle, weather, writesToLive, first: fc.boolean() }),
   step(16, 'tour', { phone, vehicle, weather, writesToLive, ridesOn: fc.boolean() }),
   step(4, 'pocket', { phone, seconds: fc.constantFrom(...[0.5, 80, 800].map(hours)) }),
-  step(6, 'dismiss', { phone }),
+  step(6, 'dismiss', { phone, switchesOff: fc.boolean() }),
   step(40, 'wait', { seconds, jobsRun: fc.boolean() }),
   step(24, 'reconnect', { phone }),
+  step(6, 'signal', { phone, weather, writesToLive }),
   step(10, 'tick', { phone }),
   step(24, 'release', { reversed: fc.boolean() }),
   step(12, 'relaunch', { phone }),
@@ -89,8 +94,8 @@ const anyStep = fc.oneof(
   step(8, 'credit', { pick, percent }),
   step(3, 'outside_refund', { pick, percent }),
   step(1, 'chargeback', { pick }),
-  step(1, 'hold', {}),
-  step(8, 'work_cases', {}),
+  step(3, 'hold', { pick }),
+  step(8, 'work_cases', { believes: fc.boolean() }),
   step(1, 'restart_server', {}),
 );
 
@@ -101,6 +106,7 @@ const someSteps = fc.array(anyStep, { maxLength: 100, size: 'max' });
 export const scenario = fc.record({
   skewsMs: fc.tuple(skewMs, skewMs),
   rates: fc.tuple(rates, rates),
+  allowanceDays: fc.constantFrom(6, 1),
   repeats: fc.constantFrom('reject' as const, 'replay' as const),
   steps: fc.tuple(someSteps, someSteps, someSteps).map((parts) => parts.flat()),
 });

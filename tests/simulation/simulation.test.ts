@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
+import { COVER_BUTTONS } from '../../src/lib/wording/buttons';
 import { startWorld } from '../support/world';
 import { CLAIM_KINDS, type ClaimKind } from './claims';
 import { play } from './play';
@@ -24,7 +25,11 @@ const HARD_CASES = {
   lostRenewals: ({ state, renewalOf }) => renewalOf && state === 'failed',
   credits: ({ credits }) => credits.length > 0,
   refunds: ({ refund }) => refund,
+  offsReviewed: ({ review }) => review?.of === 'off',
+  abandonsReviewed: ({ review }) => review?.of === 'abandon',
 };
+
+const DEEDS = Object.values(COVER_BUTTONS).flatMap((buttons) => buttons.map(([, deed]) => deed));
 
 let world;
 afterAll(() => world.close());
@@ -34,7 +39,7 @@ test('the three promises hold under faults', { timeout: 0 }, async () => {
   const claims = new Set<ClaimKind>();
   // A run that met none of the hard cases would prove little, so it goes on until it has.
   const unmet = () => [
-    ...Object.keys(HARD_CASES).filter((name) => !tally[name]),
+    ...[...Object.keys(HARD_CASES), ...DEEDS].filter((name) => !tally[name]),
     ...CLAIM_KINDS.filter((kind) => !claims.has(kind)),
   ];
   const isEnough = () =>
@@ -46,8 +51,9 @@ test('the three promises hold under faults', { timeout: 0 }, async () => {
     }
     const seed = firstSeed + shards * tally.seeds++;
     const promisesHold = fc.asyncProperty(scenario, async (played) => {
-      const { sessions, broken } = await play(world, played, claims);
+      const { sessions, broken, pressed } = await play(world, played, claims);
       expect(broken, `Replay with: SEED=${seed} npm run simulate`).toEqual([]);
+      for (const deed of pressed) tally[deed] = (tally[deed] ?? 0) + 1;
       tally.trips += sessions.length;
       for (const [name, isCase] of Object.entries(HARD_CASES)) {
         tally[name] = (tally[name] ?? 0) + sessions.filter(isCase).length;

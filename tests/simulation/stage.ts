@@ -9,7 +9,7 @@ import { createNetwork } from './network';
 import { Phone, type Surroundings } from './phone';
 import type { Scenario, Step } from './scenario';
 import { ScreenReader, type Truth } from './screen-reader';
-import { tapRenewal, tapSwitch } from './taps';
+import { tapBeside, tapNotices, tapSwitch } from './taps';
 import { Witness } from './witness';
 
 const INTO_LAST_DAY_S = 50 * 3600;
@@ -32,12 +32,15 @@ async function fixCard(world: World, rider: Rider, addNew: boolean): Promise<voi
 export async function setStage(world: World, scenario: Scenario, met: Set<ClaimKind>) {
   const clock = world.ctx.clock as SandboxClock;
   const trueNow = (): number => clock.now();
-  const witness = new Witness(trueNow);
+  const witness = new Witness(trueNow, scenario.allowanceDays);
   const reader = new ScreenReader(witness, met);
   const network = createNetwork((exchange) => witness.served(exchange), trueNow);
   const scene = { network, witness };
 
   await world.faults({});
+  await succeeded(
+    world.insurer.patch('/insurer/config', { lateAllowanceDays: scenario.allowanceDays }),
+  );
   world.airwallex.setRepeats(scenario.repeats);
   world.airwallex.setWebhooks('prompt');
   const rider = await world.rider();
@@ -117,11 +120,13 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
       case 'tap':
         return tapSwitch(scene, phone, vehicleId, step.keeps);
       case 'tour':
-        await tapRenewal(scene, phone, vehicleId);
+        await tapBeside(scene, phone, vehicleId);
         await network.quiet();
         return step.ridesOn && world.advance(PAST_HANDOVER_S);
-      case 'renew':
-        return tapRenewal(scene, phone, vehicleId);
+      case 'button':
+        return tapBeside(scene, phone, vehicleId, step.first);
+      case 'signal':
+        return void phone.cover.sync();
       case 'wait':
         return step.jobsRun ? world.advance(step.seconds) : clock.advance(step.seconds * 1000);
       case 'pocket':
@@ -131,13 +136,8 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
         return reconnect(phone).then(() => checkWords(phone));
       case 'tick':
         return void phone.cover.tick();
-      case 'dismiss': {
-        const { tripUpdates, home } = phone.cover.getState();
-        for (const { session, checked } of tripUpdates)
-          if (checked) phone.cover.dismissUpdate(session.id);
-        const ends = [...(home?.autoOffNotices ?? []), ...(home?.insurerEndNotices ?? [])];
-        return ends.forEach(({ id }) => void phone.cover.acknowledgeEnd(id));
-      }
+      case 'dismiss':
+        return tapNotices(scene, phone, step.switchesOff);
       case 'release':
         return network.release(step.reversed);
       case 'relaunch':
@@ -173,9 +173,9 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
       case 'chargeback':
         return insurer.takeBack('chargeback', step.pick, 100);
       case 'hold':
-        return insurer.hold();
+        return insurer.hold(step.pick);
       case 'work_cases':
-        return insurer.workCases();
+        return insurer.workCases(step.believes);
       case 'restart_server':
         return world.restartServer();
     }

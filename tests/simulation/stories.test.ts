@@ -19,8 +19,9 @@ const tap = (phone: number, weather: Weather = {}): Step => ({
   keeps: true,
   ...at(phone, weather),
 });
-const renew = (phone: number, weather: Weather = {}): Step => ({
-  kind: 'renew',
+const button = (phone: number, weather: Weather = {}): Step => ({
+  kind: 'button',
+  first: true,
   ...at(phone, weather),
 });
 const wait = (hours: number): Step => ({ kind: 'wait', seconds: hours * 3600 - 30, jobsRun: true });
@@ -53,11 +54,18 @@ const STORIES: Record<string, [Step[], string[]]> = {
     ['5.00'],
   ],
   'a five-day tour that ends with no signal': [
-    [tap(A), wait(50), renew(A), wait(70), tap(A, OFFLINE), wait(5)],
+    [tap(A), wait(50), button(A), wait(70), tap(A, OFFLINE), wait(5)],
     ['180.00', '120.00'],
   ],
   'an offline off before a renewal that starts meanwhile': [
-    [tap(A), wait(50), renew(A), tap(A, OFFLINE), wait(40)],
+    [tap(A), wait(50), button(A), tap(A, OFFLINE), wait(40)],
+    ['180.00', 'failed'],
+  ],
+  'a lost renewal whose off overtakes its abandon, which waits for a token': [
+    [
+      ...[tap(A), wait(70), button(A, { ...OFFLINE, renew: 'lose_reply' }), wait(4.5)],
+      ...[button(A, OFFLINE), { kind: 'signal', ...at(A, { token: 'delayed' }) } as const],
+    ],
     ['180.00', 'failed'],
   ],
 };
@@ -67,7 +75,13 @@ beforeAll(async () => void (world = await startWorld()));
 afterAll(() => world.close());
 
 test.for(Object.entries(STORIES))('%s', async ([, [steps, outcomes]]) => {
-  const story = { steps, skewsMs: [0, 0], rates: [RATES, RATES], repeats: 'reject' };
+  const story = {
+    steps,
+    skewsMs: [0, 0],
+    rates: [RATES, RATES],
+    repeats: 'reject',
+    allowanceDays: 6,
+  };
   const { sessions, broken } = await play(world, story, new Set());
   expect(broken).toEqual([]);
   expect(

@@ -1,4 +1,7 @@
-import { signedOutCover } from '../../src/lib/cover/trips';
+import { heldSession, signedOutCover } from '../../src/lib/cover/trips';
+import { COVER_BUTTONS, type CoverDeed } from '../../src/lib/wording/buttons';
+import { homeNotices } from '../../src/lib/wording/home';
+import { vehicleNotices } from '../../src/lib/wording/vehicle';
 import { jpeg } from '../support/photos';
 import type { Network } from './network';
 import type { Phone } from './phone';
@@ -12,7 +15,7 @@ export interface Scene {
 const photo = async (): Promise<Blob> =>
   new Blob([new Uint8Array(await jpeg({ width: 1280, height: 720 }))]);
 
-/** Does what the vehicle's switch offers: on, off, or settling a check. */
+/** Presses the switch or, where it cannot be pressed, a button beside it. */
 export async function tapSwitch(
   scene: Scene,
   phone: Phone,
@@ -25,25 +28,54 @@ export async function tapSwitch(
     const offered = signedOutCover(cover.getState(), phone.clock.now());
     const running = offered.find(({ state }) => state === 'on');
     if (running) await switchOff(scene, phone, running.sessionId, cover.switchOff);
-  } else if (shown?.state === 'off' && !shown.blocker) await confirm(scene, phone, vehicleId);
-  else if (shown?.state === 'on') await switchOff(scene, phone, shown.session.id, cover.switchOff);
-  else if (shown?.state === 'checking' && shown.why !== 'clock') {
-    const isKept = keeps && shown.why === 'choice';
-    if (isKept) scene.witness.trip(shown.sessionId).shownOnBy.add(phone);
-    void (isKept ? cover.keepActivation : cover.cancelActivation)(shown.sessionId);
-  }
+  } else if (shown?.state === 'on') {
+    await switchOff(scene, phone, shown.session.id, cover.switchOff);
+  } else if (shown?.state === 'off' && !shown.blocker && (keeps || !shown.ranOut)) {
+    await confirm(scene, phone, vehicleId);
+  } else await tapBeside(scene, phone, vehicleId, keeps);
 }
 
-/** Does what the card offers about what follows: renewing, or cancelling that. */
-export async function tapRenewal(scene: Scene, phone: Phone, vehicleId: string): Promise<void> {
+/** Presses the first or the last of the buttons that the app draws beside the switch. */
+export async function tapBeside(
+  scene: Scene,
+  phone: Phone,
+  vehicleId: string,
+  first = true,
+): Promise<void> {
   const shown = phone.switchOf(vehicleId);
-  if (shown?.state !== 'on') return;
-  const { renewal, session } = shown;
-  if (renewal?.state === 'offered' && !renewal.blocker) {
-    await confirm(scene, phone, vehicleId, session.id);
-  } else if (renewal?.state === 'booked') {
-    await switchOff(scene, phone, renewal.session.id, phone.cover.cancelRenewal);
-  } else if (renewal?.state === 'checking') void phone.cover.cancelActivation(renewal.sessionId);
+  if (!shown) return;
+  const { cover } = phone;
+  const vehicle = cover.getState().home!.vehicles.find(({ id }) => id === vehicleId)!;
+  const deeds: Record<CoverDeed, (id: string) => unknown> = {
+    switch_off: (id) => switchOff(scene, phone, id, cover.switchOff),
+    cancel_renewal: (id) => switchOff(scene, phone, id, cover.cancelRenewal),
+    cancel_activation: (id) => void cover.cancelActivation(id),
+    renew: () => shown.state === 'on' && confirm(scene, phone, vehicleId, shown.session.id),
+    keep(id) {
+      for (const each of scene.witness.trip(id).lineage) each.shownOnBy.add(phone);
+      void cover.keepActivation(id);
+    },
+  };
+  const buttons = vehicleNotices(cover.getState(), vehicle, phone.clock.now(), shown).flatMap(
+    ({ kind, sessionId }) =>
+      (COVER_BUTTONS[kind] ?? []).map(([, deed]) => [deed, sessionId!] as const),
+  );
+  const [deed, sessionId] = buttons.at(first ? 0 : -1) ?? [];
+  if (!deed) return;
+  scene.witness.pressed.add(deed);
+  await deeds[deed](sessionId!);
+}
+
+/** Answers each notice on Home: with "Switch cover off" if asked to and it has that button, or "Dismiss". */
+export async function tapNotices(scene: Scene, phone: Phone, switchesOff: boolean): Promise<void> {
+  const { cover } = phone;
+  const state = cover.getState();
+  for (const { kind, sessionId } of homeNotices(state, phone.clock.now())) {
+    if (kind === 'on_hold' || !sessionId) continue;
+    if (switchesOff && heldSession(state, sessionId)?.state === 'active') {
+      await switchOff(scene, phone, sessionId, cover.switchOff);
+    } else if (kind !== 'still_on') void cover.dismissNotice(sessionId);
+  }
 }
 
 async function confirm(

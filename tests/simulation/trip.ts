@@ -26,20 +26,33 @@ export interface Tap {
 export class WitnessedTrip {
   quote?: Quote;
   renewalOf?: WitnessedTrip;
-  /** The server heard from a phone that had shown it, before any abandon. */
-  confirmed = false;
-  /** An abandon came first. */
+  /** When the server heard from a phone that had shown it, before any abandon voided it. */
+  confirmedAtMs = Infinity;
+  /** When an abandon came first. It voids the trip, at once or by the outcome of its case. */
+  abandonedAtMs?: number;
   voided = false;
+  wasAccepted = false;
   taps: Tap[] = [];
-  /** The offs that reached the server: each at the earlier of its own time and its arrival. */
-  offsAtMs: number[] = [];
-  insurerEndsAtMs: number[] = [];
+  /** The offs and the insurer's ends that reached the server. None is dated after its arrival. */
+  ends: { by: 'rider' | 'insurer'; datedMs: number; receivedMs: number }[] = [];
   /** The most that it may cost, after credits, outside refunds and chargebacks. */
   ceilingMinor = Infinity;
   waived = false;
+  billedByInsurer = false;
   confirmedTo = new Set<Phone>();
   endKnownTo = new Set<Phone>();
   shownOnBy = new Set<Phone>();
+
+  private readonly cases = { hadCase: false, offRefused: false, firstOutcomeAtMs: Infinity };
+
+  get confirmed(): boolean {
+    return this.confirmedAtMs < Infinity;
+  }
+
+  /** What the insurer has decided about the trip, those that it renews and those that renew it. */
+  get tour(): WitnessedTrip['cases'] {
+    return this.renewalOf?.tour ?? this.cases;
+  }
 
   /** Itself, then the sessions that it renews. Whatever ends one of those reaches it too. */
   get lineage(): WitnessedTrip[] {

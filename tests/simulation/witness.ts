@@ -1,3 +1,5 @@
+import type { Session } from '../../src/lib/contract/session';
+import type { CoverDeed } from '../../src/lib/wording/buttons';
 import type { DisplayedCover } from '../../src/lib/cover/displayed';
 import type { Exchange } from './network';
 import type { Phone } from './phone';
@@ -8,7 +10,18 @@ export class Witness {
   readonly broken = new Set<string>();
   private readonly trips = new Map<string, WitnessedTrip>();
 
-  constructor(readonly trueNow: () => number) {}
+  /** The reasons of the holds that the insurer has placed and not lifted. */
+  readonly holds = new Set<string>();
+  /** When the insurer decided for the rider, which restarts the allowance. */
+  readonly restartsAtMs: number[] = [];
+  /** The offs and abandons that went to the insurer. */
+  readonly referrals: { session: Session; atMs: number }[] = [];
+  readonly pressed = new Set<CoverDeed>();
+
+  constructor(
+    readonly trueNow: () => number,
+    readonly allowanceDays: number,
+  ) {}
 
   trip(id: string): WitnessedTrip {
     const trip = this.trips.get(id) ?? new WitnessedTrip();
@@ -21,19 +34,30 @@ export class Witness {
   }
 
   private confirm(trip: WitnessedTrip | undefined): void {
-    if (!trip?.voided) for (const each of trip?.lineage ?? []) each.confirmed = true;
+    if (!trip || trip.voided) return;
+    for (const each of trip.lineage)
+      each.confirmedAtMs = Math.min(each.confirmedAtMs, this.trueNow());
   }
 
   served({ call, sessionId, deviceEndedAt, status, text }: Exchange): void {
     this.require(status < 500 || status === 503, `The server failed a ${call} call: ${text}`);
     if (!sessionId || status >= 300) return;
     const trip = this.trip(sessionId);
-    if (call === 'abandon') trip.voided ||= !trip.confirmed;
+    const nowMs = this.trueNow();
+    if (call === 'abandon' && !trip.confirmed && !trip.abandonedAtMs) {
+      trip.abandonedAtMs = nowMs;
+      // Whether it may go to the insurer is for the audit of the allowance to say.
+      trip.voided = JSON.parse(text).session?.review?.of !== 'abandon';
+    }
+    if ((call === 'start' || call === 'renew') && !trip.wasAccepted && !trip.voided) {
+      trip.wasAccepted = true;
+      this.require(this.holds.size === 0, `${sessionId} was accepted during a hold`);
+    }
     if (call === 'seen' || call === 'end') this.confirm(trip);
     if (call === 'renew' && !trip.voided) this.confirm(trip.renewalOf);
     if (call === 'end') {
-      const nowMs = this.trueNow();
-      trip.offsAtMs.push(Math.min(deviceEndedAt ? Date.parse(deviceEndedAt) : nowMs, nowMs));
+      const datedMs = Math.min(deviceEndedAt ? Date.parse(deviceEndedAt) : nowMs, nowMs);
+      trip.ends.push({ by: 'rider', datedMs, receivedMs: nowMs });
     }
   }
 

@@ -90,14 +90,12 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
   // The receipt takes the place of word of its trip, unless Home turns out to hold a later one.
   const hasUnreadUpdate = useCoverState((state) =>
     state.tripUpdates.some(
-      (tripUpdates) =>
-        tripUpdates.session.id === id &&
-        tripUpdates.checked &&
-        !stillOn(state, tripUpdates, clock.now()),
+      (update) =>
+        update.session.id === id && update.checked && !stillOn(state, update, clock.now()),
     ),
   );
   useEffect(() => {
-    if (showing && hasEnded && hasUnreadUpdate) cover.dismissUpdate(id);
+    if (showing && hasEnded && hasUnreadUpdate) void cover.dismissNotice(id);
   }, [cover, id, showing, hasEnded, hasUnreadUpdate]);
   // A debt blocks every switch, so Home must agree with the receipt before the rider gets back to it.
   const isDebt = Boolean(query.data?.debtReason);

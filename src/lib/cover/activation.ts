@@ -4,7 +4,8 @@ import type { Session } from '../contract/session';
 import type { CoverContext } from './context';
 import type { Delivery } from './delivery';
 import { findQueued, type FailedAttempt, type Message } from './state';
-import { isOpen } from './trips';
+import { withoutUpdates } from './trip-updates';
+import { isOpen, openSessions } from './trips';
 
 type Attempt = Message & { kind: 'attempt' };
 
@@ -20,9 +21,14 @@ export type ActivationOutcome =
 
 export interface Activation {
   activate(request: ActivationRequest): Promise<ActivationOutcome>;
-  /** Gives an attempt up. Resolves to whether that is safely stored. */
+  /** Gives up an attempt, or cover that no phone has shown. Resolves to whether that is safely stored. */
   abandon(sessionId: string): Promise<boolean>;
   setFailure(vehicleId: string, failure: FailedAttempt | undefined): void;
+}
+
+/** What the phone that asked for this session would have queued. */
+function attemptAt({ id: sessionId, userId, vehicleId, renewalOf }: Session): Attempt {
+  return { kind: 'attempt', sessionId, userId, vehicleId, renewalOf: renewalOf ?? undefined };
 }
 
 export function createActivation(
@@ -55,7 +61,11 @@ export function createActivation(
 
   async function giveUp(attempt: Attempt): Promise<boolean> {
     const { sessionId, userId } = attempt;
-    const stored = await queue.add({ kind: 'abandon', sessionId, userId });
+    // The attempt keeps the switch at checking until the abandon is stored.
+    const [stored] = await Promise.all([
+      queue.add({ kind: 'abandon', sessionId, userId }),
+      queue.add(attempt),
+    ]);
     if (stored) await queue.remove(attempt);
     return stored;
   }
@@ -82,13 +92,18 @@ export function createActivation(
     const stays = ({ id, vehicleId }: Session): boolean =>
       vehicleId !== session.vehicleId || id === session.renewalOf;
     const own = (state: Session['state']): Session[] => (session.state === state ? [session] : []);
+    // Word of this vehicle's last end would read as word of the new cover.
+    const tripUpdates = withoutUpdates(
+      store.get().tripUpdates,
+      (each) => each.cause !== 'abandon' && each.cause !== 'outcome' && !stays(each.session),
+    );
     return snapshot.amend(
       (home) => ({
         activeSessions: [...home.activeSessions.filter(stays), ...own('active')],
         renewals: [...home.renewals.filter(stays), ...own('scheduled')],
+        endedByInsurer: home.endedByInsurer.filter(stays),
       }),
-      // Word of this vehicle's last end would read as word of the new cover.
-      store.get().tripUpdates.filter((each) => each.cause === 'abandon' || stays(each.session)),
+      { tripUpdates },
     );
   }
 
@@ -122,7 +137,9 @@ export function createActivation(
   return {
     setFailure,
     async abandon(sessionId) {
-      const attempt = findQueued(store.get(), 'attempt', sessionId);
+      const state = store.get();
+      const session = openSessions(state.home).find(({ id }) => id === sessionId);
+      const attempt = findQueued(state, 'attempt', sessionId) ?? (session && attemptAt(session));
       if (!attempt) return true;
       if (!findQueued(store.get(), 'abandon', sessionId)) markFailed(attempt, null);
       return giveUp(attempt);

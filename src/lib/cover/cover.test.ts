@@ -113,7 +113,7 @@ test('after a forced sign-out, off is offered and sent, and nothing personal is 
 
   await phone.cover.switchOff(id);
   expect((await sessions())[0].state).toBe('ended');
-  expect(JSON.parse(phone.secureStorage.values.get('cover')).endTokens).toEqual([]);
+  expect(JSON.parse(phone.secureStorage.values.get('cover')).offKeys).toEqual([]);
 });
 
 test('cover runs out offline too, and the notice is given once', async () => {
@@ -125,7 +125,7 @@ test('cover runs out offline too, and the notice is given once', async () => {
   expect(notices()).toMatchObject([{ kind: 'auto_off', sessionId: id }]);
 
   phone.weather = OFFLINE;
-  await settled(phone.cover.acknowledgeEnd(id));
+  await settled(phone.cover.dismissNotice(id));
   await settled(phone.launch());
   expect(notices()).toEqual([]);
   await reconnect();
@@ -173,7 +173,7 @@ test('an off that a restored database has forgotten is sent again, and never sho
   for (const { values } of [phone.queueStorage, phone.secureStorage])
     values.delete(`queue:off:${id}`);
   const deliveredEnds = [{ sessionId: id, offAtMs: atMs }];
-  const stored = { home: { ...home, activeSessions: [] }, endTokens: [], deliveredEnds };
+  const stored = { home: { ...home, activeSessions: [] }, offKeys: [], closings: deliveredEnds };
   phone.secureStorage.values.set('cover', JSON.stringify(stored));
   await world.advance(9 * 3600);
   await settled(phone.launch());

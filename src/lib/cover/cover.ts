@@ -6,14 +6,14 @@ import type { Session } from '../contract/session';
 import { SECOND_MS } from '../domain/time';
 import { createActivation, type ActivationOutcome, type ActivationRequest } from './activation';
 import { createDelivery } from './delivery';
-import { updatesAfter, rereadUpdates } from './trip-updates';
+import { updatesAfter, rereadUpdates, withoutUpdates } from './trip-updates';
 import type { KeyValueStore } from './ports';
 import { createQueue } from './queue';
 import { createReconciler } from './reconcile';
 import type { ServerClock } from './server-clock';
 import { createSnapshot } from './snapshot';
-import { createStore, findQueued, type CoverState, type Queued } from './state';
-import { heldSession } from './trips';
+import { createStore, type CoverState, type Queued } from './state';
+import { heldSession, isStartUnsettled } from './trips';
 
 /** How often `tick` is to be called while the app is open. */
 export const TICK_MS = 5 * SECOND_MS;
@@ -46,7 +46,7 @@ export interface Cover {
   tick(): Promise<void>;
   /** Switches cover on, or renews it. */
   activate(request: ActivationRequest): Promise<ActivationOutcome>;
-  /** Gives up an activation or a renewal that is being checked. It works offline. */
+  /** Gives up an activation or a renewal that is being checked, whichever phone made it. It works offline. */
   cancelActivation(sessionId: string): Promise<void>;
   /** Keeps cover that started unseen, to be billed from its start. */
   keepActivation(sessionId: string): Promise<void>;
@@ -55,9 +55,7 @@ export interface Cover {
   /** Does nothing once the renewal has begun. It works offline. */
   cancelRenewal(sessionId: string): Promise<void>;
   /** The rider has read what became of a session. */
-  dismissUpdate(sessionId: string): void;
-  /** The rider has read of an auto-off, or of an end by the insurer. */
-  acknowledgeEnd(sessionId: string): Promise<void>;
+  dismissNotice(sessionId: string): Promise<void>;
   dismissFailure(vehicleId: string): void;
 }
 
@@ -91,7 +89,9 @@ export function createCover(options: CoverOptions): Cover {
     // What happened here meanwhile may be newer than this reply.
     if (isOvertaken()) return refresh();
     lastReply = reply;
-    const saved = snapshot.replace(reply.value, updatesAfter(store.get(), reply.value));
+    const saved = snapshot.replace(reply.value, {
+      tripUpdates: updatesAfter(store.get(), reply.value),
+    });
     store.update({ fresh: true, failure: null, clockSetBackMs: clock.setBackMs() });
     await Promise.all([reconciler.decideAttempts(), clock.save(), saved]);
     await reconciler.confirmShown();
@@ -113,10 +113,7 @@ export function createCover(options: CoverOptions): Cover {
     const cleared = snapshot.clear(how === 'forced');
     store.update({ phase: 'signed_out', fresh: false, failure: null, failedAttempts: {} });
     lastReply = undefined;
-    const reports = store
-      .get()
-      .queue.filter(({ kind }) => kind === 'seen' || kind === 'auto-off-notice');
-    await Promise.all([cleared, ...reports.map((entry) => queue.remove(entry))]);
+    await cleared;
   }
 
   const endTokenFor = (id?: string | null) =>
@@ -174,8 +171,9 @@ export function createCover(options: CoverOptions): Cover {
       void flush();
     },
     async keepActivation(sessionId) {
-      if (sessionId in store.get().uploads || findQueued(store.get(), 'abandon', sessionId)) return;
-      await queue.remove({ kind: 'attempt', sessionId });
+      const userId = store.get().home?.user.id;
+      if (!userId || isStartUnsettled(store.get(), sessionId)) return;
+      await queue.add({ kind: 'seen', sessionId, userId });
       await reconciler.confirmShown();
       void flush();
     },
@@ -190,14 +188,17 @@ export function createCover(options: CoverOptions): Cover {
     async cancelRenewal(sessionId) {
       if (clock.now() < (endTokenFor(sessionId)?.startedAtMs ?? 0)) await sendOff(sessionId);
     },
-    dismissUpdate(sessionId) {
-      const { tripUpdates } = store.get();
-      const unread = tripUpdates.filter(({ session }) => session.id !== sessionId);
-      if (unread.length < tripUpdates.length) void snapshot.setUpdates(unread);
-    },
-    async acknowledgeEnd(sessionId) {
-      const userId = store.get().home?.user.id;
-      if (userId) await queue.add({ kind: 'auto-off-notice', sessionId, userId });
+    async dismissNotice(sessionId) {
+      const { home, tripUpdates, missingTrips, dismissedIds } = store.get();
+      void snapshot.remember({
+        tripUpdates: withoutUpdates(tripUpdates, ({ session }) => session.id === sessionId),
+        missingTrips: missingTrips.filter((each) => each.sessionId !== sessionId),
+        dismissedIds: (home?.endedByInsurer ?? [])
+          .map(({ id }) => id)
+          .filter((id) => id === sessionId || dismissedIds.includes(id)),
+      });
+      if (!home?.autoOffNotices.some(({ id }) => id === sessionId)) return;
+      await queue.add({ kind: 'auto-off-notice', sessionId, userId: home.user.id });
       void flush();
     },
   };

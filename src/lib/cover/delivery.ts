@@ -4,7 +4,7 @@ import type { CoverContext } from './context';
 import { withUpdate } from './trip-updates';
 import { keyOf } from './queue';
 import type { Queued } from './state';
-import { heldSession } from './trips';
+import { heldSession, withMissing } from './trips';
 
 type Off = Queued & { kind: 'off' };
 
@@ -42,33 +42,42 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
     return null;
   }
 
-  /** The trip that an off ended. The reply to an end token names no person or vehicle. */
-  function endedBy(reply: Session): Session {
-    const { holderName, make, model, plate, vin } = heldSession(store.get(), reply.id) ?? reply;
-    const session = { ...reply, holderName, make, model, plate, vin };
-    if (!reply.renewal || reply.endReason !== 'auto_off' || reply.lateOff) return session;
-    // The off went on to the renewal, whose end is read with the news.
-    return { ...session, id: reply.renewal.id, state: 'active', endedAt: null, endReason: null };
-  }
-
+  /** A null reply means that the server does not know the session. */
   function applyOff(off: Off, reply: Session | null): Promise<boolean> {
-    const { tripUpdates } = store.get();
-    const offAtMs = Math.min(off.atMs ?? Infinity, clock.now());
-    const told =
-      reply && isSignedIn(off) ? withUpdate(tripUpdates, 'off', endedBy(reply)) : tripUpdates;
-    return snapshot.close({ sessionId: off.sessionId, offAtMs }, told);
+    const state = store.get();
+    const { sessionId } = off;
+    const closed = { sessionId, offAtMs: Math.min(off.atMs ?? Infinity, clock.now()) };
+    if (!reply) return snapshot.close(closed, { missingTrips: withMissing(state, [sessionId]) });
+    if (!isSignedIn(off)) return snapshot.close(closed, {});
+    // The reply to an end token names no person or vehicle.
+    const { holderName, make, model, plate, vin } = heldSession(state, sessionId) ?? reply;
+    const ended = { ...reply, holderName, make, model, plate, vin };
+    return snapshot.close(closed, { tripUpdates: withUpdate(state.tripUpdates, 'off', ended) });
   }
 
   function applyAbandon({ sessionId }: Queued, session: Session | null): Promise<boolean> {
-    const { tripUpdates, failedAttempts } = store.get();
+    const { home, tripUpdates, failedAttempts } = store.get();
     if (!session || session.state === 'failed') {
-      return snapshot.close({ sessionId, offAtMs: null }, tripUpdates);
+      const others = tripUpdates.filter((each) => each.session.id !== sessionId);
+      return snapshot.close({ sessionId, offAtMs: null }, { tripUpdates: others });
     }
     store.update({ failedAttempts: { ...failedAttempts, [session.vehicleId]: undefined } });
-    const isOwn = store.get().home?.user.id === session.userId;
+    const isOwn = home?.user.id === session.userId;
+    const reading = isOwn ? { tripUpdates: withUpdate(tripUpdates, 'abandon', session) } : {};
+    // An abandon that goes to the insurer still ends the cover.
+    return session.review
+      ? snapshot.close({ sessionId, offAtMs: null }, reading)
+      : changeOpen(sessionId, { everConfirmed: session.everConfirmed }, reading);
+  }
+
+  function changeOpen(sessionId: string, change: Partial<Session>, reading = {}): Promise<boolean> {
+    const changed = (each: Session) => (each.id === sessionId ? { ...each, ...change } : each);
     return snapshot.amend(
-      () => ({}),
-      isOwn ? withUpdate(tripUpdates, 'abandon', session) : tripUpdates,
+      (home) => ({
+        activeSessions: home.activeSessions.map(changed),
+        renewals: home.renewals.map(changed),
+      }),
+      reading,
     );
   }
 
@@ -76,11 +85,9 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
   function apply(entry: Queued, session: Session | null): Promise<boolean> {
     if (entry.kind === 'off') return applyOff(entry, session);
     if (entry.kind === 'abandon') return applyAbandon(entry, session);
-    if (entry.kind === 'seen') return Promise.resolve(true);
-    const isUnread = ({ id }: Session): boolean => id !== entry.sessionId;
+    if (entry.kind === 'seen') return changeOpen(entry.sessionId, { everConfirmed: true });
     return snapshot.amend((home) => ({
-      autoOffNotices: home.autoOffNotices.filter(isUnread),
-      insurerEndNotices: home.insurerEndNotices.filter(isUnread),
+      autoOffNotices: home.autoOffNotices.filter(({ id }) => id !== entry.sessionId),
     }));
   }
 

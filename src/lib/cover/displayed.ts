@@ -3,6 +3,7 @@ import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import type { Vehicle } from '../contract/vehicle';
 import { activationBlocker, type ActivationBlocker } from '../domain/activation';
+import { hasUsableDefault } from '../domain/card';
 import { canRenew, isOver, periodOf, type Period } from '../domain/period';
 import { calendarDateAt } from '../domain/time';
 import { findQueued, type CoverState, type Queued } from './state';
@@ -34,23 +35,35 @@ export type DisplayedCover =
    * in a state that only a newer app knows.
    */
   | { state: 'checking'; why: 'interrupted' | 'clock' | 'unknown_state'; sessionId: string }
-  /** It had switched on after all, so long ago that the rider must keep it or cancel it. */
+  /** It began long ago and no phone has shown it, so the rider must keep it or cancel it. */
   | ({ state: 'checking'; why: 'choice'; sessionId: string } & Running)
-  | ({ state: 'on'; confirmedAtMs: number; renewal: DisplayedRenewal | null } & Running)
+  | ({
+      state: 'on';
+      confirmedAtMs: number;
+      renewal: DisplayedRenewal | null;
+      /** What would keep the rider from switching on again, were they to switch off now. */
+      restartBlocker: ActivationBlocker | null;
+    } & Running)
   | (Ending & Running);
 
-function blockerOf(home: Home, vehicle: Vehicle, atMs: number): ActivationBlocker | null {
+function blockerOf(
+  home: Home,
+  vehicle: Vehicle,
+  atMs: number,
+  deed: 'start' | 'renewal' = 'start',
+): ActivationBlocker | null {
+  const { timeZone, pause } = home.insurer;
+  const today = calendarDateAt(atMs, timeZone);
   return activationBlocker({
     vehicleStatus: vehicle.status,
     licenceExpiry: home.holder?.licenceExpiry ?? null,
-    today: calendarDateAt(atMs, home.insurer.timeZone),
-    hasValidDefaultCard: home.paymentMethods.some(
-      (card) => card.isDefault && card.status === 'valid',
-    ),
+    today,
+    hasValidDefaultCard: hasUsableDefault(home.paymentMethods, today),
+    paused: pause !== null && (deed === 'start' || pause.renewals),
     owesMoney: home.debts.length > 0,
     deletionRequested: home.deletionRequest !== null,
     appOutdated: isOutdated(APP_VERSION, home.minAppVersion),
-    onHold: home.hold !== null,
+    onHold: home.holds.length > 0,
     alreadyCovered: false,
   });
 }
@@ -62,20 +75,6 @@ function tripsOf(state: CoverState, vehicle: Vehicle, nowMs: number): OpenSessio
     const trip = { ...period, sessionId: session.id, renewalOf: session.renewalOf };
     return [{ ...period, session, phase: phaseOf(state, trip, nowMs) }];
   });
-}
-
-function undecided(
-  state: CoverState,
-  { sessionId }: Queued,
-  trips: OpenSession[],
-  nowMs: number,
-): DisplayedCover {
-  const progress = state.uploads[sessionId];
-  if (progress !== undefined) return { state: 'activating', progress };
-  const trip = trips.find(({ session, phase }) => session.id === sessionId && phase.state === 'on');
-  return trip && state.fresh && needsRidersChoice(trip.session, nowMs)
-    ? { ...trip, state: 'checking', why: 'choice', sessionId }
-    : { state: 'checking', why: 'interrupted', sessionId };
 }
 
 function renewalOf(
@@ -96,8 +95,9 @@ function renewalOf(
 /** `nowMs` is on the server's scale. */
 export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: number): DisplayedCover {
   const { home } = state;
-  const trips = tripsOf(state, vehicle, nowMs);
-  const owned = trips.filter(({ session }) => !isStartUnsettled(state, session.id));
+  const owned = tripsOf(state, vehicle, nowMs).filter(
+    ({ session }) => !isStartUnsettled(state, session.id),
+  );
   const isBegun = ({ phase }: OpenSession) =>
     phase.state !== 'waiting' && phase.state !== 'cancelling';
   const current = owned.filter(isBegun).at(-1);
@@ -110,13 +110,21 @@ export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: numbe
   );
 
   const isRenewing = attempt?.renewalOf !== undefined && current && current.phase.state !== 'over';
-  if (attempt && !isRenewing) return undecided(state, attempt, trips, nowMs);
+  if (attempt && !isRenewing) {
+    const progress = state.uploads[attempt.sessionId];
+    return progress === undefined
+      ? { state: 'checking', why: 'interrupted', sessionId: attempt.sessionId }
+      : { state: 'activating', progress };
+  }
   if (!home || !current) {
     return { state: 'off', blocker: home && blockerOf(home, vehicle, nowMs), ranOut: null };
   }
 
   const { phase, ...running } = current;
   if (phase.state === 'ending') return { ...phase, ...running };
+  if (needsRidersChoice(state, running.session, nowMs)) {
+    return { ...running, state: 'checking', why: 'choice', sessionId: running.session.id };
+  }
   if (phase.state === 'over') {
     return isOver(running, nowMs - state.clockSetBackMs)
       ? { state: 'off', blocker: blockerOf(home, vehicle, nowMs), ranOut: running }
@@ -126,9 +134,13 @@ export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: numbe
     return { state: 'checking', why: 'unknown_state', sessionId: running.session.id };
   }
   const next = owned.find(({ session }) => session.renewalOf === running.session.id);
+  // Until the rider has read why the insurer cancelled a renewal, they are not invited to make another.
+  const wasCancelled = home.endedByInsurer.some(
+    ({ id, renewalOf }) => renewalOf === running.session.id && !state.dismissedIds.includes(id),
+  );
   const offer = (): DisplayedRenewal | null =>
-    canRenew(running, nowMs)
-      ? { state: 'offered', blocker: blockerOf(home, vehicle, running.autoOffAtMs) }
+    canRenew(running, nowMs) && !wasCancelled
+      ? { state: 'offered', blocker: blockerOf(home, vehicle, running.autoOffAtMs, 'renewal') }
       : null;
   // A renewal was confirmed when it was booked, which is before it began.
   const begunMs = running.session.state === 'active' ? running.startedAtMs : 0;
@@ -137,5 +149,6 @@ export function displayedCover(state: CoverState, vehicle: Vehicle, nowMs: numbe
     state: 'on',
     confirmedAtMs: Math.max(Date.parse(home.asOf), begunMs),
     renewal: renewalOf(state, attempt, next) ?? offer(),
+    restartBlocker: blockerOf(home, vehicle, nowMs),
   };
 }

@@ -4,11 +4,11 @@ import type { CoverContext } from './context';
 import type { Delivery } from './delivery';
 import { displayedCover } from './displayed';
 import { findQueued } from './state';
-import { isOpen, needsRidersChoice, openSessions } from './trips';
+import { isOpen, isStartUnsettled, openSessions } from './trips';
 
 /** Brings what this phone has done and said into line with what the server says. */
 export interface Reconciler {
-  /** Queues again each off or abandon that a restored database has forgotten. Call it before showing `home`. */
+  /** Queues again each off, abandon or seen that a restored database has forgotten. Call it before showing `home`. */
   repeatForgotten(home: Home): Promise<unknown>;
   /** Decides what a fresh Home can: attempts left by an earlier launch, and abandons that came too late. */
   decideAttempts(): Promise<unknown>;
@@ -23,17 +23,22 @@ export function createReconciler(
 ): Reconciler {
   return {
     repeatForgotten(home) {
-      const unbilled = home.autoOffNotices.filter((each) => each.billWithheld && !each.lateOff);
+      const unbilled = home.autoOffNotices.filter((each) => each.billWithheld && !each.review);
       const revived = [...openSessions(home), ...unbilled];
       const repeats = store.get().deliveredEnds.flatMap(({ sessionId, offAtMs: atMs }) => {
         const session = revived.find(({ id }) => id === sessionId);
-        if (!session || (atMs === null && session.confirmed)) return [];
+        if (!session || (atMs === null && session.everConfirmed)) return [];
         const about = { sessionId, userId: home.user.id };
         return queue.add(
           atMs === null ? { kind: 'abandon', ...about } : { kind: 'off', ...about, atMs },
         );
       });
-      return Promise.all(repeats);
+      const state = store.get();
+      const shown = openSessions(state.home)
+        .filter(({ id, everConfirmed }) => everConfirmed && !isStartUnsettled(state, id))
+        .filter(({ id }) => openSessions(home).some((now) => now.id === id && !now.everConfirmed))
+        .map(({ id, userId }) => queue.add({ kind: 'seen', sessionId: id, userId }));
+      return Promise.all([...repeats, ...shown]);
     },
 
     decideAttempts() {
@@ -43,13 +48,14 @@ export function createReconciler(
         const { kind, sessionId, userId } = entry;
         if (userId !== state.home?.user.id || sessionId in state.uploads) return;
         const session = openSessions(state.home).find(({ id }) => id === sessionId);
-        if (kind === 'abandon' && session?.confirmed) return delivery.settle(entry, session);
+        if (kind === 'abandon' && session?.everConfirmed) return delivery.settle(entry, session);
         if (kind !== 'attempt') return;
         // One that is not open may still be arriving, or may have run to auto-off unseen.
-        if (!session || !isOpen(session, nowMs) || findQueued(state, 'abandon', sessionId)) {
-          if (!session?.confirmed) await activation.abandon(sessionId);
-          else await queue.remove(entry);
-        } else if (!needsRidersChoice(session, nowMs)) await queue.remove(entry);
+        const isLive =
+          session && isOpen(session, nowMs) && !findQueued(state, 'abandon', sessionId);
+        await (isLive || session?.everConfirmed
+          ? queue.remove(entry)
+          : activation.abandon(sessionId));
       });
       return Promise.all(decisions);
     },

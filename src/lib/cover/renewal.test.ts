@@ -12,7 +12,7 @@ let world;
 beforeAll(async () => void (world = await startWorld()));
 afterAll(() => world.close());
 
-const kinds = (statements) => statements.map(({ kind }) => kind);
+const kinds = (notices) => notices.map(({ kind }) => kind);
 
 /** Fifty hours into a trip, with a signal. */
 async function renewable() {
@@ -153,3 +153,20 @@ test('a handover is no news', async () => {
   await reconnect();
   expect([shown().session.id, notices()]).toEqual([nextId, []]);
 });
+
+test.for(['end', 'abandon'])(
+  'a lost renewal costs nothing and blames no other phone, when its %s arrives last',
+  async (last) => {
+    const { phone, id, renew, settled, beside, notices, bills, reconnect } = await renewable();
+    phone.weather = { ...OFFLINE, renew: 'lose_reply' };
+    await settled(renew(id));
+    await world.advance(24.5 * 3600);
+    expect(kinds(beside())).toEqual(['renewal_failed', 'past_deadline']);
+    await phone.cover.switchOff(id);
+    phone.weather = { [last]: 'lose_request' };
+    await settled(phone.cover.sync());
+    expect(JSON.stringify(notices())).not.toMatch(/another phone|\$15/i);
+    await reconnect();
+    expect([await bills(), kinds(notices())]).toEqual([['180.00'], ['auto_off']]);
+  },
+);

@@ -2,15 +2,8 @@ import * as z from 'zod/mini';
 import { home as homeSchema, type Home } from '../contract/home';
 import { periodOf } from '../domain/period';
 import type { KeyValueStore } from './ports';
-import {
-  deliveredEnd,
-  findQueued,
-  tripUpdate,
-  type DeliveredEnd,
-  type CoverState,
-  type TripUpdate,
-} from './state';
-import type { HeldEndToken, Store } from './state';
+import { deliveredEnd, findQueued, heldEndToken, missingTrip, tripUpdate } from './state';
+import type { CoverState, DeliveredEnd, HeldEndToken, Store } from './state';
 import { readJson, writeJson } from './stored';
 import { SNAPSHOT_FORMAT, upgradeSnapshot } from './stored-format';
 import { openSessions } from './trips';
@@ -19,22 +12,18 @@ const KEY = 'cover';
 /** More trips than one rider has running when a backup is made. */
 const DELIVERED_ENDS_KEPT = 50;
 
-const storedKey = z.object({
-  sessionId: z.string(),
-  userId: z.string(),
-  endToken: z.string(),
-  startedAtMs: z.number(),
-  autoOffAtMs: z.number(),
-  renewalOf: z.nullable(z.string()),
-});
-
 // What this release cannot read is fetched again. It must not take the end tokens with it.
 const stored = z.object({
   home: z.catch(z.nullable(homeSchema), null),
-  offKeys: z.array(storedKey),
+  offKeys: z.array(heldEndToken),
   news: z.catch(z.array(tripUpdate), []),
   closings: z.catch(z.array(deliveredEnd), []),
+  missingTrips: z.catch(z.array(missingTrip), []),
+  dismissedIds: z.catch(z.array(z.string()), []),
 });
+
+/** What the rider has yet to be told, or has read. */
+type Reading = Partial<Pick<CoverState, 'tripUpdates' | 'missingTrips' | 'dismissedIds'>>;
 
 /** The server's last word, kept in secure storage because it holds tokens and personal data. */
 export interface Snapshot {
@@ -42,16 +31,16 @@ export interface Snapshot {
   /** Rises with every change of cover, so that a reply can tell whether it has been overtaken. */
   version(): number;
   /** These change memory at once, and resolve to whether storage followed. */
-  replace(home: Home, tripUpdates?: TripUpdate[]): Promise<boolean>;
-  amend(change: (home: Home) => Partial<Home>, tripUpdates?: TripUpdate[]): Promise<boolean>;
-  setUpdates(tripUpdates: TripUpdate[]): Promise<boolean>;
-  /** Forgets the rider. The keys of queued offs always stay. */
+  replace(home: Home, reading?: Reading): Promise<boolean>;
+  amend(change: (home: Home) => Partial<Home>, reading?: Reading): Promise<boolean>;
+  remember(reading: Reading): Promise<boolean>;
+  /** Forgets the rider. The end tokens of queued offs always stay. */
   clear(keepRunning: boolean): Promise<boolean>;
   /** The session is no longer open, and nor is its renewal. */
-  close(closed: DeliveredEnd, tripUpdates: TripUpdate[]): Promise<boolean>;
+  close(closed: DeliveredEnd, reading: Reading): Promise<boolean>;
 }
 
-function keysOf(home: Home): HeldEndToken[] {
+function endTokensIn(home: Home): HeldEndToken[] {
   return openSessions(home).flatMap((session) => {
     const { id: sessionId, userId, endToken, renewalOf } = session;
     const period = periodOf(session);
@@ -65,11 +54,18 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
 
   function save(change: Partial<CoverState>): Promise<boolean> {
     store.update(change);
-    const { home, endTokens: offKeys, tripUpdates: news, deliveredEnds: closings } = store.get();
+    const { home, endTokens, tripUpdates, deliveredEnds, missingTrips, dismissedIds } = store.get();
+    const snapshot = {
+      format: SNAPSHOT_FORMAT,
+      home,
+      offKeys: endTokens,
+      news: tripUpdates,
+      closings: deliveredEnds,
+      missingTrips,
+      dismissedIds,
+    };
     // In turn, so that an older state cannot land on a newer one.
-    return (lastWrite = lastWrite.then(() =>
-      writeJson(storage, KEY, { format: SNAPSHOT_FORMAT, home, offKeys, news, closings }),
-    ));
+    return (lastWrite = lastWrite.then(() => writeJson(storage, KEY, snapshot)));
   }
 
   function commit(change: Partial<CoverState>): Promise<boolean> {
@@ -77,49 +73,52 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
     return save(change);
   }
 
-  const isQueued = ({ sessionId }: HeldEndToken): boolean =>
+  const hasQueuedOff = ({ sessionId }: HeldEndToken): boolean =>
     !!findQueued(store.get(), 'off', sessionId);
 
-  function replace(home: Home, tripUpdates = store.get().tripUpdates): Promise<boolean> {
-    const open = keysOf(home);
-    const waiting = store
-      .get()
-      .endTokens.filter(
-        (key) => isQueued(key) && !open.some((own) => own.sessionId === key.sessionId),
-      );
-    return commit({ home, tripUpdates, endTokens: [...open, ...waiting] });
+  function replace(home: Home, reading?: Reading): Promise<boolean> {
+    const open = endTokensIn(home);
+    const isClosed = ({ sessionId }: { sessionId: string }): boolean =>
+      !open.some((own) => own.sessionId === sessionId);
+    const { endTokens, missingTrips } = store.get();
+    return commit({
+      home,
+      endTokens: [...open, ...endTokens.filter((held) => hasQueuedOff(held) && isClosed(held))],
+      missingTrips: missingTrips.filter((each) => each.userId === home.user.id && isClosed(each)),
+      ...reading,
+    });
   }
 
   return {
     replace,
     version: () => version,
-    setUpdates: (tripUpdates) => save({ tripUpdates }),
+    remember: save,
     async load() {
       const read = await readJson(storage, KEY, stored, upgradeSnapshot);
       if (!read) return;
       const { offKeys: endTokens, news: tripUpdates, closings: deliveredEnds, ...rest } = read;
       store.update({ ...rest, endTokens, tripUpdates, deliveredEnds });
     },
-    amend(change, tripUpdates) {
+    amend(change, reading) {
       const { home } = store.get();
-      return home ? replace({ ...home, ...change(home) }, tripUpdates) : commit({});
+      return home ? replace({ ...home, ...change(home) }, reading) : commit({});
     },
     clear(keepRunning) {
-      const endTokens = store.get().endTokens.filter((key) => keepRunning || isQueued(key));
       return commit({
         home: null,
         tripUpdates: [],
-        endTokens,
-        ...(!keepRunning && { deliveredEnds: [] }),
+        endTokens: store.get().endTokens.filter((held) => keepRunning || hasQueuedOff(held)),
+        ...(!keepRunning && { deliveredEnds: [], missingTrips: [] }),
       });
     },
-    close(closed, tripUpdates) {
+    close(closed, reading) {
       const { home, endTokens, deliveredEnds } = store.get();
       const { sessionId } = closed;
       const stays = ({ id, renewalOf }: { id: string; renewalOf: string | null }): boolean =>
         id !== sessionId && renewalOf !== sessionId;
+      const earlier = deliveredEnds.filter((each) => each.sessionId !== sessionId);
       return commit({
-        tripUpdates,
+        ...reading,
         home: home && {
           ...home,
           activeSessions: home.activeSessions.filter(stays),
@@ -128,12 +127,10 @@ export function createSnapshot(store: Store, storage: KeyValueStore): Snapshot {
           autoOffNotices: home.autoOffNotices.filter(stays),
         },
         endTokens: endTokens.filter(
-          (key) => key.sessionId !== sessionId && (key.renewalOf !== sessionId || isQueued(key)),
+          (held) =>
+            held.sessionId !== sessionId && (held.renewalOf !== sessionId || hasQueuedOff(held)),
         ),
-        deliveredEnds: [
-          ...deliveredEnds.filter((each) => each.sessionId !== sessionId),
-          closed,
-        ].slice(-DELIVERED_ENDS_KEPT),
+        deliveredEnds: [...earlier, closed].slice(-DELIVERED_ENDS_KEPT),
       });
     },
   };

@@ -2,7 +2,6 @@ import * as z from 'zod/mini';
 import type { ApiError } from '../api/api-error';
 import type { Home } from '../contract/home';
 import { session } from '../contract/session';
-import type { Period } from '../domain/period';
 
 const about = { sessionId: z.string(), userId: z.string() };
 
@@ -28,17 +27,30 @@ export type Queued = Message & {
 };
 
 /** Enough to switch a session off with nobody signed in, and nothing personal. */
-export interface HeldEndToken extends Period {
-  sessionId: string;
-  userId: string;
-  endToken: string;
-  renewalOf: string | null;
-}
+export const heldEndToken = z.object({
+  ...about,
+  endToken: z.string(),
+  startedAtMs: z.number(),
+  autoOffAtMs: z.number(),
+  renewalOf: z.nullable(z.string()),
+});
+export type HeldEndToken = z.infer<typeof heldEndToken>;
+
+/** A trip that this phone knew of and the server does not, as after a restore of its database. */
+export const missingTrip = z.object({
+  ...about,
+  vehicleId: z.optional(z.string()),
+  startedAtMs: z.number(),
+});
+export type MissingTrip = z.infer<typeof missingTrip>;
 
 /** Something that became of a session, kept until the rider has read it. */
 export const tripUpdate = z.object({
-  /** This phone's off arrived, its abandon met cover that had started, or the session left Home. */
-  cause: z.enum(['off', 'abandon', 'left_home']),
+  /**
+   * This phone's off arrived, its abandon met cover that had started, the session left Home, or the
+   * rider has read that its case is open and waits for the outcome.
+   */
+  cause: z.enum(['off', 'abandon', 'left_home', 'outcome']),
   session,
   /** Whether Home has been fetched since, so that any later trip is known too. */
   checked: z.boolean(),
@@ -77,6 +89,9 @@ export interface CoverState {
   failedAttempts: Record<string, FailedAttempt | undefined>;
   tripUpdates: TripUpdate[];
   deliveredEnds: DeliveredEnd[];
+  missingTrips: MissingTrip[];
+  /** Those of Home's `endedByInsurer` that have been read on this phone. */
+  dismissedIds: string[];
   /** How far the phone's clock has been set back since the server last gave the time. */
   clockSetBackMs: number;
 }
@@ -100,6 +115,8 @@ export function createStore(): Store {
     failedAttempts: {},
     tripUpdates: [],
     deliveredEnds: [],
+    missingTrips: [],
+    dismissedIds: [],
     clockSetBackMs: 0,
   };
   return {

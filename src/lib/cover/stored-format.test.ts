@@ -105,7 +105,7 @@ test('version 2’s tour, hold, notices and queued off open whole, and again onc
     { state: 'off', blocker: 'on_hold' },
   ]);
 
-  cover.dismissUpdate(news[0].session.id);
+  await cover.dismissNotice(news[0].session.id);
   await vi.waitFor(() => expect(JSON.parse(secureStore.values.get('cover')).format).toBe(3));
   expect((await launch()).getState().home).toEqual(state.home);
 });

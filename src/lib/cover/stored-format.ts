@@ -19,8 +19,11 @@ const session = (old: Stored): Stored => ({
   renewal: null,
   renewalOf: null,
   lateOff: null,
-  review: null,
-  everConfirmed: old.confirmed ?? true,
+  review: old.lateOff
+    ? { of: 'off', status: (old.lateOff as Stored).status === 'refused' ? 'refused' : 'open' }
+    : null,
+  // Whatever was stored has been shown, or has an attempt in the queue.
+  everConfirmed: true,
   cost: null,
   paid: null,
   netPaid: null,
@@ -52,7 +55,13 @@ const insurer = (old: Stored): Stored => ({
 const home = (old: Stored): Stored => ({
   lastQuotes: [],
   hold: null,
-  holds: [],
+  holds: each(old.hold && [old.hold], ({ reason }) => ({
+    id: (old.user as Stored).id,
+    cause: 'insurer',
+    reason,
+    placedAt: old.asOf,
+    sessionId: null,
+  })),
   minAppVersion: null,
   ...old,
   insurer: insurer(old.insurer as Stored),

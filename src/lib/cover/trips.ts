@@ -3,7 +3,7 @@ import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import { endWithin, isOver, periodOf, type Period } from '../domain/period';
 import { MINUTE_MS } from '../domain/time';
-import { findQueued, type CoverState, type HeldEndToken } from './state';
+import { findQueued, type CoverState, type HeldEndToken, type MissingTrip } from './state';
 
 /** Past this, the rider may have given the trip up, and is asked before being billed for it. */
 const ASK_AFTER_MS = 15 * MINUTE_MS;
@@ -13,6 +13,8 @@ export interface Ending {
   state: 'ending';
   /** When cover and billing stop. Null if the phone's clock was wound back: then it is on receipt. */
   endsAtMs: number | null;
+  /** It was tapped after the deadline, so it also ends any renewal that this phone has not heard of. */
+  pastDeadline: boolean;
   /** False when the phone could not store the off, so it is lost if the app closes first. */
   saved: boolean;
   /** Why it has not been sent yet, once a try has failed. */
@@ -34,8 +36,10 @@ export function isOpen(session: Session, nowMs: number): boolean {
   return ['active', 'scheduled'].includes(session.state) && !!period && !isOver(period, nowMs);
 }
 
-export function needsRidersChoice(session: Session, nowMs: number): boolean {
-  return !session.confirmed && nowMs - Date.parse(session.startedAt ?? '') > ASK_AFTER_MS;
+/** No phone has shown this cover, and it began so long ago that the rider must keep or cancel it. */
+export function needsRidersChoice(state: CoverState, session: Session, nowMs: number): boolean {
+  const isShown = session.everConfirmed || findQueued(state, 'seen', session.id);
+  return !isShown && nowMs - Date.parse(session.startedAt ?? '') > ASK_AFTER_MS;
 }
 
 /** This phone has yet to learn, or has denied, that the session began. */
@@ -58,6 +62,7 @@ export function phaseOf(
   return {
     state: isEarly ? 'cancelling' : 'ending',
     endsAtMs: off.atMs === null ? null : endWithin(trip, off.atMs),
+    pastDeadline: isOver(trip, off.atMs ?? nowMs),
     saved: off.storage === 'saved',
     failure: off.failure,
   };
@@ -85,7 +90,25 @@ export function heldSession(
 ): Session | undefined {
   return [
     ...tripUpdates.map(({ session }) => session).filter(({ endedAt }) => endedAt !== null),
-    ...(home ? [...home.autoOffNotices, ...home.insurerEndNotices] : []),
+    ...(home ? [...home.autoOffNotices, ...home.endedByInsurer] : []),
     ...openSessions(home),
   ].find(({ id }) => id === sessionId);
+}
+
+/** The missing trips, once the server has said that it does not know these sessions either. */
+export function withMissing(state: CoverState, sessionIds: string[]): MissingTrip[] {
+  const sessions = [
+    ...state.tripUpdates.map(({ session }) => session),
+    ...openSessions(state.home),
+  ];
+  const found = sessionIds.flatMap((sessionId): MissingTrip[] => {
+    const session = sessions.find(({ id }) => id === sessionId);
+    const held = state.endTokens.find((each) => each.sessionId === sessionId);
+    const userId = session?.userId ?? held?.userId;
+    const startedAtMs = held?.startedAtMs ?? (session && periodOf(session))?.startedAtMs;
+    if (!userId || !startedAtMs) return [];
+    return [{ sessionId, userId, startedAtMs, vehicleId: session?.vehicleId }];
+  });
+  const earlier = state.missingTrips.filter(({ sessionId }) => !sessionIds.includes(sessionId));
+  return [...earlier, ...found];
 }

@@ -4,6 +4,8 @@ import { formatMoney } from '../domain/money';
 import { displayedCover } from '../cover/displayed';
 import { meterOf } from '../cover/meter';
 import type { CoverState } from '../cover/state';
+import { noRestartWarning } from './blockers';
+import { missingTripNotices } from './missing-trip';
 import type { NoticeText } from './notice-text';
 import { heldSession, signedOutCover, type Ending } from '../cover/trips';
 
@@ -20,14 +22,15 @@ export function offQuestion(state: CoverState, sessionId: string, nowMs: number)
   const shown = vehicle && displayedCover(state, vehicle, nowMs);
   if (shown?.state !== 'on') {
     const name = vehicle ? vehicleWithPlate(vehicle) : 'The vehicle';
-    const message = `If this trip is still running, it ends now and is charged. ${name} will not be insured by it.`;
+    const message = `If this trip or a renewal of it is still running, it ends now and is charged. ${name} will not be insured by it.`;
     return { kind: 'unknown', message, cancelLabel: 'Cancel' };
   }
   const cost = formatMoney(meterOf(shown.session, shown, nowMs).cost);
   const renewal = shown.renewal?.state === 'booked' ? ' Its renewal is cancelled for free.' : '';
+  const warning = shown.restartBlocker ? `${noRestartWarning(shown.restartBlocker)} ` : '';
   return {
     kind: 'running',
-    message: `${vehicleWithPlate(shown.session)} will not be insured. This trip has cost ${cost} so far.${renewal}`,
+    message: `${warning}${vehicleWithPlate(shown.session)} will not be insured. This trip has cost ${cost} so far.${renewal}`,
     // Near the deadline those words are the name of renewing, which this answer does not do.
     cancelLabel: shown.renewal ? 'Not now' : 'Keep cover on',
   };
@@ -38,7 +41,7 @@ export const CANCEL_RENEWAL_QUESTION =
 
 /** What a rider needs to know about an off that the server has not confirmed. */
 export function endingNotice(
-  { saved, endsAtMs, failure }: Ending,
+  { saved, endsAtMs, pastDeadline, failure }: Ending,
   nowMs: number,
 ): NoticeText<'off_unsaved' | 'off_waiting'> {
   if (!saved) {
@@ -52,13 +55,17 @@ export function endingNotice(
   const stop =
     endsAtMs === null
       ? 'This phone’s clock was changed, so billing stops when your switch-off reaches us.'
-      : `Cover and billing stopped ${formatWhen(endsAtMs, nowMs)}.`;
+      : pastDeadline
+        ? `This trip ran out ${formatWhen(endsAtMs, nowMs)}. If another phone renewed it, the renewal is billed too, up to your switch-off.`
+        : `Cover and billing stopped ${formatWhen(endsAtMs, nowMs)}.`;
+  const when =
+    failure?.code === 'unauthorized' ? 'you next sign in' : 'the app next has a connection';
   return {
     kind: 'off_waiting',
     tone: 'waiting',
     title: failure ? 'Switch-off not sent yet' : 'Sending your switch-off',
     body: failure
-      ? `${stop} It is saved on this phone, and is sent when the app next has a connection.`
+      ? `${stop} It is saved on this phone, and is sent when ${when}. If it arrives very late, the insurer decides whether its time counts.`
       : stop,
   };
 }
@@ -81,7 +88,8 @@ export function signedOutNotices(
       body: `It started ${formatWhen(entry.startedAtMs, nowMs)}. Unless it has been ended elsewhere, it is billed until it is switched off.`,
     };
   });
-  if (!lastOffId || running.length > 0) return running;
+  const said = [...missingTripNotices(state), ...running];
+  if (!lastOffId || said.length > 0) return said;
   return [
     {
       kind: 'trip_off',

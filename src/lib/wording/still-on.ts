@@ -13,7 +13,7 @@ export function stillOn(
   const vehicle = state.home?.vehicles.find(({ id }) => id === ended.vehicleId);
   const shown = cause === 'off' && vehicle && displayedCover(state, vehicle, nowMs);
   if (!shown || shown.state !== 'on') return null;
-  if ([ended.id, ended.renewalOf].includes(shown.session.id)) return null;
+  if ([ended.id, ended.renewalOf, ended.renewal?.id].includes(shown.session.id)) return null;
   return {
     kind: 'still_on',
     tone: 'problem',

@@ -14,7 +14,7 @@ import { formatDateTime } from '../display/time';
 import { cardName } from '../domain/card';
 import { formatMoney, type Money } from '../domain/money';
 import { findQueued, type CoverState } from '../cover/state';
-import { signedOutCover } from '../cover/trips';
+import { heldSession, needsRidersChoice, signedOutCover } from '../cover/trips';
 
 export type TripStatus = TripOutcome | 'ending' | 'cancelling' | 'checking';
 
@@ -35,7 +35,11 @@ export function tripStatus(session: Session, state: CoverState, nowMs: number): 
   if (hasOffBefore(session, session.endedAt, state)) return 'ending';
   if (session.endReason !== 'rider' && findQueued(state, 'abandon', session.id)) return 'checking';
   if (session.state === 'ended') return outcome;
-  if (session.state === 'activating') return 'checking';
+  if (
+    session.state === 'activating' ||
+    needsRidersChoice(state, heldSession(state, session.id) ?? session, nowMs)
+  )
+    return 'checking';
   const cover = signedOutCover(state, nowMs).find(({ sessionId }) => sessionId === session.id);
   if (cover) return cover.state === 'on' ? 'active' : 'ending';
   return outcome === 'scheduled' && nowMs < Date.parse(session.startedAt ?? '')

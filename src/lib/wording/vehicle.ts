@@ -1,10 +1,10 @@
 import type { Vehicle } from '../contract/vehicle';
 import { formatRates } from '../display/quote';
 import { formatWhen } from '../display/time';
-import { problemText } from '../display/words';
 import type { ActivationBlocker } from '../domain/activation';
 import { formatMoney } from '../domain/money';
 import { displayedCover, type DisplayedCover } from '../cover/displayed';
+import { blockerNotice, noRestartWarning } from './blockers';
 import { maybeOnElsewhere, reasonOf } from './failure';
 import { meterOf } from '../cover/meter';
 import { endingNotice } from './off';
@@ -29,11 +29,6 @@ export type VehicleNotice = NoticeText<
   | 'renewal_cancelling'
 >;
 
-function blocked(kind: ActivationBlocker, body?: string): VehicleNotice {
-  const isWait = kind === 'vehicle_pending' || kind === 'deletion_requested';
-  return { kind, tone: isWait ? 'waiting' : 'problem', title: problemText(kind), body };
-}
-
 type Shown<State> = DisplayedCover & { state: State };
 
 function whileOff(
@@ -42,7 +37,7 @@ function whileOff(
   off: Shown<'off'>,
   nowMs: number,
 ): VehicleNotice[] {
-  const said = off.blocker ? [blocked(off.blocker)] : [];
+  const said: VehicleNotice[] = off.blocker ? [blockerNotice(off.blocker, state.home)] : [];
   const failed = state.failedAttempts[vehicle.id];
   if (failed) {
     const what = failed.renewalOf ? 'The renewal' : 'Cover';
@@ -75,8 +70,8 @@ function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleNotice {
     return {
       ...about,
       kind: 'keep_or_cancel',
-      title: `Cover started ${formatWhen(shown.startedAtMs, nowMs)}, while the app was closed`,
-      body: `Keep it, and it is billed from then: ${cost} so far. Cancel it, and nothing is charged, but you were not insured.`,
+      title: `Cover started ${formatWhen(shown.startedAtMs, nowMs)}, and no phone has shown it`,
+      body: `Keep it, and it is billed from then: ${cost} so far. Cancel it, and you were not insured. That is free, unless the insurer reviews it as late and decides otherwise.`,
     };
   }
   if (shown.why === 'unknown_state') {
@@ -102,7 +97,7 @@ function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleNotice {
       };
 }
 
-function whileOn(
+function aboutRenewal(
   state: CoverState,
   vehicle: Vehicle,
   on: Shown<'on'>,
@@ -144,7 +139,9 @@ function whileOn(
     return say('renewal_cancelling', 'Cancelling the renewal', `${how} ${ends}`);
   }
   if (renewal.blocker)
-    return [blocked(renewal.blocker, `${ends} It cannot be renewed as things stand.`)];
+    return [
+      blockerNotice(renewal.blocker, state.home, `${ends} It cannot be renewed as things stand.`),
+    ];
   const failed = state.failedAttempts[vehicle.id];
   if (failed?.renewalOf !== on.session.id) {
     return say(
@@ -156,6 +153,23 @@ function whileOn(
   }
   const reason = reasonOf(failed, state)?.replace(/\.?$/, '. ') ?? '';
   return say('renewal_failed', 'Cover was not renewed', `${reason}${ends}`, failed.sessionId);
+}
+
+/** Before the rider stops and switches off, they must know if they could not ride on. */
+function whileOn(
+  state: CoverState,
+  vehicle: Vehicle,
+  on: Shown<'on'>,
+  nowMs: number,
+): VehicleNotice[] {
+  const renewal = aboutRenewal(state, vehicle, on, nowMs);
+  const kind = on.restartBlocker;
+  if (!kind) return renewal;
+  const isUnrenewable = renewal[0]?.kind === kind;
+  const ends = `This cover ends ${formatWhen(on.autoOffAtMs, nowMs)}, and cannot be renewed.`;
+  const more = `${noRestartWarning(kind)} ${isUnrenewable ? ends : 'This cover carries on.'}`;
+  const warning = { ...blockerNotice(kind, state.home, more), title: 'Before you switch off' };
+  return [warning, ...(isUnrenewable ? [] : renewal)];
 }
 
 /** All that is said beside a vehicle's switch. */

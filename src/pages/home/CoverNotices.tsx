@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
-import { homeNotices, type HomeNotice } from '../../lib/wording/home';
 import { heldSession } from '../../lib/cover/trips';
+import { homeNotices, lostCoverNotices, type HomeNotice } from '../../lib/wording/home';
 import { Button } from '../../ui/Button';
 import { ContactInsurer } from '../shared/ContactInsurer';
 import { WordedNotice } from '../shared/WordedNotice';
@@ -15,27 +15,42 @@ const ICONS: Partial<Record<HomeNotice['kind'], LucideIcon>> = {
   ended_elsewhere: ShieldOff,
 };
 
+/** The rider may believe that they are insured, so these go above even running cover. */
+const URGENT: HomeNotice['kind'][] = ['no_record', 'ended_by_insurer', 'voided'];
+const FROM_INSURER: HomeNotice['kind'][] = [
+  'no_record',
+  'ended_by_insurer',
+  'on_hold',
+  'review_refused',
+];
+
 interface Props {
+  urgent: boolean;
   awaitedReceiptId: string | null;
   onSwitchOff: (sessionId: string) => void;
 }
 
 /** What has become of cover, but for what `StillOnNotices` says. */
-export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNode {
+export function CoverNotices({ urgent, awaitedReceiptId, onSwitchOff }: Props): ReactNode {
   const { cover } = useServices();
   const state = useCoverState((current) => current);
   const { open } = useNavigation();
   const notices = homeNotices(state, useNow());
 
-  function actionsFor({ kind, sessionId, updateId }: HomeNotice): ReactNode {
-    if (!sessionId) return <ContactInsurer />;
-    function putAway(id: string): void {
-      if (updateId) cover.dismissUpdate(updateId);
-      else void cover.acknowledgeEnd(id);
+  function actionsFor({ kind, sessionId = '' }: HomeNotice): ReactNode {
+    const contact = FROM_INSURER.includes(kind) && <ContactInsurer />;
+    if (kind === 'on_hold') {
+      return (
+        <>
+          {sessionId && <Button onClick={() => open('receipt', sessionId)}>View trip</Button>}
+          {contact}
+        </>
+      );
     }
-    function openReceipt(id: string): void {
-      open('receipt', id);
-      putAway(id);
+    const dismiss = () => void cover.dismissNotice(sessionId);
+    function openReceipt(): void {
+      open('receipt', sessionId);
+      dismiss();
     }
     const sessionState = heldSession(state, sessionId)?.state;
     return (
@@ -43,23 +58,30 @@ export function CoverNotices({ awaitedReceiptId, onSwitchOff }: Props): ReactNod
         {sessionState === 'active' && (
           <Button onClick={() => onSwitchOff(sessionId)}>Switch cover off</Button>
         )}
-        {sessionState === 'ended' && (
-          <Button onClick={() => openReceipt(sessionId)}>View receipt</Button>
-        )}
-        {kind === 'ended_by_insurer' && <ContactInsurer />}
-        <Button onClick={() => putAway(sessionId)}>Dismiss</Button>
+        {sessionState === 'ended' && <Button onClick={openReceipt}>View receipt</Button>}
+        {contact}
+        <Button onClick={dismiss}>Dismiss</Button>
       </>
     );
   }
 
   return notices
-    .filter(({ kind, sessionId }) => kind !== 'still_on' && sessionId !== awaitedReceiptId)
+    .filter(({ kind }) => kind !== 'still_on' && URGENT.includes(kind) === urgent)
+    .filter(({ sessionId }) => sessionId !== awaitedReceiptId)
     .map((notice) => (
       <WordedNotice
-        key={notice.updateId ?? notice.sessionId ?? notice.kind}
+        key={`${notice.title} ${notice.sessionId}`}
         notice={notice}
         icon={ICONS[notice.kind]}
         actions={actionsFor(notice)}
       />
     ));
+}
+
+/** For the proof of cover. */
+export function LostCoverNotices({ vehicleId }: { vehicleId: string }): ReactNode {
+  const state = useCoverState((current) => current);
+  return lostCoverNotices(state, vehicleId).map((notice) => (
+    <WordedNotice key={notice.sessionId} notice={notice} />
+  ));
 }

@@ -8,7 +8,7 @@ import { useScreenfulFirst } from '../../hooks/interaction/use-screenful';
 import { useSwitchOff } from '../../hooks/cover/use-switch-off';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { hasCoverNotices } from '../../lib/cover/trip-updates';
+import { countLostCover, hasCoverNotices } from '../../lib/cover/trip-updates';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
@@ -23,6 +23,7 @@ import { VehicleCard } from './VehicleCard';
 export function HomePage(): ReactNode {
   const { vehicles, activeSessions, debts, deletionRequest } = useHome();
   const hasNotices = useCoverState(hasCoverNotices);
+  const lostCount = useCoverState(countLostCover);
   const { open } = useNavigation();
   const rooted = useRooted();
   const { sheet, open: openSheet, close: closeSheet } = useOpenSheet();
@@ -48,8 +49,8 @@ export function HomePage(): ReactNode {
     },
   });
   useEffect(() => {
-    if (running.size > 0) toTop();
-  }, [running.size]);
+    if (running.size > 0 || lostCount > 0) toTop();
+  }, [running.size, lostCount]);
 
   // A browser's Back button changes the page under a sheet or a question, which must go with it.
   if (!showing && asking) setAsking(null);
@@ -85,12 +86,18 @@ export function HomePage(): ReactNode {
     <Screen title="Home" contentRef={content}>
       <StaleNotice />
       {hasNotices && <StillOnNotices onSwitchOff={setAsking} />}
+      {hasNotices && <CoverNotices urgent awaitedReceiptId={awaited} onSwitchOff={setAsking} />}
       <DebtNotice />
       {[
         ...cards.slice(0, running.size),
         // Below running cover, or a few of these would push its switch out of sight.
         hasNotices && (
-          <CoverNotices key="cover" awaitedReceiptId={awaited} onSwitchOff={setAsking} />
+          <CoverNotices
+            key="cover"
+            urgent={false}
+            awaitedReceiptId={awaited}
+            onSwitchOff={setAsking}
+          />
         ),
         <AccountNotices key="account" rooted={rooted} />,
         ...cards.slice(running.size),

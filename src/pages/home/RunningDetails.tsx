@@ -23,6 +23,8 @@ export function RunningDetails({ id, running, nowMs, children }: Props): ReactNo
   const on = running.state === 'on' ? running : null;
   const frozenAtMs = running.state === 'ending' ? running.endsAtMs : null;
   const { elapsedMs, cost } = meterOf(session, running, frozenAtMs ?? nowMs);
+  // A renewal that this phone has not heard of would be billed on top.
+  const billed = running.state === 'ending' && running.pastDeadline ? 'This trip' : 'To be billed';
   const outlook = on && outlookOf(on, nowMs);
 
   return (
@@ -30,7 +32,7 @@ export function RunningDetails({ id, running, nowMs, children }: Props): ReactNo
       <PanelMeter
         clock={formatClock(elapsedMs)}
         figures={[
-          [frozenAtMs === null ? 'Cost so far' : 'To be billed', formatMoney(cost)],
+          [frozenAtMs === null ? 'Cost so far' : billed, formatMoney(cost)],
           ['Hourly rate', formatAmount(session.hourlyRate, session.currency)],
         ]}
       />

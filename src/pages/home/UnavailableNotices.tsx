@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react';
 import { Notice } from '../../ui/Notice';
 
-export function UnavailableNotices(): ReactNode {
+/** Stands in for notices whose code could not be loaded. Home has two sets, and says it once. */
+export function UnavailableNotices({
+  urgent,
+}: {
+  urgent?: boolean;
+  vehicleId?: string;
+}): ReactNode {
   return (
-    <Notice tone="waiting" title="There is news of your cover">
-      Connect, then reload.
-    </Notice>
+    !urgent && (
+      <Notice tone="waiting" title="There is news of your cover">
+        Connect, then reload.
+      </Notice>
+    )
   );
 }

@@ -4,6 +4,7 @@ import { useCoverState } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import type { SwitchOn } from '../../hooks/cover/use-switch-on';
+import { COVER_BUTTONS, type CoverDeed } from '../../lib/wording/buttons';
 import { CANCEL_RENEWAL_QUESTION } from '../../lib/wording/off';
 import type { VehicleNotice } from '../../lib/wording/vehicle';
 import type { Destination } from '../../lib/navigation/paths';
@@ -30,7 +31,13 @@ export function VehicleNotices({ vehicleId, notices, renew, onSwitchOff }: Props
   const go = (label: string, ...to: Destination): Action[] => [[label, () => open(...to)]];
 
   function actionsFor({ kind, sessionId = '' }: VehicleNotice): Action[] {
-    const cancel = () => cover.cancelActivation(sessionId);
+    const deeds: Record<CoverDeed, (() => unknown) | undefined> = {
+      switch_off: () => onSwitchOff(sessionId),
+      keep: () => cover.keepActivation(sessionId),
+      cancel_activation: () => cover.cancelActivation(sessionId),
+      cancel_renewal: () => setCancelling(sessionId),
+      renew: renew?.begin,
+    };
     switch (kind) {
       case 'vehicle_rejected':
       case 'vehicle_suspended':
@@ -42,26 +49,10 @@ export function VehicleNotices({ vehicleId, notices, renew, onSwitchOff }: Props
         return isPaying ? [] : go('Update card', 'add-card');
       case 'card_required':
         return go('Add card', 'add-card');
-      case 'past_deadline':
-      case 'clock_changed':
-      case 'unknown_state':
-        return [['Switch off to be sure', () => onSwitchOff(sessionId)]];
-      case 'interrupted':
-        return [['Cancel activation', cancel]];
-      case 'keep_or_cancel':
-        return [
-          ['Keep cover', () => cover.keepActivation(sessionId)],
-          ['Cancel activation', cancel],
-        ];
-      case 'renewal_interrupted':
-        return [['Cancel renewal', cancel]];
-      case 'renewal_booked':
-        return [['Cancel renewal', () => setCancelling(sessionId)]];
-      case 'renewal_offered':
-      case 'renewal_failed':
-        return renew ? [['Keep cover on', renew.begin]] : [];
       default:
-        return [];
+        return (COVER_BUTTONS[kind] ?? []).flatMap(([label, deed]): Action[] =>
+          deeds[deed] ? [[label, deeds[deed]]] : [],
+        );
     }
   }
 

@@ -2,6 +2,8 @@ import { ShieldCheck, ShieldOff, type LucideIcon } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useSwitchOff } from '../../hooks/cover/use-switch-off';
+import { useServices } from '../../hooks/use-services';
+import type { NoticeText } from '../../lib/wording/notice-text';
 import { signedOutNotices } from '../../lib/wording/off';
 import { Button } from '../../ui/Button';
 import { OffConfirmation } from './OffConfirmation';
@@ -11,11 +13,22 @@ const ICONS: Record<string, LucideIcon> = { left_on: ShieldCheck, trip_off: Shie
 
 /** Offers off wherever Home is out of reach. It needs nobody signed in. */
 export function RunningCover(): ReactNode {
+  const { cover } = useServices();
   const state = useCoverState((current) => current);
   const nowMs = useNow(state.endTokens[0]?.startedAtMs);
   const switchOff = useSwitchOff();
   const [asking, setAsking] = useState<string>();
   const [lastOff, setLastOff] = useState<string | null>(null);
+
+  function actionFor({ kind, sessionId = '' }: NoticeText): ReactNode {
+    if (kind === 'left_on')
+      return <Button onClick={() => setAsking(sessionId)}>Switch cover off</Button>;
+    function dismiss(): void {
+      setLastOff(null);
+      void cover.dismissNotice(sessionId);
+    }
+    return kind === 'no_record' && <Button onClick={dismiss}>Dismiss</Button>;
+  }
 
   return (
     <>
@@ -24,11 +37,7 @@ export function RunningCover(): ReactNode {
           key={notice.sessionId}
           notice={notice}
           icon={ICONS[notice.kind]}
-          actions={
-            notice.kind === 'left_on' && (
-              <Button onClick={() => setAsking(notice.sessionId)}>Switch cover off</Button>
-            )
-          }
+          actions={actionFor(notice)}
         />
       ))}
       {asking && (

@@ -24,7 +24,7 @@ export function StillOnNotices({ onSwitchOff }: Props): ReactNode {
           actions={
             <>
               <Button onClick={() => onSwitchOff(notice.sessionId ?? '')}>Switch cover off</Button>
-              <Button onClick={() => cover.dismissUpdate(update.session.id)}>Dismiss</Button>
+              <Button onClick={() => void cover.dismissNotice(update.session.id)}>Dismiss</Button>
             </>
           }
         />

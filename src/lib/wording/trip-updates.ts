@@ -1,0 +1,108 @@
+import type { Session } from '../contract/session';
+import { findQueued, type CoverState, type TripUpdate } from '../cover/state';
+import { isReplaced } from '../cover/trip-updates';
+import { formatShortDateTime } from '../display/time';
+import { vehicleWithPlate } from '../display/words';
+import { formatMoney } from '../domain/money';
+import { netCostOf } from '../domain/receipt';
+import type { NoticeText } from './notice-text';
+
+export type UpdateNotice = NoticeText<
+  | 'did_start'
+  | 'voided'
+  | 'renewal_cancelled'
+  | 'off_received'
+  | 'ended_elsewhere'
+  | `review_${NonNullable<Session['review']>['status']}`
+>;
+
+const dateOf = (time: string | null): string => formatShortDateTime(Date.parse(time ?? ''));
+
+/** When a trip ended and what it cost, or that it never ran. */
+export function endOf(session: Session): string {
+  const name = vehicleWithPlate(session);
+  if (session.state === 'failed')
+    return `It does not cover ${name}, and nothing is charged for it.`;
+  const cost = session.billWithheld
+    ? 'It has not been charged so far, and is with the insurer to decide.'
+    : `The trip cost ${formatMoney(netCostOf(session))}.`;
+  return `Cover for ${name} ended on ${dateOf(session.endedAt)}. ${cost}`;
+}
+
+function didStart(session: Session): UpdateNotice {
+  const name = vehicleWithPlate(session);
+  const words =
+    session.state === 'scheduled'
+      ? {
+          title: 'Your renewal did go through',
+          body: `Another phone showed it for ${name}, so it stands unless you cancel it.`,
+        }
+      : {
+          title: 'Cover did start',
+          body: `Another phone showed it as on, so it was not cancelled. ${session.endedAt ? endOf(session) : `${name} is billed from ${dateOf(session.startedAt)} until it is switched off.`}`,
+        };
+  return { kind: 'did_start', tone: 'problem', ...words };
+}
+
+function neverRan(session: Session): UpdateNotice {
+  return session.renewalOf
+    ? {
+        kind: 'renewal_cancelled',
+        tone: 'waiting',
+        title: 'The renewal was cancelled',
+        body: endOf(session),
+      }
+    : {
+        kind: 'voided',
+        tone: 'problem',
+        title: 'Cover was cancelled',
+        body: `Another phone cancelled it before we heard that it was in use. ${endOf(session)}`,
+      };
+}
+
+/** A late switch-off or cancellation that went to the insurer. */
+function reviewed(session: Session, { of, status }: NonNullable<Session['review']>): UpdateNotice {
+  const offAt = session.lateOff ? ` of ${dateOf(session.lateOff.offAt)}` : '';
+  const deed = of === 'off' ? 'switch-off' : 'cancellation';
+  const started = of === 'abandon' && session.state !== 'failed' ? 'Cover did start. ' : '';
+  const facts = `${started}${endOf(session)}`;
+  const kind = `review_${status}` as const;
+  if (status === 'accepted') {
+    return { kind, tone: 'neutral', title: `The insurer accepted your ${deed}`, body: facts };
+  }
+  const late = `Your ${deed}${offAt} reached us too late to count by itself. ${facts}`;
+  return status === 'refused'
+    ? { kind, tone: 'problem', title: `The insurer did not accept your ${deed}`, body: late }
+    : {
+        kind,
+        tone: 'waiting',
+        title: `The insurer is reviewing your ${deed}`,
+        body: `${late} We will give you the outcome here and by e-mail.`,
+      };
+}
+
+/** Null while there is nothing to say yet, or Home itself says it. */
+export function updateNotice(state: CoverState, update: TripUpdate): UpdateNotice | null {
+  const { cause, session, checked } = update;
+  const { id, review, endReason } = session;
+  if (findQueued(state, 'off', id)) return null;
+  if (cause !== 'abandon' && findQueued(state, 'abandon', id)) return null;
+  // The reply to an end token names no vehicle.
+  if (!session.plate) return null;
+  if (review)
+    return cause === 'outcome' && review.status === 'open' ? null : reviewed(session, review);
+  if (cause === 'abandon' && session.state !== 'failed') return didStart(session);
+  // Unless Home cannot be had, wait for it: it may hold a later trip.
+  if (!checked && !state.failure) return null;
+  if (session.insurerReason !== null || endReason === 'auto_off') return null;
+  if (session.state === 'failed') return isReplaced(session, state.home) ? null : neverRan(session);
+  if (session.state !== 'ended') return null;
+
+  const body = endOf(session);
+  if (cause === 'off' && endReason === 'rider') {
+    return { kind: 'off_received', tone: 'neutral', title: 'Your switch-off was received', body };
+  }
+  const isElsewhere = cause === 'left_home' && endReason === 'rider';
+  const title = isElsewhere ? 'Switched off from another phone' : 'This trip has ended';
+  return { kind: 'ended_elsewhere', tone: 'waiting', title, body };
+}
