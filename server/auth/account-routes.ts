@@ -1,10 +1,5 @@
-import { signInGrant } from '../../src/lib/contract/account';
-import {
-  codeRequest,
-  confirmationRequest,
-  knownPhone,
-  verifyRequest,
-} from '../../src/lib/contract/auth';
+import { knownPhone, signInGrant } from '../../src/lib/contract/account';
+import { codeRequest, confirmationRequest, verifyRequest } from '../../src/lib/contract/auth';
 import { empty } from '../../src/lib/contract/common';
 import { DAY_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';

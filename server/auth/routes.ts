@@ -1,4 +1,5 @@
-import { signInCodeRequest, signInReply, signInRequest } from '../../src/lib/contract/auth';
+import { signInReply } from '../../src/lib/contract/account';
+import { signInCodeRequest, signInRequest } from '../../src/lib/contract/auth';
 import { empty } from '../../src/lib/contract/common';
 import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';

@@ -1,7 +1,6 @@
 import { createContext } from 'react';
 import { createApi, type Api } from '../lib/api/api';
 import { xhrTransport } from '../lib/api/xhr-transport';
-import type { DeletionRequest } from '../lib/contract/account';
 import type { AppConfig } from '../lib/contract/app-config';
 import { createCover, type Cover } from '../lib/cover/cover';
 import { createServerClock, type ServerClock } from '../lib/cover/server-clock';
@@ -12,9 +11,9 @@ import { queueStore } from '../lib/platform/queue-store';
 import { secureStore } from '../lib/platform/secure-store';
 import { serverUrl } from '../lib/platform/server-url';
 import { createSignIn } from '../lib/platform/sign-in';
+import { helpNote, newAddressCodeNote } from '../lib/platform/sign-in-notes';
 
-type SignOutReason =
-  { kind: 'chosen' | 'forced' | 'everywhere' } | { kind: 'deletion'; request: DeletionRequest };
+type SignOutReason = { kind: 'chosen' | 'forced' | 'everywhere' };
 
 export interface Services {
   api: Api;
@@ -49,6 +48,9 @@ export function createServices(): Services {
 
   async function signOut(reason: SignOutReason): Promise<void> {
     signOutReason = reason;
+    const insurer = cover.getState().home?.insurer;
+    if (insurer) void helpNote.write(insurer);
+    void newAddressCodeNote.erase();
     // No other phone is left to switch off from, so this one goes on offering it.
     const keepsOff = reason.kind === 'forced' || reason.kind === 'everywhere';
     const forgotten = cover.signOut(keepsOff ? 'forced' : 'chosen');

@@ -5,7 +5,7 @@ import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
 import { end } from '../support/trips';
 import { booksFor, HOUR, MINUTE, test } from './fixtures';
-import { relaunch } from './phone';
+import { relaunch, resume } from './phone';
 
 test.use({ sandboxName: 'days pass' });
 
@@ -31,7 +31,7 @@ test('a right code survives a restart, a resend and a lost reply', async ({ page
   await relaunch(page);
   await expect(app.text(rider.email)).toBeVisible();
   await app.button('Send another e-mail').click();
-  await expect(app.text('Another e-mail is on its way')).toBeVisible();
+  await expect(app.text('Check your inbox and spam folder')).toBeVisible();
 
   await loseReply(page, '/auth/verify');
   await app.fill({ Code: code });
@@ -104,6 +104,40 @@ test('the address is changed twice: at once, then with a code and a lost reply',
   await expect(app.fact('E-mail')).toHaveText(third);
 });
 
+test('a refused address is corrected at its field, and a restart remembers the code', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+}) => {
+  const [taken, free] = [(await sandbox.rider()).email, freshEmail()];
+  async function ask(email: string) {
+    await app.fill({ 'New e-mail': email });
+    await app.button('Send code').click();
+  }
+  await app.signIn(rider.email);
+  await sandbox.advance(11 * MINUTE);
+  await app.openTab('Account');
+  await app.open('Change e-mail', 'Change e-mail');
+  await ask(rider.email);
+  await expect(app.text('Confirm that it is you')).toBeVisible();
+  await enterCode(app, sandbox, rider.email, 'Continue');
+  await expect(app.field('New e-mail')).toHaveAccessibleDescription(/your address already/);
+
+  await ask(taken);
+  await enterCode(app, sandbox, taken, 'Change address');
+  await expect(app.field('New e-mail')).toHaveValue(taken);
+  await expect(app.field('New e-mail')).toHaveAccessibleDescription(/an account of its own/);
+
+  await ask(free);
+  await expect(app.field('Code')).toBeVisible();
+  await relaunch(page);
+  await app.openTab('Account');
+  await app.open('Change e-mail', 'Change e-mail');
+  await enterCode(app, sandbox, free, 'Change address');
+  await expect(app.text('Your address has been changed')).toBeVisible();
+});
+
 test('data is downloaded after a code, and again without one', async ({
   page,
   app,
@@ -142,6 +176,7 @@ test('signing out everywhere reaches another phone, and leaves off on offer', as
   await app.openTab('Account');
   await app.button('Sign out everywhere').click();
   await expect(app.question).toContainText('Cover is still on');
+  await expect(app.question).toContainText('A lost phone can still switch cover off');
   await app.answer('Sign out everywhere');
   await expect(app.text('You are signed out on every device')).toBeVisible();
   expect((await rider.get('/home')).status).toBe(401);
@@ -181,8 +216,20 @@ test('deletion names a debt, outlives a lost reply, is withdrawn, and then says 
   await expect(app.text('Deletion request received')).toBeHidden();
   await askForDeletion();
 
-  await relaunch(page, () => sandbox.advance(7 * 24 * HOUR));
+  await succeeded((await sandbox.rider(rider.email)).post('/deletion-requests/withdrawal', {}));
+  await resume(page);
+  await expect(app.text('Deletion request received')).toBeHidden();
+  await app.signIn(rider.email);
+  await app.openTab('Account');
+  await askForDeletion();
+
+  await sandbox.advance(7 * 24 * HOUR);
+  await resume(page);
   await expect(app.text('Deletion request done')).toBeVisible();
+  await app.requestCode(freshEmail());
+  await app.button('Use another address').click();
+  await expect(app.field('E-mail')).toBeVisible();
+  await expect(app.text(/^Deletion request/)).toBeHidden();
 });
 
 test.describe(() => {

@@ -97,7 +97,7 @@ onPhones(() => {
     expect(JSON.stringify([...phone.keystore.items])).toContain(rider.email);
     await phone.launch();
     await expect(app.button('Send code')).toBeVisible();
-    expect([...phone.keystore.items]).toEqual([]);
+    await expect.poll(() => [...phone.keystore.items.keys()]).toEqual(['capacitor-storage_help']);
   });
 
   for (const [mishap, script] of Object.entries({

@@ -81,6 +81,22 @@ test('an insurer key works from its creation until it is revoked', async () => {
   expect(await command(['keys', 'revoke', id], env).exited).toBe(1);
 });
 
+test('a review code is shown once, signs in as printed, and is revoked', async () => {
+  const env = { DATABASE_URL: await freshDatabase() };
+  const app = createClient((await serve(env)).url);
+  const email = 'review@example.com';
+  await query(
+    env.DATABASE_URL,
+    `insert into users (email, auth_id, created_at) values ('${email}', 'review', now())`,
+  );
+  const { code } = await json(['review-code', 'create', 'Review@example.com'], env);
+  expect(code).toMatch(/^(\d{4} ){5}\d{4}$/);
+  await succeeded(app.post('/auth/verify', { email, code }));
+  expect(await json(['review-code', 'status'], env)).toMatchObject({ account: { email } });
+  expect(await json(['review-code', 'revoke'], env)).toEqual({ revoked: true });
+  expect((await app.post('/auth/verify', { email, code })).status).toBe(400);
+});
+
 test('after resealing, the old data key is no longer needed', async () => {
   const DATABASE_URL = await freshDatabase();
   const { key } = await json(['keys', 'create', 'Rotation'], { DATABASE_URL });

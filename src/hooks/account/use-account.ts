@@ -25,11 +25,11 @@ export function useRequestDeletion(): Change<void> {
     async call(api) {
       const receipt = (await deletionReceiptNote.read()) ?? crypto.randomUUID();
       await deletionReceiptNote.write(receipt);
-      const request = await api.requestDeletion(receipt).catch(async (error: unknown) => {
+      await api.requestDeletion(receipt).catch(async (error: unknown) => {
         if (hasCode(error, 'cover_running')) await deletionReceiptNote.erase();
         throw error;
       });
-      await signOut({ kind: 'deletion', request });
+      await signOut({ kind: 'chosen' });
     },
   });
 }

@@ -1,15 +1,10 @@
-import { useEffect, useState } from 'react';
-import { CODE_LIFETIME_MINUTES } from '../../lib/contract/auth';
-import { MINUTE_MS } from '../../lib/domain/time';
-import {
-  awaitedCodeNote,
-  deletionReceiptNote,
-  type AwaitedCode,
-} from '../../lib/platform/sign-in-notes';
+import { keepPhoneToken, readPhoneTokens } from '../../lib/platform/phone-tokens';
+import { deletionReceiptNote, signInCodeNote } from '../../lib/platform/sign-in-notes';
 import { useServices } from '../use-services';
+import { useAwaitedCode } from './use-awaited-code';
 
 export interface SignInSteps {
-  /** The address whose code is awaited, which a restart does not forget. */
+  /** The address whose code is awaited. */
   sentTo: string | null;
   requestCode: (email: string) => Promise<void>;
   verify: (code: string) => Promise<void>;
@@ -18,33 +13,22 @@ export interface SignInSteps {
 
 export function useSignIn(): SignInSteps {
   const { api, signIn } = useServices();
-  const [awaited, setAwaited] = useState<AwaitedCode | null>(null);
-  useEffect(() => {
-    void awaitedCodeNote.read().then((stored) => {
-      if (!stored) return;
-      if (Date.now() < stored.untilMs) setAwaited((newer) => newer ?? stored);
-      else void awaitedCodeNote.erase();
-    });
-  }, []);
+  const { awaited, startWaiting, stopWaiting } = useAwaitedCode(signInCodeNote);
 
   return {
     sentTo: awaited?.email ?? null,
     async requestCode(email) {
-      await api.requestCode(email);
-      const untilMs = Date.now() + CODE_LIFETIME_MINUTES * MINUTE_MS;
-      const sent = { email, untilMs, attemptId: awaited?.attemptId ?? crypto.randomUUID() };
-      await awaitedCodeNote.write(sent);
-      setAwaited(sent);
+      await api.requestCode(email, await readPhoneTokens());
+      await startWaiting(email);
     },
     async verify(code) {
       if (!awaited) return;
-      const { customToken } = await api.verifyCode(awaited.email, code, awaited.attemptId);
-      await signIn(customToken);
-      await Promise.all([awaitedCodeNote.erase(), deletionReceiptNote.erase()]);
+      const { email, attemptId } = awaited;
+      const grant = await api.verifyCode(email, code, attemptId, await readPhoneTokens());
+      await keepPhoneToken(grant.phoneToken);
+      await signIn(grant.customToken);
+      await Promise.all([signInCodeNote.erase(), deletionReceiptNote.erase()]);
     },
-    startOver() {
-      setAwaited(null);
-      void awaitedCodeNote.erase();
-    },
+    startOver: stopWaiting,
   };
 }

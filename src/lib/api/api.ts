@@ -2,9 +2,12 @@ import {
   cardSetup,
   deletionProgress,
   deletionRequest,
+  knownPhone,
   paymentMethod,
   profile,
   signInGrant,
+  signInReply,
+  type SignInReply,
   type CardSetup,
   type DeletionProgress,
   type DeletionRequest,
@@ -54,12 +57,17 @@ export interface Api {
   config(): Promise<AppConfig>;
   help(): Promise<Insurer>;
   terms(version: string): Promise<Terms>;
-  requestCode(email: string): Promise<unknown>;
-  verifyCode(email: string, code: string, attemptId: string): Promise<{ customToken: string }>;
+  requestCode(email: string, phoneTokens: string[]): Promise<unknown>;
+  verifyCode(
+    email: string,
+    code: string,
+    attemptId: string,
+    phoneTokens: string[],
+  ): Promise<SignInReply>;
   requestConfirmationCode(): Promise<unknown>;
   verifyConfirmationCode(code: string, attemptId: string): Promise<{ customToken: string }>;
   requestNewAddressCode(email: string): Promise<unknown>;
-  verifyNewAddress(email: string, code: string): Promise<unknown>;
+  verifyNewAddress(email: string, code: string): Promise<{ phoneToken: string }>;
   signOutEverywhere(): Promise<unknown>;
   exportData(withPhotos: boolean): Promise<Blob>;
   home(known?: Tagged<Home>): Promise<Tagged<Home>>;
@@ -128,11 +136,15 @@ export function createApi(options: ClientOptions): Api {
     config: () => client.call('GET', '/config', appConfig, { bearer: null }),
     help: () => client.call('GET', '/help', insurer, { bearer: null }),
     terms: (version) => client.call('GET', `/terms/${at(version)}`, terms, { bearer: null }),
-    requestCode: (email) =>
-      client.call('POST', '/auth/code', empty, { ...relayed, body: { email }, bearer: null }),
-    verifyCode: (email, code, attemptId) =>
-      client.call('POST', '/auth/verify', signInGrant, {
-        body: { email, code, attemptId },
+    requestCode: (email, phoneTokens) =>
+      client.call('POST', '/auth/code', empty, {
+        ...relayed,
+        body: { email, phoneTokens },
+        bearer: null,
+      }),
+    verifyCode: (email, code, attemptId, phoneTokens) =>
+      client.call('POST', '/auth/verify', signInReply, {
+        body: { email, code, attemptId, phoneTokens },
         bearer: null,
       }),
     requestConfirmationCode: () =>
@@ -144,7 +156,7 @@ export function createApi(options: ClientOptions): Api {
     requestNewAddressCode: (email) =>
       client.call('POST', '/account/email/code', empty, { ...relayed, body: { email } }),
     verifyNewAddress: (email, code) =>
-      client.call('POST', '/account/email/verify', empty, { body: { email, code } }),
+      client.call('POST', '/account/email/verify', knownPhone, { body: { email, code } }),
     signOutEverywhere: () =>
       client.call('POST', '/account/sign-out-everywhere', empty, { body: {} }),
     exportData: (withPhotos) =>

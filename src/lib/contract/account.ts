@@ -3,6 +3,12 @@ import { calendarDate, currencyCode, id, instant } from './common';
 
 export const signInGrant = z.object({ customToken: z.string() });
 
+/** Sent back at a later sign-in, it gives the phone its own count of wrong codes. */
+export const knownPhone = z.object({ phoneToken: z.string() });
+
+export const signInReply = z.object({ ...signInGrant.shape, ...knownPhone.shape });
+export type SignInReply = z.infer<typeof signInReply>;
+
 export const profile = z.object({
   userId: id,
   fullName: z.string(),

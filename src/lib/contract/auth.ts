@@ -36,13 +36,9 @@ export const confirmationRequest = z.object({
 
 export const verifyRequest = z.object({ email, ...confirmationRequest.shape });
 
-/** Sent back at a later sign-in, it gives the phone its own count of wrong codes. */
-export const knownPhone = z.object({ phoneToken: z.string() });
-
+/** From the replies to this phone's earlier sign-ins. */
 const phoneTokens = z.optional(z.array(z.string()).check(z.maxLength(MAX_PHONE_TOKENS)));
 
 export const signInCodeRequest = z.object({ email, phoneTokens });
 
 export const signInRequest = z.object({ ...verifyRequest.shape, phoneTokens });
-
-export const signInReply = z.object({ customToken: z.string(), ...knownPhone.shape });

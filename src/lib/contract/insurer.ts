@@ -22,6 +22,18 @@ export const insurer = z.object({
 });
 export type Insurer = z.infer<typeof insurer>;
 
+/** The part of it that Help shows. */
+export const insurerHelp = z.pick(insurer, {
+  name: true,
+  claimsPhone: true,
+  supportPhone: true,
+  supportEmail: true,
+  accidentSteps: true,
+  privacyNoticeUrl: true,
+  deletionWaitDays: true,
+});
+export type InsurerHelp = z.infer<typeof insurerHelp>;
+
 export const termsSummary = z.object({
   version: z.string(),
   covered: z.array(z.string()),

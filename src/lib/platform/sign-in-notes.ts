@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
+import { insurerHelp } from '../contract/insurer';
 import { readJson, writeJson } from '../cover/stored';
 import { secureStore } from './secure-store';
 
-/** Something small that the sign-in screen must still know after a restart. No method rejects. */
+/** Something small that the app must still know after a restart. No method rejects. */
 export interface Note<Value> {
   read(): Promise<Value | null>;
   write(value: Value): Promise<unknown>;
@@ -21,7 +22,14 @@ const awaitedCode = z.object({ email: z.string(), attemptId: z.string(), untilMs
 export type AwaitedCode = z.infer<typeof awaitedCode>;
 
 /** The system may kill the app while its rider reads their mail. */
-export const awaitedCodeNote = note('awaited-code', awaitedCode);
+export const signInCodeNote = note('awaited-code', awaitedCode);
+export const newAddressCodeNote = note('awaited-new-address-code', awaitedCode);
 
 /** A deletion request signs its rider out, so this random secret is how the phone asks after it. */
 export const deletionReceiptNote = note('deletion-receipt', z.string());
+
+/** Newest first. They outlast a sign-out, and do not say whose they are. */
+export const phoneTokensNote = note('phone-tokens', z.array(z.string()));
+
+/** For Help with nobody signed in and no signal. */
+export const helpNote = note('help', insurerHelp);

@@ -3,7 +3,7 @@ import { useRequestDeletion } from '../../hooks/account/use-account';
 import { isUnanswered } from '../../hooks/requests/use-change';
 import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
-import { count, formatAmount, problemText } from '../../lib/display/words';
+import { formatAmount, problemText } from '../../lib/display/words';
 import { comparisonKey } from '../../lib/domain/text';
 import { Button } from '../../ui/Button';
 import { Field, Form } from '../../ui/Field';
@@ -12,6 +12,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { IDENTIFIER_KEYBOARD } from '../shared/keyboards';
 import { RunningCover } from '../shared/RunningCover';
+import { WhatIsErased } from '../shared/WhatIsErased';
 import { DeletionStatus } from './DeletionStatus';
 
 const WORD = 'DELETE';
@@ -54,15 +55,7 @@ export function DeletionPage(): ReactNode {
       )}
       <Group title="What happens">
         <Cell>You are signed out everywhere, and cover can no longer be switched on.</Cell>
-        <Cell>
-          After {count(insurer.deletionWaitDays, 'day')}, your profile, cards, vehicles and photos
-          are erased, and we e-mail you when that is done. Until erasure begins, you can sign in and
-          withdraw the request.
-        </Cell>
-        <Cell>
-          If you have had cover, the insurer keeps what the law requires: your trips, charges and
-          debts, and the identity, vehicles and photos that prove them.
-        </Cell>
+        <WhatIsErased waitDays={insurer.deletionWaitDays} />
       </Group>
       {deletionRequest ? (
         <DeletionStatus request={deletionRequest} />

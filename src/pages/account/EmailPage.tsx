@@ -14,19 +14,16 @@ import { ConfirmationForm } from './ConfirmationForm';
 export function EmailPage(): ReactNode {
   const { user } = useHome();
   const { back } = useNavigation();
-  const { confirmation, address, isSent, requestCode, verify, startOver } = useEmailChange();
-  const [oldEmail] = useState(user.email);
-  const [isConfirmed, setConfirmed] = useState(false);
+  const { confirmation, address, isSent, refusal, changedTo, requestCode, verify, startOver } =
+    useEmailChange();
   const [hasText, setHasText] = useState(false);
-  // Home can bring the news before the reply does, or when the reply is lost.
-  const isChanged = isConfirmed || user.email !== oldEmail;
 
   function step(): ReactNode {
-    if (isChanged) {
+    if (changedTo) {
       return (
         <>
           <Notice icon={MailCheck} title="Your address has been changed">
-            Codes and letters now go to <bdi>{user.email === oldEmail ? address : user.email}</bdi>.
+            Our e-mails now go to <bdi>{changedTo}</bdi>.
           </Notice>
           <Button look="filled" onClick={back}>
             Done
@@ -41,7 +38,7 @@ export function EmailPage(): ReactNode {
           email={address}
           submitLabel="Change address"
           cancelLabel="Use another address"
-          onSubmit={(code) => verify(code).then(() => setConfirmed(true))}
+          onSubmit={verify}
           onResend={() => requestCode(address)}
           onCancel={startOver}
         />
@@ -56,6 +53,7 @@ export function EmailPage(): ReactNode {
           label="New e-mail"
           note="We send a code to the new address, and tell the present one once it has been changed."
           initial={address}
+          refusal={refusal}
           onSubmit={requestCode}
           onTyped={setHasText}
         />
@@ -64,7 +62,7 @@ export function EmailPage(): ReactNode {
   }
 
   return (
-    <FormScreen title="Change e-mail" stage={hasText && !isSent && !isChanged ? 'edited' : 'clean'}>
+    <FormScreen title="Change e-mail" stage={hasText && !isSent && !changedTo ? 'edited' : 'clean'}>
       {step()}
     </FormScreen>
   );

@@ -11,7 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { Loading } from '../../ui/Spinner';
 
 const EVERYWHERE =
-  'Every phone and browser is signed out, this one too. Signing in again takes a new code.';
+  'Every phone and browser is signed out, this one too. Signing in again takes a new code. A lost phone can still switch cover off, but not on.';
 
 export function SignInGroup(): ReactNode {
   const { clock, signOut } = useServices();

@@ -13,6 +13,7 @@ import { Screen } from '../../ui/Screen';
 import { Lead, Note } from '../../ui/Text';
 import { Cards } from '../account/Cards';
 import { FormScreen } from '../shared/FormScreen';
+import { OnboardingScreen } from '../shared/OnboardingScreen';
 import { CardEntry } from './CardEntry';
 
 const TITLE = 'Add payment method';
@@ -75,10 +76,10 @@ export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
     );
   }
   return (
-    <Screen title={TITLE} action={<Button onClick={onSkip}>Later</Button>}>
+    <OnboardingScreen title={TITLE} onSkip={onSkip}>
       <Lead>Step 2 of 2. {text}</Lead>
       <NewCard adding={adding} />
-    </Screen>
+    </OnboardingScreen>
   );
 }
 

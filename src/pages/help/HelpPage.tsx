@@ -1,57 +1,41 @@
 import type { ReactNode } from 'react';
+import { useInsurerHelp } from '../../hooks/account/use-insurer-help';
 import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
-import { APP_VERSION } from '../../lib/contract/app-version';
-import { CallButton } from '../../ui/Button';
-import { Cell, Fact, Group } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';
+import { Loading } from '../../ui/Spinner';
 import { CurrentTerms } from './CurrentTerms';
-import styles from './HelpPage.module.css';
+import { HelpContent } from './HelpContent';
 
-/** Drawn from what the phone has kept, so that it works at the roadside with no signal. */
+// Both are drawn from what the phone has kept, so that they work at the roadside with no signal.
+
 export function HelpPage(): ReactNode {
   const { insurer, terms } = useHome();
   const { back } = useNavigation();
-  const { claimsPhone, accidentSteps } = insurer;
   const current = terms.find(({ version }) => version === insurer.termsVersion);
-
   return (
     <Screen title="Help" onBack={back}>
-      {claimsPhone && (
-        <CallButton phone={claimsPhone}>
-          <span>
-            Call claims: <bdi dir="ltr">{claimsPhone}</bdi>
-          </span>
-        </CallButton>
+      <HelpContent insurer={insurer} terms={current && <CurrentTerms summary={current} />} />
+    </Screen>
+  );
+}
+
+/** Needs no sign-in. */
+export function PublicHelpPage({ onBack }: { onBack: () => void }): ReactNode {
+  const insurer = useInsurerHelp();
+  return (
+    <Screen title="Help" onBack={onBack}>
+      {insurer === null ? (
+        <Loading>Loading Help…</Loading>
+      ) : insurer === 'unanswered' ? (
+        <Notice tone="waiting" title="Help needs a connection the first time">
+          It will show here as soon as there is one. The claims number is also in your policy
+          documents. If anyone is hurt, call the emergency services.
+        </Notice>
+      ) : (
+        <HelpContent insurer={insurer} />
       )}
-      <Group title="Support">
-        <SupportRows insurer={insurer} />
-        {!insurer.supportPhone && !insurer.supportEmail && (
-          <Cell>
-            The insurer has listed no support contact here. Look in your policy documents.
-          </Cell>
-        )}
-      </Group>
-      {accidentSteps.length > 0 && (
-        <Group title="After an accident">
-          <Cell>
-            <ol className={styles.steps}>
-              {accidentSteps.map((step, index) => (
-                <li key={index}>
-                  <bdi>{step}</bdi>
-                </li>
-              ))}
-            </ol>
-          </Cell>
-        </Group>
-      )}
-      {current && <CurrentTerms summary={current} />}
-      <Group title="About">
-        <Fact label="Insurer">{insurer.name}</Fact>
-        <Fact label="App version">{APP_VERSION}</Fact>
-        <PrivacyNoticeRow insurer={insurer} />
-      </Group>
     </Screen>
   );
 }

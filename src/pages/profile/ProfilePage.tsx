@@ -6,13 +6,13 @@ import { useProfile } from '../../hooks/requests/use-queries';
 import { useToast } from '../../hooks/interaction/use-toast';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Profile } from '../../lib/contract/account';
-import { Button } from '../../ui/Button';
 import { LoadFailure } from '../../ui/LoadFailure';
 import { Screen } from '../../ui/Screen';
 import { Loading } from '../../ui/Spinner';
 import { Lead } from '../../ui/Text';
 import { DeletionNotice } from '../shared/DeletionNotice';
 import { FormScreen } from '../shared/FormScreen';
+import { OnboardingScreen } from '../shared/OnboardingScreen';
 import { ProfileForm } from './ProfileForm';
 
 const TITLE = 'Edit profile';
@@ -21,10 +21,10 @@ const TITLE = 'Edit profile';
 export function ProfileStep({ onSkip }: { onSkip: () => void }): ReactNode {
   const kept = useProfileForm(null, () => undefined);
   return (
-    <Screen title="Profile setup" action={<Button onClick={onSkip}>Later</Button>}>
+    <OnboardingScreen title="Profile setup" onSkip={onSkip}>
       <Lead>Step 1 of 2. The insurer needs to know who it is covering.</Lead>
       <ProfileForm kept={kept} saved={null} submitLabel="Save and continue" />
-    </Screen>
+    </OnboardingScreen>
   );
 }
 

@@ -55,7 +55,8 @@ export function CodeForm({
   return (
     <Form onSubmit={(event) => void submit(event)}>
       <Lead>
-        We sent six digits to <bdi>{email}</bdi>. They work for ten minutes.
+        We sent six digits to <bdi>{email}</bdi>. They work for ten minutes from the time of the
+        e-mail.
       </Lead>
       <Group>
         <Field
@@ -69,7 +70,11 @@ export function CodeForm({
         />
       </Group>
       {errors.root?.message && <Notice tone="problem" title={errors.root.message} />}
-      {resend === 'sent' && <Notice icon={MailCheck} title="Another e-mail is on its way" />}
+      {resend === 'sent' && (
+        <Notice icon={MailCheck} title="Check your inbox and spam folder">
+          We send a new code every five minutes at most. Until then, the last one works.
+        </Notice>
+      )}
       <Stack>
         <Button look="filled" type="submit" busy={isSubmitting}>
           {submitLabel}

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { toApiError } from '../../lib/api/api-error';
 import { codeRequest } from '../../lib/contract/auth';
@@ -12,27 +12,32 @@ interface Props {
   label: string;
   note: string;
   initial: string;
+  /** Why `initial` could not be used. */
+  refusal?: unknown;
   onSubmit: (email: string) => Promise<void>;
   /** Told whether there is typed text to lose. */
   onTyped?: (hasText: boolean) => void;
 }
 
 /** Asks for an address to send a code to. */
-export function EmailForm({ label, note, initial, onSubmit, onTyped }: Props): ReactNode {
+export function EmailForm({ label, note, initial, refusal, onSubmit, onTyped }: Props): ReactNode {
   const { register, handleSubmit, setError, formState } = useForm({
     defaultValues: { email: initial },
     resolver: standardSchemaResolver(codeRequest),
   });
   const { errors, isSubmitting } = formState;
 
-  const submit = handleSubmit(async ({ email }) => {
-    try {
-      await onSubmit(email);
-    } catch (error) {
-      const { issues, message } = toApiError(error);
-      setError(issues[0] ? 'email' : 'root', { message: issues[0]?.message ?? message });
-    }
-  });
+  function show(error: unknown): void {
+    const { code, issues, message } = toApiError(error);
+    const field = issues[0] || code === 'email_taken' ? 'email' : 'root';
+    setError(field, { message: issues[0]?.message ?? message });
+  }
+  const showRefusal = useEffectEvent(show);
+  useEffect(() => {
+    if (refusal) showRefusal(refusal);
+  }, [refusal]);
+
+  const submit = handleSubmit(({ email }) => onSubmit(email).catch(show));
 
   return (
     <Form onSubmit={(event) => void submit(event)}>

@@ -1,11 +1,11 @@
 import { ExternalLink, Mail, Phone } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { Insurer } from '../../lib/contract/insurer';
+import type { InsurerHelp } from '../../lib/contract/insurer';
 import { dialUrl } from '../../lib/display/dial';
 import { OutsideRow } from '../../ui/OutsideRow';
 
 interface Props {
-  insurer: Insurer;
+  insurer: InsurerHelp;
 }
 
 export function SupportRows({ insurer: { supportPhone, supportEmail } }: Props): ReactNode {
@@ -32,7 +32,7 @@ export function SupportRows({ insurer: { supportPhone, supportEmail } }: Props):
 export function PrivacyNoticeRow({ insurer: { privacyNoticeUrl } }: Props): ReactNode {
   return (
     privacyNoticeUrl && (
-      <OutsideRow icon={ExternalLink} href={privacyNoticeUrl}>
+      <OutsideRow icon={ExternalLink} href={privacyNoticeUrl} detail="Needs a connection">
         Privacy notice
       </OutsideRow>
     )

@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
-import { usePublicAnswer } from '../../hooks/requests/use-public-answer';
-import type { Api } from '../../lib/api/api';
+import { useInsurerHelp } from '../../hooks/account/use-insurer-help';
 import { Group } from '../../ui/Group';
 import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';
 
-const askForInsurer = (api: Api) => api.help();
-
 /** The privacy notice before an address is given, and support for a rider whom no code reaches. */
 export function InsurerLinks({ isAwaitingCode }: { isAwaitingCode: boolean }): ReactNode {
-  const insurer = usePublicAnswer(askForInsurer);
+  const insurer = useInsurerHelp();
   if (insurer === null || insurer === 'unanswered') return null;
   if (!isAwaitingCode) {
     return (

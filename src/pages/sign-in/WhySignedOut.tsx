@@ -11,7 +11,6 @@ export function WhySignedOut(): ReactNode {
   const progress = useDeletionProgress();
 
   if (progress && progress !== 'unanswered') return <DeletionNotice request={progress} />;
-  if (reason?.kind === 'deletion') return <DeletionNotice request={reason.request} />;
   if (progress === 'unanswered') {
     return (
       <Notice tone="waiting" title="Checking your deletion request">

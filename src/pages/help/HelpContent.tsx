@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { APP_VERSION } from '../../lib/contract/app-version';
+import type { InsurerHelp } from '../../lib/contract/insurer';
+import { CallButton } from '../../ui/Button';
+import { Cell, Fact, Group } from '../../ui/Group';
+import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';
+import styles from './HelpContent.module.css';
+import { HowToDelete } from './HowToDelete';
+
+interface Props {
+  insurer: InsurerHelp;
+  terms?: ReactNode;
+}
+
+export function HelpContent({ insurer, terms }: Props): ReactNode {
+  const { claimsPhone, accidentSteps } = insurer;
+  return (
+    <>
+      {claimsPhone && (
+        <CallButton phone={claimsPhone}>
+          <span>
+            Call claims: <bdi dir="ltr">{claimsPhone}</bdi>
+          </span>
+        </CallButton>
+      )}
+      <Group title="Support">
+        <SupportRows insurer={insurer} />
+        {!insurer.supportPhone && !insurer.supportEmail && (
+          <Cell>
+            The insurer has listed no support contact here. Look in your policy documents.
+          </Cell>
+        )}
+      </Group>
+      {accidentSteps.length > 0 && (
+        <Group title="After an accident">
+          <Cell>
+            <ol className={styles.steps}>
+              {accidentSteps.map((step, index) => (
+                <li key={index}>
+                  <bdi>{step}</bdi>
+                </li>
+              ))}
+            </ol>
+          </Cell>
+        </Group>
+      )}
+      {terms}
+      <HowToDelete insurer={insurer} />
+      <Group title="About">
+        <Fact label="Insurer">{insurer.name}</Fact>
+        <Fact label="App version">{APP_VERSION}</Fact>
+        <PrivacyNoticeRow insurer={insurer} />
+      </Group>
+    </>
+  );
+}
