@@ -11,7 +11,6 @@ import { counterSweeps } from './http/rate-limit';
 import { webhookHandlers } from './insurer/webhooks';
 import { documentSweeps } from './documents/links';
 import { photoSweeps } from './photos/sweeps';
-import { privacyHandlers } from './privacy/revoke';
 import { privacySweeps } from './privacy/sweeps';
 import { licenceSweeps } from './profile/licence-warnings';
 
@@ -24,7 +23,6 @@ export async function startWork(ctx: Context): Promise<void> {
       ...cardHandlers(ctx),
       ...emailHandlers(ctx),
       ...webhookHandlers(ctx),
-      ...privacyHandlers(ctx),
       'terms-announcement': () => announceToNextBatch(ctx),
     },
     [

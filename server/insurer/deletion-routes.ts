@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { accountClosing, trackedDeletion } from '../../src/lib/contract/back-office';
 import { empty } from '../../src/lib/contract/common';
 import { recordAudit } from '../audit/audit';
+import { stopTokenRenewal } from '../auth/sign-out';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
@@ -27,9 +28,9 @@ export function deletionRoutes(api: Api, ctx: Context): void {
         response: { 200: trackedDeletion },
       },
     },
-    (request) =>
-      ctx.db.transaction(async (tx) => {
-        const userId = request.params.id;
+    async (request) => {
+      const userId = request.params.id;
+      const closed = await ctx.db.transaction(async (tx) => {
         await lockRider(tx, userId);
         if (!(await readRiderSummary(tx, userId)).email) throw new Refusal('rider_erased');
         await closeAccount(ctx, tx, userId, request.body.notify);
@@ -44,7 +45,10 @@ export function deletionRoutes(api: Api, ctx: Context): void {
           detail: { notify: String(deletion.notify) },
         });
         return deletion;
-      }),
+      });
+      await stopTokenRenewal(ctx, userId);
+      return closed;
+    },
   );
 
   api.delete(

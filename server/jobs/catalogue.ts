@@ -11,7 +11,6 @@ export interface JobData {
   'withdraw-card-setup': { setupId: string };
   'review-card': { paymentMethodId: string };
   email: QueuedEmail;
-  'revoke-sign-in': { deletionRequestId: string };
   'insurer-webhook': { eventId: string };
   'terms-announcement': Record<string, never>;
 }
@@ -25,7 +24,6 @@ export const QUEUES: Record<JobName, QueueOptions> = {
   'withdraw-card-setup': retried(),
   'review-card': retried(),
   email: retried(),
-  'revoke-sign-in': retried(),
   'insurer-webhook': retried(80),
   'terms-announcement': retried(),
 };

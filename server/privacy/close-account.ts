@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
 import { endByInsurer } from '../cover/insurer-end';
 import { readOpenSessions } from '../cover/open-sessions';
@@ -23,6 +24,7 @@ export async function closeAccount(
 
   const earlier = await readDeletionRequest(tx, userId);
   if (!earlier) return void (await startDeletion(ctx, tx, { userId, notify }));
+  await signOutEverywhere(ctx, tx, userId);
   if (notify === undefined || notify === earlier.notify) return;
   await tx.update(deletionRequests).set({ notify }).where(eq(deletionRequests.id, earlier.id));
   if (notify)

@@ -69,7 +69,6 @@ export async function startDeletion(
     .returning();
   const row = found(inserted);
   await signOutEverywhere(ctx, tx, userId);
-  await ctx.jobs.enqueue(tx, 'revoke-sign-in', { deletionRequestId: row.id });
   await queueEmail(ctx, tx, { kind: 'deletion_requested', userId, subjectId: row.id });
   await recordEvent(ctx, tx, {
     type: 'deletion.requested',

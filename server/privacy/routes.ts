@@ -3,6 +3,7 @@ import { deletionProgress, deletionRequest } from '../../src/lib/contract/accoun
 import { empty, id, pageOf } from '../../src/lib/contract/common';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import { needRecentSignIn } from '../auth/recent-sign-in';
+import { stopTokenRenewal } from '../auth/sign-out';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { riderId } from '../http/access';
@@ -31,6 +32,7 @@ export function privacyRoutes(api: Api, ctx: Context): void {
       // A form is not parsed, and would pass for no body at all.
       if (request.isMultipart()) throw new Refusal('unsupported_media_type');
       const { row, isNew } = await requestDeletion(ctx, riderId(request), request.body?.receipt);
+      if (isNew) await stopTokenRenewal(ctx, row.userId);
       return reply.code(isNew ? 201 : 200).send(toDeletionRequest(row));
     },
   );

@@ -10,7 +10,7 @@ ALTER TABLE "deletion_requests" ADD COLUMN "notify" boolean DEFAULT true NOT NUL
 DO $$
 DECLARE
   former text[] := ARRAY['rider-mail', 'notice-mail', 'terms-mail', 'card-expiry-mail', 'licence-mail',
-    'address-mail', 'deletion-mail', 'erasure-mail', 'withdrawal-mail'];
+    'address-mail', 'deletion-mail', 'erasure-mail', 'withdrawal-mail', 'revoke-sign-in'];
 BEGIN
   IF to_regclass('pgboss.job') IS NULL THEN RETURN; END IF;
   -- The server gives the queue, and the jobs in it, their other options when it starts.
@@ -61,7 +61,7 @@ BEGIN
     group_id = NULL
   FROM email e WHERE j.name = e.name AND j.id = e.id;
 
-  -- What is left is done, or is about something that no longer exists.
+  -- What is left is done, is about something that no longer exists, or revokes tokens that we refuse already.
   DELETE FROM pgboss.job WHERE name = ANY (former) OR (name = 'given-up' AND source_name = ANY (former));
   PERFORM pgboss.delete_queue(name) FROM pgboss.queue WHERE name = ANY (former);
 
@@ -72,10 +72,6 @@ BEGIN
   ORDER BY created_on;
   UPDATE pgboss.job SET data = jsonb_build_object('eventId', coalesce(data->>'eventId', id::text))
   WHERE 'insurer-webhook' IN (name, source_name) AND state < 'completed';
-
-  -- Revoking a second time would sign out a rider who has come back to see the status.
-  DELETE FROM pgboss.job j USING deletion_requests d
-  WHERE 'revoke-sign-in' IN (j.name, j.source_name) AND d.id::text = j.data->>'deletionRequestId' AND d.revoked_at_firebase;
 END $$;--> statement-breakpoint
 ALTER TABLE "deletion_requests" DROP COLUMN "revoked_at_firebase";--> statement-breakpoint
 DROP TABLE "notices";
