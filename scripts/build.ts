@@ -3,7 +3,7 @@ import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync 
 import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { commandBundle, sandboxBundle } from './bundle';
 
 const SOURCES = [
@@ -39,7 +39,9 @@ function sourcesHash(): string {
 async function precompress(path: string): Promise<void> {
   const bytes = await readFile(path);
   await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes));
+  // At the best quality, the HEIC decoder alone would add five seconds to every build.
+  const params = { [constants.BROTLI_PARAM_QUALITY]: bytes.length > 1e6 ? 9 : 11 };
+  await writeFile(`${path}.br`, await promisify(brotliCompress)(bytes, { params }));
 }
 
 async function build(sources: string): Promise<void> {

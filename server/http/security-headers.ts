@@ -33,6 +33,8 @@ export async function addPageHeaders(pages: FastifyInstance, mode: Config['mode'
       directives: {
         defaultSrc: ["'self'"],
         scriptSrc: ["'self'", ...airwallex],
+        // The HEIC decoder starts its worker from a blob.
+        workerSrc: ["'self'", 'blob:'],
         // Ionic's components add their styles inline.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:', ...airwallex],

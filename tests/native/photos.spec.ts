@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { MINUTE_MS } from '../../src/lib/domain/time';
+import { HEIC_FILE } from '../support/photos';
 import { onPhones, test } from './fixtures';
 import { scene } from './phone/camera';
 
@@ -72,17 +73,27 @@ test('a sideways 48-megapixel photo becomes small, upright and anonymous', async
   await app.confirm();
 });
 
-test('a photo that is too small or cannot be decoded is asked for again', async ({
+test('a photo that is too small, blank or cannot be decoded is asked for again', async ({
   page,
   phone,
   app,
 }) => {
   const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
-  phone.camera.outcomes.push(await scene(1279, 960), heic);
+  const blank = (background: string) =>
+    sharp({ create: { width: 1600, height: 1200, channels: 3, background } })
+      .jpeg()
+      .toBuffer();
+  phone.camera.outcomes.push(
+    await scene(1279, 960),
+    heic,
+    await blank('black'),
+    await blank('red'),
+  );
+  await page.setViewportSize({ width: 320, height: 568 });
   await app.coverSwitch.click();
-  for (const reason of ['That photo is too small', 'That photo could not be read']) {
+  for (const reason of ['is too small', 'could not be read', 'is black', 'is all one colour']) {
     await app.button('Take front photo').click();
-    await expect(page.getByText(reason)).toBeVisible();
+    await expect(page.getByText(`That photo ${reason}`)).toBeInViewport({ ratio: 0.9 });
     await expect(app.photo('Front')).toBeHidden();
     expect(phone.files.photos).toEqual([]);
   }
@@ -90,6 +101,16 @@ test('a photo that is too small or cannot be decoded is asked for again', async 
   phone.camera.outcomes.push(await scene(960, 1280));
   await app.button('Take front photo').click();
   await expect(app.photo('Front')).toBeVisible();
+});
+
+test('Android reads a HEIC registration, under the app’s own content policy', async ({
+  page,
+  app,
+}) => {
+  await app.openTab('Vehicles');
+  await app.open('Add vehicle', 'Add vehicle');
+  await page.getByLabel('Choose registration photo').setInputFiles(HEIC_FILE);
+  await expect(page.getByRole('img', { name: 'Registration document' })).toBeVisible();
 });
 
 test('cancelling the camera is no error, and keeps the photo being retaken', async ({

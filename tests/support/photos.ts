@@ -1,6 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import sharp, { type Sharp } from 'sharp';
 
+/** 640 by 480, red above blue. Made from a PNG of that with libheif's `heif-enc -q 50`. */
+export const HEIC_FILE = 'tests/support/registration.heic';
+
 const pictures = new Map<string, Promise<Buffer>>();
 
 /** `jpeg` with one more segment after its first marker, as a camera adds its metadata. */

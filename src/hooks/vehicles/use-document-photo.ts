@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { takeNativePhoto, type Shot } from '../../lib/platform/camera';
 import { isNative } from '../../lib/platform/host';
-import { preparePhoto, UNREADABLE } from '../../lib/platform/prepare-photo';
+import { prepareDocument } from '../../lib/platform/prepare-document';
+import { UNREADABLE } from '../../lib/platform/prepare-photo';
 
 export interface DocumentPhoto {
   preparing: boolean;
@@ -9,7 +10,9 @@ export interface DocumentPhoto {
   choose: (file: Blob) => void;
   /** Null on the web, where the file chooser offers the camera itself. */
   take: (() => void) | null;
-  /** Resolves once no photo is being prepared: to false if the one waited for came to nothing. */
+  /** Gives up on the photo that was refused, so that the one before it can be sent. */
+  dismissProblem: () => void;
+  /** Resolves once no photo is being prepared: to false while the last one chosen stands refused. */
   ready: () => Promise<boolean>;
 }
 
@@ -43,8 +46,9 @@ export function useDocumentPhoto(onPhoto: (jpeg: Blob) => void): DocumentPhoto {
   return {
     preparing,
     problem,
-    choose: (file) => accept(preparePhoto(file, 'document')),
+    choose: (file) => accept(prepareDocument(file)),
     take: isNative ? () => accept(takeNativePhoto('document')) : null,
-    ready: async () => latest.current ?? true,
+    dismissProblem: () => setProblem(null),
+    ready: async () => latest.current ?? problem === null,
   };
 }

@@ -1,4 +1,4 @@
-import { Camera, ImageUp } from 'lucide-react';
+import { Camera, ImageUp, Undo2 } from 'lucide-react';
 import { useId, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import type { DocumentPhoto as PhotoChoice } from '../../hooks/vehicles/use-document-photo';
@@ -24,7 +24,10 @@ export function RegistrationField({ control, photo, storedUrl }: Props): ReactNo
   const error = photo.problem ?? fieldState.error?.message;
 
   return (
-    <Group title="Registration document" note="Lay it flat, with all of its text readable.">
+    <Group
+      title="Registration document"
+      note="Lay it flat, with all of its text readable. For a PDF, use a screenshot."
+    >
       {value ? <DocumentPhoto jpeg={value} /> : storedUrl && <StoredDocument url={storedUrl} />}
       {photo.take && (
         <ActionRow icon={Camera} onClick={photo.take}>
@@ -38,7 +41,8 @@ export function RegistrationField({ control, photo, storedUrl }: Props): ReactNo
           <input
             ref={ref}
             type="file"
-            accept="image/*"
+            // Some computers do not count HEIC as an image.
+            accept="image/*,.heic,.heif"
             aria-describedby={error && errorId}
             onChange={({ target }) => {
               const file = target.files?.[0];
@@ -50,6 +54,11 @@ export function RegistrationField({ control, photo, storedUrl }: Props): ReactNo
         </label>
         <FieldError id={errorId}>{error}</FieldError>
       </div>
+      {photo.problem && (value || storedUrl) && (
+        <ActionRow icon={Undo2} onClick={photo.dismissProblem}>
+          Keep the earlier photo
+        </ActionRow>
+      )}
     </Group>
   );
 }
