@@ -43,6 +43,14 @@ async function events() {
   return deliveries.splice(0).map(({ body, headers }) => new Webhook(secret).verify(body, headers));
 }
 
+test('a vehicle’s deletion is delivered, although nothing of the vehicle is left', async () => {
+  const rider = await world.rider();
+  const { id } = await addVehicle(rider);
+  await events();
+  await rider.delete(`/vehicles/${id}`);
+  expect(await events()).toMatchObject([{ type: 'vehicle.deleted', subjectId: id, data: null }]);
+});
+
 test('a rider’s whole story reaches the insurer, signed', async () => {
   const rider = await world.rider();
   const vehicle = await approvedVehicle(world, rider);

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { Check } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import styles from './CoverSwitch.module.css';
 import { Spinner } from './Spinner';
 
@@ -11,12 +11,22 @@ interface Props {
   busy: boolean;
   describedBy: string;
   onPress: () => void;
+  ref?: Ref<HTMLButtonElement>;
 }
 
 /** It holds no state of its own: a press asks for a change, and only `on` moves it. */
-export function CoverSwitch({ label, on, disabled, busy, describedBy, onPress }: Props): ReactNode {
+export function CoverSwitch({
+  label,
+  on,
+  disabled,
+  busy,
+  describedBy,
+  onPress,
+  ref,
+}: Props): ReactNode {
   return (
     <button
+      ref={ref}
       type="button"
       role="switch"
       className={clsx(styles.track, on && styles.on)}

@@ -13,10 +13,13 @@ function useLatestVehicle(id: string): () => Vehicle | undefined {
 export function useSubmitVehicle(id: string): Change<VehicleSubmission> {
   const latest = useLatestVehicle(id);
   return useChange({
-    call: (api, submission) =>
-      submission.kind === 'add'
-        ? api.addVehicle({ id, ...submission.details })
-        : api.editVehicle(id, { ...submission.details, seenStatus: submission.before.status }),
+    call(api, submission) {
+      if (submission.kind === 'add') return api.addVehicle({ id, ...submission.details });
+      const changes = { ...submission.details, seenStatus: submission.before.status };
+      return changes.seenStatus === 'approved'
+        ? api.requestVehicleChange(id, changes)
+        : api.editVehicle(id, changes);
+    },
     invalidates: ['home'],
     wasMade: (submission) => showsSubmission(latest(), submission),
   });

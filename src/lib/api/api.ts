@@ -76,6 +76,8 @@ export interface Api {
   changeProfile(changes: Partial<ProfileInput>): Promise<Profile>;
   addVehicle(input: NewVehicle & { registrationPhoto: Blob }): Promise<Vehicle>;
   editVehicle(id: string, input: VehicleEdit & { registrationPhoto?: Blob }): Promise<Vehicle>;
+  /** For an approved vehicle, which becomes pending. Safe to repeat. */
+  requestVehicleChange: Api['editVehicle'];
   deleteVehicle(id: string): Promise<unknown>;
   photo(url: string): Promise<Blob>;
   startCardSetup(options: { paysDebts: boolean }): Promise<CardSetup>;
@@ -170,6 +172,8 @@ export function createApi(options: ClientOptions): Api {
     changeProfile: (body) => client.call('PATCH', '/profile', profile, { body }),
     addVehicle: (input) => client.call('POST', '/vehicles', vehicle, upload(input)),
     editVehicle: (id, input) => client.call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
+    requestVehicleChange: (id, input) =>
+      client.call('POST', `/vehicles/${at(id)}/changes`, vehicle, upload(input)),
     deleteVehicle: (id) => client.call('DELETE', `/vehicles/${at(id)}`, empty),
     photo: (url) => client.download(url),
     startCardSetup: ({ paysDebts }) =>

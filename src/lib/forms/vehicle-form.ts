@@ -107,6 +107,11 @@ export function readVehicle(
   return { input: { kind: 'edit', details, before: vehicle } };
 }
 
+/** Whether an edit comes to the details that the vehicle has, however they were typed. */
+export function changesNothing(submission: VehicleSubmission): boolean {
+  return submission.kind === 'edit' && hasAll(submission.before, submission.details);
+}
+
 /** Whether the vehicle, as the server now has it, is what this submission would have made it. */
 export function showsSubmission(held: Vehicle | undefined, submission: VehicleSubmission): boolean {
   const { registrationPhoto, ...fields } = submission.details;

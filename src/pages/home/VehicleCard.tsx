@@ -2,6 +2,7 @@ import { WifiOff } from 'lucide-react';
 import { memo, useId, type ReactNode } from 'react';
 import { useDisplayedCover } from '../../hooks/cover/use-cover';
 import { useSwitchOn } from '../../hooks/cover/use-switch-on';
+import { useSoughtSwitch } from '../../hooks/vehicles/use-sought-switch';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { connectionNotice } from '../../lib/wording/failure';
 import { formatRates, quoteOf } from '../../lib/display/quote';
@@ -26,6 +27,7 @@ interface Props {
 function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): ReactNode {
   const { shown, notices, nowMs } = useDisplayedCover(vehicle);
   const switchOn = useSwitchOn(() => onSwitchOn(vehicle.id));
+  const switchRef = useSoughtSwitch(vehicle.id);
   const detailsId = useId();
   const name = vehicleName(vehicle);
   const canSwitchOn = shown.state === 'off' && !shown.blocker && !rooted;
@@ -52,6 +54,7 @@ function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): 
       heading={<VehicleHeading type={vehicle.type} name={name} plate={vehicle.plate} />}
       control={
         <CoverSwitch
+          ref={switchRef}
           label={`Cover for ${name}, ${vehicle.plate}`}
           on={shown.state === 'on'}
           disabled={shown.state !== 'on' && !canSwitchOn}

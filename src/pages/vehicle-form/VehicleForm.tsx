@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type SubmitEvent } from 'react';
 import { useHome, useToday } from '../../hooks/cover/use-cover';
 import { useDocumentPhoto } from '../../hooks/vehicles/use-document-photo';
 import { useKeptForm } from '../../hooks/interaction/use-kept-form';
@@ -7,10 +7,18 @@ import { useSubmitVehicle } from '../../hooks/vehicles/use-vehicle-changes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { problemText } from '../../lib/display/words';
-import { readVehicle, vehicleValues, type VehicleValues } from '../../lib/forms/vehicle-form';
+import {
+  changesNothing,
+  readVehicle,
+  vehicleValues,
+  type VehicleSubmission,
+  type VehicleValues,
+} from '../../lib/forms/vehicle-form';
 import { Button } from '../../ui/Button';
+import { Confirm } from '../../ui/Confirm';
 import { Field, Form } from '../../ui/Field';
 import { Group } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
 import { FormScreen, SaveFailure } from '../shared/FormScreen';
 import { IDENTIFIER_KEYBOARD, NAME_KEYBOARD } from '../shared/keyboards';
 import { DeclaredValueField } from './DeclaredValueField';
@@ -23,11 +31,17 @@ interface Props {
   id: string;
   /** Null for a new one. */
   vehicle: Vehicle | null;
+  /** The vehicle was approved when the form opened. */
+  isRequest: boolean;
 }
 
-export function VehicleForm({ title, id, vehicle }: Props): ReactNode {
+const REVIEW_WARNING =
+  'You cannot switch its cover on until the insurer has approved the change, and its rate may change. It keeps its trips.';
+const FIXED = { readOnly: true, hint: 'This cannot change. Add another vehicle instead.' };
+
+export function VehicleForm({ title, id, vehicle, isRequest }: Props): ReactNode {
   const { insurer } = useHome();
-  const { finish } = useVisit();
+  const { finish, showing } = useVisit();
   const toast = useToast();
   const locale = navigator.language;
   const context = { insurer, today: useToday(), locale, vehicle };
@@ -51,16 +65,38 @@ export function VehicleForm({ title, id, vehicle }: Props): ReactNode {
     ...form.register(name),
     error: errors[name]?.message,
   });
+  const fixed = isRequest ? FIXED : {};
+
+  const isApproved = vehicle?.status === 'approved';
+  const [asking, setAsking] = useState(false);
+  if (asking && !(showing && isApproved)) setAsking(false);
+
+  function askUnlessUnchanged(submission: VehicleSubmission | null): void {
+    // After no answer, the server may hold other details than the phone does.
+    if (stage === 'unanswered' || (submission && !changesNothing(submission)))
+      return setAsking(true);
+    toast('Nothing was changed');
+    finish();
+  }
+
+  function onSubmit(event: SubmitEvent): void {
+    if (!isApproved || stage === 'sending') return submit(event, photo.ready());
+    event.preventDefault();
+    void photo
+      .ready()
+      .then((isReady) => (isReady ? form.handleSubmit(askUnlessUnchanged)() : undefined));
+  }
 
   return (
     <FormScreen title={title} stage={stage === 'clean' && photo.preparing ? 'edited' : stage}>
       {reason && reason === reasonAtOpening && (
         <Rejection title={problemText('vehicle_rejected')} reason={reason} />
       )}
-      <Form onSubmit={(event) => submit(event, photo.ready())}>
+      {isApproved && <Notice title="A change needs a new approval">{REVIEW_WARNING}</Notice>}
+      <Form onSubmit={onSubmit}>
         <TypeField {...form.register('type')} />
         <Group>
-          <Field label="Make" {...NAME_KEYBOARD} autoComplete="off" {...field('make')} />
+          <Field label="Make" {...NAME_KEYBOARD} autoComplete="off" {...field('make')} {...fixed} />
           <Field label="Model" {...NAME_KEYBOARD} autoComplete="off" {...field('model')} />
           <Field label="Year" inputMode="numeric" autoComplete="off" {...field('year')} />
           <Field
@@ -74,7 +110,12 @@ export function VehicleForm({ title, id, vehicle }: Props): ReactNode {
         </Group>
         <Group>
           <Field label="Plate" {...IDENTIFIER_KEYBOARD} {...field('plate')} />
-          <Field label="VIN or frame number" {...IDENTIFIER_KEYBOARD} {...field('vin')} />
+          <Field
+            label="VIN or frame number"
+            {...IDENTIFIER_KEYBOARD}
+            {...field('vin')}
+            {...fixed}
+          />
         </Group>
         <RegistrationField
           control={form.control}
@@ -89,6 +130,16 @@ export function VehicleForm({ title, id, vehicle }: Props): ReactNode {
           Submit for approval
         </Button>
       </Form>
+      {asking && (
+        <Confirm
+          title="Send this vehicle back to review?"
+          message={REVIEW_WARNING}
+          confirmLabel="Send the change"
+          cancelLabel="Keep editing"
+          onConfirm={() => submit()}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </FormScreen>
   );
 }

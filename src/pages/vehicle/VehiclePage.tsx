@@ -15,7 +15,7 @@ import {
 import { isEditable } from '../../lib/domain/vehicle';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
-import { Fact, Group } from '../../ui/Group';
+import { ActionRow, Fact, Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Note, Stack } from '../../ui/Text';
@@ -25,6 +25,7 @@ import { StaleNotice } from '../shared/StaleNotice';
 import { StoredDocument } from '../shared/StoredDocument';
 import { VehicleBadges } from '../shared/VehicleBadges';
 import { VehicleGone } from '../shared/VehicleGone';
+import { Rates } from './Rates';
 import { RecentTrips } from './RecentTrips';
 
 function Decision({ vehicle: { status, rejectionReason } }: { vehicle: Vehicle }): ReactNode {
@@ -46,8 +47,10 @@ function Decision({ vehicle: { status, rejectionReason } }: { vehicle: Vehicle }
   );
 }
 
-function Details({ vehicle }: { vehicle: Vehicle }): ReactNode {
-  const { hourlyRate, dailyCap, currency } = vehicle;
+function Details({ vehicle, covered }: { vehicle: Vehicle; covered: boolean }): ReactNode {
+  const { open, showSwitch } = useNavigation();
+  const isApproved = vehicle.status === 'approved';
+  const canRequest = !useHome().deletionRequest && isApproved;
   return (
     <>
       <VehicleHeading
@@ -59,13 +62,16 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <VehicleBadges vehicle={vehicle} />
       </VehicleHeading>
       <Decision vehicle={vehicle} />
-      {hourlyRate && dailyCap && (
-        <Group title="Rate">
-          <Fact label="Hourly rate">{formatAmount(hourlyRate, currency)}</Fact>
-          <Fact label="Daily cap">{formatAmount(dailyCap, currency)}</Fact>
-        </Group>
+      {(isApproved || covered) && (
+        <Button look="tinted" onClick={() => showSwitch(vehicle.id)}>
+          Go to its switch
+        </Button>
       )}
-      <Group title="Details">
+      <Rates vehicle={vehicle} />
+      <Group
+        title="Details"
+        note={canRequest && covered && 'To request a change, switch its cover off first.'}
+      >
         <Fact label="Type">{VEHICLE_TYPE_NAMES[vehicle.type]}</Fact>
         <Fact label="Year">{vehicle.year}</Fact>
         <Fact label="Engine">{vehicle.engineCc === 0 ? 'Electric' : `${vehicle.engineCc} cc`}</Fact>
@@ -73,6 +79,9 @@ function Details({ vehicle }: { vehicle: Vehicle }): ReactNode {
         <Fact label="Declared value">
           {formatAmount(vehicle.declaredValue, vehicle.declaredValueCurrency)}
         </Fact>
+        {canRequest && !covered && (
+          <ActionRow onClick={() => open('edit-vehicle', vehicle.id)}>Request a change</ActionRow>
+        )}
       </Group>
       <RecentTrips vehicleId={vehicle.id} />
       <Group title="Registration document">
@@ -111,7 +120,7 @@ export function VehiclePage({ id }: { id: string }): ReactNode {
       <StaleNotice />
       {vehicle ? (
         <>
-          <Details vehicle={vehicle} />
+          <Details vehicle={vehicle} covered={covered} />
           <Stack>
             {removal.error && !hasCode(removal.error, 'vehicle_covered') && (
               <Notice tone="problem" title="Deleting it could not be confirmed">
