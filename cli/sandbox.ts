@@ -48,10 +48,10 @@ export function startSandbox({
     teardown.add(() => door.close());
     const directory = join(dataDir, 'sandbox');
     teardown.add(await lockDirectory(directory));
-    const standIns = await startStandIns(directory, door.origin, log);
+    const clock = createSandboxClock(openMemo(join(directory, 'clock-offset-ms.json'), () => 0));
+    const standIns = await startStandIns(directory, door.origin, log, () => clock.now());
     teardown.add(() => standIns.close());
 
-    const clock = createSandboxClock(openMemo(join(directory, 'clock-offset-ms.json'), () => 0));
     const storedKey = openMemo<StoredKey>(join(directory, 'insurer-key.json'), () => null);
     const config: Config = {
       ...standIns.config,

@@ -30,6 +30,7 @@ export async function startStandIns(
   directory: string,
   origin: string,
   log: FastifyBaseLogger,
+  now?: () => number,
 ): Promise<StandIns> {
   const secrets = openMemo(join(directory, 'secrets.json'), () => ({
     secret: randomHex(),
@@ -50,6 +51,7 @@ export async function startStandIns(
     ...secrets.airwallex,
     directory: folder('airwallex'),
     webhookUrl: () => `${origin}${API_PREFIX}/webhooks/airwallex`,
+    now,
   });
   const mail = await startMailStandIn({ directory: folder('mail') });
 

@@ -1,17 +1,23 @@
 import { createAirwallexProcessor } from '../../server/adapters/airwallex/processor';
 import { isProcessorError } from '../../server/settlement/processor';
 import type { Config } from '../../server/config';
-import { faultWith } from './fault';
+import { Fault, faultWith } from './fault';
 
 export async function checkAirwallex({ airwallex }: Config): Promise<string> {
-  await createAirwallexProcessor(airwallex)
-    .probe()
+  const denied = await createAirwallexProcessor(airwallex)
+    .deniedEndpoints()
     .catch(
       faultWith((error) =>
-        isProcessorError(error, 'rejected') || /^credentials|^unauthorized/.test(error.code ?? '')
-          ? 'Check that AIRWALLEX_CLIENT_ID and AIRWALLEX_API_KEY belong to AIRWALLEX_ENVIRONMENT, and that the key may use payment acceptance from this host’s address.'
+        isProcessorError(error, 'rejected')
+          ? 'Check that AIRWALLEX_CLIENT_ID and AIRWALLEX_API_KEY belong to AIRWALLEX_ENVIRONMENT, and that the key may be used from this host’s address.'
           : `Check that this host may connect to ${airwallex.url}, and that Airwallex is up.`,
       ),
     );
-  return 'The key signs in, and may read payments. No money moved.';
+  if (denied.length > 0) {
+    throw new Fault(
+      `The key may not call ${denied.join(', ')}`,
+      'At Airwallex, let the key read and write customers, payment consents, payment methods, payment intents and refunds, and read payment disputes. Also check that it may be used from this host’s address.',
+    );
+  }
+  return 'The key signs in, and may call every endpoint that the server uses. No money moved.';
 }

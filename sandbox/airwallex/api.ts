@@ -26,6 +26,9 @@ export interface ApiOptions {
   intercept: Interceptor;
   /** Whether a repeated request id gets its first answer again, rather than `duplicate_request`. */
   replays(): boolean;
+  /** Whether the id of a request that was refused can be used again. */
+  freesRefusedIds(): boolean;
+  mayCall(name: OperationName): boolean;
 }
 
 function answerOf(status: number, run: () => object): Answer {
@@ -67,14 +70,15 @@ export function apiRoutes(app: FastifyInstance, gateway: Gateway, options: ApiOp
     };
   }
 
-  /** A request id is used up by any request that gets this far, even one that then fails. */
   function once(input: unknown, act: () => Answer): Answer {
     const checked = answerOf(200, () => parse(z.object(requestFields), input));
     if (checked.status !== 200) return checked;
     const { request_id: id } = checked.body as { request_id: string };
     const first = account.find('request', id);
-    if (!first) return account.put('request', { ...act(), id });
-    return options.replays() ? first : new ApiError(400, 'duplicate_request');
+    if (first) return options.replays() ? first : new ApiError(400, 'duplicate_request');
+    const answer = act();
+    if (answer.status >= 400 && options.freesRefusedIds()) return answer;
+    return account.put('request', { ...answer, id });
   }
 
   app.post(
@@ -97,7 +101,8 @@ export function apiRoutes(app: FastifyInstance, gateway: Gateway, options: ApiOp
       method,
       url: `/api/v1/pa${path}`,
       handler: handler(name, ({ input, id }, request) => {
-        if (!isSignedIn(request)) return new ApiError(401, 'unauthorized');
+        if (!isSignedIn(request) || !options.mayCall(name))
+          return new ApiError(401, 'unauthorized');
         const act = (): Answer => answerOf(status, () => operation.run(gateway, input, id));
         return method === 'POST' ? once(input, act) : act();
       }),

@@ -2,13 +2,15 @@ import { money, toDecimal } from '../../src/lib/domain/money';
 import type { Account } from './account';
 import { minorOf } from './gateway';
 import type { Intent } from './objects';
-import { holdsMoney } from './returns';
+import { holdsMoney, isOpenChargeback } from './returns';
 
 export interface Movement {
   kind: 'charge' | 'refund' | 'chargeback';
   sessionId: string;
   amount: string;
   currency: string;
+  /** Set on a chargeback that the bank has yet to decide. */
+  open?: true;
 }
 
 function movement(
@@ -30,7 +32,8 @@ export function booksOf(account: Account): Movement[] {
     } else if (kind === 'refund' && object.status !== 'FAILED') {
       books.push(movement('refund', account.get('intent', object.payment_intent_id), object));
     } else if (kind === 'dispute' && holdsMoney(object)) {
-      books.push(movement('chargeback', account.get('intent', object.payment_intent_id), object));
+      const taken = movement('chargeback', account.get('intent', object.payment_intent_id), object);
+      books.push(isOpenChargeback(object) ? { ...taken, open: true } : taken);
     }
   }
   return books;

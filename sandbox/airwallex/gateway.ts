@@ -1,6 +1,6 @@
 import { fromDecimal } from '../../src/lib/domain/money';
-import { amountIssues, isChargeableCurrency } from '../../src/lib/domain/rates';
 import type { Account } from './account';
+import { DECIMALS } from './currencies';
 import { ApiError, newId, type Intent } from './objects';
 import type { Webhooks } from './webhooks';
 
@@ -29,6 +29,8 @@ export function declinedWith(code: string): Verdict {
 export interface Gateway {
   account: Account;
   webhooks: Webhooks;
+  /** The sandbox's clock, which deadlines follow. Other times are real, as the server expects. */
+  now(): number;
   declining: boolean;
   /** Verdicts waiting for an order's next attempts, by its `merchant_order_id`. */
   scripts: Map<string, Verdict[]>;
@@ -37,10 +39,11 @@ export interface Gateway {
 }
 
 export function checkAmount(amount: number, currency: string): void {
-  if (!isChargeableCurrency(currency)) throw new ApiError(400, 'currency_not_supported');
-  const [issue] = amount === 0 ? [] : amountIssues('amount', String(amount), currency);
-  if (issue)
-    throw new ApiError(400, 'validation_error', { source: 'amount', message: issue.message });
+  const decimals = DECIMALS.get(currency);
+  if (decimals === undefined) throw new ApiError(400, 'currency_not_supported');
+  if (amount < 0 || Number(amount.toFixed(decimals)) !== amount) {
+    throw new ApiError(400, 'validation_error', { source: 'amount' });
+  }
 }
 
 export function minorOf({ amount, currency }: Pick<Intent, 'amount' | 'currency'>): number {

@@ -8,13 +8,17 @@ import { ApiError, newId, timestamp, type Dispute, type Intent, type Refund } fr
 
 const RESPONSE_TIME_MS = 15 * DAY_MS;
 
-export type DisputeTurn = Pick<Dispute, 'stage' | 'status'>;
+export type DisputeTurn = Pick<Dispute, 'stage' | 'status'> & { currency?: string };
 export const LOST: DisputeTurn = { stage: 'CHARGEBACK', status: 'LOST' };
+export const OPEN: DisputeTurn = { stage: 'CHARGEBACK', status: 'REQUIRES_RESPONSE' };
 
 export function holdsMoney({ stage, status }: Dispute): boolean {
   if (stage === 'RFI' || status === 'WON' || status === 'REVERSED') return false;
   return stage !== 'PRE_CHARGEBACK' || status === 'ACCEPTED';
 }
+
+export const isOpenChargeback = (dispute: Dispute): boolean =>
+  holdsMoney(dispute) && ['REQUIRES_RESPONSE', 'CHALLENGED'].includes(dispute.status);
 
 /** `asked`, or all that is left of the payment. It refuses more than that. */
 function amountToReturn(account: Account, intent: Intent, asked: number | undefined): number {
@@ -23,7 +27,9 @@ function amountToReturn(account: Account, intent: Intent, asked: number | undefi
   const leftMinor = [
     ...account.list('refund', intent.id).filter(({ status }) => status !== 'FAILED'),
     ...account.list('dispute', intent.id).filter(holdsMoney),
-  ].reduce((left, gone) => left - minorOf(gone), minorOf(intent));
+  ]
+    .filter((gone) => gone.currency === currency)
+    .reduce((left, gone) => left - minorOf(gone), minorOf(intent));
   const amount = asked ?? Number(toDecimal(money(Math.max(0, leftMinor), currency)));
   checkAmount(amount, currency);
   if (amount === 0 || minorOf({ amount, currency }) > leftMinor) {
@@ -43,6 +49,9 @@ export function makeRefund(
   request: { request_id: string; payment_intent_id: string; amount?: number },
 ): Refund {
   const intent = gateway.account.get('intent', request.payment_intent_id);
+  if (gateway.account.list('dispute', intent.id).some(isOpenChargeback)) {
+    throw new ApiError(400, 'invalid_status_for_operation');
+  }
   const refund = saveRefund(gateway, {
     ...request,
     id: newId('rfd'),
@@ -75,9 +84,9 @@ export function makeDispute(
     merchant_order_id: intent.merchant_order_id,
     transaction_type: 'PAYMENT',
     amount: amountToReturn(gateway.account, intent, amount),
-    currency: intent.currency,
+    currency: turn.currency ?? intent.currency,
     reason: { type: 'FRAUDULENT' },
-    due_at: timestamp(Date.now() + RESPONSE_TIME_MS),
+    due_at: timestamp(gateway.now() + RESPONSE_TIME_MS),
     created_at: timestamp(),
     updated_at: timestamp(),
   });

@@ -4,6 +4,9 @@ import { join } from 'node:path';
 import Fastify from 'fastify';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { removeDirectory, temporaryDirectory } from '../../tests/support/temporary';
+import { amountIssues, isChargeableCurrency } from '../../src/lib/domain/rates';
+import { checkAmount } from './gateway';
+import { OPEN } from './returns';
 import { airwallexStandIn } from './stand-in';
 import { TEST_CARDS } from './test-cards';
 
@@ -95,6 +98,33 @@ test('refunds stop at what was paid', async () => {
   expect(await refund(1.1)).toMatchObject({ http: 201, status: 'RECEIVED' });
   expect(await refund(3.91)).toMatchObject({ code: 'amount_above_limit' });
   expect(await refund()).toMatchObject({ amount: 3.9 });
+});
+
+test.each([
+  ['used', 'duplicate_request'],
+  ['free', undefined],
+])('an open chargeback refuses a refund, whose id is then %s', async (ids, code) => {
+  const { id, confirm, terms } = await order();
+  await confirm();
+  controls.setRefusedIds(ids);
+  await controls.dispute(terms.merchant_order_id, '1.00', OPEN);
+  const body = { payment_intent_id: id, amount: 1, request_id: randomUUID() };
+  expect((await post('/refunds/create', body)).code).toBe('invalid_status_for_operation');
+  await controls.decideDispute(terms.merchant_order_id, 'WON');
+  expect((await post('/refunds/create', body)).code).toBe(code);
+  controls.setRefusedIds('used');
+});
+
+test('it takes every currency that a rate may have, down to the smallest amount', () => {
+  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+  const codes = letters.flatMap((a) => letters.flatMap((b) => letters.map((c) => a + b + c)));
+  const ours = codes.filter(isChargeableCurrency);
+  expect(ours.length).toBeGreaterThan(130);
+  for (const code of ours) {
+    const smallest = ['0.001', '0.01', '1'].find((text) => !amountIssues('', text, code).length);
+    expect.soft(() => checkAmount(Number(smallest), code), code).not.toThrow();
+    expect.soft(() => checkAmount(Number(smallest) / 10, code), code).toThrow('validation_error');
+  }
 });
 
 test('all that was answered survives a kill in mid-write, and no card number is kept', async () => {

@@ -6,7 +6,9 @@ import { booksOf, type Movement } from './books';
 import { framePage } from './frame-page';
 import { recordAttempt, type Gateway, type Verdict } from './gateway';
 import { ApiError, newId, type Consent, type Intent, type Refund } from './objects';
+import type { OperationName } from './operations';
 import {
+  isOpenChargeback,
   LOST,
   makeDispute,
   makeRefund,
@@ -24,6 +26,7 @@ interface Options {
   apiKey: string;
   webhookSecret: string;
   webhookUrl: () => string;
+  now?: () => number;
 }
 
 type PaymentsMode = 'succeed' | 'decline' | 'unreachable' | 'lose_reply';
@@ -37,6 +40,8 @@ export interface AirwallexControls {
   /** What Airwallex's dashboard does, and a bank. With no amount, all that is left goes back. */
   refund(sessionId: string, amount?: string): Promise<void>;
   dispute(sessionId: string, amount?: string, turn?: DisputeTurn): Promise<string>;
+  /** Ends the trip's open chargebacks. It rejects when there is none. */
+  decideDispute(sessionId: string, status: 'WON' | 'LOST'): Promise<void>;
   close(): Promise<void>;
 
   // The rest is for tests.
@@ -44,6 +49,10 @@ export interface AirwallexControls {
   webhooksTried(): Promise<void>;
   /** Airwallex's documents disagree on what a repeated request id gets, so both are offered. */
   setRepeats(mode: 'reject' | 'replay'): void;
+  /** Nor do they say whether a request that is refused uses up its id. */
+  setRefusedIds(mode: 'used' | 'free'): void;
+  /** Makes the key a scoped one, without access to these. */
+  denyKey(...operations: OperationName[]): void;
   setRefunds(status: Gateway['refundsBecome']): void;
   intercept(interceptor: Interceptor | null): void;
   /** Decides the next attempts to charge a session. */
@@ -64,12 +73,15 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
   const gateway: Gateway = {
     account,
     webhooks,
+    now: options.now ?? Date.now,
     declining: false,
     scripts: new Map(),
     refundsBecome: 'SETTLED',
   };
   let payments: PaymentsMode = 'succeed';
   let replays = false;
+  let freesRefusedIds = false;
+  let denied: OperationName[] = [];
   let interceptor: Interceptor | null = null;
 
   const intercept: Interceptor = async (call, perform) => {
@@ -90,7 +102,13 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
   app.register(
     async (scope) => {
       await account.open(options.directory);
-      apiRoutes(scope, gateway, { ...options, intercept, replays: () => replays });
+      apiRoutes(scope, gateway, {
+        ...options,
+        intercept,
+        replays: () => replays,
+        freesRefusedIds: () => freesRefusedIds,
+        mayCall: (name) => !denied.includes(name),
+      });
       framePage(scope);
     },
     { prefix: `${SANDBOX_PREFIX}/airwallex` },
@@ -126,6 +144,12 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
       await account.commit();
       return id;
     },
+    async decideDispute(sessionId, status) {
+      const open = account.list('dispute', paymentOf(sessionId).id).filter(isOpenChargeback);
+      if (open.length === 0) throw new ApiError(400, 'dispute_not_found');
+      for (const dispute of open) saveDispute(gateway, { ...dispute, status });
+      await account.commit();
+    },
     close() {
       webhooks.close();
       return account.commit();
@@ -134,6 +158,8 @@ export function airwallexStandIn(app: FastifyInstance, options: Options): Airwal
     setWebhooks: (mode) => void (webhooks.mode = mode),
     webhooksTried: () => webhooks.tried(),
     setRepeats: (mode) => void (replays = mode === 'replay'),
+    setRefusedIds: (mode) => void (freesRefusedIds = mode === 'free'),
+    denyKey: (...operations) => void (denied = operations),
     setRefunds: (status) => void (gateway.refundsBecome = status),
     intercept: (next) => void (interceptor = next),
     script: (sessionId, ...verdicts) => void gateway.scripts.set(sessionId, verdicts),

@@ -10,7 +10,8 @@ import { end } from '../../tests/support/trips';
 
 useBillingWorld();
 
-const TRIPS = Number(process.env.MONTH_TRIPS ?? 24);
+/** Random trips, on top of the fixed ones. */
+const TRIPS = Number(process.env.MONTH_TRIPS ?? 0);
 const SEED = Number(process.env.MONTH_SEED ?? 1);
 /** Each takes its trips from start to auto-off and beyond, in a little over three days. */
 const ROUNDS = TRIPS < 100 ? 2 : 9;
@@ -25,6 +26,27 @@ const plan = fc.record({
   act: fc.constantFrom('nothing', 'credit', 'refund', 'chargeback'),
   percent: fc.constantFrom(1, 33, 99, 100),
 });
+
+/** Every act that a card allows, and for each act and each card an off on time and a late one. */
+const FIXED_PLANS = [
+  ['USD', 1, false, 'pays', 'nothing', 1],
+  ['JPY', 25, true, 'pays', 'credit', 33],
+  ['KWD', 12, true, 'pays', 'refund', 99],
+  ['USD', 50, false, 'pays', 'chargeback', 100],
+  ['JPY', 24, true, 'declines once', 'nothing', 1],
+  ['KWD', 49, false, 'declines once', 'credit', 100],
+  ['USD', 13, false, 'declines once', 'refund', 1],
+  ['JPY', 3, true, 'declines once', 'chargeback', 33],
+  ['KWD', 30, false, 'declines', 'nothing', 1],
+  ['USD', 7, true, 'declines', 'credit', 99],
+].map(([currency, hours, late, card, act, percent]) => ({
+  currency,
+  hours,
+  late,
+  card,
+  act,
+  percent,
+}));
 
 const formula = (hours) => Math.min(hours * HOURLY_MINOR, Math.ceil(hours / 24) * CAP_MINOR);
 const each = (items, act) =>
@@ -99,7 +121,10 @@ test(
   'a month reconciles with Airwallex to the minor unit, and a closed period never changes',
   { timeout: 120_000 + TRIPS * 3000 },
   async () => {
-    const plans = fc.sample(plan, { numRuns: TRIPS, seed: SEED, unbiased: true });
+    const plans = [
+      ...FIXED_PLANS,
+      ...fc.sample(plan, { numRuns: TRIPS, seed: SEED, unbiased: true }),
+    ];
     const from = new Date(Date.now() - 60_000).toISOString();
     const [expected, closings] = [[], []];
     for (let round = 0; round < ROUNDS; round += 1) {
@@ -114,7 +139,7 @@ test(
     const debts = [];
     for (let cursor = ''; cursor !== null;) {
       const page = await succeeded(
-        world.insurer.get(`/insurer/debts?limit=3${cursor && `&cursor=${cursor}`}`),
+        world.insurer.get(`/insurer/debts?limit=1${cursor && `&cursor=${cursor}`}`),
       );
       debts.push(...page.items);
       cursor = page.nextCursor;

@@ -3,6 +3,8 @@ import {
   casesOf,
   forgottenTrip,
   HOUR_S,
+  errorsAbout,
+  loseReply,
   loseRequest,
   mishaps,
   returnAtAirwallex,
@@ -11,6 +13,9 @@ import {
   world,
 } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { OPEN } from '../../sandbox/airwallex/returns';
+import { DAY_MS } from '../../src/lib/domain/time';
+import { oldestUnsettledAt } from './unsettled';
 import { activate } from '../../tests/support/trips';
 
 useBillingWorld();
@@ -121,4 +126,64 @@ test('each time that a bank takes the money, the hold comes with one open case',
 
   await moveTo('PRE_ARBITRATION', 'LOST');
   expect([await openCases(), await holdOf(trip)]).toEqual([[], null]);
+});
+
+test.each([
+  ['dispute_won', ['charge 180.00', 'refund 50.00']],
+  ['dispute_lost', ['charge 180.00', 'chargeback 20.00', 'refund 30.00']],
+])('a credit waits for an open chargeback, and is refunded after %s', async (kind, moved) => {
+  const trip = await forgottenTrip();
+  await succeeded(returnAtAirwallex('dispute', trip, '20.00'));
+  await succeeded(trip.credit('50.00'));
+  await world.advance(0);
+  await world.advance(2 * HOUR_S);
+  expect(trip.moved()).toEqual(['charge 180.00', 'chargeback 20.00']);
+  expect((await trip.letters()).at(-1).text).toContain('US$30.00 is due to you');
+  expect([errorsAbout(trip), await oldestUnsettledAt(world.ctx.db)]).toEqual([[], null]);
+  const [{ dueAt, openedAt }, ...others] = await casesOf(trip);
+  expect([Math.round((Date.parse(dueAt) - Date.parse(openedAt)) / DAY_MS), others]).toEqual([
+    15,
+    [],
+  ]);
+
+  await succeeded(returnAtAirwallex(kind, trip));
+  await world.advance(HOUR_S);
+  expect(trip.moved()).toEqual(moved);
+  expect((await returnAtAirwallex(kind, trip)).body.detail).toContain('no open chargeback');
+});
+
+test.each([
+  ['uses up its id', 'used', (perform) => perform()],
+  ['leaves its id free', 'free', (perform) => perform()],
+  ['uses up its id, and the reply is lost', 'used', loseReply],
+])('a refund that a new chargeback refuses is made later, if that %s', async (_, ids, answer) => {
+  const trip = await paidTrip();
+  world.airwallex.setRefusedIds(ids);
+  mishaps([
+    'createRefund',
+    (perform) => world.airwallex.dispute(trip.id, '1.00', OPEN).then(() => answer(perform)),
+  ]);
+  await succeeded(trip.credit('2.00'));
+  await world.advance(0);
+  await world.advance(60);
+  await world.airwallex.decideDispute(trip.id, 'WON');
+  for (let hour = 0; hour < 15 && (await trip.charge()).step !== 'idle'; hour += 1) {
+    await world.advance(HOUR_S);
+  }
+  expect(trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
+  expect((await casesOf(trip)).filter(({ status }) => status === 'open')).toMatchObject([
+    { kind: 'chargeback' },
+  ]);
+});
+
+test('a chargeback in another currency opens a case, is not booked, and stops refunds', async () => {
+  const trip = await paidTrip();
+  await world.airwallex.dispute(trip.id, '4', { ...OPEN, status: 'LOST', currency: 'JPY' });
+  await succeeded(trip.credit('2.00'));
+  await world.advance(HOUR_S);
+  expect(await trip.ledger()).toEqual(['bill 5.00', 'payment 5.00', 'credit 2.00']);
+  expect(await casesOf(trip)).toMatchObject([
+    { kind: 'chargeback', evidence: { amount: '4', currency: 'JPY', booked: false } },
+  ]);
+  expect(await holdOf(trip)).not.toBeNull();
 });

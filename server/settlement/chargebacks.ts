@@ -40,8 +40,10 @@ export async function recordDispute(
   charge: Charge,
   dispute: Dispute,
 ): Promise<Charge> {
-  const { id, state, updatedAt, minor, stage, status, reason } = dispute;
-  const { sessionId, userId, currency, intentId } = charge;
+  const { id, state, updatedAt, minor, currency, stage, status, reason } = dispute;
+  const { sessionId, userId, intentId } = charge;
+  // Money is never converted, so a dispute in another currency is left to its case.
+  const booked = currency === charge.currency;
   const [known] = await tx.select().from(disputes).where(eq(disputes.id, id));
   if (!isDisputeNews(known, dispute)) return charge;
   await tx
@@ -55,12 +57,14 @@ export async function recordDispute(
   // Each time that the bank takes the money is a new case, with a deadline and a hold of its own.
   const caseAfter = (takings: number) =>
     ({ kind: 'chargeback', userId, sessionId, onceFor: caseKey(id, takings) }) as const;
-  const before = await timesTaken(tx, id);
+  const before = booked
+    ? await timesTaken(tx, id)
+    : Number((known?.state ?? 'inquiry') !== 'inquiry');
   if (moved && taken) await closeCase(ctx, tx, caseAfter(before));
   await openCase(ctx, tx, {
     ...caseAfter(moved && taken ? before + 1 : before),
     dueAt: dispute.dueAt,
-    evidence: { disputeId: id, intentId, amount, currency, stage, status, reason },
+    evidence: { disputeId: id, intentId, amount, currency, stage, status, reason, booked },
   });
   if (!moved) return charge;
 
@@ -70,7 +74,7 @@ export async function recordDispute(
   }
   const posted = await postEntry(ctx, tx, charge, {
     kind: taken ? 'chargeback' : 'chargeback_reversal',
-    amountMinor: minor,
+    amountMinor: booked ? minor : 0,
     providerId: id,
   });
   return queueSettlement(ctx, tx, posted, {

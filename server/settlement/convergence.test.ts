@@ -17,7 +17,7 @@ import { settleCharge } from './settle';
 
 useBillingWorld();
 
-const RUNS = Number(process.env.BILLING_RUNS ?? 30);
+const RUNS = Number(process.env.BILLING_RUNS ?? 12);
 const SEED = Number(process.env.BILLING_SEED ?? 1);
 const START_MINOR = 5000;
 

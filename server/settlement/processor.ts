@@ -80,12 +80,16 @@ export type WebhookTopic =
  * `rejected`: the processor will not take this request, which an operator must look into.
  */
 export class ProcessorError extends Error {
+  /** The HTTP status of a refusal. */
+  readonly status?: number;
+
   constructor(
     readonly kind: 'unknown' | 'conflict' | 'declined' | 'rejected',
     readonly code: string,
-    options?: ErrorOptions,
+    options?: ErrorOptions & { status?: number },
   ) {
     super(`The payment processor gave ${code}`, options);
+    this.status = options?.status;
   }
 }
 
@@ -100,8 +104,8 @@ export function isProcessorError(
 export interface Processor {
   /** The same processor, with its calls put ahead of background work because a rider is waiting. */
   urgent(): Processor;
-  /** Signs in and reads one intent, to show that the keys work. It changes nothing. */
-  probe(): Promise<void>;
+  /** Signs in, and resolves to the endpoints that we need and the key may not call. It changes nothing. */
+  deniedEndpoints(): Promise<string[]>;
   /** Finds or makes the rider's customer, and resolves to its id. */
   ensureCustomer(userId: string): Promise<string>;
   createSetupIntent(setup: {

@@ -84,3 +84,17 @@ test('a refund that keeps failing opens a case', async () => {
   for (let hour = 0; hour < 7; hour += 1) await world.advance(HOUR_S);
   expect(await casesOf(trip)).toMatchObject([{ evidence: { request: 'refund', amount: '1.00' } }]);
 });
+
+test('a key that may not read disputes opens a case, and refunds once it may', async () => {
+  const trip = await startTrip();
+  await trip.finish();
+  world.airwallex.denyKey('listDisputes');
+  await succeeded(trip.credit('1.00'));
+  await world.advance(0);
+  await world.advance(HOUR_S);
+  expect(await casesOf(trip)).toMatchObject([{ evidence: { code: 'unauthorized' } }]);
+  world.airwallex.denyKey();
+  await world.advance(HOUR_S);
+  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  expect(await casesOf(trip)).toMatchObject([{ status: 'resolved' }]);
+});

@@ -131,7 +131,12 @@ test('the console lists vehicles beyond the first page', async ({ page, rider })
   for (const vin of vins) await expect(page.getByText(vin)).toBeVisible();
 });
 
-test('the console gives money back in all three ways', async ({ page, sandbox, rider, trip }) => {
+test('the console gives money back in all three ways, and wins a dispute', async ({
+  page,
+  sandbox,
+  rider,
+  trip,
+}) => {
   await succeeded(end(rider, trip.id));
   const charge = page
     .getByRole('article')
@@ -151,4 +156,8 @@ test('the console gives money back in all three ways', async ({ page, sandbox, r
   await expect(page.locator('.row', { hasText: `ChargebackSession ${trip.id}` })).toContainText(
     '−2.50',
   );
+  const dispute = page.getByRole('article').filter({ hasText: `ChargebackSession ${trip.id}` });
+  await dispute.getByRole('button', { name: 'Win the dispute' }).dblclick();
+  await booksFor(sandbox, trip).toEqual(books.slice(0, -1));
+  await expect(dispute).toHaveCount(0);
 });

@@ -29,6 +29,8 @@ export function useBillingWorld(): void {
     await world.faults({});
     world.airwallex.intercept(null);
     world.airwallex.setRepeats('reject');
+    world.airwallex.setRefusedIds('used');
+    world.airwallex.denyKey();
     world.airwallex.setRefunds('SETTLED');
     // So that no retry or auto-off of this test's meets the next test's faults.
     await world.airwallex.webhooksTried();

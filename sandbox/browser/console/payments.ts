@@ -8,6 +8,7 @@ interface Payment {
   sessionId: string;
   amount: string;
   currency: string;
+  open?: true;
 }
 
 const SHOWN = 12;
@@ -22,16 +23,30 @@ function corrections({ sessionId, amount, currency }: Payment): HTMLElement {
       amount: typed.value,
       reason: 'Goodwill',
     });
-  const outside = (kind: Payment['kind']) => (): Promise<unknown> =>
+  const outside = (kind: 'refund' | 'dispute') => (): Promise<unknown> =>
     control('POST', '/payments', { kind, sessionId, amount: typed.value.trim() });
   return el(
     'details',
     {},
     el('summary', { className: 'action' }, 'Give money back'),
     row(labelled(`Amount (${currency})`, typed), button('Credit', credit)),
+    row(button('Refund at Airwallex', outside('refund')), button('Chargeback', outside('dispute'))),
+    error,
+  );
+}
+
+/** What the bank decides about an open chargeback. */
+function decisions({ sessionId }: Payment): HTMLElement {
+  const { error, button } = actions();
+  const decide = (kind: string) => (): Promise<unknown> =>
+    control('POST', '/payments', { kind, sessionId });
+  return el(
+    'div',
+    {},
+    note('The dispute is open, so refunds for this trip wait.'),
     row(
-      button('Refund at Airwallex', outside('refund')),
-      button('Chargeback', outside('chargeback')),
+      button('Win the dispute', decide('dispute_won')),
+      button('Lose it', decide('dispute_lost')),
     ),
     error,
   );
@@ -47,6 +62,7 @@ function drawPayment(payment: Payment): HTMLElement {
       el('strong', {}, `${kind === 'charge' ? '' : '−'}${amount} ${currency}`),
     ),
     kind === 'charge' && corrections(payment),
+    payment.open === true && decisions(payment),
   );
 }
 

@@ -33,5 +33,5 @@ export function errorFor(status: number, code: string | undefined): ProcessorErr
     return new ProcessorError('unknown', code);
   }
   if (DECLINES.has(code)) return new ProcessorError('declined', code);
-  return new ProcessorError(CONFLICTS.has(code) ? 'conflict' : 'rejected', code);
+  return new ProcessorError(CONFLICTS.has(code) ? 'conflict' : 'rejected', code, { status });
 }

@@ -4,6 +4,7 @@ import { isProcessorError, type Processor } from '../../settlement/processor';
 import type { Config } from '../../config';
 import { createClient, type Call, type Client } from './client';
 import { collect, disputePages, numberedPages, within } from './lists';
+import { deniedEndpoints } from './probe';
 import { consent, intent, refund, toMajor, toMetadata } from './replies';
 import { readWebhook } from './webhook';
 
@@ -31,10 +32,7 @@ function processorOver(client: Client, webhookSecret: string, urgent: boolean): 
   return {
     urgent: () => processorOver(client, webhookSecret, true),
 
-    async probe() {
-      const reply = z.object({ has_more: z.boolean() });
-      await call({ path: '/payment_intents', query: { page_size: '1' }, reply });
-    },
+    deniedEndpoints: () => deniedEndpoints(client),
 
     // Customers cannot be deleted, so Airwallex is told nothing but our own id for the rider.
     async ensureCustomer(userId) {

@@ -1,14 +1,14 @@
 import type { FieldIssue } from './field-issue';
 import { exponentOf, parseDecimal } from './money';
 
-/** ISO 4217's currencies, less those of countries that card payments through Airwallex exclude. */
+/** The currencies that Airwallex lists, less those of countries that its card payments exclude. */
 const CHARGEABLE = new Set(
   `AED ALL AMD ANG AOA ARS AUD AWG AZN BAM BBD BDT BGN BHD BIF BMD BND BOB BRL BSD BTN BWP BZD CAD
   CHF CLP CNY COP CRC CVE CZK DJF DKK DOP DZD EGP ETB EUR FJD FKP GBP GEL GHS GIP GMD GNF GTQ GYD
-  HKD HNL HTG HUF IDR ILS INR ISK JMD JOD JPY KES KGS KHR KMF KRW KWD KYD KZT LAK LKR LSL MAD MDL
+  HKD HNL HTG HUF IDR ILS INR ISK JMD JOD JPY KES KGS KHR KMF KRW KWD KYD KZT LAK LKR MAD MDL
   MGA MKD MNT MOP MRU MUR MVR MWK MXN MYR MZN NAD NGN NIO NOK NPR NZD OMR PAB PEN PGK PHP PKR PLN
-  PYG QAR RON RSD RWF SAR SBD SCR SEK SGD SHP SRD STN SVC SZL THB TJS TMT TND TOP TRY TTD TWD TZS
-  UAH UGX USD UYU UZS VND VUV WST XAF XCD XOF XPF ZAR ZMW`.split(/\s+/),
+  PYG QAR RON RSD RWF SAR SBD SCR SEK SGD SHP SLE SRD STN SVC SZL THB TND TOP TRY TTD TWD TZS
+  UAH UGX USD UYU UZS VND VUV WST XAF XCD XCG XOF XPF ZAR ZMW`.split(/\s+/),
 );
 
 /** ISO 4217 gives these two decimals, but Airwallex's own plugins charge them in whole units. */
