@@ -4,6 +4,7 @@ import { useExitOnBack } from './hooks/navigation/use-back-button';
 import { useCoverState } from './hooks/cover/use-cover';
 import { CARD_PAGE_PATH, readCardLink, type CardLink } from './lib/navigation/card-link';
 import { isReplacedTab } from './lib/platform/only-tab';
+import { isSiteDataBlocked } from './lib/platform/site-data';
 import { CrashPage } from './pages/launch/CrashPage';
 import { LaunchPage } from './pages/launch/LaunchPage';
 import { BrowserCardPage, preloadScreens, ReplacedPage, SignInPage } from './pages/screens';
@@ -12,13 +13,14 @@ import { RiderProvider } from './providers/RiderProvider';
 import { ErrorBoundary } from './ui/ErrorBoundary';
 import { onDemand } from './ui/on-demand';
 
-function Crash(): ReactNode {
-  return (
-    <IonPage>
-      <CrashPage />
-    </IonPage>
-  );
-}
+const asPage = (screen: ReactNode): ReactNode => <IonPage>{screen}</IonPage>;
+
+const Crash = (): ReactNode => asPage(<CrashPage />);
+
+const SiteDataPage = onDemand(
+  async () => (await import('./pages/launch/SiteDataPage')).SiteDataPage,
+  Crash,
+);
 
 // Signing in needs neither the router nor the tabs, and a signed-in rider needs no form.
 const SignedIn = onDemand(async () => (await import('./pages/launch/SignedIn')).SignedIn, Crash);
@@ -55,28 +57,12 @@ function Root(): ReactNode {
     void first.preload().then(() => setTimeout(fetchTheRest, REST_AFTER_MS));
   }, [phase]);
 
-  if (cardLink !== undefined || isReplacedTab) {
-    return (
-      <IonPage>
-        {cardLink === undefined ? <ReplacedPage /> : <BrowserCardPage link={cardLink} />}
-      </IonPage>
-    );
-  }
+  if (cardLink !== undefined) return asPage(<BrowserCardPage link={cardLink} />);
+  if (isSiteDataBlocked) return asPage(<SiteDataPage />);
+  if (isReplacedTab) return asPage(<ReplacedPage />);
   if (phase === 'starting') return null;
-  if (phase === 'signed_out') {
-    return (
-      <IonPage>
-        <SignInPage />
-      </IonPage>
-    );
-  }
-  if (!userId) {
-    return (
-      <IonPage>
-        <LaunchPage />
-      </IonPage>
-    );
-  }
+  if (phase === 'signed_out') return asPage(<SignInPage />);
+  if (!userId) return asPage(<LaunchPage />);
   return (
     <RiderProvider key={userId}>
       <SignedIn />

@@ -4,10 +4,9 @@ import { createRoot } from 'react-dom/client';
 import './ui/theme.css';
 import { App } from './App';
 import { surviveTranslation } from './lib/platform/translation';
-import { isAnimated } from './ui/motion';
 
 setupIonicReact({
-  animated: isAnimated,
+  animated: !matchMedia('(prefers-reduced-motion: reduce)').matches,
   // These serve Ionic's own inputs, which the app does not use.
   inputShims: false,
 });

@@ -1,6 +1,4 @@
 // Runs while the browser compiles the rest of the app, when the main thread would stand idle.
-import { formatWhen } from './lib/display/time';
-import { formatMoney, money } from './lib/domain/money';
 // Importing it opens IndexedDB.
 import './lib/platform/queue-store';
 import { secureStore } from './lib/platform/secure-store';
@@ -11,6 +9,4 @@ hasStoredUser(secureStore)
   .then((isSignedIn) => (isSignedIn ? import('./pages/launch/SignedIn') : null))
   .catch(() => undefined);
 
-// The first use of Intl loads the locale's data, which takes as long as drawing Home.
-formatMoney(money(0, 'USD'));
-formatWhen(Date.now(), Date.now());
+new Worker(new URL('./lib/display/load-locale.worker.ts', import.meta.url));

@@ -6,6 +6,7 @@ import { setUpKeyboard } from '../lib/platform/keyboard';
 import { onResume } from '../lib/platform/lifecycle';
 import { onDisconnect, onReconnect } from '../lib/platform/network';
 import { becomeOnlyTab, isReplacedTab } from '../lib/platform/only-tab';
+import { isSiteDataBlocked } from '../lib/platform/site-data';
 import { followColourScheme } from '../lib/platform/status-bar';
 import { createServices, ServicesContext, type Services } from './services';
 
@@ -31,8 +32,8 @@ export function CoverProvider({ children }: { children: ReactNode }): ReactNode 
   const [services] = useState(createServices);
 
   useEffect(() => {
-    // Neither of these pages has a rider, and both may be open beside the app itself.
-    if (isReplacedTab || location.pathname === CARD_PAGE_PATH) return;
+    // None of these pages has a rider, and each may be open beside the app itself.
+    if (isReplacedTab || isSiteDataBlocked || location.pathname === CARD_PAGE_PATH) return;
     becomeOnlyTab();
     const stops = [...keepInSync(services), keepReminding(services), followColourScheme()];
     setUpKeyboard();

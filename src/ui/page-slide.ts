@@ -1,5 +1,6 @@
 import {
   createGesture,
+  getConfig,
   iosTransitionAnimation,
   isPlatform,
   mdTransitionAnimation,
@@ -15,6 +16,8 @@ const EDGE_PX = 50;
 const FLICK_SPEED = 0.2;
 /** How long a released page would take to cross the whole screen. */
 const RELEASE_MS = 250;
+
+export const isAnimated = (): boolean => getConfig()?.getBoolean('animated') ?? true;
 
 /** Ionic's transition for this platform, between the two pages of a stack that are in view. */
 export function slideAnimation(

@@ -33,6 +33,8 @@ test.describe('on an iPhone', () => {
     rider,
   }) => {
     await app.signIn(rider.email);
+    // The phone app has no browser around it to take the swipe for its own Back.
+    await page.addStyleTag({ content: 'html, body { overscroll-behavior-x: none }' });
     await app.openTab('Vehicles');
     await app.open('Add vehicle', 'Add vehicle');
     await swipeTo(page, 80, () => expect(page.locator('h1:visible')).toHaveCount(2));
@@ -43,9 +45,15 @@ test.describe('on an iPhone', () => {
     await expect(page).toHaveURL('/vehicles');
 
     await app.open('Add vehicle', 'Add vehicle');
+    await swipeTo(page, 300, () => page.goBack());
+    await app.shows('Vehicles');
+    await expect(page).toHaveURL('/vehicles');
+
+    await app.open('Add vehicle', 'Add vehicle');
     await app.fill({ Make: 'Bimota' });
     await swipeTo(page, 300, () => expect(page.locator('h1:visible')).toHaveCount(1));
     await app.shows('Add vehicle');
+    await expect(app.question).toHaveCount(0);
   });
 });
 

@@ -30,7 +30,7 @@ export interface Navigator {
   follow(path: string): void;
   /** While a visit has typed text to lose, `ask` is called in place of ending it. */
   setAskToLeave(visit: Visit, ask: (() => void) | null): void;
-  hasDraft(visit: Visit): boolean;
+  hasDraft(): boolean;
   /** Another tab reopens where it was left, and the tab in view goes to its first screen. */
   openTab(tab: Tab): void;
   openHome(): void;
@@ -97,7 +97,7 @@ export function createNavigator(): Navigator {
       if (ask) drafts.set(visit, ask);
       else drafts.delete(visit);
     },
-    hasDraft: (visit) => drafts.has(visit),
+    hasDraft: () => drafts.has(visits.current),
     openTab(tab) {
       if (isOn(tab)) goOrAsk(pathTo(tab), 'back');
       else go(pathToResume(visits, tab), 'forward');

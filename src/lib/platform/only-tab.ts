@@ -1,10 +1,11 @@
 import { isNative } from './host';
+import { isSiteDataBlocked } from './site-data';
 
 const REPLACED = 'replaced-by-another-tab';
 
 /** This page is what is left of a tab that another took over from. A reload takes over again. */
-export const isReplacedTab = sessionStorage.getItem(REPLACED) !== null;
-sessionStorage.removeItem(REPLACED);
+export const isReplacedTab = !isSiteDataBlocked && sessionStorage.getItem(REPLACED) !== null;
+if (isReplacedTab) sessionStorage.removeItem(REPLACED);
 
 /**
  * A browser's tabs share storage but not memory, so two would disagree on the queue and on who is

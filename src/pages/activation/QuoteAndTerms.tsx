@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTerms } from '../../hooks/requests/use-queries';
 import type { Quote } from '../../lib/contract/session';
 import { billingNote } from '../../lib/wording/sheet';
+import { formatRates } from '../../lib/display/quote';
 import { formatAmount } from '../../lib/display/words';
 import { Disclosure } from '../../ui/Disclosure';
 import { Checkbox } from '../../ui/Field';
@@ -49,7 +50,7 @@ interface AgreementProps {
   onAgree: (agreed: boolean) => void;
 }
 
-/** Terms that cannot be read cannot be accepted. */
+/** Terms that cannot be read cannot be accepted. The rate is repeated, since its own row may be out of view. */
 export function Agreement({ quote, agreed, onAgree }: AgreementProps): ReactNode {
   return (
     <Checkbox
@@ -58,7 +59,7 @@ export function Agreement({ quote, agreed, onAgree }: AgreementProps): ReactNode
       disabled={!useTerms(quote.termsVersion).data}
       onChange={({ target }) => onAgree(target.checked)}
     >
-      I accept the terms and this rate
+      {`I accept the terms and this rate: ${formatRates(quote)}`}
     </Checkbox>
   );
 }

@@ -1,11 +1,22 @@
-import { createElement, memo, useEffect, type ReactNode } from 'react';
+import { IonPage } from '@ionic/react';
+import { clsx } from 'clsx';
+import {
+  createElement,
+  memo,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useNavigator, useVisits } from '../../hooks/navigation/use-navigation';
 import { useVisit, VisitContext } from '../../hooks/navigation/use-visit';
 import { useServices } from '../../hooks/use-services';
 import { idIn, type Tab } from '../../lib/navigation/paths';
-import { stackOf } from '../../lib/navigation/visits';
-import { PageStack } from '../../ui/PageStack';
+import { stackOf, type Visit } from '../../lib/navigation/visits';
+import { isAnimated, slideAnimation, useSwipeBack } from '../../ui/page-slide';
 import { pageAt } from './routes';
+import styles from './TabPages.module.css';
 
 const RefreshedPage = memo(function RefreshedPage({ path }: { path: string }): ReactNode {
   const { cover } = useServices();
@@ -18,23 +29,44 @@ const RefreshedPage = memo(function RefreshedPage({ path }: { path: string }): R
   return page && createElement(page, { id: idIn(path) });
 });
 
-/** A page for each of a tab's visits, mounted for as long as that lasts. */
+/** A page for each of a tab's visits. A move cuts short any slide that is under way. */
 export function TabPages({ tab }: { tab: Tab }): ReactNode {
   const navigator = useNavigator();
   const { all, current } = useVisits((visits) => visits);
-  const stack = stackOf(all, tab);
+  const visits = stackOf(all, tab);
+  const showing = visits.find((visit) => visit === current);
+  const stack = useRef<HTMLDivElement>(null);
+
+  const [{ to, from }, setSlide] = useState<{ to?: Visit; from?: Visit }>({ to: showing });
+  if (to !== showing) setSlide({ to: showing, from: showing && isAnimated() ? to : undefined });
+  // A page whose visit has ended stays until it has slid away.
+  const ended = from && !visits.includes(from) ? from : null;
+  useLayoutEffect(() => {
+    if (!from || !stack.current) return;
+    const animation = slideAnimation(stack.current, ended ? 'back' : 'forward');
+    void animation.onFinish(() => setSlide({ to })).play();
+    return () => void animation.destroy();
+  }, [to, from, ended]);
+
+  const beneath = visits.at(-2);
+  const isSwiping = useSwipeBack(stack, beneath && showing, {
+    canStart: () => !from && !navigator.hasDraft(),
+    onSwiped() {
+      setSlide({ to: beneath });
+      navigator.goBack();
+    },
+  });
+
+  const inView = [showing, from ?? (isSwiping && beneath)];
   return (
-    <PageStack
-      pages={stack}
-      showing={stack.find((visit) => visit === current)}
-      canSwipeBack={(visit) => !navigator.hasDraft(visit)}
-      onSwipedBack={navigator.goBack}
-    >
-      {(visit) => (
-        <VisitContext value={visit}>
-          <RefreshedPage path={visit.path} />
-        </VisitContext>
-      )}
-    </PageStack>
+    <div ref={stack} className={clsx(styles.stack, from && styles.sliding)}>
+      {visits.concat(ended ?? []).map((visit) => (
+        <IonPage key={visit.id} hidden={!inView.includes(visit)} inert={visit !== showing}>
+          <VisitContext value={visit}>
+            <RefreshedPage path={visit.path} />
+          </VisitContext>
+        </IonPage>
+      ))}
+    </div>
   );
 }

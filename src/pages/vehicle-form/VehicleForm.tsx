@@ -6,6 +6,7 @@ import { useToast } from '../../hooks/interaction/use-toast';
 import { useSubmitVehicle } from '../../hooks/vehicles/use-vehicle-changes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
+import { riderLocale } from '../../lib/display/locale';
 import { problemText } from '../../lib/display/words';
 import {
   changesNothing,
@@ -43,7 +44,7 @@ export function VehicleForm({ title, id, vehicle, isRequest }: Props): ReactNode
   const { insurer } = useHome();
   const { finish, showing } = useVisit();
   const toast = useToast();
-  const locale = navigator.language;
+  const locale = riderLocale();
   const context = { insurer, today: useToday(), locale, vehicle };
   const { form, submit, stage, failure } = useKeptForm({
     saved: vehicleValues(context),
