@@ -3,16 +3,14 @@ import { fromDrizzle, PgBoss, type Clock, type DrizzleTransactionLike } from 'pg
 import type { Logger } from 'pino';
 import type { Connection, Db } from '../db/database';
 import { backlogAlarm } from './backlog';
-import { LAST_IN_LINE, TURNS, WORKERS, type JobData, type JobName } from './catalogue';
+import { QUEUES, type JobData, type JobName } from './catalogue';
 import { drainDueJobs } from './drain';
 import { declareQueues, JOB_NAMES, retryNow } from './queues';
 import { startSweep, type RunningSweep, type Sweep } from './sweep';
 import { startWorkers } from './workers';
 
 /** A handler may run more than once for a job, and throws to have it retried. */
-export type Handlers = {
-  [Name in JobName]: (data: JobData[Name]) => Promise<void>;
-};
+export type Handlers = { [Name in JobName]: (data: JobData[Name]) => Promise<void> };
 
 export interface Jobs {
   /** The job exists if and only if `tx` commits. */
@@ -52,8 +50,8 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
   return {
     async enqueue(tx, name, data, startAfter) {
       const db = fromDrizzle(tx as DrizzleTransactionLike, sql);
-      const priority = LAST_IN_LINE[name]?.(data) ? -1 : 0;
-      const options = { db, priority, singletonKey: TURNS[name]?.(data) };
+      const { turnOf, isLastInLine } = QUEUES[name];
+      const options = { db, priority: isLastInLine?.(data) ? -1 : 0, singletonKey: turnOf?.(data) };
       if (startAfter) {
         // A retry overwrites `startAfter`, and the backlog counts from when the job was first due.
         await boss.send(name, { ...data, notBefore: startAfter }, { ...options, startAfter });
@@ -68,12 +66,7 @@ export async function openJobs(connection: Connection, clock: Clock, log: Logger
     },
     async work(handlers, sweeps) {
       const start = <Name extends JobName>(name: Name): Promise<() => void> =>
-        startWorkers<JobData[Name]>(
-          boss,
-          log,
-          { name, count: WORKERS[name] ?? 1, turnOf: TURNS[name] },
-          handlers[name],
-        );
+        startWorkers(boss, log, name, handlers[name]);
       for (const name of JOB_NAMES) wakers.set(name, await start(name));
       const alarm = backlogAlarm(connection.db, clock, log);
       running = [...sweeps, alarm].map((sweep) => startSweep(sweep, log));

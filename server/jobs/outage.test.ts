@@ -4,7 +4,7 @@ import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
 import { createMetrics } from '../metrics';
 import { readBacklog } from './backlog';
-import { QUEUES } from './catalogue';
+import { QUEUES, retriesOf } from './catalogue';
 
 let world: World;
 beforeAll(async () => void (world = await startWorld()));
@@ -42,8 +42,8 @@ async function endWhileMailIsDown(): Promise<() => Promise<number>> {
 
 /** Restarts the server on a catalogue whose queues all have another limit. */
 async function restartWithRetryLimit(retryLimit: number): Promise<() => Promise<void>> {
-  const original = structuredClone(QUEUES);
-  for (const options of Object.values(QUEUES)) options.retryLimit = retryLimit;
+  const original = { ...QUEUES };
+  for (const name in QUEUES) QUEUES[name] = { ...QUEUES[name], retryLimit };
   await world.restartServer();
   return () => {
     Object.assign(QUEUES, original);
@@ -94,6 +94,6 @@ test('a changed catalogue reaches waiting jobs, and one that gives up is kept to
 });
 
 test('an e-mail has the retries for a month of hourly attempts', () => {
-  const { retryLimit, retryDelayMax } = QUEUES.email;
+  const { retryLimit, retryDelayMax } = retriesOf('email');
   expect(retryLimit * retryDelayMax).toBeGreaterThan(30 * 24 * HOUR_S);
 });

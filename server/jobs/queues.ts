@@ -1,6 +1,5 @@
 import type { JobWithMetadata, PgBoss, Queue } from 'pg-boss';
-import { QUEUES, TURNS, type JobName } from './catalogue';
-import { KEPT } from './retries';
+import { KEPT, QUEUES, retriesOf, type JobName } from './catalogue';
 
 /** Where a job waits once it has used up its retries. Nothing works this queue. */
 export const GIVEN_UP = 'given-up';
@@ -19,12 +18,11 @@ async function* waitingIn(boss: PgBoss, name: string): AsyncGenerator<JobWithMet
 async function declareQueue(
   boss: PgBoss,
   name: string,
-  options: Omit<Queue, 'name'>,
+  { policy = 'standard', ...options }: Omit<Queue, 'name'>,
 ): Promise<void> {
   const stored = await boss.getQueue(name);
-  const policy = name in TURNS ? 'singleton' : 'standard';
   if (!stored) return boss.createQueue(name, { ...options, policy });
-  if (stored.policy !== policy) throw new Error(`The queue ${name} needs a new name`);
+  if (stored.policy !== policy) throw new Error(`To change its turns, rename the queue ${name}`);
   if (Object.entries(options).every(([key, value]) => stored[key as keyof Queue] === value)) return;
   // Each job has its own copy of the options. The queue goes last, so that a kill loses nothing.
   for await (const { id } of waitingIn(boss, name)) {
@@ -37,7 +35,9 @@ async function declareQueue(
 export async function declareQueues(boss: PgBoss): Promise<void> {
   await declareQueue(boss, GIVEN_UP, KEPT);
   for (const name of JOB_NAMES) {
-    await declareQueue(boss, name, { ...QUEUES[name], deadLetter: GIVEN_UP });
+    // A unique index holds this policy. Two workers that fetch at once can both get past a group's limit.
+    const policy = QUEUES[name].turnOf ? 'singleton' : 'standard';
+    await declareQueue(boss, name, { ...retriesOf(name), policy, deadLetter: GIVEN_UP });
     // Fills pg-boss's queue cache, which it would otherwise do from inside our first transaction.
     await boss.findJobs(name, { limit: 1 });
   }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Job, JobResult, PgBoss } from 'pg-boss';
 import type { Logger } from 'pino';
 import { summariseError } from '../log';
+import { QUEUES, type JobData, type JobName } from './catalogue';
 
 const OPTIONS = {
   batchSize: 10,
@@ -16,12 +17,15 @@ const WAKE_DELAY_MS = 25;
  * A worker takes no more until the slowest job of its batch is done, so a busy queue has several.
  * Resolves to a function that tells them of a new job.
  */
-export async function startWorkers<Data>(
+export async function startWorkers<Name extends JobName>(
   boss: PgBoss,
   log: Logger,
-  { name, count, turnOf }: { name: string; count: number; turnOf?: (data: Data) => string },
-  handle: (data: Data) => Promise<void>,
+  name: Name,
+  handle: (data: JobData[Name]) => Promise<void>,
 ): Promise<() => void> {
+  type Data = JobData[Name];
+  const { workers: count = 1, turnOf } = QUEUES[name];
+
   /** The run that is about to begin will see all that they were queued for. */
   async function deleteRepeats(key: string, data: Data): Promise<void> {
     const waiting = await boss.findJobs<Data>(name, { key, queued: true });

@@ -8,6 +8,7 @@ import { dumpTables } from '../../tests/support/table-dump';
 import { approvedVehicle } from '../../tests/support/trips';
 import { startWorld } from '../../tests/support/world';
 import { changeEmail } from '../auth/change-email';
+import { createReviewCode } from '../auth/review-code';
 import { keptEndTokens } from '../db/schema/kept-end-tokens';
 
 const world = await startWorld();
@@ -23,6 +24,7 @@ const GOES_AT = {
     'doubts',
     'early_abandons',
     'payment_methods',
+    'review_codes',
   ],
   purge: [
     'cases',
@@ -98,6 +100,7 @@ async function busyRider(words: string) {
   await succeeded(rider.post('/card-setups', {}));
   await succeeded(rider.post(`/sessions/${randomUUID()}/abandon`, {}));
   await succeeded(rider.post('/document-links', { kind: 'certificate', sessionId }));
+  await createReviewCode(world.ctx, rider.email);
   await world.ctx.db.insert(keptEndTokens).values({ sessionId, sha256: randomUUID() });
   return {
     trip,
