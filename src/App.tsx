@@ -37,8 +37,7 @@ function takeCardLink(): CardLink | null | undefined {
 const REST_AFTER_MS = 1000;
 
 function fetchTheRest(): void {
-  preloadScreens();
-  void SignedIn.preload();
+  void SignedIn.preload().then(preloadScreens);
   if (import.meta.env.MODE === 'production' && 'serviceWorker' in navigator) {
     // Without it the app still works, but cannot be opened offline.
     navigator.serviceWorker.register('/sw.js').catch(() => undefined);
