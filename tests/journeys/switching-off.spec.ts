@@ -149,8 +149,12 @@ test('a vehicle suspended mid-trip keeps a working switch, until it is off', asy
   await expect(app.button(/Panigale V4.*Suspended/)).toBeVisible();
   await app.openTab('Home');
   await expect(app.coverSwitch).toBeChecked();
+  const warning = /cannot switch on again, because the insurer has suspended this vehicle/;
+  await expect(app.text(warning)).toBeVisible();
 
-  await app.switchOff();
+  await app.coverSwitch.click();
+  await expect(app.question).toContainText(warning);
+  await app.answer('Switch off');
   await app.shows('Receipt');
   await booksFor(sandbox, trip).toEqual(['charge 5.00 USD']);
   await app.open('Back to Home', 'Home');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import { succeeded } from '../support/client';
-import { activate, end } from '../support/trips';
+import { activate, approvedVehicle, end } from '../support/trips';
 import { booksFor, HOUR, MINUTE, sessionsOf, test } from './fixtures';
 import { hold, relaunch, resume } from './phone';
 
@@ -150,6 +150,27 @@ test('a hold and an end by the insurer each give their reason, until they are ov
   await relaunch(page);
   await expect(app.coverSwitch).toBeEnabled();
   await expect(page.getByText('reason')).toBeHidden();
+});
+
+test('the insurer’s end of one of two trips is said on its open proof, and in view on Home', async ({
+  page,
+  app,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  await succeeded(activate(rider, await approvedVehicle(sandbox, rider, { model: 'Monster' })));
+  await app.signIn(rider.email);
+  const card = page.getByRole('article', { name: 'Panigale V4' });
+  await card.getByRole('button', { name: 'Proof of cover' }).click();
+  await app.shows('Proof of cover');
+  const reason = { reason: 'Reported stolen.' };
+  await succeeded(sandbox.insurer.post(`/insurer/sessions/${trip.id}/end`, reason));
+  await resume(page);
+  await expect(app.text(/Their reason: Reported stolen\./)).toBeInViewport();
+  await page.goBack();
+  await app.shows('Home');
+  await expect(app.text(/Their reason: Reported stolen\./)).toBeInViewport({ ratio: 1 });
 });
 
 test('a slow answer is never called a missing connection', async ({

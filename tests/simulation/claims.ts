@@ -12,7 +12,10 @@ const READINGS = {
   ended:
     /\bcover for .* ended on\b|\bended your cover\b|\bswitched off (automatically|by itself|from)\b|switch-off was received/i,
   by_auto_off: /\bswitched off (automatically|by itself)\b/i,
-  by_insurer: /\binsurer (has )?ended\b/i,
+  by_insurer: /\binsurer (has )?(ended|cancelled)\b/i,
+  in_review: /\binsurer is reviewing\b/i,
+  accepted: /\binsurer (has )?accepted\b/i,
+  refused: /\binsurer did not accept\b/i,
   free: /\bnothing (was|has been|is) charged\b|\bcosts nothing\b|\bnothing to pay\b|\bowe nothing\b/i,
   cost: /\btrip (?:now )?costs? \D{0,4}([\d.,]*\d)/i,
   paid: /\byou (?:have )?paid \D{0,4}([\d.,]*\d)/i,
@@ -32,7 +35,7 @@ export interface Claim {
 const CONDITIONAL = /\b(if|unless|whether|after that|cancel it, and)\b/i;
 
 /** Reads the words themselves, not the kind that their author gave them. */
-export function claimsIn(text: string): Claim[] {
+function read(text: string): Claim[] {
   return text
     .split(/(?<=\.) +(?=[A-Z])|\n+/)
     .filter((sentence) => !CONDITIONAL.test(sentence))
@@ -42,4 +45,14 @@ export function claimsIn(text: string): Claim[] {
         return match ? [{ kind, sentence, minor: minorOf(match.slice(1).join('')) }] : [];
       }),
     );
+}
+
+/** The same words are drawn again at every change of state. */
+const alreadyRead = new Map<string, Claim[]>();
+const TEXTS_KEPT = 5000;
+
+export function claimsIn(text: string): Claim[] {
+  if (alreadyRead.size > TEXTS_KEPT) alreadyRead.clear();
+  if (!alreadyRead.has(text)) alreadyRead.set(text, read(text));
+  return alreadyRead.get(text)!;
 }

@@ -3,6 +3,7 @@ import { ApiError } from '../../src/lib/api/api-error';
 import type { HttpReply, HttpRequest } from '../../src/lib/api/ports';
 import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
 import { DAY_MS } from '../../src/lib/domain/time';
+import { sendOverHttp } from './wire';
 
 export const CALLS = ['start', 'renew', 'end', 'abandon', 'seen', 'home'] as const;
 export type Call = (typeof CALLS)[number];
@@ -78,14 +79,13 @@ export function createNetwork(
   async function serve(request: HttpRequest): Promise<Exchange & HttpReply> {
     busy += 1;
     try {
-      const response = await fetch(request.url, request);
-      const text = await response.text();
-      const exchange = { ...identify(request), status: response.status, text };
+      const { status, headers, text } = await sendOverHttp(request);
+      const exchange = { ...identify(request), status, text };
       served(exchange);
       return {
         ...exchange,
-        serverTime: response.headers.get(SERVER_TIME_HEADER),
-        etag: response.headers.get('etag'),
+        serverTime: (headers[SERVER_TIME_HEADER] as string) ?? null,
+        etag: headers.etag,
         body: bodyOf(text),
       };
     } finally {

@@ -39,7 +39,10 @@ function holds({ kind, minor }: Claim, said: Said, { sessions, books }: Truth): 
     started: session && session.state !== 'failed',
     ended: session?.state === 'ended',
     by_auto_off: session?.endReason === 'auto_off',
-    by_insurer: session?.endReason === 'insurer',
+    by_insurer: session?.insurerReason,
+    in_review: session?.review?.status === 'open',
+    accepted: session?.review?.status === 'accepted',
+    refused: session?.review?.status === 'refused',
     free: cost === 0 && (said.where === 'receipt' || !session || !isOpen(session)),
     cost: minor === cost,
     paid: minor === charges[0],
@@ -75,6 +78,8 @@ export class ScreenReader {
     this.calledFree.set(phone, calledFree);
     for (const said of wordsOn(phone)) {
       const { vehicleId, sessionId = '' } = said;
+      // No database is restored here, so every trip has its record.
+      this.witness.require(!/no record/.test(said.text), `${sessionId} was said to have no record`);
       const shown = vehicleId && phone.switchOf(vehicleId);
       for (const { kind, sentence } of this.claimsOf(said)) {
         if (kind === 'void' || kind === 'free') calledFree.add(sessionId);
@@ -111,6 +116,16 @@ export class ScreenReader {
       const session = truth.sessions.find((each) => each.id === id);
       const isFree = !session || session.state === 'failed' || witness.trip(id).waived;
       witness.require(isFree, `${id} was called free, and that was never taken back`);
+    }
+
+    const words = wordsOn(phone)
+      .map(({ text }) => text)
+      .join('\n');
+    for (const reason of witness.holds) {
+      witness.require(
+        words.includes(reason),
+        `A phone did not say that there is a hold: ${reason}`,
+      );
     }
 
     checkTimes(witness, phone, truth.sessions);

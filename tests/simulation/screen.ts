@@ -1,6 +1,6 @@
 import type { Session } from '../../src/lib/contract/session';
 import { debtText } from '../../src/lib/wording/debt';
-import { homeNotices } from '../../src/lib/wording/home';
+import { homeNotices, lostCoverNotices } from '../../src/lib/wording/home';
 import { signedOutNotices } from '../../src/lib/wording/off';
 import { proofOf } from '../../src/lib/wording/proof';
 import { remindersFor } from '../../src/lib/wording/reminders';
@@ -36,14 +36,19 @@ export function wordsOn(phone: Phone): Said[] {
   return [
     ...home.vehicles.flatMap((vehicle) => {
       const sheet = sheetNotice(state, vehicle, nowMs);
-      const cards = vehicleNotices(state, vehicle, nowMs);
-      const proof = proofOf(phone.switchOf(vehicle.id)!, cards).line;
+      const shown = phone.switchOf(vehicle.id)!;
+      const cards = vehicleNotices(state, vehicle, nowMs, shown);
+      // While cover is on, the proof holds only times, which `checkTimes` reads.
+      const proof = shown.state !== 'on' && proofOf(shown, cards).line;
       return [
         ...(proof ? [said('card', { title: proof }, vehicle.id)] : []),
         ...(sheet ? [said('sheet', sheet, vehicle.id)] : []),
         ...cards.map((each) => said('card', each, vehicle.id)),
       ];
     }),
+    ...home.vehicles.flatMap(({ id }) =>
+      lostCoverNotices(state, id).map((each) => said('notice', each)),
+    ),
     ...homeNotices(state, nowMs).map((each) => said('notice', each)),
     ...(debt ? [said('debt', debt)] : []),
   ];

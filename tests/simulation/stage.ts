@@ -10,6 +10,7 @@ import { Phone, type Surroundings } from './phone';
 import type { Scenario, Step } from './scenario';
 import { ScreenReader, type Truth } from './screen-reader';
 import { tapBeside, tapNotices, tapSwitch } from './taps';
+import { sendOverHttp } from './wire';
 import { Witness } from './witness';
 
 const INTO_LAST_DAY_S = 50 * 3600;
@@ -49,8 +50,14 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
   for (const rates of scenario.rates)
     vehicleIds.push((await approvedVehicle(world, rider, rates)).id);
 
+  const lastLooks = new Map<Phone, { state: unknown; atMs: number }>();
   function look(phone: Phone): void {
-    if (phone.cover.getState().phase === 'starting') return;
+    const [state, atMs] = [phone.cover.getState(), phone.clock.now()];
+    const last = lastLooks.get(phone);
+    // The app itself redraws for time alone only once a second.
+    const isSame = last?.state === state && Math.abs(atMs - last.atMs) < 1000;
+    if (isSame || state.phase === 'starting') return;
+    lastLooks.set(phone, { state, atMs });
     for (const id of vehicleIds) witness.saw(phone, phone.switchOf(id));
     reader.read(phone);
   }
@@ -63,10 +70,19 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
   };
   const phones = scenario.skewsMs.map((skewMs) => new Phone(around, rider.token, skewMs));
 
+  async function get(path: string) {
+    const headers = { authorization: `Bearer ${rider.token}` };
+    const reply = await sendOverHttp({ method: 'GET', url: world.url + path, headers });
+    if (reply.status !== 200) throw new Error(`${path} answered ${reply.status}: ${reply.text}`);
+    return JSON.parse(reply.text);
+  }
+
   async function truth(): Promise<Truth> {
-    const { items } = await succeeded(rider.get('/sessions?limit=200'));
-    const { renewals } = await succeeded(rider.get('/home'));
-    return { sessions: [...items, ...renewals], books: await world.payments() };
+    const { items } = await get('/api/v1/sessions?limit=200');
+    // The list leaves out renewals that have yet to start.
+    const isRenewed = items.some(({ state, renewal }) => state === 'active' && renewal);
+    const { renewals = [] } = isRenewed ? await get('/api/v1/home') : {};
+    return { sessions: [...items, ...renewals], books: (await get('/sandbox/payments')).items };
   }
 
   /** Good signal, room on the disk and a signed-in rider, for long enough to catch up. */
