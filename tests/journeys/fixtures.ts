@@ -6,7 +6,7 @@ import { test as withSandbox } from '../support/browser';
 import { succeeded } from '../support/client';
 import type { Controls, Rider } from '../support/controls';
 import { watchPageFaults } from '../support/page-faults';
-import { activate, approvedVehicle } from '../support/trips';
+import { approvedVehicle, switchOnElsewhere } from '../support/trips';
 import { fitCamera, signalOf } from './phone';
 
 /** In seconds, as the sandbox's clock takes them. */
@@ -51,7 +51,7 @@ export const test = withSandbox.extend<Fixtures, WorkerOptions>({
   ],
   rider: async ({ sandbox }, use) => use(await sandbox.rider()),
   vehicle: async ({ sandbox, rider }, use) => use(await approvedVehicle(sandbox, rider)),
-  trip: async ({ rider, vehicle }, use) => use(await succeeded(activate(rider, vehicle))),
+  trip: async ({ rider, vehicle }, use) => use(await switchOnElsewhere(rider, vehicle)),
   signal: ({ page, sandbox }, use) => use(signalOf(page, sandbox)),
   async app({ page, context, sandbox, camera }, use) {
     if (camera === 'fitted') await fitCamera(context);

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { HOUR_MS } from '../../src/lib/domain/time';
-import { activate, end } from '../support/trips';
+import { end, switchOnElsewhere } from '../support/trips';
 import { onPhones, test } from './fixtures';
 import type { Phone } from './phone/phone';
 
@@ -69,7 +69,7 @@ test('reminders follow another phone, on a clock that is five hours fast', async
   rider,
   app,
 }) => {
-  const { body: session } = await activate(rider, rider.vehicle);
+  const session = await switchOnElsewhere(rider, rider.vehicle);
   await sandbox.advance(3600);
   const phoneNowMs = Date.now() + 5 * HOUR_MS;
   await page.clock.setSystemTime(phoneNowMs);

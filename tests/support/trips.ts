@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import type { Session } from '../../src/lib/contract/session';
 import type { Vehicle } from '../../src/lib/contract/vehicle';
 import { succeeded, type Client, type Reply } from './client';
 import { jpeg } from './photos';
@@ -74,6 +75,13 @@ export async function activate(
 ): Promise<Reply> {
   const fields = { id: randomUUID(), vehicleId, hourlyRate, dailyCap, currency, termsVersion };
   return rider.post('/sessions', await formWith(fields, ['photoFront', 'photoRear'], overrides));
+}
+
+/** Switches on as another phone would, which also reports that it has shown the cover. */
+export async function switchOnElsewhere(rider: Client, vehicle: Vehicle): Promise<Session> {
+  const session = await succeeded(activate(rider, vehicle));
+  await succeeded(rider.post(`/sessions/${session.id}/seen`, {}));
+  return session;
 }
 
 export async function renew(

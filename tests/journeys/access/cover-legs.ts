@@ -1,5 +1,5 @@
 import { succeeded } from '../../support/client';
-import { activate, approvedVehicle, end } from '../../support/trips';
+import { activate, approvedVehicle, end, switchOnElsewhere } from '../../support/trips';
 import { HOUR } from '../fixtures';
 import { hold, relaunch, resume } from '../phone';
 import { LONG_NAMES, type Tourist } from './tourist';
@@ -37,7 +37,7 @@ export async function switchingOn({ page, app, sandbox, stop }: Tourist) {
 
 export async function switchingOff({ page, app, sandbox, stop }: Tourist) {
   const rider = await sandbox.rider();
-  await succeeded(activate(rider, await approvedVehicle(sandbox, rider, LONG_NAMES)));
+  await switchOnElsewhere(rider, await approvedVehicle(sandbox, rider, LONG_NAMES));
   await sandbox.advance(30 * HOUR);
   await app.signIn(rider.email);
   await stop('Home, covered', app.text('Covered'));
