@@ -8,7 +8,13 @@ import { limitRate } from '../http/rate-limit';
 import type { Api } from '../http/routes';
 import { confirmNewAddress, sendNewAddressCode } from './change-email';
 import { issuePhoneToken } from './known-phones';
-import { needRecentSignIn, redeemConfirmationCode, sendConfirmationCode } from './recent-sign-in';
+import { readUser } from './read-user';
+import {
+  needRecentSignIn,
+  redeemConfirmationCode,
+  sendConfirmationCode,
+  signedInAtMs,
+} from './recent-sign-in';
 import { signOutEverywhere, stopTokenRenewal } from './sign-out';
 
 /** Room for slips and slow mail, and none for mailing strangers in the insurer's name. */
@@ -22,6 +28,21 @@ export function accountRoutes(api: Api, ctx: Context): void {
       await ctx.db.transaction((tx) => signOutEverywhere(ctx, tx, riderId(request)));
       await stopTokenRenewal(ctx, riderId(request));
       return {};
+    },
+  );
+
+  api.get(
+    '/account/phone-token',
+    {
+      schema: {
+        summary: 'A phone token for the present address, such as signing in gives',
+        response: { 200: knownPhone },
+      },
+    },
+    async (request) => {
+      const { email } = await readUser(ctx.db, riderId(request));
+      // One for each sign-in, or a stolen phone could collect any number of counts of its own.
+      return { phoneToken: issuePhoneToken(ctx, email, `since-${signedInAtMs(request) ?? 0}`) };
     },
   );
 
@@ -77,12 +98,12 @@ export function accountRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Move the account to the address that got this code. Safe to repeat',
         body: verifyRequest,
-        response: { 200: knownPhone },
+        response: { 200: empty },
       },
     },
     async (request) => {
       await confirmNewAddress(ctx, riderId(request), { ...request.body, ip: request.ip });
-      return { phoneToken: issuePhoneToken(ctx, request.body.email) };
+      return {};
     },
   );
 }

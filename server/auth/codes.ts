@@ -45,7 +45,7 @@ const liveAt = (atMs: number): SQL => gt(signInCodes.expiresAt, new Date(atMs));
 
 const codeMail = (email: string, code: string, purpose: Purpose): Mail => ({
   to: canonicalAddress(email),
-  subject: `${code} is your Pay Per Use Vehicle code`,
+  subject: `${code} is your Pay Per Use Vehicle code to ${ACTIONS[purpose]}`,
   text: [
     `Your code to ${ACTIONS[purpose]} is ${code}.`,
     `It works once, for ${CODE_LIFETIME_MINUTES} minutes. Never give it to anyone.`,

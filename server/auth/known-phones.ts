@@ -20,7 +20,10 @@ export function findKnownPhone(
     .find(([id = '', digest = '']) => ctx.keyring.matches(PURPOSE, signed(email, id), digest))?.[0];
 }
 
-export function issuePhoneToken(ctx: Context, email: string, phoneTokens?: string[]): string {
-  const phoneId = findKnownPhone(ctx, email, phoneTokens) ?? randomUUID();
+export function issuePhoneToken(
+  ctx: Context,
+  email: string,
+  phoneId: string = randomUUID(),
+): string {
   return `${phoneId}.${ctx.keyring.digest(PURPOSE, signed(email, phoneId))}`;
 }

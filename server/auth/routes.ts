@@ -48,7 +48,7 @@ export function authRoutes(api: Api, ctx: Context): void {
       const knownPhone = findKnownPhone(ctx, guess.email, phoneTokens);
       return {
         customToken: await redeemCode(ctx, { ...guess, ip, knownPhone }),
-        phoneToken: issuePhoneToken(ctx, guess.email, phoneTokens),
+        phoneToken: issuePhoneToken(ctx, guess.email, knownPhone),
       };
     },
   );

@@ -75,6 +75,14 @@ test('twenty wrong codes lock out every phone but one that has signed in to that
   expect((await signIn(email, [forAnother, own])).body.phoneToken).toBe(own);
 });
 
+test('a signed-in phone can ask for its token, and gets the same one each time', async () => {
+  const rider = await world.signIn();
+  const { phoneToken } = await succeeded(rider.get('/account/phone-token'));
+  expect(await succeeded(rider.get('/account/phone-token'))).toEqual({ phoneToken });
+  await times(20, (n) => guessFrom(`192.0.2.${n}`, rider.email));
+  expect((await signIn(rider.email, [phoneToken])).status).toBe(200);
+});
+
 test('a signed-in rider can confirm who they are while strangers are locked out', async () => {
   const rider = await world.signIn();
   await times(20, (n) => guessFrom(`192.0.2.${n}`, rider.email));

@@ -87,6 +87,7 @@ const ATTEMPTS: Record<string, [number, (stranger: Client) => Promise<Reply>]> =
     200,
     (s) => s.post('/account/sign-out-everywhere', { userId: owner.userId }),
   ],
+  'GET /account/phone-token': [200, (s) => s.get('/account/phone-token')],
   'POST /account/confirmation/code': [200, (s) => s.post('/account/confirmation/code', {})],
   'POST /account/confirmation/verify': [
     400,

@@ -6,6 +6,7 @@ import { createCover, type Cover } from '../lib/cover/cover';
 import { createServerClock, type ServerClock } from '../lib/cover/server-clock';
 import { isNative } from '../lib/platform/host';
 import { loadKeptTerms } from '../lib/platform/kept-terms';
+import { fetchPhoneToken, readPhoneTokens } from '../lib/platform/phone-tokens';
 import { clearDraft } from '../lib/platform/photo-draft';
 import { queueStore } from '../lib/platform/queue-store';
 import { secureStore } from '../lib/platform/secure-store';
@@ -92,6 +93,8 @@ export function createServices(): Services {
       await cover.start(tokens.restore());
       if (cover.getState().phase === 'signed_out') void clearDraft();
       await syncAll();
+      if (cover.getState().home && (await readPhoneTokens()).length === 0)
+        await fetchPhoneToken(api);
     },
     async signIn(customToken) {
       await tokens.signIn(customToken);

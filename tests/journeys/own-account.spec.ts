@@ -46,6 +46,7 @@ test('a right code survives a restart, a resend and a lost reply', async ({ page
 });
 
 test('a lockout says how long to wait, and spares a phone that has signed in before', async ({
+  page,
   app,
   sandbox,
   rider,
@@ -65,8 +66,15 @@ test('a lockout says how long to wait, and spares a phone that has signed in bef
   await app.button('Use another address').click();
   await app.signIn(email);
   await app.signOut();
-
   await lockOut();
+  await app.signIn(email);
+
+  // A phone that is signed in and holds no token, as after an update, asks for one at launch.
+  const key = 'capacitor-storage_phone-tokens';
+  await page.evaluate((name) => localStorage.removeItem(name), key);
+  await relaunch(page);
+  await page.waitForFunction((name) => localStorage.getItem(name), key);
+  await app.signOut();
   await app.signIn(email);
 });
 

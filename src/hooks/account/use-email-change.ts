@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { hasCode, toApiError, type ApiError } from '../../lib/api/api-error';
-import { keepPhoneToken } from '../../lib/platform/phone-tokens';
+import { fetchPhoneToken } from '../../lib/platform/phone-tokens';
 import { newAddressCodeNote } from '../../lib/platform/sign-in-notes';
 import { useHome } from '../cover/use-cover';
 import { useConfirmation, type Confirmation } from '../interaction/use-confirmation';
@@ -35,8 +35,10 @@ export function useEmailChange(): EmailChange {
   const isOnHome = user.email !== oldEmail || user.email === awaited?.email;
   const changedTo = isOnHome ? user.email : isConfirmed ? address : null;
   useEffect(() => {
-    if (changedTo) void newAddressCodeNote.erase();
-  }, [changedTo]);
+    if (!changedTo) return;
+    void newAddressCodeNote.erase();
+    void fetchPhoneToken(api);
+  }, [api, changedTo]);
 
   function startOver(why: unknown): void {
     setLastTried(address);
@@ -66,8 +68,7 @@ export function useEmailChange(): EmailChange {
     async verify(code) {
       try {
         // A call with no reply may still have been made.
-        const reply = await api.verifyNewAddress(address, code).finally(() => cover.refresh());
-        await keepPhoneToken(reply.phoneToken);
+        await api.verifyNewAddress(address, code).finally(() => cover.refresh());
         setConfirmed(true);
       } catch (error) {
         if (!hasCode(error, 'email_taken')) throw error;

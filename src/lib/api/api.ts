@@ -67,7 +67,8 @@ export interface Api {
   requestConfirmationCode(): Promise<unknown>;
   verifyConfirmationCode(code: string, attemptId: string): Promise<{ customToken: string }>;
   requestNewAddressCode(email: string): Promise<unknown>;
-  verifyNewAddress(email: string, code: string): Promise<{ phoneToken: string }>;
+  verifyNewAddress(email: string, code: string): Promise<unknown>;
+  phoneToken(): Promise<{ phoneToken: string }>;
   signOutEverywhere(): Promise<unknown>;
   exportData(withPhotos: boolean): Promise<Blob>;
   home(known?: Tagged<Home>): Promise<Tagged<Home>>;
@@ -158,7 +159,8 @@ export function createApi(options: ClientOptions): Api {
     requestNewAddressCode: (email) =>
       client.call('POST', '/account/email/code', empty, { ...relayed, body: { email } }),
     verifyNewAddress: (email, code) =>
-      client.call('POST', '/account/email/verify', knownPhone, { body: { email, code } }),
+      client.call('POST', '/account/email/verify', empty, { body: { email, code } }),
+    phoneToken: () => client.call('GET', '/account/phone-token', knownPhone),
     signOutEverywhere: () =>
       client.call('POST', '/account/sign-out-everywhere', empty, { body: {} }),
     exportData: (withPhotos) =>

@@ -6,6 +6,9 @@ export const signInGrant = z.object({ customToken: z.string() });
 /** Sent back at a later sign-in, it gives the phone its own count of wrong codes. */
 export const knownPhone = z.object({ phoneToken: z.string() });
 
+/** A phone keeps one for each of the last addresses that it signed in to. */
+export const MAX_PHONE_TOKENS = 5;
+
 export const signInReply = z.object({ ...signInGrant.shape, ...knownPhone.shape });
 export type SignInReply = z.infer<typeof signInReply>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { asciiDigits, tidy } from '../domain/text';
+import { MAX_PHONE_TOKENS } from './account';
 import { id } from './common';
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -7,8 +8,6 @@ export const CODE_LIFETIME_MINUTES = 10;
 export const CODE_PACE_MINUTES = CODE_LIFETIME_MINUTES / 2;
 /** The code for the app stores' reviewers is all digits too, so that the same keypad types it. */
 export const REVIEW_CODE_DIGITS = 24;
-/** A phone keeps one for each of the last addresses that it signed in to. */
-export const MAX_PHONE_TOKENS = 5;
 
 const EMAIL_MESSAGE = 'Enter an e-mail address, such as name@example.com.';
 const CODE_MESSAGE = 'Enter the six digits from the e-mail.';

@@ -7,6 +7,9 @@ import type { Tourist } from './tourist';
 
 export async function onboarding({ page, app, sandbox, stop }: Tourist) {
   await stop('Sign in', app.field('E-mail'));
+  await app.open('Help', 'Help');
+  await stop('Help, signed out', page.getByRole('heading', { name: 'Deleting your data' }));
+  await app.open('Back', 'Sign in');
   const code = await app.requestCode(freshEmail());
   await app.fill({ Code: '12' });
   await app.button('Sign in').click();

@@ -118,16 +118,19 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
 
   async function signIn(): Promise<void> {
     line.mend();
-    // Or the limit on codes for one address would be reached.
+    // Or the inbox's latest code could be for something else, or the address still locked.
     await sandbox.advance(60 * 60);
     await page.goto('/');
     const [email, other] = [app.field('E-mail'), app.button(/another|different/i)];
-    await expect(email.or(other).or(page.getByRole('tab')).first()).toBeVisible();
-    if (await page.getByRole('tab').count()) return;
+    const signedIn = page.getByRole('tab').or(app.button('Later'));
+    await expect(email.or(other).or(signedIn).first()).toBeVisible();
+    if (await signedIn.count()) return;
+    await app.open('Help', 'Help');
+    await app.open('Back', 'Sign in');
     if (!(await email.count())) await other.click();
     await app.field('Code').fill(await app.requestCode(rider.email));
     await app.button('Sign in').click();
-    await expect(page.getByRole('tab').or(app.button('Later')).first()).toBeVisible();
+    await expect(signedIn.first()).toBeVisible();
   }
 
   async function compare(): Promise<void> {
