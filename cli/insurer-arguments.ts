@@ -18,6 +18,12 @@ export function wholeNumberOption(text: string): number {
   return Number(text);
 }
 
+/** For a filter, which would fit everything if it were blank. */
+export function filledOption(text: string): string {
+  if (!text.trim()) throw new InvalidArgumentError('It cannot be blank.');
+  return text;
+}
+
 /** `path` with those of `filters` that were given. */
 function withQuery(path: string, filters: Record<string, unknown>): string {
   const given = Object.entries(filters).filter(([, value]) => value !== undefined);
@@ -34,11 +40,16 @@ async function search<Item>(path: string, filters: Record<string, string>): Prom
 }
 
 /** Never picks one of several, since the command may go on to move money. */
-function onlyId(items: { id: string }[], noun: string, typed: string): string {
+function onlyId<Item extends { id: string }>(
+  items: Item[],
+  noun: string,
+  typed: string,
+  describe = (item: Item): string => item.id,
+): string {
   const [only, ...others] = items;
   if (!only) throw refusal(`No ${noun} fits “${typed}”.`);
   if (others.length === 0) return only.id;
-  const ids = items.map((item) => item.id).join(', ');
+  const ids = items.map(describe).join(', ');
   throw refusal(`More than one ${noun} fits “${typed}”. Give its id: ${ids}`);
 }
 
@@ -51,7 +62,9 @@ function required(typed: string, help: string): string {
 /** From a session's id, or the reference printed on its receipt. */
 export async function resolveSessionId(typed: string): Promise<string> {
   const reference = required(typed, TRIP_HELP);
-  return asId(typed) ?? onlyId(await search('/sessions', { reference }), 'trip', typed);
+  return (
+    asId(typed) ?? onlyId(await search<{ id: string }>('/sessions', { reference }), 'trip', typed)
+  );
 }
 
 /** The vehicles that have this plate and have not been deleted. */
@@ -60,7 +73,9 @@ export function vehiclesWithPlate(plate: string): Promise<ReviewedVehicle[]> {
 }
 
 export async function resolveVehicleId(typed: string): Promise<string> {
-  return asId(typed) ?? onlyId(await vehiclesWithPlate(typed), 'vehicle', typed);
+  const describe = ({ id, make, status, holder }: ReviewedVehicle): string =>
+    `${id} (${holder?.fullName ?? 'a rider'}’s ${make}, ${status})`;
+  return asId(typed) ?? onlyId(await vehiclesWithPlate(typed), 'vehicle', typed, describe);
 }
 
 /** From a rider's id or whole address. Part of a name could fit somebody else. */

@@ -10,6 +10,7 @@ import type {
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi, EXIT, InsurerCommandError } from './insurer-api';
 import {
+  filledOption,
   listCommand,
   printsList,
   readFiltered,
@@ -133,7 +134,7 @@ export function addMoneyCommands(insurer: Command): void {
     );
 
   withPeriod(listCommand(insurer, 'ledger', 'list every bill, credit and payment, oldest first'))
-    .option('--trip <trip>', TRIP_HELP)
+    .option('--trip <trip>', TRIP_HELP, filledOption)
     .option('--csv <file>', 'save the whole list to this file, for a spreadsheet')
     .action(ledger);
 

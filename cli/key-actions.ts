@@ -2,9 +2,11 @@ import type { Db } from '../server/db/database';
 import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/insurer/keys';
 import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
 import { createKeyring } from '../server/keyring';
+import { readPolicy } from '../server/policy/policy';
 import { resealProfiles } from '../server/profile/reseal';
 import type { Scope } from '../src/lib/contract/back-office';
 import { line } from '../src/lib/contract/fields';
+import { formatWallClock } from '../src/lib/domain/wall-clock';
 import { databaseUrl, keySettings, readSettings } from './environment';
 import { withConnection } from './production-database';
 
@@ -40,11 +42,13 @@ export async function createKey(
 }
 
 export async function listKeys(): Promise<Outcome> {
-  const items = await withDatabase(listInsurerKeys);
+  const [items, { timeZone }] = await withDatabase((db) =>
+    Promise.all([listInsurerKeys(db), readPolicy(db)]),
+  );
   const lines = items.map(({ id, name, scopes, createdAt, revokedAt }) =>
     [
       id,
-      createdAt.toISOString(),
+      formatWallClock(createdAt.getTime(), timeZone),
       revokedAt ? 'revoked' : 'live   ',
       name,
       `(${scopes.join(', ')})`,

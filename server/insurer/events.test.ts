@@ -43,6 +43,7 @@ test('with no webhook set, the list has every event, oldest first, and no identi
     { type: 'session.ended', data: { id: trip.id } },
     { type: 'charge.settled', data: { id: trip.id, chargeStatus: 'paid' } },
     { type: 'vehicle.submitted', subjectId: gone.id, data: null },
+    { type: 'vehicle.deleted', subjectId: gone.id, data: null },
     { type: 'rider.held', data: { id: trip.userId, hold: { reason: 'Call us' } } },
   ]);
   expect(JSON.stringify(read)).not.toMatch(new RegExp(`nationalId|endToken|${trip.rider.email}`));

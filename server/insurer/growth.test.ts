@@ -4,14 +4,16 @@ import { useCoverWorld, world } from '../../tests/support/cover';
 import { readCases } from '../cases/case-view';
 import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
+import { vehicles } from '../db/schema/vehicles';
 import { listEvents } from './events';
 import { searchRiders } from './rider-search';
+import { twinColumns } from './twins';
 
 useCoverWorld();
 
 const RIDERS = 1000;
 
-/** A third of them are called Smith, and each has a case and an event. */
+/** A third of them are called Smith, and each has a vehicle, a case and an event. */
 async function addRiders(first: number): Promise<void> {
   await world.ctx.db.execute(sql`
     with numbers as (select n, gen_random_uuid() id from generate_series(${first}::int, ${first + RIDERS - 1}::int) n),
@@ -20,6 +22,10 @@ async function addRiders(first: number): Promise<void> {
         birth_date, licence_number_sealed, licence_expiry)
       select id, (array['John', 'Sam'])[1 + n % 2] || ' ' || (array['Smith', 'Jones', md5(n::text)])[1 + n % 3],
         '+4477009' || lpad(n::text, 5, '0'), '', n, '1980-01-01', '', '2040-01-01' from numbers),
+    owned as (insert into vehicles (user_id, type, make, model, year, plate, plate_key, vin, frame_key,
+        engine_cc, declared_value_minor, declared_value_currency, registration_photo_id, status, currency, submitted_at)
+      select id, 'motorcycle', 'Ducati', 'V4', 2022, 'P' || n, 'P' || n, 'ZDM' || n, 'DUCATI/ZDM' || n,
+        1103, 1, 'USD', id, 'pending', 'USD', now() from numbers),
     opened as (insert into cases (id, kind, user_id, about, status, opened_at, evidence)
       select id, 'late_off', id, '', case n % 10 when 0 then 'open' else 'resolved' end, now(), '{}' from numbers)
     insert into events (type, subject_id, at, position) select 'case.opened', id, now(), n from numbers`);
@@ -32,6 +38,9 @@ const READS = {
   'one letter': search('s'),
   'an address': search('500@example.com'),
   'a phone': search('07700 900500'),
+  'a frame number': search('zdm-500'),
+  'a vehicle’s twins': (db: Db) =>
+    db.select(twinColumns(db)).from(vehicles).orderBy(vehicles.seq).limit(51),
   'all riders': search(),
   'open cases': (db: Db) => readCases(db, eq(cases.status, 'open'), 51),
   'a rare kind of case': (db: Db) => readCases(db, eq(cases.kind, 'doubts'), 51),

@@ -42,6 +42,10 @@
   scroll-margin: 48px 0 72px;
 }
 
+.field > input[readonly] {
+  color: var(--secondary);
+}
+
 .field > input::placeholder {
   color: var(--secondary);
   opacity: 1;

@@ -231,7 +231,7 @@ button:disabled {
 }
 
 .key {
-  overflow-wrap: anywhere;
+  margin-top: 0.6rem;
   font-family: ui-monospace, monospace;
 }
 
