@@ -3,13 +3,13 @@ import { hasCode } from '../../lib/api/api-error';
 import { EXPORT_FILE_NAME } from '../../lib/contract/account';
 import { shareTextFile } from '../../lib/platform/share';
 import { deletionReceiptNote } from '../../lib/platform/sign-in-notes';
-import { useChange, type Change } from '../requests/use-change';
+import { useWrite, type Write } from '../requests/use-write';
 import { useConfirmation, type Confirmation } from '../interaction/use-confirmation';
 import { useServices } from '../use-services';
 
-export function useSignOutEverywhere(): Change<void> {
+export function useSignOutEverywhere(): Write<void> {
   const { signOut } = useServices();
-  return useChange({
+  return useWrite({
     invalidates: ['home'],
     async call(api) {
       await api.signOutEverywhere();
@@ -18,9 +18,9 @@ export function useSignOutEverywhere(): Change<void> {
   });
 }
 
-export function useRequestDeletion(): Change<void> {
+export function useRequestDeletion(): Write<void> {
   const { signOut } = useServices();
-  return useChange({
+  return useWrite({
     invalidates: ['home'],
     async call(api) {
       const receipt = (await deletionReceiptNote.read()) ?? crypto.randomUUID();
@@ -34,9 +34,9 @@ export function useRequestDeletion(): Change<void> {
   });
 }
 
-export function useWithdrawDeletion(): Change<void> {
+export function useWithdrawDeletion(): Write<void> {
   const { cover } = useServices();
-  return useChange({
+  return useWrite({
     call: (api) => api.withdrawDeletion(),
     invalidates: ['home'],
     wasMade: () => cover.getState().home?.deletionRequest === null,
@@ -46,14 +46,14 @@ export function useWithdrawDeletion(): Change<void> {
 interface DataExport {
   confirmation: Confirmation;
   /** Its input is whether to include the photos. */
-  download: Change<boolean>;
+  download: Write<boolean>;
   isDelivered: boolean;
 }
 
 export function useDataExport(): DataExport {
   const confirmation = useConfirmation();
   const [isDelivered, setDelivered] = useState(false);
-  const download = useChange({
+  const download = useWrite({
     invalidates: [],
     call: (api, withPhotos: boolean) =>
       confirmation.attempt(async () => {

@@ -7,7 +7,7 @@ import {
   type ProfileValues,
 } from '../../lib/forms/profile-form';
 import { hasAll } from '../../lib/forms/reading';
-import { useChange } from '../requests/use-change';
+import { useWrite } from '../requests/use-write';
 import { useToday } from '../cover/use-cover';
 import { useKeptForm, type KeptForm } from '../interaction/use-kept-form';
 
@@ -16,7 +16,7 @@ export type ProfileFormState = KeptForm<ProfileValues, ProfileSubmission>;
 export function useProfileForm(profile: Profile | null, onSaved: () => void): ProfileFormState {
   const today = useToday();
   const queries = useQueryClient();
-  const save = useChange({
+  const save = useWrite({
     async call(api, { kind, details }: ProfileSubmission) {
       const saved = await (kind === 'first'
         ? api.saveProfile(details)

@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '../../lib/contract/account';
 import { hasCode } from '../../lib/api/api-error';
-import { useChange, type Change } from '../requests/use-change';
+import { useWrite, type Write } from '../requests/use-write';
 import { useServices } from '../use-services';
 
 function useSavedCard(): (id: string) => PaymentMethod | undefined {
@@ -9,18 +9,18 @@ function useSavedCard(): (id: string) => PaymentMethod | undefined {
 }
 
 /** Whatever is unpaid is tried with the card. */
-export function useMakeDefaultCard(): Change<string> {
+export function useMakeDefaultCard(): Write<string> {
   const savedCard = useSavedCard();
-  return useChange({
+  return useWrite({
     call: (api, id) => api.makeDefaultCard(id),
     invalidates: ['home'],
     wasMade: (id) => savedCard(id)?.isDefault === true && savedCard(id)?.status === 'valid',
   });
 }
 
-export function useRemoveCard(): Change<string> {
+export function useRemoveCard(): Write<string> {
   const savedCard = useSavedCard();
-  return useChange({
+  return useWrite({
     // An earlier try, or another phone, may have removed it already.
     call: (api, id) =>
       api.removeCard(id).catch((error: unknown) => {
@@ -31,6 +31,6 @@ export function useRemoveCard(): Change<string> {
   });
 }
 
-export function useRetryDebts(): Change<void> {
-  return useChange({ call: (api) => api.retryDebts(), invalidates: ['home'] });
+export function useRetryDebts(): Write<void> {
+  return useWrite({ call: (api) => api.retryDebts(), invalidates: ['home'] });
 }

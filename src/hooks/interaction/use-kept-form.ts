@@ -9,7 +9,7 @@ import {
 } from 'react-hook-form';
 import { toApiError, type ApiError } from '../../lib/api/api-error';
 import type { Reading } from '../../lib/forms/reading';
-import { isUnanswered, type Change } from '../requests/use-change';
+import { isUnanswered, type Write } from '../requests/use-write';
 import { useCoverState } from '../cover/use-cover';
 import { useToast } from './use-toast';
 
@@ -18,7 +18,7 @@ interface Options<Values, Input> {
   saved: Values;
   /** An input of null means that there is nothing to send. */
   read: (values: Values, changed: (keyof Values)[]) => Reading<Input | null>;
-  save: Change<Input>;
+  save: Write<Input>;
   /** Also called if the rider has left meanwhile. */
   onSaved: () => void;
   /** Begins the sentence that tells of a failure to a rider who has left: "Your profile". */

@@ -6,7 +6,7 @@ import { isIos } from '../../lib/platform/host';
 import { shareLink, shareTextFile } from '../../lib/platform/share';
 import { useNow } from '../cover/use-cover';
 import { useVisit } from '../navigation/use-visit';
-import { useChange, type Change } from '../requests/use-change';
+import { useWrite, type Write } from '../requests/use-write';
 import { useServices } from '../use-services';
 
 interface LiveLink {
@@ -56,8 +56,8 @@ export function useShareLink(): UseMutationResult<
   return useMutation({ mutationFn: shareLink });
 }
 
-export function useShareStatementCsv(): Change<number> {
-  return useChange({
+export function useShareStatementCsv(): Write<number> {
+  return useWrite({
     call: async (api, year) => shareTextFile(`statement-${year}.csv`, await api.statementCsv(year)),
     invalidates: [],
   });

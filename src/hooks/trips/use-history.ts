@@ -14,7 +14,7 @@ const PAGE_SIZE = 50;
 /** Settled trips seldom change, so a rider who goes in and out of receipts does not refetch years. */
 const SETTLED_FOR_MS = MINUTE_MS;
 
-type Trips = Page<Session>;
+type TripPage = Page<Session>;
 
 export interface History {
   trips: Session[];
@@ -30,7 +30,7 @@ export interface History {
 }
 
 /** Whether no trip can lie between a page and the next, which was asked for with `cursor`. */
-function reaches(page: Trips | undefined, cursor: string, next: Trips | undefined): boolean {
+function reaches(page: TripPage | undefined, cursor: string, next: TripPage | undefined): boolean {
   if (!page) return false;
   if (page.nextCursor === cursor || !next) return true;
   return page.items.some(({ id }) => id === next.items[0]?.id);
@@ -62,7 +62,7 @@ export function useHistory(vehicleId: string | undefined): History {
       queryKey: [...TRIP_LISTS, { vehicleId, cursor }],
       queryFn: () => api.sessions({ vehicleId, cursor, limit }),
       enabled: showing,
-      staleTime: ({ state }: { state: { data?: Trips } }) =>
+      staleTime: ({ state }: { state: { data?: TripPage } }) =>
         cursor && !hasSettling(state.data) ? SETTLED_FOR_MS : 0,
       refetchInterval: pollWhileSettling,
     })),

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type SubmitEvent } from 'react';
 import { useRequestDeletion } from '../../hooks/account/use-account';
-import { isUnanswered } from '../../hooks/requests/use-change';
+import { isUnanswered } from '../../hooks/requests/use-write';
 import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { formatAmount, problemText } from '../../lib/display/words';

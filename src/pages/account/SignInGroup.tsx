@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useSignOutEverywhere } from '../../hooks/account/use-account';
-import { isUnanswered } from '../../hooks/requests/use-change';
+import { isUnanswered } from '../../hooks/requests/use-write';
 import { useCoverState, useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';

@@ -3,7 +3,7 @@ import { useHome, useToday } from '../../hooks/cover/use-cover';
 import { useDocumentPhoto } from '../../hooks/vehicles/use-document-photo';
 import { useKeptForm } from '../../hooks/interaction/use-kept-form';
 import { useToast } from '../../hooks/interaction/use-toast';
-import { useSubmitVehicle } from '../../hooks/vehicles/use-vehicle-changes';
+import { useSubmitVehicle } from '../../hooks/vehicles/use-vehicle-writes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { riderLocale } from '../../lib/display/locale';

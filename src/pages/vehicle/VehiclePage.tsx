@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useHome, useVehicle } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useToast } from '../../hooks/interaction/use-toast';
-import { useDeleteVehicle } from '../../hooks/vehicles/use-vehicle-changes';
+import { useDeleteVehicle } from '../../hooks/vehicles/use-vehicle-writes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import { hasCode } from '../../lib/api/api-error';
 import type { Vehicle } from '../../lib/contract/vehicle';

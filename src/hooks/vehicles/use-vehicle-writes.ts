@@ -1,7 +1,7 @@
 import { hasCode } from '../../lib/api/api-error';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { showsSubmission, type VehicleSubmission } from '../../lib/forms/vehicle-form';
-import { useChange, type Change } from '../requests/use-change';
+import { useWrite, type Write } from '../requests/use-write';
 import { useServices } from '../use-services';
 
 function useLatestVehicle(id: string): () => Vehicle | undefined {
@@ -10,9 +10,9 @@ function useLatestVehicle(id: string): () => Vehicle | undefined {
 }
 
 /** For a new vehicle, the form makes `id`, so that submitting it again cannot add it twice. */
-export function useSubmitVehicle(id: string): Change<VehicleSubmission> {
+export function useSubmitVehicle(id: string): Write<VehicleSubmission> {
   const latest = useLatestVehicle(id);
-  return useChange({
+  return useWrite({
     call(api, submission) {
       if (submission.kind === 'add') return api.addVehicle({ id, ...submission.details });
       const changes = { ...submission.details, seenStatus: submission.before.status };
@@ -25,9 +25,9 @@ export function useSubmitVehicle(id: string): Change<VehicleSubmission> {
   });
 }
 
-export function useDeleteVehicle(id: string): Change<void> {
+export function useDeleteVehicle(id: string): Write<void> {
   const latest = useLatestVehicle(id);
-  return useChange({
+  return useWrite({
     call: (api) =>
       api.deleteVehicle(id).catch((error: unknown) => {
         // An earlier try, or another phone, has done it.

@@ -10,16 +10,14 @@ type Held = 'home' | 'profile' | 'trips';
 interface Options<Input, Result> {
   call: (api: Api, input: Input) => Promise<Result>;
   invalidates: Held[];
-  /** Whether what has been fetched again shows the change. If so, a lost reply is a success. */
+  /** Whether what has been fetched again shows what was written. If so, a lost reply is a success. */
   wasMade?: (input: Input) => boolean;
 }
 
-/** A change whose reply was lost has no result. */
-export type Change<Input, Result = unknown> = UseMutationResult<
-  Result | undefined,
-  Error,
-  Input
-> & { wasMade: (input: Input) => boolean };
+/** A request that writes to the server. One whose reply was lost has no result. */
+export type Write<Input, Result = unknown> = UseMutationResult<Result | undefined, Error, Input> & {
+  wasMade: (input: Input) => boolean;
+};
 
 /** The server may or may not have acted. */
 export function isUnanswered(error: unknown): boolean {
@@ -30,9 +28,9 @@ export function isUnanswered(error: unknown): boolean {
 const NO_ANSWER = Object.assign(new ApiError('offline'), { message: 'No answer came. Try again.' });
 
 /** What it invalidates is fetched again whatever the outcome: a call with no reply may have been made. */
-export function useChange<Input = void, Result = unknown>(
+export function useWrite<Input = void, Result = unknown>(
   options: Options<Input, Result>,
-): Change<Input, Result> {
+): Write<Input, Result> {
   const { api, cover } = useServices();
   const queries = useQueryClient();
   const fetchAgain = () =>
@@ -44,7 +42,7 @@ export function useChange<Input = void, Result = unknown>(
   // While the server is out of reach, what the phone holds proves nothing.
   const wasMade = (input: Input) => !cover.getState().failure && Boolean(options.wasMade?.(input));
 
-  async function change(input: Input): Promise<Result | undefined> {
+  async function write(input: Input): Promise<Result | undefined> {
     try {
       const result = await options.call(api, input);
       await fetchAgain();
@@ -56,7 +54,7 @@ export function useChange<Input = void, Result = unknown>(
       if (!wasMade(input)) throw error;
     }
   }
-  const mutation = useMutation({ mutationFn: change });
+  const mutation = useMutation({ mutationFn: write });
   const wasCutOff = hasCode(mutation.error, 'offline');
   const isReconnected = useCoverState(({ failure }) => wasCutOff && failure === null);
   return mutation.isError && isReconnected
