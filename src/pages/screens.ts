@@ -1,6 +1,5 @@
 import type { FunctionComponent } from 'react';
 import { onDemand, type OnDemand } from '../ui/on-demand';
-import { UnavailableNotices } from './home/UnavailableNotices';
 import { UnavailablePage, UnavailableSheet } from './launch/Unavailable';
 
 // What loads on demand and has no address of its own. The tabs' screens are in launch/routes.ts.
@@ -30,14 +29,6 @@ export function preloadScreens(): void {
 export const ActivationSheet = screen(
   async () => (await import('./activation/ActivationSheet')).ActivationSheet,
   UnavailableSheet,
-);
-export const CoverNotices = screen(
-  async () => (await import('./home/CoverNotices')).CoverNotices,
-  UnavailableNotices,
-);
-export const LostCoverNotices = screen(
-  async () => (await import('./home/CoverNotices')).LostCoverNotices,
-  UnavailableNotices,
 );
 export const SignInPage = onDemand(
   async () => (await import('./sign-in/SignInPage')).SignInPage,

@@ -4,7 +4,7 @@ import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import { heldSession } from '../../lib/cover/trips';
-import { homeNotices, lostCoverNotices, type HomeNotice } from '../../lib/wording/home';
+import { homeNotices, type HomeNotice } from '../../lib/wording/home';
 import { Button } from '../../ui/Button';
 import { ContactInsurer } from '../shared/ContactInsurer';
 import { WordedNotice } from '../shared/WordedNotice';
@@ -76,12 +76,4 @@ export function CoverNotices({ urgent, awaitedReceiptId, onSwitchOff }: Props): 
         actions={actionsFor(notice)}
       />
     ));
-}
-
-/** For the proof of cover. */
-export function LostCoverNotices({ vehicleId }: { vehicleId: string }): ReactNode {
-  const state = useCoverState((current) => current);
-  return lostCoverNotices(state, vehicleId).map((notice) => (
-    <WordedNotice key={notice.sessionId} notice={notice} />
-  ));
 }

@@ -12,12 +12,13 @@ import { countLostCover, hasCoverNotices } from '../../lib/cover/trip-updates';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { ActivationSheet, CoverNotices } from '../screens';
+import { ActivationSheet } from '../screens';
 import { DebtNotice } from '../shared/DebtNotice';
 import { OffConfirmation } from '../shared/OffConfirmation';
 import { StaleNotice } from '../shared/StaleNotice';
 import { StillOnNotices } from '../shared/StillOnNotices';
 import { AccountNotices } from './AccountNotices';
+import { CoverNotices } from './CoverNotices';
 import { VehicleCard } from './VehicleCard';
 
 export function HomePage(): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useCoverState, useDisplayedCover, useHome, useVehicle } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import { countLostCover } from '../../lib/cover/trip-updates';
+import { lostCoverNotices } from '../../lib/wording/home';
 import { PROOF_NOTE, proofOf } from '../../lib/wording/proof';
 import { vehicleName } from '../../lib/display/words';
 import { referenceOf } from '../../lib/domain/session';
@@ -13,13 +13,12 @@ import { Fact, Group, LinkRow } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
 import { TermsList } from '../../ui/TermsList';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { LostCoverNotices } from '../screens';
 import { WordedNotice } from '../shared/WordedNotice';
 import { VehicleGone } from '../shared/VehicleGone';
 
 function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
   const { insurer, terms } = useHome();
-  const hasLostCover = useCoverState(countLostCover) > 0;
+  const state = useCoverState((current) => current);
   const { open } = useNavigation();
   const { shown, notices: beside } = useDisplayedCover(vehicle);
   const on = shown.state === 'on' ? shown : null;
@@ -38,10 +37,9 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
       >
         <PanelDetails>
           {line && <p>{line}</p>}
-          {notices.map((each) => (
-            <WordedNotice key={each.kind} notice={each} />
+          {[...notices, ...lostCoverNotices(state, vehicle.id)].map((each) => (
+            <WordedNotice key={`${each.kind} ${each.sessionId}`} notice={each} />
           ))}
-          {hasLostCover && <LostCoverNotices vehicleId={vehicle.id} />}
         </PanelDetails>
       </CoverPanel>
       {insurer.claimsPhone && (

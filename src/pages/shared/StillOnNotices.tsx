@@ -9,7 +9,7 @@ interface Props {
   onSwitchOff: (sessionId: string) => void;
 }
 
-/** Unlike Home's other notices it loads with Home, as the rider believes that cover is off. */
+/** For Home and the receipt, since the rider believes that cover is off. */
 export function StillOnNotices({ onSwitchOff }: Props): ReactNode {
   const { cover } = useServices();
   const state = useCoverState((current) => current);
