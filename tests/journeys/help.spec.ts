@@ -45,10 +45,11 @@ test.describe(() => {
     page,
     app,
     rider,
-    trip: _running,
+    trip,
     signal,
   }) => {
     await app.signIn(rider.email);
+    await expect(page.getByText(trip.plate).first()).toBeVisible();
     // As on a phone that was signed in before it ever kept Help.
     await page.evaluate(() => localStorage.removeItem('capacitor-storage_help'));
     await signal.lose();
