@@ -8,6 +8,7 @@ import { fieldLines, report, type Field } from './insurer-output';
 interface ConfigureOptions {
   json?: boolean;
   retentionDays?: number | 'never';
+  lateAllowanceDays?: number | 'unlimited';
   accidentSteps?: string[];
   termsFile?: string;
   termsVersion?: string;
@@ -47,6 +48,7 @@ async function configure(
     timeZone,
     deletionWaitDays,
     retentionDays: options.retentionDays === 'never' ? null : options.retentionDays,
+    lateAllowanceDays: options.lateAllowanceDays === 'unlimited' ? null : options.lateAllowanceDays,
     terms: await readTerms(options),
   };
   return Object.values(changes).every((value) => value === undefined)
@@ -55,7 +57,7 @@ async function configure(
 }
 
 function configurationLines(config: Configuration): string[] {
-  const { terms, retentionDays } = config;
+  const { terms, retentionDays, lateAllowanceDays } = config;
   return fieldLines([
     ['Name', config.name],
     ['Claims phone', config.claimsPhone ?? 'not set'],
@@ -68,6 +70,7 @@ function configurationLines(config: Configuration): string[] {
     ['Terms', terms ? `version ${terms.version}` : 'not published, so nothing can be approved'],
     ['Covered', terms && terms.covered.join('; ')],
     ['Not covered', terms && terms.notCovered.join('; ')],
+    ['Late allowance', lateAllowanceDays === null ? 'unlimited' : `${lateAllowanceDays} daily caps in 365 days`],
     ['Deletion wait', `${config.deletionWaitDays} days`],
     ['Retention', retentionDays === null ? 'for ever' : `${retentionDays} days`],
   ]);
@@ -98,6 +101,11 @@ export function addConfigureCommand(insurer: Command): void {
       '--retention-days <days>',
       'after how many days an erased rider’s trips are deleted too, or "never"',
       (text) => (text === 'never' ? text : wholeNumberOption(text)),
+    )
+    .option(
+      '--late-allowance-days <days>',
+      'how many daily caps late switch-offs and unconfirmed trips may save a rider in 365 days before you are asked, or "unlimited"',
+      (text) => (text === 'unlimited' ? text : wholeNumberOption(text)),
     )
     .option('--terms-file <path>', 'publish the terms in this UTF-8 text file')
     .option('--terms-version <version>', 'the version of those terms, such as 2027-01')

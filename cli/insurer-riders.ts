@@ -22,6 +22,9 @@ function riderLine({ id, email, fullName, phone, hold }: RiderSummary): string {
   return cells(id, email ?? 'erased', fullName, phone, hold && 'ON HOLD');
 }
 
+const holdFields = ({ holds }: RiderSummary): Field[] =>
+  holds.map(({ id, placedAt, cause, reason }) => ['Hold', `${id}  since ${placedAt} (${cause}): ${reason}`]);
+
 const coverFields = ({ activeSessions }: RiderRecord): Field[] =>
   activeSessions.flatMap((trip): Field[] => [
     ['Cover', tripLine(trip)],
@@ -29,7 +32,7 @@ const coverFields = ({ activeSessions }: RiderRecord): Field[] =>
   ]);
 
 function recordLines(rider: RiderRecord): string[] {
-  const { holder, hold, deletionRequest: deletion } = rider;
+  const { holder, deletionRequest: deletion } = rider;
   const vehicles = rider.vehicles.map(
     ({ id, make, model, plate, status }) => `${id}  ${make} ${model}, ${plate}, ${status}`,
   );
@@ -38,8 +41,8 @@ function recordLines(rider: RiderRecord): string[] {
       `${referenceOf(sessionId)}  ${amount} ${currency}, ${reason}`,
   );
   const doubts = rider.doubts.map(
-    ({ sessionId, at, kind, counted }) =>
-      `${referenceOf(sessionId)}  ${at}  ${kind}${counted ? '' : ', reviewed'}`,
+    ({ sessionId, at, kind, worthDays, counted }) =>
+      `${referenceOf(sessionId)}  ${at}  ${kind}, worth ${worthDays} daily caps${counted ? '' : ', not counted'}`,
   );
   return [
     riderLine(rider),
@@ -49,7 +52,7 @@ function recordLines(rider: RiderRecord): string[] {
         ['National ID', holder && holder.nationalId],
         ...each('Same ID as', rider.sharesNationalIdWith),
         ['Licence', holder && `${holder.licenceNumber}, valid until ${holder.licenceExpiry}`],
-        ['Hold', hold && `since ${hold.placedAt} (${hold.cause}): ${hold.reason}`],
+        ...holdFields(rider),
         [
           'Deletion',
           deletion &&
@@ -85,7 +88,12 @@ async function hold(rider: string, reason: string): Promise<RiderRecord> {
 function heldLines(rider: RiderRecord): string[] {
   const cover = fieldLines(coverFields(rider), '  ');
   const goesOn = 'A hold stops neither running cover nor a booked renewal. `end` stops both:';
-  return [...done('On hold.')(rider), ...(cover.length > 0 ? [goesOn, ...cover] : [])];
+  return [...done('On hold.')(rider), ...fieldLines(holdFields(rider), '  '), ...(cover.length > 0 ? [goesOn, ...cover] : [])];
+}
+
+function releasedLines(rider: RiderSummary): string[] {
+  const standing = rider.holds.length > 0 ? 'Still on hold:' : 'Not on hold.';
+  return [...done(standing)(rider), ...fieldLines(holdFields(rider), '  ')];
 }
 
 const saveExport = async (rider: string, file: string): Promise<{ files: string[] }> =>
@@ -115,10 +123,12 @@ export function addRiderCommands(insurer: Command): void {
       report({ json }, hold(rider, reason), heldLines),
     );
 
-  riderCommand('release', 'lift a hold, so that the rider can switch on again').action(
-    (rider: string, options: Options) =>
-      report(options, callRider<RiderSummary>('DELETE', rider, '/hold'), done('Not on hold.')),
-  );
+  riderCommand('release', 'lift a hold; a rider who has none left can switch on again')
+    .argument('[hold-id]', 'which one, as `rider` shows it; needed if there are several')
+    .action((rider: string, holdId: string | undefined, options: Options) => {
+      const path = holdId ? `/holds/${encodeURIComponent(holdId.trim())}` : '/hold';
+      return report(options, callRider<RiderSummary>('DELETE', rider, path), releasedLines);
+    });
 
   riderCommand('sign-out', 'sign a rider out on every phone').action(
     (rider: string, options: Options) =>

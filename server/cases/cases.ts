@@ -1,9 +1,11 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { LAPSED, type CaseKind, type Evidence } from '../../src/lib/contract/case';
+import type { HoldCause } from '../../src/lib/contract/hold';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { cases, type CaseRow } from '../db/schema/cases';
 import { recordEvent } from '../events/events';
+import { liftHold, placeHold } from '../holds/holds';
 import { found } from '../refusal';
 
 interface CaseKey {
@@ -14,9 +16,7 @@ interface CaseKey {
   onceFor?: string;
 }
 
-/** A rider has one case of doubts at a time, whichever trips raised them. */
-const aboutOf = ({ kind, sessionId, onceFor }: CaseKey): string =>
-  onceFor ?? (kind === 'doubts' ? '' : (sessionId ?? ''));
+const aboutOf = ({ sessionId, onceFor }: CaseKey): string => onceFor ?? sessionId ?? '';
 
 const matching = (key: CaseKey): SQL | undefined =>
   and(eq(cases.userId, key.userId), eq(cases.kind, key.kind), eq(cases.about, aboutOf(key)));
@@ -52,23 +52,48 @@ export async function openCase(
   return true;
 }
 
+const HOLDS: Partial<Record<CaseKind, { cause: HoldCause; reason: string }>> = {
+  unconfirmed_cover: {
+    cause: 'doubts',
+    reason: 'No phone confirmed one of your trips, and the insurer has to decide whether it is billed.',
+  },
+  doubts: {
+    cause: 'doubts',
+    reason: 'Several of your trips were switched off or cancelled late, or never confirmed.',
+  },
+  chargeback: {
+    cause: 'chargeback',
+    reason: 'A payment for one of your trips was disputed with your bank.',
+  },
+};
+
+/** Puts the rider on hold in the name of this case, unless it has a hold already. */
+export function placeHoldOf(ctx: Context, tx: Db, { id, kind, userId }: CaseRow): Promise<void> {
+  return placeHold(ctx, tx, { ...found(HOLDS[kind]), userId, caseId: id });
+}
+
+export async function holdForCase(ctx: Context, tx: Db, key: CaseKey): Promise<void> {
+  await placeHoldOf(ctx, tx, found(await latestCase(tx, key)));
+}
+
+/** Its hold, if it has one, stays. */
 export async function markResolved(
   ctx: Context,
   tx: Db,
-  which: SQL | undefined,
+  id: string,
   resolution: { outcome: string; note?: string },
 ): Promise<void> {
-  const resolved = await tx
+  await tx
     .update(cases)
     .set({ ...resolution, status: 'resolved', resolvedAt: new Date(ctx.clock.now()) })
-    .where(and(which, eq(cases.status, 'open')))
-    .returning({ id: cases.id });
-  for (const { id } of resolved) {
-    await recordEvent(ctx, tx, { type: 'case.resolved', subjectId: id });
-  }
+    .where(eq(cases.id, id));
+  await recordEvent(ctx, tx, { type: 'case.resolved', subjectId: id });
 }
 
-/** For a case that no longer needs a person. Does nothing unless it is open. */
-export function closeCase(ctx: Context, tx: Db, key: CaseKey): Promise<void> {
-  return markResolved(ctx, tx, matching(key), { outcome: LAPSED });
+/** For a case that no longer needs a person. Its hold goes too. Does nothing unless it is open. */
+export async function closeCase(ctx: Context, tx: Db, key: CaseKey): Promise<void> {
+  const latest = await latestCase(tx, key);
+  if (latest?.status !== 'open') return;
+  await markResolved(ctx, tx, latest.id, { outcome: LAPSED });
+  await liftHold(ctx, tx, key.userId, { caseId: latest.id });
 }

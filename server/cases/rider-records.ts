@@ -1,16 +1,16 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
-import { readHold } from '../holds/holds';
+import { readHolds } from '../holds/holds';
 
 /** For the export. The insurer's notes are about the rider, so they are in it. */
 export async function casesAndHoldOf(
   db: Db,
   userId: string,
-): Promise<{ hold: object | null; cases: object[] }> {
+): Promise<{ holds: object[]; cases: object[] }> {
   const { id, kind, sessionId, status, openedAt, evidence, outcome, note, resolvedAt } = cases;
   return {
-    hold: await readHold(db, userId),
+    holds: await readHolds(db, userId),
     cases: await db
       .select({ id, kind, sessionId, status, openedAt, evidence, outcome, note, resolvedAt })
       .from(cases)

@@ -1,11 +1,12 @@
+import { isOpen } from '../../src/lib/domain/tour/tour';
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import type { SessionRow } from '../db/schema/sessions';
 import { savePhotos } from '../photos/save';
-import { closeOverdue } from './auto-off';
+import { applyMessage } from './apply-message';
 import { earlierSession, insertAbandoned, insertCover, type CoverRequest } from './new-session';
 import { checkPreconditions, readPreconditions } from './preconditions';
-import { asOf, isOpen } from './session-state';
+import { asOf } from './session-row';
 
 /** Resolves to the new session, or to null when this id has been sent before. */
 export function activate(
@@ -24,7 +25,7 @@ export function activate(
     const covered = facts.sessions.some((session) => isOpen(asOf(session, startedAtMs)));
     if (!covered && facts.sessions.length > 0) {
       // The vehicle's last session still holds its one open place, and closing it may bring a hold.
-      await closeOverdue(ctx, tx, userId, startedAtMs);
+      await applyMessage(ctx, tx, userId, { kind: 'deadline' }, startedAtMs);
       facts = await readPreconditions(tx, subject);
     }
     checkPreconditions(facts, startedAtMs, covered);

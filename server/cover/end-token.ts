@@ -3,6 +3,7 @@ import type { Context } from '../context';
 import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
 import type { Authenticator } from '../http/access';
+import { found } from '../refusal';
 import { END_TOKEN_PURPOSE, isEndDigest } from './kept-end-tokens';
 
 const PREFIX = 'end_';
@@ -17,12 +18,12 @@ export function endTokenAuthenticator(ctx: Context): Authenticator {
     const sessionId = (request.params as { id: string }).id.toLowerCase();
     if (!token.startsWith(PREFIX)) return null;
     if (!(await isEndDigest(ctx, sessionId, token.slice(PREFIX.length)))) return null;
-    // What is kept of an erased rider is for the insurer alone.
     const [owner] = await ctx.db
       .select({ userId: users.id })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
       .where(and(eq(sessions.id, sessionId), isNotNull(users.authId)));
-    return owner ? { kind: 'end-token', userId: owner.userId } : null;
+    // What is kept of an erased rider is for the insurer alone. Told so, a phone stops sending its off.
+    return { kind: 'end-token', userId: found(owner).userId };
   };
 }

@@ -1,16 +1,13 @@
-import { and, desc, eq, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
-import { paymentRecordOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import { afterCursor, type Sequenced } from '../db/paging';
 import { prepared, type Slots } from '../db/prepared';
 import { sessions } from '../db/schema/sessions';
 import { found } from '../refusal';
-import { asOf, inState } from './session-state';
-import { toSession } from './session-view';
-import type { SessionKey } from './tour';
-
-const withPayment = { session: sessions, payment: paymentRecordOf(sessions.id) };
+import type { SessionKey } from './rider-messages';
+import { isDue } from './session-filters';
+import { SESSION_VIEW, toSession } from './session-view';
 
 /** A rider's sessions as the API shows them, newest first. */
 export async function findSessions(
@@ -21,15 +18,12 @@ export async function findSessions(
 ): Promise<Sequenced<Session>[]> {
   const nowMs = ctx.clock.now();
   const rows = await ctx.db
-    .select(withPayment)
+    .select(SESSION_VIEW)
     .from(sessions)
     .where(and(eq(sessions.userId, userId), where))
     .orderBy(desc(sessions.seq))
     .limit(limit);
-  return rows.map(({ session, payment }) => ({
-    ...toSession(ctx, asOf(session, nowMs), payment),
-    seq: session.seq,
-  }));
+  return rows.map((view) => ({ ...toSession(ctx, view, nowMs), seq: view.row.seq }));
 }
 
 /** A page of the rider's trips. A renewal joins them when it starts. */
@@ -41,7 +35,7 @@ export function listSessions(
 ): Promise<Sequenced<Session>[]> {
   const where = and(
     vehicleId ? eq(sessions.vehicleId, vehicleId) : undefined,
-    not(inState('scheduled', ctx.clock.now())),
+    or(ne(sessions.state, 'scheduled'), isDue(ctx.clock.now())),
     afterCursor(sessions, cursor, 'newest'),
   );
   return findSessions(ctx, userId, where, limit);
@@ -49,7 +43,7 @@ export function listSessions(
 
 const selectSession = prepared((db, { id, userId }: Slots<SessionKey>) =>
   db
-    .select(withPayment)
+    .select(SESSION_VIEW)
     .from(sessions)
     .where(and(eq(sessions.id, id), eq(sessions.userId, userId))),
 );
@@ -60,7 +54,7 @@ export async function findSessionIfAny(
   id: string,
 ): Promise<Session | null> {
   const [row] = await selectSession(ctx.db, { id, userId });
-  return row ? toSession(ctx, asOf(row.session, ctx.clock.now()), row.payment) : null;
+  return row ? toSession(ctx, row) : null;
 }
 
 export async function findSession(ctx: Context, userId: string, id: string): Promise<Session> {

@@ -1,4 +1,4 @@
-import { and, between, eq, gte, inArray, lt, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import type {
   InsuredSession,
   SessionFilter,
@@ -6,19 +6,16 @@ import type {
 } from '../../src/lib/contract/insured-session';
 import { plateKey, samePlate } from '../../src/lib/domain/plate';
 import { idsOfReference } from '../../src/lib/domain/session';
-import { hasChargeStatus } from '../ledger/conditions';
-import { paymentRecordOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
 import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
-import { platesFitting } from './look-up';
+import { platesFitting } from './coverage';
+import { conditionsFor } from './session-filters';
 import { lastStartedFirst, newestFirst } from './session-order';
-import { asOf, inState, IS_OPEN } from './session-state';
-import { toSession } from './session-view';
+import { SESSION_VIEW, toSession } from './session-view';
 
-type ChargeStatus = NonNullable<SessionFilter['chargeStatus']>;
 type Filter = Omit<SessionFilter, 'from' | 'to'> & {
   from?: Date;
   to?: Date;
@@ -36,13 +33,13 @@ async function read(
   order = newestFirst(),
 ): Promise<Sequenced<InsuredSession>[]> {
   const rows = await ctx.db
-    .select({ row: sessions, payment: paymentRecordOf(sessions.id) })
+    .select(SESSION_VIEW)
     .from(sessions)
     .where(and(where, order.afterCursor))
     .orderBy(...order.by)
     .limit(limit);
-  return rows.map(({ row, payment }) => ({
-    ...toSession(ctx, asOf(row, nowMs), payment),
+  return rows.map(({ row, ...view }) => ({
+    ...toSession(ctx, { row, ...view }, nowMs),
     seq: row.seq,
     endToken: undefined,
     registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
@@ -62,21 +59,6 @@ export async function readInsuredSession(
   return (await read(ctx, eq(sessions.id, id), 1, ctx.clock.now()))[0];
 }
 
-/** Conditions to be read one by one, since no index answers them joined by `or`. */
-function withChargeStatus(status: ChargeStatus, nowMs: number): (SQL | undefined)[] {
-  const ranOut = and(IS_OPEN, lte(sessions.autoOffAt, new Date(nowMs)));
-  // The status that `toSession` gives to a trip that billing has not heard of.
-  const unbilled: Partial<Record<ChargeStatus, (SQL | undefined)[]>> = {
-    pending: [ranOut, eq(sessions.unbilled, 'withheld')],
-    paid: [eq(sessions.unbilled, 'waived')],
-  };
-  const unknownToBilling = sql`${paymentRecordOf(sessions.id)} is null`;
-  return [
-    ...(unbilled[status] ?? []).map((trips) => and(trips, unknownToBilling)),
-    and(eq(sessions.state, 'ended'), hasChargeStatus(sessions.id, status)),
-  ];
-}
-
 function withReference(reference: string): SQL {
   const ids = idsOfReference(reference);
   return ids ? between(sessions.id, ids.first, ids.last) : sql`false`;
@@ -88,7 +70,7 @@ export async function listInsuredSessions(
   filter: Filter,
   limit: number,
 ): Promise<Sequenced<InsuredSession>[]> {
-  const { vehicleId, userId, plate, reference, state, chargeStatus, late, from, to } = filter;
+  const { vehicleId, userId, plate, reference, late, from, to } = filter;
   const nowMs = ctx.clock.now();
   const plates = plate && (await platesFitting(ctx, plate));
   const where = and(
@@ -99,15 +81,13 @@ export async function listInsuredSessions(
       ? and(eq(sessions.plateKey, plateKey(plate)), inArray(sessions.plate, plates))
       : undefined,
     reference ? withReference(reference) : undefined,
-    state && inState(state, nowMs),
     late && sql`${sessions.late}`,
     from && gte(sessions.startedAt, from),
     to && lt(sessions.startedAt, to),
   );
   const order =
     from || to ? await lastStartedFirst(ctx.db, filter.cursor) : newestFirst(filter.cursor);
-  const parts = chargeStatus ? withChargeStatus(chargeStatus, nowMs) : [undefined];
-  // In the order in which a trip moves through them, so that none is missed on its way.
+  const parts = await conditionsFor(ctx.db, filter, where, nowMs);
   const trips = new Map<string, Sequenced<InsuredSession>>();
   for (const part of parts) {
     for (const trip of await read(ctx, and(where, part), limit, nowMs, order))

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import type { Quote } from '../../src/lib/contract/session';
+import type { Rates } from '../../src/lib/domain/billing';
 import { parseDecimal } from '../../src/lib/domain/money';
 import { plateKey } from '../../src/lib/domain/plate';
 import { AUTO_OFF_AFTER_MS } from '../../src/lib/domain/session';
+import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
@@ -11,12 +13,10 @@ import { recordTransition } from '../db/transitions';
 import { recordEvent } from '../events/events';
 import type { UploadedPhoto } from '../photos/spool';
 import { found, Refusal } from '../refusal';
-import { UNCONFIRMED_AFTER_MS } from './email-schedule';
 import type { Preconditions } from './preconditions';
 
 type NewSession = typeof sessions.$inferInsert;
 type Terms = Omit<NewSession, 'state'>;
-type Place = Pick<NewSession, 'tourId' | 'renewalOf'>;
 
 /** What a rider sends to switch cover on, or to renew it. */
 export interface CoverRequest extends Quote {
@@ -47,10 +47,10 @@ export function insertAbandoned(
   tx: Db,
   request: CoverRequest,
   facts: Preconditions,
-  place: Place = {},
+  renewalOf?: string,
 ): Promise<SessionRow> {
   const failed = { state: 'failed', abandonedAt: new Date(ctx.clock.now()) } as const;
-  return insert(ctx, tx, { ...termsOf(request, facts), ...place, ...failed });
+  return insert(ctx, tx, { ...termsOf(request, facts), renewalOf, ...failed });
 }
 
 /** Refuses a quote that has changed, and photos that another trip holds. */
@@ -59,18 +59,18 @@ export async function insertCover(
   tx: Db,
   request: CoverRequest,
   facts: Preconditions,
-  start: Place & { startedAtMs: number; photoIds: string[] },
+  start: { renewalOf?: string; startedAtMs: number; photoIds: string[] },
 ): Promise<SessionRow> {
   const terms = termsOf(request, facts);
   checkQuote(request, terms);
-  const { startedAtMs, photoIds, ...place } = start;
+  const { startedAtMs, photoIds, renewalOf } = start;
   const row = await insert(ctx, tx, {
     ...terms,
-    ...place,
-    state: place.renewalOf ? 'scheduled' : 'active',
+    renewalOf,
+    state: renewalOf ? 'scheduled' : 'active',
     startedAt: new Date(startedAtMs),
     autoOffAt: new Date(startedAtMs + AUTO_OFF_AFTER_MS),
-    nextLetterAt: new Date(request.requestedAt.getTime() + UNCONFIRMED_AFTER_MS),
+    nextEmailAt: new Date(request.requestedAt.getTime() + UNCONFIRMED_AFTER_MS),
     photoFrontId: photoIds[0],
     photoRearId: photoIds[1],
   });
@@ -108,12 +108,21 @@ function termsOf(request: CoverRequest, facts: Preconditions): Terms {
   };
 }
 
+/** No vehicle has rates that cannot be read, so such a quote is not the current one. */
+export function quotedRates(quote: Quote): Rates {
+  const hourlyRate = parseDecimal(quote.hourlyRate, quote.currency);
+  const dailyCap = parseDecimal(quote.dailyCap, quote.currency);
+  if (!hourlyRate || !dailyCap) throw new Refusal('quote_changed');
+  return { hourlyRate, dailyCap };
+}
+
 function checkQuote(quote: Quote, terms: Terms): void {
+  const { hourlyRate, dailyCap } = quotedRates(quote);
   const unchanged =
     quote.currency === terms.currency &&
     quote.termsVersion === terms.termsVersion &&
-    parseDecimal(quote.hourlyRate, quote.currency)?.minor === terms.hourlyRateMinor &&
-    parseDecimal(quote.dailyCap, quote.currency)?.minor === terms.dailyCapMinor;
+    hourlyRate.minor === terms.hourlyRateMinor &&
+    dailyCap.minor === terms.dailyCapMinor;
   if (!unchanged) throw new Refusal('quote_changed');
 }
 

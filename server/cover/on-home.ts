@@ -7,13 +7,19 @@ import { nestedRows } from '../db/nested-rows';
 import { users } from '../db/schema/riders';
 import { sessions, type SessionRow } from '../db/schema/sessions';
 import { vehicles } from '../db/schema/vehicles';
-import { asOf, IS_OPEN } from './session-state';
+import { IS_OPEN } from './session-row';
 import { toQuote, toSession, type QuotedRow } from './session-view';
 
-const onHome = and(
-  eq(sessions.userId, users.id),
-  sql`(${IS_OPEN} or ${sessions.autoOffNoticeDue})`,
-);
+const own = eq(sessions.userId, users.id);
+
+/** As the index `sessions_home` has it. */
+const endedUnasked = sql`((${sessions.endReason} = 'auto_off' and not ${sessions.endNoticeRead})
+  or ${sessions.insurerReason} is not null)`;
+
+const isVehiclesLatest = sql`not exists (select from ${sessions} later
+  where later.vehicle_id = ${sessions.vehicleId} and later.seq > ${sessions.seq} and later.state <> 'failed')`;
+
+const onHome = and(own, sql`(${IS_OPEN} or ${endedUnasked}) and (${IS_OPEN} or ${isVehiclesLatest})`);
 
 // As a range, which leaves PostgreSQL only the vehicle's index. Given an equality, it may walk all
 // sessions from the newest for a vehicle that has none.
@@ -40,7 +46,7 @@ export const homeColumns = {
   ]),
 };
 
-export const termsVersionsOnHome = sql`(select ${sessions.termsVersion} from ${sessions} where ${onHome})`;
+export const termsVersionsOnHome = sql`(select ${sessions.termsVersion} from ${sessions} where ${own} and ${IS_OPEN})`;
 
 interface HomeRows {
   sessions: SessionRow[];
@@ -59,19 +65,25 @@ type CoverOnHome = Pick<
 >;
 
 export function toCoverOnHome(ctx: Context, read: HomeRows, nowMs: number): CoverOnHome {
-  const rows = read.sessions.sort((a, b) => a.seq - b.seq).map((row) => asOf(row, nowMs));
-  const those = (fits: (row: SessionRow) => boolean): Session[] =>
-    rows
-      .filter(fits)
-      .map((row) =>
-        toSession(ctx, row, read.payments.find((each) => each?.sessionId === row.id) ?? null),
-      );
+  const rows = read.sessions.sort((a, b) => a.seq - b.seq);
+  const all = rows.map((row) => {
+    const renewal = rows.find(({ renewalOf, state }) => renewalOf === row.id && state !== 'failed');
+    const payment = read.payments.find((each) => each?.sessionId === row.id) ?? null;
+    return toSession(ctx, { row, renewalId: renewal?.id ?? null, payment }, nowMs);
+  });
+  const isUnread = ({ id }: Session): boolean => rows.some((row) => row.id === id && !row.endNoticeRead);
+  const byInsurer = all.filter(({ insurerReason }) => insurerReason !== null);
+  const endedByInsurer = [...new Set(byInsurer.map(({ vehicleId }) => vehicleId))].flatMap((id) => {
+    const its = byInsurer.filter(({ vehicleId }) => vehicleId === id);
+    // A renewal that went with its trip needs no word of its own.
+    return its.find(({ state }) => state === 'ended') ?? its.slice(-1);
+  });
   return {
-    activeSessions: those(({ state }) => state === 'active'),
-    renewals: those(({ state }) => state === 'scheduled'),
-    autoOffNotices: those((row) => row.autoOffNoticeDue && row.endReason === 'auto_off'),
-    insurerEndNotices: those((row) => row.autoOffNoticeDue && row.endReason === 'insurer'),
-    endedByInsurer: those((row) => row.endReason === 'insurer'),
+    activeSessions: all.filter(({ state }) => state === 'active'),
+    renewals: all.filter(({ state }) => state === 'scheduled'),
+    autoOffNotices: all.filter(({ endReason, renewal }) => endReason === 'auto_off' && !renewal),
+    endedByInsurer,
+    insurerEndNotices: endedByInsurer.filter((each) => each.state === 'ended' && isUnread(each)),
     lastQuotes: read.latestTrips
       .map((row) => ({ vehicleId: row.vehicleId, ...toQuote(row) }))
       .sort((a, b) => (a.vehicleId < b.vehicleId ? -1 : 1)),

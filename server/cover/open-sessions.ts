@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
 import { sessions, type SessionRow } from '../db/schema/sessions';
-import { IS_OPEN } from './session-state';
+import { IS_OPEN } from './session-row';
 
 const selectOpen = prepared((db, { userId }: Slots<{ userId: string }>) =>
   db

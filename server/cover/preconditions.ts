@@ -8,14 +8,14 @@ import type { Db } from '../db/database';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Slots } from '../db/prepared';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
-import { holds } from '../db/schema/holds';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
 import { profiles } from '../db/schema/riders';
 import { earlyAbandons, sessions, type SessionRow } from '../db/schema/sessions';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
+import { isOnHold } from '../holds/holds';
 import { found, Refusal } from '../refusal';
-import { IS_OPEN } from './session-state';
+import { IS_OPEN } from './session-row';
 
 /** Everything that decides whether cover can start. */
 export interface Preconditions {
@@ -64,7 +64,7 @@ const selectPreconditions = prepared((db, { userId, vehicleId, sessionId }: Slot
         ['isDefault', 'status', 'expiresOn'],
       ),
       owesMoney: hasDebt(userId),
-      onHold: anyRow(holds, eq(holds.userId, userId)),
+      onHold: isOnHold(userId),
       deletionRequested: anyRow(deletionRequests, eq(deletionRequests.userId, userId)),
     })
     .from(policy)

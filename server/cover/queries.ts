@@ -1,9 +1,10 @@
-import { and, desc, eq, gt, isNotNull, not, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, not, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import { moneyMovedFor } from '../ledger/conditions';
 import type { Db } from '../db/database';
 import { doubts, earlyAbandons, sessions } from '../db/schema/sessions';
-import { IS_OPEN } from './session-state';
+import { IS_OPEN } from './session-row';
 
 // What other folders may ask about sessions, so that none has to know cover's tables.
 
@@ -69,19 +70,30 @@ export function photosOfSessions(userId: string): SQL {
   return sql`(${sql.join(each, sql` union all `)})`;
 }
 
-/** For erasure. A failed session was never cover, but money that moved has to be accounted for. */
+/** A condition: the rider has had a doubt, whether or not it still counts. */
+export function hasDoubt(userId: SQLWrapper): SQL<boolean> {
+  return sql`exists (select from ${doubts} where ${doubts.userId} = ${userId})`;
+}
+
+/**
+ * For erasure. A failed session was never cover, but it stays if someone may have ridden on it before
+ * it was voided, if it raised a doubt, or if money moved.
+ */
 export async function deleteAllButCover(tx: Db, userId: string): Promise<void> {
+  const { id, startedAt, abandonedAt, endReceivedAt } = sessions;
+  const ranFor = sql`coalesce(least(${abandonedAt}, ${endReceivedAt}) - ${startedAt}, interval '0')`;
   await tx
     .delete(sessions)
     .where(
       and(
         eq(sessions.userId, userId),
         eq(sessions.state, 'failed'),
-        not(moneyMovedFor(sessions.id)),
+        sql`${ranFor} <= ${UNCONFIRMED_AFTER_MS}::int * interval '1 millisecond'`,
+        notExists(tx.select().from(doubts).where(eq(doubts.sessionId, id))),
+        not(moneyMovedFor(id)),
       ),
     );
   await tx.delete(earlyAbandons).where(eq(earlyAbandons.userId, userId));
-  await tx.delete(doubts).where(eq(doubts.userId, userId));
 }
 
 /** For the purge. All that hangs on a session goes with it. */

@@ -5,10 +5,8 @@ import type { Context } from '../context';
 import { pageQuery, toPage } from '../db/paging';
 import { riderId } from '../http/access';
 import { idParams, type Api } from '../http/routes';
-import { abandonSession } from './abandon';
-import { acknowledgeEndNotice, markSeen } from './confirm';
-import { endSession } from './end';
 import { findSession, findSessionIfAny, listSessions } from './find-sessions';
+import { abandonSession, acknowledgeEndNotice, endSession, markSeen } from './rider-messages';
 import { withoutPersonalData } from './session-view';
 import { startRoutes } from './start-routes';
 
@@ -33,7 +31,7 @@ export function coverRoutes(api: Api, ctx: Context): void {
       schema: {
         summary: 'Switch cover off, at the earlier of deviceEndedAt and now. Safe to repeat',
         description:
-          'It reaches the session’s renewals too. Dated before a renewal’s start, it cancels that renewal.',
+          'It reaches the session’s renewals too. Dated before a renewal’s start, it cancels that renewal. 404 once the account has been erased.',
         params: idParams,
         body: off,
         response: { 200: session },
@@ -41,14 +39,8 @@ export function coverRoutes(api: Api, ctx: Context): void {
     },
     async (request) => {
       const { params, body } = request;
-      await endSession(
-        ctx,
-        { id: params.id, userId: riderId(request) },
-        {
-          deviceEndedAt: body?.deviceEndedAt ? toStorable(body.deviceEndedAt) : null,
-          receivedAt: new Date(ctx.clock.now()),
-        },
-      );
+      const deviceEndedAt = body?.deviceEndedAt ? toStorable(body.deviceEndedAt) : null;
+      await endSession(ctx, { id: params.id, userId: riderId(request) }, deviceEndedAt);
       const ended = await findSession(ctx, riderId(request), params.id);
       return request.principal?.kind === 'end-token' ? withoutPersonalData(ended) : ended;
     },

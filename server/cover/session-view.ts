@@ -1,11 +1,30 @@
 import type { Quote, Session } from '../../src/lib/contract/session';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { toPayment, type PaymentRecord } from '../ledger/payment-view';
+import { balanceOf } from '../../src/lib/domain/ledger';
+import {
+  billedHoursOf,
+  dueMinorOf,
+  isAbandonInReview,
+  isOffInReview,
+  isOpen,
+  isWithheld,
+  type TourSession,
+} from '../../src/lib/domain/tour/tour';
 import type { Context } from '../context';
-import type { SessionRow } from '../db/schema/sessions';
+import { sessions, type SessionRow } from '../db/schema/sessions';
+import { paymentRecordOf, toPayment, type PaymentRecord } from '../ledger/payment-view';
 import { photoUrl } from '../photos/url';
 import { endTokenOf } from './end-token';
-import { isConfirmed, isOpen } from './session-state';
+import { asOf, RENEWAL_ID, toTourSession } from './session-row';
+
+/** What to select from `sessions` for `toSession`. */
+export const SESSION_VIEW = { row: sessions, renewalId: RENEWAL_ID, payment: paymentRecordOf(sessions.id) };
+
+export interface SessionView {
+  row: SessionRow;
+  renewalId: string | null;
+  payment: PaymentRecord | null;
+}
 
 export type QuotedRow = Pick<
   SessionRow,
@@ -26,7 +45,30 @@ export function toQuote({
   };
 }
 
-export function toSession(ctx: Context, row: SessionRow, payment: PaymentRecord | null): Session {
+/** The latest off or abandon that went to the insurer. */
+function reviewOf(session: TourSession): Session['review'] {
+  const { status, verdict, lateOffAtMs, refusedOffAtMs } = session;
+  if (isAbandonInReview(session)) return { of: 'abandon', status: 'open' };
+  if (isOffInReview(session)) return { of: 'off', status: 'open' };
+  if (verdict === 'abandon_refused') return { of: 'abandon', status: 'refused' };
+  if (verdict === 'waived' && status.state === 'failed') return { of: 'abandon', status: 'accepted' };
+  if (lateOffAtMs !== null) return { of: 'off', status: 'accepted' };
+  return refusedOffAtMs === null ? null : { of: 'off', status: 'refused' };
+}
+
+function lateOffOf(row: SessionRow, review: Session['review']): Session['lateOff'] {
+  const offAt = (row.lateOffAt ?? row.refusedOffAt)?.toISOString();
+  if (!offAt || review?.of !== 'off' || review.status === 'accepted') return null;
+  return { offAt, status: review.status === 'open' ? 'in_review' : 'refused' };
+}
+
+/** The session as it stands at `nowMs`. */
+export function toSession(ctx: Context, { renewalId, payment, ...stored }: SessionView, nowMs = ctx.clock.now()): Session {
+  const row = asOf(stored.row, nowMs);
+  const session = toTourSession(row);
+  const review = reviewOf(session);
+  // An auto-off reaches the ledger only when the sweep has written it.
+  const billedMinor = payment ? balanceOf(payment.entries).billedMinor : dueMinorOf(session);
   return {
     id: row.id,
     vehicleId: row.vehicleId,
@@ -38,27 +80,20 @@ export function toSession(ctx: Context, row: SessionRow, payment: PaymentRecord 
     autoOffAt: row.autoOffAt?.toISOString() ?? null,
     endReason: row.endReason,
     insurerReason: row.insurerReason,
-    confirmed: isConfirmed(row),
-    everConfirmed: isConfirmed(row),
-    review: row.lateOffStatus && {
-      of: 'off',
-      status: row.lateOffStatus === 'refused' ? 'refused' : 'open',
-    },
-    billWithheld: row.unbilled === 'withheld',
-    renewal:
-      row.renewalId && row.autoOffAt
-        ? { id: row.renewalId, startsAt: row.autoOffAt.toISOString() }
-        : null,
+    confirmed: row.confirmation === 'confirmed',
+    everConfirmed: row.confirmation !== 'none',
+    billWithheld: isWithheld(session) && billedMinor === 0,
+    renewal: renewalId && row.autoOffAt ? { id: renewalId, startsAt: row.autoOffAt.toISOString() } : null,
     renewalOf: row.renewalOf,
-    lateOff: row.lateOffAt &&
-      row.lateOffStatus && { offAt: row.lateOffAt.toISOString(), status: row.lateOffStatus },
+    lateOff: lateOffOf(row, review),
+    review,
     photoFrontUrl: row.photoFrontId && photoUrl(row.photoFrontId),
     photoRearUrl: row.photoRearId && photoUrl(row.photoRearId),
     ...toQuote(row),
-    billedHours: row.billedHours,
-    amount: toDecimal(money(row.amountMinor, row.currency)),
+    billedHours: billedHoursOf(session),
+    amount: toDecimal(money(isOpen(row) ? 0 : billedMinor, row.currency)),
     ...toPayment(payment, row),
-    ...(row.unbilled === 'waived' && !payment && { chargeStatus: 'paid' }),
+    ...(row.state === 'ended' && row.verdict === 'waived' && !payment && { chargeStatus: 'paid' }),
     holderName: row.holderName,
     vehicleType: row.vehicleType,
     make: row.make,

@@ -40,7 +40,7 @@ export function startRoutes(api: Api, ctx: Context): void {
       });
       if (!row) return findSession(ctx, userId, fields.id);
       reply.code(201);
-      return toSession(ctx, row, null);
+      return toSession(ctx, { row, renewalId: null, payment: null });
     },
   );
 

@@ -1,16 +1,15 @@
 import { and, lte, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/lib/domain/time';
+import { isOpen } from '../../src/lib/domain/tour/tour';
 import type { Context } from '../context';
-import { lockRider } from '../db/lock-rider';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import type { Sweep } from '../jobs/sweep';
 import { queueEmail } from '../outbox/queue';
-import { closeOverdue } from './auto-off';
+import { applyMessage } from './apply-message';
 import { scheduleOf } from './email-schedule';
 import { watchForRestores } from './restore';
-import { saveSession } from './save-session';
-import { asOf, isOpen } from './session-state';
+import { asOf, saveSession } from './session-row';
 
 const BATCH_SIZE = 200;
 /** Leaves most of the pool to riders while a backlog clears. */
@@ -34,8 +33,7 @@ async function sweepAutoOffs(ctx: Context): Promise<boolean> {
     (userId) =>
       ctx.db
         .transaction(async (tx) => {
-          await lockRider(tx, userId);
-          await closeOverdue(ctx, tx, userId);
+          await applyMessage(ctx, tx, userId, { kind: 'deadline' });
           return true;
         })
         .catch((err: unknown) => {
@@ -52,18 +50,18 @@ function sweepEmails(ctx: Context): Promise<boolean> {
     const rows = await tx
       .select()
       .from(sessions)
-      .where(lte(sessions.nextLetterAt, new Date(nowMs)))
+      .where(lte(sessions.nextEmailAt, new Date(nowMs)))
       .limit(BATCH_SIZE)
       .for('no key update', { skipLocked: true });
     for (const row of rows) {
       const schedule = isOpen(asOf(row, nowMs)) ? scheduleOf(row) : [];
-      const unsent = schedule.filter(({ atMs }) => atMs >= Number(row.nextLetterAt));
+      const unsent = schedule.filter(({ atMs }) => atMs >= Number(row.nextEmailAt));
       for (const { kind, atMs } of unsent) {
         if (atMs <= nowMs)
           await queueEmail(ctx, tx, { kind, userId: row.userId, subjectId: row.id });
       }
       const next = unsent.find(({ atMs }) => atMs > nowMs);
-      await saveSession(tx, row.id, { nextLetterAt: next ? new Date(next.atMs) : null });
+      await saveSession(tx, row.id, { nextEmailAt: next ? new Date(next.atMs) : null });
     }
     return rows.length === BATCH_SIZE;
   });

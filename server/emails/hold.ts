@@ -1,4 +1,5 @@
-import { readHold } from '../holds/holds';
+import { referenceOf } from '../../src/lib/domain/session';
+import { readHolds } from '../holds/holds';
 import type { WriteEmail } from '../outbox/draft';
 import type { HoldEmailKind } from '../outbox/kinds';
 import { whomToContact } from '../policy/policy';
@@ -6,13 +7,14 @@ import { RUNNING_COVER, whileLeaving } from './phrases';
 
 export const HOLD_EMAILS: Record<HoldEmailKind, WriteEmail> = {
   async held({ db }, facts) {
-    const hold = await readHold(db, facts.userId);
-    if (!hold) return null;
+    const holds = await readHolds(db, facts.userId);
+    if (holds.length === 0) return null;
     return {
       subject: 'Your account is on hold',
       paragraphs: [
         `Your account is on hold, so you cannot switch cover on or renew it. ${RUNNING_COVER}`,
-        `The reason: ${hold.reason}`,
+        ...holds.map(({ reason, sessionId }, at) =>
+[`${at === 0 ? 'The' : 'Another'} reason: ${reason}`, ...(sessionId ? [`The trip: ${referenceOf(sessionId)}`] : [])].join('\n')),
         `To have the hold lifted, contact ${whomToContact(facts.policy)}.`,
         whileLeaving(facts),
       ],
@@ -20,7 +22,7 @@ export const HOLD_EMAILS: Record<HoldEmailKind, WriteEmail> = {
   },
 
   async released({ db }, facts) {
-    if (await readHold(db, facts.userId)) return null;
+    if ((await readHolds(db, facts.userId)).length > 0) return null;
     return {
       subject: 'The hold on your account is lifted',
       paragraphs: [

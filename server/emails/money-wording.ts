@@ -149,7 +149,9 @@ export function moneyDraft(trip: TripMoney): Draft {
       ),
       ...standing,
       [...working(trip), `Reference: ${referenceOf(session.id)}`].join('\n'),
-      'A vehicle whose cover is off is not insured.',
+      session.renewal
+        ? 'Cover went on without a gap, as a renewal that is billed on its own. The app shows whether it is still on.'
+        : 'A vehicle whose cover is off is not insured.',
     ],
   };
 }

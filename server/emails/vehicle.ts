@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { formatMoney, money } from '../../src/lib/domain/money';
 import type { PolicyRow } from '../db/schema/policy';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
-import { readHold } from '../holds/holds';
+import { readHolds } from '../holds/holds';
 import type { WriteEmail } from '../outbox/draft';
 import type { VehicleEmailKind } from '../outbox/kinds';
 import { whomToContact } from '../policy/policy';
@@ -26,7 +26,7 @@ function whileVehicleIs(
   return async ({ db }, facts) => {
     const [vehicle] = await db.select().from(vehicles).where(eq(vehicles.id, facts.subjectId));
     if (vehicle?.status !== status || vehicle.deletedAt) return null;
-    const isHeld = (await readHold(db, facts.userId)) !== null;
+    const isHeld = (await readHolds(db, facts.userId)).length > 0;
     const paragraphs = write(vehicle, { policy: facts.policy, isHeld });
     return {
       subject: typeof subject === 'string' ? subject : subject(vehicle),

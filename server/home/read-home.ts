@@ -5,11 +5,11 @@ import { homeColumns, termsVersionsOnHome } from '../cover/on-home';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Slots } from '../db/prepared';
 import { paymentMethods } from '../db/schema/cards';
-import { holds } from '../db/schema/holds';
 import { policy, terms } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
 import { profiles, users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
+import { holdsOf } from '../holds/holds';
 
 /**
  * One statement, the check of the token included, so that the reply is one consistent moment and
@@ -26,7 +26,7 @@ export const readHome = prepared((db, claim: Slots<Claim>) =>
         paymentMethods,
         and(eq(paymentMethods.userId, users.id), isNull(paymentMethods.removedAt)),
       ),
-      hold: holds,
+      holds: holdsOf(users.id),
       debts: debtsOf(users.id),
       vehicles: nestedRows(
         vehicles,
@@ -42,6 +42,5 @@ export const readHome = prepared((db, claim: Slots<Claim>) =>
     .from(users)
     .crossJoin(policy)
     .leftJoin(profiles, eq(profiles.userId, users.id))
-    .leftJoin(holds, eq(holds.userId, users.id))
     .where(signedInBy(claim)),
 );

@@ -41,17 +41,8 @@ export function homeRoutes(api: Api, ctx: Context): void {
         debts: row.debts,
         vehicles: row.vehicles.sort(bySeq).map((vehicle) => toVehicle(vehicle, row.policy)),
         ...toCoverOnHome(ctx, row, nowMs),
-        holds: row.hold
-          ? [
-              {
-                ...row.hold,
-                id: row.user.id,
-                sessionId: null,
-                placedAt: row.hold.placedAt.toISOString(),
-              },
-            ]
-          : [],
-        hold: row.hold,
+        holds: row.holds,
+        hold: row.holds[0] ?? null,
         deletionRequest: row.deletions.map(toDeletionRequest)[0] ?? null,
         insurer: toInsurer(row.policy),
         minAppVersion: ctx.config.minAppVersion ?? null,

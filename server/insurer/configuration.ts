@@ -17,7 +17,8 @@ export async function readConfiguration(db: Db): Promise<Configuration> {
     .from(policy)
     .leftJoin(terms, eq(terms.version, policy.termsVersion));
   const row = found(rows[0]);
-  return { ...toInsurer(row.policy), retentionDays: row.policy.retentionDays, terms: row.terms };
+  const { retentionDays, lateAllowanceDays } = row.policy;
+  return { ...toInsurer(row.policy), retentionDays, lateAllowanceDays, terms: row.terms };
 }
 
 /** Sending a published version again is accepted only word for word. */

@@ -21,8 +21,8 @@ import { reconcile } from '../settlement/reconcile';
 import { readTotals } from '../ledger/totals';
 import type { Context } from '../context';
 import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessions';
+import { lockSession } from '../cover/insurer-messages';
 import { settlementContext } from '../cover/settlement-context';
-import { lockTourOf } from '../cover/tour';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
@@ -58,7 +58,7 @@ export function moneyRoutes(api: Api, ctx: Context): void {
     async (request) => {
       const reviewed = await reviewBeforeCredit(ctx, request.params.id);
       await ctx.db.transaction(async (tx) => {
-        const { id: sessionId, currency } = found(await lockTourOf(ctx, tx, request.params.id)).row;
+        const { id: sessionId, currency } = await lockSession(ctx, tx, request.params.id);
         if (!(await giveCredit(ctx, tx, { ...request.body, sessionId, reviewed }))) return;
         await recordAudit(tx, {
           at: new Date(ctx.clock.now()),

@@ -5,37 +5,37 @@ import {
   type CaseOutcome,
   type Resolution,
 } from '../../src/lib/contract/case';
+import type { Outcome } from '../../src/lib/domain/tour/record';
 import { recordAudit } from '../audit/audit';
-import { hasOpenChargeback } from '../settlement/chargebacks';
 import { writeOff } from '../settlement/credits';
 import { retryCharge } from '../settlement/retry';
-import { markResolved } from '../cases/cases';
+import { markResolved, placeHoldOf } from '../cases/cases';
 import type { Context } from '../context';
-import { settleLateOff, settleUnconfirmed } from '../cover/case-outcomes';
-import { restartDoubts } from '../cover/doubts';
+import { applyMessage } from '../cover/apply-message';
+import { restartAllowance } from '../cover/doubts';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { cases, type CaseRow } from '../db/schema/cases';
-import { placeHold, readHold, releaseHold, upholdHold } from '../holds/holds';
+import { liftHold } from '../holds/holds';
 import { found, Refusal } from '../refusal';
 
 type Effect = (ctx: Context, tx: Db, row: CaseRow) => Promise<void>;
 
-/** Lifts the hold that the case caused. An open chargeback keeps the rider on hold in its own name. */
-async function liftHold(
-  ctx: Context,
-  tx: Db,
-  userId: string,
-  cause: 'doubts' | 'chargeback',
-): Promise<void> {
-  if ((await readHold(tx, userId))?.cause !== cause) return;
-  const disputed = await hasOpenChargeback(tx, userId);
-  if (disputed && cause === 'chargeback') return;
-  await releaseHold(ctx, tx, userId);
-  if (disputed) await placeHold(ctx, tx, { userId, cause: 'chargeback' });
-}
+const release: Effect = (ctx, tx, { id, userId }) => liftHold(ctx, tx, userId, { caseId: id });
 
 const tripOf = ({ sessionId }: CaseRow): string => found(sessionId);
+
+const onCover =
+  (outcome: Outcome): Effect =>
+  async (ctx, tx, row) => {
+    await applyMessage(ctx, tx, row.userId, { kind: 'outcome', sessionId: tripOf(row), outcome });
+    await release(ctx, tx, row);
+  };
+
+async function dismissDoubts(ctx: Context, tx: Db, row: CaseRow): Promise<void> {
+  await restartAllowance(tx, row.userId);
+  await release(ctx, tx, row);
+}
 
 function writeOffCharge(ctx: Context, tx: Db, row: CaseRow): Promise<void> {
   if (row.evidence.request === 'refund') {
@@ -46,22 +46,10 @@ function writeOffCharge(ctx: Context, tx: Db, row: CaseRow): Promise<void> {
 }
 
 const EFFECTS: { [Kind in CaseKind]: Record<CaseOutcome<Kind>, Effect> } = {
-  doubts: {
-    dismiss: (ctx, tx, { userId }) => liftHold(ctx, tx, userId, 'doubts'),
-    hold: (ctx, tx, { userId }) => upholdHold(ctx, tx, { userId, cause: 'doubts' }),
-  },
-  unconfirmed_cover: {
-    bill: (ctx, tx, row) => settleUnconfirmed(ctx, tx, tripOf(row), 'bill'),
-    waive: (ctx, tx, row) => settleUnconfirmed(ctx, tx, tripOf(row), 'waive'),
-  },
-  late_off: {
-    accept: (ctx, tx, row) => settleLateOff(ctx, tx, tripOf(row), 'accept'),
-    refuse: (ctx, tx, row) => settleLateOff(ctx, tx, tripOf(row), 'refuse'),
-  },
-  chargeback: {
-    release: (ctx, tx, { userId }) => liftHold(ctx, tx, userId, 'chargeback'),
-    hold: (ctx, tx, { userId }) => upholdHold(ctx, tx, { userId, cause: 'chargeback' }),
-  },
+  unconfirmed_cover: { bill: onCover('bill'), waive: onCover('waive') },
+  late_off: { accept: onCover('accept'), refuse: onCover('refuse') },
+  chargeback: { release, hold: placeHoldOf },
+  doubts: { dismiss: dismissDoubts, hold: placeHoldOf },
   charge_rejected: {
     retry: (ctx, tx, row) => retryCharge(ctx, tx, tripOf(row)),
     write_off: writeOffCharge,
@@ -94,8 +82,7 @@ export async function resolveCase(
     if (row.outcome === outcome) return;
     if (row.status === 'resolved') throw new Refusal('case_resolved');
     // First, or the effect would close the case as lapsed.
-    await markResolved(ctx, tx, eq(cases.id, id), resolution);
-    if (kind === 'doubts') await restartDoubts(tx, userId);
+    await markResolved(ctx, tx, id, resolution);
     await effect(ctx, tx, row);
     const [at, detail] = [new Date(ctx.clock.now()), { kind, outcome }];
     await recordAudit(tx, { at, keyId, action: 'case.resolved', subjectId: id, detail });

@@ -17,7 +17,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { pageQuery } from '../db/paging';
-import { placeHold, releaseHold } from '../holds/holds';
+import { liftHold, liftOnlyHold, placeHold } from '../holds/holds';
 import { idParams, type Api } from '../http/routes';
 import { EXPORT_HEADERS, exportRider } from '../privacy/export';
 import { Refusal } from '../refusal';
@@ -89,7 +89,7 @@ export function riderRoutes(api: Api, ctx: Context): void {
     {
       config,
       schema: {
-        summary: 'Bar a rider from switching on and renewing',
+        summary: 'Add a hold, which bars switching on and renewing. The same reason again adds none',
         body: holdInput,
         ...onRider,
       },
@@ -102,8 +102,22 @@ export function riderRoutes(api: Api, ctx: Context): void {
 
   api.delete(
     '/insurer/riders/:id/hold',
-    { config, schema: { summary: 'Lift a hold, whatever caused it', ...onRider } },
-    (request) => act(request, 'rider.released', (tx, userId) => releaseHold(ctx, tx, userId)),
+    { config, schema: { summary: 'Lift the rider’s only hold. 409 if they have several', ...onRider } },
+    (request) => act(request, 'rider.released', (tx, userId) => liftOnlyHold(ctx, tx, userId)),
+  );
+
+  api.delete(
+    '/insurer/riders/:id/holds/:holdId',
+    {
+      config,
+      schema: {
+        summary: 'Lift one of the rider’s holds, whatever caused it. Safe to repeat',
+        ...onRider,
+        params: z.extend(idParams, { holdId: idParams.shape.id }),
+      },
+    },
+    (request) =>
+      act(request, 'rider.released', (tx, userId) => liftHold(ctx, tx, userId, { id: request.params.holdId })),
   );
 
   api.post(

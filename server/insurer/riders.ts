@@ -8,9 +8,9 @@ import { listDoubts } from '../cover/doubts';
 import { listInsuredSessions } from '../cover/insured-sessions';
 import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
-import { holds } from '../db/schema/holds';
 import { deletionRequests } from '../db/schema/privacy';
 import { profiles, users } from '../db/schema/riders';
+import { holdsOf } from '../holds/holds';
 import { found } from '../refusal';
 import { heldBy } from '../vehicles/find-vehicle';
 import { readDeletions } from './deletions';
@@ -31,23 +31,17 @@ export async function readRiderSummaries(db: Db, ids: string[]): Promise<RiderSu
       createdAt,
       fullName: profiles.fullName,
       phone: profiles.phone,
-      hold: holds,
+      holds: holdsOf(id),
     })
     .from(users)
     .leftJoin(profiles, eq(profiles.userId, id))
-    .leftJoin(holds, eq(holds.userId, id))
     .where(inArray(id, ids));
   return rows
     .sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id))
     .map((row) => ({
       ...row,
       createdAt: row.createdAt.toISOString(),
-      hold: row.hold && {
-        ...row.hold,
-        id: row.id,
-        sessionId: null,
-        placedAt: row.hold.placedAt.toISOString(),
-      },
+      hold: row.holds[0] ?? null,
     }));
 }
 

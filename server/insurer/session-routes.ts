@@ -11,8 +11,8 @@ import {
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessions';
-import { endByInsurer } from '../cover/insurer-end';
-import { lookUpCover } from '../cover/look-up';
+import { endByInsurer } from '../cover/insurer-messages';
+import { lookUpCover } from '../cover/coverage';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { found } from '../refusal';

@@ -8,7 +8,18 @@ export type CoverEmailKind =
   | 'auto_off_warning'
   | 'ran_out'
   | 'ended_by_insurer'
-  | 'end_corrected';
+  | 'end_corrected'
+  | CoverCaseEmailKind;
+
+/** The subject is the session that the insurer is deciding about. */
+export type CoverCaseEmailKind =
+  | 'not_billed'
+  | 'waived'
+  | 'off_in_review'
+  | 'off_accepted'
+  | 'off_refused'
+  | 'abandon_in_review'
+  | 'abandon_refused';
 
 /** The subject is the vehicle. */
 export type VehicleEmailKind = 'approved' | 'rejected' | 'suspended' | 'repriced';

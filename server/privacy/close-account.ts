@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
-import { endByInsurer } from '../cover/insurer-end';
+import { endByInsurer } from '../cover/insurer-messages';
 import { readOpenSessions } from '../cover/open-sessions';
 import type { Db } from '../db/database';
 import { deletionRequests } from '../db/schema/privacy';

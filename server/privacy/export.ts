@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { and, eq, isNull } from 'drizzle-orm';
 import { EXPORT_FILE_NAME } from '../../src/lib/contract/account';
 import type { Context } from '../context';
-import { tripRecordsOf } from '../cover/trip-records';
+import { tripRecordsOf } from '../cover/export-sessions';
 import { photos } from '../db/schema/photos';
 import { photoUrl } from '../photos/url';
 import { readRiderRecords } from './rider-records';

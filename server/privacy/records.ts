@@ -2,7 +2,7 @@ import { eraseCases } from '../cases/rider-records';
 import { deleteAllButCover, photosOfSessions, riderHasSessions } from '../cover/queries';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { eraseHold } from '../holds/holds';
+import { eraseHolds } from '../holds/holds';
 import { discardPhotosExcept } from '../photos/discard';
 import { eraseProfiles } from '../profile/erase';
 import { eraseVehicles, registrationPhotosOf } from '../vehicles/erase';
@@ -17,7 +17,7 @@ export async function keepOnlyEvidence(ctx: Context, tx: Db, userId: string): Pr
   await eraseProfiles(tx, userId);
   if (!(await riderHasSessions(tx, userId))) {
     await eraseCases(tx, userId);
-    await eraseHold(tx, userId);
+    await eraseHolds(tx, userId);
   }
   const evidence = [photosOfSessions(userId), registrationPhotosOf(tx, userId)];
   await discardPhotosExcept(tx, userId, evidence, new Date(ctx.clock.now()));

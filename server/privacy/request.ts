@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { DAY_MS } from '../../src/lib/domain/time';
 import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
-import { closeOverdue } from '../cover/auto-off';
+import { applyMessage } from '../cover/apply-message';
 import { hasOpenCover } from '../cover/queries';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
@@ -42,7 +42,7 @@ export function requestDeletion(
     const earlier = await readDeletionRequest(tx, userId);
     if (earlier) return { row: earlier, isNew: false };
 
-    await closeOverdue(ctx, tx, userId);
+    await applyMessage(ctx, tx, userId, { kind: 'deadline' });
     if (await hasOpenCover(tx, userId)) throw new Refusal('cover_running');
     const receiptSha256 = receipt && hash('sha256', receipt);
     return { row: await startDeletion(ctx, tx, { userId, receiptSha256 }), isNew: true };

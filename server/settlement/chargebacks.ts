@@ -1,12 +1,10 @@
-import { and, eq, notLike } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { money, toDecimal } from '../../src/lib/domain/money';
-import { closeCase, openCase } from '../cases/cases';
+import { closeCase, holdForCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { disputes, ledgerEntries, type DisputeRow } from '../db/schema/billing';
-import { cases } from '../db/schema/cases';
 import { recordEvent } from '../events/events';
-import { placeHold } from '../holds/holds';
 import { postEntry, queueSettlement, type Charge } from './charge-record';
 import type { Dispute } from './processor';
 
@@ -21,16 +19,6 @@ const caseKey = (disputeId: string, takings: number): string => `${disputeId} ${
 function timesTaken(db: Db, disputeId: string): PromiseLike<number> {
   const { kind, providerId } = ledgerEntries;
   return db.$count(ledgerEntries, and(eq(providerId, disputeId), eq(kind, 'chargeback')));
-}
-
-/** Whether a case is open for a dispute in which the bank has taken money, and not just asked. */
-export async function hasOpenChargeback(db: Db, userId: string): Promise<boolean> {
-  const open = and(
-    eq(cases.userId, userId),
-    eq(cases.kind, 'chargeback'),
-    eq(cases.status, 'open'),
-  );
-  return (await db.$count(cases, and(open, notLike(cases.about, caseKey('%', 0))))) > 0;
 }
 
 /** Records a dispute, or how it has moved on. The ledger follows the money that the bank holds. */
@@ -69,7 +57,7 @@ export async function recordDispute(
   if (!moved) return charge;
 
   if (taken) {
-    await placeHold(ctx, tx, { userId, cause: 'chargeback' });
+    await holdForCase(ctx, tx, caseAfter(before + 1));
     await recordEvent(ctx, tx, { type: 'charge.charged_back', subjectId: sessionId });
   }
   const posted = await postEntry(ctx, tx, charge, {

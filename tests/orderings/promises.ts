@@ -1,6 +1,6 @@
 import type { Message } from '../../src/lib/domain/tour/record';
 import { dueMinorOf, openCasesOf, type TourSession } from '../../src/lib/domain/tour/tour';
-import { billOf, casesOf, DAY, endOf, MINUTE, priceOf, usedDaysOf, type World } from './world';
+import { casesOf, DAY, endOf, MINUTE, priceOf, usedDaysOf, type World } from './world';
 
 /** What has been said about each session, kept from the messages and not from the rules' own state. */
 export interface History {
@@ -135,7 +135,9 @@ function brokenByBackDating({ before, after, message, nowMs, history }: Step) {
       : [named.period.startedAtMs, 5 * MINUTE];
   if (nowMs - Math.max(sinceMs, 0) <= graceMs) return;
 
-  if (history.upheld.includes(named.id) && billOf(after) < billOf(before)) {
+  const lowered = before.record.sessions.filter((each, at) => dueMinorOf(after.record.sessions[at]) < dueMinorOf(each));
+  const wasRefused = before.record.sessions.some(({ refusedOffAtMs }) => refusedOffAtMs !== null);
+  if (lowered.some(({ id }) => wasRefused || history.upheld.includes(id))) {
     return 'the outcome of a case was undone';
   }
   const counts = ({ id }: TourSession) =>

@@ -14,7 +14,7 @@ export const cases = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    /** Not a foreign key: a case of doubts outlives the failed trip that opened it. */
+    /** Not a foreign key: a case outlives a failed trip that erasure deletes. */
     sessionId: uuid(),
     /** What tells it from the rider's other cases of its kind. */
     about: text().notNull(),

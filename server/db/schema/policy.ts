@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { DEFAULT_ALLOWANCE_DAYS } from '../../../src/lib/domain/tour/allowance';
 import { minorUnits, moment } from './columns';
 
 /** Published terms never change, because sessions refer to them by version. */
@@ -29,6 +30,8 @@ export const policy = pgTable(
     deletionWaitDays: integer().notNull().default(7),
     /** Null keeps an erased rider's trips for ever. */
     retentionDays: integer(),
+    /** How many daily caps a rider's doubts may take off their bills in 365 days. Null is no limit. */
+    lateAllowanceDays: integer().default(DEFAULT_ALLOWANCE_DAYS),
   },
   (table) => [check('policy_one_row', sql`${table.only}`)],
 );

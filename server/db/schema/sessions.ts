@@ -12,7 +12,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { DOUBT_KINDS, END_REASONS, LATE_OFF_STATUSES } from '../../../src/lib/domain/session';
+import { DOUBT_KINDS, END_REASONS } from '../../../src/lib/domain/session';
+import { CONFIRMATIONS, VERDICTS } from '../../../src/lib/domain/tour/tour';
 import { VEHICLE_TYPES } from '../../../src/lib/domain/vehicle';
 import { minorUnits, moment, sequence } from './columns';
 import { users } from './riders';
@@ -31,11 +32,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => vehicles.id),
     state: text({ enum: ['scheduled', 'active', 'ended', 'failed'] }).notNull(),
-    /** A renewal's place in its tour: the tour's first session, and the one that it follows. */
-    tourId: uuid(),
+    /** The session that this one renews. */
     renewalOf: uuid(),
-    /** The session that follows this one, unless it was cancelled. */
-    renewalId: uuid(),
 
     holderName: text().notNull(),
     vehicleType: text({ enum: VEHICLE_TYPES }).notNull(),
@@ -56,12 +54,12 @@ export const sessions = pgTable(
     requestedAt: moment().notNull(),
     startedAt: moment(),
     autoOffAt: moment(),
-    /** When a phone first reported showing the cover as on. A restore clears it. */
+    /** When a phone first reported showing the cover as on. */
     seenAt: moment(),
     /** When the database was found to have lost time while this session was open. */
     restoredAt: moment(),
-    /** When the next letter of its schedule falls due. */
-    nextLetterAt: moment(),
+    /** When the next e-mail of its schedule falls due. */
+    nextEmailAt: moment(),
     endedAt: moment(),
     endReason: text({ enum: END_REASONS }),
     insurerReason: text(),
@@ -71,16 +69,13 @@ export const sessions = pgTable(
     abandonedAt: moment(),
     /** The off or the abandon arrived late enough to have been back-dated. */
     late: boolean().notNull().default(false),
-    /** An earlier off that was past the limits, and so changed nothing. */
+    /** The date of the earliest off that went to the insurer and has not been refused. */
     lateOffAt: moment(),
-    lateOffStatus: text({ enum: LATE_OFF_STATUSES }),
-    /** It ended by itself or by the insurer, and the rider has not read that yet. */
-    autoOffNoticeDue: boolean().notNull().default(false),
-
-    /** Why cover that ended unconfirmed costs nothing: for now, or by the insurer's decision. */
-    unbilled: text({ enum: ['withheld', 'waived'] }),
-    billedHours: integer().notNull().default(0),
-    amountMinor: minorUnits().notNull().default(0),
+    refusedOffAt: moment(),
+    confirmation: text({ enum: CONFIRMATIONS }).notNull().default('none'),
+    verdict: text({ enum: VERDICTS }),
+    /** A phone has shown the rider that it ended by itself, or by the insurer. */
+    endNoticeRead: boolean().notNull().default(false),
   },
   (table) => {
     const active = sql`${table.state} = 'active'`;
@@ -95,22 +90,19 @@ export const sessions = pgTable(
       index('sessions_vehicle').on(table.vehicleId, table.seq),
       index('sessions_plate').on(table.plateKey, table.startedAt),
       index('sessions_started').on(table.startedAt),
-      index('sessions_tour')
-        .on(table.tourId)
-        .where(sql`${table.tourId} is not null`),
       index('sessions_running').on(table.autoOffAt).where(active),
-      index('sessions_letters')
-        .on(table.nextLetterAt)
-        .where(sql`${table.nextLetterAt} is not null`),
+      index('sessions_emails')
+        .on(table.nextEmailAt)
+        .where(sql`${table.nextEmailAt} is not null`),
       index('sessions_home')
         .on(table.userId)
-        .where(sql`${open} or ${table.autoOffNoticeDue}`),
+        .where(sql`${open} or (${table.endReason} = 'auto_off' and not ${table.endNoticeRead}) or ${table.insurerReason} is not null`),
       index('sessions_not_ended')
         .on(table.state, table.seq)
         .where(sql`${table.state} <> 'ended'`),
-      index('sessions_unbilled')
-        .on(table.unbilled, table.seq)
-        .where(sql`${table.unbilled} is not null`),
+      index('sessions_unconfirmed')
+        .on(table.verdict, table.seq)
+        .where(sql`${table.state} = 'ended' and (${table.confirmation} <> 'confirmed' or ${table.verdict} is not null)`),
       index('sessions_late')
         .on(table.seq)
         .where(sql`${table.late}`),
@@ -166,19 +158,24 @@ export const transitions = pgTable(
   (table) => [index('transitions_session').on(table.sessionId, table.seq)],
 );
 
-/** Signs of back-dating. A trip counts once, with its renewals, whatever else it goes on to do. */
+/** What each rider has taken off their bills, or asked to, on their own word. */
 export const doubts = pgTable(
   'doubts',
   {
-    tourId: sessionId().primaryKey(),
-    sessionId: uuid().notNull(),
+    seq: sequence().primaryKey(),
+    sessionId: sessionId(),
     userId: uuid().notNull(),
     kind: text({ enum: DOUBT_KINDS }).notNull(),
     at: moment().notNull(),
-    /** False once the insurer has resolved a case about it. */
-    counted: boolean().notNull().default(true),
+    /** In millionths of a daily cap. */
+    worth: bigint({ mode: 'number' }).notNull(),
+    /** Whether it takes from the allowance. */
+    counted: boolean().notNull(),
   },
-  (table) => [index('doubts_user').on(table.userId, table.at)],
+  (table) => [
+    index('doubts_user').on(table.userId, table.at),
+    index('doubts_session').on(table.sessionId),
+  ],
 );
 
 /** One row: which database this was when an instance last looked. A restore brings back an old one. */

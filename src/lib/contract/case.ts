@@ -4,20 +4,23 @@ import { line } from './fields';
 
 /** Each kind of case, and what each of its outcomes does. */
 export const CASE_OUTCOMES = {
-  doubts: {
-    dismiss: 'Restarts the count, and lifts a hold that the doubts caused.',
-    hold: 'Restarts the count, and puts or keeps the rider on hold.',
-  },
   unconfirmed_cover: {
-    bill: 'The trip counts as cover, and is charged.',
-    waive: 'The trip is not charged.',
+    bill: 'The trip counts as cover, and is charged. Lifts the hold that it caused.',
+    waive:
+      'The trip is not charged, and is void if the rider abandoned it. Lifts the hold that it caused, and restarts the allowance.',
   },
   late_off: {
-    accept: 'The earlier time stands: the trip is billed again, and the difference refunded.',
+    accept:
+      'The earlier time stands: the trip and its renewals are billed again, and the difference refunded. Restarts the allowance.',
     refuse: 'The trip and its bill stay as they are.',
   },
   chargeback: {
-    release: 'Lifts a hold that a chargeback caused, unless another chargeback’s case is open.',
+    release: 'Lifts the hold that this chargeback caused.',
+    hold: 'Puts or keeps the rider on hold.',
+  },
+  /** No rule opens one. A database may hold some from before its upgrade. */
+  doubts: {
+    dismiss: 'Lifts the hold that the doubts caused, and restarts the allowance.',
     hold: 'Puts or keeps the rider on hold.',
   },
   charge_rejected: {

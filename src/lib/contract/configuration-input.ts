@@ -19,9 +19,9 @@ function isTimeZone(timeZone: string): boolean {
   return /^[a-z]/i.test(timeZone);
 }
 
-function days(max: number): z.ZodMiniType<number, number> {
-  const message = `Use a whole number of days from 1 to ${max}.`;
-  return z.int(message).check(z.gte(1, message), z.lte(max, message));
+function days(max: number, min = 1): z.ZodMiniType<number, number> {
+  const message = `Use a whole number of days from ${min} to ${max}.`;
+  return z.int(message).check(z.gte(min, message), z.lte(max, message));
 }
 
 const points = z
@@ -87,6 +87,8 @@ export const configurationChanges = z.partial(
       // At least a day, so that the confirmation is e-mailed before the address is erased.
       deletionWaitDays: days(90),
       retentionDays: z.nullable(days(36_500)),
+      // In daily caps. Null lifts the limit.
+      lateAllowanceDays: z.nullable(days(3650, 0)),
     },
     {
       error: (issue) =>

@@ -4,6 +4,7 @@ import { insurer, terms } from './insurer';
 export const configuration = z.object({
   ...insurer.shape,
   retentionDays: z.nullable(z.int()),
+  lateAllowanceDays: z.nullable(z.int()),
   terms: z.nullable(terms),
 });
 export type Configuration = z.infer<typeof configuration>;

@@ -31,6 +31,6 @@ export const insurerEvent = z.discriminatedUnion('type', [
   about('charge', insuredSession),
   about('deletion', trackedDeletion),
   about('case', insurerCase),
-  about('rider', z.pick(riderSummary, { id: true, hold: true })),
+  about('rider', z.pick(riderSummary, { id: true, hold: true, holds: true })),
 ]);
 export type InsurerEvent = z.infer<typeof insurerEvent>;

@@ -27,6 +27,7 @@ export const PROBLEMS = {
   vehicle_changed: [409, 'The vehicle changed after you read it. Review it again.'],
   frame_held: [409, 'Another rider still holds a vehicle of this make with this frame number.'],
   case_resolved: [409, 'This case is already resolved, with another outcome.'],
+  several_holds: [409, 'This rider has several holds. Lift each by its id.'],
   rider_erased: [409, 'This rider’s account has been erased.'],
   terms_missing: [409, 'Publish the terms before approving a vehicle.'],
   terms_published: [409, 'That version of the terms is published. Give changed terms a new one.'],

@@ -15,6 +15,9 @@ export const riderSummary = z.object({
   fullName: z.nullable(z.string()),
   phone: z.nullable(z.string()),
   createdAt: instant,
+  /** Oldest first. */
+  holds: z.array(hold),
+  /** The oldest of `holds`. */
   hold: z.nullable(hold),
 });
 export type RiderSummary = z.infer<typeof riderSummary>;
@@ -27,8 +30,8 @@ export const riderRecord = z.object({
   vehicles: z.array(z.omit(reviewedVehicle, { holder: true })),
   activeSessions: z.array(insuredSession),
   debts: z.array(debt),
-  /** Newest first. One is no longer `counted` once a case about it has been resolved. */
-  doubts: z.array(z.object({ sessionId: id, kind: z.string(), at: instant, counted: z.boolean() })),
+  /** Newest first. `worthDays` is in daily caps. Those that are `counted` take from the allowance for 365 days. */
+  doubts: z.array(z.object({ sessionId: id, kind: z.string(), at: instant, worthDays: z.number(), counted: z.boolean() })),
   openCases: z.array(insurerCase),
   deletionRequest: z.nullable(trackedDeletion),
 });

@@ -41,16 +41,17 @@ function asLateOff(onward: TourSession[], dateMs: number, nowMs: number): LateOf
   return { session, offAtMs, worth };
 }
 
-function needsInsurer(
-  record: CoverRecord,
-  { session, offAtMs, worth }: LateOff,
-  nowMs: number,
-): boolean {
+/** Whether an off that changes this session would take back what the insurer has decided. */
+export function wouldUndoOutcome(sessions: TourSession[], session: TourSession): boolean {
+  return (
+    tourOf(sessions, session.id).some(({ refusedOffAtMs }) => refusedOffAtMs !== null) ||
+    onwardFrom(sessions, session).some(({ verdict }) => verdict !== null && verdict !== 'waived')
+  );
+}
+
+function needsInsurer(record: CoverRecord, { session, worth }: LateOff, nowMs: number): boolean {
+  if (wouldUndoOutcome(record.sessions, session)) return true;
   const onward = onwardFrom(record.sessions, session);
-  const undoesOutcome =
-    tourOf(record.sessions, session.id).some((each) => each.refusedOffAtMs !== null) ||
-    onward.some(({ verdict }) => verdict !== null && verdict !== 'waived');
-  if (undoesOutcome) return true;
   // What a withheld trip has taken from the allowance comes back when an off changes it.
   const doubts = onward.reduce(
     (rest, { id }) => withoutDoubtOfWithholding(rest, id),

@@ -38,7 +38,7 @@ export interface TourSession {
 
 export type CoverCaseKind = 'unconfirmed_cover' | 'late_off';
 
-export function isOpen({ state }: { state: Status['state'] }): boolean {
+export function isOpen({ state }: { state: string }): boolean {
   return state === 'active' || state === 'scheduled';
 }
 
@@ -67,6 +67,12 @@ export function isWithheld({ status, confirmation, verdict }: TourSession): bool
 
 export function dueMinorOf(session: TourSession): number {
   return isWithheld(session) ? 0 : priceMinorOf(session);
+}
+
+export function billedHoursOf(session: TourSession): number {
+  const { status, period, rates } = session;
+  if (status.state !== 'ended' || dueMinorOf(session) === 0) return 0;
+  return billFor(rates, status.endedAtMs - period.startedAtMs).billedHours;
 }
 
 export function isOffInReview({ status, lateOffAtMs }: TourSession): boolean {

@@ -1,18 +1,16 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
-import { paymentRecordOf } from '../ledger/payment-view';
 import type { Context } from '../context';
 import { doubts, sessions, transitions } from '../db/schema/sessions';
-import { asOf } from './session-state';
-import { toSession } from './session-view';
+import { toDoubt } from './doubts';
+import { SESSION_VIEW, toSession } from './session-view';
 
 /** Keeps each query short, however long the rider's history. */
 const PAGE_SIZE = 200;
 
 async function readPage(ctx: Context, userId: string, afterSeq: number) {
   const rows = await ctx.db
-    .select({ row: sessions, payment: paymentRecordOf(sessions.id), doubt: doubts.kind })
+    .select(SESSION_VIEW)
     .from(sessions)
-    .leftJoin(doubts, and(eq(doubts.userId, userId), eq(doubts.sessionId, sessions.id)))
     .where(and(eq(sessions.userId, userId), gt(sessions.seq, afterSeq)))
     .orderBy(sessions.seq)
     .limit(PAGE_SIZE);
@@ -22,8 +20,10 @@ async function readPage(ctx: Context, userId: string, afterSeq: number) {
     .from(transitions)
     .where(inArray(transitions.sessionId, ids))
     .orderBy(transitions.seq);
+  const raised = await ctx.db.select().from(doubts).where(inArray(doubts.sessionId, ids));
   return rows.map((trip) => ({
     ...trip,
+    doubts: raised.filter(({ sessionId }) => sessionId === trip.row.id).map(toDoubt),
     steps: steps.filter(({ sessionId }) => sessionId === trip.row.id),
   }));
 }
@@ -32,17 +32,17 @@ async function readPage(ctx: Context, userId: string, afterSeq: number) {
 export async function* tripRecordsOf(ctx: Context, userId: string): AsyncGenerator<object> {
   let page = await readPage(ctx, userId, 0);
   for (let last = page.at(-1); last; last = page.at(-1)) {
-    for (const { row, payment, doubt, steps } of page) {
-      const { seenAt, deviceEndedAt, endReceivedAt, abandonedAt } = row;
+    for (const { doubts, steps, ...view } of page) {
+      const { seenAt, deviceEndedAt, endReceivedAt, abandonedAt } = view.row;
       yield {
-        ...toSession(ctx, asOf(row, ctx.clock.now()), payment),
+        ...toSession(ctx, view),
         // A file is passed around, and must not be able to end anyone's cover.
         endToken: undefined,
         seenAt,
         deviceEndedAt,
         endReceivedAt,
         abandonedAt,
-        doubt,
+        doubts,
         history: steps.map(({ at, subject, event, detail }) => ({ at, subject, event, detail })),
       };
     }

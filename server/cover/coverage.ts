@@ -4,7 +4,6 @@ import { plateKey, platesDiffer, samePlate } from '../../src/lib/domain/plate';
 import type { Context } from '../context';
 import { sessions } from '../db/schema/sessions';
 import { Refusal } from '../refusal';
-import { isConfirmed } from './session-state';
 
 /** The plates, as their riders wrote them, that have had a session and that `typed` can mean. */
 export async function platesFitting(ctx: Context, typed: string, upTo?: Date): Promise<string[]> {
@@ -38,7 +37,7 @@ export async function lookUpCover(ctx: Context, plate: string, atMs: number): Pr
     .orderBy(desc(sessions.startedAt));
   const matches = rows
     .filter((row) => samePlate(row.plate, plate))
-    .map((row) => ({ sessionId: row.id, plate: row.plate, confirmed: isConfirmed(row) }));
+    .map((row) => ({ sessionId: row.id, plate: row.plate, confirmed: row.confirmation === 'confirmed' }));
   if (!matches[0]) return notCovered;
 
   // One that is not covered counts too: it may be the one that is meant.

@@ -1,0 +1,69 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
+import { earlyAbandons, sessions } from '../db/schema/sessions';
+import { recordTransition } from '../db/transitions';
+import { countUse, Throttled } from '../http/rate-limit';
+import { UPLOADS_PER_RIDER } from '../photos/upload';
+import { found, Refusal } from '../refusal';
+import { applyMessage } from './apply-message';
+import { saveSession } from './session-row';
+
+// What a phone can tell us about a session. Each is safe to repeat.
+
+export interface SessionKey {
+  id: string;
+  userId: string;
+}
+
+/** An id that no upload has used can be abandoned as often as an upload can be tried. */
+const EARLY_ABANDONS_PER_RIDER = { ...UPLOADS_PER_RIDER, name: 'early-abandons' };
+
+export function markSeen(ctx: Context, { id, userId }: SessionKey): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    found((await applyMessage(ctx, tx, userId, { kind: 'seen', sessionId: id })).named);
+  });
+}
+
+export function endSession(ctx: Context, { id: sessionId, userId }: SessionKey, deviceEndedAt: Date | null): Promise<void> {
+  const at = new Date(ctx.clock.now());
+  const off = { kind: 'off', sessionId, deviceEndedAtMs: deviceEndedAt && deviceEndedAt.getTime() } as const;
+  return ctx.db.transaction(async (tx) => {
+    const { named, changes } = await applyMessage(ctx, tx, userId, off, at.getTime());
+    const { state, endReceivedAt } = found(named);
+    const changedIt = changes.some(
+      (change) => change.kind === 'session' && change.cause === 'off' && change.after.id === sessionId,
+    );
+    if (changedIt || endReceivedAt || state === 'failed') return;
+    // Cover had already ended. The first off is evidence all the same.
+    await saveSession(tx, sessionId, { deviceEndedAt, endReceivedAt: at });
+    const detail = { deviceEndedAt: deviceEndedAt && deviceEndedAt.toISOString() };
+    await recordTransition(tx, { sessionId, at, subject: 'session', event: 'off_received', detail });
+  });
+}
+
+export function abandonSession(ctx: Context, key: SessionKey): Promise<void> {
+  const nowMs = ctx.clock.now();
+  return ctx.db.transaction(async (tx) => {
+    const abandon = { kind: 'abandon', sessionId: key.id } as const;
+    const { named } = await applyMessage(ctx, tx, key.userId, abandon, nowMs);
+    if (!named) await abandonEarly(ctx, tx, key, nowMs);
+  });
+}
+
+async function abandonEarly(ctx: Context, tx: Db, { id: sessionId, userId }: SessionKey, nowMs: number): Promise<void> {
+  if ((await tx.$count(sessions, eq(sessions.id, sessionId))) > 0) throw new Refusal('not_found');
+  const rider = ctx.keyring.digest('rider', userId);
+  const { count, expiresAt } = await countUse(tx, rider, EARLY_ABANDONS_PER_RIDER, nowMs);
+  if (count > EARLY_ABANDONS_PER_RIDER.max) throw new Throttled('rate_limited', expiresAt, nowMs);
+  await tx.insert(earlyAbandons).values({ userId, sessionId, receivedAt: new Date(nowMs) }).onConflictDoNothing();
+}
+
+export function acknowledgeEndNotice(ctx: Context, { id, userId }: SessionKey): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await applyMessage(ctx, tx, userId, { kind: 'deadline' });
+    const [row] = await tx.select().from(sessions).where(eq(sessions.id, id));
+    if (row?.userId !== userId) throw new Refusal('not_found');
+    if (row.state === 'ended') await saveSession(tx, id, { endNoticeRead: true });
+  });
+}

@@ -1,0 +1,86 @@
+import type { WriteEmail } from '../outbox/draft';
+import type { CoverCaseEmailKind } from '../outbox/kinds';
+import { whomToContact } from '../policy/policy';
+import { aboutTrip, coverNow, notBilled, price, vehicleOf, when, write, type CoverFacts } from './cover-facts';
+
+const isReview = ({ session: { review } }: CoverFacts, of: string, status: string): boolean =>
+  review?.of === of && review.status === status;
+
+const theTrip = (trip: CoverFacts): string =>
+  `the trip with your ${vehicleOf(trip)} that began on ${when(trip, trip.session.startedAt)}`;
+
+/** The trip's times and bill as they stand. */
+function asItStands(trip: CoverFacts): string {
+  const { endedAt, amount, renewal, billWithheld } = trip.session;
+  return [
+    `Our record is that it ended on ${when(trip, endedAt)}.`,
+    billWithheld ? 'It is not being billed for now.' : `Its bill is ${price(trip, amount)}.`,
+    ...(renewal ? ['A renewal followed it, which is billed on its own.'] : []),
+  ].join(' ');
+}
+
+const toAsk = ({ policy }: CoverFacts): string => `To ask about this, contact ${whomToContact(policy)}.`;
+
+/** That the insurer has something to decide about a trip, and what it decided. */
+export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
+  not_billed: aboutTrip((trip) => {
+    const { billWithheld, review, endedAt } = trip.session;
+    if (!billWithheld || review) return null;
+    return write('Your cover has ended', [
+      `Cover for ${theTrip(trip)} was switched off on ${when(trip, endedAt)}.`,
+      coverNow(trip),
+      notBilled(trip),
+    ]);
+  }),
+
+  waived: aboutTrip((trip) => {
+    if (trip.session.state !== 'ended') return null;
+    return write('Your trip will not be charged', [`The insurer has decided not to charge for ${theTrip(trip)}.`]);
+  }),
+
+  off_in_review: aboutTrip((trip) => {
+    const { lateOff } = trip.session;
+    if (lateOff?.status !== 'in_review') return null;
+    return write('The insurer is reviewing your switch-off', [
+      `Your switch-off of ${when(trip, lateOff.offAt)} reached us late, so the insurer will decide whether that time counts for ${theTrip(trip)}.`,
+      `${asItStands(trip)} If your time is accepted, you pay only up to it, and anything paid beyond that is refunded. We will e-mail you the decision.`,
+      coverNow(trip),
+    ]);
+  }),
+
+  off_accepted: aboutTrip((trip) => {
+    if (trip.session.state !== 'ended' || !isReview(trip, 'off', 'accepted')) return null;
+    return write('Your switch-off is accepted', [
+      `Your earlier switch-off counts for ${theTrip(trip)}.`,
+      `${asItStands(trip)} Anything paid beyond that is refunded.`,
+    ]);
+  }),
+
+  off_refused: aboutTrip((trip) => {
+    const { lateOff } = trip.session;
+    if (lateOff?.status !== 'refused') return null;
+    return write('Your switch-off was not accepted', [
+      `The insurer has decided that your switch-off of ${when(trip, lateOff.offAt)}, which reached us late, does not change ${theTrip(trip)}.`,
+      asItStands(trip),
+      toAsk(trip),
+    ]);
+  }),
+
+  abandon_in_review: aboutTrip((trip) => {
+    if (!isReview(trip, 'abandon', 'open')) return null;
+    return write('The insurer is reviewing your cancellation', [
+      `Your phone has reported that ${theTrip(trip)} did not start. That reached us late, so the insurer will decide whether the trip is cancelled.`,
+      `${asItStands(trip)} If it is cancelled, it costs nothing. We will e-mail you the decision.`,
+      coverNow(trip),
+    ]);
+  }),
+
+  abandon_refused: aboutTrip((trip) => {
+    if (!isReview(trip, 'abandon', 'refused')) return null;
+    return write('Your cancellation was not accepted', [
+      `The insurer has decided that ${theTrip(trip)} counts as cover.`,
+      asItStands(trip),
+      toAsk(trip),
+    ]);
+  }),
+};

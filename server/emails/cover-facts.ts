@@ -1,0 +1,57 @@
+import { fromDecimal, formatMoney } from '../../src/lib/domain/money';
+import type { InsuredSession } from '../../src/lib/contract/insured-session';
+import { referenceOf } from '../../src/lib/domain/session';
+import { isOpen } from '../../src/lib/domain/tour/tour';
+import { readInsuredSession } from '../cover/insured-sessions';
+import { readOpenSessions } from '../cover/open-sessions';
+import { asOf } from '../cover/session-row';
+import type { SessionRow } from '../db/schema/sessions';
+import type { PolicyRow } from '../db/schema/policy';
+import type { Draft, WriteEmail } from '../outbox/draft';
+import { formatMoment } from '../policy/format-moment';
+
+/** All as they stand at `nowMs`. */
+export interface CoverFacts {
+  session: InsuredSession;
+  /** The vehicle's other cover: running, or a renewal that has yet to start. */
+  others: SessionRow[];
+  policy: PolicyRow;
+  nowMs: number;
+}
+
+export function aboutTrip(compose: (trip: CoverFacts) => Draft | null): WriteEmail {
+  return async (ctx, { userId, subjectId, policy }) => {
+    const session = await readInsuredSession(ctx, subjectId);
+    if (!session) return null;
+    const nowMs = ctx.clock.now();
+    const others = (await readOpenSessions(ctx.db, userId))
+      .filter(({ id, vehicleId }) => vehicleId === session.vehicleId && id !== subjectId)
+      .map((other) => asOf(other, nowMs))
+      .filter(isOpen);
+    const draft = compose({ session, others, policy, nowMs });
+    return draft && { ...draft, paragraphs: [...draft.paragraphs, `Reference: ${referenceOf(subjectId)}`] };
+  };
+}
+
+export const write = (subject: string, paragraphs: Draft['paragraphs']): Draft => ({ subject, paragraphs });
+
+export const vehicleOf = ({ session }: CoverFacts): string => `${session.make} ${session.model} (${session.plate})`;
+
+export const price = ({ session }: CoverFacts, amount: string): string =>
+  formatMoney(fromDecimal(amount, session.currency), 'en-GB');
+
+export const when = ({ policy }: CoverFacts, time: string | null): string =>
+  formatMoment(Date.parse(time ?? ''), policy);
+
+/** Where the vehicle stands now that this session no longer covers it. */
+export function coverNow(trip: CoverFacts): string {
+  const last = trip.others.at(-1);
+  if (!last) return 'The vehicle is not insured until you switch cover on again in the app.';
+  return trip.others.every(({ confirmation }) => confirmation === 'confirmed')
+    ? `The vehicle has other cover, which lasts until ${formatMoment(Number(last.autoOffAt), trip.policy)} unless it is switched off or renewed.`
+    : 'The vehicle may have other cover. Open the app to check before you set off.';
+}
+
+export const notBilled = ({ session }: CoverFacts): string | false =>
+  session.billWithheld &&
+  'No phone has confirmed this trip, so it is not being billed for now. Open the app, so that your phone can report what became of it. If it does not, the insurer will decide.';
