@@ -5,6 +5,7 @@ import {
   HOUR_S,
   isCovered,
   renewTrip,
+  startAgain,
   startTrip,
   useCoverWorld,
   world,
@@ -48,7 +49,34 @@ test('cover ends at that moment, is billed to it, and the rider is told why', as
     insurerEndNotices: [{ id: trip.id }],
   });
   await trip.tell('auto-off-notice');
-  expect((await trip.home()).insurerEndNotices).toEqual([]);
+  expect(await trip.home()).toMatchObject({
+    insurerEndNotices: [],
+    endedByInsurer: [{ id: trip.id, insurerReason: 'Reported stolen' }],
+  });
+});
+
+test('its notice goes once that vehicle is on again, and not for an activation that failed', async () => {
+  const trip = await startTrip();
+  await startTrip({ rider: trip.rider });
+  await endCover(trip);
+  await (await startAgain(trip, false)).tell('abandon');
+  expect((await trip.home()).insurerEndNotices).toMatchObject([{ id: trip.id }]);
+  await startAgain(trip);
+  expect(await trip.home()).toMatchObject({ insurerEndNotices: [], endedByInsurer: [] });
+});
+
+test('Home says who cancelled a booked renewal and why, while the trip runs on', async () => {
+  const trip = await startTrip();
+  await world.advance(60 * HOUR_S);
+  const renewal = await renewTrip(trip);
+  await endCover(renewal, 'Licence revoked');
+  expect(await trip.home()).toMatchObject({
+    activeSessions: [{ id: trip.id, renewal: null }],
+    endedByInsurer: [{ id: renewal.id, state: 'failed', insurerReason: 'Licence revoked' }],
+    insurerEndNotices: [],
+  });
+  await endCover(trip);
+  expect((await trip.home()).endedByInsurer).toMatchObject([{ id: trip.id }]);
 });
 
 test('an earlier off that arrives afterwards stands', async () => {

@@ -11,7 +11,7 @@ export function settlementContext(ctx: Context): SettlementContext {
     async readTrip(db, sessionId) {
       const [row] = await db.select().from(sessions).where(eq(sessions.id, sessionId));
       return (
-        row && { userId: row.userId, isFree: row.state === 'failed' || row.unbilled === 'waived' }
+        row && { userId: row.userId, isFree: row.state === 'failed' || row.verdict === 'waived' }
       );
     },
   };

@@ -34,7 +34,7 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
   }),
 
   waived: aboutTrip((trip) => {
-    if (trip.session.state !== 'ended') return null;
+    if (trip.session.state !== 'ended' || trip.session.billedHours > 0) return null;
     return write('Your trip will not be charged', [`The insurer has decided not to charge for ${theTrip(trip)}.`]);
   }),
 

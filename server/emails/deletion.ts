@@ -40,7 +40,7 @@ export const DELETION_EMAILS: Record<DeletionEmailKind, WriteEmail> = {
           ? `Erasure begins on ${formatMoment(deletion.processAfter, policy)}. Until then you can sign in and withdraw the request in Account. We will write again when it is done.`
           : 'Erasure has begun. We will write again when it is done.',
         await debtParagraph(db, userId, howToPay),
-        'If you had cover, the law requires us to keep those trips, their charges and any debt, with the identity, vehicle and photos that evidence them. Everything else is erased.',
+        'If you had cover, the law requires us to keep those trips, their charges and any debt, with the identity, vehicle and photos that evidence them. A hold on your account is kept too, with your identity. Everything else is erased.',
         ifNotYou(policy),
       ],
     };
@@ -54,7 +54,7 @@ export const DELETION_EMAILS: Record<DeletionEmailKind, WriteEmail> = {
       paragraphs: [
         'Your account is closed and its cards can no longer be charged. This is our last e-mail about it, and we then forget its address.',
         deletion.recordsKept
-          ? 'As the law requires, we keep your trips and their charges, with the identity, vehicles and photos that evidence them. Everything else has been erased.'
+          ? 'As the law requires, we keep any trips, charges and holds, with the identity, vehicles and photos that evidence them. Everything else has been erased.'
           : 'We have kept nothing personal.',
         await debtParagraph(db, userId, payByContact(policy)),
         'You can sign in with this address at any time, to start afresh.',

@@ -31,7 +31,7 @@ test('every insurer route refuses no key, a made-up key, a revoked key and a rid
     .flatMap((path) =>
       Object.keys(paths[path]).map((method) => ({
         method,
-        path: path.replace('/api/v1', '').replace('{id}', randomUUID()),
+        path: path.replace('/api/v1', '').replace(/{\w+}/g, () => randomUUID()),
       })),
     );
   expect(routes.length).toBeGreaterThanOrEqual(13);
@@ -87,7 +87,7 @@ async function insurerOperations() {
   const operations = await listOperations(world.anonymous);
   return operations
     .filter(({ path }) => path.startsWith('/insurer/'))
-    .map((operation) => ({ ...operation, path: operation.path.replace('{id}', randomUUID()) }));
+    .map((operation) => ({ ...operation, path: operation.path.replace(/{\w+}/g, () => randomUUID()) }));
 }
 
 /** The calls that a key gets past the door with, apart from those that every key may make. */
@@ -117,6 +117,7 @@ test('each scope gives its own writes and no others, and money is never a defaul
   expect(await powersOf(['support'])).toEqual([
     'DELETE /riders/{id}/deletion',
     'DELETE /riders/{id}/hold',
+    'DELETE /riders/{id}/holds/{holdId}',
     'GET /riders/{id}/export',
     'POST /cases/{id}/resolution',
     'POST /riders/{id}/deletion',

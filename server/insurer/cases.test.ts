@@ -9,22 +9,22 @@ import {
   world,
   type Trip,
 } from '../../tests/support/cover';
-import { openCase } from '../cases/cases';
-import { placeHold } from '../holds/holds';
+import { activate } from '../../tests/support/trips';
+import { holdForCase, openCase } from '../cases/cases';
 
 useCoverWorld();
 
 const resolve = (id: string, outcome: string) =>
   world.insurer.post(`/insurer/cases/${id}/resolution`, { outcome, note: 'Spoke to the rider' });
-const holdOn = async ({ userId }: Trip) =>
-  (await succeeded(world.insurer.get(`/insurer/riders/${userId}`))).hold?.cause ?? null;
+const holdsOn = async ({ userId }: Trip) =>
+  (await succeeded(world.insurer.get(`/insurer/riders/${userId}`))).holds;
+const causesOn = async (trip: Trip) => (await holdsOn(trip)).map(({ cause }) => cause);
 
-/** Opens a case and holds the rider, as the rule of that name does. */
-function raise({ userId, id }: Trip, kind: 'doubts' | 'chargeback'): Promise<void> {
-  const onceFor = kind === 'chargeback' ? randomUUID() : undefined;
+function chargeBack({ userId, id }: Trip): Promise<void> {
+  const key = { kind: 'chargeback', userId, sessionId: id, onceFor: randomUUID() } as const;
   return world.ctx.db.transaction(async (tx) => {
-    await openCase(world.ctx, tx, { kind, userId, sessionId: id, onceFor, evidence: {} });
-    await placeHold(world.ctx, tx, { userId, cause: kind });
+    await openCase(world.ctx, tx, { ...key, evidence: {} });
+    await holdForCase(world.ctx, tx, key);
   });
 }
 
@@ -59,45 +59,63 @@ test('a case is listed with its evidence and outcomes, and resolved once', async
   expect((await resolve(randomUUID(), 'bill')).status).toBe(404);
 });
 
-test('a hold lasts until the last chargeback behind it is released', async () => {
+test('each case lifts its own hold, and no other', async () => {
   const trip = await startTrip();
-  for (const kind of ['doubts', 'chargeback', 'chargeback'] as const) await raise(trip, kind);
-  const causes = [await holdOn(trip)];
-  for (const [kind, outcome] of [
-    ['doubts', 'dismiss'],
-    ['chargeback', 'release'],
-    ['chargeback', 'release'],
-  ]) {
-    await resolveCase(trip, kind, outcome);
-    causes.push(await holdOn(trip));
-  }
-  expect(causes).toEqual(['doubts', 'chargeback', 'chargeback', null]);
+  for (let times = 0; times < 2; times += 1) await chargeBack(trip);
+  await resolveCase(trip, 'chargeback', 'hold');
+  expect(await causesOn(trip)).toEqual(['chargeback', 'chargeback']);
+  await resolveCase(trip, 'chargeback', 'release');
+  expect(await holdsOn(trip)).toMatchObject([{ cause: 'chargeback', sessionId: trip.id }]);
 });
 
-test.each([
-  ['doubts', 'dismiss'],
-  ['chargeback', 'release'],
-] as const)('a bank’s mere question does not keep up a hold for %s', async (kind, outcome) => {
+test('releasing a chargeback leaves a hold by rule standing', async () => {
+  const trip = await startTrip({ seen: false });
+  for (let more = 0; more < 2; more += 1) await startTrip({ rider: trip.rider, seen: false });
+  await chargeBack(trip);
+  await world.advance(73 * HOUR_S);
+  expect(await causesOn(trip)).toEqual(['chargeback', 'doubts']);
+  await resolveCase(trip, 'chargeback', 'release');
+  expect(await causesOn(trip)).toEqual(['doubts']);
+});
+
+test('a bank’s mere question does not keep up a hold', async () => {
   const trip = await startTrip();
   await succeeded(trip.rider.post(`/sessions/${trip.id}/end`, {}));
   await world.advance(0);
-  await raise(trip, kind);
+  await chargeBack(trip);
   await world.airwallex.dispute(trip.id, undefined, { stage: 'RFI', status: 'REQUIRES_RESPONSE' });
   await world.advance(HOUR_S);
   const open = await trip.cases();
   const [held, ...others] = open.filter(({ evidence }) => evidence.stage !== 'RFI');
   expect([open.length, others]).toEqual([2, []]);
-  await succeeded(resolve(held.id, outcome));
-  expect(await holdOn(trip)).toBeNull();
+  await succeeded(resolve(held.id, 'release'));
+  expect(await holdsOn(trip)).toEqual([]);
 });
 
-test('a hold that one case upheld is not lifted by another’s outcome', async () => {
+test('the insurer’s holds are a list, and the rider is released with the last', async () => {
   const trip = await startTrip();
-  await raise(trip, 'doubts');
-  await raise(trip, 'chargeback');
-  await resolveCase(trip, 'chargeback', 'hold');
-  await resolveCase(trip, 'doubts', 'dismiss');
-  expect(await holdOn(trip)).toBe('insurer');
+  await trip.off();
+  const path = `/insurer/riders/${trip.userId}`;
+  for (const reason of ['Licence revoked', 'Call us', 'Licence revoked']) {
+    await succeeded(world.insurer.put(`${path}/hold`, { reason }));
+  }
+  const { holds, hold } = await trip.home();
+  expect([holds.map(({ reason }) => reason), hold.reason]).toEqual([['Licence revoked', 'Call us'], 'Licence revoked']);
+  expect((await world.insurer.delete(`${path}/hold`)).body.code).toBe('several_holds');
+
+  const stranger = await world.rider();
+  await succeeded(world.insurer.delete(`/insurer/riders/${stranger.userId}/holds/${holds[0].id}`));
+  await succeeded(world.insurer.delete(`${path}/holds/${holds[1].id}`));
+  expect((await activate(trip.rider, trip.vehicle)).body.code).toBe('on_hold');
+  const released = async () => {
+    await world.advance(0);
+    return (await world.mail(trip.rider.email)).filter(({ subject }) => subject.includes('lifted'));
+  };
+  expect(await released()).toEqual([]);
+
+  expect((await succeeded(world.insurer.delete(`${path}/hold`))).holds).toEqual([]);
+  expect(await released()).toHaveLength(1);
+  expect((await activate(trip.rider, trip.vehicle)).status).toBe(201);
 });
 
 test('a refund that Airwallex rejects cannot be written off', async () => {

@@ -31,7 +31,7 @@ const READERS: Record<EventSubject, Reader> = {
   deletion: ({ db }, ids) => readDeletions(db, inArray(deletionRequests.id, ids), ids.length),
   case: ({ db }, ids) => readCases(db, inArray(cases.id, ids), ids.length),
   rider: async ({ db }, ids) =>
-    (await readRiderSummaries(db, ids)).map(({ id, hold }) => ({ id, hold })),
+    (await readRiderSummaries(db, ids)).map(({ id, hold, holds }) => ({ id, hold, holds })),
 };
 
 interface StoredEvent {

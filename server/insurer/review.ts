@@ -61,6 +61,8 @@ export async function readVehicles(
       ),
       national_id_held_by_another_rider: match?.sharedWith.length,
       national_id_matches_debt: match?.matchesDebt,
+      national_id_matches_hold: match?.matchesHold,
+      national_id_matches_doubt: match?.matchesDoubt,
       identity_changed: vehicle.status !== 'approved' && changedAt > (lastApproved?.at ?? ''),
       rates_in_another_currency:
         vehicle.hourlyRateMinor !== null && vehicle.currency !== policy.currency,

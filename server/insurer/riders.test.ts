@@ -159,7 +159,7 @@ test('the export is a download that holds the hold, and is audited', async () =>
   expect(headers.get('content-disposition')).toContain('attachment');
   expect(body).toMatchObject({
     account: { email: rider.email },
-    hold: { reason: 'A matter of papers' },
+    holds: [{ reason: 'A matter of papers' }],
   });
   expect(await actionsOn(rider)).toEqual(['rider.exported', 'rider.held']);
   expect((await world.insurer.get(`/insurer/riders/${randomUUID()}/export`)).status).toBe(404);
@@ -173,7 +173,7 @@ test('erasure, or for a rider who had cover the purge, leaves nothing to search,
   await (await startTrip({ rider: covered })).off();
   for (const rider of [never, covered]) {
     const { userId } = rider;
-    await world.insurer.put(path(rider, '/hold'), { reason: 'Call us' });
+    if (rider === covered) await world.insurer.put(path(rider, '/hold'), { reason: 'Call us' });
     await openCase(world.ctx, world.ctx.db, { kind: 'doubts', userId, evidence: {} });
     await succeeded(rider.post('/deletion-requests', {}));
   }

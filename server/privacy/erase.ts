@@ -6,14 +6,15 @@ import { queueEmail } from '../outbox/queue';
 import { keepRejectedAsDebts } from '../settlement/rejections';
 import { hasUnsettledCharges, needsCard } from '../settlement/unsettled';
 import type { Context } from '../context';
-import { deleteSessions, riderHasSessions } from '../cover/queries';
+import { deleteSessions } from '../cover/queries';
 import { lockRider } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import { forgetDocumentLinks } from '../documents/links';
+import { eraseHolds } from '../holds/holds';
 import { removeDiscarded } from '../photos/discard';
 import { found } from '../refusal';
-import { keepOnlyEvidence } from './records';
+import { hasRecordsToKeep, keepOnlyEvidence } from './records';
 
 /** Shuts the account and erases its rows. Resolves to null while money is still on its way. */
 function eraseRows(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
@@ -71,7 +72,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
       .set({
         status: 'done',
         erasedAt: new Date(ctx.clock.now()),
-        recordsKept: await riderHasSessions(tx, userId),
+        recordsKept: await hasRecordsToKeep(tx, userId),
       })
       .where(inStatus(userId, 'processing'))
       .returning();
@@ -87,12 +88,13 @@ export async function forgetLastAddress(db: Db, userId: string): Promise<void> {
     .where(eq(deletionRequests.userId, userId));
 }
 
-/** Destroys what was kept of an erased rider, debts included. As safe to repeat as `eraseRider`. */
+/** Destroys what was kept of an erased rider, debts and holds included. As safe to repeat as `eraseRider`. */
 export async function purgeRider(ctx: Context, userId: string): Promise<void> {
   const purged = await ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
     if (await hasUnsettledCharges(tx, userId)) return false;
     await deleteSessions(tx, userId);
+    await eraseHolds(tx, userId);
     await keepOnlyEvidence(ctx, tx, userId);
     return true;
   });

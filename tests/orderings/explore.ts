@@ -105,7 +105,7 @@ interface Node {
   length: number;
 }
 
-export class Violation extends Error {
+class Violation extends Error {
   constructor(what: string, path: Node['path'], ...more: object[]) {
     for (let at = path; at; at = at.earlier) more.unshift(at.last);
     super([what, ...more.map((step) => JSON.stringify(step))].join('\n'));

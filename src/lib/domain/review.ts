@@ -6,6 +6,9 @@ export const FLAG_TEXTS = {
   plate_held_by_another_vehicle: 'Another vehicle, this rider’s or someone else’s, has this plate.',
   national_id_held_by_another_rider: 'Another account has this national ID.',
   national_id_matches_debt: 'This national ID matches an unpaid debt.',
+  national_id_matches_hold: 'This national ID matches an account that is on hold.',
+  national_id_matches_doubt:
+    'This national ID matches an account with a late switch-off, a late cancellation or an unconfirmed trip.',
   identity_changed: 'The rider has changed their name, birth date or national ID.',
   rates_in_another_currency:
     'Its rates are not in the currency that the insurer keeps its books in.',
