@@ -70,7 +70,10 @@ function configurationLines(config: Configuration): string[] {
     ['Terms', terms ? `version ${terms.version}` : 'not published, so nothing can be approved'],
     ['Covered', terms && terms.covered.join('; ')],
     ['Not covered', terms && terms.notCovered.join('; ')],
-    ['Late allowance', lateAllowanceDays === null ? 'unlimited' : `${lateAllowanceDays} daily caps in 365 days`],
+    [
+      'Late allowance',
+      lateAllowanceDays === null ? 'unlimited' : `${lateAllowanceDays} daily caps in 365 days`,
+    ],
     ['Deletion wait', `${config.deletionWaitDays} days`],
     ['Retention', retentionDays === null ? 'for ever' : `${retentionDays} days`],
   ]);

@@ -23,7 +23,10 @@ function riderLine({ id, email, fullName, phone, hold }: RiderSummary): string {
 }
 
 const holdFields = ({ holds }: RiderSummary): Field[] =>
-  holds.map(({ id, placedAt, cause, reason }) => ['Hold', `${id}  since ${placedAt} (${cause}): ${reason}`]);
+  holds.map(({ id, placedAt, cause, reason }) => [
+    'Hold',
+    `${id}  since ${placedAt} (${cause}): ${reason}`,
+  ]);
 
 const coverFields = ({ activeSessions }: RiderRecord): Field[] =>
   activeSessions.flatMap((trip): Field[] => [
@@ -88,7 +91,11 @@ async function hold(rider: string, reason: string): Promise<RiderRecord> {
 function heldLines(rider: RiderRecord): string[] {
   const cover = fieldLines(coverFields(rider), '  ');
   const goesOn = 'A hold stops neither running cover nor a booked renewal. `end` stops both:';
-  return [...done('On hold.')(rider), ...fieldLines(holdFields(rider), '  '), ...(cover.length > 0 ? [goesOn, ...cover] : [])];
+  return [
+    ...done('On hold.')(rider),
+    ...fieldLines(holdFields(rider), '  '),
+    ...(cover.length > 0 ? [goesOn, ...cover] : []),
+  ];
 }
 
 function releasedLines(rider: RiderSummary): string[] {

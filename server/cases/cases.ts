@@ -55,7 +55,8 @@ export async function openCase(
 const HOLDS: Partial<Record<CaseKind, { cause: HoldCause; reason: string }>> = {
   unconfirmed_cover: {
     cause: 'doubts',
-    reason: 'No phone confirmed one of your trips, and the insurer has to decide whether it is billed.',
+    reason:
+      'No phone confirmed one of your trips, and the insurer has to decide whether it is billed.',
   },
   doubts: {
     cause: 'doubts',

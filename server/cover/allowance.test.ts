@@ -31,11 +31,16 @@ test('of several back-dated offs two fit, and accepting another restarts the all
   const [first, , third, fourth] = trips;
   await world.advance(71 * HOUR_S);
   for (const trip of trips.slice(0, 3)) await trip.off(60);
-  expect(await third.read()).toMatchObject({ amount: '180.00', review: { of: 'off', status: 'open' } });
+  expect(await third.read()).toMatchObject({
+    amount: '180.00',
+    review: { of: 'off', status: 'open' },
+  });
   expect(await recordOf(first)).toMatchObject({
     holds: [],
     doubts: [false, true, true].map((counted) => ({ kind: 'late_off', worthDays: 2.92, counted })),
-    openCases: [{ kind: 'late_off', evidence: { cause: 'past_allowance', amountIfAccepted: '5.00' } }],
+    openCases: [
+      { kind: 'late_off', evidence: { cause: 'past_allowance', amountIfAccepted: '5.00' } },
+    ],
   });
   expect([await first.moved(), await third.moved()]).toEqual([['charge 5.00'], ['charge 180.00']]);
 
@@ -83,7 +88,10 @@ test('an abandon that would undo the insurer’s bill opens a case, and moves no
   await world.advance(60 * DAY_S);
   for (const trip of [refused, accepted]) {
     expect((await trip.tell('abandon')).session.review).toEqual({ of: 'abandon', status: 'open' });
-    expect([await trip.moved(), await caseKinds(trip)]).toEqual([['charge 180.00'], ['unconfirmed_cover']]);
+    expect([await trip.moved(), await caseKinds(trip)]).toEqual([
+      ['charge 180.00'],
+      ['unconfirmed_cover'],
+    ]);
   }
 
   await resolveCase(refused, 'unconfirmed_cover', 'bill');

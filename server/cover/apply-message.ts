@@ -37,8 +37,12 @@ export async function applyMessage(
 
   // A trip that only seems to have run on must not be billed, even before the sweep has noticed.
   const isBehind = stored.record.sessions.some((each) => statusAt(each, nowMs) !== each.status);
-  const restore = isBehind && (await wasRestored(tx)) ? decide(stored.record, { kind: 'time_lost' }, nowMs) : [];
-  const changes = [...restore, ...decide(restore.reduce(applyChange, stored.record), message, nowMs)];
+  const restore =
+    isBehind && (await wasRestored(tx)) ? decide(stored.record, { kind: 'time_lost' }, nowMs) : [];
+  const changes = [
+    ...restore,
+    ...decide(restore.reduce(applyChange, stored.record), message, nowMs),
+  ];
 
   const rows = new Map(stored.rows.map((row) => [row.id, row]));
   for (const change of changes) {

@@ -3,12 +3,18 @@ import { money, toDecimal } from '../../src/lib/domain/money';
 import { isTooOld } from '../../src/lib/domain/tour/allowance';
 import { switchedOff, wouldUndoOutcome } from '../../src/lib/domain/tour/off';
 import { applyChange, type CoverChange, type CoverRecord } from '../../src/lib/domain/tour/record';
-import { onwardFrom, openCasesOf, priceMinorOf, type TourSession } from '../../src/lib/domain/tour/tour';
+import {
+  onwardFrom,
+  openCasesOf,
+  priceMinorOf,
+  type TourSession,
+} from '../../src/lib/domain/tour/tour';
 import { closeCase, holdForCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 
-const iso = (timeMs: number | null): string | null => (timeMs === null ? null : new Date(timeMs).toISOString());
+const iso = (timeMs: number | null): string | null =>
+  timeMs === null ? null : new Date(timeMs).toISOString();
 
 const priceOf = (session: TourSession): string =>
   toDecimal(money(priceMinorOf(session), session.rates.dailyCap.currency));
@@ -17,7 +23,10 @@ function factsOf(session: TourSession): Record<string, string | null> {
   const { status, period, rates } = session;
   return {
     startedAt: iso(period.startedAtMs),
-    ...(status.state === 'ended' && { endedAt: iso(status.endedAtMs), endReason: status.endReason }),
+    ...(status.state === 'ended' && {
+      endedAt: iso(status.endedAtMs),
+      endReason: status.endReason,
+    }),
     amount: priceOf(session),
     currency: rates.dailyCap.currency,
   };
@@ -57,11 +66,19 @@ export async function updateCases(
       if (!open.includes(kind)) await closeCase(ctx, tx, { kind, ...about });
     }
     if (open.includes('late_off') && now.lateOffAtMs !== was.lateOffAtMs) {
-      await openCase(ctx, tx, { kind: 'late_off', ...about, evidence: lateOffEvidence(record, now, nowMs) });
+      await openCase(ctx, tx, {
+        kind: 'late_off',
+        ...about,
+        evidence: lateOffEvidence(record, now, nowMs),
+      });
     }
     if (!open.includes('unconfirmed_cover')) continue;
     const key = { kind: 'unconfirmed_cover', ...about } as const;
-    const evidence = { ...factsOf(now), abandonedAt: iso(now.abandonedAtMs), afterRestore: now.restoredAtMs !== null };
+    const evidence = {
+      ...factsOf(now),
+      abandonedAt: iso(now.abandonedAtMs),
+      afterRestore: now.restoredAtMs !== null,
+    };
     await openCase(ctx, tx, { ...key, evidence });
     if (changes.some((change) => change.kind === 'hold_placed' && change.sessionId === now.id)) {
       await holdForCase(ctx, tx, key);

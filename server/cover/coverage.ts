@@ -37,7 +37,11 @@ export async function lookUpCover(ctx: Context, plate: string, atMs: number): Pr
     .orderBy(desc(sessions.startedAt));
   const matches = rows
     .filter((row) => samePlate(row.plate, plate))
-    .map((row) => ({ sessionId: row.id, plate: row.plate, confirmed: row.confirmation === 'confirmed' }));
+    .map((row) => ({
+      sessionId: row.id,
+      plate: row.plate,
+      confirmed: row.confirmation === 'confirmed',
+    }));
   if (!matches[0]) return notCovered;
 
   // One that is not covered counts too: it may be the one that is meant.

@@ -6,7 +6,13 @@ import { doubts } from '../db/schema/sessions';
 
 const MOST_LISTED = 100;
 
-export function toDoubt({ sessionId, kind, at, worth, counted }: typeof doubts.$inferSelect): RiderRecord['doubts'][number] {
+export function toDoubt({
+  sessionId,
+  kind,
+  at,
+  worth,
+  counted,
+}: typeof doubts.$inferSelect): RiderRecord['doubts'][number] {
   const worthDays = Math.round((100 * worth) / WORTH_OF_A_DAY) / 100;
   return { sessionId, kind, at: at.toISOString(), worthDays, counted };
 }
@@ -14,7 +20,12 @@ export function toDoubt({ sessionId, kind, at, worth, counted }: typeof doubts.$
 /** The rider's latest doubts, newest first. */
 export async function listDoubts(db: Db, userId: string): Promise<RiderRecord['doubts']> {
   const own = eq(doubts.userId, userId);
-  const rows = await db.select().from(doubts).where(own).orderBy(desc(doubts.at)).limit(MOST_LISTED);
+  const rows = await db
+    .select()
+    .from(doubts)
+    .where(own)
+    .orderBy(desc(doubts.at))
+    .limit(MOST_LISTED);
   return rows.map(toDoubt);
 }
 

@@ -1,7 +1,12 @@
 import { warningsFor, type Warning } from '../../src/lib/domain/period';
 import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import type { SessionChange } from '../../src/lib/domain/tour/record';
-import { isAbandonInReview, isOffInReview, isOpen, isWithheld } from '../../src/lib/domain/tour/tour';
+import {
+  isAbandonInReview,
+  isOffInReview,
+  isOpen,
+  isWithheld,
+} from '../../src/lib/domain/tour/tour';
 import type { SessionRow } from '../db/schema/sessions';
 import type { CoverEmailKind } from '../outbox/kinds';
 import { toTourSession } from './session-row';
@@ -68,7 +73,9 @@ export function emailsAbout(
     ];
   }
   if (status.state !== 'ended') {
-    return before.confirmation === 'none' && after.confirmation === 'confirmed' ? [{ kind: 'started' }] : [];
+    return before.confirmation === 'none' && after.confirmation === 'confirmed'
+      ? [{ kind: 'started' }]
+      : [];
   }
   const review = aboutReview(change);
   if (review) return [{ kind: review }];

@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
 import type { Rider } from '../../tests/support/controls';
-import { DAY_S, HOUR_S, startAgain, startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import {
+  DAY_S,
+  HOUR_S,
+  startAgain,
+  startTrip,
+  useCoverWorld,
+  world,
+} from '../../tests/support/cover';
 import { addVehicle, end } from '../../tests/support/trips';
 
 useCoverWorld();
@@ -16,7 +23,9 @@ async function eraseAndReturn(rider: Rider) {
   await succeeded(again.patch('/profile', { nationalId }));
   const { id } = await addVehicle(again);
   return async () =>
-    (await succeeded(world.insurer.get(`/insurer/vehicles/${id}`))).flags.filter((flag) => flag.includes('matches'));
+    (await succeeded(world.insurer.get(`/insurer/vehicles/${id}`))).flags.filter((flag) =>
+      flag.includes('matches'),
+    );
 }
 
 const statusOf = async ({ id }) => (await world.insurer.get(`/insurer/sessions/${id}`)).status;
@@ -44,12 +53,17 @@ test('an off for an erased account is told that there is nothing to end, and a f
 
 test('a hold is kept without any trip, and flags a new account until the purge', async () => {
   const rider = await world.rider();
-  await succeeded(world.insurer.put(`/insurer/riders/${rider.userId}/hold`, { reason: 'Forged licence' }));
+  await succeeded(
+    world.insurer.put(`/insurer/riders/${rider.userId}/hold`, { reason: 'Forged licence' }),
+  );
   const flags = await eraseAndReturn(rider);
   expect(await flags()).toEqual(['national_id_matches_hold']);
 
   await succeeded(world.insurer.patch('/insurer/config', { retentionDays: 1 }));
   await world.advance(2 * DAY_S);
   expect(await flags()).toEqual([]);
-  expect(await succeeded(world.insurer.get(`/insurer/riders/${rider.userId}`))).toMatchObject({ holds: [], holder: null });
+  expect(await succeeded(world.insurer.get(`/insurer/riders/${rider.userId}`))).toMatchObject({
+    holds: [],
+    holder: null,
+  });
 });

@@ -14,7 +14,7 @@ const capitals = (from: number, count: number): string =>
 /** Every Cyrillic and Greek letter, and the two letters that serve as dashes. */
 const PLATE = `${capitals(0x400, 0x130)} ${capitals(0x391, 0x39)} 12ー3ـ4`;
 
-test('sessions of the first release gain their deadline, their letters and today’s plate key', async () => {
+test('sessions of the first release gain their deadline, their e-mails and today’s plate key', async () => {
   const migrations = readMigrationFiles({ migrationsFolder: packagePath('server/db/migrations') });
   const db = await PGlite.create();
   const run = async (some: typeof migrations) => {
@@ -36,7 +36,7 @@ test('sessions of the first release gain their deadline, their letters and today
   await run(migrations.slice(RELEASED_MIGRATIONS));
 
   const { rows } = await db.query(
-    'select auto_off_at, next_letter_at, plate_key from sessions order by seq',
+    'select auto_off_at, next_email_at, plate_key from sessions order by seq',
   );
   await db.close();
   const [start, deadline, plate_key] = [
@@ -45,8 +45,8 @@ test('sessions of the first release gain their deadline, their letters and today
     plateKey(PLATE),
   ];
   expect(rows).toEqual([
-    { auto_off_at: deadline, next_letter_at: start, plate_key },
-    { auto_off_at: deadline, next_letter_at: null, plate_key },
-    { auto_off_at: null, next_letter_at: null, plate_key },
+    { auto_off_at: deadline, next_email_at: start, plate_key },
+    { auto_off_at: deadline, next_email_at: null, plate_key },
+    { auto_off_at: null, next_email_at: null, plate_key },
   ]);
 });

@@ -19,7 +19,10 @@ const endedUnasked = sql`((${sessions.endReason} = 'auto_off' and not ${sessions
 const isVehiclesLatest = sql`not exists (select from ${sessions} later
   where later.vehicle_id = ${sessions.vehicleId} and later.seq > ${sessions.seq} and later.state <> 'failed')`;
 
-const onHome = and(own, sql`(${IS_OPEN} or ${endedUnasked}) and (${IS_OPEN} or ${isVehiclesLatest})`);
+const onHome = and(
+  own,
+  sql`(${IS_OPEN} or ${endedUnasked}) and (${IS_OPEN} or ${isVehiclesLatest})`,
+);
 
 // As a range, which leaves PostgreSQL only the vehicle's index. Given an equality, it may walk all
 // sessions from the newest for a vehicle that has none.
@@ -71,7 +74,8 @@ export function toCoverOnHome(ctx: Context, read: HomeRows, nowMs: number): Cove
     const payment = read.payments.find((each) => each?.sessionId === row.id) ?? null;
     return toSession(ctx, { row, renewalId: renewal?.id ?? null, payment }, nowMs);
   });
-  const isUnread = ({ id }: Session): boolean => rows.some((row) => row.id === id && !row.endNoticeRead);
+  const isUnread = ({ id }: Session): boolean =>
+    rows.some((row) => row.id === id && !row.endNoticeRead);
   const byInsurer = all.filter(({ insurerReason }) => insurerReason !== null);
   const endedByInsurer = [...new Set(byInsurer.map(({ vehicleId }) => vehicleId))].flatMap((id) => {
     const its = byInsurer.filter(({ vehicleId }) => vehicleId === id);

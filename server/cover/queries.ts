@@ -1,4 +1,15 @@
-import { and, desc, eq, gt, isNotNull, not, notExists, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  isNotNull,
+  not,
+  notExists,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import { moneyMovedFor } from '../ledger/conditions';

@@ -22,7 +22,14 @@ const idsToRead = (userId: SQLWrapper, sessionId: SQLWrapper | null) => sql`arra
   union all select id from sessions where user_id = ${userId} and state in ('active', 'scheduled'))`;
 
 const selectRecord = prepared(
-  (db, { userId, sessionId, since }: Slots<{ userId: string; sessionId: string | null; since: string }>) =>
+  (
+    db,
+    {
+      userId,
+      sessionId,
+      since,
+    }: Slots<{ userId: string; sessionId: string | null; since: string }>,
+  ) =>
     db
       .select({
         allowanceDays: policy.lateAllowanceDays,

@@ -5,7 +5,13 @@ import { sessions } from '../db/schema/sessions';
 import { savePhotos } from '../photos/save';
 import { found, Refusal } from '../refusal';
 import { applyMessage } from './apply-message';
-import { earlierSession, insertAbandoned, insertCover, quotedRates, type CoverRequest } from './new-session';
+import {
+  earlierSession,
+  insertAbandoned,
+  insertCover,
+  quotedRates,
+  type CoverRequest,
+} from './new-session';
 import { checkPreconditions, readPreconditions } from './preconditions';
 
 /**
@@ -20,11 +26,16 @@ export function renew(ctx: Context, sessionId: string, request: CoverRequest): P
     const { vehicleId, id: renewalOf } = found((await tx.select().from(sessions).where(own))[0]);
     const facts = await readPreconditions(tx, { userId, vehicleId, sessionId: id });
     if (earlierSession(request, facts, { vehicleId, renewalOf })) return false;
-    if (facts.abandoned) return insertAbandoned(ctx, tx, request, facts, renewalOf).then(() => true);
+    if (facts.abandoned)
+      return insertAbandoned(ctx, tx, request, facts, renewalOf).then(() => true);
 
     // A refusal from here on takes back all that the message has stored.
     const renewal = { id, rates: quotedRates(request) };
-    const { changes } = await applyMessage(ctx, tx, userId, { kind: 'renewal', sessionId, renewal });
+    const { changes } = await applyMessage(ctx, tx, userId, {
+      kind: 'renewal',
+      sessionId,
+      renewal,
+    });
     for (const change of changes) {
       if (change.kind === 'renewal_refused') throw new Refusal(change.code);
       if (change.kind !== 'renewal_booked') continue;

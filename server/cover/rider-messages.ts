@@ -25,20 +25,35 @@ export function markSeen(ctx: Context, { id, userId }: SessionKey): Promise<void
   });
 }
 
-export function endSession(ctx: Context, { id: sessionId, userId }: SessionKey, deviceEndedAt: Date | null): Promise<void> {
+export function endSession(
+  ctx: Context,
+  { id: sessionId, userId }: SessionKey,
+  deviceEndedAt: Date | null,
+): Promise<void> {
   const at = new Date(ctx.clock.now());
-  const off = { kind: 'off', sessionId, deviceEndedAtMs: deviceEndedAt && deviceEndedAt.getTime() } as const;
+  const off = {
+    kind: 'off',
+    sessionId,
+    deviceEndedAtMs: deviceEndedAt && deviceEndedAt.getTime(),
+  } as const;
   return ctx.db.transaction(async (tx) => {
     const { named, changes } = await applyMessage(ctx, tx, userId, off, at.getTime());
     const { state, endReceivedAt } = found(named);
     const changedIt = changes.some(
-      (change) => change.kind === 'session' && change.cause === 'off' && change.after.id === sessionId,
+      (change) =>
+        change.kind === 'session' && change.cause === 'off' && change.after.id === sessionId,
     );
     if (changedIt || endReceivedAt || state === 'failed') return;
     // Cover had already ended. The first off is evidence all the same.
     await saveSession(tx, sessionId, { deviceEndedAt, endReceivedAt: at });
     const detail = { deviceEndedAt: deviceEndedAt && deviceEndedAt.toISOString() };
-    await recordTransition(tx, { sessionId, at, subject: 'session', event: 'off_received', detail });
+    await recordTransition(tx, {
+      sessionId,
+      at,
+      subject: 'session',
+      event: 'off_received',
+      detail,
+    });
   });
 }
 
@@ -51,12 +66,20 @@ export function abandonSession(ctx: Context, key: SessionKey): Promise<void> {
   });
 }
 
-async function abandonEarly(ctx: Context, tx: Db, { id: sessionId, userId }: SessionKey, nowMs: number): Promise<void> {
+async function abandonEarly(
+  ctx: Context,
+  tx: Db,
+  { id: sessionId, userId }: SessionKey,
+  nowMs: number,
+): Promise<void> {
   if ((await tx.$count(sessions, eq(sessions.id, sessionId))) > 0) throw new Refusal('not_found');
   const rider = ctx.keyring.digest('rider', userId);
   const { count, expiresAt } = await countUse(tx, rider, EARLY_ABANDONS_PER_RIDER, nowMs);
   if (count > EARLY_ABANDONS_PER_RIDER.max) throw new Throttled('rate_limited', expiresAt, nowMs);
-  await tx.insert(earlyAbandons).values({ userId, sessionId, receivedAt: new Date(nowMs) }).onConflictDoNothing();
+  await tx
+    .insert(earlyAbandons)
+    .values({ userId, sessionId, receivedAt: new Date(nowMs) })
+    .onConflictDoNothing();
 }
 
 export function acknowledgeEndNotice(ctx: Context, { id, userId }: SessionKey): Promise<void> {

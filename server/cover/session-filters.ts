@@ -42,7 +42,10 @@ export async function conditionsFor(
   if (!state && !chargeStatus) return [undefined];
   if (chargeStatus && state && state !== 'ended') return [];
   const wanted = state ?? 'ended';
-  const due = await db.select().from(sessions).where(and(among, isDue(nowMs)));
+  const due = await db
+    .select()
+    .from(sessions)
+    .where(and(among, isDue(nowMs)));
   const arrived = isAmong(due.filter((row) => asOf(row, nowMs).state === wanted));
   if (!chargeStatus) return [arrived, and(eq(sessions.state, wanted), sql`not ${isAmong(due)}`)];
 

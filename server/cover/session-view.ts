@@ -18,7 +18,11 @@ import { endTokenOf } from './end-token';
 import { asOf, RENEWAL_ID, toTourSession } from './session-row';
 
 /** What to select from `sessions` for `toSession`. */
-export const SESSION_VIEW = { row: sessions, renewalId: RENEWAL_ID, payment: paymentRecordOf(sessions.id) };
+export const SESSION_VIEW = {
+  row: sessions,
+  renewalId: RENEWAL_ID,
+  payment: paymentRecordOf(sessions.id),
+};
 
 export interface SessionView {
   row: SessionRow;
@@ -51,7 +55,8 @@ function reviewOf(session: TourSession): Session['review'] {
   if (isAbandonInReview(session)) return { of: 'abandon', status: 'open' };
   if (isOffInReview(session)) return { of: 'off', status: 'open' };
   if (verdict === 'abandon_refused') return { of: 'abandon', status: 'refused' };
-  if (verdict === 'waived' && status.state === 'failed') return { of: 'abandon', status: 'accepted' };
+  if (verdict === 'waived' && status.state === 'failed')
+    return { of: 'abandon', status: 'accepted' };
   if (lateOffAtMs !== null) return { of: 'off', status: 'accepted' };
   return refusedOffAtMs === null ? null : { of: 'off', status: 'refused' };
 }
@@ -63,7 +68,11 @@ function lateOffOf(row: SessionRow, review: Session['review']): Session['lateOff
 }
 
 /** The session as it stands at `nowMs`. */
-export function toSession(ctx: Context, { renewalId, payment, ...stored }: SessionView, nowMs = ctx.clock.now()): Session {
+export function toSession(
+  ctx: Context,
+  { renewalId, payment, ...stored }: SessionView,
+  nowMs = ctx.clock.now(),
+): Session {
   const row = asOf(stored.row, nowMs);
   const session = toTourSession(row);
   const review = reviewOf(session);
@@ -83,7 +92,8 @@ export function toSession(ctx: Context, { renewalId, payment, ...stored }: Sessi
     confirmed: row.confirmation === 'confirmed',
     everConfirmed: row.confirmation !== 'none',
     billWithheld: isWithheld(session) && billedMinor === 0,
-    renewal: renewalId && row.autoOffAt ? { id: renewalId, startsAt: row.autoOffAt.toISOString() } : null,
+    renewal:
+      renewalId && row.autoOffAt ? { id: renewalId, startsAt: row.autoOffAt.toISOString() } : null,
     renewalOf: row.renewalOf,
     lateOff: lateOffOf(row, review),
     review,

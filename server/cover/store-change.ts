@@ -21,7 +21,11 @@ interface Step {
   nowMs: number;
 }
 
-const EVENT_TYPES = { active: 'session.started', ended: 'session.ended', failed: 'session.failed' } as const;
+const EVENT_TYPES = {
+  active: 'session.started',
+  ended: 'session.ended',
+  failed: 'session.failed',
+} as const;
 
 /** The phone's time and ours, which no rule reads and the insurer may need. */
 function evidenceOf({ row, change, message, nowMs }: Step): Partial<SessionRow> {
@@ -51,7 +55,11 @@ export async function storeSessionChange(ctx: Context, tx: Db, step: Step): Prom
   const { change, nowMs } = step;
   const { before, after } = change;
   const { state } = after.status;
-  const columns = { ...toColumns(after), ...evidenceOf(step), ...(!isOpen(after.status) && { nextEmailAt: null }) };
+  const columns = {
+    ...toColumns(after),
+    ...evidenceOf(step),
+    ...(!isOpen(after.status) && { nextEmailAt: null }),
+  };
   const row = { ...step.row, ...columns };
   const { id: sessionId, userId } = row;
   await saveSession(tx, sessionId, columns);
@@ -69,7 +77,12 @@ export async function storeSessionChange(ctx: Context, tx: Db, step: Step): Prom
   // The rider may try again with the same photos.
   if (state === 'failed') await tx.delete(photoClaims).where(eq(photoClaims.sessionId, sessionId));
   for (const { atMs, ...email } of emailsAbout(change, { row, billChanged, nowMs })) {
-    await queueEmail(ctx, tx, { userId, subjectId: sessionId, ...email }, atMs ? new Date(atMs) : undefined);
+    await queueEmail(
+      ctx,
+      tx,
+      { userId, subjectId: sessionId, ...email },
+      atMs ? new Date(atMs) : undefined,
+    );
   }
   return row;
 }

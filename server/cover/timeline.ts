@@ -30,16 +30,26 @@ function resultOf({ before, after }: SessionChange): string | null {
 
 /** What came to bring the change about, where its result alone does not say. */
 function occasionsOf({ cause, before, after }: SessionChange, row: SessionRow): Entry[] {
-  const off = (event: string, at: Date | null): Entry => ({ event, detail: { deviceEndedAt: iso(at) } });
+  const off = (event: string, at: Date | null): Entry => ({
+    event,
+    detail: { deviceEndedAt: iso(at) },
+  });
   const isRefused = after.refusedOffAtMs !== before.refusedOffAtMs;
   return [
     cause === 'time_lost' && { event: 'restored' },
-    (cause === 'seen' || cause === 'renewal') && after.confirmation !== before.confirmation && { event: 'seen' },
-    isOffInReview(after) && after.lateOffAtMs !== before.lateOffAtMs && off('earlier_off_received', row.lateOffAt),
+    (cause === 'seen' || cause === 'renewal') &&
+      after.confirmation !== before.confirmation && { event: 'seen' },
+    isOffInReview(after) &&
+      after.lateOffAtMs !== before.lateOffAtMs &&
+      off('earlier_off_received', row.lateOffAt),
     isRefused && off('earlier_off_refused', row.refusedOffAt),
-    isOffInReview(before) && !isOffInReview(after) && !isRefused && off('earlier_off_accepted', row.lateOffAt),
+    isOffInReview(before) &&
+      !isOffInReview(after) &&
+      !isRefused &&
+      off('earlier_off_accepted', row.lateOffAt),
     isAbandonInReview(after) && !isAbandonInReview(before) && { event: 'abandon_received' },
-    after.verdict === 'abandon_refused' && before.verdict !== after.verdict && { event: 'abandon_refused' },
+    after.verdict === 'abandon_refused' &&
+      before.verdict !== after.verdict && { event: 'abandon_refused' },
   ].filter((entry) => entry !== false);
 }
 

@@ -1,7 +1,16 @@
 import type { WriteEmail } from '../outbox/draft';
 import type { CoverCaseEmailKind } from '../outbox/kinds';
 import { whomToContact } from '../policy/policy';
-import { aboutTrip, coverNow, notBilled, price, vehicleOf, when, write, type CoverFacts } from './cover-facts';
+import {
+  aboutTrip,
+  coverNow,
+  notBilled,
+  price,
+  vehicleOf,
+  when,
+  write,
+  type CoverFacts,
+} from './cover-facts';
 
 const isReview = ({ session: { review } }: CoverFacts, of: string, status: string): boolean =>
   review?.of === of && review.status === status;
@@ -19,7 +28,8 @@ function asItStands(trip: CoverFacts): string {
   ].join(' ');
 }
 
-const toAsk = ({ policy }: CoverFacts): string => `To ask about this, contact ${whomToContact(policy)}.`;
+const toAsk = ({ policy }: CoverFacts): string =>
+  `To ask about this, contact ${whomToContact(policy)}.`;
 
 /** That the insurer has something to decide about a trip, and what it decided. */
 export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
@@ -35,7 +45,9 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
 
   waived: aboutTrip((trip) => {
     if (trip.session.state !== 'ended' || trip.session.billedHours > 0) return null;
-    return write('Your trip will not be charged', [`The insurer has decided not to charge for ${theTrip(trip)}.`]);
+    return write('Your trip will not be charged', [
+      `The insurer has decided not to charge for ${theTrip(trip)}.`,
+    ]);
   }),
 
   off_in_review: aboutTrip((trip) => {

@@ -29,13 +29,22 @@ export function aboutTrip(compose: (trip: CoverFacts) => Draft | null): WriteEma
       .map((other) => asOf(other, nowMs))
       .filter(isOpen);
     const draft = compose({ session, others, policy, nowMs });
-    return draft && { ...draft, paragraphs: [...draft.paragraphs, `Reference: ${referenceOf(subjectId)}`] };
+    return (
+      draft && {
+        ...draft,
+        paragraphs: [...draft.paragraphs, `Reference: ${referenceOf(subjectId)}`],
+      }
+    );
   };
 }
 
-export const write = (subject: string, paragraphs: Draft['paragraphs']): Draft => ({ subject, paragraphs });
+export const write = (subject: string, paragraphs: Draft['paragraphs']): Draft => ({
+  subject,
+  paragraphs,
+});
 
-export const vehicleOf = ({ session }: CoverFacts): string => `${session.make} ${session.model} (${session.plate})`;
+export const vehicleOf = ({ session }: CoverFacts): string =>
+  `${session.make} ${session.model} (${session.plate})`;
 
 export const price = ({ session }: CoverFacts, amount: string): string =>
   formatMoney(fromDecimal(amount, session.currency), 'en-GB');

@@ -13,9 +13,7 @@ function newDay(kind: Warning['kind']): WriteEmail {
     const { session, policy, nowMs } = trip;
     const period = periodOf(session);
     if (session.state !== 'active' || !period) return null;
-    const risesAtMs = warningsFor(period).find(
-      (each) => each.kind === kind,
-    )?.happensAtMs;
+    const risesAtMs = warningsFor(period).find((each) => each.kind === kind)?.happensAtMs;
     if (risesAtMs === undefined || nowMs >= risesAtMs) return null;
     const before = billFor(ratesOf(session), risesAtMs - period.startedAtMs);
     const after = billFor(ratesOf(session), risesAtMs - period.startedAtMs + 1);

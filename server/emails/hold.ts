@@ -14,7 +14,11 @@ export const HOLD_EMAILS: Record<HoldEmailKind, WriteEmail> = {
       paragraphs: [
         `Your account is on hold, so you cannot switch cover on or renew it. ${RUNNING_COVER}`,
         ...holds.map(({ reason, sessionId }, at) =>
-[`${at === 0 ? 'The' : 'Another'} reason: ${reason}`, ...(sessionId ? [`The trip: ${referenceOf(sessionId)}`] : [])].join('\n')),
+          [
+            `${at === 0 ? 'The' : 'Another'} reason: ${reason}`,
+            ...(sessionId ? [`The trip: ${referenceOf(sessionId)}`] : []),
+          ].join('\n'),
+        ),
         `To have the hold lifted, contact ${whomToContact(facts.policy)}.`,
         whileLeaving(facts),
       ],

@@ -15,7 +15,8 @@ export function holdsOf(userId: SQLWrapper): SQL<Hold[]> {
   return sql`${sql`(select coalesce(json_agg(json_build_object('id', h.id, 'cause', h.cause,
       'reason', h.reason, 'placedAt', h.placed_at, 'sessionId', c.session_id) order by h.seq), '[]')
     from holds h left join cases c on c.id = h.case_id where h.user_id = ${userId})`}`.mapWith(
-    (rows: Hold[]) => rows.map((hold) => ({ ...hold, placedAt: new Date(hold.placedAt).toISOString() })),
+    (rows: Hold[]) =>
+      rows.map((hold) => ({ ...hold, placedAt: new Date(hold.placedAt).toISOString() })),
   );
 }
 
@@ -25,7 +26,10 @@ export function isOnHold(userId: SQLWrapper): SQL<boolean> {
 }
 
 export async function readHolds(db: Db, userId: string): Promise<Hold[]> {
-  const [row] = await db.select({ holds: holdsOf(users.id) }).from(users).where(eq(users.id, userId));
+  const [row] = await db
+    .select({ holds: holdsOf(users.id) })
+    .from(users)
+    .where(eq(users.id, userId));
   return row?.holds ?? [];
 }
 
@@ -36,7 +40,9 @@ export async function placeHold(
   hold: Pick<typeof holds.$inferInsert, 'userId' | 'cause' | 'reason' | 'caseId'>,
 ): Promise<void> {
   const { userId, reason, caseId } = hold;
-  const same = caseId ? eq(holds.caseId, caseId) : and(isNull(holds.caseId), eq(holds.reason, reason));
+  const same = caseId
+    ? eq(holds.caseId, caseId)
+    : and(isNull(holds.caseId), eq(holds.reason, reason));
   if ((await tx.$count(holds, and(eq(holds.userId, userId), same))) > 0) return;
   await tx.insert(holds).values({ ...hold, placedAt: new Date(ctx.clock.now()) });
   await queueEmail(ctx, tx, { kind: 'held', userId, subjectId: userId });

@@ -87,7 +87,10 @@ async function insurerOperations() {
   const operations = await listOperations(world.anonymous);
   return operations
     .filter(({ path }) => path.startsWith('/insurer/'))
-    .map((operation) => ({ ...operation, path: operation.path.replace(/{\w+}/g, () => randomUUID()) }));
+    .map((operation) => ({
+      ...operation,
+      path: operation.path.replace(/{\w+}/g, () => randomUUID()),
+    }));
 }
 
 /** The calls that a key gets past the door with, apart from those that every key may make. */

@@ -100,7 +100,10 @@ test('the insurer’s holds are a list, and the rider is released with the last'
     await succeeded(world.insurer.put(`${path}/hold`, { reason }));
   }
   const { holds, hold } = await trip.home();
-  expect([holds.map(({ reason }) => reason), hold.reason]).toEqual([['Licence revoked', 'Call us'], 'Licence revoked']);
+  expect([holds.map(({ reason }) => reason), hold.reason]).toEqual([
+    ['Licence revoked', 'Call us'],
+    'Licence revoked',
+  ]);
   expect((await world.insurer.delete(`${path}/hold`)).body.code).toBe('several_holds');
 
   const stranger = await world.rider();

@@ -89,7 +89,8 @@ export function riderRoutes(api: Api, ctx: Context): void {
     {
       config,
       schema: {
-        summary: 'Add a hold, which bars switching on and renewing. The same reason again adds none',
+        summary:
+          'Add a hold, which bars switching on and renewing. The same reason again adds none',
         body: holdInput,
         ...onRider,
       },
@@ -102,7 +103,10 @@ export function riderRoutes(api: Api, ctx: Context): void {
 
   api.delete(
     '/insurer/riders/:id/hold',
-    { config, schema: { summary: 'Lift the rider’s only hold. 409 if they have several', ...onRider } },
+    {
+      config,
+      schema: { summary: 'Lift the rider’s only hold. 409 if they have several', ...onRider },
+    },
     (request) => act(request, 'rider.released', (tx, userId) => liftOnlyHold(ctx, tx, userId)),
   );
 
@@ -117,7 +121,9 @@ export function riderRoutes(api: Api, ctx: Context): void {
       },
     },
     (request) =>
-      act(request, 'rider.released', (tx, userId) => liftHold(ctx, tx, userId, { id: request.params.holdId })),
+      act(request, 'rider.released', (tx, userId) =>
+        liftHold(ctx, tx, userId, { id: request.params.holdId }),
+      ),
   );
 
   api.post(

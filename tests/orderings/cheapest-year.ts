@@ -1,6 +1,19 @@
 import { decide } from '../../src/lib/domain/tour/decide';
 import type { Message } from '../../src/lib/domain/tour/record';
-import { activation, billOf, casesOf, DAY, deliver, endOf, HOUR, priceOf, RATES, usedDaysOf, worldOf, type World } from './world';
+import {
+  activation,
+  billOf,
+  casesOf,
+  DAY,
+  deliver,
+  endOf,
+  HOUR,
+  priceOf,
+  RATES,
+  usedDaysOf,
+  worldOf,
+  type World,
+} from './world';
 
 /** When a rider acts in one round of trips, all of which start at 0. By the last, cover has run out. */
 const TIMES = [23, 71, 95, 150].map((hours) => hours * HOUR);
@@ -32,23 +45,37 @@ function messagesFor({ record }: World, nowMs: number, dates: number[]): Message
       ),
       ...(renewalOf || record.sessions.some((each) => each.renewalOf === sessionId)
         ? []
-        : [{ kind: 'renewal', sessionId, renewal: { id: `${sessionId} renewed`, rates: RATES } } as const]),
+        : [
+            {
+              kind: 'renewal',
+              sessionId,
+              renewal: { id: `${sessionId} renewed`, rates: RATES },
+            } as const,
+          ]),
     ]);
 }
 
 /** Which vehicle is which makes no difference. */
 function keyOf({ record }: World): string {
-  const stateOf = (session) => `${session.status.state} ${endOf(session)} ${session.confirmation} ${session.abandonedAtMs !== null}`;
+  const stateOf = (session) =>
+    `${session.status.state} ${endOf(session)} ${session.confirmation} ${session.abandonedAtMs !== null}`;
   const tours = record.sessions
     .filter(({ renewalOf }) => !renewalOf)
-    .map((trip) => [trip, ...record.sessions.filter(({ renewalOf }) => renewalOf === trip.id)].map(stateOf).join());
+    .map((trip) =>
+      [trip, ...record.sessions.filter(({ renewalOf }) => renewalOf === trip.id)]
+        .map(stateOf)
+        .join(),
+    );
   return `${tours.sort().join(';')} ${twelfthsUsed({ record, holds: [] })}`;
 }
 
 const twelfthsUsed = (world: World) => Math.round(12 * usedDaysOf(world));
 
 /** The most that one round can gain, by how many twelfths of a day of the allowance are then used. */
-function gainsOfRound(twelfths: number, { vehicles, dates, rules = decide }: Search): Map<number, number> {
+function gainsOfRound(
+  twelfths: number,
+  { vehicles, dates, rules = decide }: Search,
+): Map<number, number> {
   const trips = Array.from({ length: vehicles }, (_, at) => activation(`trip ${at}`, 0));
   let plays: Play[] = [{ world: worldOf(trips, twelfths / 12), heldMinor: 0 }];
   for (const nowMs of TIMES) {
@@ -59,8 +86,15 @@ function gainsOfRound(twelfths: number, { vehicles, dates, rules = decide }: Sea
       // An unconfirmed trip's case may yet lapse, so it is judged at the end.
       if (casesOf(world).includes('late_off')) return;
       const heldMinor = from.world.record.sessions
-        .filter((was, at) => isOpen(was) && !isOpen(world.record.sessions[at]) && was.period.startedAtMs < nowMs)
-        .reduce((sum, { period }) => sum + priceOf(Math.min(nowMs, period.autoOffAtMs) - period.startedAtMs), from.heldMinor);
+        .filter(
+          (was, at) =>
+            isOpen(was) && !isOpen(world.record.sessions[at]) && was.period.startedAtMs < nowMs,
+        )
+        .reduce(
+          (sum, { period }) =>
+            sum + priceOf(Math.min(nowMs, period.autoOffAtMs) - period.startedAtMs),
+          from.heldMinor,
+        );
       const key = keyOf(world);
       if (heldMinor <= (best.get(key)?.heldMinor ?? -1)) return;
       best.set(key, { world, heldMinor });
@@ -91,7 +125,8 @@ export function largestGainMinor(search: Search): number {
     const next = new Map(best);
     for (const [used, soFar] of best) {
       if (!rounds.has(used)) rounds.set(used, gainsOfRound(used, search));
-      for (const [then, gain] of rounds.get(used)) next.set(then, Math.max(next.get(then) ?? 0, soFar + gain));
+      for (const [then, gain] of rounds.get(used))
+        next.set(then, Math.max(next.get(then) ?? 0, soFar + gain));
     }
     best = next;
   }

@@ -14,7 +14,8 @@ test(
   () => {
     const longest = IS_FULL ? 6 : 3;
     const { sequences, states } = explore(longest);
-    if (IS_FULL) console.log(`${sequences} sequences of up to ${longest} messages, through ${states} states`);
+    if (IS_FULL)
+      console.log(`${sequences} sequences of up to ${longest} messages, through ${states} states`);
     expect(sequences).toBeGreaterThan(1_000_000);
   },
   TIMEOUT_MS,
@@ -41,8 +42,15 @@ const BUGS: Record<string, [typeof decide, string]> = {
   ],
   'a restore lets cover that was seen be abandoned': [
     (record, message, nowMs) => {
-      const forget = (each) => (each.restoredAtMs && each.confirmation === 'provisional' ? { ...each, confirmation: 'none' } : each);
-      return decide(message.kind === 'abandon' ? withSessions(record, forget) : record, message, nowMs);
+      const forget = (each) =>
+        each.restoredAtMs && each.confirmation === 'provisional'
+          ? { ...each, confirmation: 'none' }
+          : each;
+      return decide(
+        message.kind === 'abandon' ? withSessions(record, forget) : record,
+        message,
+        nowMs,
+      );
     },
     'an abandon undid cover that was in use',
   ],
@@ -65,6 +73,8 @@ test(
 
 test('the search finds the free cover that an uncounted abandon would give', () => {
   const rules: typeof decide = (record, message, nowMs) =>
-    decide(record, message, nowMs).filter(({ kind }) => message.kind !== 'abandon' || kind !== 'doubt_raised');
+    decide(record, message, nowMs).filter(
+      ({ kind }) => message.kind !== 'abandon' || kind !== 'doubt_raised',
+    );
   expect(largestGainMinor({ vehicles: 1, dates: [], rules })).toBeGreaterThan(100 * 6000);
 });

@@ -135,7 +135,9 @@ function brokenByBackDating({ before, after, message, nowMs, history }: Step) {
       : [named.period.startedAtMs, 5 * MINUTE];
   if (nowMs - Math.max(sinceMs, 0) <= graceMs) return;
 
-  const lowered = before.record.sessions.filter((each, at) => dueMinorOf(after.record.sessions[at]) < dueMinorOf(each));
+  const lowered = before.record.sessions.filter(
+    (each, at) => dueMinorOf(after.record.sessions[at]) < dueMinorOf(each),
+  );
   const wasRefused = before.record.sessions.some(({ refusedOffAtMs }) => refusedOffAtMs !== null);
   if (lowered.some(({ id }) => wasRefused || history.upheld.includes(id))) {
     return 'the outcome of a case was undone';

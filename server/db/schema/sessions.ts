@@ -96,13 +96,17 @@ export const sessions = pgTable(
         .where(sql`${table.nextEmailAt} is not null`),
       index('sessions_home')
         .on(table.userId)
-        .where(sql`${open} or (${table.endReason} = 'auto_off' and not ${table.endNoticeRead}) or ${table.insurerReason} is not null`),
+        .where(
+          sql`${open} or (${table.endReason} = 'auto_off' and not ${table.endNoticeRead}) or ${table.insurerReason} is not null`,
+        ),
       index('sessions_not_ended')
         .on(table.state, table.seq)
         .where(sql`${table.state} <> 'ended'`),
       index('sessions_unconfirmed')
         .on(table.verdict, table.seq)
-        .where(sql`${table.state} = 'ended' and (${table.confirmation} <> 'confirmed' or ${table.verdict} is not null)`),
+        .where(
+          sql`${table.state} = 'ended' and (${table.confirmation} <> 'confirmed' or ${table.verdict} is not null)`,
+        ),
       index('sessions_late')
         .on(table.seq)
         .where(sql`${table.late}`),

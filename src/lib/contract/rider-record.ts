@@ -31,7 +31,15 @@ export const riderRecord = z.object({
   activeSessions: z.array(insuredSession),
   debts: z.array(debt),
   /** Newest first. `worthDays` is in daily caps. Those that are `counted` take from the allowance for 365 days. */
-  doubts: z.array(z.object({ sessionId: id, kind: z.string(), at: instant, worthDays: z.number(), counted: z.boolean() })),
+  doubts: z.array(
+    z.object({
+      sessionId: id,
+      kind: z.string(),
+      at: instant,
+      worthDays: z.number(),
+      counted: z.boolean(),
+    }),
+  ),
   openCases: z.array(insurerCase),
   deletionRequest: z.nullable(trackedDeletion),
 });

@@ -1,21 +1,49 @@
 import { describe, expect, test } from 'vitest';
-import { activation, billOf, casesOf, DAY, deliver, HOUR, MINUTE, RATES, usedDaysOf, worldOf, type World } from '../../../../tests/orderings/world';
+import {
+  activation,
+  billOf,
+  casesOf,
+  DAY,
+  deliver,
+  HOUR,
+  MINUTE,
+  RATES,
+  usedDaysOf,
+  worldOf,
+  type World,
+} from '../../../../tests/orderings/world';
 import type { Message, Outcome } from './record';
 
 type Step = [nowMs: number, message: Message];
 
 const seen = (nowMs = 0, sessionId = 'trip'): Step => [nowMs, { kind: 'seen', sessionId }];
-const abandon = (nowMs: number, sessionId = 'trip'): Step => [nowMs, { kind: 'abandon', sessionId }];
-const off = (nowMs: number, deviceEndedAtMs: number | null = null, sessionId = 'trip'): Step => [nowMs, { kind: 'off', sessionId, deviceEndedAtMs }];
-const renewal = (nowMs: number, sessionId = 'trip', id = 'renewal'): Step => [nowMs, { kind: 'renewal', sessionId, renewal: { id, rates: RATES } }];
-const outcome = (nowMs: number, outcome: Outcome, sessionId = 'trip'): Step => [nowMs, { kind: 'outcome', sessionId, outcome }];
+const abandon = (nowMs: number, sessionId = 'trip'): Step => [
+  nowMs,
+  { kind: 'abandon', sessionId },
+];
+const off = (nowMs: number, deviceEndedAtMs: number | null = null, sessionId = 'trip'): Step => [
+  nowMs,
+  { kind: 'off', sessionId, deviceEndedAtMs },
+];
+const renewal = (nowMs: number, sessionId = 'trip', id = 'renewal'): Step => [
+  nowMs,
+  { kind: 'renewal', sessionId, renewal: { id, rates: RATES } },
+];
+const outcome = (nowMs: number, outcome: Outcome, sessionId = 'trip'): Step => [
+  nowMs,
+  { kind: 'outcome', sessionId, outcome },
+];
 const wait = (nowMs: number): Step => [nowMs, { kind: 'deadline' }];
 const restore = (nowMs: number): Step => [nowMs, { kind: 'time_lost' }];
 
 const oneTrip = (usedDays = 0) => worldOf([activation('trip', 0)], usedDays);
 const play = (steps: Step[], world = oneTrip()): World =>
   steps.reduce((before, [nowMs, message]) => deliver(before, message, nowMs), world);
-const summary = (world: World) => ({ bill: billOf(world) / 100, cases: casesOf(world), isHeld: world.holds.length > 0 });
+const summary = (world: World) => ({
+  bill: billOf(world) / 100,
+  cases: casesOf(world),
+  isHeld: world.holds.length > 0,
+});
 const billed = (bill: number) => ({ bill, cases: [], isHeld: false });
 
 describe('a doubt', () => {
@@ -38,9 +66,17 @@ describe('a doubt', () => {
 
   test('it is applied for 30 days from its trip’s start, and is then the insurer’s', () => {
     expect(summary(play([seen(), off(30 * DAY, MINUTE)]))).toEqual(billed(5));
-    expect(summary(play([seen(), off(30 * DAY + 1, MINUTE)]))).toEqual({ bill: 180, cases: ['late_off'], isHeld: false });
+    expect(summary(play([seen(), off(30 * DAY + 1, MINUTE)]))).toEqual({
+      bill: 180,
+      cases: ['late_off'],
+      isHeld: false,
+    });
     expect(summary(play([abandon(30 * DAY)]))).toEqual(billed(0));
-    expect(summary(play([abandon(30 * DAY + 1)]))).toEqual({ bill: 0, cases: ['unconfirmed_cover'], isHeld: false });
+    expect(summary(play([abandon(30 * DAY + 1)]))).toEqual({
+      bill: 0,
+      cases: ['unconfirmed_cover'],
+      isHeld: false,
+    });
   });
 
   test('an off that goes to the insurer does not bill cover that no phone showed', () => {
@@ -51,9 +87,15 @@ describe('a doubt', () => {
   });
 
   test('after a refusal, another date opens a case again, however well it fits', () => {
-    const refused = play([seen(), off(71 * HOUR, MINUTE), outcome(72 * HOUR, 'refuse')], oneTrip(4));
+    const refused = play(
+      [seen(), off(71 * HOUR, MINUTE), outcome(72 * HOUR, 'refuse')],
+      oneTrip(4),
+    );
     expect(summary(play([off(73 * HOUR, MINUTE)], refused))).toEqual(billed(180));
-    expect(summary(play([off(73 * HOUR, 48 * HOUR)], refused))).toMatchObject({ bill: 180, cases: ['late_off'] });
+    expect(summary(play([off(73 * HOUR, 48 * HOUR)], refused))).toMatchObject({
+      bill: 180,
+      cases: ['late_off'],
+    });
   });
 });
 
@@ -62,14 +104,29 @@ describe('the allowance', () => {
 
   test('of ten vehicles switched off 71 hours back, two fit and the rest are cases', () => {
     const world = worldOf(ids(10).map((id) => activation(id, 0)));
-    const steps = [...ids(10).map((id) => seen(0, id)), ...ids(10).map((id) => off(71 * HOUR, MINUTE, id))];
-    expect(summary(play(steps, world))).toEqual({ bill: 2 * 5 + 8 * 180, cases: Array(8).fill('late_off'), isHeld: false });
+    const steps = [
+      ...ids(10).map((id) => seen(0, id)),
+      ...ids(10).map((id) => off(71 * HOUR, MINUTE, id)),
+    ];
+    expect(summary(play(steps, world))).toEqual({
+      bill: 2 * 5 + 8 * 180,
+      cases: Array(8).fill('late_off'),
+      isHeld: false,
+    });
   });
 
   test('an off dated before eight renewals ends the tour on receipt', () => {
     const tour = ids(9);
-    const renewals = tour.slice(1).flatMap((id, at) => [renewal((at * 72 + 70) * HOUR, tour[at], id), seen((at * 72 + 70) * HOUR, id)]);
-    const world = play([...renewals, off((8 * 72 + 2) * HOUR, MINUTE, tour[0])], worldOf([activation(tour[0], 0)]));
+    const renewals = tour
+      .slice(1)
+      .flatMap((id, at) => [
+        renewal((at * 72 + 70) * HOUR, tour[at], id),
+        seen((at * 72 + 70) * HOUR, id),
+      ]);
+    const world = play(
+      [...renewals, off((8 * 72 + 2) * HOUR, MINUTE, tour[0])],
+      worldOf([activation(tour[0], 0)]),
+    );
     expect(summary(world)).toEqual({ bill: 8 * 180 + 10, cases: ['late_off'], isHeld: false });
   });
 
@@ -81,11 +138,16 @@ describe('the allowance', () => {
 
   test('a doubt that fills it exactly fits', () => {
     expect(summary(play([abandon(71 * HOUR)], oneTrip(3)))).toEqual(billed(0));
-    expect(summary(play([abandon(71 * HOUR)], oneTrip(3.001)))).toEqual({ bill: 0, cases: ['unconfirmed_cover'], isHeld: true });
+    expect(summary(play([abandon(71 * HOUR)], oneTrip(3.001)))).toEqual({
+      bill: 0,
+      cases: ['unconfirmed_cover'],
+      isHeld: true,
+    });
   });
 
   test('a doubt counts for 365 days', () => {
-    const casesAt = (nowMs: number) => casesOf(play([abandon(nowMs)], worldOf([activation('trip', 364 * DAY)], 6)));
+    const casesAt = (nowMs: number) =>
+      casesOf(play([abandon(nowMs)], worldOf([activation('trip', 364 * DAY)], 6)));
     expect([casesAt(365 * DAY - 1), casesAt(365 * DAY)]).toEqual([['unconfirmed_cover'], []]);
   });
 
@@ -111,6 +173,12 @@ describe('after the database has lost time', () => {
   test('a phone that shows it or switches it off bills it, whatever is left of the allowance', () => {
     expect(summary(play([seen(81 * HOUR)], restored))).toEqual(billed(180));
     expect(summary(play([off(81 * HOUR, 2 * HOUR)], restored))).toEqual(billed(10));
+  });
+
+  test('an off on the trip before bills a renewal that had been seen, and no other', () => {
+    const billOfTour = (shown: Step[]) =>
+      billOf(play([renewal(70 * HOUR), ...shown, restore(73 * HOUR), off(74 * HOUR)])) / 100;
+    expect([billOfTour([seen(70 * HOUR, 'renewal')]), billOfTour([])]).toEqual([190, 180]);
   });
 
   test('a trip that had been seen still cannot be abandoned', () => {

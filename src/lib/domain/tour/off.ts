@@ -77,11 +77,10 @@ function doubtOf(late: LateOff | null, counted: boolean, atMs: number): Effect['
   ];
 }
 
-/** An off confirms the session that it names, and no renewal that it goes on to end. */
-function confirmedByOff(named: TourSession, dateMs: number): TourSession {
-  if (named.confirmation === 'confirmed') return named;
-  const awaitsInsurer = isOffInReview(named) && switchedOff(named, dateMs) !== named;
-  return { ...named, confirmation: awaitsInsurer ? 'provisional' : 'confirmed' };
+function confirmedByOff(session: TourSession, dateMs: number): TourSession {
+  if (session.confirmation === 'confirmed') return session;
+  const awaitsInsurer = isOffInReview(session) && switchedOff(session, dateMs) !== session;
+  return { ...session, confirmation: awaitsInsurer ? 'provisional' : 'confirmed' };
 }
 
 /** Once its late off has been decided either way, we know when the session ended. */
@@ -108,7 +107,10 @@ export function switchOff(
     .map((each) =>
       each.id === referred?.session.id ? { ...each, lateOffAtMs: referred.offAtMs } : each,
     )
-    .map((each) => (each.id === named.id ? confirmedByOff(each, dateMs) : each));
+    // It ends a renewal that no phone has shown, but does not confirm it.
+    .map((each) =>
+      each.id === named.id || each.confirmation !== 'none' ? confirmedByOff(each, dateMs) : each,
+    );
   return { sessions, also: applies || referred ? doubtOf(late, applies, nowMs) : [] };
 }
 
