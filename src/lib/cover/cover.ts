@@ -117,7 +117,7 @@ export function createCover(options: CoverOptions): Cover {
   }
 
   const endTokenFor = (id?: string | null) =>
-    store.get().endTokens.find((key) => key.sessionId === id);
+    store.get().endTokens.find((held) => held.sessionId === id);
 
   async function sendOff(sessionId: string): Promise<void> {
     const atMs = clock.isTrusted() ? clock.now() : null;

@@ -20,7 +20,7 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
 
   const isSignedIn = ({ userId }: Queued): boolean => store.get().home?.user.id === userId;
   const endTokenOf = ({ sessionId }: Queued): string | undefined =>
-    store.get().endTokens.find((key) => key.sessionId === sessionId)?.endToken;
+    store.get().endTokens.find((held) => held.sessionId === sessionId)?.endToken;
 
   /** The end token comes first, since it needs neither Firebase nor anyone signed in. */
   async function sendOff(off: Off): Promise<Session> {

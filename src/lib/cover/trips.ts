@@ -73,11 +73,11 @@ export type SignedOutCover = Pick<HeldEndToken, 'sessionId' | 'startedAtMs'> &
   ({ state: 'on' } | Ending);
 
 export function signedOutCover(state: CoverState, nowMs: number): SignedOutCover[] {
-  const shown = state.endTokens.flatMap((key): (SignedOutCover & HeldEndToken)[] => {
-    const phase = phaseOf(state, key, nowMs);
-    if (phase.state === 'ending') return [{ ...key, ...phase }];
-    return phase.state === 'on' && !isStartUnsettled(state, key.sessionId)
-      ? [{ ...key, state: 'on' }]
+  const shown = state.endTokens.flatMap((held): (SignedOutCover & HeldEndToken)[] => {
+    const phase = phaseOf(state, held, nowMs);
+    if (phase.state === 'ending') return [{ ...held, ...phase }];
+    return phase.state === 'on' && !isStartUnsettled(state, held.sessionId)
+      ? [{ ...held, state: 'on' }]
       : [];
   });
   return shown.filter(({ sessionId }) => !shown.some(({ renewalOf }) => renewalOf === sessionId));

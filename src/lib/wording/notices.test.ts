@@ -113,8 +113,11 @@ test('past its deadline only by a clock that was since set back, cover is not sa
   expect(shown().state).toBe('on');
 });
 
-test('shown cover that the server calls unconfirmed is reported as seen each time', async () => {
-  const { phone, network, id, reconnect } = await coveredPhone(world);
+test('shown cover whose seen the server has lost stays on, and is reported again', async () => {
+  const { phone, network, id, shown, reconnect } = await coveredPhone(world);
+  await world.advance(3600);
+  const states = new Set();
+  phone.cover.subscribe(() => states.add(shown().state));
   const { carry } = network;
   const seen = [];
   network.carry = async (request, ...rest) => {
@@ -123,10 +126,11 @@ test('shown cover that the server calls unconfirmed is reported as seen each tim
       { ...request, headers: { ...request.headers, 'if-none-match': '' } },
       ...rest,
     );
-    const text = (await reply.body.text()).replace('"confirmed":true', '"confirmed":false');
+    const text = (await reply.body.text()).replace(/(?<=onfirmed":)true/g, 'false');
     return { ...reply, body: { text: async () => text } };
   };
   await reconnect();
+  expect([...states]).toEqual(['on']);
   expect(seen).toEqual([expect.stringContaining(id)]);
   expect(phone.cover.getState().queue).toEqual([]);
 });

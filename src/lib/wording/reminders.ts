@@ -36,45 +36,48 @@ function warningOf({ kind, warnAtMs: atMs, happensAtMs }: Warning): Omit<Reminde
       };
 }
 
-function tripReminders(key: HeldEndToken, isRenewed: boolean): Reminder[] {
+function tripReminders(held: HeldEndToken, isRenewed: boolean): Reminder[] {
   const all: Omit<Reminder, 'sessionId'>[] = [
     {
       kind: 'still_riding',
-      atMs: key.startedAtMs + STILL_RIDING_AFTER_MS,
+      atMs: held.startedAtMs + STILL_RIDING_AFTER_MS,
       title: 'Still on your trip?',
       body: 'If you have finished, check that your cover is off.',
     },
-    ...warningsFor(key).map(warningOf),
+    ...warningsFor(held).map(warningOf),
     {
       kind: 'ran_out',
-      atMs: key.autoOffAtMs,
+      atMs: held.autoOffAtMs,
       title: 'Check your cover',
       body: 'Cover left on has now run out, unless another phone renewed it. Open the app before you set off.',
     },
   ];
   return all
     .filter(({ kind }) => !isRenewed || (kind !== 'auto_off' && kind !== 'ran_out'))
-    .map((reminder) => ({ ...reminder, sessionId: key.sessionId }));
+    .map((reminder) => ({ ...reminder, sessionId: held.sessionId }));
 }
 
 /** Every notification that should be waiting or showing. Any other is cancelled or taken back. */
 export function remindersFor(state: CoverState, nowMs: number): Reminder[] {
-  const keys = state.endTokens.map((key) => ({ ...key, phase: phaseOf(state, key, nowMs).state }));
-  const live = keys.filter(
+  const phased = state.endTokens.map((held) => ({
+    ...held,
+    phase: phaseOf(state, held, nowMs).state,
+  }));
+  const live = phased.filter(
     ({ sessionId, phase }) =>
       !isStartUnsettled(state, sessionId) && phase !== 'ending' && phase !== 'cancelling',
   );
-  const trips = live.flatMap((key) =>
+  const trips = live.flatMap((held) =>
     tripReminders(
-      key,
-      live.some(({ renewalOf }) => renewalOf === key.sessionId),
+      held,
+      live.some(({ renewalOf }) => renewalOf === held.sessionId),
     )
       // Android delivers late, so running out must not cancel the news of it.
-      .filter(({ kind }) => key.phase !== 'over' || kind === 'ran_out'),
+      .filter(({ kind }) => held.phase !== 'over' || kind === 'ran_out'),
   );
   const offs = state.queue.filter(({ kind }) => kind === 'off');
   const ending = offs.find(
-    (off) => keys.find(({ sessionId }) => sessionId === off.sessionId)?.phase !== 'cancelling',
+    (off) => phased.find(({ sessionId }) => sessionId === off.sessionId)?.phase !== 'cancelling',
   );
   const off = ending ?? offs[0];
   if (!off) return trips;

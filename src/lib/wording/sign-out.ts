@@ -13,7 +13,7 @@ export function signOutWarning(state: CoverState, nowMs: number): string | null 
   }
   const offs = own.filter(({ kind }) => kind === 'off');
   if (offs.length === 0) return null;
-  const cancelling = endTokens.filter((key) => phaseOf(state, key, nowMs).state === 'cancelling');
+  const cancelling = endTokens.filter((held) => phaseOf(state, held, nowMs).state === 'cancelling');
   return offs.every((off) => cancelling.some(({ sessionId }) => sessionId === off.sessionId))
     ? 'Your renewal is not cancelled yet. The cancellation will still be sent, when the app is next open with a connection.'
     : 'Your switch-off has not been sent yet. It will still be sent, when the app is next open with a connection.';

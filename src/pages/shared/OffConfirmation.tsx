@@ -13,7 +13,7 @@ interface Props {
 export function OffConfirmation({ sessionId, onConfirm, onClose }: Props): ReactNode {
   const { cover } = useServices();
   const state = useCoverState((current) => current);
-  const nowMs = useNow(state.endTokens.find((key) => key.sessionId === sessionId)?.startedAtMs);
+  const nowMs = useNow(state.endTokens.find((held) => held.sessionId === sessionId)?.startedAtMs);
   // Brings the phone's idea of the time into step. The answer never waits for it.
   useEffect(() => void cover.refresh(), [cover]);
 
