@@ -26,11 +26,8 @@ import type { Processor } from '../settlement/processor';
 const SETUP_LIFETIME_MS = 2 * HOUR_MS;
 
 async function refuseUnlessCardFits(db: Db, userId: string): Promise<void> {
-  const [erasing] = await db
-    .select({ id: deletionRequests.id })
-    .from(deletionRequests)
-    .where(and(eq(deletionRequests.userId, userId), ne(deletionRequests.status, 'received')));
-  if (erasing) throw new Refusal('deletion_requested');
+  const erasing = and(eq(deletionRequests.userId, userId), ne(deletionRequests.status, 'received'));
+  if ((await db.$count(deletionRequests, erasing)) > 0) throw new Refusal('deletion_requested');
   if ((await listCards(db, userId)).length >= MAX_CARDS) throw new Refusal('card_limit');
 }
 
@@ -86,11 +83,6 @@ async function verifyCard(
   return { consentId, providerMethodId, brand, last4, expiresOn, reviewOn };
 }
 
-async function isInDebt(tx: Db, userId: string): Promise<boolean> {
-  const where = and(eq(users.id, userId), hasDebt(userId));
-  return (await tx.select({ id: users.id }).from(users).where(where)).length > 0;
-}
-
 export async function completeCardSetup(
   ctx: Context,
   userId: string,
@@ -120,9 +112,8 @@ export async function completeCardSetup(
       .returning();
     const card = found(inserted);
     const isNeeded = !hasUsableDefault(cards, today);
-    if (claimed.paysDebts && (isNeeded || (await isInDebt(tx, userId)))) {
-      return payWith(ctx, tx, card);
-    }
+    const inDebt = (await tx.$count(users, and(eq(users.id, userId), hasDebt(userId)))) > 0;
+    if (claimed.paysDebts && (isNeeded || inDebt)) return payWith(ctx, tx, card);
     if (isNeeded) await setDefault(tx, card);
     return { ...card, isDefault: isNeeded };
   });

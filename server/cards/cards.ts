@@ -6,6 +6,7 @@ import { lockRider } from '../db/lock-rider';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { found, Refusal } from '../refusal';
 import { insurersToday } from './insurers-today';
+import { payerOf } from '../settlement/payer';
 import { retryUnpaidTrips } from '../settlement/retry';
 import { hasUnpaidTrips } from '../settlement/unsettled';
 
@@ -70,7 +71,19 @@ export async function chooseDefaultCard(
   });
 }
 
-/** Whether the rider has cover that is yet to be billed. Cover knows, and is not billing's to call. */
+export function retryDebts(ctx: Context, userId: string): Promise<void> {
+  return ctx.db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    if (!(await hasUnpaidTrips(tx, userId))) return;
+    const card = (await listCards(tx, userId)).find(({ isDefault }) => isDefault);
+    if (!card || !(await payerOf(ctx, tx, { userId, retryCardId: card.id }))) {
+      throw new Refusal('card_required');
+    }
+    await retryUnpaidTrips(ctx, tx, card);
+  });
+}
+
+/** Whether the rider has cover that is yet to be billed. Only cover knows, and it imports this folder. */
 export type IsCovered = (tx: Db, userId: string) => Promise<boolean>;
 
 export function removeCard(

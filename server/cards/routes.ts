@@ -8,9 +8,8 @@ import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
-import { chooseDefaultCard, listCards, removeCard, type IsCovered } from './cards';
+import { chooseDefaultCard, listCards, removeCard, retryDebts, type IsCovered } from './cards';
 import { toPaymentMethod } from './payment-method-view';
-import { debtRoutes } from './debt-routes';
 import { ProcessorError } from '../settlement/processor';
 import { webhookRoutes } from './webhook-routes';
 
@@ -98,6 +97,18 @@ export function cardRoutes(api: Api, ctx: Context, isCovered: IsCovered): void {
     },
   );
 
-  debtRoutes(api, ctx);
+  api.post(
+    '/debts/retry',
+    {
+      // Each try reaches the rider's bank, and banks block a card that is tried too often.
+      preHandler: hourly('debt-retry', 30),
+      schema: {
+        summary: 'Try whatever is unpaid with the default card, now. Safe to repeat',
+        response: { 200: empty },
+      },
+    },
+    (request) => retryDebts(ctx, riderId(request)).then(() => ({})),
+  );
+
   webhookRoutes(api, ctx);
 }

@@ -48,14 +48,14 @@ export async function setAmountDue(
   const { minor, currency } = due;
   let charge = await readCharge(tx, sessionId);
   if (charge && minor < charge.billedMinor) {
-    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'lowered', minor });
+    await recordChargeEvent(ctx, tx, charge, 'lowered', minor);
     await followAmountDue(ctx, tx, await lowerBill(ctx, tx, charge, minor));
     return true;
   }
   if (minor === 0 || charge?.billedMinor || charge?.capturedMinor) return false;
 
   charge ??= await openCharge(ctx, tx, { sessionId, userId, currency });
-  await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'due', minor });
+  await recordChargeEvent(ctx, tx, charge, 'due', minor);
   charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor: minor });
   await queueSettlement(ctx, tx, charge, { status: 'pending' });
   return true;

@@ -123,16 +123,15 @@ export function recordChargeEvent(
   ctx: Context,
   tx: Db,
   { sessionId, currency }: Charge,
-  {
-    minor,
-    detail,
-    ...transition
-  }: Pick<Transition, 'subject' | 'event' | 'detail'> & { minor: number },
+  event: Transition['event'],
+  minor: number,
+  detail: { intentId?: string | null; refundId?: string; code?: string } = {},
 ): Promise<void> {
   return recordTransition(tx, {
-    ...transition,
     sessionId,
     at: new Date(ctx.clock.now()),
+    subject: detail.refundId ? 'refund' : 'charge',
+    event,
     detail: { amount: toDecimal(money(minor, currency)), currency, ...detail },
   });
 }

@@ -10,8 +10,8 @@ import {
 import { recordDeclined, recordPaid } from './paid-or-declined';
 import { creditsOf } from './lost-credits';
 import { payerOf, type Payer } from './payer';
-import { NotYet, requestIdOf, storeRequest, type Change, type Step } from './plan';
-import { isProcessorError, type Intent } from './processor';
+import { requestIdOf, storeRequest, type Change, type Step } from './plan';
+import { isProcessorError, ProcessorError, type Intent } from './processor';
 import { intentIdOf, toFoundPayment } from './read-returns';
 import { recordFailedTry } from './failed-tries';
 
@@ -34,7 +34,8 @@ function toDeclined(ctx: SettlementContext, code: string): Change {
 /** What follows from an intent that has been tried or closed. */
 async function concluded(ctx: SettlementContext, intent: Intent): Promise<Change> {
   if (intent.state === 'paid') return toFoundPayment(ctx, intent);
-  if (intent.state !== 'failed' && intent.state !== 'cancelled') throw new NotYet(intent.state);
+  if (intent.state !== 'failed' && intent.state !== 'cancelled')
+    throw new ProcessorError('unknown', intent.state);
   return async (tx, current) => {
     let charge = current;
     if (charge.cardId && intent.declineCode) {
@@ -43,11 +44,8 @@ async function concluded(ctx: SettlementContext, intent: Intent): Promise<Change
       charge = await recordFailedTry(ctx, tx, charge, 'attempt_interrupted');
     }
     if (intent.state === 'failed') return toCancel(tx, charge);
-    await recordChargeEvent(ctx, tx, charge, {
-      subject: 'charge',
-      event: 'intent_cancelled',
-      minor: intent.amountMinor,
-      detail: { intentId: intent.id },
+    await recordChargeEvent(ctx, tx, charge, 'intent_cancelled', intent.amountMinor, {
+      intentId: intent.id,
     });
     return saveCharge(tx, charge, { ...NO_REQUEST, cardId: null });
   };
@@ -62,12 +60,7 @@ function adopt(ctx: SettlementContext, { id: intentId, amountMinor, state }: Int
       cardId: payer?.cardId ?? null,
       card: payer?.card ?? null,
     });
-    await recordChargeEvent(ctx, tx, charge, {
-      subject: 'charge',
-      event: 'intent_created',
-      minor: amountMinor,
-      detail: { intentId },
-    });
+    await recordChargeEvent(ctx, tx, charge, 'intent_created', amountMinor, { intentId });
     return next;
   };
 }
@@ -151,11 +144,6 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
 export const cancelIntent: Step = async (ctx, charge, unsent) => {
   const { processor } = ctx;
   const intentId = intentIdOf(charge);
-  const cancellable = ({ state }: Intent): boolean => state === 'open' || state === 'failed';
-  if (!unsent) {
-    const intent = await processor.readIntent(intentId);
-    if (!cancellable(intent)) return concluded(ctx, intent);
-  }
   try {
     return concluded(
       ctx,
@@ -164,7 +152,7 @@ export const cancelIntent: Step = async (ctx, charge, unsent) => {
   } catch (error) {
     if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
     const intent = await processor.readIntent(intentId);
-    if (!cancellable(intent)) return concluded(ctx, intent);
+    if (intent.state !== 'open' && intent.state !== 'failed') return concluded(ctx, intent);
     // Cancelling twice does no harm, so an id that was used up is simply replaced.
     if (error.kind === 'conflict' && !unsent) return toCancel;
     throw error;

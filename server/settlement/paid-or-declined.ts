@@ -34,8 +34,7 @@ export async function recordPaid(
   if (cardId && cardId === retryCardId && !(await hasDeclinedCharge(tx, userId))) {
     await ctx.setCardStatus(tx, cardId, 'valid');
   }
-  const detail = { intentId };
-  await recordChargeEvent(ctx, tx, paid, { subject: 'charge', event: 'paid', minor, detail });
+  await recordChargeEvent(ctx, tx, paid, 'paid', minor, { intentId });
   paid = await recordLostCredits(ctx, tx, paid, credits, Math.max(0, paid.dueMinor - minor));
   if (minor >= paid.dueMinor) return paid;
 
@@ -56,8 +55,7 @@ export async function recordDeclined(
   const retryCardId = charge.retryCardId === cardId ? null : charge.retryCardId;
   const waitsForRider = minor > 0 && !(await payerOf(ctx, tx, { userId, retryCardId }));
   const tried = code !== NO_USABLE_CARD;
-  const detail = { intentId, code };
-  await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'declined', minor, detail });
+  await recordChargeEvent(ctx, tx, charge, 'declined', minor, { intentId, code });
   return saveCharge(tx, charge, {
     status: waitsForRider ? 'declined' : 'pending',
     debtReason: minor === 0 ? null : tried ? 'declined' : 'no_usable_card',

@@ -48,9 +48,7 @@ async function markSettled(ctx: SettlementContext, tx: Db, charge: Charge): Prom
   const mended = charge.rejectionCode !== null && !watching;
   if (mended) await closeCase(ctx, tx, { kind: 'charge_rejected', userId, sessionId });
   const waived = charge.status === 'pending' && charge.dueMinor === 0;
-  if (waived) {
-    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'waived', minor: 0 });
-  }
+  if (waived) await recordChargeEvent(ctx, tx, charge, 'waived', 0);
   if (watching) await settleAt(ctx, tx, charge, new Date(ctx.clock.now() + REFUND_WATCH_MS));
   return saveCharge(tx, charge, {
     step: watching ? 'watch_refund' : 'idle',
@@ -115,6 +113,3 @@ export function requestIdOf({ requestId }: Charge): string {
   if (requestId === null) throw new Error('This step needs a request id');
   return requestId;
 }
-
-/** The processor has not finished, or has not said. The charge is looked at again later. */
-export class NotYet extends Error {}

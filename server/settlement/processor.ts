@@ -75,7 +75,7 @@ export type WebhookTopic =
   | { about: 'consent'; consentId: string; customerId: string };
 
 /**
- * `unknown`: no verdict came, so the request may or may not have taken effect.
+ * `unknown`: no verdict has come yet, so the request may or may not have taken effect.
  * `conflict`: the request id was used before, or the object has moved on.
  * `rejected`: the processor will not take this request, which an operator must look into.
  */

@@ -118,8 +118,7 @@ export async function recordRefund(
     .insert(refunds)
     .values({ id, sessionId: charge.sessionId, ...learnt })
     .onConflictDoUpdate({ target: refunds.id, set: learnt });
-  const detail = { refundId: id };
-  await recordChargeEvent(ctx, tx, charge, { subject: 'refund', event: status, minor, detail });
+  await recordChargeEvent(ctx, tx, charge, status, minor, { refundId: id });
 
   if (status === 'failed') {
     const amountMinor = known ? minor : 0;

@@ -32,7 +32,7 @@ export async function keepRejectedAsDebts(ctx: Context, userId: string): Promise
     await withCharge(ctx, row, async (tx, charge) => {
       if (charge.capturedMinor > 0 || !charge.rejectionCode) return charge;
       const minor = charge.dueMinor;
-      await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'given_up', minor });
+      await recordChargeEvent(ctx, tx, charge, 'given_up', minor);
       return saveCharge(tx, charge, {
         step: 'idle',
         requestId: null,

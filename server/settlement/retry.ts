@@ -10,15 +10,14 @@ export async function retryUnpaidTrips(
   card: { id: string; userId: string },
 ): Promise<void> {
   for (const charge of await readUnpaidTrips(tx, card.userId)) {
+    const wasDeclined = charge.status === 'declined';
     await queueSettlement(ctx, tx, charge, {
       status: 'pending',
       retryCardId: card.id,
       retryAt: null,
-      ...(charge.status === 'declined' && { failedTries: 0 }),
+      ...(wasDeclined && { failedTries: 0 }),
     });
-    if (charge.status !== 'declined') continue;
-    const minor = charge.dueMinor;
-    await recordChargeEvent(ctx, tx, charge, { subject: 'charge', event: 'retried', minor });
+    if (wasDeclined) await recordChargeEvent(ctx, tx, charge, 'retried', charge.dueMinor);
   }
 }
 

@@ -2,8 +2,8 @@ import { readCharge, withCharge, type Charge } from './charge-record';
 import type { SettlementContext } from './context';
 import { recordFailedTry, recordRejection } from './failed-tries';
 import { cancelIntent, confirmIntent, createIntent } from './intent-steps';
-import { advance, hasRequestOut, NotYet, type Step } from './plan';
-import { isProcessorError, ProcessorError } from './processor';
+import { advance, hasRequestOut, type Step } from './plan';
+import { ProcessorError } from './processor';
 import { intentIdOf, readReturns } from './read-returns';
 import { createRefund } from './refund-step';
 
@@ -39,7 +39,7 @@ async function converge(ctx: SettlementContext, stored: Charge): Promise<void> {
     if (!next || !hasRequestOut(next.charge)) return;
     progress = next;
   }
-  throw new NotYet('too_many_steps');
+  throw new ProcessorError('unknown', 'too_many_steps');
 }
 
 /**
@@ -52,11 +52,10 @@ export async function settleCharge(ctx: SettlementContext, sessionId: string): P
   try {
     await converge(ctx, charge);
   } catch (error) {
-    if (!(error instanceof ProcessorError || error instanceof NotYet)) throw error;
-    const reason = error instanceof NotYet ? error.message : error.code;
-    const record = isProcessorError(error, 'rejected') ? recordRejection : recordFailedTry;
+    if (!(error instanceof ProcessorError)) throw error;
+    const record = error.kind === 'rejected' ? recordRejection : recordFailedTry;
     await withCharge(ctx, charge, async (tx, current) =>
-      current.step === 'idle' ? current : record(ctx, tx, current, reason),
+      current.step === 'idle' ? current : record(ctx, tx, current, error.code),
     );
   }
 }

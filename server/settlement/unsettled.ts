@@ -11,10 +11,8 @@ export function unpaidBy(userId: string): SQL | undefined {
   return and(eq(charges.userId, userId), inArray(charges.status, ['pending', 'declined']));
 }
 
-async function anyCharge(db: Db, where: SQL | undefined): Promise<boolean> {
-  const rows = await db.select({ id: charges.sessionId }).from(charges).where(where).limit(1);
-  return rows.length > 0;
-}
+const anyCharge = async (db: Db, where?: SQL): Promise<boolean> =>
+  (await db.$count(charges, where)) > 0;
 
 /** A charge that was lowered to nothing stays pending until its job has run, and is not among these. */
 export async function readUnpaidTrips(db: Db, userId: string): Promise<Charge[]> {

@@ -5,7 +5,7 @@ import type { Handlers } from '../jobs/jobs';
 import type { Sweep } from '../jobs/sweep';
 import { settleAt } from './charge-record';
 import type { SettlementContext } from './context';
-import { NotYet } from './plan';
+import { ProcessorError } from './processor';
 import { reviewTrip } from './review-trip';
 import { hurryScan, scanProcessor } from './scan';
 import { settleCharge } from './settle';
@@ -32,7 +32,7 @@ export function settlementHandlers(
     'settle-charge': ({ sessionId }) => inTurn(sessionId, () => settleCharge(ctx, sessionId)),
     'review-trip': ({ sessionId }) =>
       inTurn(sessionId, async () => {
-        if (!(await reviewTrip(ctx, sessionId))) throw new NotYet('processing');
+        if (!(await reviewTrip(ctx, sessionId))) throw new ProcessorError('unknown', 'processing');
         await settleCharge(ctx, sessionId);
       }),
   };
