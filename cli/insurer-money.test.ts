@@ -47,11 +47,16 @@ test('month end: a credit by reference, the ledger, totals, debtors and reconcil
   );
   expect(agreed).toMatchObject({ code: 0, stdout: '2 compared, 0 different.\n' });
 
-  await world.airwallex.dispute(paid.id, '1.00');
+  // The ledger cannot book a chargeback in another currency.
+  await world.airwallex.dispute(paid.id, '1.00', {
+    stage: 'CHARGEBACK',
+    status: 'LOST',
+    currency: 'EUR',
+  });
   expect(await run('reconcile', ...period)).toMatchObject({
     code: 1,
     stdout: expect.stringMatching(
-      `^${reference}  chargeback dst_\\w+: 0.00 USD in the ledger, 1.00 at Airwallex`,
+      `^${reference}  chargeback dst_\\w+: 0.00 EUR in the ledger, 1.00 at Airwallex`,
     ),
   });
 });

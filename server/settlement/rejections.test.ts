@@ -96,5 +96,6 @@ test('a key that may not read disputes opens a case, and refunds once it may', a
   world.airwallex.denyKey();
   await world.advance(HOUR_S);
   expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  await world.advance(HOUR_S);
   expect(await casesOf(trip)).toMatchObject([{ status: 'resolved' }]);
 });

@@ -8,7 +8,8 @@ import { readCharge } from '../../server/settlement/charge-record';
 import { openRelease } from './release';
 
 const RELEASED_MIGRATIONS = 12;
-const stored = (name: string) => readFileSync(join(import.meta.dirname, 'second-release', name), 'utf8');
+const stored = (name: string) =>
+  readFileSync(join(import.meta.dirname, 'second-release', name), 'utf8');
 const { trips } = JSON.parse(stored('sandbox.json'));
 
 test('charges and refunds that release 2.0.0 left unfinished carry on, once', async ({
@@ -45,7 +46,8 @@ test('its jobs that read Airwallex move to their queue, and no others do', async
   const migrations = readMigrationFiles({ migrationsFolder: packagePath('server/db/migrations') });
   for (const { sql } of migrations.slice(RELEASED_MIGRATIONS)) await db.exec(sql.join(''));
 
-  const { rows } = await db.query(`select concat_ws(' ', data->>'sessionId', name, source_name) as job
+  const { rows } =
+    await db.query(`select concat_ws(' ', data->>'sessionId', name, source_name) as job
     from pgboss.job where length(data->>'sessionId') = 1 order by 1`);
   expect(rows.map(({ job }) => job)).toEqual([
     'a settle-charge',
