@@ -56,7 +56,7 @@ export function riderRoutes(api: Api, ctx: Context): void {
     {
       config: insurerOnly,
       schema: {
-        summary: 'Riders by e-mail address, name, phone, plate or a trip’s reference',
+        summary: 'Riders by e-mail address, name, phone, plate, frame number or a trip’s reference',
         querystring: z.object({
           q: z.optional(riderSearch),
           cursor: z.optional(searchCursor),

@@ -45,7 +45,10 @@ export const riderRecord = z.object({
 });
 export type RiderRecord = z.infer<typeof riderRecord>;
 
-export const riderSearch = line('an e-mail address, name, phone, plate or reference', 254);
+export const riderSearch = line(
+  'an e-mail address, name, phone, plate, frame number or reference',
+  254,
+);
 
 /** The rider reads the reason. */
 export const holdInput = z.object({ reason: line('a reason', 500) });
