@@ -55,12 +55,17 @@ test('a rider is found, held, released, signed out, moved and exported', async (
     expect.stringMatching(`${userId}.*ON HOLD\n1 found`),
     expect.stringMatching(/Hold .*Call us/),
   ]);
+  const [, holdId] = /Hold +(\S+) .*Papers/.exec(
+    await printed('hold', userId, '--reason', 'Papers'),
+  );
+  expect((await runInsurerCommand(world, ['release', userId])).stderr).toContain('several holds');
+  expect(await printed('release', userId, holdId)).toMatch(/Still on hold:\s+Hold .*Call us/);
   await Promise.all([printed('release', userId), printed('sign-out', userId)]);
   await printed('change-email', email, moved);
   await printed('export', moved, '--out', file);
   expect(JSON.parse(await readFile(file, 'utf8'))).toMatchObject({
     account: { email: moved },
-    hold: null,
+    holds: [],
   });
   const audit = await printed('audit', '--subject-id', userId);
   for (const action of ['held', 'released', 'signed_out', 'email_changed', 'exported']) {
@@ -92,6 +97,13 @@ test('a rider and their hold both say that a renewal is booked', async () => {
       printed('hold', rider.email, '--reason', 'Call us'),
     ]),
   ).toEqual([booked, booked]);
+});
+
+test('the allowance is set in daily caps, or lifted', async () => {
+  const allow = (days: string) => printed('configure', '--late-allowance-days', days);
+  expect(await allow('unlimited')).toMatch(/Late allowance +unlimited/);
+  expect(await allow('0')).toMatch(/Late allowance +0 daily caps/);
+  expect(await allow('6')).toMatch(/Late allowance +6 daily caps/);
 });
 
 test('help, the webhook and deletion requests are within reach too', async () => {

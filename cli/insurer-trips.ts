@@ -59,6 +59,7 @@ function tripLines(trip: Trip): string[] {
         ['Started', trip.startedAt],
         trip.endedAt ? ['Ended', `${trip.endedAt} (${ending})`] : ['Auto-off', trip.autoOffAt],
         ['Renewal', renewalText(trip)],
+        ['Review', trip.review && `late ${trip.review.of}, ${trip.review.status}`],
         ['Late off', lateOff && `${lateOff.offAt}, ${lateOff.status}`],
         ['Rates', ratesText(trip)],
         ['Bill', payment && `${trip.amount} ${currency} for ${trip.billedHours} h, ${payment}`],

@@ -80,6 +80,17 @@ describe('switching off', () => {
     expect(events.map(({ event }) => event)).toEqual(['started', 'seen', 'ended', 'rebilled']);
   });
 
+  test('an off after cover has ended changes nothing, and is in the timeline once', async () => {
+    const trip = await startTrip();
+    await world.advance(74 * HOUR_S);
+    for (const hours of [73, 73.5]) await trip.off(hours * HOUR_S);
+    const { transitions, endedAt, deviceEndedAt } = await trip.record();
+    expect([endedAt, deviceEndedAt]).toEqual([trip.autoOffAt, trip.after(73 * HOUR_S)]);
+    expect(transitions.filter(({ event }) => event === 'off_received')).toMatchObject([
+      { detail: { deviceEndedAt } },
+    ]);
+  });
+
   test('an end token’s reply holds nothing personal, and still has every field', async () => {
     const trip = await startTrip({ plate: 'SECRET 1' });
     await trip.off();

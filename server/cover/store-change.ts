@@ -35,7 +35,7 @@ function evidenceOf({ row, change, message, nowMs }: Step): Partial<SessionRow> 
   if (cause === 'seen' || cause === 'renewal') return { seenAt: row.seenAt ?? now };
   if (after.abandonedAtMs !== before.abandonedAtMs) return { late: isLate(startedAtMs, nowMs) };
   const hasMoved = after.status !== before.status;
-  if (hasMoved && isOffInReview(before) && !isOffInReview(after) && cause !== 'off') {
+  if (cause === 'outcome' && hasMoved && isOffInReview(before)) {
     return { deviceEndedAt: row.lateOffAt };
   }
   if (cause !== 'off' || message.kind !== 'off') return {};

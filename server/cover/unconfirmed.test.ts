@@ -4,6 +4,7 @@ import {
   caseKinds,
   HOUR_S,
   isCovered,
+  renewTrip,
   resolveCase,
   startAgain,
   startTrip,
@@ -100,7 +101,19 @@ test('the insurer bills it or waives it, and the time covered stays', async () =
     chargeStatus: 'paid',
   });
   expect([await listed('pending'), await listed('paid')]).toEqual([0, 1]);
+  expect(await waived.subjects()).toContain('Your trip will not be charged');
   expect(await isCovered(waived, waived.after(HOUR_S))).toBe(true);
+});
+
+test('a renewal that an off ended unshown is not billed, and the rider is told', async () => {
+  const trip = await startTrip();
+  await world.advance(71 * HOUR_S);
+  const renewal = await renewTrip(trip, false);
+  await world.advance(3 * HOUR_S);
+  await trip.off();
+  await world.advance(600);
+  expect([await renewal.moved(), await caseKinds(trip)]).toEqual([[], ['unconfirmed_cover']]);
+  expect((await renewal.letters()).at(-1).text).toContain('it is not being billed for now');
 });
 
 test('an abandon changes nothing once another phone has shown the cover, and says so', async () => {

@@ -35,6 +35,8 @@ export async function phoneOf(world: World, rider: Rider, vehicle: Vehicle) {
     network,
     settled,
     activate: () => phone.cover.activate(request),
+    /** With new photos, since a trip that did not fail holds its own. */
+    activateAgain: async () => phone.cover.activate({ ...request, ...(await photos()) }),
     renew: async (renewalOf: string) =>
       phone.cover.activate({ ...request, ...(await photos()), renewalOf }),
     shown: () => phone.switchOf(vehicle.id),

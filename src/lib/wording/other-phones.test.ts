@@ -76,7 +76,7 @@ describe('when the insurer ends cover', () => {
     await b.reconnect();
     expect([a.notices(), proof(a), b.notices(), proof(b)]).toMatchObject([[], why, why, why]);
 
-    await a.settled(a.activate());
+    await a.settled(a.activateAgain());
     await b.reconnect();
     expect([proof(a), b.notices(), proof(b)]).toEqual([[], [], []]);
   });

@@ -51,7 +51,7 @@ export function decide(stored: CoverRecord, message: Message, nowMs: number): Co
   const madeByTime = changes.length;
   carryOut(message.kind, effectOf(record, message, nowMs), nowMs);
   if (changes.length > madeByTime) {
-    carryOut(message.kind, reconsiderOffs(record, message.sessionId, nowMs), nowMs);
+    carryOut('outcome', reconsiderOffs(record, message.sessionId, nowMs), nowMs);
   }
   return changes;
 }

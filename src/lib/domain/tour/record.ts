@@ -26,6 +26,7 @@ export type Message =
 
 export interface SessionChange {
   kind: 'session';
+  /** `outcome` also when a case closes because it no longer needs the insurer. */
   cause: Message['kind'];
   before: TourSession;
   after: TourSession;
