@@ -3,13 +3,17 @@ import type { Command } from 'commander';
 import type { Configuration } from '../src/lib/contract/configuration';
 import { callInsurerApi, usageError } from './insurer-api';
 import { wholeNumberOption } from './insurer-arguments';
-import { fieldLines, report, type Field } from './insurer-output';
+import { each, fieldLines, report, type Field } from './insurer-output';
 
 interface ConfigureOptions {
   json?: boolean;
   retentionDays?: number | 'never';
   lateAllowanceDays?: number | 'unlimited';
   accidentSteps?: string[];
+  taxName?: string;
+  taxPercent?: string;
+  pause?: string;
+  pauseRenewals?: boolean;
   termsFile?: string;
   termsVersion?: string;
   covered?: string[];
@@ -31,6 +35,32 @@ async function readTerms(options: ConfigureOptions): Promise<object | undefined>
   return { version, text, covered, notCovered: notCovered ?? [] };
 }
 
+function readTax({
+  taxName: name,
+  taxPercent: percent,
+}: ConfigureOptions): object | null | undefined {
+  if (name === undefined && percent === undefined) return undefined;
+  if (name === 'none' || percent === 'none') return null;
+  if (name === undefined || percent === undefined) {
+    throw usageError('Give both --tax-name and --tax-percent, or --tax-percent none.');
+  }
+  return { name, percent };
+}
+
+function readPause({
+  pause: reason,
+  pauseRenewals: renewals,
+}: ConfigureOptions): object | null | undefined {
+  if (reason !== undefined && reason !== 'none') return { reason, renewals };
+  if (renewals) throw usageError('--pause-renewals goes with --pause and a reason.');
+  return reason === undefined ? undefined : null;
+}
+
+function pauseText({ pause }: Configuration): string {
+  if (!pause) return 'on sale';
+  return `paused, ${pause.renewals ? 'and so are renewals' : 'but renewals go on'}: ${pause.reason}`;
+}
+
 async function configure(
   options: ConfigureOptions & Record<string, unknown>,
 ): Promise<Configuration> {
@@ -49,6 +79,9 @@ async function configure(
     deletionWaitDays,
     retentionDays: options.retentionDays === 'never' ? null : options.retentionDays,
     lateAllowanceDays: options.lateAllowanceDays === 'unlimited' ? null : options.lateAllowanceDays,
+    tax: readTax(options),
+    legalText: cleared(options.legalText),
+    pause: readPause(options),
     terms: await readTerms(options),
   };
   return Object.values(changes).every((value) => value === undefined)
@@ -57,9 +90,10 @@ async function configure(
 }
 
 function configurationLines(config: Configuration): string[] {
-  const { terms, retentionDays, lateAllowanceDays } = config;
+  const { terms, tax, retentionDays, lateAllowanceDays } = config;
   return fieldLines([
     ['Name', config.name],
+    ['New cover', pauseText(config)],
     ['Claims phone', config.claimsPhone ?? 'not set'],
     ['Support phone', config.supportPhone ?? 'not set'],
     ['Support e-mail', config.supportEmail ?? 'not set'],
@@ -67,6 +101,8 @@ function configurationLines(config: Configuration): string[] {
     ['Privacy notice', config.privacyNoticeUrl ?? 'not set, and the app stores require one'],
     ['Time zone', config.timeZone],
     ['Threshold', `${config.threshold} ${config.currency}`],
+    ['Tax', tax && `${tax.name} at ${tax.percent}%, included in the rates`],
+    ...each('Legal text', config.legalText?.split('\n') ?? []),
     ['Terms', terms ? `version ${terms.version}` : 'not published, so nothing can be approved'],
     ['Covered', terms && terms.covered.join('; ')],
     ['Not covered', terms && terms.notCovered.join('; ')],
@@ -110,6 +146,11 @@ export function addConfigureCommand(insurer: Command): void {
       'how many daily caps late switch-offs and unconfirmed trips may save a rider in 365 days before you are asked, or "unlimited"',
       (text) => (text === 'unlimited' ? text : wholeNumberOption(text)),
     )
+    .option('--tax-name <name>', 'the premium tax that your rates include, as receipts name it')
+    .option('--tax-percent <percent>', 'its rate for trips from now on, such as 12, or "none"')
+    .option('--legal-text <text>', 'the words that close every document and receipt, or "none"')
+    .option('--pause <reason>', 'stop riders switching on, who read the reason; "none" resumes')
+    .option('--pause-renewals', 'with --pause, stop renewals too')
     .option('--terms-file <path>', 'publish the terms in this UTF-8 text file')
     .option('--terms-version <version>', 'the version of those terms, such as 2027-01')
     .option('--covered <statement...>', 'what those terms cover, in short')

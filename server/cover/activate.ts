@@ -28,7 +28,7 @@ export function activate(
       await applyMessage(ctx, tx, userId, { kind: 'deadline' }, startedAtMs);
       facts = await readPreconditions(tx, subject);
     }
-    checkPreconditions(facts, startedAtMs, covered);
+    checkPreconditions(facts, startedAtMs, { alreadyCovered: covered });
     const row = await insertCover(ctx, tx, request, facts, { startedAtMs, photoIds: stored.ids });
     await stored.keep();
     return row;

@@ -101,10 +101,15 @@ function termsOf(request: CoverRequest, facts: Preconditions): Terms {
     plateKey: plateKey(plate),
     registrationPhotoId: vehicle.registrationPhotoId,
     vin,
+    year: vehicle.year,
+    engineCc: vehicle.engineCc,
+    declaredValueMinor: vehicle.declaredValueMinor,
+    declaredValueCurrency: vehicle.declaredValueCurrency,
     hourlyRateMinor,
     dailyCapMinor,
     currency,
     termsVersion,
+    tax: facts.tax,
   };
 }
 

@@ -1,7 +1,9 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Pause } from '../../src/lib/contract/insurer';
 import { activationBlocker } from '../../src/lib/domain/activation';
 import { hasUsableDefault } from '../../src/lib/domain/card';
+import type { TaxRate } from '../../src/lib/domain/tax';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import { hasDebt } from '../ledger/conditions';
 import type { Db } from '../db/database';
@@ -21,6 +23,8 @@ import { IS_OPEN } from './session-row';
 export interface Preconditions {
   timeZone: string;
   termsVersion: string | null;
+  tax: TaxRate | null;
+  pause: Pause | null;
   vehicle: VehicleRow | null;
   holder: { fullName: string; licenceExpiry: string } | null;
   /** The session with this id, whoever's it is, and the vehicle's open ones. */
@@ -47,6 +51,8 @@ const selectPreconditions = prepared((db, { userId, vehicleId, sessionId }: Slot
     .select({
       timeZone: policy.timeZone,
       termsVersion: policy.termsVersion,
+      tax: policy.tax,
+      pause: policy.pause,
       vehicle: vehicles,
       holder: { fullName: profiles.fullName, licenceExpiry: profiles.licenceExpiry },
       sessions: nestedRows(
@@ -84,7 +90,7 @@ export async function readPreconditions(tx: Db, subject: Subject): Promise<Preco
 export function checkPreconditions(
   facts: Preconditions,
   startsAtMs: number,
-  alreadyCovered: boolean,
+  { alreadyCovered = false, isRenewal = false },
 ): void {
   const today = calendarDateAt(startsAtMs, facts.timeZone);
   const blocker = activationBlocker({
@@ -92,6 +98,7 @@ export function checkPreconditions(
     vehicleStatus: found(facts.vehicle).status,
     licenceExpiry: facts.holder?.licenceExpiry ?? null,
     hasValidDefaultCard: hasUsableDefault(facts.cards, today),
+    paused: facts.pause !== null && (!isRenewal || facts.pause.renewals),
     today,
     alreadyCovered,
   });

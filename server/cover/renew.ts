@@ -40,7 +40,7 @@ export function renew(ctx: Context, sessionId: string, request: CoverRequest): P
       if (change.kind === 'renewal_refused') throw new Refusal(change.code);
       if (change.kind !== 'renewal_booked') continue;
       const { startedAtMs } = change.session.period;
-      checkPreconditions(facts, startedAtMs, false);
+      checkPreconditions(facts, startedAtMs, { isRenewal: true });
       await insertCover(ctx, tx, request, facts, { renewalOf, startedAtMs, photoIds: stored.ids });
     }
     await stored.keep();

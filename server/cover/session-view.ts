@@ -1,6 +1,7 @@
 import type { Quote, Session } from '../../src/lib/contract/session';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { balanceOf } from '../../src/lib/domain/ledger';
+import { taxMinorIn } from '../../src/lib/domain/tax';
 import {
   billedHoursOf,
   dueMinorOf,
@@ -67,6 +68,15 @@ function lateOffOf(row: SessionRow, review: Session['review']): Session['lateOff
   return { offAt, status: review.status === 'open' ? 'in_review' : 'refused' };
 }
 
+function sumInsuredOf({ declaredValueMinor, declaredValueCurrency }: SessionRow): string | null {
+  if (declaredValueMinor === null || declaredValueCurrency === null) return null;
+  return toDecimal(money(declaredValueMinor, declaredValueCurrency));
+}
+
+function taxOf({ tax, currency }: SessionRow, costMinor: number): Session['tax'] {
+  return tax && { ...tax, amount: toDecimal(money(taxMinorIn(costMinor, tax), currency)) };
+}
+
 /** The session as it stands at `nowMs`. */
 export function toSession(
   ctx: Context,
@@ -77,7 +87,8 @@ export function toSession(
   const session = toTourSession(row);
   const review = reviewOf(session);
   // An auto-off reaches the ledger only when the sweep has written it.
-  const billedMinor = payment ? balanceOf(payment.entries).billedMinor : dueMinorOf(session);
+  const balance = payment && balanceOf(payment.entries);
+  const billedMinor = balance?.billedMinor ?? dueMinorOf(session);
   return {
     id: row.id,
     vehicleId: row.vehicleId,
@@ -110,6 +121,11 @@ export function toSession(
     model: row.model,
     plate: row.plate,
     vin: row.vin,
+    year: row.year,
+    engineCc: row.engineCc,
+    declaredValue: sumInsuredOf(row),
+    declaredValueCurrency: row.declaredValueCurrency,
+    tax: taxOf(row, isOpen(row) ? 0 : (balance?.dueMinor ?? billedMinor)),
     endToken: isOpen(row) ? endTokenOf(ctx, row.id) : null,
   };
 }
@@ -123,6 +139,10 @@ export function withoutPersonalData(session: Session): Session {
     model: '',
     plate: '',
     vin: '',
+    year: null,
+    engineCc: null,
+    declaredValue: null,
+    declaredValueCurrency: null,
     photoFrontUrl: null,
     photoRearUrl: null,
     insurerReason: null,

@@ -68,12 +68,15 @@ export function configureInsurer(
 
     const changed = Object.keys(changes).sort().join(',');
     if (keyId && changed) {
-      const { deletionWaitDays, retentionDays } = settings;
-      // The two periods decide when records are destroyed, so their values are kept too.
+      const { deletionWaitDays, retentionDays, tax, pause } = settings;
+      // These decide when records are destroyed, what tax is due and who can get cover, so their
+      // values are kept too.
       const detail = {
         changed,
         ...(deletionWaitDays !== undefined && { deletionWaitDays }),
         ...(retentionDays !== undefined && { retentionDays }),
+        ...(tax !== undefined && { taxPercent: tax && tax.percent }),
+        ...(pause !== undefined && { paused: pause && (pause.renewals ? 'all' : 'starts') }),
       };
       await recordAudit(tx, { at: now, keyId, action: 'config.changed', detail });
     }

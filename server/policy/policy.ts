@@ -16,13 +16,15 @@ export function toInsurer(row: PolicyRow): Insurer {
     supportPhone: row.supportPhone,
     supportEmail: row.supportEmail,
     accidentSteps: row.accidentSteps,
-    pause: null,
     privacyNoticeUrl: row.privacyNoticeUrl,
     currency: row.currency,
     timeZone: row.timeZone,
     threshold: toDecimal(money(row.thresholdMinor, row.currency)),
     termsVersion: row.termsVersion,
     deletionWaitDays: row.deletionWaitDays,
+    pause: row.pause,
+    tax: row.tax,
+    legalText: row.legalText,
   };
 }
 

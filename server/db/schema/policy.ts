@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import type { Pause } from '../../../src/lib/contract/insurer';
+import type { TaxRate } from '../../../src/lib/domain/tax';
 import { DEFAULT_ALLOWANCE_DAYS } from '../../../src/lib/domain/tour/allowance';
 import { minorUnits, moment } from './columns';
 
@@ -32,6 +34,9 @@ export const policy = pgTable(
     retentionDays: integer(),
     /** How many daily caps a rider's doubts may take off their bills in 365 days. Null is no limit. */
     lateAllowanceDays: integer().default(DEFAULT_ALLOWANCE_DAYS),
+    tax: jsonb().$type<TaxRate>(),
+    legalText: text(),
+    pause: jsonb().$type<Pause>(),
   },
   (table) => [check('policy_one_row', sql`${table.only}`)],
 );

@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { DOUBT_KINDS, END_REASONS } from '../../../src/lib/domain/session';
+import type { TaxRate } from '../../../src/lib/domain/tax';
 import { CONFIRMATIONS, VERDICTS } from '../../../src/lib/domain/tour/tour';
 import { VEHICLE_TYPES } from '../../../src/lib/domain/vehicle';
 import { minorUnits, moment, sequence } from './columns';
@@ -42,10 +43,16 @@ export const sessions = pgTable(
     plate: text().notNull(),
     plateKey: text().notNull(),
     vin: text().notNull(),
+    /** These four are null for a trip from before 3.0.0 whose vehicle was edited afterwards. */
+    year: integer(),
+    engineCc: integer(),
+    declaredValueMinor: minorUnits(),
+    declaredValueCurrency: text(),
     hourlyRateMinor: minorUnits().notNull(),
     dailyCapMinor: minorUnits().notNull(),
     currency: text().notNull(),
     termsVersion: text().notNull(),
+    tax: jsonb().$type<TaxRate>(),
     photoFrontId: uuid(),
     photoRearId: uuid(),
     /** The vehicle's at the time. It is kept as evidence when the rider replaces it. */

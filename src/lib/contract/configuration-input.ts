@@ -1,12 +1,15 @@
 import * as z from 'zod/mini';
-import { tidy } from '../domain/text';
+import { asciiDigits, tidy } from '../domain/text';
 import { currencyCode, decimal } from './common';
 import { line } from './fields';
 
 const MAX_TERMS_LENGTH = 50_000;
+const MAX_LEGAL_TEXT_LENGTH = 2000;
 const MAX_POINTS = 20;
 const VERSION_MESSAGE = 'Use up to 40 letters, digits, points and hyphens, such as 2027-01.';
 const ZONE_MESSAGE = 'Use an IANA time zone, such as Europe/London.';
+const PERCENT_MESSAGE =
+  'Give a percentage from 0 to 100 as text, such as "12.5", with up to four decimals.';
 const PHONE_MESSAGE = 'Enter a phone number, such as +44 20 7946 0123.';
 
 function isTimeZone(timeZone: string): boolean {
@@ -51,18 +54,39 @@ const httpsUrl = z.pipe(
   z.url({ protocol: /^https$/, normalize: true, error: 'Enter an https address.' }),
 );
 
+/** Text that keeps its lines. `label` completes "Enter …". */
+function paragraphs(label: string, maxLength: number): z.ZodMiniString<string> {
+  return z.string(`Enter ${label}.`).check(
+    z.overwrite((text) => text.replaceAll('\r\n', '\n').trim()),
+    z.minLength(1, `Enter ${label}.`),
+    z.maxLength(maxLength, `Use at most ${maxLength} characters.`),
+    z.refine(
+      (text) => !/(?![\n\t])[\p{Cc}\p{Cs}]/u.test(text),
+      'Remove the unreadable characters.',
+    ),
+  );
+}
+
+/** No percentage reaches a thousand, so a comma can only be a decimal one. */
+const percent = z.string(PERCENT_MESSAGE).check(
+  z.overwrite((text) => asciiDigits(tidy(text)).replace(/ ?%$/, '').replace(',', '.')),
+  z.regex(/^([1-9]?\d(\.\d{1,4})?|100(\.0{1,4})?)$/, PERCENT_MESSAGE),
+);
+
+const taxInput = z.strictObject(
+  { name: line('the name of the tax', 60), percent },
+  'Give the tax’s name and percent.',
+);
+
+const pauseInput = z.strictObject(
+  { reason: line('a reason', 500), renewals: z._default(z.boolean('Use true or false.'), false) },
+  'Give a reason, and renewals: true to pause those too.',
+);
+
 const termsInput = z.object(
   {
     version: z.string(VERSION_MESSAGE).check(z.regex(/^[a-z\d][\w.-]{0,39}$/i, VERSION_MESSAGE)),
-    text: z.string('Enter the text of the terms.').check(
-      z.overwrite((text) => text.replaceAll('\r\n', '\n').trim()),
-      z.minLength(1, 'Enter the text of the terms.'),
-      z.maxLength(MAX_TERMS_LENGTH, `Use at most ${MAX_TERMS_LENGTH} characters.`),
-      z.refine(
-        (text) => !/(?![\n\t])[\p{Cc}\p{Cs}]/u.test(text),
-        'Remove the unreadable characters.',
-      ),
-    ),
+    text: paragraphs('the text of the terms', MAX_TERMS_LENGTH),
     covered: points.check(z.minLength(1, 'Say what is covered.')),
     notCovered: points,
   },
@@ -89,6 +113,9 @@ export const configurationChanges = z.partial(
       retentionDays: z.nullable(days(36_500)),
       // In daily caps. Null lifts the limit.
       lateAllowanceDays: z.nullable(days(3650, 0)),
+      tax: z.nullable(taxInput),
+      legalText: z.nullable(paragraphs('the legal text', MAX_LEGAL_TEXT_LENGTH)),
+      pause: z.nullable(pauseInput),
     },
     {
       error: (issue) =>

@@ -1,6 +1,13 @@
 import * as z from 'zod/mini';
 import { currencyCode, decimal } from './common';
 
+/** The premium tax that rates include. */
+export const taxRate = z.object({ name: z.string(), percent: z.string() });
+
+/** While it is set, nobody can switch on. With `renewals`, nobody can renew either. */
+const pause = z.object({ reason: z.string(), renewals: z.boolean() });
+export type Pause = z.infer<typeof pause>;
+
 /** The part of the insurer's configuration that riders see. */
 export const insurer = z.object({
   name: z.string(),
@@ -17,8 +24,11 @@ export const insurer = z.object({
   /** Null until the insurer has published terms. No vehicle can be approved before then. */
   termsVersion: z.nullable(z.string()),
   deletionWaitDays: z.int(),
-  /** While it is set, nobody can switch on. With `renewals`, nobody can renew either. */
-  pause: z.nullable(z.object({ reason: z.string(), renewals: z.boolean() })),
+  pause: z.nullable(pause),
+  /** For trips that start from now on. */
+  tax: z.nullable(taxRate),
+  /** Closes every document and receipt. It may have several lines. */
+  legalText: z.nullable(z.string()),
 });
 export type Insurer = z.infer<typeof insurer>;
 

@@ -8,6 +8,7 @@ import {
 } from '../domain/session';
 import { VEHICLE_TYPES } from '../domain/vehicle';
 import { currencyCode, decimal, id, instant } from './common';
+import { taxRate } from './insurer';
 import { payment } from './payment';
 
 /** What the rider saw on confirming. The session keeps it whatever changes later. */
@@ -60,6 +61,14 @@ export const session = z.object({
   model: z.string(),
   plate: z.string(),
   vin: z.string(),
+  /** These four are null where they are not known, which only a trip from before 3.0.0 can be. */
+  year: z.nullable(z.int()),
+  engineCc: z.nullable(z.int()),
+  /** The sum insured. */
+  declaredValue: z.nullable(decimal),
+  declaredValueCurrency: z.nullable(currencyCode),
+  /** The premium tax that the session started with, and how much of its cost that is. */
+  tax: z.nullable(z.object({ ...taxRate.shape, amount: decimal })),
   /** A bearer token that can end this session and do nothing else. Null once it is closed. */
   endToken: z.nullable(z.string()),
 });

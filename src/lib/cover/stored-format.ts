@@ -31,6 +31,11 @@ const session = (old: Stored): Stored => ({
   refunded: null,
   chargeback: null,
   debtReason: null,
+  year: null,
+  engineCc: null,
+  declaredValue: null,
+  declaredValueCurrency: null,
+  tax: null,
   ...old,
 });
 
@@ -49,6 +54,8 @@ const insurer = (old: Stored): Stored => ({
   accidentSteps: [],
   privacyNoticeUrl: null,
   pause: null,
+  tax: null,
+  legalText: null,
   ...old,
 });
 

@@ -1,4 +1,4 @@
-import type { Quote } from '../contract/session';
+import type { Quote, Session } from '../contract/session';
 import type { Vehicle } from '../contract/vehicle';
 import { formatAmount } from './words';
 
@@ -11,6 +11,16 @@ export function quoteOf({ hourlyRate, dailyCap, currency, termsVersion }: Vehicl
 
 export function formatRates({ hourlyRate, dailyCap, currency }: Quote): string {
   return `${formatAmount(hourlyRate, currency)} an hour, at most ${formatAmount(dailyCap, currency)} a day`;
+}
+
+/** Of a trip, or of a vehicle that is about to start one. */
+export function formatSumInsured({
+  declaredValue,
+  declaredValueCurrency,
+}: Pick<Session, 'declaredValue' | 'declaredValueCurrency'>): string {
+  return declaredValue && declaredValueCurrency
+    ? formatAmount(declaredValue, declaredValueCurrency)
+    : 'Unknown';
 }
 
 export function isSameQuote(first: Quote, second: Quote): boolean {

@@ -3,6 +3,7 @@ import { formatRates, quoteOf } from '../display/quote';
 import { formatWhen } from '../display/time';
 import { problemText } from '../display/words';
 import { AUTO_OFF_AFTER_MS } from '../domain/session';
+import type { TaxRate } from '../domain/tax';
 import { HOUR_MS } from '../domain/time';
 import { displayedCover } from '../cover/displayed';
 import { maybeOnElsewhere, reasonOf } from './failure';
@@ -42,12 +43,13 @@ export function sheetNotice(
 }
 
 /** How the trip on offer is billed. `handoverMs` is when a renewal would begin. */
-export function billingNote(handoverMs: number | null, nowMs: number): string {
+export function billingNote(handoverMs: number | null, nowMs: number, tax: TaxRate | null): string {
   const start =
     handoverMs === null
       ? ''
       : `A new trip begins ${formatWhen(handoverMs, nowMs)}, as your present one ends, and is billed on its own. `;
-  return `${start}Each hour or part of one is billed. Cover switches itself off after ${AUTO_OFF_AFTER_MS / HOUR_MS} hours, unless you renew it.`;
+  const included = tax ? `The rate includes ${tax.name} at ${tax.percent}%. ` : '';
+  return `${start}${included}Each hour or part of one is billed. Cover switches itself off after ${AUTO_OFF_AFTER_MS / HOUR_MS} hours, unless you renew it.`;
 }
 
 /** How the present quote differs from what the vehicle's last trip ran under. */

@@ -76,7 +76,9 @@ export function ActivationSheet({ vehicle, sheet, rooted, onClose }: Props): Rea
       {quoteChanges(state, vehicle).map((change) => (
         <WordedNotice key={change.kind} notice={change} />
       ))}
-      {quote && <QuoteAndTerms quote={quote} handoverMs={handoverMs} nowMs={nowMs} />}
+      {quote && (
+        <QuoteAndTerms vehicle={vehicle} quote={quote} handoverMs={handoverMs} nowMs={nowMs} />
+      )}
     </Sheet>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useHome } from '../../hooks/cover/use-cover';
 import { useTerms } from '../../hooks/requests/use-queries';
 import type { Quote } from '../../lib/contract/session';
+import type { Vehicle } from '../../lib/contract/vehicle';
 import { billingNote } from '../../lib/wording/sheet';
-import { formatRates } from '../../lib/display/quote';
+import { formatRates, formatSumInsured } from '../../lib/display/quote';
 import { formatAmount } from '../../lib/display/words';
 import { Disclosure } from '../../ui/Disclosure';
 import { Checkbox } from '../../ui/Field';
@@ -12,23 +14,26 @@ import { Loading } from '../../ui/Spinner';
 import { TermsList } from '../../ui/TermsList';
 
 interface Props {
+  vehicle: Vehicle;
   quote: Quote;
   /** When a renewal would begin. */
   handoverMs: number | null;
   nowMs: number;
 }
 
-export function QuoteAndTerms({ quote, handoverMs, nowMs }: Props): ReactNode {
+export function QuoteAndTerms({ vehicle, quote, handoverMs, nowMs }: Props): ReactNode {
   const terms = useTerms(quote.termsVersion);
+  const { tax } = useHome().insurer;
   return (
     <>
-      <Group title="Rate" note={billingNote(handoverMs, nowMs)}>
+      <Group title="Rate" note={billingNote(handoverMs, nowMs, tax)}>
         <Fact label="Hourly rate" strong>
           {formatAmount(quote.hourlyRate, quote.currency)}
         </Fact>
         <Fact label="Daily cap">{formatAmount(quote.dailyCap, quote.currency)}</Fact>
       </Group>
       <Group title="Terms">
+        <Fact label="Sum insured">{formatSumInsured(vehicle)}</Fact>
         {terms.error && (
           <LoadFailure what="The terms" error={terms.error} onRetry={terms.refetch} />
         )}

@@ -5,6 +5,7 @@ import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { lostCoverNotices } from '../../lib/wording/home';
 import { PROOF_NOTE, proofOf } from '../../lib/wording/proof';
+import { formatSumInsured } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
 import { referenceOf } from '../../lib/domain/session';
 import { CallButton } from '../../ui/Button';
@@ -56,6 +57,7 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
           <Fact label="Insurer">{insurer.name}</Fact>
           <Fact label="Reference">{referenceOf(on.session.id)}</Fact>
           <Fact label="Frame number">{on.session.vin}</Fact>
+          <Fact label="Sum insured">{formatSumInsured(on.session)}</Fact>
           {times.map(([label, time]) => (
             <Fact key={label} label={label}>
               {time}
