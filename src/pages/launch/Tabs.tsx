@@ -24,6 +24,10 @@ function TabsInRouter(): ReactNode {
   const path = useVisits(({ current }) => current?.path ?? '');
   useBackButton('tabs', screenIn(path) ? navigator.goBack : null);
 
+  // A caret outlives its field. Chromium then looks for a place for it in every frame, through
+  // every row of a long list.
+  useLayoutEffect(() => () => getSelection()?.removeAllRanges(), [path]);
+
   const bar = useRef<HTMLElement>(null);
   const selected = tabOf(path);
   useLayoutEffect(() => {
