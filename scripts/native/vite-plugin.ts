@@ -18,7 +18,7 @@ function contentSecurityPolicy(server: string): string {
     `connect-src 'self' ${server} https://identitytoolkit.googleapis.com https://securetoken.googleapis.com`,
     `img-src 'self' blob: data:`,
     // The HEIC decoder starts its worker from a blob.
-    `worker-src blob:`,
+    `worker-src 'self' blob:`,
     // Ionic writes its components' styles into the page.
     `style-src 'self' 'unsafe-inline'`,
     `frame-src 'none'`,
