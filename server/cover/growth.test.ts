@@ -1,0 +1,75 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+import {
+  HOUR_S,
+  renewTrip,
+  startTrip,
+  useCoverWorld,
+  world,
+  type Trip,
+} from '../../tests/support/cover';
+import type { Db } from '../db/database';
+import { users } from '../db/schema/riders';
+import { sessions } from '../db/schema/sessions';
+import { listInsuredSessions } from './insured-sessions';
+import { homeColumns } from './on-home';
+import { readRecord } from './read-record';
+
+useCoverWorld();
+
+/** Copies of a trip that its rider ended. */
+async function addTrips({ id }: Trip, count: number): Promise<void> {
+  const kept = Object.entries(getTableColumns(sessions)).flatMap(([key, column]) =>
+    key === 'id' || key === 'seq' ? [] : [column],
+  );
+  const names = sql.join(
+    kept.map(({ name }) =>
+      sql.identifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
+    ),
+    sql`, `,
+  );
+  await world.ctx.db.execute(sql`insert into sessions (id, ${names})
+    select gen_random_uuid(), ${names} from sessions, generate_series(1, ${count}::int) where id = ${id}`);
+  await world.ctx.db.execute(sql`analyze`);
+}
+
+/** Counts the rows and index entries that a read touches, which no busy machine can disturb. */
+function rowsRead(read: (db: Db) => Promise<unknown>): Promise<number> {
+  return world.ctx.db.transaction(async (tx) => {
+    const soFar = async () =>
+      (
+        await tx
+          .select({ rows: sql`sum(pg_stat_get_xact_tuples_returned(oid))`.mapWith(Number) })
+          .from(sql`pg_class`)
+          .where(sql`relname like 'sessions%'`)
+      )[0].rows;
+    const before = await soFar();
+    await read(tx);
+    return (await soFar()) - before;
+  });
+}
+
+test('an off, Home and the insurer’s filters read a few rows, however many trips a rider has had', async () => {
+  const past = await startTrip();
+  await past.off();
+  await addTrips(past, 5000);
+  const { id, userId, ...trip } = await startTrip({ rider: past.rider, vehicle: past.vehicle });
+  await world.advance(60 * HOUR_S);
+  await renewTrip({ id, userId, ...trip });
+  await world.ctx.db.execute(sql`analyze`);
+
+  const list = (filter) => (db: Db) => listInsuredSessions({ ...world.ctx, db }, filter, 51);
+  const reads = {
+    off: (db: Db) => readRecord(db, { userId, sessionId: id }, world.ctx.clock.now()),
+    home: (db: Db) => db.select(homeColumns).from(users).where(eq(users.id, userId)),
+    active: list({ state: 'active' }),
+    scheduled: list({ state: 'scheduled' }),
+    ended: list({ state: 'ended' }),
+    pending: list({ chargeStatus: 'pending' }),
+  };
+  for (const [name, read] of Object.entries(reads)) {
+    const rows = await rowsRead(read);
+    expect.soft(rows, name).toBeGreaterThan(0);
+    expect.soft(rows, name).toBeLessThan(200);
+  }
+});
