@@ -49,6 +49,12 @@ async function giveCredit(trip, amount, id) {
   await world.advance(0);
 }
 
+async function waive(trip) {
+  const { id } = (await casesOf(trip)).find(({ kind }) => kind === 'unconfirmed_cover');
+  const resolution = { outcome: 'waive', note: 'Never ridden' };
+  await succeeded(world.insurer.post(`/insurer/cases/${id}/resolution`, resolution));
+}
+
 /** A trip that no phone had shown at the backup, and that was shown and paid afterwards. */
 async function withheldThenPaid() {
   const trip = await startTrip();
@@ -78,9 +84,7 @@ test('the payment of a trip that is voided after the restore goes back', async (
 
 test('the payment of a trip that is waived after the restore goes back', async () => {
   const trip = await withheldThenPaid();
-  const [{ id }] = await casesOf(trip);
-  const resolution = { outcome: 'waive', note: 'Never ridden' };
-  await succeeded(world.insurer.post(`/insurer/cases/${id}/resolution`, resolution));
+  await waive(trip);
   await world.advance(HOUR_S);
   expect(trip.moved()).toEqual(['charge 180.00', 'refund 180.00']);
 });
@@ -96,6 +100,23 @@ test('a trip that is restored to running costs what it had paid, less what went 
   await world.advance(72 * HOUR_S);
   expect(await trip.ledger()).toEqual(['bill 5.00', 'payment 5.00', 'credit 2.00', 'refund 2.00']);
   expect(trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
+});
+
+test('a paid trip that runs on to auto-off is not called uncharged, and a waiver refunds it', async () => {
+  const trip = await startTrip();
+  const restore = await backUp();
+  await trip.finish();
+  await restore();
+  await world.advance(HOUR_S);
+  await world.advance(72 * HOUR_S);
+  expect(await trip.read()).toMatchObject({ billWithheld: false, paid: { amount: '5.00' } });
+  for (const { text } of await world.mail(trip.rider.email)) {
+    expect(text).not.toMatch(/not being billed|not been charged/);
+  }
+
+  await waive(trip);
+  await world.advance(0);
+  expect(trip.moved()).toEqual(['charge 5.00', 'refund 5.00']);
 });
 
 test('a trip that is billed again before its payment is found says what it paid', async () => {
