@@ -32,7 +32,7 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
     return fitting[pick % fitting.length];
   }
 
-  /** Cover that no phone showed is billed only when its rider cancelled it late and is not believed. */
+  /** Cover that no phone showed is billed only when its rider is not believed. */
   async function decide({ kind, sessionId, openedAt }: InsurerCase, believes: boolean) {
     if (kind === 'chargeback') return 'release';
     if (kind === 'charge_rejected') return 'retry';
@@ -51,7 +51,7 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
       trip.tour.offRefused ||= !believes;
       return believes ? 'accept' : 'refuse';
     }
-    trip.waived = isAbandon ? believes : trip.shownOnBy.size === 0;
+    trip.waived = believes && (isAbandon || trip.shownOnBy.size === 0);
     trip.voided ||= isAbandon && believes;
     trip.billedByInsurer = !trip.waived;
     return trip.waived ? 'waive' : 'bill';

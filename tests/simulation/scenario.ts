@@ -58,7 +58,15 @@ function step<Kind extends string, Fields>(
 const anyStep = fc.oneof(
   step(260, 'tap', { phone, vehicle, weather, writesToLive, keeps: fc.boolean() }),
   step(16, 'button', { phone, vehicle, weather, writesToLive, first: fc.boolean() }),
-  step(16, 'tour', { phone, vehicle, weather, writesToLive, ridesOn: fc.boolean() }),
+  step(16, 'tour', {
+    phone,
+    vehicle,
+    weather,
+    writesToLive,
+    ridesOn: fc.boolean(),
+    cancels: fc.constantFrom(true, false, false),
+  }),
+  step(10, 'no_signal', { phone, vehicle, seconds: fc.constantFrom(...[1, 30, 80].map(hours)) }),
   step(4, 'pocket', { phone, seconds: fc.constantFrom(...[0.5, 80, 800].map(hours)) }),
   step(6, 'dismiss', { phone, switchesOff: fc.boolean() }),
   step(40, 'wait', { seconds, jobsRun: fc.boolean() }),

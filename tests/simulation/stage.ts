@@ -7,7 +7,7 @@ import type { ClaimKind } from './claims';
 import { playInsurer } from './insurer';
 import { createNetwork } from './network';
 import { Phone, type Surroundings } from './phone';
-import type { Scenario, Step } from './scenario';
+import { OFFLINE, type Scenario, type Step } from './scenario';
 import { ScreenReader, type Truth } from './screen-reader';
 import { tapBeside, tapNotices, tapSwitch } from './taps';
 import { sendOverHttp } from './wire';
@@ -138,9 +138,15 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
       case 'tour':
         await tapBeside(scene, phone, vehicleId);
         await network.quiet();
+        if (step.cancels) await tapBeside(scene, phone, vehicleId).then(network.quiet);
         return step.ridesOn && world.advance(PAST_HANDOVER_S);
       case 'button':
         return tapBeside(scene, phone, vehicleId, step.first);
+      case 'no_signal':
+        // Whether the tap is an off or an activation, what it queues arrives late.
+        phone.weather = { ...OFFLINE, start: 'lose_reply' };
+        await tapSwitch(scene, phone, vehicleId, true).then(network.quiet);
+        return world.advance(step.seconds);
       case 'signal':
         return void phone.cover.sync();
       case 'wait':

@@ -47,7 +47,7 @@ export class Witness {
     if (call === 'abandon' && !trip.confirmed && !trip.abandonedAtMs) {
       trip.abandonedAtMs = nowMs;
       // Whether it may go to the insurer is for the audit of the allowance to say.
-      trip.voided = JSON.parse(text).session?.review?.of !== 'abandon';
+      trip.voided = JSON.parse(text).session?.review?.status !== 'open';
     }
     if ((call === 'start' || call === 'renew') && !trip.wasAccepted && !trip.voided) {
       trip.wasAccepted = true;
