@@ -4,7 +4,7 @@ import type {
   InsuredSession,
   SessionTransition,
 } from '../src/lib/contract/insured-session';
-import { OUTCOME_LABELS, outcomeOf } from '../src/lib/domain/receipt';
+import { figuresOf, OUTCOME_LABELS } from '../src/lib/domain/trip-figures';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi } from './insurer-api';
 import {
@@ -27,7 +27,7 @@ type Trip = InsuredSession & { transitions?: SessionTransition[]; files?: string
 
 /** In the word that the rider's receipt uses. Null while the trip has not ended. */
 function paymentOf(trip: InsuredSession): string | null {
-  return trip.chargeStatus && OUTCOME_LABELS[outcomeOf({ ...trip, endToken: null })].toLowerCase();
+  return trip.chargeStatus && OUTCOME_LABELS[figuresOf(trip).outcome].toLowerCase();
 }
 
 export function tripLine(trip: InsuredSession): string {

@@ -47,7 +47,7 @@ export async function changeEmail(
   await forgetAddress(ctx, tx, user.email);
   await tx
     .update(users)
-    .set({ email: canonicalAddress(email) })
+    .set({ email: canonicalAddress(email), linksClosedAt: new Date(ctx.clock.now()) })
     .where(eq(users.id, userId));
   if (by === 'insurer') await signOutEverywhere(ctx, tx, userId);
   const [change] = await tx

@@ -11,7 +11,7 @@ import { readUser } from './read-user';
 const REVOKE_WAIT_MS = 2000;
 
 /**
- * Refuses every token and code issued so far, from the moment that `tx` commits. End tokens go on
+ * Refuses every token, code and link issued so far, from the moment that `tx` commits. End tokens go on
  * working, because off always does.
  */
 export async function signOutEverywhere(
@@ -23,7 +23,7 @@ export async function signOutEverywhere(
   const next = sql`greatest(${users.tokenGeneration} + 1, ${ctx.clock.now()}::bigint)`;
   const [user] = await tx
     .update(users)
-    .set({ tokenGeneration: next })
+    .set({ tokenGeneration: next, linksClosedAt: new Date(ctx.clock.now()) })
     .where(eq(users.id, userId))
     .returning();
   const { email } = found(user);

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { referenceOf } from '../../src/lib/domain/session';
 import { send, succeeded } from '../../tests/support/client';
+import { linkTo, markupAt, wordsAt } from '../../tests/support/documents';
 import { activate, approvedVehicle, end, renew } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
+import { changeEmail } from '../auth/change-email';
 import { documentLinks } from '../db/schema/documents';
 
 const HOUR = 3600;
@@ -28,24 +30,24 @@ async function finished(vehicleFields = {}, known?) {
   return made;
 }
 
-const link = async (rider, request) =>
-  (await succeeded(rider.post('/document-links', request))).url;
-const certificateOf = ({ rider, trip }) => link(rider, { kind: 'certificate', sessionId: trip.id });
-const markup = async (url) => (await send('GET', url)).body.toString();
+const certificateOf = ({ rider, trip }) => linkTo(rider, { kind: 'certificate', sessionId: trip.id });
 const statusOf = async (url) => (await send('GET', url)).status;
-const words = async (url) =>
-  (await markup(url))
-    .replace(/<style>[^]*<\/style>/, '')
-    .replace(/<[^>]+>/g, ' ')
-    .replace(/\s+/g, ' ');
 const thisYear = () => new Date(world.ctx.clock.now()).getUTCFullYear();
+
+async function moveToNewAddress(rider) {
+  const { userId } = rider;
+  rider.email = `${randomUUID()}@example.com`;
+  await world.ctx.db.transaction((tx) =>
+    changeEmail(world.ctx, tx, { userId, email: rider.email, by: 'rider' }),
+  );
+}
 
 describe('a certificate', () => {
   test('shows the present state, with the zone, and nothing private', async () => {
     const made = await running();
     const url = await certificateOf(made);
     const profile = await succeeded(made.rider.get('/profile'));
-    const covered = await words(url);
+    const covered = await wordsAt(url);
     expect(covered).toMatch(/Covered Cover is in force, until \d+ \w+ \d{4} at \d\d:\d\d UTC/);
     expect(covered).toContain(made.vehicle.plate);
     for (const secret of [profile.nationalId, profile.licenceNumber, made.trip.id, 'Visa', '$']) {
@@ -55,7 +57,7 @@ describe('a certificate', () => {
     await succeeded(
       world.insurer.post(`/insurer/sessions/${made.trip.id}/end`, { reason: 'Stolen' }),
     );
-    const ended = await words(url);
+    const ended = await wordsAt(url);
     expect(ended).toContain('Cover has ended The insurer ended it');
     expect(ended).not.toMatch(/Covered|Stolen/);
   });
@@ -66,11 +68,11 @@ describe('a certificate', () => {
     await world.advance(60 * HOUR);
     const { renewal } = await succeeded(renew(made.rider, made.trip.id, made.vehicle));
     await world.advance(13 * HOUR);
-    expect(await words(url)).toContain(
+    expect(await wordsAt(url)).toContain(
       `Cover is in force under renewal ${referenceOf(renewal.id)}`,
     );
     await succeeded(end(made.rider, renewal.id));
-    expect(await words(url)).toMatch(/Cover has ended .* after being renewed/);
+    expect(await wordsAt(url)).toMatch(/Cover has ended .* after being renewed/);
   });
 
   test('says that a voided trip gave no cover', async () => {
@@ -78,7 +80,7 @@ describe('a certificate', () => {
     const trip = await succeeded(activate(rider, await approvedVehicle(world, rider)));
     const url = await certificateOf({ rider, trip });
     await succeeded(rider.post(`/sessions/${trip.id}/abandon`, {}));
-    expect(await words(url)).toContain('Not covered');
+    expect(await wordsAt(url)).toContain('Not covered');
   });
 });
 
@@ -100,7 +102,7 @@ describe('a link', () => {
     await world.advance(30 * DAY - HOUR);
     expect(await statusOf(url)).toBe(200);
     await world.advance(HOUR);
-    expect(await words(url)).toContain('This link does not work');
+    expect(await wordsAt(url)).toContain('This link does not work');
   });
 
   test('dies with a request for deletion, and a later one with the erasure', async () => {
@@ -114,13 +116,46 @@ describe('a link', () => {
     expect(await statusOf(after)).toBe(404);
   });
 
+  test('shows no reason, no card and no trip made after it', async () => {
+    const { rider, trip } = await running();
+    const about = `/insurer/sessions/${trip.id}`;
+    await succeeded(world.insurer.post(`${about}/end`, { reason: 'Police report' }));
+    await world.advance(0);
+    const credit = { id: randomUUID(), amount: '2.00', reason: 'Hospital stay' };
+    await succeeded(world.insurer.post(`${about}/credits`, credit));
+    const receipt = await linkTo(rider, { kind: 'receipt', sessionId: trip.id });
+    const statement = await linkTo(rider, { kind: 'statement', year: thisYear() });
+    const later = referenceOf((await finished({}, rider)).trip.id);
+
+    for (const url of [receipt, statement, `${statement}/csv`]) {
+      const shown = await markupAt(url);
+      expect.soft(shown).toContain(referenceOf(trip.id));
+      expect.soft(shown).not.toMatch(new RegExp(`Police|Hospital|Visa|${later}`));
+    }
+    expect(await wordsAt(receipt)).toContain('The insurer ended this cover');
+    const own = (await rider.get(`/statements/${thisYear()}`)).body.toString();
+    expect(own).toMatch(new RegExp(`${later}.*Visa ending 0008`));
+  });
+
+  test.each([
+    ['signing out everywhere', (rider) => succeeded(rider.post('/account/sign-out-everywhere', {}))],
+    ['a change of address', moveToNewAddress],
+  ])('is closed by %s, and one made afterwards works', async (_by, close) => {
+    const made = await finished();
+    const [before, anothers] = [await certificateOf(made), await certificateOf(await finished())];
+    await close(made.rider);
+    await world.advance(1);
+    const after = await certificateOf({ ...made, rider: await world.rider(made.rider.email) });
+    expect(await Promise.all([before, after, anothers].map(statusOf))).toEqual([404, 200, 200]);
+  });
+
   test('is limited, in the making and in the opening', async () => {
     const made = await finished();
     const [url, other] = await Promise.all(Array.from({ length: 60 }, () => certificateOf(made)));
     const request = { kind: 'statement', year: thisYear() };
     expect((await made.rider.post('/document-links', request)).body.code).toBe('rate_limited');
     await Promise.all(Array.from({ length: 120 }, () => statusOf(url)));
-    expect(await words(url)).toMatch(/opened too often Try again in \d+ minutes/);
+    expect(await wordsAt(url)).toMatch(/opened too often Try again in \d+ minutes/);
     expect(await statusOf(other)).toBe(200);
   });
 });
@@ -133,22 +168,22 @@ test('a receipt, a statement, its CSV and History agree on what was paid', async
   await succeeded(rider.delete(`/vehicles/${euros.vehicle.id}`));
   await running({}, rider);
 
-  const receipt = await words(await link(rider, { kind: 'receipt', sessionId: trip.id }));
+  const receipt = await wordsAt(await linkTo(rider, { kind: 'receipt', sessionId: trip.id }));
   expect(receipt).toContain(
-    'Credited US$2.00 Paid with Visa ending 0008 US$5.00 Refunded US$2.00 Net paid US$3.00',
+    'Paid by card US$5.00 Refunded −US$2.00 Net paid US$3.00',
   );
   const year = thisYear();
-  const url = await link(rider, { kind: 'statement', year });
-  expect(await words(url)).toMatch(
+  const url = await linkTo(rider, { kind: 'statement', year });
+  expect(await wordsAt(url)).toMatch(
     /Totals in USD Trips 1 .*Net cost US\$3\.00 Totals in EUR .*Net cost €7\.00/,
   );
-  const csv = await markup(`${url}/csv`);
+  const csv = await markupAt(`${url}/csv`);
   expect(csv.split('\r\n').slice(1)).toEqual([
-    expect.stringContaining(',1,USD,5.00,2.00,5.00,2.00,0.00,3.00,paid,Visa ending 0008'),
+    expect.stringContaining(',1,USD,5.00,2.00,5.00,2.00,0.00,3.00,paid,'),
     expect.stringContaining(',1,EUR,7.00,0.00,7.00,0.00,0.00,7.00,paid,'),
     '',
   ]);
-  expect((await rider.get(`/statements/${year}`)).body.toString()).toBe(csv);
+  expect((await rider.get(`/statements/${year}`)).body.toString().replaceAll('Visa ending 0008', '')).toBe(csv);
   expect((await rider.get(`/statements/${year - 1}`)).body.toString().split('\r\n')).toHaveLength(
     2,
   );
@@ -163,11 +198,11 @@ test('a receipt, a statement, its CSV and History agree on what was paid', async
 
 test('a rider’s words stay text in every page and in the CSV', async () => {
   const made = await finished({ make: '=1+1;@x', model: '<img src="x">' });
-  const statement = await link(made.rider, { kind: 'statement', year: thisYear() });
-  const receipt = await link(made.rider, { kind: 'receipt', sessionId: made.trip.id });
+  const statement = await linkTo(made.rider, { kind: 'statement', year: thisYear() });
+  const receipt = await linkTo(made.rider, { kind: 'receipt', sessionId: made.trip.id });
   for (const url of [await certificateOf(made), receipt, statement]) {
-    expect(await markup(url)).toContain('<bdi>&#60;img src=&#34;x&#34;&#62;</bdi>');
-    expect(await markup(url)).not.toContain('<img');
+    expect(await markupAt(url)).toContain('<bdi>&#60;img src=&#34;x&#34;&#62;</bdi>');
+    expect(await markupAt(url)).not.toContain('<img');
   }
-  expect(await markup(`${statement}/csv`)).toContain(`,"'=1+1;@x","<img src=""x"">",`);
+  expect(await markupAt(`${statement}/csv`)).toContain(`,"'=1+1;@x","<img src=""x"">",`);
 });

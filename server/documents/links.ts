@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, gte, isNotNull, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, ne, notExists, or } from 'drizzle-orm';
 import type { DocumentLink, DocumentRequest } from '../../src/lib/contract/document';
+import type { Session } from '../../src/lib/contract/session';
 import { DAY_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
@@ -39,23 +40,25 @@ export async function createLink(
   return { url: urlOf(ctx, secret), expiresAt: expiresAt.toISOString() };
 }
 
+/** The trip as a link may show it, to anybody: with no reason that the insurer gave, and no card. */
+export function forLink(trip: Session): Session {
+  return {
+    ...trip,
+    insurerReason: trip.insurerReason && '',
+    credits: trip.credits.map((credit) => ({ ...credit, reason: '' })),
+    paid: trip.paid && { ...trip.paid, card: null },
+  };
+}
+
 /**
- * A request for deletion closes every link made before it. One made afterwards, by a rider who
- * wants their documents first, works until erasure begins.
+ * Signing out everywhere closes every link, and so do a change of address and a request for deletion.
+ * One made after that request, by a rider who wants their documents first, works until erasure begins.
  */
 export async function findLink(ctx: Context, secret: string): Promise<DocumentLinkRow | undefined> {
-  const closedByDeletion = ctx.db
+  const erasureBegun = ctx.db
     .select()
     .from(deletionRequests)
-    .where(
-      and(
-        eq(deletionRequests.userId, documentLinks.userId),
-        or(
-          gte(deletionRequests.requestedAt, documentLinks.createdAt),
-          ne(deletionRequests.status, 'received'),
-        ),
-      ),
-    );
+    .where(and(eq(deletionRequests.userId, users.id), ne(deletionRequests.status, 'received')));
   const [row] = await ctx.db
     .select({ link: documentLinks })
     .from(documentLinks)
@@ -64,7 +67,8 @@ export async function findLink(ctx: Context, secret: string): Promise<DocumentLi
       and(
         eq(documentLinks.digest, digestOf(secret)),
         gt(documentLinks.expiresAt, new Date(ctx.clock.now())),
-        notExists(closedByDeletion),
+        or(isNull(users.linksClosedAt), gt(documentLinks.createdAt, users.linksClosedAt)),
+        notExists(erasureBegun),
       ),
     );
   return row?.link;

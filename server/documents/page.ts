@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { MoneyLine } from '../../src/lib/domain/breakdown';
 import { formatMoney, type Money } from '../../src/lib/domain/money';
 import type { PolicyRow } from '../db/schema/policy';
 import { formatMoment } from '../policy/format-moment';
@@ -49,6 +50,9 @@ export function facts(title: string, rows: [string, Content][], look?: 'sums'): 
   </section>`;
 }
 
+export const moneyFacts = (lines: MoneyLine[]): [string, Content][] =>
+  lines.map(({ label, text, isTotal }) => [label, isTotal ? html`<strong>${text}</strong>` : text]);
+
 function page(title: string, body: Html): string {
   return html`<!doctype html>
     <html lang="en">
@@ -93,6 +97,21 @@ export function documentPage(document: Document, { policy, nowMs }: Issue): stri
       </footer>
       ${SCRIPT_TAG}`,
   );
+}
+
+/** Stands in a document's body for the parts that `pageInParts` is given. */
+export const LATER_PARTS = new Html('<!--parts-->');
+
+/** A long document, sent as its parts are written. */
+export async function* pageInParts(
+  document: Document,
+  issue: Issue,
+  parts: AsyncIterable<Html>,
+): AsyncGenerator<string> {
+  const [before = '', after = ''] = documentPage(document, issue).split(LATER_PARTS.markup);
+  yield before;
+  for await (const part of parts) yield part.markup;
+  yield after;
 }
 
 export function noticePage(title: string, advice: string): string {

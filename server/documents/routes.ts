@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import * as z from 'zod/mini';
 import { documentLink, documentRequest, statementYear } from '../../src/lib/contract/document';
@@ -5,7 +6,6 @@ import { tryAgainIn } from '../../src/lib/contract/wait';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
-import { endedTripsOfYear } from '../cover/history';
 import type { DocumentLinkRow } from '../db/schema/documents';
 import { riderId } from '../http/access';
 import { limitRate, spend, Throttled } from '../http/rate-limit';
@@ -13,10 +13,12 @@ import type { Api } from '../http/routes';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 import { certificate } from './certificate';
-import { createLink, DOCUMENTS_PATH, findLink, urlOf } from './links';
-import { documentPage, noticePage, PAGE_HEADERS, type Document, type Issue } from './page';
+import { createLink, DOCUMENTS_PATH, findLink, forLink, urlOf } from './links';
+import { documentPage, noticePage, PAGE_HEADERS, type Issue } from './page';
 import { receipt } from './receipt';
-import { statement, statementCsv } from './statement';
+import { statementPage } from './statement';
+import { statementCsv } from './statement-csv';
+import { tripsOfYear, type TripsOfYear, type YearRequest } from './trips-of-year';
 
 const HTML = 'text/html; charset=utf-8';
 
@@ -26,16 +28,22 @@ const LINKS = { name: 'document-link', max: 60, windowMs: HOUR_MS };
 /** A statement reads a whole year, so all of a rider's links and downloads share this. */
 const STATEMENTS = { name: 'statement', max: 30, windowMs: HOUR_MS };
 
-async function tripsFor(ctx: Context, userId: string, year: number) {
-  await spend(ctx, ctx.keyring.digest('rider', userId), STATEMENTS);
-  return endedTripsOfYear(ctx, userId, year, (await readPolicy(ctx.db)).timeZone);
+async function readYear(ctx: Context, request: YearRequest): Promise<TripsOfYear> {
+  await spend(ctx, ctx.keyring.digest('rider', request.userId), STATEMENTS);
+  return tripsOfYear(ctx, request);
 }
 
-async function sendCsv(ctx: Context, reply: FastifyReply, userId: string, year: number) {
-  const csv = statementCsv(await tripsFor(ctx, userId, year));
+const yearOf = ({ userId, year, createdAt }: DocumentLinkRow): YearRequest => ({
+  userId,
+  year: found(year),
+  linkMadeAt: createdAt,
+});
+
+async function sendCsv(ctx: Context, reply: FastifyReply, request: YearRequest) {
+  const csv = Readable.from(statementCsv(await readYear(ctx, request)));
   return reply
     .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="statement-${year}.csv"`)
+    .header('content-disposition', `attachment; filename="statement-${request.year}.csv"`)
     .send(csv);
 }
 
@@ -62,15 +70,15 @@ export function documentRoutes(api: Api, ctx: Context): void {
         params: z.object({ year: z.pipe(z.coerce.number(), statementYear) }),
       },
     },
-    (request, reply) => sendCsv(ctx, reply, riderId(request), request.params.year),
+    (request, reply) => sendCsv(ctx, reply, { userId: riderId(request), year: request.params.year }),
   );
 }
 
-async function compose(ctx: Context, link: DocumentLinkRow, issue: Issue): Promise<Document> {
-  const { kind, userId, sessionId, year } = link;
-  if (year !== null) return statement(year, await tripsFor(ctx, userId, year), issue);
-  const trip = await findSession(ctx, userId, found(sessionId));
-  return kind === 'certificate' ? certificate(ctx, trip, issue) : receipt(trip, issue);
+async function compose(ctx: Context, link: DocumentLinkRow, issue: Issue): Promise<string | Readable> {
+  const { kind, userId, sessionId } = link;
+  if (kind === 'statement') return Readable.from(statementPage(await readYear(ctx, yearOf(link)), issue));
+  const trip = forLink(await findSession(ctx, userId, found(sessionId)));
+  return documentPage(kind === 'certificate' ? await certificate(ctx, trip, issue) : receipt(trip, issue), issue);
 }
 
 function explain(error: Error): [status: number, title: string, advice: string] {
@@ -110,11 +118,10 @@ export function documentPages(pages: FastifyInstance, ctx: Context): void {
     const policy = await readPolicy(ctx.db);
     const { expiresAt } = link;
     const issue = { policy, nowMs: ctx.clock.now(), url: urlOf(ctx, secret), expiresAt };
-    return reply.type(HTML).send(documentPage(await compose(ctx, link, issue), issue));
+    return reply.type(HTML).send(await compose(ctx, link, issue));
   });
 
   pages.get<ByLink>(`${DOCUMENTS_PATH}/:secret/csv`, async ({ params }, reply) => {
-    const { userId, year } = await open(params.secret);
-    return sendCsv(ctx, reply, userId, found(year));
+    return sendCsv(ctx, reply, yearOf(await open(params.secret)));
   });
 }

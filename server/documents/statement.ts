@@ -1,65 +1,40 @@
-import { stringify } from 'csv-stringify/sync';
-import {
-  moneyLinesOf,
-  netCostOf,
-  OUTCOME_LABELS,
-  outcomeOf,
-  type MoneyLine,
-} from '../../src/lib/domain/receipt';
 import type { Session } from '../../src/lib/contract/session';
-import { cardName } from '../../src/lib/domain/card';
-import { fromDecimal, money, toDecimal, type Money } from '../../src/lib/domain/money';
+import { breakdownsOf, listedOutcome } from '../../src/lib/domain/breakdown';
+import { money } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
-import { totalsByCurrency } from '../../src/lib/domain/totals';
-import { html, typed, type Content, type Html } from './html';
-import { amountText, facts, type Document, type Issue } from './page';
+import { addSums, figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
+import { html, typed, type Html } from './html';
+import { amountText, facts, LATER_PARTS, moneyFacts, pageInParts, type Issue } from './page';
+import type { TripsOfYear } from './trips-of-year';
 
-interface Row {
-  trip: Session;
-  startMs: number;
-  endMs: number;
-  billed: Money;
-  cost: Money;
-  moved: (kind: MoneyLine['kind']) => Money;
+interface Total {
+  trips: number;
+  sums: Sums;
 }
 
-function rowOf(trip: Session): Row {
-  const lines = moneyLinesOf(trip);
-  return {
-    trip,
-    startMs: Date.parse(trip.startedAt ?? trip.requestedAt),
-    endMs: Date.parse(trip.endedAt ?? trip.requestedAt),
-    billed: fromDecimal(trip.amount, trip.currency),
-    cost: netCostOf(trip),
-    moved: (kind) => lines.find((line) => line.kind === kind)?.amount ?? money(0, trip.currency),
-  };
+function row(trip: Session, figures: TripFigures, started: Intl.DateTimeFormat): Html {
+  const [startMs, endMs] = [Date.parse(trip.startedAt ?? ''), Date.parse(trip.endedAt ?? '')];
+  return html`<tr>
+    <td class="whole">${started.format(startMs)}<br /><small>${referenceOf(trip.id)}</small></td>
+    <td>${typed(trip.make)} ${typed(trip.model)}<br /><small>${typed(trip.plate)}</small></td>
+    <td class="whole">${formatDuration(endMs - startMs)}</td>
+    <td>${listedOutcome(figures, amountText)}</td>
+    <td class="amount">${amountText(money(figures.sums.billed, trip.currency))}</td>
+    <td class="amount">${amountText(figures.netCost)}</td>
+  </tr>`;
 }
 
-const TOTALS: [label: string, amountOf: (row: Row) => Money, always?: boolean][] = [
-  ['Billed', (row) => row.billed, true],
-  ['Credited', (row) => row.moved('credited')],
-  ['Paid', (row) => row.moved('paid'), true],
-  ['Refunded', (row) => row.moved('refunded')],
-  ['Taken back by your bank', (row) => row.moved('charged_back')],
-  ['Still to be refunded', (row) => row.moved('to_refund')],
-  ['Still to pay', (row) => row.moved('to_pay')],
-];
-
-function totalsIn(cost: Money, all: Row[]): Html {
-  const rows = all.filter(({ trip }) => trip.currency === cost.currency);
-  const sums = TOTALS.map(([label, amountOf, always]): [string, Content] => {
-    const [sum] = totalsByCurrency(rows.map(amountOf));
-    return [label, sum && (always || sum.minor > 0) ? amountText(sum) : null];
-  });
-  return facts(
-    `Totals in ${cost.currency}`,
-    [['Trips', rows.length], ...sums, ['Net cost', amountText(cost)]],
-    'sums',
-  );
+function totalsIn([currency, { trips, sums }]: [string, Total]): Html {
+  const { cost, payment } = breakdownsOf(sums, currency, amountText, { billed: 'Billed' });
+  const netCost = { label: 'Net cost', text: amountText(money(sums.netCost, currency)), isTotal: true };
+  const lines = [...cost.filter(({ isTotal }) => !isTotal), netCost];
+  return html`${facts(`Totals in ${currency}`, [['Trips', trips], ...moneyFacts(lines)], 'sums')}
+  ${facts(`Payments in ${currency}`, moneyFacts(payment), 'sums')}`;
 }
 
-function table(rows: Row[], timeZone: string): Html {
+/** The totals are the table's last row, so that a printed page which holds only them has its heading. */
+async function* rowsOf({ year, batches }: TripsOfYear, timeZone: string): AsyncGenerator<Html> {
   const started = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     day: 'numeric',
@@ -68,18 +43,37 @@ function table(rows: Row[], timeZone: string): Html {
     minute: '2-digit',
     timeZoneName: 'short',
   });
-  const line = ({ trip, startMs, endMs, billed, cost }: Row): Html =>
-    html`<tr>
-      <td class="whole">${started.format(startMs)}<br /><small>${referenceOf(trip.id)}</small></td>
-      <td>${typed(trip.make)} ${typed(trip.model)}<br /><small>${typed(trip.plate)}</small></td>
-      <td class="whole">${formatDuration(endMs - startMs)}</td>
-      <td class="whole">${OUTCOME_LABELS[outcomeOf(trip)]}</td>
-      <td class="amount">${amountText(billed)}</td>
-      <td class="amount">${amountText(cost)}</td>
-    </tr>`;
-  return html`<div class="wide" tabindex="0" role="region" aria-label="Trips">
+  const totals = new Map<string, Total>();
+  for await (const trips of batches) {
+    const rows: Html[] = [];
+    for (const trip of trips) {
+      const figures = figuresOf(trip);
+      const total = totals.get(trip.currency) ?? { trips: 0, sums: undefined };
+      totals.set(trip.currency, { trips: total.trips + 1, sums: addSums(figures.sums, total.sums) });
+      rows.push(row(trip, figures, started));
+    }
+    yield html`${rows}`;
+  }
+  yield html`<tr class="totals" id="totals">
+    <td colspan="6">
+      ${totals.size > 0 ? [...totals].map(totalsIn) : `No trip that began in ${year} has ended.`}
+    </td>
+  </tr>`;
+}
+
+export function statementPage(trips: TripsOfYear, issue: Issue): AsyncGenerator<string> {
+  const { year, holder } = trips;
+  const title = `Statement for ${year}`;
+  const body = html`<p class="note">
+      It holds each trip that began in ${year}, before this link was made, and has ended. Net cost is
+      what a trip costs in the end, whether or not that has been paid. A chargeback counts towards a
+      credit, and only the rest of it lowers the cost further.
+    </p>
     <table>
       <thead>
+        <tr class="holder">
+          <th colspan="6">${holder !== null && html`${typed(holder)} · `}Trips in ${year}</th>
+        </tr>
         <tr>
           <th>Started</th>
           <th>Vehicle</th>
@@ -90,61 +84,9 @@ function table(rows: Row[], timeZone: string): Html {
         </tr>
       </thead>
       <tbody>
-        ${rows.map(line)}
+        ${LATER_PARTS}
       </tbody>
-    </table>
-  </div>`;
-}
-
-/** `trips` are those that began in the year and have ended, oldest first. */
-export function statement(year: number, trips: Session[], { policy, url }: Issue): Document {
-  const rows = trips.map(rowOf);
-  const holder = trips.at(-1)?.holderName;
-  const costs = totalsByCurrency(rows.map(({ cost }) => cost));
-  return {
-    title: `Statement for ${year}`,
-    actions: html`<a href="${url}/csv">Download as CSV</a>`,
-    body:
-      holder === undefined
-        ? html`<p>No trip that began in ${year} has ended.</p>`
-        : html`${facts('Account', [['Holder', typed(holder)]])}
-            <div class="columns">${costs.map((cost) => totalsIn(cost, rows))}</div>
-            <p class="note">
-              It holds each trip that began in ${year} and has ended. Net cost is the bill less
-              credits and anything that a bank has taken back, whether or not it has been paid.
-            </p>
-            ${table(rows, policy.timeZone)}`,
-  };
-}
-
-const COLUMNS: Record<string, (row: Row) => string | number | null> = {
-  reference: ({ trip }) => referenceOf(trip.id),
-  startedAt: ({ trip }) => trip.startedAt,
-  endedAt: ({ trip }) => trip.endedAt,
-  holder: ({ trip }) => trip.holderName,
-  make: ({ trip }) => trip.make,
-  model: ({ trip }) => trip.model,
-  plate: ({ trip }) => trip.plate,
-  billedHours: ({ trip }) => trip.billedHours,
-  currency: ({ trip }) => trip.currency,
-  billed: ({ billed }) => toDecimal(billed),
-  credited: ({ moved }) => toDecimal(moved('credited')),
-  paid: ({ moved }) => toDecimal(moved('paid')),
-  refunded: ({ moved }) => toDecimal(moved('refunded')),
-  chargedBack: ({ moved }) => toDecimal(moved('charged_back')),
-  netCost: ({ cost }) => toDecimal(cost),
-  status: ({ trip }) => outcomeOf(trip),
-  card: ({ trip }) => (trip.paid?.card ? cardName(trip.paid.card) : null),
-};
-
-export function statementCsv(trips: Session[]): string {
-  const cells = Object.values(COLUMNS);
-  const records = trips.map(rowOf).map((row) => cells.map((cell) => cell(row)));
-  return stringify([Object.keys(COLUMNS), ...records], {
-    bom: true,
-    escape_formulas: true,
-    // A spreadsheet that splits at semicolons would otherwise find new cells inside a name.
-    quoted_match: /[;\t]/,
-    record_delimiter: 'windows',
-  });
+    </table>`;
+  const actions = html`<a href="${issue.url}/csv">Download as CSV</a> <a href="#totals">Go to the totals</a>`;
+  return pageInParts({ title, actions, body }, issue, rowsOf(trips, issue.policy.timeZone));
 }

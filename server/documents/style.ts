@@ -22,22 +22,29 @@ ul { padding-left: 1.2em }
 .state strong { display: block; font-size: 1.6em; line-height: 1.25 }
 .covered { border-color: #0a6b35; background: #0a6b35; color: #fff; print-color-adjust: exact; -webkit-print-color-adjust: exact }
 .plate { display: inline-block; padding: 0 .45em; border: 1.5px solid; border-radius: 5px }
-.wide { overflow-x: auto }
-table { width: 100%; min-width: 40rem; border-collapse: collapse; font-size: .875em; font-variant-numeric: tabular-nums }
+table { width: 100%; border-collapse: collapse; font-size: .875em; font-variant-numeric: tabular-nums }
 th, td { padding: .4em .8em .4em 0; border-bottom: 1px solid #d1d1d6; text-align: left; vertical-align: top }
 tr { break-inside: avoid }
 th, .whole, .amount { white-space: nowrap }
 .amount { text-align: right }
+.holder th { white-space: normal; font-size: 1.15em }
+.totals, .totals > td { break-inside: auto; border: 0 }
+.totals section { margin-top: 1.4em; font-size: 1.15em; break-inside: avoid }
+.sums dd { font-weight: 400 }
 tr > :last-child { padding-right: 0 }
 nav { display: flex; flex-wrap: wrap; align-items: center; gap: .5rem 1rem; margin-bottom: 1.5rem }
 button { min-height: 44px; padding: 0 1rem; border: 0; border-radius: 12px; background: #0058d0; color: #fff; font: inherit; font-weight: 600; cursor: pointer }
 button:active { opacity: .7 }
 nav a { padding: 10px 0 }
 footer { padding-top: .75rem; border-top: 1px solid #d1d1d6; break-inside: avoid }
+@media screen and (max-width: 44rem) {
+  tr { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); padding: .4em 0; border-bottom: 1px solid #d1d1d6 }
+  th, td, .whole, .amount { padding-block: .1em; border: 0; text-align: left; white-space: normal }
+  tr > :nth-child(even) { padding-right: 0; text-align: right }
+  tr > :only-child { grid-column: span 2 }
+}
 @media print {
   body { max-width: none; padding: 0; font-size: 10pt }
   nav { display: none }
-  .wide { overflow: visible }
-  table { min-width: 0 }
 }
 `;

@@ -1,9 +1,8 @@
 import type { CardName } from '../../src/lib/contract/payment';
 import type { Session } from '../../src/lib/contract/session';
-import { billFor, ratesOf } from '../../src/lib/domain/billing';
 import { cardName } from '../../src/lib/domain/card';
-import { overpaidMinorOf } from '../../src/lib/domain/ledger';
-import { formatMoney, money } from '../../src/lib/domain/money';
+import { formatMoney, fromDecimal, money } from '../../src/lib/domain/money';
+import { receiptText, type ReceiptText } from '../../src/lib/domain/receipt';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
 import type { Charge } from '../settlement/charge-record';
@@ -12,7 +11,7 @@ import type { PolicyRow } from '../db/schema/policy';
 import type { Draft } from '../outbox/draft';
 import { formatMoment } from '../policy/format-moment';
 
-export interface TripMoney {
+interface MoneyFacts {
   session: Session;
   charge: Charge;
   /** Null when the rider has had no e-mail about this trip's money. */
@@ -22,43 +21,34 @@ export interface TripMoney {
   policy: PolicyRow;
 }
 
+type TripMoney = MoneyFacts & { receipt: ReceiptText };
+
 const BLOCKS = 'Until this is paid, cover cannot be switched on for any of your vehicles.';
 
 const price = ({ charge }: TripMoney, minor: number): string =>
   formatMoney(money(minor, charge.currency), 'en-GB');
-const count = (quantity: number, unit: string): string =>
-  `${quantity} ${unit}${quantity === 1 ? '' : 's'}`;
 const tripName = ({ session }: TripMoney): string =>
   `a trip with your ${session.make} ${session.model} (${session.plate})`;
 
-export const creditsOf = ({ entries }: Charge): Charge['entries'] =>
-  entries.filter(({ kind }) => kind === 'credit');
-
 /** The trip's times and how its cost came about. */
-function working(trip: TripMoney): string[] {
-  const { session, charge, policy } = trip;
+function working({ session, policy, receipt }: TripMoney): string[] {
   if (session.state !== 'ended' || !session.startedAt || !session.endedAt) {
     return ['Cover did not start, so it costs nothing.'];
   }
   const [startedAtMs, endedAtMs] = [Date.parse(session.startedAt), Date.parse(session.endedAt)];
-  const rates = ratesOf(session);
-  const bill = billFor(rates, endedAtMs - startedAtMs);
-  if (bill.amount.minor !== charge.billedMinor) {
-    return [
-      `Cover on: ${formatMoment(startedAtMs, policy)}`,
-      'Our records have lost the time at which this trip was switched off. What was billed then stands.',
-    ];
-  }
+  const { lines = [], note } = receipt.working ?? {};
   const atDeadline = session.renewal ? ' (a renewal follows)' : ' (switched off automatically)';
   const autoOff = session.endReason === 'auto_off' ? atDeadline : '';
-  return [
-    `Cover on: ${formatMoment(startedAtMs, policy)}`,
+  const end = [
     `Cover off: ${formatMoment(endedAtMs, policy)}${autoOff}`,
     `Duration: ${formatDuration(endedAtMs - startedAtMs)}`,
-    `By the hour: ${count(bill.billedHours, 'hour')} × ${price(trip, rates.hourlyRate.minor)} = ${price(trip, bill.byTheHour.minor)}`,
-    `Daily cap: ${count(bill.billedDays, 'day')} × ${price(trip, rates.dailyCap.minor)} = ${price(trip, bill.byTheDay.minor)}`,
-    `Amount, the lower of the two: ${price(trip, bill.amount.minor)}`,
-    ...(charge.creditedMinor > 0 ? [`After credits: ${price(trip, charge.dueMinor)}`] : []),
+  ];
+  return [
+    `Cover on: ${formatMoment(startedAtMs, policy)}`,
+    ...(lines.length > 0 ? end : []),
+    ...lines.map(({ label, text }) => `${label} = ${text}`),
+    ...(note ? [note] : []),
+    ...receipt.cost.map(({ label, text }) => `${label}: ${text}`),
   ];
 }
 
@@ -66,7 +56,8 @@ type Standing = [subject: string, ...paragraphs: string[]];
 
 function debtStanding(trip: TripMoney): Standing {
   const { charge, lastSaid, spareCard } = trip;
-  const owed = price(trip, charge.dueMinor);
+  const { toPay } = trip.receipt.sums;
+  const owed = price(trip, toPay);
   const remedy = spareCard
     ? `Your ${cardName(spareCard)} is saved and has not been tried. Open the app to pay with it, or to add another card.`
     : 'Add another card in the app, under Account, and we will try again at once.';
@@ -76,7 +67,7 @@ function debtStanding(trip: TripMoney): Standing {
     lastSaid.declines === charge.declines &&
     lastSaid.debtReason === charge.debtReason;
   if (alreadyTold) {
-    return lastSaid.dueMinor > charge.dueMinor
+    return lastSaid.dueMinor > toPay
       ? ['You now owe less', `You now owe ${owed} for ${tripName(trip)}.`, advice]
       : ['A trip is unpaid', `You still owe ${owed} for ${tripName(trip)}.`, advice];
   }
@@ -99,8 +90,9 @@ function debtStanding(trip: TripMoney): Standing {
 }
 
 function unpaidStanding(trip: TripMoney): Standing {
-  const { dueMinor, status, debtReason } = trip.charge;
-  if (dueMinor === 0) {
+  const { status, debtReason } = trip.charge;
+  const { toPay } = trip.receipt.sums;
+  if (toPay === 0) {
     const doubt =
       status === 'pending' ? ' Should your card have been charged, we will refund it.' : '';
     return ['There is nothing to pay', `You owe nothing for ${tripName(trip)}.${doubt}`];
@@ -108,45 +100,51 @@ function unpaidStanding(trip: TripMoney): Standing {
   if (status === 'declined') return debtStanding(trip);
   return [
     'Your payment is delayed',
-    `${price(trip, dueMinor)} is due for ${tripName(trip)}. Our payment provider has not confirmed the payment yet. We keep trying, and will charge it once only.`,
+    `${price(trip, toPay)} is due for ${tripName(trip)}. Our payment provider has not confirmed the payment yet. We keep trying, and will charge it once only.`,
     debtReason ? BLOCKS : 'You need do nothing, and this does not stop you switching cover on.',
   ];
 }
 
 function paidStanding(trip: TripMoney): Standing {
-  const { charge, lastSaid } = trip;
-  const { capturedMinor, refundedMinor, chargedBackMinor, netPaidMinor, entries } = charge;
-  const card = entries.find(({ kind }) => kind === 'payment')?.card;
-  const overpaidMinor = overpaidMinorOf(charge);
+  const { session, receipt, lastSaid } = trip;
+  const { paid, refunded, chargedBack, netPaid, toRefund } = receipt.sums;
+  const card = session.paid?.card;
   const facts = [
-    `You paid ${price(trip, capturedMinor)} for ${tripName(trip)}${card ? `, by ${cardName(card)}` : ''}.`,
-    refundedMinor > 0 &&
-      `We have refunded ${price(trip, refundedMinor)} of it. A refund can take a few days to reach your card.`,
-    chargedBackMinor > 0 && `Your bank has taken back ${price(trip, chargedBackMinor)} of it.`,
-    overpaidMinor > 0
-      ? `A refund of ${price(trip, overpaidMinor)} is due to you and has not gone through yet. We keep trying, and will write when it has.`
-      : netPaidMinor < capturedMinor &&
-        `That leaves ${price(trip, Math.max(0, netPaidMinor))} paid.`,
+    `You paid ${price(trip, paid)} for ${tripName(trip)}${card ? `, by ${cardName(card)}` : ''}.`,
+    refunded > 0 &&
+      `We have refunded ${price(trip, refunded)} of it. A refund can take a few days to reach your card.`,
+    chargedBack > 0 && `Your bank has taken back ${price(trip, chargedBack)} of it.`,
+    toRefund > 0
+      ? `A refund of ${price(trip, toRefund)} is due to you and has not gone through yet. We keep trying, and will write when it has.`
+      : netPaid < paid && `That leaves ${price(trip, netPaid)} paid.`,
   ]
     .filter(Boolean)
     .join(' ');
-  if (overpaidMinor > 0) return ['Your refund is delayed', facts];
-  if (refundedMinor > (lastSaid?.refundedMinor ?? 0)) return ['Your refund is on its way', facts];
-  if (chargedBackMinor > 0) return ['Your payment was disputed', facts];
+  if (chargedBack < (lastSaid?.chargedBackMinor ?? 0)) return ['The chargeback was reversed', facts];
+  if (toRefund > 0) return ['Your refund is delayed', facts];
+  if (refunded > (lastSaid?.refundedMinor ?? 0)) return ['Your refund is on its way', facts];
+  if (chargedBack > 0) return ['Your payment was disputed', facts];
   return ['Your receipt', facts];
 }
 
-/** How the trip's money stands now, led by whatever is new since the last e-mail. */
-export function moneyDraft(trip: TripMoney): Draft {
-  const { session, charge, lastSaid } = trip;
-  const [subject, ...standing] = (charge.capturedMinor > 0 ? paidStanding : unpaidStanding)(trip);
-  const newCredits = creditsOf(charge).slice(lastSaid?.credits ?? 0);
+/** How the trip's money stands now, led by whatever its amounts do not explain. */
+export function moneyDraft(facts: MoneyFacts): Draft {
+  const { session, lastSaid, policy } = facts;
+  const receipt = receiptText(session, {
+    moment: (timeMs) => formatMoment(timeMs, policy),
+    money: (amount) => formatMoney(amount, 'en-GB'),
+  });
+  const trip = { ...facts, receipt };
+  const [subject, ...standing] = (receipt.sums.paid > 0 ? paidStanding : unpaidStanding)(trip);
+  const newCredits = session.credits.slice(lastSaid?.credits ?? 0);
   return {
     subject: newCredits.length > 0 ? 'You have been given a credit' : subject,
     paragraphs: [
-      ...newCredits.map(
-        ({ minor, reason }) => `The insurer has credited ${price(trip, minor)}.\nReason: ${reason}`,
-      ),
+      ...newCredits.map(({ amount, reason }) => {
+        const given = price(trip, fromDecimal(amount, session.currency).minor);
+        return `The insurer has credited ${given}.\nReason: ${reason}`;
+      }),
+      ...receipt.moneyRemarks.map(({ title, body }) => `${title}. ${body}`),
       ...standing,
       [...working(trip), `Reference: ${referenceOf(session.id)}`].join('\n'),
       session.renewal

@@ -39,7 +39,7 @@ test('a receipt gives the duration, the working and the card, once', async () =>
   const [{ subject, text }, ...more] = await trip.letters();
   expect([subject, more]).toEqual(['Your receipt', []]);
   expect(text).toMatch(/^You paid US\$10\.00 for a trip .* by Visa ending 0008\./);
-  expect(text).toContain('Duration: 1 h 50 min\nBy the hour: 2 hours × US$5.00 = US$10.00');
+  expect(text).toContain('Duration: 1 h 50 min\n2 hours × US$5.00 = US$10.00');
 });
 
 test('a trip that no card was tried for says so, and offers the card that is saved', async () => {
@@ -89,7 +89,7 @@ test('a late off that a credit had already outdone gets a corrected receipt', as
   await world.advance(0);
   expect((await trip.letters()).at(-1)).toMatchObject({
     subject: 'Your receipt',
-    text: expect.stringContaining('the lower of the two: US$5.00\nAfter credits: US$1.00'),
+    text: expect.stringContaining('Credit replaced by a lower bill: US$175.00\nNet cost: US$1.00'),
   });
 });
 

@@ -11,13 +11,14 @@ import type { Context } from '../context';
 import { findSessionIfAny } from '../cover/find-sessions';
 import { moneyEmails, type EmailedMoney } from '../db/schema/emails';
 import type { WriteEmail } from '../outbox/draft';
-import { creditsOf, moneyDraft } from './money-wording';
+import { moneyDraft } from './money-wording';
 
 function summaryOf(charge: Charge): EmailedMoney {
   const { status, declines, debtReason, billedMinor, dueMinor, refundedMinor, chargedBackMinor } =
     charge;
   const amounts = { billedMinor, dueMinor, refundedMinor, chargedBackMinor };
-  return { status, declines, debtReason, credits: creditsOf(charge).length, ...amounts };
+  const credits = charge.entries.filter(({ kind }) => kind === 'credit').length;
+  return { status, declines, debtReason, credits, ...amounts };
 }
 
 function isWorthTelling(charge: Charge, lastSaid: EmailedMoney | null, nowMs: number): boolean {

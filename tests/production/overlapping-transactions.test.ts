@@ -49,5 +49,5 @@ test('a receipt is written from one moment, though an earlier off arrives meanwh
     await trip.off(HOUR_S);
   });
   await sending;
-  expect(send.mock.calls[0][0].text).toContain('the lower of the two: US$20.00');
+  expect(send.mock.calls[0][0].text).toContain('Amount: US$20.00');
 });

@@ -64,10 +64,11 @@ export function notificationsOn(phone: Phone) {
 /** The receipt, with its figures put into the sentences that they stand for. */
 export function receiptOn(phone: Phone, session: Session): Said {
   const status = tripStatus(session, phone.cover.getState(), phone.clock.now());
-  const { explanation, cost, lines, remarks } = tripSummary(session, status);
-  const figures = lines.map(({ label, amount }) => {
-    const meaning = /^Paid/.test(label) ? 'You paid' : label === 'Refunded' && 'We have refunded';
-    return meaning && `${meaning} ${formatMoney(amount)}`;
+  const { explanation, receipt, remarks } = tripSummary(session, status);
+  const cost = receipt?.netCost;
+  const figures = (receipt?.payment ?? []).map(({ label, text }) => {
+    const meaning = /^Paid (with|by)/.test(label) ? 'You paid' : label === 'Refunded' && 'We have refunded';
+    return meaning && `${meaning} ${text}`;
   });
   const text = [explanation, cost && `The trip cost ${formatMoney(cost)}`, ...figures]
     .concat(remarks.map(({ title }) => title))

@@ -9,6 +9,8 @@ export const users = pgTable('users', {
   email: text().unique('users_email'),
   /** A claim that every token must match. Signing out everywhere sets it to the time, in ms. */
   tokenGeneration: bigint({ mode: 'number' }).notNull().default(0),
+  /** No link to a document that was made until then opens. */
+  linksClosedAt: moment(),
   createdAt: moment().notNull(),
 });
 

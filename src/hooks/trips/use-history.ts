@@ -1,4 +1,4 @@
-import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, useQuery, useQueryClient, type QueryFunctionContext, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Page } from '../../lib/contract/common';
 import type { HistorySummary } from '../../lib/contract/history';
@@ -13,6 +13,8 @@ const FIRST_PAGE_SIZE = 12;
 const PAGE_SIZE = 50;
 /** Settled trips seldom change, so a rider who goes in and out of receipts does not refetch years. */
 const SETTLED_FOR_MS = MINUTE_MS;
+
+const SUMMARIES = ['trips', 'summary'];
 
 type TripPage = Page<Session>;
 
@@ -42,6 +44,17 @@ function eachOnce(trips: Session[]): Session[] {
   return trips.filter(({ id }) => !seen.has(id) && seen.add(id));
 }
 
+/** Rows and totals are read apart, so a change that either brings has the other read again. */
+function keepingUp<Data>(others: QueryKey, read: () => Promise<Data>) {
+  return async ({ client, queryKey }: QueryFunctionContext): Promise<Data> => {
+    const [before, now] = [client.getQueryData(queryKey), await read()];
+    if (before && JSON.stringify(before) !== JSON.stringify(now)) {
+      void client.invalidateQueries({ queryKey: others }, { cancelRefetch: false });
+    }
+    return now;
+  };
+}
+
 /** Each page is a query of its own, so that one is kept fresh without fetching all before it. */
 export function useHistory(vehicleId: string | undefined): History {
   const { api } = useServices();
@@ -60,7 +73,7 @@ export function useHistory(vehicleId: string | undefined): History {
   const pages = useQueries({
     queries: [undefined, ...cursors].map((cursor) => ({
       queryKey: [...TRIP_LISTS, { vehicleId, cursor }],
-      queryFn: () => api.sessions({ vehicleId, cursor, limit }),
+      queryFn: keepingUp(SUMMARIES, () => api.sessions({ vehicleId, cursor, limit })),
       enabled: showing,
       staleTime: ({ state }: { state: { data?: TripPage } }) =>
         cursor && !hasSettling(state.data) ? SETTLED_FOR_MS : 0,
@@ -68,8 +81,8 @@ export function useHistory(vehicleId: string | undefined): History {
     })),
   });
   const summary = useQuery({
-    queryKey: ['trips', 'summary', vehicleId],
-    queryFn: () => api.historySummary(vehicleId),
+    queryKey: [...SUMMARIES, vehicleId],
+    queryFn: keepingUp(TRIP_LISTS, () => api.historySummary(vehicleId)),
     enabled: showing,
   });
 

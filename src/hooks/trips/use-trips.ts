@@ -14,6 +14,8 @@ const RECENT_TRIPS = 5;
 /** A charge settles within seconds. One that has not is asked about less and less often. */
 const FIRST_POLL_MS = SECOND_MS;
 const LONGEST_POLL_MS = 4 * SECOND_MS;
+/** A settled trip can still be credited or charged back while its receipt is open. */
+const SETTLED_POLL_MS = 15 * SECOND_MS;
 
 /** How the key of every page of trips begins. */
 export const TRIP_LISTS = ['trips', 'lists'];
@@ -56,7 +58,7 @@ export function useRecentTrips(vehicleId: string): UseQueryResult<Page<Session>>
   return query;
 }
 
-/** One trip, kept up to date until its money has settled. */
+/** One trip, kept up to date while it is on the screen. */
 export function useTrip(id: string): { session?: Session; query: UseQueryResult<Session> } {
   const { api, cover, clock } = useServices();
   const queries = useQueryClient();
@@ -81,7 +83,7 @@ export function useTrip(id: string): { session?: Session; query: UseQueryResult<
     refetchInterval({ state: { data = held, dataUpdateCount } }) {
       if (!showing || !data) return false;
       const isOpen = data.state === 'active' || data.chargeStatus === 'declined';
-      return (isOpen || isSettling(data)) && pollMsAfter(dataUpdateCount);
+      return isOpen || isSettling(data) ? pollMsAfter(dataUpdateCount) : SETTLED_POLL_MS;
     },
   });
 

@@ -18,6 +18,8 @@ export const payment = z.object({
   chargeId: z.nullable(z.string()),
   /** Null until the session has ended. `paid` also when credits left nothing to pay. */
   chargeStatus: z.nullable(z.enum(PAYMENT_STATUSES)),
+  /** Its ledger, oldest first, with the kinds of the insurer's ledger. The amounts below add it up. */
+  entries: z.array(z.object({ kind: z.string(), amount: decimal, at: instant })),
   /** The bill less credits. Null while nothing has been billed. */
   cost: z.nullable(decimal),
   /** What was taken from the card. Null while nothing has been. */

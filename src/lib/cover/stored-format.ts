@@ -1,3 +1,4 @@
+import { fromDecimal, money, toDecimal } from '../domain/money';
 import { HOUR_MS } from '../domain/time';
 
 // Brings what an older release stored on a phone up to today's format, so that the wire's schemas
@@ -12,6 +13,23 @@ export const SNAPSHOT_FORMAT = 3;
 const each = (list: unknown, upgrade: (item: Stored) => Stored): Stored[] =>
   ((list ?? []) as Stored[]).map(upgrade);
 
+/** A ledger that adds up to the totals that were stored. */
+function entriesFor(old: Stored): Stored[] {
+  const { amount, cost, paid, refunded, chargeback, chargeStatus, requestedAt: at } = old;
+  const currency = String(old.currency);
+  const minorOf = (sum: unknown): number => fromDecimal((sum ?? '0') as string, currency).minor;
+  const paidInFull = paid === undefined && chargeStatus === 'paid';
+  return Object.entries({
+    bill: minorOf(amount),
+    credit: minorOf(amount) - minorOf(cost ?? amount),
+    payment: minorOf(paidInFull ? amount : (paid as Stored | null)?.amount),
+    refund: minorOf(refunded),
+    chargeback: minorOf(chargeback),
+  })
+    .filter(([, minor]) => minor > 0)
+    .map(([kind, minor]) => ({ kind, amount: toDecimal(money(minor, currency)), at }));
+}
+
 const session = (old: Stored): Stored => ({
   insurerReason: null,
   confirmed: true,
@@ -24,6 +42,7 @@ const session = (old: Stored): Stored => ({
     : null,
   // Whatever was stored has been shown, or has an attempt in the queue.
   everConfirmed: true,
+  entries: entriesFor(old),
   cost: null,
   paid: null,
   netPaid: null,

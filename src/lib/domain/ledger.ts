@@ -25,7 +25,7 @@ export interface Balance {
 }
 
 /** Entries of one currency, added up. */
-export function balanceOf(entries: readonly { kind: EntryKind; minor: number }[]): Balance {
+export function balanceOf(entries: readonly { kind: string; minor: number }[]): Balance {
   const total = (wanted: EntryKind): number =>
     entries.reduce((sum, { kind, minor }) => (kind === wanted ? sum + minor : sum), 0);
   const billedMinor = total('bill') - total('bill_reduction');

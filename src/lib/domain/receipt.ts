@@ -1,109 +1,56 @@
 import { billFor, ratesOf } from './billing';
+import { breakdownsOf, type FormatMoney, type MoneyLine } from './breakdown';
 import { cardName } from './card';
-import { fromDecimal, money, type Money } from './money';
+import { fromDecimal, money } from './money';
+import type { REVIEW_STATUSES } from './session';
 import { HOUR_MS } from './time';
-import type { Session } from '../contract/session';
+import { figuresOf, type TripFigures, type TripLedger, type TripOutcome } from './trip-figures';
 
-// What a session's record means, in the words that the app and the printed documents share.
+// A trip's receipt, in the words that the app, the documents and the e-mails share.
 
-export const OUTCOME_LABELS = {
-  scheduled: 'Not started',
-  active: 'Active',
-  failed: 'Failed',
-  cancelled: 'Cancelled',
-  unconfirmed: 'Not billed',
-  pending: 'Pending',
-  declined: 'Declined',
-  unpaid: 'Unpaid',
-  paid: 'Paid',
-  free: 'Nothing to pay',
-  refunding: 'Refund pending',
-  refunded: 'Refunded',
-  charged_back: 'Charged back',
-} as const;
-export type TripOutcome = keyof typeof OUTCOME_LABELS;
-
-/** What the trip costs its rider in the end, whether or not that has been paid. */
-export function netCostOf({ amount, cost, netPaid, currency }: Session): Money {
-  const due = fromDecimal(cost ?? amount, currency);
-  if (netPaid === null) return due;
-  return money(Math.min(due.minor, fromDecimal(netPaid, currency).minor), currency);
+/** The part of a session that its receipt reads. */
+interface TripRecord extends TripLedger {
+  startedAt: string | null;
+  endedAt: string | null;
+  endReason: string | null;
+  insurerReason: string | null;
+  renewal: object | null;
+  lateOff: { offAt: string } | null;
+  review: { of: string; status: (typeof REVIEW_STATUSES)[number] } | null;
+  hourlyRate: string;
+  dailyCap: string;
+  paid: { card: { brand: string; last4: string } | null } | null;
+  credits: { amount: string; reason: string; at: string }[];
 }
 
-export function outcomeOf(trip: Session): TripOutcome {
-  const { state, chargeStatus } = trip;
-  if (state === 'failed') return trip.renewalOf ? 'cancelled' : 'failed';
-  if (state !== 'ended') return state === 'scheduled' ? state : 'active';
-  if (chargeStatus === 'charged_back') return chargeStatus;
-  if (trip.refund?.status === 'pending') return 'refunding';
-  const isFree = netCostOf(trip).minor === 0;
-  if (trip.paid) return isFree ? 'refunded' : 'paid';
-  if (trip.billWithheld) return 'unconfirmed';
-  if (isFree) return 'free';
-  // A receipt that an earlier version of the app stored has no `paid` and no `debtReason`.
-  if (chargeStatus !== 'declined') return chargeStatus ?? 'pending';
-  return (trip.debtReason ?? 'declined') === 'declined' ? 'declined' : 'unpaid';
+interface Formats {
+  moment: (timeMs: number) => string;
+  money: FormatMoney;
+}
+
+export interface Remark {
+  title: string;
+  body?: string;
 }
 
 interface Working {
-  lines: { label: string; amount: Money; applies: boolean }[];
+  lines: { label: string; text: string; applies: boolean }[];
   note: string;
 }
 
-/** How the formula came to the trip's amount. */
-export function workingOf(trip: Session, durationMs: number, format: Formats['money']): Working {
-  const rates = ratesOf(trip);
-  const { billedHours, billedDays, byTheHour, byTheDay } = billFor(rates, durationMs);
-  const capped = byTheDay.minor < byTheHour.minor;
-  const hours = `${billedHours} ${billedHours === 1 ? 'hour' : 'hours'} × ${format(rates.hourlyRate)}`;
-  const days = `${billedDays} ${billedDays === 1 ? 'day' : 'days'} × ${format(rates.dailyCap)} cap`;
-  const hourly = { label: hours, amount: byTheHour, applies: !capped };
-  return capped
-    ? {
-        lines: [hourly, { label: days, amount: byTheDay, applies: true }],
-        note: 'You pay the lower of the two. The cap applies to each 24 hours or part of them.',
-      }
-    : {
-        lines: [hourly],
-        note: `Each hour or part of one is billed, up to ${format(rates.dailyCap)} a day.`,
-      };
+export interface ReceiptText extends TripFigures {
+  explanation: string | null;
+  /** How the formula came to the bill. Null while nothing is billed. */
+  working: Working | null;
+  cost: MoneyLine[];
+  payment: MoneyLine[];
+  /** Whatever the times and the amounts do not explain. */
+  remarks: Remark[];
+  /** Those that say what a lower bill or a bank has done to the money. */
+  moneyRemarks: Remark[];
 }
 
-export interface MoneyLine {
-  kind: 'credited' | 'paid' | 'refunded' | 'charged_back' | 'net_paid' | 'to_refund' | 'to_pay';
-  label: string;
-  amount: Money;
-}
-
-/** What came after the bill: credits, and the money that moved. */
-export function moneyLinesOf(trip: Session): MoneyLine[] {
-  const { currency, paid, refund } = trip;
-  const minorOf = (amount?: string | null): number => fromDecimal(amount ?? '0', currency).minor;
-  const wentBack = trip.refunded !== null || trip.chargeback !== null;
-  const lines: [kind: MoneyLine['kind'], label: string, minor: number][] = [
-    // Not the sum of `credits`, since a later, lower bill takes the place of a credit.
-    ['credited', 'Credited', trip.cost === null ? 0 : minorOf(trip.amount) - minorOf(trip.cost)],
-    [
-      'paid',
-      paid?.card ? `Paid with ${cardName(paid.card)}` : 'Paid by card',
-      minorOf(paid?.amount),
-    ],
-    ['refunded', 'Refunded', minorOf(trip.refunded)],
-    ['charged_back', 'Taken back by your bank', minorOf(trip.chargeback)],
-    ['net_paid', 'Net paid', minorOf(trip.netPaid)],
-    [
-      'to_refund',
-      'Still to be refunded',
-      refund?.status === 'pending' ? minorOf(refund.amount) - minorOf(trip.refunded) : 0,
-    ],
-    ['to_pay', 'Still to pay', paid || trip.chargeStatus === 'paid' ? 0 : minorOf(trip.cost)],
-  ];
-  return lines
-    .filter(([kind, , minor]) => (kind === 'net_paid' ? wentBack : minor > 0))
-    .map(([kind, label, minor]) => ({ kind, label, amount: money(minor, currency) }));
-}
-
-export const OUTCOME_EXPLANATIONS: Record<TripOutcome, string | null> = {
+export const EXPLANATIONS: Record<TripOutcome, string | null> = {
   scheduled: 'This renewal has not started. Nothing is billed until it does.',
   active: 'Cover is on. The trip is charged when it ends.',
   failed: 'Cover did not start, so this costs nothing.',
@@ -117,62 +64,100 @@ export const OUTCOME_EXPLANATIONS: Record<TripOutcome, string | null> = {
   free: 'There is nothing to pay for this trip.',
   refunding: 'More was taken than this trip now costs. The difference is going back to your card.',
   refunded: 'All that was paid for this trip has been refunded.',
-  charged_back: 'Your bank has taken a payment back. We will not charge it again.',
+  charged_back: 'Your bank has taken this amount back. We will not charge it again.',
 };
 
-export interface Remark {
-  kind: 'renewed' | 'auto_off' | 'insurer' | 'late_off' | 'credit';
-  title: string;
-  body?: string;
-}
+const durationMsOf = (trip: Pick<TripRecord, 'startedAt' | 'endedAt'>): number =>
+  Date.parse(trip.endedAt ?? '') - Date.parse(trip.startedAt ?? '');
 
-interface Formats {
-  moment: (timeMs: number) => string;
-  money: (amount: Money) => string;
-}
-
-/** By its times, since a trip that was not billed has no billed hours. */
-export function autoOffTitle({ startedAt, endedAt }: Session): string {
-  const hours = (Date.parse(endedAt ?? '') - Date.parse(startedAt ?? '')) / HOUR_MS;
-  return `Switched off automatically after ${Math.round(hours)} hours`;
-}
-
-function endRemark(trip: Session): Remark | null {
-  if (trip.insurerReason !== null) {
-    const what = trip.state === 'failed' ? 'cancelled this renewal' : 'ended this cover';
-    return { kind: 'insurer', title: `The insurer ${what}`, body: trip.insurerReason };
+function workingOf(trip: TripRecord, billedMinor: number, format: FormatMoney): Working | null {
+  if (trip.state !== 'ended' || billedMinor === 0) return null;
+  const rates = ratesOf(trip);
+  const { billedHours, billedDays, byTheHour, byTheDay, amount } = billFor(rates, durationMsOf(trip));
+  if (amount.minor !== billedMinor) {
+    const note = 'Our records have lost the time at which this trip was switched off. What was billed then stands.';
+    return { lines: [], note };
   }
-  if (trip.state !== 'ended' || trip.endReason !== 'auto_off') return null;
-  return trip.renewal
+  const capped = byTheDay.minor < byTheHour.minor;
+  const hours = `${billedHours} ${billedHours === 1 ? 'hour' : 'hours'} × ${format(rates.hourlyRate)}`;
+  const days = `${billedDays} ${billedDays === 1 ? 'day' : 'days'} × ${format(rates.dailyCap)} cap`;
+  const hourly = { label: hours, text: format(byTheHour), applies: !capped };
+  return capped
     ? {
-        kind: 'renewed',
-        title: 'Renewed with no gap',
-        body: 'A renewal took over as this trip ended. It has a receipt of its own.',
+        lines: [hourly, { label: days, text: format(byTheDay), applies: true }],
+        note: 'You pay the lower of the two. The cap applies to each 24 hours or part of them.',
       }
-    : { kind: 'auto_off', title: autoOffTitle(trip) };
-}
-
-function lateOffRemark({ lateOff }: Session, format: Formats): Remark | null {
-  if (!lateOff) return null;
-  const received = `Your switch-off of ${format.moment(Date.parse(lateOff.offAt))} reached us after this trip had ended, and has not changed its bill.`;
-  return lateOff.status === 'in_review'
-    ? { kind: 'late_off', title: 'The insurer is reviewing an earlier switch-off', body: received }
     : {
-        kind: 'late_off',
-        title: 'The insurer did not accept an earlier switch-off',
-        body: received,
+        lines: [hourly],
+        note: `Each hour or part of one is billed, up to ${format(rates.dailyCap)} a day.`,
       };
 }
 
-/** Whatever about the trip its times and amounts do not explain. */
-export function remarksOn(trip: Session, format: Formats): Remark[] {
-  const credits = trip.credits.map(({ amount, reason, at }): Remark => {
-    const given = format.money(fromDecimal(amount, trip.currency));
-    return {
-      kind: 'credit',
-      title: `Credit of ${given} given ${format.moment(Date.parse(at))}`,
-      body: reason || undefined,
-    };
-  });
-  return [endRemark(trip) ?? [], lateOffRemark(trip, format) ?? [], credits].flat();
+/** By its times, since a trip that was not billed has no billed hours. */
+export function autoOffTitle(trip: Pick<TripRecord, 'startedAt' | 'endedAt'>): string {
+  return `Switched off automatically after ${Math.round(durationMsOf(trip) / HOUR_MS)} hours`;
+}
+
+function endRemarks(trip: TripRecord): Remark[] {
+  if (trip.insurerReason !== null) {
+    const what = trip.state === 'failed' ? 'cancelled this renewal' : 'ended this cover';
+    return [{ title: `The insurer ${what}`, body: trip.insurerReason }];
+  }
+  if (trip.state !== 'ended' || trip.endReason !== 'auto_off') return [];
+  const body = 'Cover went on as this trip ended, as a renewal with a receipt of its own.';
+  return [trip.renewal ? { title: 'Renewed with no gap', body } : { title: autoOffTitle(trip) }];
+}
+
+const REVIEW_WORDS = {
+  open: ['is reviewing', 'We will give you the outcome here and by e-mail.'],
+  accepted: ['accepted', 'This receipt allows for it.'],
+  refused: ['did not accept', 'It has not changed this trip.'],
+} as const;
+
+function reviewRemarks({ review, lateOff }: TripRecord, format: Formats): Remark[] {
+  if (!review) return [];
+  const [verb, sequel] = REVIEW_WORDS[review.status];
+  const deed = review.of === 'off' ? 'an earlier switch-off' : 'your cancellation';
+  const dated = lateOff ? `, dated ${format.moment(Date.parse(lateOff.offAt))},` : '';
+  const body = `It${dated} reached us too late to count by itself. ${sequel}`;
+  return [{ title: `The insurer ${verb} ${deed}`, body }];
+}
+
+function moneyRemarksOf(trip: TripRecord, { sums }: TripFigures, format: Formats): Remark[] {
+  const price = (minor: number): string => format.money(money(minor, trip.currency));
+  const replaced = sums.creditReplaced > 0 && {
+    title: `A lower bill has replaced ${price(sums.creditReplaced)} of your credit`,
+    body: 'A credit and a later, lower bill do not add up: you pay the lower of the two results.',
+  };
+  const counted = sums.chargebackCounted > 0 && {
+    title: `The chargeback counts towards your ${sums.credited > 0 ? 'credit' : 'lower bill'}`,
+    body: `${price(sums.chargebackCounted)} of it has already come back to you through your bank, so that is not refunded as well.`,
+  };
+  const reversals = trip.entries
+    .filter(({ kind }) => kind === 'chargeback_reversal')
+    .map(({ amount, at }) => ({
+      title: `The chargeback of ${format.money(fromDecimal(amount, trip.currency))} was reversed`,
+      body: `As of ${format.moment(Date.parse(at))}, the banks had returned it to the insurer. This is not a new charge.`,
+    }));
+  return [replaced, counted, ...reversals].filter((remark) => remark !== false);
+}
+
+export function receiptText(trip: TripRecord, format: Formats): ReceiptText {
+  const figures = figuresOf(trip);
+  const { outcome, sums } = figures;
+  const labels = trip.paid?.card ? { paid: `Paid with ${cardName(trip.paid.card)}` } : {};
+  const moneyRemarks = moneyRemarksOf(trip, figures, format);
+  const credits = trip.credits.map(({ amount, reason, at }) => ({
+    title: `Credit of ${format.money(fromDecimal(amount, trip.currency))} given ${format.moment(Date.parse(at))}`,
+    body: reason,
+  }));
+  const isNet = outcome === 'paid' && sums.refunded > 0;
+  return {
+    ...figures,
+    ...breakdownsOf(sums, trip.currency, format.money, labels),
+    explanation: isNet ? 'That is the payment, less what was refunded.' : EXPLANATIONS[outcome],
+    working: workingOf(trip, sums.billed, format.money),
+    remarks: [...endRemarks(trip), ...reviewRemarks(trip, format), ...credits, ...moneyRemarks],
+    moneyRemarks,
+  };
 }

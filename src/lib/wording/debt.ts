@@ -43,10 +43,29 @@ function causeOf({ reason, card, declines, declinedAt }: Debt): string {
   return declines > 1 ? `Try ${declines} failed too: ${declined}${when}.` : `${declined}${when}.`;
 }
 
-/** The one thing that every screen says about what the rider owes. Null when that is nothing. */
-export function debtText({ debts, paymentMethods }: Wallet, today: CalendarDate): DebtText | null {
-  const waiting = debts.filter(({ retrying }) => !retrying);
-  const debt = waiting.at(-1) ?? debts.find(({ delayed }) => delayed) ?? debts[0];
+/** The latest cause of each kind, with the amount that it is about where there are several. */
+function causesOf(waiting: Debt[], all: Debt[]): string {
+  const latest = new Map(waiting.map((debt) => [debt.reason, debt]));
+  return [...latest.values()]
+    .map((debt) => {
+      const alike = waiting.filter(({ reason }) => reason === debt.reason);
+      return alike.length < all.length ? `For ${owedText(alike)} of it: ${causeOf(debt)}` : causeOf(debt);
+    })
+    .join(' ');
+}
+
+/**
+ * What every screen says about what the rider owes. Null when that is nothing. On a trip's receipt
+ * it gives that trip's own cause.
+ */
+export function debtText(
+  { debts, paymentMethods }: Wallet,
+  today: CalendarDate,
+  receiptOf?: string,
+): DebtText | null {
+  const told = debts.filter(({ sessionId }) => !receiptOf || sessionId === receiptOf);
+  const waiting = told.filter(({ retrying }) => !retrying);
+  const debt = waiting.at(-1) ?? told.find(({ delayed }) => delayed) ?? told[0];
   if (!debt) return null;
   const { sessionId } = debt;
   const owed = owedText(debts);
@@ -54,7 +73,7 @@ export function debtText({ debts, paymentMethods }: Wallet, today: CalendarDate)
     return {
       kind: debt.reason,
       title: `${owed} is unpaid`,
-      body: `${causeOf(debt)} Cover cannot be switched on until this is paid.`,
+      body: `${causesOf(waiting, debts)} Cover cannot be switched on until this is paid.`,
       sessionId,
       offer: offerOf(paymentMethods, today),
     };

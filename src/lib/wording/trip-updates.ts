@@ -4,7 +4,7 @@ import { isReplaced } from '../cover/trip-updates';
 import { formatShortDateTime } from '../display/time';
 import { vehicleWithPlate } from '../display/words';
 import { formatMoney } from '../domain/money';
-import { netCostOf } from '../domain/receipt';
+import { figuresOf } from '../domain/trip-figures';
 import type { NoticeText } from './notice-text';
 
 export type UpdateNotice = NoticeText<
@@ -25,7 +25,7 @@ export function endOf(session: Session): string {
     return `It does not cover ${name}, and nothing is charged for it.`;
   const cost = session.billWithheld
     ? 'It has not been charged so far, and is with the insurer to decide.'
-    : `The trip cost ${formatMoney(netCostOf(session))}.`;
+    : `The trip cost ${formatMoney(figuresOf(session).netCost)}.`;
   return `Cover for ${name} ended on ${dateOf(session.endedAt)}. ${cost}`;
 }
 

@@ -1,18 +1,10 @@
-import {
-  moneyLinesOf,
-  netCostOf,
-  OUTCOME_EXPLANATIONS,
-  OUTCOME_LABELS,
-  outcomeOf,
-  remarksOn,
-  type MoneyLine,
-  type Remark,
-  type TripOutcome,
-} from '../domain/receipt';
 import type { Session } from '../contract/session';
 import { formatDateTime } from '../display/time';
+import { listedOutcome } from '../domain/breakdown';
 import { cardName } from '../domain/card';
-import { formatMoney, type Money } from '../domain/money';
+import { formatMoney, money } from '../domain/money';
+import { EXPLANATIONS, receiptText, type ReceiptText } from '../domain/receipt';
+import { figuresOf, OUTCOME_LABELS, type TripOutcome } from '../domain/trip-figures';
 import { findQueued, type CoverState } from '../cover/state';
 import { heldSession, needsRidersChoice, signedOutCover } from '../cover/trips';
 
@@ -28,7 +20,7 @@ function hasOffBefore({ id, renewalOf }: Session, time: string | null, state: Co
 
 /** The server's record, unless this phone knows better. It is active only while the switch agrees. */
 export function tripStatus(session: Session, state: CoverState, nowMs: number): TripStatus {
-  const outcome = outcomeOf(session);
+  const { outcome } = figuresOf(session);
   if (session.state === 'failed') return outcome;
   // What this phone has yet to send may still lower the bill.
   if (session.renewalOf && hasOffBefore(session, session.startedAt, state)) return 'cancelling';
@@ -54,8 +46,7 @@ const LABELS: Record<TripStatus, string> = {
   checking: 'Checking cover',
 };
 
-const EXPLANATIONS: Record<TripStatus, string | null> = {
-  ...OUTCOME_EXPLANATIONS,
+const WAITING_FOR: Partial<Record<TripStatus, string>> = {
   ending: 'You have switched off. The amount follows once that has reached us.',
   cancelling: 'You have asked to cancel this renewal. That has not reached us yet.',
   checking: 'This trip’s latest state has not arrived yet.',
@@ -69,33 +60,41 @@ export interface TripSummary {
   startMs: number;
   /** Null until the trip's bill stands. */
   endMs: number | null;
-  /** What it costs in the end. Null while that is not known. */
-  cost: Money | null;
-  /** Whether the formula's working applies to it. */
-  billed: boolean;
-  lines: MoneyLine[];
-  /** The card used and whatever came off or went back, in a few words for a list. */
-  brief: string;
-  remarks: Remark[];
+  /** Null while its amounts are not known. */
+  receipt: ReceiptText | null;
+  remarks: ReceiptText['remarks'];
+  /** For a row of a list, whose amount is the net cost: the outcome, and a few words beside it. */
+  listed: { cost: string | null; label: string; brief: string };
 }
 
-function briefOf({ paid }: Session, lines: MoneyLine[]): string {
-  const changes = lines
-    .filter(({ kind }) => kind === 'credited' || kind === 'refunded')
-    .map(({ kind, amount }) => `${formatMoney(amount)} ${kind}`);
-  return [paid?.card ? cardName(paid.card) : [], changes].flat().join(' · ');
+function listedAs({ paid, currency }: Session, receipt: ReceiptText): TripSummary['listed'] {
+  const { outcome, netCost, sums } = receipt;
+  const label = listedOutcome(receipt, formatMoney);
+  const changes = Object.entries({
+    credited: sums.credited - sums.creditReplaced,
+    refunded: outcome === 'refunded' ? 0 : sums.refunded,
+  })
+    .filter(([, minor]) => minor > 0)
+    .map(([word, minor]) => `${formatMoney(money(minor, currency))} ${word}`);
+  return {
+    cost: `${label === LABELS[outcome] ? '' : 'Net cost '}${formatMoney(netCost)}`,
+    label,
+    brief: [paid?.card ? cardName(paid.card) : [], changes].flat().join(' · '),
+  };
 }
 
 /** All that History and the receipt say about a trip. */
 export function tripSummary(session: Session, kind: TripStatus): TripSummary {
+  const text = receiptText(session, { moment: formatDateTime, money: formatMoney });
   const stands = !['scheduled', 'active', 'ending', 'cancelling', 'checking'].includes(kind);
   const hasEnded = stands && session.state === 'ended';
-  const lines = stands ? moneyLinesOf(session) : [];
+  const receipt = stands && kind !== 'unconfirmed' ? text : null;
   const failed = session.state === 'failed';
+  const label = LABELS[kind];
   return {
     kind,
-    label: LABELS[kind],
-    explanation: EXPLANATIONS[kind],
+    label,
+    explanation: WAITING_FOR[kind] ?? (kind === 'active' ? EXPLANATIONS[kind] : text.explanation),
     startLabel: failed
       ? 'Requested'
       : ['scheduled', 'cancelling'].includes(kind)
@@ -103,15 +102,14 @@ export function tripSummary(session: Session, kind: TripStatus): TripSummary {
         : 'Started',
     startMs: Date.parse((failed ? null : session.startedAt) ?? session.requestedAt),
     endMs: hasEnded && session.endedAt ? Date.parse(session.endedAt) : null,
-    cost: stands && kind !== 'unconfirmed' ? netCostOf(session) : null,
-    billed: hasEnded && Number(session.amount) > 0,
-    lines,
-    brief: briefOf(session, lines),
-    remarks: stands ? remarksOn(session, { moment: formatDateTime, money: formatMoney }) : [],
+    receipt,
+    remarks: stands ? text.remarks : [],
+    listed: receipt && hasEnded ? listedAs(session, receipt) : { cost: null, label, brief: '' },
   };
 }
 
 /** Money is on its way, so the record will change with nothing else to say so. */
 export function isSettling(session: Session): boolean {
-  return outcomeOf(session) === 'pending' || session.refund?.status === 'pending';
+  const { outcome, sums } = figuresOf(session);
+  return outcome === 'pending' || sums.toRefund > 0;
 }

@@ -58,7 +58,7 @@ function LinkActions({ title, link, children }: LinkProps): ReactNode {
       )}
       <Group
         title="Link"
-        note={`Anyone who has this link can open it until ${formatZonedDateTime(Date.parse(expiresAt))}.`}
+        note={`Anyone who has this link can open it until ${formatZonedDateTime(Date.parse(expiresAt))}. Signing out everywhere or changing your e-mail address closes it sooner.`}
       >
         <Cell>
           <p className={styles.link} translate="no">
@@ -122,7 +122,7 @@ export function CertificatePage({ id }: { id: string }): ReactNode {
   return (
     <DocumentPage
       title="Certificate"
-      lead="For a track, a border post or anyone else who asks. It shows your name, the vehicle, and the state of this cover at the moment that it is opened."
+      lead="For a track, a border post or anyone else who asks. It shows your name, the vehicle, the sum insured, and the state of this cover and any renewal of it at the moment that it is opened."
       request={{ kind: 'certificate', sessionId: id }}
     />
   );
@@ -132,7 +132,7 @@ export function ReceiptCopyPage({ id }: { id: string }): ReactNode {
   return (
     <DocumentPage
       title="Receipt to print"
-      lead="This trip, how its amount adds up and what was paid, as a page to print or save as PDF."
+      lead="This trip, how its amount adds up and what was paid, as a page to print or save as PDF. It shows your name and the vehicle, but not your card or any reason that the insurer gave."
       request={{ kind: 'receipt', sessionId: id }}
     />
   );
@@ -144,7 +144,7 @@ export function StatementPage({ id }: { id: string }): ReactNode {
   return (
     <DocumentPage
       title="Statement"
-      lead={`Every trip that began in ${year} and what it cost, as a page to print or save as PDF, or as a file for a spreadsheet.`}
+      lead={`Your name, and every trip that began in ${year} until now, with its vehicle and what it cost, as a page to print or save as PDF, or as a file for a spreadsheet. Its link shows no card and no later trip.`}
       request={{ kind: 'statement', year }}
     >
       <Button

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useTripSummary } from '../../hooks/trips/use-trips';
-import { workingOf } from '../../lib/domain/receipt';
 import type { Session } from '../../lib/contract/session';
 import { formatDateTime } from '../../lib/display/time';
 import { formatAmount, vehicleName } from '../../lib/display/words';
+import type { MoneyLine } from '../../lib/domain/breakdown';
 import { formatMoney } from '../../lib/domain/money';
+import type { ReceiptText } from '../../lib/domain/receipt';
 import { referenceOf } from '../../lib/domain/session';
 import { formatDuration } from '../../lib/domain/time';
 import { Fact, Group, LinkRow } from '../../ui/Group';
@@ -17,27 +18,36 @@ import { TripBadge } from '../shared/TripBadge';
 import { TripPhotos, TripTerms } from './Evidence';
 import styles from './Receipt.module.css';
 
-function Working({ session, durationMs }: { session: Session; durationMs: number }): ReactNode {
-  const { lines, note } = workingOf(session, durationMs, formatMoney);
+const factOf = ({ label, text, isTotal }: MoneyLine): ReactNode => (
+  <Fact key={label} label={label} strong={isTotal}>
+    {text}
+  </Fact>
+);
+
+function Sums({ session, receipt }: { session: Session; receipt: ReceiptText }): ReactNode {
+  const { working, cost, payment } = receipt;
   return (
-    <Group title="How it adds up" note={note}>
-      <Fact label="Billed hours">{session.billedHours}</Fact>
-      {lines.map(({ label, amount, applies }) => (
-        <Fact key={label} label={label}>
-          {applies ? formatMoney(amount) : <s>{formatMoney(amount)}</s>}
-        </Fact>
-      ))}
-      <Fact label="Amount" strong>
-        {formatAmount(session.amount, session.currency)}
-      </Fact>
-    </Group>
+    <>
+      {working && (
+        <Group title="How it adds up" note={working.note}>
+          <Fact label="Billed hours">{session.billedHours}</Fact>
+          {working.lines.map(({ label, text, applies }) => (
+            <Fact key={label} label={label}>
+              {applies ? text : <s>{text}</s>}
+            </Fact>
+          ))}
+          {cost.map((line, at) => factOf({ ...line, isTotal: line.isTotal || at === 0 }))}
+        </Group>
+      )}
+      {payment.length > 0 && <Group title="Payment">{payment.map(factOf)}</Group>}
+    </>
   );
 }
 
 export function Receipt({ session }: { session: Session }): ReactNode {
   const { open } = useNavigation();
   const summary = useTripSummary(session);
-  const { startMs, endMs, cost, explanation, lines, remarks } = summary;
+  const { startMs, endMs, receipt, explanation, remarks } = summary;
   const isDebt = useHome().debts.some(({ sessionId }) => sessionId === session.id);
   const hadCover = session.state !== 'failed';
 
@@ -50,14 +60,14 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           plate={session.plate}
         />
         <div className={styles.total}>
-          {cost && <p className={styles.amount}>{formatMoney(cost)}</p>}
+          {receipt && <p className={styles.amount}>{formatMoney(receipt.amount)}</p>}
           <p role="status">
-            <TripBadge summary={summary} />
+            <TripBadge kind={summary.kind} label={summary.label} />
           </p>
         </div>
         {explanation && <p className={styles.explanation}>{explanation}</p>}
       </div>
-      {isDebt && session.chargeStatus !== 'paid' && <DebtDetails onReceipt />}
+      {isDebt && session.chargeStatus !== 'paid' && <DebtDetails receiptOf={session.id} />}
       {remarks.map(({ title, body }, index) => (
         <Notice key={index} title={title}>
           {body && <bdi>{body}</bdi>}
@@ -78,18 +88,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           <span translate="no">{referenceOf(session.id)}</span>
         </Fact>
       </Group>
-      {endMs !== null && summary.billed && (
-        <Working session={session} durationMs={endMs - startMs} />
-      )}
-      {lines.length > 0 && (
-        <Group title="Payment">
-          {lines.map(({ label, amount }) => (
-            <Fact key={label} label={label}>
-              {formatMoney(amount)}
-            </Fact>
-          ))}
-        </Group>
-      )}
+      {receipt && <Sums session={session} receipt={receipt} />}
       {hadCover && (
         <>
           <Group title="Documents">

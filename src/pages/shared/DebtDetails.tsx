@@ -8,8 +8,8 @@ import { debtText } from '../../lib/wording/debt';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 
-export function DebtDetails({ onReceipt }: { onReceipt?: boolean }): ReactNode {
-  const debt = debtText(useHome(), useToday());
+export function DebtDetails({ receiptOf }: { receiptOf?: string }): ReactNode {
+  const debt = debtText(useHome(), useToday(), receiptOf);
   const { open } = useNavigation();
   const toast = useToast();
   const choice = useMakeDefaultCard();
@@ -49,9 +49,9 @@ export function DebtDetails({ onReceipt }: { onReceipt?: boolean }): ReactNode {
             </Button>
           )}
           <Button onClick={() => open('add-card')}>
-            {onReceipt ? 'Update card' : 'Add another card'}
+            {receiptOf ? 'Update card' : 'Add another card'}
           </Button>
-          {!onReceipt && <Button onClick={() => open('receipt', sessionId)}>View receipt</Button>}
+          {!receiptOf && <Button onClick={() => open('receipt', sessionId)}>View receipt</Button>}
         </>
       }
     >

@@ -1,6 +1,6 @@
 import { Ban, Check, CircleX, Clock, ShieldCheck, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
-import type { TripSummary, TripStatus } from '../../lib/wording/trip';
+import type { TripStatus } from '../../lib/wording/trip';
 import { Badge, type BadgeProps } from '../../ui/Badge';
 
 const WAITING = { tone: 'waiting', icon: Clock } as const;
@@ -24,6 +24,6 @@ const LOOKS: Record<TripStatus, Omit<BadgeProps, 'label'>> = {
   unpaid: { tone: 'problem', icon: CircleX },
 };
 
-export function TripBadge({ summary }: { summary: TripSummary }): ReactNode {
-  return <Badge label={summary.label} {...LOOKS[summary.kind]} />;
+export function TripBadge({ kind, label }: { kind: TripStatus; label: string }): ReactNode {
+  return <Badge label={label} {...LOOKS[kind]} />;
 }

@@ -3,7 +3,6 @@ import { useTripSummary } from '../../hooks/trips/use-trips';
 import type { Session } from '../../lib/contract/session';
 import { formatShortDateTime } from '../../lib/display/time';
 import { vehicleName } from '../../lib/display/words';
-import { formatMoney } from '../../lib/domain/money';
 import { formatDuration } from '../../lib/domain/time';
 import { LinkRow } from '../../ui/Group';
 import { Plate } from '../../ui/VehicleHeading';
@@ -16,13 +15,12 @@ interface Props {
 }
 
 export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactNode {
-  const summary = useTripSummary(session);
-  const { startMs, endMs, cost, brief } = summary;
+  const { kind, startMs, endMs, listed } = useTripSummary(session);
   return (
     <LinkRow onClick={() => onOpen(session.id)}>
       <span className={styles.line}>
         <bdi className={styles.name}>{vehicleName(session)}</bdi>{' '}
-        {endMs !== null && cost && <span className={styles.amount}>{formatMoney(cost)}</span>}
+        {listed.cost && <span className={styles.amount}>{listed.cost}</span>}
       </span>{' '}
       <span className={styles.line}>
         <Plate>{session.plate}</Plate>{' '}
@@ -32,7 +30,7 @@ export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactN
         </span>
       </span>{' '}
       <span className={styles.line}>
-        <span className={styles.brief}>{brief}</span> <TripBadge summary={summary} />
+        <span className={styles.brief}>{listed.brief}</span> <TripBadge kind={kind} label={listed.label} />
       </span>
     </LinkRow>
   );

@@ -1,0 +1,53 @@
+import { stringify } from 'csv-stringify/sync';
+import type { Session } from '../../src/lib/contract/session';
+import { cardName } from '../../src/lib/domain/card';
+import { money, toDecimal } from '../../src/lib/domain/money';
+import { referenceOf } from '../../src/lib/domain/session';
+import { figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
+import type { TripsOfYear } from './trips-of-year';
+
+type Cell = (trip: Session, figures: TripFigures) => string | number | null;
+
+const amount =
+  (minorOf: (sums: Sums) => number): Cell =>
+  ({ currency }, { sums }) =>
+    toDecimal(money(minorOf(sums), currency));
+
+const COLUMNS: Record<string, Cell> = {
+  reference: (trip) => referenceOf(trip.id),
+  startedAt: (trip) => trip.startedAt,
+  endedAt: (trip) => trip.endedAt,
+  holder: (trip) => trip.holderName,
+  make: (trip) => trip.make,
+  model: (trip) => trip.model,
+  plate: (trip) => trip.plate,
+  billedHours: (trip) => trip.billedHours,
+  currency: (trip) => trip.currency,
+  billed: amount((sums) => sums.billed),
+  credited: amount((sums) => sums.credited - sums.creditReplaced),
+  paid: amount((sums) => sums.paid),
+  refunded: amount((sums) => sums.refunded),
+  chargedBack: amount((sums) => sums.chargedBack),
+  netCost: amount((sums) => sums.netCost),
+  status: (_trip, { outcome }) => outcome,
+  card: ({ paid }) => (paid?.card ? cardName(paid.card) : null),
+};
+
+const FORMAT = {
+  escape_formulas: true,
+  // A spreadsheet that splits at semicolons would otherwise find new cells inside a name.
+  quoted_match: /[;\t]/,
+  record_delimiter: 'windows',
+} as const;
+
+export async function* statementCsv({ batches }: TripsOfYear): AsyncGenerator<string> {
+  const cells = Object.values(COLUMNS);
+  yield stringify([Object.keys(COLUMNS)], { ...FORMAT, bom: true });
+  for await (const trips of batches) {
+    const records = trips.map((trip) => {
+      const figures = figuresOf(trip);
+      return cells.map((cell) => cell(trip, figures));
+    });
+    yield stringify(records, FORMAT);
+  }
+}

@@ -1,0 +1,56 @@
+import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import type { Session } from '../../src/lib/contract/session';
+import type { Context } from '../context';
+import { findSessions } from '../cover/find-sessions';
+import { sessions } from '../db/schema/sessions';
+import { readPolicy } from '../policy/policy';
+import { forLink } from './links';
+
+/** A few milliseconds of work, so that no other request waits long behind a statement. */
+const BATCH_SIZE = 100;
+
+export interface YearRequest {
+  userId: string;
+  year: number;
+  /** Given when a link asks, which shows no later trip, no reason and no card. */
+  linkMadeAt?: Date;
+}
+
+export interface TripsOfYear {
+  year: number;
+  /** As on the last of the trips. Null when there is none. */
+  holder: string | null;
+  /** Oldest first. Each batch is read when it is asked for. */
+  batches: AsyncIterable<Session[]>;
+}
+
+async function* batchesOf(ctx: Context, { userId, linkMadeAt }: YearRequest, ids: string[]): AsyncGenerator<Session[]> {
+  for (let at = 0; at < ids.length; at += BATCH_SIZE) {
+    const wanted = ids.slice(at, at + BATCH_SIZE);
+    const trips = await findSessions(ctx, userId, inArray(sessions.id, wanted), BATCH_SIZE);
+    const byId = new Map(trips.map((trip) => [trip.id, linkMadeAt ? forLink(trip) : trip]));
+    yield wanted.flatMap((id) => byId.get(id) ?? []).filter(({ state }) => state === 'ended');
+  }
+}
+
+/** The rider's trips that began in that year of the insurer's calendar and have ended. */
+export async function tripsOfYear(ctx: Context, request: YearRequest): Promise<TripsOfYear> {
+  const { userId, year, linkMadeAt } = request;
+  const { id, seq, state, startedAt, holderName } = sessions;
+  const { timeZone } = await readPolicy(ctx.db);
+  const [all] = await ctx.db
+    .select({
+      ids: sql<string[] | null>`json_agg(${id} order by ${startedAt}, ${seq})`,
+      holder: sql<string | null>`(array_agg(${holderName} order by ${startedAt} desc))[1]`,
+    })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.userId, userId),
+        ne(state, 'failed'),
+        sql`extract(year from ${startedAt} at time zone ${timeZone}) = ${year}`,
+        linkMadeAt && lte(startedAt, linkMadeAt),
+      ),
+    );
+  return { year, holder: all?.holder ?? null, batches: batchesOf(ctx, request, all?.ids ?? []) };
+}
