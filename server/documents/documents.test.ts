@@ -30,7 +30,8 @@ async function finished(vehicleFields = {}, known?) {
   return made;
 }
 
-const certificateOf = ({ rider, trip }) => linkTo(rider, { kind: 'certificate', sessionId: trip.id });
+const certificateOf = ({ rider, trip }) =>
+  linkTo(rider, { kind: 'certificate', sessionId: trip.id });
 const statusOf = async (url) => (await send('GET', url)).status;
 const thisYear = () => new Date(world.ctx.clock.now()).getUTCFullYear();
 
@@ -138,7 +139,10 @@ describe('a link', () => {
   });
 
   test.each([
-    ['signing out everywhere', (rider) => succeeded(rider.post('/account/sign-out-everywhere', {}))],
+    [
+      'signing out everywhere',
+      (rider) => succeeded(rider.post('/account/sign-out-everywhere', {})),
+    ],
     ['a change of address', moveToNewAddress],
   ])('is closed by %s, and one made afterwards works', async (_by, close) => {
     const made = await finished();
@@ -169,13 +173,11 @@ test('a receipt, a statement, its CSV and History agree on what was paid', async
   await running({}, rider);
 
   const receipt = await wordsAt(await linkTo(rider, { kind: 'receipt', sessionId: trip.id }));
-  expect(receipt).toContain(
-    'Paid by card US$5.00 Refunded −US$2.00 Net paid US$3.00',
-  );
+  expect(receipt).toContain('Paid by card US$5.00 Refunded −US$2.00 Net paid US$3.00');
   const year = thisYear();
   const url = await linkTo(rider, { kind: 'statement', year });
   expect(await wordsAt(url)).toMatch(
-    /Totals in USD Trips 1 .*Net cost US\$3\.00 Totals in EUR .*Net cost €7\.00/,
+    /Totals in USD Trips 1 .*Net cost US\$3\.00 .*Totals in EUR .*Net cost €7\.00/,
   );
   const csv = await markupAt(`${url}/csv`);
   expect(csv.split('\r\n').slice(1)).toEqual([
@@ -183,7 +185,9 @@ test('a receipt, a statement, its CSV and History agree on what was paid', async
     expect.stringContaining(',1,EUR,7.00,0.00,7.00,0.00,0.00,7.00,paid,'),
     '',
   ]);
-  expect((await rider.get(`/statements/${year}`)).body.toString().replaceAll('Visa ending 0008', '')).toBe(csv);
+  expect(
+    (await rider.get(`/statements/${year}`)).body.toString().replaceAll('Visa ending 0008', ''),
+  ).toBe(csv);
   expect((await rider.get(`/statements/${year - 1}`)).body.toString().split('\r\n')).toHaveLength(
     2,
   );

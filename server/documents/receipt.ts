@@ -30,9 +30,7 @@ export function receipt(trip: Session, { policy }: Issue): Document {
     title: 'Receipt',
     reference: referenceOf(trip.id),
     body: html`<p class="state">
-        <strong
-          >${costKnown && `${amountText(amount)} · `}${OUTCOME_LABELS[outcome]}</strong
-        >
+        <strong>${costKnown && `${amountText(amount)} · `}${OUTCOME_LABELS[outcome]}</strong>
         ${explanation}
       </p>
       ${facts('Trip', [
@@ -43,8 +41,7 @@ export function receipt(trip: Session, { policy }: Issue): Document {
         ['Terms version', typed(trip.termsVersion)],
         ['Charged on', trip.paid && moment(Date.parse(trip.paid.at))],
       ])}
-      ${howItAddsUp(text)}
-      ${facts('Payment', moneyFacts(payment), 'sums')}
+      ${howItAddsUp(text)} ${facts('Payment', moneyFacts(payment), 'sums')}
       ${remarks.map(({ title, body }) => html`<p><b>${title}</b><br />${body && typed(body)}</p>`)}`,
   };
 }

@@ -70,15 +70,24 @@ export function documentRoutes(api: Api, ctx: Context): void {
         params: z.object({ year: z.pipe(z.coerce.number(), statementYear) }),
       },
     },
-    (request, reply) => sendCsv(ctx, reply, { userId: riderId(request), year: request.params.year }),
+    (request, reply) =>
+      sendCsv(ctx, reply, { userId: riderId(request), year: request.params.year }),
   );
 }
 
-async function compose(ctx: Context, link: DocumentLinkRow, issue: Issue): Promise<string | Readable> {
+async function compose(
+  ctx: Context,
+  link: DocumentLinkRow,
+  issue: Issue,
+): Promise<string | Readable> {
   const { kind, userId, sessionId } = link;
-  if (kind === 'statement') return Readable.from(statementPage(await readYear(ctx, yearOf(link)), issue));
+  if (kind === 'statement')
+    return Readable.from(statementPage(await readYear(ctx, yearOf(link)), issue));
   const trip = forLink(await findSession(ctx, userId, found(sessionId)));
-  return documentPage(kind === 'certificate' ? await certificate(ctx, trip, issue) : receipt(trip, issue), issue);
+  return documentPage(
+    kind === 'certificate' ? await certificate(ctx, trip, issue) : receipt(trip, issue),
+    issue,
+  );
 }
 
 function explain(error: Error): [status: number, title: string, advice: string] {

@@ -27,7 +27,11 @@ function row(trip: Session, figures: TripFigures, started: Intl.DateTimeFormat):
 
 function totalsIn([currency, { trips, sums }]: [string, Total]): Html {
   const { cost, payment } = breakdownsOf(sums, currency, amountText, { billed: 'Billed' });
-  const netCost = { label: 'Net cost', text: amountText(money(sums.netCost, currency)), isTotal: true };
+  const netCost = {
+    label: 'Net cost',
+    text: amountText(money(sums.netCost, currency)),
+    isTotal: true,
+  };
   const lines = [...cost.filter(({ isTotal }) => !isTotal), netCost];
   return html`${facts(`Totals in ${currency}`, [['Trips', trips], ...moneyFacts(lines)], 'sums')}
   ${facts(`Payments in ${currency}`, moneyFacts(payment), 'sums')}`;
@@ -49,7 +53,10 @@ async function* rowsOf({ year, batches }: TripsOfYear, timeZone: string): AsyncG
     for (const trip of trips) {
       const figures = figuresOf(trip);
       const total = totals.get(trip.currency) ?? { trips: 0, sums: undefined };
-      totals.set(trip.currency, { trips: total.trips + 1, sums: addSums(figures.sums, total.sums) });
+      totals.set(trip.currency, {
+        trips: total.trips + 1,
+        sums: addSums(figures.sums, total.sums),
+      });
       rows.push(row(trip, figures, started));
     }
     yield html`${rows}`;
@@ -65,9 +72,9 @@ export function statementPage(trips: TripsOfYear, issue: Issue): AsyncGenerator<
   const { year, holder } = trips;
   const title = `Statement for ${year}`;
   const body = html`<p class="note">
-      It holds each trip that began in ${year}, before this link was made, and has ended. Net cost is
-      what a trip costs in the end, whether or not that has been paid. A chargeback counts towards a
-      credit, and only the rest of it lowers the cost further.
+      It holds each trip that began in ${year}, before this link was made, and has ended. Net cost
+      is what a trip costs in the end, whether or not that has been paid. A chargeback counts
+      towards a credit, and only the rest of it lowers the cost further.
     </p>
     <table>
       <thead>
@@ -87,6 +94,7 @@ export function statementPage(trips: TripsOfYear, issue: Issue): AsyncGenerator<
         ${LATER_PARTS}
       </tbody>
     </table>`;
-  const actions = html`<a href="${issue.url}/csv">Download as CSV</a> <a href="#totals">Go to the totals</a>`;
+  const actions = html`<a href="${issue.url}/csv">Download as CSV</a>
+    <a href="#totals">Go to the totals</a>`;
   return pageInParts({ title, actions, body }, issue, rowsOf(trips, issue.policy.timeZone));
 }

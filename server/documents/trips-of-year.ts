@@ -24,7 +24,11 @@ export interface TripsOfYear {
   batches: AsyncIterable<Session[]>;
 }
 
-async function* batchesOf(ctx: Context, { userId, linkMadeAt }: YearRequest, ids: string[]): AsyncGenerator<Session[]> {
+async function* batchesOf(
+  ctx: Context,
+  { userId, linkMadeAt }: YearRequest,
+  ids: string[],
+): AsyncGenerator<Session[]> {
   for (let at = 0; at < ids.length; at += BATCH_SIZE) {
     const wanted = ids.slice(at, at + BATCH_SIZE);
     const trips = await findSessions(ctx, userId, inArray(sessions.id, wanted), BATCH_SIZE);

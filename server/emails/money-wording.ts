@@ -120,7 +120,8 @@ function paidStanding(trip: TripMoney): Standing {
   ]
     .filter(Boolean)
     .join(' ');
-  if (chargedBack < (lastSaid?.chargedBackMinor ?? 0)) return ['The chargeback was reversed', facts];
+  if (chargedBack < (lastSaid?.chargedBackMinor ?? 0))
+    return ['The chargeback was reversed', facts];
   if (toRefund > 0) return ['Your refund is delayed', facts];
   if (refunded > (lastSaid?.refundedMinor ?? 0)) return ['Your refund is on its way', facts];
   if (chargedBack > 0) return ['Your payment was disputed', facts];

@@ -68,7 +68,11 @@ export function toPayment(
   return {
     chargeId: charge?.intentId ?? null,
     chargeStatus: state === 'ended' ? (charge?.status ?? 'pending') : null,
-    entries: entries.map(({ kind, minor, atMs }) => ({ kind, amount: decimal(minor), at: iso(atMs) })),
+    entries: entries.map(({ kind, minor, atMs }) => ({
+      kind,
+      amount: decimal(minor),
+      at: iso(atMs),
+    })),
     cost: charge && decimal(balance.dueMinor),
     paid: taken
       ? { amount: decimal(balance.capturedMinor), at: iso(taken.atMs), card: taken.card }

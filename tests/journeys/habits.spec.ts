@@ -49,7 +49,7 @@ test('a receipt left open never shows the auto-off’s bill for a trip whose off
 
   await page.unroute('**/end');
   await expect(app.fact('Amount')).toHaveText('$5.00');
-  await expect(app.fact('Refunded')).toHaveText('$175.00');
+  await expect(app.fact('Refunded')).toHaveText('−$175.00');
 });
 
 test('Back takes the question about switching off away with Home', async ({

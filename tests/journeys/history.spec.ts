@@ -149,6 +149,42 @@ test('Pending turns to Paid by itself, also deep in a long list', async ({
   await expect(rows.filter({ hasText: 'Paid' })).toHaveCount(FIRST_PAGE + 1, { timeout: 15_000 });
 });
 
+test('a credit on an older trip changes its row with the totals, and an open receipt too', async ({
+  app,
+  sandbox,
+  rider,
+  vehicle,
+}) => {
+  test.slow();
+  const ids: string[] = [];
+  for (let trips = 0; trips < 52; trips += 1) {
+    ids.push((await succeeded(activate(rider, vehicle))).id);
+    await succeeded(end(rider, ids.at(-1)!));
+  }
+  async function creditOldest(amount: string) {
+    const credit = { id: randomUUID(), amount, reason: 'Goodwill' };
+    await succeeded(sandbox.insurer.post(`/insurer/sessions/${ids[0]}/credits`, credit));
+    await sandbox.advance(0);
+  }
+  await sandbox.advance(0);
+  await app.signIn(rider.email);
+  await app.openTab('History');
+  const rows = app.button(ROWS);
+  await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
+  await expect(rows).toHaveCount(52);
+
+  await app.openTab('Home');
+  await creditOldest('2.00');
+  await app.openTab('History');
+  await expect(app.fact('Month’s total')).toHaveText('$258.00');
+  await expect.soft(rows.last()).toContainText('$2.00 credited');
+
+  await rows.last().click();
+  await expect(app.fact('Net cost')).toHaveText('$3.00');
+  await creditOldest('1.00');
+  await expect(app.fact('Net cost')).toHaveText('$2.00', { timeout: 20_000 });
+});
+
 test('History adds up by currency, shows credits, and filters by a deleted vehicle', async ({
   page,
   app,

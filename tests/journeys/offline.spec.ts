@@ -82,7 +82,7 @@ test('an off that arrives after auto-off is refunded on the receipt', async ({
   await expect(app.text(/^Switched off automatically/)).toBeHidden();
   await app.open('View receipt', 'Receipt');
   await expect(app.fact('Amount')).toHaveText('$10.00');
-  await expect(app.fact('Refunded')).toHaveText('$170.00');
+  await expect(app.fact('Refunded')).toHaveText('−$170.00');
   await booksFor(sandbox, trip).toEqual(['charge 180.00 USD', 'refund 170.00 USD']);
   expect(await sessionsOf(rider)).toMatchObject([{ endReason: 'rider', billedHours: 2 }]);
 });

@@ -46,7 +46,7 @@ test('a receipt shows what the bank took back', async ({ app, sandbox, rider, tr
   await openReceipt(app, rider.email);
   await expect(app.text('Charged back')).toBeVisible();
   await expect(app.text(/We will not charge it again\.$/)).toBeVisible();
-  await expect(app.fact('Taken back by your bank')).toHaveText('$5.00');
+  await expect(app.fact('Taken back by your bank')).toHaveText('−$5.00');
   await expect(app.fact('Net paid')).toHaveText('$0.00');
   await expect(app.fact('Still to pay')).toBeHidden();
 });
@@ -65,7 +65,7 @@ test('a receipt follows an off that came past the limits, up to the insurer’s 
   await succeeded(end(rider, trip.id, trip.startedAt!));
   await openReceipt(app, rider.email);
   await expect(app.text('The insurer is reviewing an earlier switch-off')).toBeVisible();
-  await expect(app.text(/has not changed its bill\.$/)).toBeVisible();
+  await expect(app.text(/reached us too late to count by itself\./)).toBeVisible();
   await expect(app.fact('Amount')).toHaveText('$45.00');
 
   const { items } = await succeeded(insurer.get(`/insurer/cases?userId=${rider.userId}`));

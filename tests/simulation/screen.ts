@@ -67,7 +67,9 @@ export function receiptOn(phone: Phone, session: Session): Said {
   const { explanation, receipt, remarks } = tripSummary(session, status);
   const cost = receipt?.netCost;
   const figures = (receipt?.payment ?? []).map(({ label, text }) => {
-    const meaning = /^Paid (with|by)/.test(label) ? 'You paid' : label === 'Refunded' && 'We have refunded';
+    const meaning = /^Paid (with|by)/.test(label)
+      ? 'You paid'
+      : label === 'Refunded' && 'We have refunded';
     return meaning && `${meaning} ${text}`;
   });
   const text = [explanation, cost && `The trip cost ${formatMoney(cost)}`, ...figures]

@@ -29,7 +29,9 @@ export function tripWith(ledger: string, changes: Partial<Session> = {}): Sessio
     debtReason: null,
     tax: null,
     entries,
-    credits: entries.filter(({ kind }) => kind === 'credit').map((entry) => ({ ...entry, reason: '' })),
+    credits: entries
+      .filter(({ kind }) => kind === 'credit')
+      .map((entry) => ({ ...entry, reason: '' })),
     ...changes,
   } as Session;
 }

@@ -1,4 +1,11 @@
-import { useQueries, useQuery, useQueryClient, type QueryFunctionContext, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type QueryFunctionContext,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Page } from '../../lib/contract/common';
 import type { HistorySummary } from '../../lib/contract/history';

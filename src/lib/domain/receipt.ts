@@ -73,9 +73,13 @@ const durationMsOf = (trip: Pick<TripRecord, 'startedAt' | 'endedAt'>): number =
 function workingOf(trip: TripRecord, billedMinor: number, format: FormatMoney): Working | null {
   if (trip.state !== 'ended' || billedMinor === 0) return null;
   const rates = ratesOf(trip);
-  const { billedHours, billedDays, byTheHour, byTheDay, amount } = billFor(rates, durationMsOf(trip));
+  const { billedHours, billedDays, byTheHour, byTheDay, amount } = billFor(
+    rates,
+    durationMsOf(trip),
+  );
   if (amount.minor !== billedMinor) {
-    const note = 'Our records have lost the time at which this trip was switched off. What was billed then stands.';
+    const note =
+      'Our records have lost the time at which this trip was switched off. What was billed then stands.';
     return { lines: [], note };
   }
   const capped = byTheDay.minor < byTheHour.minor;

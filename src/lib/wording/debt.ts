@@ -49,7 +49,9 @@ function causesOf(waiting: Debt[], all: Debt[]): string {
   return [...latest.values()]
     .map((debt) => {
       const alike = waiting.filter(({ reason }) => reason === debt.reason);
-      return alike.length < all.length ? `For ${owedText(alike)} of it: ${causeOf(debt)}` : causeOf(debt);
+      return alike.length < all.length
+        ? `For ${owedText(alike)} of it: ${causeOf(debt)}`
+        : causeOf(debt);
     })
     .join(' ');
 }

@@ -59,7 +59,9 @@ describe('a receipt', () => {
     ['off', 'accepted', 'The insurer accepted an earlier switch-off'],
     ['abandon', 'refused', 'The insurer did not accept your cancellation'],
   ] as const)('says that a late %s is %s', (of, status, title) => {
-    expect(said(PAID, { endReason: 'rider', review: { of, status } }).remarks).toMatchObject([{ title }]);
+    expect(said(PAID, { endReason: 'rider', review: { of, status } }).remarks).toMatchObject([
+      { title },
+    ]);
   });
 
   test('gives no working that does not come to the bill', () => {

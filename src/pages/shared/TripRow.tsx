@@ -30,7 +30,8 @@ export const TripRow = memo(function TripRow({ session, onOpen }: Props): ReactN
         </span>
       </span>{' '}
       <span className={styles.line}>
-        <span className={styles.brief}>{listed.brief}</span> <TripBadge kind={kind} label={listed.label} />
+        <span className={styles.brief}>{listed.brief}</span>{' '}
+        <TripBadge kind={kind} label={listed.label} />
       </span>
     </LinkRow>
   );
