@@ -84,7 +84,7 @@ function keyOf({ record, holds }: World, history: History): string {
       confirmation,
       verdict,
       abandon,
-      restoredAtMs,
+      restoredAtMs !== null,
       lateOffAtMs,
       refusedOffAtMs,
       said,

@@ -138,7 +138,9 @@ function brokenByBackDating({ before, after, message, nowMs, history }: Step) {
   const lowered = before.record.sessions.filter(
     (each, at) => dueMinorOf(after.record.sessions[at]) < dueMinorOf(each),
   );
-  const wasRefused = before.record.sessions.some(({ refusedOffAtMs }) => refusedOffAtMs !== null);
+  const wasRefused = after.record.sessions.some(
+    (each) => isLive(each) && each.refusedOffAtMs !== null,
+  );
   if (lowered.some(({ id }) => wasRefused || history.upheld.includes(id))) {
     return 'the outcome of a case was undone';
   }

@@ -186,8 +186,13 @@ describe('after the database has lost time', () => {
     expect(summary(play([restore(80 * HOUR), abandon(81 * HOUR)], oneTrip(6)))).toEqual(billed(0));
   });
 
-  test('an off dated after the restore is a doubt like any other', () => {
-    const world = play([seen(), restore(HOUR), seen(HOUR), off(71 * HOUR, 2 * HOUR)], oneTrip(6));
-    expect(casesOf(world)).toEqual(['late_off']);
+  test('a renewal booked afterwards is weighed like any other', () => {
+    const steps = [
+      restore(HOUR),
+      renewal(70 * HOUR),
+      seen(70 * HOUR, 'renewal'),
+      off(96 * HOUR, 2 * HOUR),
+    ];
+    expect(usedDaysOf(play(steps))).toBe(1);
   });
 });

@@ -31,9 +31,8 @@ function asLateOff(onward: TourSession[], dateMs: number, nowMs: number): LateOf
   if (!session || !isLate(datedFor(session, dateMs), nowMs)) return null;
   const savings = onward.map((each) => {
     const minor = priceMinorOf(switchedOff(each, nowMs)) - priceMinorOf(switchedOff(each, dateMs));
-    // We may have had this off in time, and lost it.
-    const isExcused = each.restoredAtMs !== null && dateMs <= each.restoredAtMs;
-    return { minor, worth: isExcused ? 0 : worthOf(each, minor) };
+    // After a restore, we may have had this off in time and lost it.
+    return { minor, worth: each.restoredAtMs === null ? worthOf(each, minor) : 0 };
   });
   const offAtMs = datedFor(session, dateMs);
   if (savings.every(({ minor }) => minor === 0) && offAtMs !== session.refusedOffAtMs) return null;
