@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { referenceOf } from '../src/lib/domain/session';
 import { startTrip, useBillingWorld, world } from '../tests/support/billing';
+import { parseCsv } from '../tests/support/csv';
 import { runInsurerCommand } from '../tests/support/insurer-command';
 
 useBillingWorld();
@@ -42,6 +43,7 @@ test('month end: a credit by reference, the ledger, totals, debtors and reconcil
   expect(totals.stdout).toMatch(
     /^USD\n {2}Billed +10\.00\n {2}Credited +2\.00\n[^]*Net paid +3\.00\n.*still open/,
   );
+  expect(ledger.stdout + totals.stdout + (await readFile(file, 'utf8'))).not.toMatch(/tax/i);
   expect(debtors.stdout).toBe(
     `${referenceOf(owed.id)}  5.00 USD  0 days old  declined  ${owed.rider.email}\n1 owed.\n`,
   );
@@ -71,4 +73,47 @@ test('a credit whose reply is lost says how to repeat it safely', async () => {
   expect(
     (await run('credit', trip.id, '1.00', '--reason', 'Goodwill', '--id', id)).stdout,
   ).toContain('4.00 USD');
+});
+
+test('a tax, a legal text and a pause are set and cleared, and the tax shows in the money', async () => {
+  const from = await world.advance(1);
+  const set = await run(
+    'configure',
+    '--tax-name',
+    'IPT',
+    '--tax-percent',
+    '12%',
+    '--legal-text',
+    'One.\nTwo.',
+  );
+  expect(set.stdout).toMatch(/Tax +IPT at 12%.*\nLegal text +One\.\nLegal text +Two\./);
+  const trip = await startTrip();
+  const paused = await run('configure', '--pause', 'A storm', '--pause-renewals');
+  expect(paused.stdout).toMatch(/New cover +paused, and so are renewals: A storm/);
+  await trip.finish();
+  await trip.credit('2.00');
+
+  const file = join(world.dataDir, 'premiums.csv');
+  await run('premiums', '--trip', referenceOf(trip.id), '--csv', file);
+  expect(parseCsv(await readFile(file, 'utf8'))).toMatchObject([{ net: '4.46' }, { net: '-1.78' }]);
+  expect((await run('premiums', '--trip', trip.id)).stdout).toMatch(
+    /original +5\.00 USD {2}with 0\.54 tax.*\n.*return +-2\.00 USD {2}with -0\.22 tax/,
+  );
+  expect((await run('totals', '--from', from)).stdout).toMatch(
+    /Premium +3\.00\n +Tax in it +0\.32\n +Without tax +2\.68/,
+  );
+
+  for (const half of [['--tax-percent', '20'], ['--pause-renewals']]) {
+    expect((await run('configure', ...half)).code).toBe(2);
+  }
+  const cleared = await run(
+    'configure',
+    '--tax-percent',
+    'none',
+    '--legal-text',
+    'none',
+    '--pause',
+    'none',
+  );
+  expect(cleared.stdout).not.toMatch(/tax|legal|paused/i);
 });

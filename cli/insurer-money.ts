@@ -4,6 +4,7 @@ import type { InsuredSession } from '../src/lib/contract/insured-session';
 import type {
   LedgerEntry,
   PeriodTotals,
+  Premium,
   Reconciliation,
   RiderDebt,
 } from '../src/lib/contract/ledger';
@@ -21,7 +22,7 @@ import {
   type ListOptions,
 } from './insurer-arguments';
 import { saveReply } from './insurer-files';
-import { cells, fieldLines, report, savedLines } from './insurer-output';
+import { cells, fieldLines, report, savedLines, type Field } from './insurer-output';
 
 /** The server reads the period from Airwallex, a page at a time. Node's fetch waits no longer. */
 const RECONCILE_TIMEOUT_MS = 300_000;
@@ -56,32 +57,61 @@ function creditLines({ id, cost, currency, refund, refunded }: InsuredSession): 
 }
 
 function entryLine(entry: LedgerEntry): string {
-  const { at, sessionId, kind, providerId, reason } = entry;
+  const { at, sessionId, kind, tax, providerId, reason } = entry;
   const amount = `${entry.amount} ${entry.currency}`.padStart(14);
-  return cells(at, referenceOrPurged(sessionId), kind.padEnd(19), amount, providerId, reason);
+  return cells(
+    at,
+    referenceOrPurged(sessionId),
+    kind.padEnd(19),
+    amount,
+    tax && `with ${tax} tax`,
+    providerId,
+    reason,
+  );
 }
 
-/** The ledger finds a trip by its reference itself, since a finance key cannot look trips up. */
-function ledger({ csv, trip, ...options }: ListOptions & { csv?: string }): Promise<void> {
-  const filters = { ...options, reference: trip };
-  if (csv === undefined) return printsList('/ledger', entryLine)(filters);
-  return report(options, saveReply('/ledger', csv, { filters, accept: 'text/csv' }), savedLines);
+function premiumLine(premium: Premium): string {
+  const { at, sessionId, type, gross, tax, net, currency } = premium;
+  return cells(
+    at,
+    referenceOrPurged(sessionId),
+    type.padEnd(10),
+    `${gross} ${currency}`.padStart(14),
+    (premium.taxName !== null || gross !== net) && `with ${tax} tax`,
+    premium.plate,
+    premium.holderName,
+  );
+}
+
+/** The server finds a trip by its reference itself, since a finance key cannot look trips up. */
+function addListing<Item>(command: Command, path: string, toLine: (item: Item) => string): void {
+  withPeriod(command)
+    .option('--trip <trip>', TRIP_HELP, filledOption)
+    .option('--csv <file>', 'save the whole list to this file, for a spreadsheet')
+    .action(({ csv, trip, ...options }: ListOptions & { csv?: string }) => {
+      const filters = { ...options, reference: trip };
+      if (csv === undefined) return printsList(path, toLine)(filters);
+      return report(options, saveReply(path, csv, { filters, accept: 'text/csv' }), savedLines);
+    });
 }
 
 function totalsLines({ closed, totals }: PeriodTotals): string[] {
   const blocks = totals.flatMap((total) => {
-    const width = Math.max(...Object.values(total).map((amount) => amount.length));
-    const amounts: [string, string][] = [
+    const width = Math.max(...Object.values(total).map((amount) => amount?.length ?? 0));
+    const amounts: Field[] = [
       ['Billed', total.billed],
       ['Credited', total.credited],
+      ['Premium', total.grossPremium],
+      ['Tax in it', total.tax],
+      ['Without tax', total.tax && total.netPremium],
       ['Paid', total.paid],
       ['Refunded', total.refunded],
       ['Charged back', total.chargedBack],
       ['Net paid', total.netPaid],
     ];
-    const fields = amounts.map(([label, amount]): [string, string] => [
+    const fields = amounts.map(([label, amount]): Field => [
       label,
-      amount.padStart(width),
+      amount && amount.padStart(width),
     ]);
     return [total.currency, ...fieldLines(fields, '  ')];
   });
@@ -133,10 +163,20 @@ export function addMoneyCommands(insurer: Command): void {
       report(options, credit(trip, amount, options), creditLines),
     );
 
-  withPeriod(listCommand(insurer, 'ledger', 'list every bill, credit and payment, oldest first'))
-    .option('--trip <trip>', TRIP_HELP, filledOption)
-    .option('--csv <file>', 'save the whole list to this file, for a spreadsheet')
-    .action(ledger);
+  addListing(
+    listCommand(insurer, 'ledger', 'list every bill, credit and payment, oldest first'),
+    '/ledger',
+    entryLine,
+  );
+  addListing(
+    listCommand(
+      insurer,
+      'premiums',
+      'list the bordereau: every premium and return of one, oldest first',
+    ),
+    '/premiums',
+    premiumLine,
+  );
 
   withPeriod(insurer.command('totals'))
     .description('add up what was billed and paid in a period, in each currency')

@@ -190,6 +190,7 @@ test('a finance key, made by the sandbox, reads money and can do nothing else', 
     'GET /insurer/ledger',
     'GET /insurer/ledger/reconciliation',
     'GET /insurer/ledger/totals',
+    'GET /insurer/premiums',
   ]);
   const { photoFrontUrl } = await startTrip({ on: world });
   expect((await finance.get(photoFrontUrl)).status).toBe(403);

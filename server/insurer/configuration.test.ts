@@ -33,6 +33,25 @@ test('a change reaches riders, leaves the other settings alone and is audited', 
   expect((await configure({ retentionDays: null })).body.retentionDays).toBeNull();
 });
 
+test('the tax, the legal text and a pause are read as typed, audited, and cleared by null', async () => {
+  const before = await current();
+  await configure({
+    tax: { name: ' IPT ', percent: '12,5 %' },
+    legalText: 'One.\r\nTwo.\n',
+    pause: { reason: 'A storm' },
+  });
+  expect((await world.anonymous.get('/help')).body).toMatchObject({
+    tax: { name: 'IPT', percent: '12.5' },
+    legalText: 'One.\nTwo.',
+    pause: { reason: 'A storm', renewals: false },
+  });
+  expect((await world.insurer.get('/insurer/audit')).body.items[0].detail).toMatchObject({
+    taxPercent: '12.5',
+    paused: 'starts',
+  });
+  expect((await configure({ tax: null, legalText: null, pause: null })).body).toEqual(before);
+});
+
 test('a new currency needs a threshold, which is read in that currency', async () => {
   expect((await configure({ currency: 'JPY' })).body.errors[0].field).toBe('threshold');
   const yen = { currency: 'JPY', threshold: '2000000' };
@@ -69,6 +88,13 @@ test('bad settings are named, and nothing sent with them is saved', async () => 
     ['terms.version', { terms: { ...TERMS, version: '../x' } }],
     ['terms.text', { terms: { ...TERMS, text: 'nul\u0000' } }],
     ['terms.covered', { terms: { ...TERMS, covered: [] } }],
+    ['tax.percent', { tax: { name: 'IPT', percent: 12 } }],
+    ['tax.percent', { tax: { name: 'IPT', percent: '100.01' } }],
+    ['tax.percent', { tax: { name: 'IPT', percent: '-1' } }],
+    ['tax.name', { tax: { percent: '12' } }],
+    ['pause.reason', { pause: { reason: ' ' } }],
+    ['pause', { pause: { reason: 'A storm', renewal: true } }],
+    ['legalText', { legalText: 'x'.repeat(2001) }],
     ['body', { treshold: '1.00' }],
   ] as const;
   for (const [field, change] of cases) {

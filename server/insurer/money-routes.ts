@@ -1,11 +1,9 @@
-import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import { periodQuery } from '../../src/lib/contract/back-office';
-import { id, pageOf } from '../../src/lib/contract/common';
-import { insuredSession, sessionFilter } from '../../src/lib/contract/insured-session';
+import { pageOf } from '../../src/lib/contract/common';
+import { insuredSession } from '../../src/lib/contract/insured-session';
 import {
   creditInput,
-  ledgerEntry,
   periodTotals,
   reconciliation,
   riderDebt,
@@ -14,13 +12,11 @@ import { DAY_MS } from '../../src/lib/domain/time';
 import { recordAudit } from '../audit/audit';
 import { giveCredit, reviewBeforeCredit } from '../settlement/credits';
 import { readDebts } from '../ledger/debtors';
-import { readEntries } from '../ledger/ledger';
-import { ledgerCsv } from '../ledger/ledger-csv';
 import { ProcessorError } from '../settlement/processor';
 import { reconcile } from '../settlement/reconcile';
 import { readTotals } from '../ledger/totals';
 import type { Context } from '../context';
-import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessions';
+import { readInsuredSession } from '../cover/insured-sessions';
 import { lockSession } from '../cover/insurer-messages';
 import { settlementContext } from '../cover/settlement-context';
 import { pageQuery, toPage } from '../db/paging';
@@ -32,16 +28,6 @@ import { readPeriod } from './period';
 
 /** A month, with room for a change of clocks. Each hundred payments cost a call to Airwallex. */
 const MAX_RECONCILED_MS = 32 * DAY_MS;
-
-const wantsCsv = ({ headers }: FastifyRequest): boolean =>
-  /\btext\/csv\b/i.test(headers.accept ?? '');
-
-async function tripIdOf(ctx: Context, reference: string): Promise<string> {
-  const [trip, another] = await listInsuredSessions(ctx, { reference }, 2);
-  if (trip && !another) return trip.id;
-  const message = trip ? 'More than one trip fits. Give its whole id.' : 'No trip fits.';
-  throw new Refusal('invalid_input', [{ field: 'reference', message }]);
-}
 
 export function moneyRoutes(api: Api, ctx: Context): void {
   api.post(
@@ -69,38 +55,6 @@ export function moneyRoutes(api: Api, ctx: Context): void {
         });
       });
       return found(await readInsuredSession(ctx, request.params.id));
-    },
-  );
-
-  api.get(
-    '/insurer/ledger',
-    {
-      config: readsMoney,
-      // Most of an entry is random ids, and compressing those takes longer than reading them.
-      compress: false,
-      schema: {
-        summary: 'Ledger entries, oldest first. With `Accept: text/csv`, all of them as CSV',
-        querystring: z.object({
-          ...periodQuery,
-          sessionId: z.optional(id),
-          reference: sessionFilter.shape.reference,
-          ...pageQuery,
-        }),
-        response: { 200: pageOf(ledgerEntry) },
-      },
-    },
-    async (request, reply) => {
-      const { reference, cursor, limit } = request.query;
-      const sessionId = request.query.sessionId ?? (reference && (await tripIdOf(ctx, reference)));
-      const filter = { ...(await readPeriod(ctx.db, request.query)), sessionId };
-      if (wantsCsv(request)) {
-        reply.type('text/csv; charset=utf-8');
-        reply.header('content-disposition', 'attachment; filename="ledger.csv"');
-        // A stream is sent as it is, without the schema that describes the JSON.
-        return ledgerCsv(ctx.db, filter) as never;
-      }
-      const afterSeq = cursor === undefined ? undefined : Number(cursor);
-      return toPage(await readEntries(ctx.db, filter, { afterSeq, limit: limit + 1 }), limit);
     },
   );
 

@@ -3,6 +3,7 @@ import type { Api } from '../http/routes';
 import { caseRoutes } from './case-routes';
 import { deletionRoutes } from './deletion-routes';
 import { auditIdentityReads, refuseUnknownFilters, requireWriteScopes } from './guards';
+import { listingRoutes } from './listing-routes';
 import { moneyRoutes } from './money-routes';
 import { recordRoutes } from './record-routes';
 import { riderRoutes } from './rider-routes';
@@ -23,6 +24,7 @@ export function insurerRoutes(parent: Api, ctx: Context): void {
     caseRoutes(api, ctx);
     settingsRoutes(api, ctx);
     moneyRoutes(api, ctx);
+    listingRoutes(api, ctx);
     recordRoutes(api, ctx);
     done();
   });

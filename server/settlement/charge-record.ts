@@ -1,6 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { balanceOf, type Balance } from '../../src/lib/domain/ledger';
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { taxMinorOfEntry, type TaxRate } from '../../src/lib/domain/tax';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
@@ -15,20 +16,26 @@ import { addEntry, entriesOf, type Entry, type NewEntry } from '../ledger/entrie
 export const NO_REQUEST = { step: 'plan', requestId: null } as const;
 
 /** The state of the work, with what the session's ledger entries add up to. */
-export type Charge = ChargeRow & Balance & { entries: Entry[] };
+export type Charge = TaxedRow & Balance & { entries: Entry[] };
+type TaxedRow = ChargeRow & { tax: TaxRate | null };
+
+const TAXED_ROW = {
+  ...getTableColumns(charges),
+  tax: sql<TaxRate | null>`(select s.tax from sessions s where s.id = charges.session_id)`,
+};
 
 const select = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
   db
-    .select({ row: charges, entries: entriesOf(sql`charges.session_id`) })
+    .select({ row: TAXED_ROW, entries: entriesOf(sql`charges.session_id`) })
     .from(charges)
     .where(eq(charges.sessionId, sessionId)),
 );
 const insert = prepared((db, row: Slots<typeof charges.$inferInsert>) =>
-  db.insert(charges).values(row).returning(),
+  db.insert(charges).values(row).returning(TAXED_ROW),
 );
 const update = preparedUpdate(charges, charges.sessionId);
 
-function withEntries(row: ChargeRow, entries: Charge['entries']): Charge {
+function withEntries(row: TaxedRow, entries: Charge['entries']): Charge {
   return { ...row, entries, ...balanceOf(entries) };
 }
 
@@ -62,12 +69,13 @@ export async function postEntry(
   ctx: Context,
   tx: Db,
   charge: Charge,
-  entry: Omit<NewEntry, 'at' | 'sessionId' | 'currency'>,
+  entry: Omit<NewEntry, 'at' | 'sessionId' | 'currency' | 'taxMinor'>,
 ): Promise<Charge> {
   if (entry.amountMinor === 0) return charge;
-  const { sessionId, currency } = charge;
+  const { sessionId, currency, tax, dueMinor } = charge;
+  const taxMinor = tax && taxMinorOfEntry(dueMinor, { ...entry, minor: entry.amountMinor }, tax);
   const at = new Date(ctx.clock.now());
-  const added = await addEntry(tx, { ...entry, sessionId, currency, at });
+  const added = await addEntry(tx, { ...entry, sessionId, currency, at, taxMinor });
   return withEntries(charge, [...charge.entries, added]);
 }
 

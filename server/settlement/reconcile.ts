@@ -3,7 +3,7 @@ import type { Reconciliation } from '../../src/lib/contract/ledger';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import type { Context } from '../context';
 import { charges, ledgerEntries } from '../db/schema/billing';
-import { entriesMatching } from '../ledger/ledger';
+import { entriesMatching } from '../ledger/filter';
 import type { SettlementContext } from './context';
 import {
   compareWithLedger,

@@ -1,1 +1,1 @@
-select 1;
+ALTER TABLE "ledger_entries" ADD COLUMN "tax_minor" bigint;

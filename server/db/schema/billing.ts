@@ -17,7 +17,7 @@ import { sessions } from './sessions';
 
 /**
  * Every amount that billing knows. A trigger keeps it append-only. An entry outlives its session's
- * purge, so that a closed period keeps its totals, and then holds only a date, a kind and an amount.
+ * purge, so that a closed period keeps its totals, and then holds only a date, a kind and amounts.
  */
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -28,6 +28,8 @@ export const ledgerEntries = pgTable(
     sessionId: uuid().references(() => sessions.id, { onDelete: 'set null' }),
     kind: text({ enum: ENTRY_KINDS }).notNull(),
     amountMinor: minorUnits().notNull(),
+    /** How much of the amount is premium tax. Null unless it changes the cost of a taxed trip. */
+    taxMinor: minorUnits(),
     currency: text().notNull(),
     /** Airwallex's id for the intent, refund or dispute. */
     providerId: text(),

@@ -12,10 +12,13 @@ export const creditInput = z.object({ id, amount: decimal, reason: line('a reaso
 export const ledgerEntry = z.object({
   id,
   at: instant,
-  /** Null once the trip has been purged, as `providerId` and `reason` then are. */
+  /** Null once the trip has been purged, as `reference`, `providerId` and `reason` then are. */
   sessionId: z.nullable(id),
+  reference: z.nullable(z.string()),
   kind: z.enum(ENTRY_KINDS),
   amount: decimal,
+  /** How much of `amount` is premium tax. Null unless it changes the cost of a taxed trip. */
+  tax: z.nullable(decimal),
   currency: currencyCode,
   /** Airwallex's id for the payment, refund or dispute. */
   providerId: z.nullable(z.string()),
@@ -23,11 +26,44 @@ export const ledgerEntry = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntry>;
 
+/** A row of the bordereau: one change to a trip's cost. What it says of the trip is null once that is purged. */
+export const premium = z.object({
+  ...z.pick(ledgerEntry, { id: true, at: true, sessionId: true, reference: true, kind: true })
+    .shape,
+  type: z.enum(['original', 'additional', 'return']),
+  holderName: z.nullable(z.string()),
+  plate: z.nullable(z.string()),
+  vin: z.nullable(z.string()),
+  make: z.nullable(z.string()),
+  model: z.nullable(z.string()),
+  year: z.nullable(z.int()),
+  /** The sum insured. */
+  declaredValue: z.nullable(decimal),
+  declaredValueCurrency: z.nullable(currencyCode),
+  /** As they stand today: a late off moves `coverTo` on the trip's earlier rows too. */
+  coverFrom: z.nullable(instant),
+  coverTo: z.nullable(instant),
+  termsVersion: z.nullable(z.string()),
+  currency: currencyCode,
+  /** Below zero for a return premium. `gross` is `tax` plus `net`. */
+  gross: signedDecimal,
+  tax: signedDecimal,
+  net: signedDecimal,
+  taxName: z.nullable(z.string()),
+  taxPercent: z.nullable(z.string()),
+});
+export type Premium = z.infer<typeof premium>;
+
 /** Each is net of its corrections. */
 const currencyTotals = z.object({
   currency: currencyCode,
   billed: signedDecimal,
   credited: signedDecimal,
+  /** Billed, less credited. */
+  grossPremium: signedDecimal,
+  /** What `grossPremium` includes. Null when no trip behind it was taxed. */
+  tax: z.nullable(signedDecimal),
+  netPremium: signedDecimal,
   paid: signedDecimal,
   refunded: signedDecimal,
   chargedBack: signedDecimal,

@@ -12,6 +12,9 @@ export const ENTRY_KINDS = [
 ] as const;
 export type EntryKind = (typeof ENTRY_KINDS)[number];
 
+/** The kinds that change what a trip costs. The others move money. */
+export const PREMIUM_KINDS: EntryKind[] = ['bill', 'bill_reduction', 'credit', 'credit_reversal'];
+
 export interface Balance {
   billedMinor: number;
   creditedMinor: number;

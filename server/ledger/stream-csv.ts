@@ -1,0 +1,69 @@
+import { Readable } from 'node:stream';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { Db } from '../db/database';
+import { ledgerEntries } from '../db/schema/billing';
+import { sessions } from '../db/schema/sessions';
+import { csvLine, toCsv } from '../http/csv';
+import { readPolicy } from '../policy/policy';
+import { entriesMatching, PLACE, type LedgerFilter, type Place } from './filter';
+
+/**
+ * About half a megabyte, which this process passes on in a millisecond or so. No connection is held
+ * between two of these, however slow the reader.
+ */
+const CHUNK_ENTRIES = 2000;
+const CHUNKS_AT_ONCE = 2;
+
+interface Listing {
+  /** By heading. Each may read the entry and its session. */
+  columns: Record<string, SQLWrapper>;
+  only?: SQL;
+}
+
+interface Chunk {
+  after?: Place;
+  last?: Place;
+}
+
+async function* chunksOf(db: Db, filter: LedgerFilter): AsyncGenerator<Chunk> {
+  let after: Place | undefined;
+  do {
+    const [last]: Place[] = await db
+      .select(PLACE)
+      .from(ledgerEntries)
+      .where(entriesMatching(filter, after))
+      .orderBy(PLACE.at, PLACE.seq)
+      .offset(CHUNK_ENTRIES - 1)
+      .limit(1);
+    yield { after, last };
+    after = last;
+  } while (after);
+}
+
+/** A line for each entry that matches, oldest first, in memory that does not grow with their number. */
+export async function streamCsv(
+  db: Db,
+  filter: LedgerFilter,
+  { columns, only }: Listing,
+): Promise<Readable> {
+  const { timeZone } = await readPolicy(db);
+  const line = csvLine(Object.values(columns));
+
+  const readChunk = ({ after, last }: Chunk): Promise<string> =>
+    db.transaction(async (tx) => {
+      await tx.execute(sql`select set_config('timezone', ${timeZone}, true)`);
+      // The database leaves the join out where no column reads the session.
+      const lines = tx
+        .select({ line })
+        .from(ledgerEntries)
+        .leftJoin(sessions, eq(sessions.id, ledgerEntries.sessionId))
+        .where(and(entriesMatching(filter, after, last), only))
+        .orderBy(PLACE.at, PLACE.seq);
+      const [row] = await tx
+        .select({ text: sql<string>`text` })
+        .from(sql`array_to_string(array${lines}, '') as text`);
+      return (after ? '' : toCsv([Object.keys(columns)])) + (row?.text ?? '');
+    });
+
+  return Readable.from(chunksOf(db, filter)).map(readChunk, { concurrency: CHUNKS_AT_ONCE });
+}
