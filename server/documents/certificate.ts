@@ -56,7 +56,7 @@ function list(title: string, items: string[]): Html | false {
   );
 }
 
-/** For strangers' eyes: it has no id, licence or card number, no amount and no insurer's reason. */
+/** For strangers' eyes: it has no id, licence or card number, no price and no insurer's reason. */
 export async function certificate(ctx: Context, trip: Session, issue: Issue): Promise<Document> {
   const { policy, url, expiresAt } = issue;
   const when: When = (instant) => formatMoment(Date.parse(instant ?? trip.requestedAt), policy);

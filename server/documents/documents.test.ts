@@ -51,7 +51,13 @@ describe('a certificate', () => {
     const covered = await wordsAt(url);
     expect(covered).toMatch(/Covered Cover is in force, until \d+ \w+ \d{4} at \d\d:\d\d UTC/);
     expect(covered).toContain(made.vehicle.plate);
-    for (const secret of [profile.nationalId, profile.licenceNumber, made.trip.id, 'Visa', '$']) {
+    for (const secret of [
+      profile.nationalId,
+      profile.licenceNumber,
+      made.trip.id,
+      'Visa',
+      '$5.00',
+    ]) {
       expect(covered).not.toContain(secret);
     }
 

@@ -93,7 +93,7 @@ export function documentPage(document: Document, { policy, nowMs }: Issue): stri
       <main>${body}</main>
       <footer>
         <p>As recorded on ${formatMoment(nowMs, policy)}. Time zone: ${policy.timeZone}.</p>
-        ${footnote}
+        ${footnote} ${policy.legalText && html`<p class="legal">${typed(policy.legalText)}</p>`}
       </footer>
       ${SCRIPT_TAG}`,
   );

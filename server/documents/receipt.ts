@@ -8,14 +8,14 @@ import { html, typed, type Content, type Html } from './html';
 import { amountText, facts, moneyFacts, type Document, type Issue } from './page';
 import { insuredFacts } from './trip-facts';
 
-function howItAddsUp({ working, cost }: ReceiptText): Html | null {
+function howItAddsUp({ working, cost, taxNote }: ReceiptText): Html | null {
   if (!working) return null;
   const rows = working.lines.map(({ label, text, applies }): [string, Content] => [
     label,
     applies ? text : html`<s>${text}</s>`,
   ]);
   return html`${facts('How it adds up', [...rows, ...moneyFacts(cost)], 'sums')}
-    <p class="note">${working.note}</p>`;
+    <p class="note">${working.note} ${taxNote && typed(taxNote)}</p>`;
 }
 
 export function receipt(trip: Session, { policy }: Issue): Document {

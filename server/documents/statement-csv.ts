@@ -33,6 +33,12 @@ const COLUMNS: Record<string, Cell> = {
   card: ({ paid }) => (paid?.card ? cardName(paid.card) : null),
 };
 
+const TAX_COLUMNS: Record<string, Cell> = {
+  taxName: ({ tax }) => tax && tax.name,
+  taxPercent: ({ tax }) => tax && tax.percent,
+  tax: ({ tax }) => tax && tax.amount,
+};
+
 const FORMAT = {
   escape_formulas: true,
   // A spreadsheet that splits at semicolons would otherwise find new cells inside a name.
@@ -40,9 +46,10 @@ const FORMAT = {
   record_delimiter: 'windows',
 } as const;
 
-export async function* statementCsv({ batches }: TripsOfYear): AsyncGenerator<string> {
-  const cells = Object.values(COLUMNS);
-  yield stringify([Object.keys(COLUMNS)], { ...FORMAT, bom: true });
+export async function* statementCsv({ batches, hasTax }: TripsOfYear): AsyncGenerator<string> {
+  const columns = { ...COLUMNS, ...(hasTax && TAX_COLUMNS) };
+  const cells = Object.values(columns);
+  yield stringify([Object.keys(columns)], { ...FORMAT, bom: true });
   for await (const trips of batches) {
     const records = trips.map((trip) => {
       const figures = figuresOf(trip);

@@ -1,16 +1,28 @@
 import type { Session } from '../../src/lib/contract/session';
 import { breakdownsOf, listedOutcome } from '../../src/lib/domain/breakdown';
-import { money } from '../../src/lib/domain/money';
+import { fromDecimal, money } from '../../src/lib/domain/money';
+import { taxName } from '../../src/lib/domain/receipt';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
 import { addSums, figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
-import { html, typed, type Html } from './html';
+import { html, typed, type Content, type Html } from './html';
 import { amountText, facts, LATER_PARTS, moneyFacts, pageInParts, type Issue } from './page';
 import type { TripsOfYear } from './trips-of-year';
 
 interface Total {
   trips: number;
   sums: Sums;
+  /** In minor units, by the tax's name and percentage. */
+  taxes: Map<string, number>;
+}
+
+function withTrip(total: Total | undefined, { tax, currency }: Session, sums: Sums): Total {
+  const taxes = new Map(total?.taxes);
+  if (tax) {
+    const name = taxName(tax);
+    taxes.set(name, (taxes.get(name) ?? 0) + fromDecimal(tax.amount, currency).minor);
+  }
+  return { trips: (total?.trips ?? 0) + 1, sums: addSums(sums, total?.sums), taxes };
 }
 
 function row(trip: Session, figures: TripFigures, started: Intl.DateTimeFormat): Html {
@@ -25,7 +37,7 @@ function row(trip: Session, figures: TripFigures, started: Intl.DateTimeFormat):
   </tr>`;
 }
 
-function totalsIn([currency, { trips, sums }]: [string, Total]): Html {
+function totalsIn([currency, { trips, sums, taxes }]: [string, Total]): Html {
   const { cost, payment } = breakdownsOf(sums, currency, amountText, { billed: 'Billed' });
   const netCost = {
     label: 'Net cost',
@@ -33,7 +45,12 @@ function totalsIn([currency, { trips, sums }]: [string, Total]): Html {
     isTotal: true,
   };
   const lines = [...cost.filter(({ isTotal }) => !isTotal), netCost];
+  const included = [...taxes].map(([name, minor]): [string, Content] => [
+    name,
+    amountText(money(minor, currency)),
+  ]);
   return html`${facts(`Totals in ${currency}`, [['Trips', trips], ...moneyFacts(lines)], 'sums')}
+  ${facts('Tax included in the bills less credits', included, 'sums')}
   ${facts(`Payments in ${currency}`, moneyFacts(payment), 'sums')}`;
 }
 
@@ -52,11 +69,7 @@ async function* rowsOf({ year, batches }: TripsOfYear, timeZone: string): AsyncG
     const rows: Html[] = [];
     for (const trip of trips) {
       const figures = figuresOf(trip);
-      const total = totals.get(trip.currency) ?? { trips: 0, sums: undefined };
-      totals.set(trip.currency, {
-        trips: total.trips + 1,
-        sums: addSums(figures.sums, total.sums),
-      });
+      totals.set(trip.currency, withTrip(totals.get(trip.currency), trip, figures.sums));
       rows.push(row(trip, figures, started));
     }
     yield html`${rows}`;

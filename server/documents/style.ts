@@ -12,7 +12,8 @@ h2 { padding-bottom: .25rem; color: #5c5c64; font-size: .875em; break-after: avo
 main > *, footer { margin-top: 1.4em }
 a { color: #0058d0 }
 small, footer, .note { color: #5c5c64; font-size: .8125em }
-.note { margin-top: .4rem }
+.note, .legal { margin-top: .4rem }
+.legal bdi { white-space: pre-line }
 dl > div { display: grid; grid-template-columns: minmax(0, 2fr) minmax(0, 3fr); gap: 1rem; padding: .35em 0; border-top: 1px solid #d1d1d6; break-inside: avoid }
 dd { font-weight: 600; font-variant-numeric: tabular-nums }
 .sums > div { grid-template-columns: minmax(0, 1fr) auto }

@@ -20,6 +20,7 @@ export interface TripsOfYear {
   year: number;
   /** As on the last of the trips. Null when there is none. */
   holder: string | null;
+  hasTax: boolean;
   /** Oldest first. Each batch is read when it is asked for. */
   batches: AsyncIterable<Session[]>;
 }
@@ -40,12 +41,13 @@ async function* batchesOf(
 /** The rider's trips that began in that year of the insurer's calendar and have ended. */
 export async function tripsOfYear(ctx: Context, request: YearRequest): Promise<TripsOfYear> {
   const { userId, year, linkMadeAt } = request;
-  const { id, seq, state, startedAt, holderName } = sessions;
+  const { id, seq, state, startedAt, holderName, tax } = sessions;
   const { timeZone } = await readPolicy(ctx.db);
   const [all] = await ctx.db
     .select({
       ids: sql<string[] | null>`json_agg(${id} order by ${startedAt}, ${seq})`,
       holder: sql<string | null>`(array_agg(${holderName} order by ${startedAt} desc))[1]`,
+      hasTax: sql<boolean | null>`bool_or(${tax} is not null)`,
     })
     .from(sessions)
     .where(
@@ -56,5 +58,6 @@ export async function tripsOfYear(ctx: Context, request: YearRequest): Promise<T
         linkMadeAt && lte(startedAt, linkMadeAt),
       ),
     );
-  return { year, holder: all?.holder ?? null, batches: batchesOf(ctx, request, all?.ids ?? []) };
+  const batches = batchesOf(ctx, request, all?.ids ?? []);
+  return { year, holder: all?.holder ?? null, hasTax: all?.hasTax ?? false, batches };
 }

@@ -49,6 +49,7 @@ function working({ session, policy, receipt }: TripMoney): string[] {
     ...lines.map(({ label, text }) => `${label} = ${text}`),
     ...(note ? [note] : []),
     ...receipt.cost.map(({ label, text }) => `${label}: ${text}`),
+    ...(receipt.taxNote ? [receipt.taxNote] : []),
   ];
 }
 
@@ -151,6 +152,7 @@ export function moneyDraft(facts: MoneyFacts): Draft {
       session.renewal
         ? 'Cover went on without a gap, as a renewal that is billed on its own. The app shows whether it is still on.'
         : 'A vehicle whose cover is off is not insured.',
+      ...(policy.legalText ? [policy.legalText] : []),
     ],
   };
 }

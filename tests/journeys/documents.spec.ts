@@ -82,6 +82,11 @@ test('the printed pages are accessible, on a small phone and on paper', async ({
   await inspect({ kind: 'receipt', sessionId: trip.id }, 'Receipt');
   const year = new Date(trip.startedAt!).getUTCFullYear();
   await inspect({ kind: 'statement', year }, 'Statement');
+  await expect(
+    page.getByRole('columnheader', { name: `Sample Rider · Trips in ${year}` }),
+  ).toBeVisible();
+  const netCost = await page.locator('td.amount').last().boundingBox();
+  expect(netCost.x + netCost.width).toBeLessThanOrEqual(320);
   await page.goto(`${page.url().slice(0, -4)}AAAA`);
   await inspectPage('link');
 });

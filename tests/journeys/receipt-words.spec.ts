@@ -61,7 +61,7 @@ test('a receipt follows an off that came past the limits, up to the insurer’s 
   const { insurer } = sandbox;
   await sandbox.advance(8.5 * HOUR);
   await succeeded(end(rider, trip.id));
-  await succeeded(insurer.put(`/insurer/riders/${rider.userId}/hold`, { reason: 'Call us.' }));
+  await sandbox.advance(31 * 24 * HOUR);
   await succeeded(end(rider, trip.id, trip.startedAt!));
   await openReceipt(app, rider.email);
   await expect(app.text('The insurer is reviewing an earlier switch-off')).toBeVisible();

@@ -20,6 +20,7 @@ interface TripRecord extends TripLedger {
   hourlyRate: string;
   dailyCap: string;
   paid: { card: { brand: string; last4: string } | null } | null;
+  tax: { name: string; percent: string; amount: string } | null;
   credits: { amount: string; reason: string; at: string }[];
 }
 
@@ -44,6 +45,8 @@ export interface ReceiptText extends TripFigures {
   working: Working | null;
   cost: MoneyLine[];
   payment: MoneyLine[];
+  /** Null where there is no tax, or nothing to pay it on. */
+  taxNote: string | null;
   /** Whatever the times and the amounts do not explain. */
   remarks: Remark[];
   /** Those that say what a lower bill or a bank has done to the money. */
@@ -95,6 +98,21 @@ function workingOf(trip: TripRecord, billedMinor: number, format: FormatMoney): 
         lines: [hourly],
         note: `Each hour or part of one is billed, up to ${format(rates.dailyCap)} a day.`,
       };
+}
+
+export const taxName = ({ name, percent }: { name: string; percent: string }): string =>
+  `${name} at ${percent}%`;
+
+/** It names the amount that the tax is in, since a chargeback lowers the net cost and not the tax. */
+function taxNoteOf(
+  { tax, currency }: TripRecord,
+  { sums }: TripFigures,
+  format: FormatMoney,
+): string | null {
+  const due = money(sums.netCost + sums.chargebackBeyond, currency);
+  if (!tax || due.minor === 0) return null;
+  const taxed = due.minor < sums.billed ? `${format(due)}, the amount less credits,` : format(due);
+  return `${taxed} includes ${format(fromDecimal(tax.amount, currency))} of ${taxName(tax)}.`;
 }
 
 /** By its times, since a trip that was not billed has no billed hours. */
@@ -161,6 +179,7 @@ export function receiptText(trip: TripRecord, format: Formats): ReceiptText {
     ...breakdownsOf(sums, trip.currency, format.money, labels),
     explanation: isNet ? 'That is the payment, less what was refunded.' : EXPLANATIONS[outcome],
     working: workingOf(trip, sums.billed, format.money),
+    taxNote: taxNoteOf(trip, figures, format.money),
     remarks: [...endRemarks(trip), ...reviewRemarks(trip, format), ...credits, ...moneyRemarks],
     moneyRemarks,
   };

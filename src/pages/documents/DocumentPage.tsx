@@ -132,7 +132,7 @@ export function ReceiptCopyPage({ id }: { id: string }): ReactNode {
   return (
     <DocumentPage
       title="Receipt to print"
-      lead="This trip, how its amount adds up and what was paid, as a page to print or save as PDF. It shows your name and the vehicle, but not your card or any reason that the insurer gave."
+      lead="This trip, how its amount adds up and what was paid, as a page to print or save as PDF. It shows your name, the vehicle and the sum insured, but not your card or any reason that the insurer gave."
       request={{ kind: 'receipt', sessionId: id }}
     />
   );

@@ -31,6 +31,10 @@
   font-size: var(--small);
 }
 
+.legal {
+  white-space: pre-line;
+}
+
 .pinned {
   position: sticky;
   bottom: 0;

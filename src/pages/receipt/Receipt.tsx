@@ -3,6 +3,7 @@ import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useTripSummary } from '../../hooks/trips/use-trips';
 import type { Session } from '../../lib/contract/session';
+import { formatSumInsured } from '../../lib/display/quote';
 import { formatDateTime } from '../../lib/display/time';
 import { formatAmount, vehicleName } from '../../lib/display/words';
 import type { MoneyLine } from '../../lib/domain/breakdown';
@@ -12,6 +13,7 @@ import { referenceOf } from '../../lib/domain/session';
 import { formatDuration } from '../../lib/domain/time';
 import { Fact, Group, LinkRow } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
+import { Note } from '../../ui/Text';
 import { VehicleHeading } from '../../ui/VehicleHeading';
 import { DebtDetails } from '../shared/DebtDetails';
 import { TripBadge } from '../shared/TripBadge';
@@ -25,11 +27,11 @@ const factOf = ({ label, text, isTotal }: MoneyLine): ReactNode => (
 );
 
 function Sums({ session, receipt }: { session: Session; receipt: ReceiptText }): ReactNode {
-  const { working, cost, payment } = receipt;
+  const { working, cost, payment, taxNote } = receipt;
   return (
     <>
       {working && (
-        <Group title="How it adds up" note={working.note}>
+        <Group title="How it adds up" note={[working.note, taxNote].join(' ').trim()}>
           <Fact label="Billed hours">{session.billedHours}</Fact>
           {working.lines.map(({ label, text, applies }) => (
             <Fact key={label} label={label}>
@@ -48,7 +50,8 @@ export function Receipt({ session }: { session: Session }): ReactNode {
   const { open } = useNavigation();
   const summary = useTripSummary(session);
   const { startMs, endMs, receipt, explanation, remarks } = summary;
-  const isDebt = useHome().debts.some(({ sessionId }) => sessionId === session.id);
+  const { debts, insurer } = useHome();
+  const isDebt = debts.some(({ sessionId }) => sessionId === session.id);
   const hadCover = session.state !== 'failed';
 
   return (
@@ -84,6 +87,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
         {session.state === 'active' && (
           <Fact label="Hourly rate">{formatAmount(session.hourlyRate, session.currency)}</Fact>
         )}
+        {hadCover && <Fact label="Sum insured">{formatSumInsured(session)}</Fact>}
         <Fact label="Reference">
           <span translate="no">{referenceOf(session.id)}</span>
         </Fact>
@@ -100,6 +104,11 @@ export function Receipt({ session }: { session: Session }): ReactNode {
           <TripPhotos session={session} />
           <TripTerms version={session.termsVersion} />
         </>
+      )}
+      {insurer.legalText && (
+        <Note>
+          <bdi className={styles.legal}>{insurer.legalText}</bdi>
+        </Note>
       )}
     </>
   );
