@@ -4,11 +4,12 @@ import { expect, test } from 'vitest';
 import { referenceOf } from '../src/lib/domain/session';
 import { succeeded } from '../tests/support/client';
 import { freshEmail } from '../tests/support/controls';
-import { HOUR_S, startTrip, useCoverWorld, world } from '../tests/support/cover';
 import { runInsurerCommand } from '../tests/support/insurer-command';
+import { HOUR_S, useWorld, world } from '../tests/support/shared-world';
+import { startTrip } from '../tests/support/started-trip';
 import { renew } from '../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 async function printed(...args: string[]): Promise<string> {
   const { code, stdout, stderr } = await runInsurerCommand(world, args);

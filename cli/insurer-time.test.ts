@@ -2,10 +2,11 @@ import { beforeAll, expect, test } from 'vitest';
 import { createInsurerKey } from '../server/insurer/keys';
 import { referenceOf } from '../src/lib/domain/session';
 import { succeeded } from '../tests/support/client';
-import { HOUR_S, startTrip, useCoverWorld, world } from '../tests/support/cover';
 import { runInsurerCommand } from '../tests/support/insurer-command';
+import { HOUR_S, useWorld, world } from '../tests/support/shared-world';
+import { startTrip } from '../tests/support/started-trip';
 
-useCoverWorld();
+useWorld();
 
 const run = (...args: string[]) => runInsurerCommand(world, args);
 const useZone = (timeZone) => succeeded(world.insurer.patch('/insurer/config', { timeZone }));

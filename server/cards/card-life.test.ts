@@ -1,15 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import {
-  addCard,
-  cardsOf,
-  HOUR_S,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { addCard, cardsOf, useBillingWorld } from '../../tests/support/billing';
 import { send, succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { activate, approvedVehicle } from '../../tests/support/trips';
 import { paymentMethods } from '../db/schema/cards';
 
@@ -102,13 +97,13 @@ describe('a new card', () => {
     await enterCard(setup);
     await succeeded(complete(trip.rider, setup));
     await world.advance(HOUR_S);
-    expect(trip.moved()).toEqual([]);
+    expect(trip.movedSoFar()).toEqual([]);
 
     for (let tap = 0; tap < 2; tap += 1) {
       await succeeded(trip.rider.put(`/payment-methods/${setup.id}/default`, {}));
       await world.advance(0);
     }
-    expect(trip.moved()).toEqual(['charge 5.00']);
+    expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   });
 
   test('is refused when it has already expired', async () => {
@@ -134,7 +129,7 @@ describe('expiry', () => {
     expect((await warnings(rider))[0].text).toMatch(/Mastercard ending 4444.*your default card/);
 
     await advanceTo(card.expiresOn, 0);
-    const trip = await startTrip({}, rider);
+    const trip = await startTrip({ rider });
     await advanceTo(card.expiresOn, 1);
     expect((await activate(rider, vehicle)).body.code).toBe('card_required');
     expect((await choose(card)).body.code).toBe('card_expired');

@@ -1,16 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
-import {
-  addCard,
-  cardsOf,
-  HOUR_S,
-  loseReply,
-  mishaps,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { addCard, cardsOf, loseReply, mishaps, useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { deletionRequests } from '../db/schema/privacy';
 import { forgetCards } from './forget-cards';
 

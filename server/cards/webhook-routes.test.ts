@@ -1,15 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { APPROVED, declinedWith } from '../../sandbox/airwallex/gateway';
-import {
-  addCard,
-  HOUR_S,
-  mishaps,
-  named,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { addCard, mishaps, named, useBillingWorld } from '../../tests/support/billing';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 
 useBillingWorld();
 
@@ -60,7 +54,7 @@ test.each(['prompt', 'late', 'doubled', 'reordered'])(
     await trip.lowerTo('4.00');
     await world.advance(0);
     await hearWebhooks();
-    expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+    expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
     expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, step: 'idle' });
     expect((await trip.events()).filter((event) => /paid|declined/.test(event))).toEqual([
       'charge declined',
@@ -115,9 +109,9 @@ test('a refund that fails after it had settled is made again', async () => {
 
   world.airwallex.failRefund(world.airwallex.refundsOf(intentId)[0].id);
   await hearWebhooks();
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   await world.advance(60);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
 });
 
 test('the events of a failing attempt do not hurry its retry', async () => {

@@ -1,21 +1,11 @@
 import { expect, test } from 'vitest';
+import { caseKinds, isCovered, putOnHold, resolveCase } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  caseKinds,
-  DAY_S,
-  HOUR_S,
-  isCovered,
-  putOnHold,
-  renewTrip,
-  resolveCase,
-  startTrip,
-  useCoverWorld,
-  world,
-  type Trip,
-} from '../../tests/support/cover';
+import { DAY_S, HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip, type Trip } from '../../tests/support/started-trip';
 import { activate } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 const recordOf = ({ userId }: Trip) => succeeded(world.insurer.get(`/insurer/riders/${userId}`));
 const allow = (lateAllowanceDays) => world.insurer.patch('/insurer/config', { lateAllowanceDays });

@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
-import { HOUR_S, startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { activate, end } from '../../tests/support/trips';
 import { transitions } from '../db/schema/sessions';
 
-useCoverWorld();
+useWorld();
 
 describe('switching off', () => {
   test('a queued off is billed to its own time, and flagged when over 15 minutes late', async () => {

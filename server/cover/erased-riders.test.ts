@@ -2,17 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
 import type { Rider } from '../../tests/support/controls';
-import {
-  DAY_S,
-  HOUR_S,
-  startAgain,
-  startTrip,
-  useCoverWorld,
-  world,
-} from '../../tests/support/cover';
+import { DAY_S, HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startAgain, startTrip } from '../../tests/support/started-trip';
 import { addVehicle, end } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 /** Erases the account, and resolves to a way to read the flags of a new one with its national ID. */
 async function eraseAndReturn(rider: Rider) {

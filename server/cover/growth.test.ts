@@ -1,13 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import {
-  HOUR_S,
-  renewTrip,
-  startTrip,
-  useCoverWorld,
-  world,
-  type Trip,
-} from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip, type Trip } from '../../tests/support/started-trip';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
@@ -15,7 +9,7 @@ import { listInsuredSessions } from './insured-sessions';
 import { homeColumns } from './on-home';
 import { readRecord } from './read-record';
 
-useCoverWorld();
+useWorld();
 
 /** Copies of a trip that its rider ended. */
 async function addTrips({ id }: Trip, count: number): Promise<void> {

@@ -1,6 +1,8 @@
 import { afterEach, expect, test } from 'vitest';
-import { HOUR_S, startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { activate, approvedVehicle, end, form, renew } from '../../tests/support/trips';
 
 useBillingWorld();
@@ -58,7 +60,7 @@ test('a pause stops new cover, and renewals only if it says so, and nothing else
   expect(await renewed(tours[1])).toBe('409 cover_paused');
   expect(await tours[1].read()).toMatchObject({ state: 'active', renewal: null });
   await tours[1].finish();
-  expect(tours[1].moved()).toEqual(['charge 180.00']);
+  expect(tours[1].movedSoFar()).toEqual(['charge 180.00']);
   await world.advance(24 * HOUR_S);
   expect((await rider.get('/home')).body.activeSessions).toMatchObject([
     { renewalOf: tours[0].id },

@@ -1,18 +1,10 @@
 import { expect, test } from 'vitest';
+import { caseKinds, isCovered } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  caseKinds,
-  HOUR_S,
-  isCovered,
-  renewTrip,
-  startAgain,
-  startTrip,
-  useCoverWorld,
-  world,
-  type Trip,
-} from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startAgain, startTrip, type Trip } from '../../tests/support/started-trip';
 
-useCoverWorld();
+useWorld();
 
 const endCover = ({ id }: Trip, reason = 'Reported stolen') =>
   succeeded(world.insurer.post(`/insurer/sessions/${id}/end`, { reason }));
@@ -37,7 +29,7 @@ test('cover ends at that moment, is billed to it, and the rider is told why', as
   });
   await trip.off();
   expect(await trip.moved()).toEqual(['charge 15.00']);
-  const told = (await trip.letters()).filter(
+  const told = (await trip.emails()).filter(
     ({ subject }) => subject === 'The insurer has ended your cover',
   );
   expect(told.map(({ text }) => text)).toEqual([
@@ -98,7 +90,7 @@ test('a renewal goes too, also one that has already taken over', async () => {
   await endCover(trips[1]);
 
   expect([(await ahead.read()).state, await ahead.moved()]).toEqual(['failed', []]);
-  expect((await ahead.letters()).at(-1).text).toContain('cancelled by the insurer');
+  expect((await ahead.emails()).at(-1).text).toContain('cancelled by the insurer');
   expect(await started.read()).toMatchObject({ endReason: 'insurer', amount: '5.00' });
   for (const trip of trips) expect(await isCovered(trip)).toBe(false);
 });

@@ -1,23 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { caseKinds, isCovered, putOnHold } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  caseKinds,
-  DAY_S,
-  HOUR_S,
-  isCovered,
-  putOnHold,
-  renewTrip,
-  startTrip,
-  useCoverWorld,
-  world,
-} from '../../tests/support/cover';
+import { DAY_S, HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip } from '../../tests/support/started-trip';
 import { activate, end, renew } from '../../tests/support/trips';
 import { sessions } from '../db/schema/sessions';
 import { listDoubts } from './doubts';
 
-useCoverWorld();
+useWorld();
 
 /** A trip in its 61st hour, and its renewal. */
 async function renewed(seen = true) {
@@ -125,7 +117,7 @@ describe('cancelling', () => {
     expect((await renewal.read()).state).toBe('scheduled');
     expect((await end(world.client(renewal.endToken), renewal.id)).body.state).toBe('failed');
     expect(await trip.read()).toMatchObject({ state: 'active', renewal: null });
-    expect((await renewal.letters()).at(-1).subject).toBe('Your renewal is cancelled');
+    expect((await renewal.emails()).at(-1).subject).toBe('Your renewal is cancelled');
 
     const again = await renewTrip(trip);
     await world.advance(13 * HOUR_S);
@@ -135,8 +127,8 @@ describe('cancelling', () => {
   test('delivered after the handover, it brings the notice and the e-mail of auto-off', async () => {
     const { trip, renewal } = await renewed();
     await world.advance(13 * HOUR_S);
-    expect((await trip.letters()).at(-1).text).toContain('Cover went on without a gap');
-    expect((await trip.letters()).at(-1).text).not.toContain('is not insured');
+    expect((await trip.emails()).at(-1).text).toContain('Cover went on without a gap');
+    expect((await trip.emails()).at(-1).text).not.toContain('is not insured');
     await renewal.off(-HOUR_S);
     expect((await trip.home()).autoOffNotices).toMatchObject([{ id: trip.id, renewal: null }]);
     expect(await trip.subjects()).toContain('Your cover has switched off');

@@ -4,10 +4,11 @@ import type { Message } from '../../src/lib/domain/tour/record';
 import { dueMinorOf, isWithheld, openCasesOf } from '../../src/lib/domain/tour/tour';
 import { activation, deliver, HOUR, RATES, usedDaysOf, worldOf } from '../../tests/orderings/world';
 import { succeeded } from '../../tests/support/client';
-import { renewTrip, startTrip, useCoverWorld, world, type Trip } from '../../tests/support/cover';
+import { useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip, type Trip } from '../../tests/support/started-trip';
 import { end } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 const RUNS = Number(process.env.TOUR_RUNS ?? 12);
 

@@ -1,19 +1,11 @@
 import { expect, test } from 'vitest';
+import { caseKinds, isCovered, resolveCase } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  caseKinds,
-  HOUR_S,
-  isCovered,
-  renewTrip,
-  resolveCase,
-  startAgain,
-  startTrip,
-  useCoverWorld,
-  world,
-} from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startAgain, startTrip } from '../../tests/support/started-trip';
 import { activate } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 const lostReply = () => startTrip({ seen: false });
 
@@ -36,7 +28,7 @@ test('after five minutes the rider is told that it may be on, and told again whe
 
   expect(await prompt.subjects()).toEqual([]);
   expect(await slow.subjects()).toEqual(['Your cover may be on', 'Your cover did not start']);
-  expect((await slow.letters())[1].text).toContain('The vehicle is not insured');
+  expect((await slow.emails())[1].text).toContain('The vehicle is not insured');
 });
 
 test('the word that it is void does not deny the cover that was switched on since', async () => {
@@ -47,7 +39,7 @@ test('the word that it is void does not deny the cover that was switched on sinc
   await startAgain(trip);
   await world.faults({});
   await world.advance(HOUR_S);
-  const { text } = (await trip.letters()).findLast(
+  const { text } = (await trip.emails()).findLast(
     ({ subject }) => subject === 'Your cover did not start',
   );
   expect(text).toContain('The vehicle has other cover');
@@ -62,7 +54,7 @@ test('at auto-off it is not charged: a seen or an off bills it, and an abandon v
     expect(await trip.read()).toMatchObject({ state: 'ended', amount: '0.00', billWithheld: true });
     expect([await trip.moved(), await caseKinds(trip)]).toEqual([[], ['unconfirmed_cover']]);
   }
-  expect((await seen.letters()).at(-1).text).toContain('it is not being billed for now');
+  expect((await seen.emails()).at(-1).text).toContain('it is not being billed for now');
 
   await seen.tell('seen');
   await endedEarly.off(1.5 * HOUR_S);
@@ -113,7 +105,7 @@ test('a renewal that an off ended unshown is not billed, and the rider is told',
   await trip.off();
   await world.advance(600);
   expect([await renewal.moved(), await caseKinds(trip)]).toEqual([[], ['unconfirmed_cover']]);
-  expect((await renewal.letters()).at(-1).text).toContain('it is not being billed for now');
+  expect((await renewal.emails()).at(-1).text).toContain('it is not being billed for now');
 });
 
 test('an abandon changes nothing once another phone has shown the cover, and says so', async () => {

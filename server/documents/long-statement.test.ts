@@ -1,8 +1,10 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { expect, test } from 'vitest';
-import { startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { useBillingWorld } from '../../tests/support/billing';
 import { linkTo, wordsAt } from '../../tests/support/documents';
+import { world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { sessions } from '../db/schema/sessions';
 import { tripsOfYear } from './trips-of-year';
 

@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
 import { linkTo, wordsAt } from '../../tests/support/documents';
+import { world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { sessions } from '../db/schema/sessions';
 
 useBillingWorld();
@@ -10,7 +12,7 @@ useBillingWorld();
 const configure = (settings) => succeeded(world.insurer.patch('/insurer/config', settings));
 
 async function finishedTrip(by?) {
-  const trip = await startTrip({ hourlyRate: '56.00', declaredValue: '120000.00' }, by);
+  const trip = await startTrip({ hourlyRate: '56.00', declaredValue: '120000.00', rider: by });
   await trip.finish();
   return trip;
 }

@@ -1,13 +1,9 @@
 import { expect, test } from 'vitest';
-import {
-  forgottenTrip,
-  returnAtAirwallex,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { returnAtAirwallex, useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
 import { linkTo, wordsAt } from '../../tests/support/documents';
+import { world } from '../../tests/support/shared-world';
+import { forgottenTrip, startTrip } from '../../tests/support/started-trip';
 import { end } from '../../tests/support/trips';
 
 useBillingWorld();
@@ -41,7 +37,7 @@ test('a chargeback shows its own amount, and counts towards a later credit', asy
 
   await settled(() => succeeded(trip.credit('25.00')));
   const counts = /The chargeback counts towards your credit\.?\sUS\$25\.00/;
-  expect.soft((await trip.letters()).at(-1).text).toMatch(counts);
+  expect.soft((await trip.moneyEmails()).at(-1).text).toMatch(counts);
   expect.soft(await receiptOf(trip)).toMatch(counts);
   expect(await statementOf(trip)).toContain(
     'Billed US$120.00 Credited −US$60.00 Chargeback beyond any credit −US$5.00 Net cost US$55.00',
@@ -61,7 +57,7 @@ test('a credit that a lower bill has replaced says so', async () => {
   const offAt = new Date(Date.parse((await trip.read()).startedAt) + 3 * 3600_000);
   await settled(() => succeeded(end(trip.rider, trip.id, offAt)));
   const replaced = 'A lower bill has replaced US$165.00 of your credit';
-  expect.soft((await trip.letters()).at(-1).text).toContain(replaced);
+  expect.soft((await trip.moneyEmails()).at(-1).text).toContain(replaced);
   const receipt = await receiptOf(trip);
   expect.soft(receipt).toContain(replaced);
   expect(receipt).toContain(
@@ -73,7 +69,7 @@ test('a dispute that the insurer wins is told as a reversal, and not as a second
   const trip = await paidTrip('20.00');
   await settled(() => succeeded(returnAtAirwallex('dispute', trip, '20.00')));
   await settled(() => world.airwallex.decideDispute(trip.id, 'WON'));
-  const { subject, text } = (await trip.letters()).at(-1);
+  const { subject, text } = (await trip.moneyEmails()).at(-1);
   expect.soft(subject).toBe('The chargeback was reversed');
   expect.soft(text).toContain('This is not a new charge');
   expect(await receiptOf(trip)).toContain('The chargeback of US$20.00 was reversed');

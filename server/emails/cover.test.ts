@@ -1,15 +1,16 @@
 import { expect, test } from 'vitest';
-import { HOUR_S, renewTrip, startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip } from '../../tests/support/started-trip';
 import { emailHandlers } from './catalogue';
 import { COVER_EMAILS } from './cover';
 
-useCoverWorld();
+useWorld();
 
 test('the start is given in the insurer’s zone, with the plate and the claims number', async () => {
   const claimsPhone = '+1 202 555 0199';
   await world.insurer.patch('/insurer/config', { timeZone: 'Asia/Kolkata', claimsPhone });
   const trip = await startTrip({ plate: '123456' });
-  const [{ subject, text }] = await trip.letters();
+  const [{ subject, text }] = await trip.emails();
   expect(subject).toBe('Your cover is on');
   for (const part of [
     `${trip.after(5.5 * HOUR_S).slice(11, 16)} GMT+5:30`,
@@ -25,7 +26,7 @@ test('each new day and the auto-off are warned of in good time, once', async () 
   const arrivals = [];
   for (let hour = 0, read = 1; hour < 73; hour += 1) {
     await world.advance(HOUR_S);
-    const fresh = (await trip.letters()).slice(read);
+    const fresh = (await trip.emails()).slice(read);
     read += fresh.length;
     const own = fresh.filter(({ subject }) => subject !== 'Your receipt');
     arrivals.push(...own.map(({ text }) => [hour + 1, text]));
@@ -40,7 +41,7 @@ test('each new day and the auto-off are warned of in good time, once', async () 
 
 test('a warning whose moment has passed, or that a renewal has answered, is not sent', async () => {
   const trip = await startTrip();
-  await trip.letters();
+  await trip.emails();
   await world.advance(60 * HOUR_S);
   await renewTrip(trip);
   await world.advance(11 * HOUR_S);
@@ -50,7 +51,7 @@ test('a warning whose moment has passed, or that a renewal has answered, is not 
 test('a late off that changes the end but not the amount is written about, once', async () => {
   const trip = await startTrip();
   await world.advance(73 * HOUR_S);
-  const before = (await trip.letters()).length;
+  const before = (await trip.emails()).length;
   for (let tries = 0; tries < 2; tries += 1) await trip.off(65 * HOUR_S);
   expect((await trip.subjects()).slice(before)).toEqual(['Your trip’s end time is corrected']);
 });

@@ -2,13 +2,13 @@ import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
 import type { Rider } from '../../tests/support/controls';
-import { HOUR_S, useCoverWorld, world } from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
 import { addVehicle, approvedVehicle } from '../../tests/support/trips';
 import { users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import { announceToNextBatch, RIDERS_PER_BATCH } from '../insurer/announce-terms';
 
-useCoverWorld();
+useWorld();
 
 const RATES = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
 

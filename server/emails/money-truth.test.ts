@@ -1,22 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
+import { putOnHold } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  HOUR_S,
-  putOnHold,
-  renewTrip,
-  startTrip,
-  useCoverWorld,
-  world,
-} from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip } from '../../tests/support/started-trip';
 import { settlementContext } from '../cover/settlement-context';
 import { reviewTrip } from '../settlement/review-trip';
 
-useCoverWorld();
+useWorld();
 afterEach(() => world.faults({}));
 
-const lastLetter = async (trip) => (await trip.letters()).at(-1);
+const lastEmail = async (trip) => (await trip.emails()).at(-1);
 const credit = ({ id }, amount) =>
   succeeded(
     world.insurer.post(`/insurer/sessions/${id}/credits`, {
@@ -31,7 +26,7 @@ test('the receipt of a renewed trip does not say that its cover switched off', a
   await world.advance(70 * HOUR_S);
   await renewTrip(trip);
   await world.advance(2 * HOUR_S);
-  const { subject, text } = await lastLetter(trip);
+  const { subject, text } = await lastEmail(trip);
   expect(subject).toBe('Your receipt');
   expect(text).not.toContain('switched off');
   expect(text).toContain('a renewal follows');
@@ -45,10 +40,10 @@ test('a delayed payment promises no cover, and a credit or a lower bill is told 
   for (let round = 0; round < 6; round += 1) await world.advance(HOUR_S);
 
   await trip.off(HOUR_S);
-  expect.soft((await lastLetter(trip)).text).toContain('US$5.00 is due');
+  expect.soft((await lastEmail(trip)).text).toContain('US$5.00 is due');
   await putOnHold(trip);
   await credit(trip, '1.00');
-  const { text } = await lastLetter(trip);
+  const { text } = await lastEmail(trip);
   expect.soft(text).toContain('US$4.00 is due');
   expect(text).not.toContain('can switch cover on');
 });
@@ -68,10 +63,10 @@ test('a trip whose off a restore lost is not called unbilled, and its end is cor
   await reviewTrip(settlementContext(world.ctx), sessionId);
   await world.advance(0);
   await world.advance(72 * HOUR_S);
-  for (const { text } of await trip.letters()) expect.soft(text).not.toContain('not being billed');
+  for (const { text } of await trip.emails()) expect.soft(text).not.toContain('not being billed');
 
   await trip.off(3 * HOUR_S);
-  expect(await lastLetter(trip)).toMatchObject({
+  expect(await lastEmail(trip)).toMatchObject({
     subject: 'Your trip’s end time is corrected',
     text: expect.stringContaining('is US$5.00'),
   });

@@ -1,19 +1,14 @@
 import { expect, test } from 'vitest';
 import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
-import {
-  addCard,
-  forgottenTrip,
-  HOUR_S,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { addCard, useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { forgottenTrip, startTrip } from '../../tests/support/started-trip';
 import { activate, end } from '../../tests/support/trips';
 
 useBillingWorld();
 
-const subjectsOf = async (trip) => (await trip.letters()).map(({ subject }) => subject);
+const subjectsOf = async (trip) => (await trip.moneyEmails()).map(({ subject }) => subject);
 const debtsOf = async ({ rider }) => (await rider.get('/home')).body.debts;
 
 async function declinedTrip(trip) {
@@ -36,7 +31,7 @@ test('a receipt gives the duration, the working and the card, once', async () =>
   });
   await world.advance(HOUR_S);
 
-  const [{ subject, text }, ...more] = await trip.letters();
+  const [{ subject, text }, ...more] = await trip.moneyEmails();
   expect([subject, more]).toEqual(['Your receipt', []]);
   expect(text).toMatch(/^You paid US\$10\.00 for a trip .* by Visa ending 0008\./);
   expect(text).toContain('Duration: 1 h 50 min\n2 hours × US$5.00 = US$10.00');
@@ -45,8 +40,8 @@ test('a receipt gives the duration, the working and the card, once', async () =>
 test('a trip that no card was tried for says so, and offers the card that is saved', async () => {
   const rider = await world.rider();
   await addCard(rider, '2223000048410010');
-  const other = await startTrip({}, rider);
-  await declinedTrip(await startTrip({}, rider));
+  const other = await startTrip({ rider });
+  await declinedTrip(await startTrip({ rider }));
   await other.finish();
 
   expect((await debtsOf(other))[1]).toMatchObject({
@@ -54,7 +49,7 @@ test('a trip that no card was tried for says so, and offers the card that is sav
     card: null,
     declines: 0,
   });
-  const [{ subject, text }] = await other.letters();
+  const [{ subject, text }] = await other.moneyEmails();
   expect(subject).toBe('A trip is unpaid');
   expect(text).not.toMatch(/declined/);
   expect(text).toMatch(/No card was tried[^]*Mastercard ending 0010 is saved/);
@@ -78,7 +73,7 @@ test('a late off that lowers a debt is told', async () => {
   await succeeded(end(trip.rider, trip.id, (await trip.read()).startedAt));
   await world.advance(0);
   expect(await subjectsOf(trip)).toEqual(['Your payment was declined', 'You now owe less']);
-  expect((await trip.letters())[1].text).toContain('You now owe US$5.00');
+  expect((await trip.moneyEmails())[1].text).toContain('You now owe US$5.00');
 });
 
 test('a late off that a credit had already outdone gets a corrected receipt', async () => {
@@ -87,7 +82,7 @@ test('a late off that a credit had already outdone gets a corrected receipt', as
   await world.advance(0);
   await succeeded(end(trip.rider, trip.id, (await trip.read()).startedAt));
   await world.advance(0);
-  expect((await trip.letters()).at(-1)).toMatchObject({
+  expect((await trip.moneyEmails()).at(-1)).toMatchObject({
     subject: 'Your receipt',
     text: expect.stringContaining('Credit replaced by a lower bill: US$175.00\nNet cost: US$1.00'),
   });
@@ -132,6 +127,6 @@ test.each([
   await world.faults({});
   await hurry(trip);
   await world.advance(waitS);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect((await activate(trip.rider, trip.vehicle)).status).toBe(201);
 });

@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
 import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
-import { HOUR_S, putOnHold, startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import { putOnHold } from '../../tests/support/back-office';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { approvedVehicle } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 test('an unchanged Home is 304 with the time, and each change is seen at the next poll', async () => {
   const trip = await startTrip();

@@ -1,18 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { resolveCase } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  HOUR_S,
-  resolveCase,
-  startTrip,
-  useCoverWorld,
-  world,
-  type Trip,
-} from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startTrip, type Trip } from '../../tests/support/started-trip';
 import { activate } from '../../tests/support/trips';
 import { holdForCase, openCase } from '../cases/cases';
 
-useCoverWorld();
+useWorld();
 
 const resolve = (id: string, outcome: string) =>
   world.insurer.post(`/insurer/cases/${id}/resolution`, { outcome, note: 'Spoke to the rider' });

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
-import { HOUR_S, useCoverWorld, world } from '../../tests/support/cover';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
 import { activate, approvedVehicle, end, renew } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 /** What a national motor insurance database would hold, fed from the events and nothing else. */
 const register = new Map();

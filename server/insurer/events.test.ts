@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { gt } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
-import { startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import { useWorld, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { addVehicle } from '../../tests/support/trips';
 import { events } from '../db/schema/events';
 import { recordEvent } from '../events/events';
 
-useCoverWorld();
+useWorld();
 
 let cursor = '';
 

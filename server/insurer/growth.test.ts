@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { useCoverWorld, world } from '../../tests/support/cover';
+import { useWorld, world } from '../../tests/support/shared-world';
 import { readCases } from '../cases/case-view';
 import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
@@ -9,7 +9,7 @@ import { listEvents } from './events';
 import { searchRiders } from './rider-search';
 import { twinColumns } from './twins';
 
-useCoverWorld();
+useWorld();
 
 const RIDERS = 1000;
 

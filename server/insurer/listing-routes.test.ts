@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { afterEach, expect, test } from 'vitest';
 import { referenceOf } from '../../src/lib/domain/session';
-import { startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
 import { insurerCsv, parseCsv } from '../../tests/support/csv';
+import { world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 
 useBillingWorld();
 afterEach(() => configure({ tax: null, timeZone: 'UTC' }));

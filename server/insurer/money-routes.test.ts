@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { HOUR_S, startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { ledgerEntries } from '../db/schema/billing';
 
 useBillingWorld();

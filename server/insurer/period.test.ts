@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import * as z from 'zod/mini';
 import { periodQuery } from '../../src/lib/contract/back-office';
-import { useCoverWorld, world } from '../../tests/support/cover';
+import { useWorld, world } from '../../tests/support/shared-world';
 import { configureInsurer } from './configuration';
 import { readPeriod } from './period';
 
-useCoverWorld();
+useWorld();
 
 const period = z.object(periodQuery);
 

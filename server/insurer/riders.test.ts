@@ -4,12 +4,13 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { referenceOf } from '../../src/lib/domain/session';
 import { succeeded } from '../../tests/support/client';
 import { freshEmail, type Rider } from '../../tests/support/controls';
-import { DAY_S, HOUR_S, startTrip, useCoverWorld, world } from '../../tests/support/cover';
+import { DAY_S, HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { activate, addVehicle, approvedVehicle } from '../../tests/support/trips';
 import { cases } from '../db/schema/cases';
 import { openCase } from '../cases/cases';
 
-useCoverWorld();
+useWorld();
 
 const search = (q: string, more = {}) =>
   succeeded(world.insurer.get(`/insurer/riders?${new URLSearchParams({ q, ...more })}`));

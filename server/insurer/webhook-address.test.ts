@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import os from 'node:os';
 import { afterEach, expect, test, vi } from 'vitest';
-import { useCoverWorld, world } from '../../tests/support/cover';
+import { useWorld, world } from '../../tests/support/shared-world';
 import type { Context } from '../context';
 import { events } from '../db/schema/events';
 import { listInsurerKeys } from './keys';
@@ -11,7 +11,7 @@ import { OwnNetworkError, resolveEndpoint } from './webhook-address';
 import { removeEndpoint, setEndpoint } from './webhook-endpoint';
 import { webhookHandlers } from './webhooks';
 
-useCoverWorld();
+useWorld();
 afterEach(() => vi.restoreAllMocks());
 
 const resolvesTo = (...addresses: string[]) =>

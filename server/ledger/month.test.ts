@@ -4,8 +4,10 @@ import { expect, test } from 'vitest';
 import { declinedWith } from '../../sandbox/airwallex/gateway';
 import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
 import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
-import { HOUR_S, startTrip, useBillingWorld, world } from '../../tests/support/billing';
+import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { end } from '../../tests/support/trips';
 
 useBillingWorld();
@@ -57,9 +59,8 @@ async function begin(planned) {
   const decimal = (minor) => toDecimal(money(minor, currency));
   const rates = { currency, hourlyRate: decimal(HOURLY_MINOR), dailyCap: decimal(CAP_MINOR) };
   const trip = await startTrip(rates);
-  const { session } = await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
   if (card !== 'pays') world.airwallex.script(trip.id, declinedWith('issuer_declined'));
-  const offAt = new Date(Date.parse(session.startedAt) + hours * HOUR_MS);
+  const offAt = new Date(Date.parse(trip.startedAt) + hours * HOUR_MS);
   return { ...planned, ...trip, decimal, offAt };
 }
 

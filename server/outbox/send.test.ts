@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { beforeAll, expect, test } from 'vitest';
-import { startTrip, useCoverWorld, world, type Trip } from '../../tests/support/cover';
+import { useWorld, world } from '../../tests/support/shared-world';
+import { startTrip, type Trip } from '../../tests/support/started-trip';
 import { createSmtpMailer } from '../adapters/smtp';
 import { emailHandlers } from '../emails/catalogue';
 
-useCoverWorld();
+useWorld();
 
 let trip: Trip;
 beforeAll(async () => void (trip = await startTrip()));

@@ -1,19 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { isCovered } from '../../tests/support/back-office';
 import { succeeded } from '../../tests/support/client';
-import {
-  DAY_S,
-  HOUR_S,
-  isCovered,
-  renewTrip,
-  startTrip,
-  useCoverWorld,
-  world,
-} from '../../tests/support/cover';
 import { runInsurerCommand } from '../../tests/support/insurer-command';
+import { DAY_S, HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { renewTrip, startTrip } from '../../tests/support/started-trip';
 import { deletionRequests } from '../db/schema/privacy';
 
-useCoverWorld();
+useWorld();
 
 const path = ({ userId }) => `/insurer/riders/${userId}/deletion`;
 const close = (rider, body = {}) => world.insurer.post(path(rider), body);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
 import { succeeded } from '../../tests/support/client';
-import { HOUR_S, renewTrip, startTrip } from '../../tests/support/cover';
+import { HOUR_S } from '../../tests/support/shared-world';
+import { renewTrip, startTrip } from '../../tests/support/started-trip';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld, type World } from '../../tests/support/world';
 import { ProcessorError } from '../settlement/processor';

@@ -29,7 +29,7 @@ export async function lowerBill(
 
 /** After a bill or a credit: has the money follow, and clears a debt of which nothing is left. */
 export async function followAmountDue(ctx: Context, tx: Db, charge: Charge): Promise<Charge> {
-  // Its next try may be a day away, and until then its last letter would have the old amount.
+  // Its next try may be a day away, and until then its last e-mail would have the old amount.
   if (isDelayed(charge, ctx.clock.now())) await queueMoneyEmail(ctx, tx, charge);
   const cleared = charge.dueMinor === 0 && charge.debtReason !== null;
   return queueSettlement(ctx, tx, charge, cleared ? { debtReason: null, status: 'pending' } : {});
@@ -38,7 +38,7 @@ export async function followAmountDue(ctx: Context, tx: Db, charge: Charge): Pro
 /**
  * Bills a session, or lowers its bill, under the rider's lock. A job then charges, cancels or refunds
  * until the net money taken equals the bill less credits. A bill rises only from nothing.
- * Resolves to whether the bill changed, in which case the rider gets a letter.
+ * Resolves to whether the bill changed, in which case the rider gets an e-mail.
  */
 export async function setAmountDue(
   ctx: Context,

@@ -1,21 +1,19 @@
 import { expect, test } from 'vitest';
+import { casesOf } from '../../tests/support/back-office';
 import {
-  casesOf,
-  forgottenTrip,
-  HOUR_S,
   errorsAbout,
   loseReply,
   loseRequest,
   mishaps,
   returnAtAirwallex,
-  startTrip,
   useBillingWorld,
-  world,
 } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
 import { OPEN } from '../../sandbox/airwallex/returns';
 import { DAY_MS } from '../../src/lib/domain/time';
 import { oldestUnsettledAt } from './unsettled';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { forgottenTrip, startTrip } from '../../tests/support/started-trip';
 import { activate } from '../../tests/support/trips';
 
 useBillingWorld();
@@ -48,7 +46,7 @@ test.each([
   await succeeded(trip.rider.post('/debts/retry', {}));
   await trip.lowerTo('0');
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00', 'chargeback 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'chargeback 5.00']);
 });
 
 test('a refund allows for a chargeback that arrives while it waits', async () => {
@@ -58,7 +56,7 @@ test('a refund allows for a chargeback that arrives while it waits', async () =>
   await world.advance(0);
   await world.airwallex.dispute(trip.id, '20.00');
   await world.advance(60);
-  expect(trip.moved()).toEqual(['charge 180.00', 'chargeback 20.00', 'refund 30.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 180.00', 'chargeback 20.00', 'refund 30.00']);
 });
 
 test('an inquiry moves nothing, and a chargeback that is won is taken back', async () => {
@@ -76,7 +74,7 @@ test('an inquiry moves nothing, and a chargeback that is won is taken back', asy
   expect(await holdOf(trip)).not.toBeNull();
   await trip.lowerTo('4.00');
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 5.00', 'chargeback 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'chargeback 5.00']);
 
   world.airwallex.moveDispute(id, { stage: 'CHARGEBACK', status: 'WON' });
   await world.advance(HOUR_S);
@@ -96,7 +94,7 @@ test('the sandbox returns no more than was paid', async () => {
   );
   await trip.finish();
   expect((await returnAtAirwallex('chargeback', trip, '5.01')).status).toBe(422);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
 });
 
 test('each time that a bank takes the money, the hold comes with one open case', async () => {
@@ -137,8 +135,8 @@ test.each([
   await succeeded(trip.credit('50.00'));
   await world.advance(0);
   await world.advance(2 * HOUR_S);
-  expect(trip.moved()).toEqual(['charge 180.00', 'chargeback 20.00']);
-  expect((await trip.letters()).at(-1).text).toContain('US$30.00 is due to you');
+  expect(trip.movedSoFar()).toEqual(['charge 180.00', 'chargeback 20.00']);
+  expect((await trip.moneyEmails()).at(-1).text).toContain('US$30.00 is due to you');
   expect([errorsAbout(trip), await oldestUnsettledAt(world.ctx.db)]).toEqual([[], null]);
   const [{ dueAt, openedAt }, ...others] = await casesOf(trip);
   expect([Math.round((Date.parse(dueAt) - Date.parse(openedAt)) / DAY_MS), others]).toEqual([
@@ -148,7 +146,7 @@ test.each([
 
   await succeeded(returnAtAirwallex(kind, trip));
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(moved);
+  expect(trip.movedSoFar()).toEqual(moved);
   expect((await returnAtAirwallex(kind, trip)).body.detail).toContain('no open chargeback');
 });
 
@@ -170,7 +168,7 @@ test.each([
   for (let hour = 0; hour < 15 && (await trip.charge()).step !== 'idle'; hour += 1) {
     await world.advance(HOUR_S);
   }
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 2.00']);
   expect((await casesOf(trip)).filter(({ status }) => status === 'open')).toMatchObject([
     { kind: 'chargeback' },
   ]);

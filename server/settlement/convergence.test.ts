@@ -5,13 +5,12 @@ import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
 import {
   answerWith,
   cardsOf,
-  HOUR_S,
   loseReply,
   loseRequest,
-  startTrip,
   useBillingWorld,
-  world,
 } from '../../tests/support/billing';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { settlementContext } from '../cover/settlement-context';
 import { settleCharge } from './settle';
 

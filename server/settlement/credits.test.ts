@@ -1,14 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import {
-  forgottenTrip,
-  HOUR_S,
-  returnAtAirwallex,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { returnAtAirwallex, useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { forgottenTrip, startTrip } from '../../tests/support/started-trip';
 import { end } from '../../tests/support/trips';
 import { costsByMonth } from '../cover/costs';
 
@@ -27,7 +22,7 @@ test('a credit on a paid trip is refunded once, however often it is sent', async
   expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
   await world.advance(0);
 
-  expect(trip.moved()).toEqual(['charge 180.00', 'refund 20.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 180.00', 'refund 20.00']);
   expect(await trip.ledger()).toEqual([
     'bill 180.00',
     'payment 180.00',
@@ -43,9 +38,9 @@ test('a credit on a paid trip is refunded once, however often it is sent', async
     credits: [{ amount: '20.00', reason: 'Goodwill' }],
     refund: { amount: '20.00', status: 'refunded' },
   });
-  const [, letter, ...more] = await trip.letters();
-  expect([letter.subject, more]).toEqual(['You have been given a credit', []]);
-  expect(letter.text).toMatch(/credited US\$20\.00\.\nReason: Goodwill[^]*refunded US\$20\.00/);
+  const [, email, ...more] = await trip.moneyEmails();
+  expect([email.subject, more]).toEqual(['You have been given a credit', []]);
+  expect(email.text).toMatch(/credited US\$20\.00\.\nReason: Goodwill[^]*refunded US\$20\.00/);
   expect((await trip.credit('21.00', { id })).body.code).toBe('credit_id_taken');
 });
 
@@ -74,8 +69,8 @@ test('a credit writes off a debt, and the rider is told what is left', async () 
 
   expect((await trip.rider.get('/home')).body.debts).toEqual([]);
   expect(await trip.read()).toMatchObject({ chargeStatus: 'paid', paid: null, cost: '0.00' });
-  expect(trip.moved()).toEqual([]);
-  const [, part, whole] = await trip.letters();
+  expect(trip.movedSoFar()).toEqual([]);
+  const [, part, whole] = await trip.moneyEmails();
   expect(part.text).toContain('You now owe US$3.00');
   expect(whole.text).toContain('You owe nothing');
 });
@@ -99,7 +94,7 @@ test.each(['prompt', 'absent'])(
     await succeeded(returnAtAirwallex('refund', trip, '20.00'));
     await world.advance(0);
     await offAfterThreeHours(trip);
-    expect(trip.moved()).toEqual(['charge 180.00', 'refund 20.00', 'refund 145.00']);
+    expect(trip.movedSoFar()).toEqual(['charge 180.00', 'refund 20.00', 'refund 145.00']);
     expect(await trip.read()).toMatchObject({ cost: '15.00', netPaid: '15.00' });
   },
 );
@@ -113,7 +108,7 @@ test('a refund made at Airwallex becomes a credit within the hour, with no webho
   await world.faults({});
   await world.advance(0);
   expect(await trip.ledger()).toEqual(['bill 5.00', 'payment 5.00', 'credit 2.00', 'refund 2.00']);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 2.00']);
 });
 
 const refundAtAirwallex = (amount: string) => (trip) => world.airwallex.refund(trip.id, amount);
@@ -158,14 +153,14 @@ test('a refund of a payment whose reply was lost adds to a later credit', async 
   expect(await succeeded(trip.credit('2.00'))).toMatchObject({ paid: null });
   world.airwallex.intercept(null);
   await world.advance(2 * HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00', 'refund 2.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00', 'refund 2.00']);
 });
 
 test('a month costs what its trips cost in the end, by currency', async () => {
   const first = await startTrip();
   const { rider } = first;
-  const yen = await startTrip({ currency: 'JPY', hourlyRate: '700', dailyCap: '7000' }, rider);
-  const [disputed, owed] = [await startTrip({}, rider), await startTrip({}, rider)];
+  const yen = await startTrip({ rider, currency: 'JPY', hourlyRate: '700', dailyCap: '7000' });
+  const [disputed, owed] = [await startTrip({ rider }), await startTrip({ rider })];
   for (const trip of [first, yen, disputed]) await trip.finish();
   await succeeded(first.credit('1.25'));
   await world.airwallex.dispute(disputed.id, '4.00');
@@ -185,7 +180,6 @@ test('a month costs what its trips cost in the end, by currency', async () => {
 
 test('a trip past its deadline is listed as pending and can be credited, before any sweep', async () => {
   const trip = await startTrip();
-  await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
   await world.ctx.clock.advance(72 * HOUR_S * 1000);
   const listed = async (status) =>
     (await succeeded(world.insurer.get(`/insurer/sessions?chargeStatus=${status}`))).items;

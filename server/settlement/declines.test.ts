@@ -4,14 +4,13 @@ import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import {
   addCard,
   cardsOf,
-  HOUR_S,
   loseRequest,
   mishaps,
   named,
-  startTrip,
   useBillingWorld,
-  world,
 } from '../../tests/support/billing';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { activate } from '../../tests/support/trips';
 
 useBillingWorld();
@@ -20,7 +19,7 @@ const DECLINED = declinedWith('issuer_declined');
 const choose = (rider, card) => rider.put(`/payment-methods/${card.id}/default`, {});
 
 async function declinedTrip(rider) {
-  const trip = await startTrip({}, rider);
+  const trip = await startTrip({ rider });
   world.airwallex.script(trip.id, DECLINED);
   await trip.finish();
   return trip;
@@ -38,7 +37,7 @@ test('a debt blocks activation until a new card has paid it', async () => {
   expect((await activate(rider, vehicle)).body.code).toBe('payment_declined');
 
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect((await activate(rider, vehicle)).status).toBe(201);
 });
 
@@ -54,7 +53,7 @@ test('a declined card is not tried again by itself, for this trip or another', a
   expect(await other.charge()).toMatchObject({ status: 'declined', debtReason: 'no_usable_card' });
   await addCard(trip.rider);
   await world.advance(0);
-  expect([trip.moved(), other.moved()]).toEqual([['charge 5.00'], ['charge 5.00']]);
+  expect([trip.movedSoFar(), other.movedSoFar()]).toEqual([['charge 5.00'], ['charge 5.00']]);
 });
 
 test('choosing the failed card tries it once, and payment makes it valid', async () => {
@@ -68,7 +67,7 @@ test('choosing the failed card tries it once, and payment makes it valid', async
 
   await choose(trip.rider, card);
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(trip.intentStatuses()).toEqual(['CANCELLED', 'CANCELLED', 'SUCCEEDED']);
   expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'valid' }]);
 });
@@ -80,7 +79,7 @@ test('a card that pays one debt and not the other stays failed', async () => {
   world.airwallex.script(other.id, DECLINED);
   await choose(trip.rider, (await cardsOf(trip.rider))[0]);
   await world.advance(0);
-  expect([trip.moved(), other.moved()]).toEqual([['charge 5.00'], []]);
+  expect([trip.movedSoFar(), other.movedSoFar()]).toEqual([['charge 5.00'], []]);
   expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'failed' }]);
 });
 
@@ -89,11 +88,11 @@ test('a card added while a decline is in flight pays the debt only once it is ch
   world.airwallex.script(trip.id, DECLINED);
   mishaps(['confirmIntent', (perform) => addCard(trip.rider).then(perform)]);
   await trip.finish();
-  expect(trip.moved()).toEqual([]);
+  expect(trip.movedSoFar()).toEqual([]);
   const [, added] = await cardsOf(trip.rider);
   await trip.rider.put(`/payment-methods/${added.id}/default`, {});
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(await cardsOf(trip.rider)).toMatchObject([
     { status: 'failed', isDefault: false },
     { status: 'valid', isDefault: true },
@@ -105,10 +104,10 @@ test('a spare card is charged only once the rider chooses it', async () => {
   const spare = await addCard(rider);
   const trip = await declinedTrip(rider);
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual([]);
+  expect(trip.movedSoFar()).toEqual([]);
   await choose(rider, spare);
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
 });
 
 test('a new card that is declined too leaves the debt, and the rider is told each time', async () => {
@@ -131,7 +130,7 @@ test('a card removed while its confirm waits is not charged', async () => {
   await world.advance(HOUR_S);
   const consents = named(calls, 'confirmIntent').map(({ input }) => input.payment_consent_id);
   expect(new Set(consents).size).toBe(2);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(await trip.events()).not.toContain('charge declined');
 });
 

@@ -3,14 +3,13 @@ import { money } from '../../src/lib/domain/money';
 import {
   addCard,
   errorsAbout,
-  HOUR_S,
   loseReply,
   loseRequest,
   mishaps,
-  startTrip,
   useBillingWorld,
-  world,
 } from '../../tests/support/billing';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { activate } from '../../tests/support/trips';
 import { lockRider } from '../db/lock-rider';
 import { setAmountDue } from './amount-due';
@@ -29,7 +28,7 @@ test.each([
   await trip.finish();
   await trip.lowerTo('3.00');
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(moved);
+  expect(trip.movedSoFar()).toEqual(moved);
   expect(trip.intentStatuses().filter((status) => status !== 'CANCELLED')).toEqual(['SUCCEEDED']);
 });
 
@@ -40,7 +39,7 @@ test.each([
   const trip = await startTrip();
   mishaps(['createIntent', (perform) => trip.lowerTo(to).then(perform)]);
   await trip.finish();
-  expect(trip.moved()).toEqual(moved);
+  expect(trip.movedSoFar()).toEqual(moved);
   expect(trip.intentStatuses()[0]).toBe('CANCELLED');
   expect(await trip.charge()).toMatchObject({ status: 'paid', step: 'idle' });
 });
@@ -51,7 +50,7 @@ test('a bill lowered again while its refund is in flight gets a second refund', 
   mishaps(['createRefund', (perform) => trip.lowerTo('0').then(perform)]);
   await trip.lowerTo('4.00');
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00', 'refund 4.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00', 'refund 4.00']);
 });
 
 test('a bill is never raised', async () => {
@@ -69,10 +68,10 @@ test('a lowered debt waits for the rider, and is then paid at the lower amount',
   await world.faults({});
   await trip.lowerTo('3.00');
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual([]);
+  expect(trip.movedSoFar()).toEqual([]);
   await addCard(trip.rider);
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 3.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 3.00']);
 });
 
 test('a debt lowered to zero is gone, and its card can be chosen again', async () => {
@@ -121,7 +120,7 @@ test('a refund is watched until it settles, and made again if it fails', async (
 
   await world.advance(60);
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 3.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 3.00']);
   expect(await unsettled()).toBe(false);
   expect((await trip.events()).filter((event) => event.startsWith('refund'))).toEqual([
     'refund accepted',
@@ -154,6 +153,6 @@ test('a refund that an operator makes for a stuck one is taken as that one', asy
     credits: [],
   });
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
   expect((await trip.charge()).refundedMinor).toBe(100);
 });

@@ -4,14 +4,13 @@ import {
   answerWith,
   cardsOf,
   errorsAbout,
-  HOUR_S,
   loseReply,
   mishaps,
   named,
-  startTrip,
   useBillingWorld,
-  world,
 } from '../../tests/support/billing';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { oldestUnsettledAt } from './unsettled';
 
 useBillingWorld();
@@ -21,7 +20,7 @@ test('a trip is charged once, in three calls, and the rider gets a receipt', asy
   const calls = mishaps();
   await trip.finish();
 
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(calls.map(({ name }) => name)).toEqual(['listIntents', 'createIntent', 'confirmIntent']);
   expect((await trip.rider.get(`/sessions/${trip.id}`)).body).toMatchObject({
     chargeStatus: 'paid',
@@ -44,7 +43,7 @@ test.each([
   await trip.lowerTo(lower);
   await world.advance(0);
   expect(world.airwallex.intentsOf(trip.id)[0]).toMatchObject({ amount: major, currency });
-  expect(trip.moved()).toEqual(moved);
+  expect(trip.movedSoFar()).toEqual(moved);
 });
 
 test('a pending payment is watched and never confirmed again', async () => {
@@ -72,7 +71,7 @@ describe('a decline', () => {
     });
     expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'failed' }]);
     expect(trip.intentStatuses()).toEqual(['CANCELLED']);
-    expect(trip.moved()).toEqual([]);
+    expect(trip.movedSoFar()).toEqual([]);
   }
 
   test('is a 400 with a decline’s code', async () => {
@@ -114,7 +113,7 @@ describe('no decline', () => {
     await world.advance(HOUR_S);
     expect(await trip.charge()).toMatchObject({ status: 'paid', debtReason: null, step: 'idle' });
     expect(await cardsOf(trip.rider)).toMatchObject([{ status: 'valid' }]);
-    expect(trip.moved()).toEqual(['charge 5.00']);
+    expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   }
 
   test.each([
@@ -178,6 +177,6 @@ test('retries back off, and a charge that stays stuck is logged with ids only', 
 
   await world.faults({});
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(await oldestUnsettledAt(world.ctx.db)).toBeNull();
 });

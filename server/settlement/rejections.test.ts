@@ -1,14 +1,9 @@
 import { expect, test } from 'vitest';
-import {
-  answerWith,
-  casesOf,
-  HOUR_S,
-  mishaps,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { casesOf } from '../../tests/support/back-office';
+import { answerWith, mishaps, useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 
 useBillingWorld();
 
@@ -33,7 +28,7 @@ test('a charge that keeps being rejected opens one case, which lapses once it is
   ]);
   world.airwallex.intercept(null);
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(await casesOf(trip)).toMatchObject([{ status: 'resolved' }]);
 });
 
@@ -73,7 +68,7 @@ test('a refund whose rejection used up its id is made with another', async () =>
     .filter(({ name }) => name === 'createRefund')
     .map(({ input }) => input.request_id);
   expect(new Set(ids).size).toBe(2);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
 });
 
 test('a refund that keeps failing opens a case', async () => {
@@ -95,7 +90,7 @@ test('a key that may not read disputes opens a case, and refunds once it may', a
   expect(await casesOf(trip)).toMatchObject([{ evidence: { code: 'unauthorized' } }]);
   world.airwallex.denyKey();
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
   await world.advance(HOUR_S);
   expect(await casesOf(trip)).toMatchObject([{ status: 'resolved' }]);
 });

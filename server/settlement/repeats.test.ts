@@ -1,16 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import {
   answerWith,
-  HOUR_S,
   loseReply,
   loseRequest,
   mishaps,
   named,
-  startTrip,
   useBillingWorld,
-  world,
 } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 import { settlementContext } from '../cover/settlement-context';
 import { settleCharge } from './settle';
 
@@ -26,7 +25,7 @@ describe.each([
   test.each(['createIntent', 'confirmIntent', 'createRefund'])(
     '%s is looked up, and sent again only if it did nothing',
     async (name) => {
-      const { finish, lowerTo, moved, intentStatuses, charge } = await startTrip();
+      const { finish, lowerTo, movedSoFar, intentStatuses, charge } = await startTrip();
       const calls = mishaps([name, mishap]);
       await finish();
       await world.advance(HOUR_S);
@@ -34,7 +33,7 @@ describe.each([
       await world.advance(0);
       await world.advance(HOUR_S);
 
-      expect(moved()).toEqual(['charge 5.00', 'refund 1.00']);
+      expect(movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
       expect(intentStatuses()).toEqual(['SUCCEEDED']);
       expect(await charge()).toMatchObject({ capturedMinor: 500, refundedMinor: 100 });
       expect(named(calls, name)).toHaveLength(sendings);
@@ -61,7 +60,7 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
   }
 
   test('lists that lag behind a lost reply double nothing', async () => {
-    const { finish, lowerTo, moved, intentStatuses } = await trip();
+    const { finish, lowerTo, movedSoFar, intentStatuses } = await trip();
     mishaps(
       ['createIntent', loseReply],
       ['createRefund', loseReply],
@@ -73,12 +72,12 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
     for (let round = 0; round < 2; round += 1) await world.advance(HOUR_S);
     await lowerTo('4.00');
     for (let round = 0; round < 4; round += 1) await world.advance(HOUR_S);
-    expect(moved()).toEqual(['charge 5.00', 'refund 1.00']);
+    expect(movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
     expect(intentStatuses()).toEqual(['SUCCEEDED']);
   });
 
   test('twenty workers on one charge move its money once', async () => {
-    const { id, finish, lowerTo, moved, events } = await trip();
+    const { id, finish, lowerTo, movedSoFar, events } = await trip();
     const crowd = () =>
       Promise.all(Array.from({ length: 20 }, () => settleCharge(settlementContext(world.ctx), id)));
     mishaps(['createIntent', loseRequest]);
@@ -88,19 +87,19 @@ describe.each(['reject', 'replay'])('when Airwallex would %s a repeated request'
     await lowerTo('4.00');
     await crowd();
     await world.advance(HOUR_S);
-    expect(moved()).toEqual(['charge 5.00', 'refund 1.00']);
+    expect(movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
     expect((await events()).filter((event) => event === 'charge paid')).toHaveLength(1);
   });
 
   test('a confirm that arrives after its intent was replaced takes nothing', async () => {
-    const { finish, lowerTo, moved } = await trip();
+    const { finish, lowerTo, movedSoFar } = await trip();
     let arrive;
     mishaps(['confirmIntent', async (perform) => ((arrive = perform), 'drop')]);
     await finish();
     await lowerTo('3.00');
     await world.advance(HOUR_S);
     expect((await arrive()).status).toBe(400);
-    expect(moved()).toEqual(['charge 3.00']);
+    expect(movedSoFar()).toEqual(['charge 3.00']);
   });
 });
 
@@ -114,7 +113,7 @@ test.each([
   await trip.finish();
   for (let round = 0; round < 3; round += 1) await world.advance(HOUR_S);
   expect(trip.intentStatuses()).toEqual(intents);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
 });
 
 test('an old decline that a lagging list shows is not held against the new card', async () => {
@@ -131,7 +130,7 @@ test('an old decline that a lagging list shows is not held against the new card'
   await trip.rider.post(`/card-setups/${setup.id}/complete`, {});
   await world.advance(0);
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
 });
 
 test.each(['unreachable', 'lose_reply'])(
@@ -147,8 +146,8 @@ test.each(['unreachable', 'lose_reply'])(
 
     await world.faults({});
     await world.advance(HOUR_S);
-    expect(charged.moved()).toEqual(['charge 5.00']);
-    expect(refunded.moved()).toEqual(['charge 5.00', 'refund 5.00']);
+    expect(charged.movedSoFar()).toEqual(['charge 5.00']);
+    expect(refunded.movedSoFar()).toEqual(['charge 5.00', 'refund 5.00']);
     expect(await charged.charge()).toMatchObject({ status: 'paid', unsettledSince: null });
     expect(await refunded.charge()).toMatchObject({ refundedMinor: 500, unsettledSince: null });
   },

@@ -2,15 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { APPROVED } from '../../sandbox/airwallex/gateway';
-import {
-  casesOf,
-  forgottenTrip,
-  HOUR_S,
-  startTrip,
-  useBillingWorld,
-  world,
-} from '../../tests/support/billing';
+import { casesOf } from '../../tests/support/back-office';
+import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { HOUR_S, world } from '../../tests/support/shared-world';
+import { forgottenTrip, startTrip } from '../../tests/support/started-trip';
 import { end } from '../../tests/support/trips';
 import { settlementContext } from '../cover/settlement-context';
 import { catchUpWithAirwallex } from './reconcile';
@@ -57,12 +53,12 @@ async function waive(trip) {
 
 /** A trip that no phone had shown at the backup, and that was shown and paid afterwards. */
 async function withheldThenPaid() {
-  const trip = await startTrip();
+  const trip = await startTrip({ seen: false });
   await world.advance(72 * HOUR_S + 1);
   const restore = await backUp();
   await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 180.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 180.00']);
   await restore();
   return trip;
 }
@@ -79,19 +75,18 @@ test('the payment of a trip that is voided after the restore goes back', async (
   await succeeded(trip.rider.post(`/sessions/${trip.id}/abandon`, {}));
   await world.advance(HOUR_S);
   expect((await trip.read()).state).toBe('failed');
-  expect(trip.moved()).toEqual(['charge 180.00', 'refund 180.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 180.00', 'refund 180.00']);
 });
 
 test('the payment of a trip that is waived after the restore goes back', async () => {
   const trip = await withheldThenPaid();
   await waive(trip);
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 180.00', 'refund 180.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 180.00', 'refund 180.00']);
 });
 
 test('a trip that is restored to running costs what it had paid, less what went back', async () => {
   const trip = await startTrip();
-  await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
   const restore = await backUp();
   await trip.finish();
   await world.airwallex.refund(trip.id, '2.00');
@@ -99,11 +94,11 @@ test('a trip that is restored to running costs what it had paid, less what went 
   await world.advance(HOUR_S);
   await world.advance(72 * HOUR_S);
   expect(await trip.ledger()).toEqual(['bill 5.00', 'payment 5.00', 'credit 2.00', 'refund 2.00']);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 2.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 2.00']);
 });
 
 test('a paid trip that runs on to auto-off is not called uncharged, and a waiver refunds it', async () => {
-  const trip = await startTrip();
+  const trip = await startTrip({ seen: false });
   const restore = await backUp();
   await trip.finish();
   await restore();
@@ -116,12 +111,11 @@ test('a paid trip that runs on to auto-off is not called uncharged, and a waiver
 
   await waive(trip);
   await world.advance(0);
-  expect(trip.moved()).toEqual(['charge 5.00', 'refund 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 5.00']);
 });
 
 test('a trip that is billed again before its payment is found says what it paid', async () => {
   const trip = await startTrip();
-  await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
   const restore = await backUp();
   await trip.finish();
   await restore();
@@ -129,26 +123,26 @@ test('a trip that is billed again before its payment is found says what it paid'
   await world.advance(0);
   await trip.finish();
 
-  expect(trip.moved()).toEqual(['charge 5.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 5.00']);
   expect(await trip.read()).toMatchObject({ cost: '5.00', paid: { amount: '5.00' } });
-  for (const { text } of await trip.letters()) expect(text).toContain('You paid US$5.00');
+  for (const { text } of await trip.moneyEmails()) expect(text).toContain('You paid US$5.00');
 });
 
 test('a lower bill that is sent again is not refunded again', async () => {
-  const trip = await startTrip();
+  const trip = await startTrip({ seen: false });
   const restore = await backUp();
   await trip.finish();
   for (let round = 0; round < 2; round += 1) {
     await restore();
     await trip.lowerTo('4.00');
     await world.advance(0);
-    expect(trip.moved()).toEqual(['charge 5.00', 'refund 1.00']);
+    expect(trip.movedSoFar()).toEqual(['charge 5.00', 'refund 1.00']);
     expect(await trip.ledger()).toEqual(['bill 4.00', 'payment 5.00', 'refund 1.00']);
   }
 });
 
 test('a payment that is still undecided after the restore is recorded once it succeeds', async () => {
-  const trip = await startTrip();
+  const trip = await startTrip({ seen: false });
   const restore = await backUp();
   world.airwallex.script(trip.id, { status: 'PENDING', attemptStatus: 'RECEIVED' });
   await trip.finish();
@@ -175,7 +169,7 @@ test.each([
   await giveCredit(trip, '10.00', randomUUID());
   await world.faults({});
   await world.advance(HOUR_S);
-  expect(trip.moved()).toEqual(['charge 180.00', 'refund 50.00', 'refund 10.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 180.00', 'refund 50.00', 'refund 10.00']);
   expect(await trip.read()).toMatchObject({ cost: '120.00', netPaid: '120.00' });
 });
 
@@ -193,7 +187,7 @@ test('a repeated credit that a lower bill had replaced takes nothing more off', 
 });
 
 test('a debt that had been credited and paid is cleared, and its credit counts once', async () => {
-  const [trip, id] = [await startTrip(), randomUUID()];
+  const [trip, id] = [await startTrip({ seen: false }), randomUUID()];
   await world.faults({ payments: 'decline' });
   await trip.finish();
   await world.faults({});
@@ -208,14 +202,14 @@ test('a debt that had been credited and paid is cleared, and its credit counts o
   await giveCredit(trip, '2.00', id);
   expect((await trip.rider.get('/home')).body.debts).toEqual([]);
   expect(await trip.ledger()).toEqual(['bill 5.00', 'payment 3.00', 'credit 2.00']);
-  expect(trip.moved()).toEqual(['charge 3.00']);
+  expect(trip.movedSoFar()).toEqual(['charge 3.00']);
 });
 
 test('catching up and reconciling say at once what came back and what has no trip', async () => {
-  const kept = await startTrip();
+  const kept = await startTrip({ seen: false });
   const restore = await backUp();
   const from = new Date();
-  const lost = await startTrip();
+  const lost = await startTrip({ seen: false });
   for (const trip of [kept, lost]) await trip.finish();
   await giveCredit(kept, '2.00', randomUUID());
   const ours = (lines) => lines.filter(({ sessionId }) => [kept.id, lost.id].includes(sessionId));

@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { succeeded } from '../../tests/support/client';
-import { useCoverWorld, world } from '../../tests/support/cover';
 import { jpeg } from '../../tests/support/photos';
+import { useWorld, world } from '../../tests/support/shared-world';
 import { activate, addVehicle, approvedVehicle, end, form } from '../../tests/support/trips';
 
-useCoverWorld();
+useWorld();
 
 const RATES = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD' };
 const reviewed = ({ id }) => succeeded(world.insurer.get(`/insurer/vehicles/${id}`));

@@ -4,10 +4,11 @@ import { expect, test, vi } from 'vitest';
 import { recordEvent } from '../../server/events/events';
 import { emailHandlers } from '../../server/emails/catalogue';
 import { succeeded } from '../support/client';
-import { HOUR_S, startTrip, useCoverWorld, world } from '../support/cover';
+import { HOUR_S, useWorld, world } from '../support/shared-world';
+import { startTrip } from '../support/started-trip';
 
 // Each holds one transaction open while another runs, which the embedded database cannot do.
-useCoverWorld();
+useWorld();
 
 test('an event that commits after a later one was read is not missed', async () => {
   const [slow, quick] = [randomUUID(), randomUUID()];

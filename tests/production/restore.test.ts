@@ -7,9 +7,11 @@ import { startSandbox, type Sandbox } from '../../cli/sandbox';
 import { listDoubts } from '../../server/cover/doubts';
 import { createLog } from '../../server/log';
 import { freePorts } from '../contract/program';
+import { caseKinds } from '../support/back-office';
 import { connectToSandbox, type Controls } from '../support/controls';
-import { caseKinds, HOUR_S, renewTrip, startTrip } from '../support/cover';
 import { query } from '../support/database';
+import { HOUR_S } from '../support/shared-world';
+import { renewTrip, startTrip } from '../support/started-trip';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 import { account, postgresProgram } from './own-postgres';
 
@@ -134,7 +136,7 @@ test.each(Object.keys(RESTORES))(
     await on.advance(0);
     await shown.tell('seen');
     await on.advance(600);
-    expect((await paid.letters()).at(-1).text).toContain('may have lost recent changes');
+    expect((await paid.emails()).at(-1).text).toContain('may have lost recent changes');
     expect(await shown.subjects()).toEqual(['Your cover is on']);
     await on.advance(73 * HOUR_S);
     await switchedOff.off(1.5 * HOUR_S);
@@ -146,7 +148,7 @@ test.each(Object.keys(RESTORES))(
       ['charge 180.00'],
       ['charge 10.00'],
     ]);
-    expect((await paid.letters()).map(({ text }) => text).join()).not.toContain('180.00');
+    expect((await paid.emails()).map(({ text }) => text).join()).not.toContain('180.00');
     expect(await caseKinds(paid)).toEqual(['unconfirmed_cover', 'unconfirmed_cover']);
     expect(await listDoubts(sandbox.server().ctx.db, paid.userId)).toEqual([]);
   },

@@ -1,29 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import { afterAll, afterEach, beforeAll, beforeEach } from 'vitest';
+import { afterEach, beforeEach } from 'vitest';
 import type { Call, Interceptor } from '../../sandbox/airwallex/api';
-import { setAmountDue } from '../../server/settlement/amount-due';
-import { readCharge, type Charge } from '../../server/settlement/charge-record';
-import { lockRider } from '../../server/db/lock-rider';
-import { transitions } from '../../server/db/schema/sessions';
 import type { PaymentMethod } from '../../src/lib/contract/account';
-import type { InsurerCase } from '../../src/lib/contract/case';
-import type { LedgerEntry } from '../../src/lib/contract/ledger';
-import type { Session } from '../../src/lib/contract/session';
-import { fromDecimal } from '../../src/lib/domain/money';
-import { referenceOf } from '../../src/lib/domain/session';
 import { send, succeeded, type Reply } from './client';
 import type { Rider } from './controls';
-import { activate, approvedVehicle, end } from './trips';
-import { startWorld, type World } from './world';
+import { HOUR_S, useWorld, world } from './shared-world';
+import type { Trip } from './started-trip';
 
-export const HOUR_S = 3600;
-
-export let world: World;
-
-/** One world for the file. Each test starts with a sound processor that sends no webhooks. */
+/** The shared world, in which each test starts with a sound processor that sends no webhooks. */
 export function useBillingWorld(): void {
-  beforeAll(async () => void (world = await startWorld()));
+  useWorld();
   beforeEach(() => world.airwallex.setWebhooks('absent'));
   afterEach(async () => {
     await world.faults({});
@@ -36,85 +21,6 @@ export function useBillingWorld(): void {
     await world.airwallex.webhooksTried();
     await world.advance(72 * HOUR_S);
   });
-  afterAll(() => world.close());
-}
-
-export interface Trip {
-  id: string;
-  rider: Rider;
-  vehicle: Awaited<ReturnType<typeof approvedVehicle>>;
-  /** Switches off, which bills one hour, and waits for the charge's job. */
-  finish(): Promise<void>;
-  /** What cover does when a late off or an abandon lowers the bill. */
-  lowerTo(amount: string): Promise<void>;
-  charge(): Promise<Charge>;
-  /** What has moved by the stand-in's books, such as `charge 5.00`. */
-  moved(): string[];
-  /** The charge's and its refunds' events in the session's record. */
-  events(): Promise<string[]>;
-  intentStatuses(): string[];
-  /** The ledger's entries, such as `bill 5.00`. */
-  ledger(): Promise<string[]>;
-  credit(amount: string, fields?: object): Promise<Reply>;
-  read(): Promise<Session>;
-  /** The letters about the trip's money, oldest first. */
-  letters(): Promise<{ subject: string; text: string }[]>;
-}
-
-export async function startTrip(rates: Record<string, string> = {}, by?: Rider): Promise<Trip> {
-  const rider = by ?? (await world.rider());
-  const vehicle = await approvedVehicle(world, rider, rates);
-  const { id, currency } = await succeeded(activate(rider, vehicle));
-  const { userId } = rider;
-  return {
-    id,
-    rider,
-    vehicle,
-    async finish() {
-      await succeeded(end(rider, id));
-      await world.advance(0);
-    },
-    lowerTo: (amount) =>
-      world.ctx.db.transaction(async (tx) => {
-        await lockRider(tx, userId);
-        const due = fromDecimal(amount, currency);
-        await setAmountDue(world.ctx, tx, { sessionId: id, userId, due });
-      }),
-    charge: async () => (await readCharge(world.ctx.db, id))!,
-    moved: () =>
-      world.airwallex
-        .books()
-        .filter(({ sessionId }) => sessionId === id)
-        .map(({ kind, amount }) => `${kind} ${amount}`),
-    async events() {
-      const rows = await world.ctx.db
-        .select()
-        .from(transitions)
-        .where(eq(transitions.sessionId, id))
-        .orderBy(transitions.seq);
-      return rows.filter((row) => row.subject !== 'session').map((r) => `${r.subject} ${r.event}`);
-    },
-    async ledger() {
-      const { items } = await succeeded(world.insurer.get(`/insurer/ledger?sessionId=${id}`));
-      return items.map(({ kind, amount }: LedgerEntry) => `${kind} ${amount}`);
-    },
-    credit: (amount, fields) =>
-      world.insurer.post(`/insurer/sessions/${id}/credits`, {
-        id: randomUUID(),
-        amount,
-        reason: 'Goodwill',
-        ...fields,
-      }),
-    read: () => succeeded(rider.get(`/sessions/${id}`)),
-    letters: async () =>
-      (await world.mail(rider.email))
-        .filter(
-          ({ subject, text }) =>
-            text.includes(referenceOf(id)) && !/cover|trip’s|another day/.test(subject),
-        )
-        .reverse(),
-    intentStatuses: () => world.airwallex.intentsOf(id).map(({ status }) => status),
-  };
 }
 
 export async function addCard(rider: Rider, number?: string): Promise<PaymentMethod> {
@@ -159,17 +65,6 @@ export function errorsAbout({ id }: Trip): string[] {
     .filter(({ level, sessionId }) => level >= 50 && sessionId === id)
     .map(({ msg }) => msg);
 }
-
-/** A trip that was shown as on and left to run to auto-off, which bills 180.00. */
-export async function forgottenTrip(by?: Rider): Promise<Trip> {
-  const trip = await startTrip({}, by);
-  await succeeded(trip.rider.post(`/sessions/${trip.id}/seen`, {}));
-  await world.advance(72 * HOUR_S + 1);
-  return trip;
-}
-
-export const casesOf = async ({ rider }: Trip): Promise<InsurerCase[]> =>
-  (await succeeded(world.insurer.get(`/insurer/cases?userId=${rider.userId}`))).items;
 
 export function returnAtAirwallex(kind: string, { id }: Trip, amount?: string): Promise<Reply> {
   return send('POST', `${world.url}/sandbox/payments`, { kind, sessionId: id, amount });

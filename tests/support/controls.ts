@@ -10,7 +10,7 @@ export interface Rider extends Client {
 }
 
 export interface Payment {
-  kind: 'charge' | 'refund';
+  kind: 'charge' | 'refund' | 'chargeback';
   sessionId: string;
   amount: string;
   currency: string;

@@ -25,8 +25,8 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
   page.on('dialog', (dialog) => void dialog.accept());
 
   async function latestCode(): Promise<string> {
-    const letter = (await sandbox.mail(rider.email)).find(({ subject }) => /code/i.test(subject));
-    return /\b\d{6}\b/.exec(letter?.text ?? '')?.[0] ?? '000000';
+    const email = (await sandbox.mail(rider.email)).find(({ subject }) => /code/i.test(subject));
+    return /\b\d{6}\b/.exec(email?.text ?? '')?.[0] ?? '000000';
   }
 
   async function press(control: Control, clickCount = 1): Promise<boolean> {
