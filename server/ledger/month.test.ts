@@ -6,6 +6,7 @@ import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
 import { DAY_MS, HOUR_MS } from '../../src/lib/domain/time';
 import { useBillingWorld } from '../../tests/support/billing';
 import { succeeded } from '../../tests/support/client';
+import { insurerCsv, parseCsv } from '../../tests/support/csv';
 import { HOUR_S, world } from '../../tests/support/shared-world';
 import { startTrip } from '../../tests/support/started-trip';
 import { end } from '../../tests/support/trips';
@@ -18,6 +19,9 @@ const SEED = Number(process.env.MONTH_SEED ?? 1);
 /** Each takes its trips from start to auto-off and beyond, in a little over three days. */
 const ROUNDS = TRIPS < 100 ? 2 : 9;
 const [HOURLY_MINOR, CAP_MINOR] = [505, 6001];
+
+/** The tax of each round in turn, in tenths of a per cent. */
+const TAXES = [120, 195, null];
 
 const plan = fc.record({
   currency: fc.constantFrom('USD', 'JPY', 'KWD'),
@@ -64,9 +68,17 @@ async function begin(planned) {
   return { ...planned, ...trip, decimal, offAt };
 }
 
-/** Plays the trips, and resolves to what each should have paid in the end, worked out by hand. */
-async function playRound(plans) {
+function setTax(round) {
+  const tenths = TAXES[round % TAXES.length];
+  const tax = tenths && { name: 'IPT', percent: String(tenths / 10) };
+  return succeeded(world.insurer.patch('/insurer/config', { tax }));
+}
+
+/** Plays the trips, and resolves to what each should have cost and paid in the end, worked out by hand. */
+async function playRound(plans, round) {
+  await setTax(round);
   const trips = await each(plans, begin);
+  await setTax(round + 1);
   const switchOff = (trip) => succeeded(end(trip.rider, trip.id, trip.offAt));
   await world.advance(51 * HOUR_S);
   await each(
@@ -90,7 +102,18 @@ async function playRound(plans) {
     if (acts && act === 'chargeback') await world.airwallex.dispute(id, decimal(part));
     const costMinor = Math.min(firstBill - (acts ? part : 0), formula(trip.hours));
     const owes = card === 'declines';
-    return { id, currency, paidMinor: owes ? 0 : costMinor, owedMinor: owes ? costMinor : 0 };
+    // What a bank takes back is still premium.
+    const grossMinor = act === 'chargeback' ? formula(trip.hours) : costMinor;
+    const tenths = TAXES[round % TAXES.length] ?? 0;
+    const taxMinor = Math.round((grossMinor * tenths) / (1000 + tenths));
+    return {
+      id,
+      currency,
+      paidMinor: owes ? 0 : costMinor,
+      owedMinor: owes ? costMinor : 0,
+      grossMinor,
+      taxMinor,
+    };
   });
   await world.airwallex.webhooksTried();
   await world.advance(HOUR_S);
@@ -104,20 +127,43 @@ async function playRound(plans) {
 
 async function reportOf(from, to) {
   const query = new URLSearchParams({ from, to });
-  const csv = await fetch(`${world.url}/api/v1/insurer/ledger?${query}`, {
-    headers: { authorization: `Bearer ${world.insurerKey}`, accept: 'text/csv' },
-  });
+  const rowsOf = async (list) => parseCsv(await insurerCsv(world, `${list}?${query}`));
   return {
     ...(await succeeded(world.insurer.get(`/insurer/ledger/totals?${query}`))),
-    csv: await csv.text(),
+    ledger: await rowsOf('ledger'),
+    // A late off moves the end of cover, and nothing else of a row.
+    premiums: (await rowsOf('premiums')).map((row) => ({ ...row, coverTo: null })),
   };
 }
 
 const sumOf = (items, minorOf) => items.reduce((sum, item) => sum + minorOf(item), 0);
 const minorIn = ({ amount, currency }) => fromDecimal(amount, currency).minor;
+/** Every amount has all of its currency's decimals. */
+const columnSum = (rows, name) => sumOf(rows, (row) => Number(row[name].replace('.', '')));
+
+function expectToAgree({ totals, ledger, premiums }) {
+  for (const total of totals) {
+    const sums = (rows, ...names) =>
+      names.map((name) =>
+        columnSum(
+          rows.filter(({ currency }) => currency === total.currency),
+          name,
+        ),
+      );
+    const [gross, tax, net, netPaid] = sums(
+      [total],
+      'grossPremium',
+      'tax',
+      'netPremium',
+      'netPaid',
+    );
+    expect(sums(premiums, 'gross', 'tax', 'net')).toEqual([gross, tax, net]);
+    expect(sums(ledger, 'grossPremium', 'tax', 'netPaid')).toEqual([gross, tax, netPaid]);
+  }
+}
 
 test(
-  'a month reconciles with Airwallex to the minor unit, and a closed period never changes',
+  'a month’s totals, ledger and bordereau agree with each other and Airwallex to the minor unit, and a closed period never changes',
   { timeout: 120_000 + TRIPS * 3000 },
   async () => {
     const plans = [
@@ -128,7 +174,12 @@ test(
     const [expected, closings] = [[], []];
     for (let round = 0; round < ROUNDS; round += 1) {
       world.airwallex.setWebhooks(round % 2 === 0 ? 'absent' : 'prompt');
-      expected.push(...(await playRound(plans.filter((_, at) => at % ROUNDS === round))));
+      expected.push(
+        ...(await playRound(
+          plans.filter((_, at) => at % ROUNDS === round),
+          round,
+        )),
+      );
       // Before the round's late offs, which correct bills that lie inside the period.
       const to = new Date(Date.parse(await world.advance(0)) - 1.5 * HOUR_MS).toISOString();
       closings.push({ to, report: await reportOf(from, to) });
@@ -143,6 +194,10 @@ test(
       debts.push(...page.items);
       cursor = page.nextCursor;
     }
+    const to = new Date(Date.parse(from) + 31 * DAY_MS).toISOString();
+    const month = await reportOf(from, to);
+    const { totals, premiums } = month;
+    const premiumsOf = (id) => premiums.filter(({ sessionId }) => sessionId === id);
     const signed = (moved) => (moved.kind === 'charge' ? 1 : -1) * minorIn(moved);
     const actual = expected.map(({ id, currency }) => ({
       id,
@@ -155,14 +210,18 @@ test(
         debts.filter(({ sessionId }) => sessionId === id),
         minorIn,
       ),
+      grossMinor: columnSum(premiumsOf(id), 'gross'),
+      taxMinor: columnSum(premiumsOf(id), 'tax'),
     }));
     expect(actual).toEqual(expected);
+    expectToAgree(month);
+    expect(new Set(premiums.map(({ type }) => type))).toEqual(
+      new Set(['original', 'additional', 'return']),
+    );
     expect(new Set(books.map(({ kind }) => kind))).toEqual(
       new Set(['charge', 'refund', 'chargeback']),
     );
 
-    const to = new Date(Date.parse(from) + 31 * DAY_MS).toISOString();
-    const { totals } = await reportOf(from, to);
     expect(totals.map(({ currency }) => currency)).toEqual(['JPY', 'KWD', 'USD']);
     for (const { currency, paid, refunded, chargedBack } of totals) {
       const moved = (wanted) => {
@@ -184,6 +243,7 @@ test(
     await world.advance(HOUR_S);
     for (const { to, report } of closings) {
       expect(report.closed).toBe(true);
+      expectToAgree(report);
       expect(await reportOf(from, to)).toEqual(report);
     }
   },
