@@ -56,7 +56,7 @@ function reviewOf(session: TourSession): Session['review'] {
   if (isAbandonInReview(session)) return { of: 'abandon', status: 'open' };
   if (isOffInReview(session)) return { of: 'off', status: 'open' };
   if (verdict === 'abandon_refused') return { of: 'abandon', status: 'refused' };
-  if (verdict === 'waived' && status.state === 'failed')
+  if (verdict === 'waived' && status.state === 'failed' && session.abandonedAtMs !== null)
     return { of: 'abandon', status: 'accepted' };
   if (lateOffAtMs !== null) return { of: 'off', status: 'accepted' };
   return refusedOffAtMs === null ? null : { of: 'off', status: 'refused' };

@@ -97,6 +97,13 @@ test('the insurer bills it or waives it, and the time covered stays', async () =
   expect(await isCovered(waived, waived.after(HOUR_S))).toBe(true);
 });
 
+test('an abandon of a waived trip voids it, and needs nobody’s review', async () => {
+  const trip = await lostReply();
+  await world.advance(73 * HOUR_S);
+  await resolveCase(trip, 'unconfirmed_cover', 'waive');
+  expect((await trip.tell('abandon')).session).toMatchObject({ state: 'failed', review: null });
+});
+
 test('a renewal that an off ended unshown is not billed, and the rider is told', async () => {
   const trip = await startTrip();
   await world.advance(71 * HOUR_S);

@@ -48,7 +48,8 @@ function abandon(named: TourSession, nowMs: number): Effect {
   const abandoned = { ...named, abandonedAtMs: nowMs };
   const isPrompt = nowMs - period.startedAtMs <= UNCONFIRMED_AFTER_MS;
   const isExcused = verdict === 'waived' || (verdict === null && restoredAtMs !== null);
-  return { sessions: [isPrompt || isExcused ? voided(abandoned) : switchedOff(abandoned, nowMs)] };
+  if (isPrompt || isExcused) return { sessions: [voided({ ...abandoned, verdict: null })] };
+  return { sessions: [switchedOff(abandoned, nowMs)] };
 }
 
 function renew(
