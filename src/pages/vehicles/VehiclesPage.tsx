@@ -27,7 +27,8 @@ export function VehiclesPage(): ReactNode {
   useEffect(() => {
     if (!showing || scrolledFor.current === additions) return;
     scrolledFor.current = additions;
-    void content.current?.scrollToTop();
+    // A tab comes into view with the next frame, and cannot be scrolled before.
+    requestAnimationFrame(() => void content.current?.scrollToTop());
   }, [showing, additions]);
 
   const add = (look: 'filled' | 'plain'): ReactNode =>

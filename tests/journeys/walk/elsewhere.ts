@@ -36,6 +36,10 @@ export function elsewhereOf(sandbox: Controls, first: Rider) {
     'deletes a vehicle': ({ id }) => rider.delete(`/vehicles/${id}`),
     'adds a vehicle': () => submitVehicle(rider),
     'switches on': (vehicle) => activate(rider, vehicle),
+    async 'switches on, and dies before it can show that'(vehicle, { vehicles }) {
+      await activate(rider, vehicles.find(({ status }) => status === 'approved') ?? vehicle);
+      await sandbox.advance(20 * 60);
+    },
     'starts a tour, and lets two days pass': (vehicle) => startTour(sandbox, rider, vehicle),
     renews: (_, { activeSessions, vehicles }) =>
       Promise.all(
@@ -58,10 +62,10 @@ export function elsewhereOf(sandbox: Controls, first: Rider) {
   };
 
   return {
-    async act(choice: number): Promise<string> {
+    async act(choice: number, deed = choose(Object.keys(deeds), choice)!): Promise<string> {
       const now = await home();
       const vehicle = choose(now.vehicles, Math.floor(choice / 100));
-      const name = vehicle ? choose(Object.keys(deeds), choice)! : 'adds a vehicle';
+      const name = vehicle ? deed : 'adds a vehicle';
       await deeds[name]!(vehicle!, now, choice);
       return `${name} (${vehicle?.plate})`;
     },

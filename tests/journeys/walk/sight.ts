@@ -28,7 +28,9 @@ function look(): Sight {
   const seen = (element: Element) => element.checkVisibility({ visibilityProperty: true });
   const all = <Found extends HTMLElement>(selector: string, within: ParentNode = document) =>
     [...within.querySelectorAll<Found>(selector)].filter(seen);
-  const pages = all('.ion-page:has(> ion-content)').filter((page) => !page.closest('ion-modal'));
+  const pages = all('ion-content:not(ion-modal *)').map((content) =>
+    content.closest<HTMLElement>('.ion-page')!,
+  );
   const dialog = all('ion-alert, dialog[open]').at(-1) ?? all('ion-modal.show-modal').at(-1);
   const top = dialog ?? pages.findLast((page) => !page.inert) ?? document.body;
 
@@ -60,9 +62,7 @@ function look(): Sight {
   const text = top.innerText;
   return {
     path: location.pathname,
-    titles: pages.map((page) =>
-      isUsable(page) ? (page.querySelector('h1')?.textContent ?? '') : '',
-    ),
+    titles: pages.map((page) => (isUsable(page) ? (all('h1', page)[0]?.textContent ?? '') : '')),
     selectedTab: document.querySelector('.tab-selected')?.textContent.trim(),
     hasDialog: Boolean(dialog),
     text,
@@ -86,17 +86,24 @@ export function stillness(page: Page): Promise<void> {
   return page.evaluate(async () => {
     const [STILL_MS, AT_MOST_MS] = [50, 2000];
     const startedMs = performance.now();
-    let movedMs = startedMs;
-    const observer = new MutationObserver(() => (movedMs = performance.now()));
-    observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['class'] });
+    // It keeps watch between calls, so that a page that is already still costs no wait.
+    const watch = window as unknown as { movedMs: number };
+    const moved = () => (watch.movedMs = performance.now());
+    if (!watch.movedMs) {
+      const changes = { subtree: true, childList: true, attributeFilter: ['class'] };
+      new MutationObserver(moved).observe(document.body, changes);
+      for (const type of ['click', 'input', 'popstate']) addEventListener(type, moved, true);
+      moved();
+    }
     const slides = ({ playState, effect }: Animation) =>
       playState === 'running' && Number(effect?.getComputedTiming().endTime) < 1000;
-    while (performance.now() < Math.min(movedMs + STILL_MS, startedMs + AT_MOST_MS)) {
-      await new Promise(requestAnimationFrame);
+    for (;;) {
       const roots = [document, document.querySelector('ion-modal')?.shadowRoot];
-      if (roots.some((root) => root?.getAnimations().some(slides))) movedMs = performance.now();
+      if (roots.some((root) => root?.getAnimations().some(slides))) moved();
+      const leftMs = Math.min(watch.movedMs + STILL_MS, startedMs + AT_MOST_MS) - performance.now();
+      if (leftMs <= 0) return;
+      await new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), leftMs));
     }
-    observer.disconnect();
   });
 }
 

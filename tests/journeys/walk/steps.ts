@@ -7,6 +7,7 @@ const WEIGHTS = {
   'tap in a hurry': 6,
   'finish the form': 12,
   'take cover': 4,
+  errand: 5,
   'do it again': 8,
   tab: 10,
   back: 4,

@@ -4,10 +4,13 @@ import type { Controls, Rider } from '../../support/controls';
 import { resume } from '../phone';
 import { agreesWithServer, EVENTUALLY, onePageShows, startsAfresh } from './checks';
 import { elsewhereOf } from './elsewhere';
+import { ERRANDS, type Errand } from './errands';
 import { lineOf } from './line';
 import { aimAt, sightOf, stillness, type Control, type Sight } from './sight';
 import { choose, type Step } from './steps';
 import { enter, enterCard } from './typing';
+
+const TABS = ['Home', 'Vehicles', 'History', 'Account'];
 
 const isShutter = ({ name }: Control) => name.startsWith('Take ');
 const isPressed = ({ kind }: Control) => ['button', 'submit', 'checkbox'].includes(kind);
@@ -86,16 +89,21 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
   /** Switches on or renews, from the photos to Confirm, which chance alone would seldom do. */
   async function takeCover(start: Sight, choice: number): Promise<void> {
     if (start.path !== '/home') await openTab(start, 0);
-    await stillness(page);
-    const home = await onePageShows(page);
+    const home = await restingSight();
     const switches = home.controls.filter(({ name }) => name.startsWith('Cover for'));
     const renewal = home.controls.find(({ name }) => name === 'Keep cover on');
     const opener = renewal ?? choose(switches, choice);
     if (opener && !home.hasDialog) {
       await tap(home, opener);
       // The app first asks the server, which may be out of reach or say no.
-      const dialog = page.locator('ion-modal.show-modal, dialog[open]').first();
-      if (!line.isDown) await dialog.waitFor({ timeout: 5000 }).catch(() => note('(no sheet)'));
+      const asking =
+        '.ion-page:not([inert]) > ion-content :is([role=switch] span span, [aria-disabled=true])';
+      const unopened = 'ion-modal:not(.show-modal)';
+      await page
+        .waitForFunction((busy) => !document.querySelector(busy), `${asking}, ${unopened}`, {
+          timeout: 5000,
+        })
+        .catch(() => note('(no sheet)'));
     }
     for (let sight = await cameraReady(); sight.hasDialog; sight = await cameraReady()) {
       const shutter = sight.controls.find(isShutter);
@@ -116,6 +124,32 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     return sight;
   }
 
+  async function runErrand(name: keyof typeof ERRANDS, choice = 0): Promise<void> {
+    const { after = [], tab, taps }: Errand = ERRANDS[name];
+    note(`to ${name}:`);
+    for (const deed of after) await elsewhere.act(choice, deed);
+    await compare();
+    // The second tap leads to the tab's first screen.
+    for (let count = 0; count < 2; count += 1) {
+      await openTab(await restingSight(), TABS.indexOf(tab));
+    }
+    for (const wanted of taps) {
+      const sight = await restingSight();
+      if (wanted === 'finish the form') await finishForm(sight, choice);
+      else
+        await use(
+          sight,
+          sight.controls.find((each) => wanted.test(each.name)),
+          choice,
+        );
+    }
+  }
+
+  async function restingSight(): Promise<Sight> {
+    await stillness(page);
+    return onePageShows(page);
+  }
+
   async function signIn(): Promise<void> {
     line.mend();
     // Or the inbox's latest code could be for something else, or the address still locked.
@@ -125,8 +159,6 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     const signedIn = page.getByRole('tab').or(app.button('Later'));
     await expect(email.or(other).or(signedIn).first()).toBeVisible();
     if (await signedIn.count()) return;
-    await app.open('Help', 'Help');
-    await app.open('Back', 'Sign in');
     if (!(await email.count())) await other.click();
     await app.field('Code').fill(await app.requestCode(rider.email));
     await app.button('Sign in').click();
@@ -141,11 +173,11 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
 
   async function openTab({ hasDialog, selectedTab }: Sight, choice: number): Promise<void> {
     if (hasDialog || !selectedTab) return;
-    const name = choose(['Home', 'Vehicles', 'History', 'Account'], choice)!;
+    const name = choose(TABS, choice)!;
     note(name);
     // A sheet may open by itself, and cover the bar.
     await page
-      .getByRole('tab', { name })
+      .locator(`#tab-button-${name.toLowerCase()}`)
       .click({ timeout: 2000 })
       .catch(() => note('(covered)'));
   }
@@ -170,6 +202,8 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     },
     'finish the form': finishForm,
     'take cover': takeCover,
+    errand: (_, choice) =>
+      runErrand(choose(Object.keys(ERRANDS), choice) as keyof typeof ERRANDS, choice),
     'do it again'(sight, choice) {
       const known = openers.map((opener) => sight.controls.find(({ name }) => name === opener));
       return use(sight, known.find(Boolean) ?? choose(sight.controls, choice), choice);
@@ -187,10 +221,12 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
 
   return {
     compare,
+    runErrand,
     async take({ kind, choice }: Step): Promise<void> {
-      await stillness(page);
-      let sight = await onePageShows(page);
-      if (!sight.selectedTab && !sight.controls.some(({ name }) => name === 'Later')) {
+      let sight = await restingSight();
+      const isOnboarding = sight.controls.some(({ name }) => name === 'Later');
+      const readsOn = sight.titles[0] === 'Help' && choice % 4 > 0;
+      if (!sight.selectedTab && !isOnboarding && !readsOn) {
         trail.push('signs in again');
         await signIn();
         sight = await onePageShows(page);

@@ -1,0 +1,22 @@
+const UNSHOWN_COVER = ['switches off', 'switches on, and dies before it can show that'];
+
+export interface Errand {
+  /** What the rider's second phone does first. */
+  after?: string[];
+  tab: 'Home' | 'Vehicles' | 'History' | 'Account';
+  /** The controls to tap, in order. One that is not on offer is passed over. */
+  taps: (RegExp | 'finish the form')[];
+}
+
+/** Paths that chance alone would seldom follow to their end. */
+export const ERRANDS = {
+  'request a change': {
+    after: ['switches off'],
+    tab: 'Vehicles',
+    taps: [/Approved$/, /^Request a change$/, 'finish the form', /^Send the change$/],
+  },
+  'go to a switch': { tab: 'Vehicles', taps: [/Approved/, /^Go to its switch$/] },
+  'keep cover': { after: UNSHOWN_COVER, tab: 'Home', taps: [/^Keep cover$/] },
+  'cancel an activation': { after: UNSHOWN_COVER, tab: 'Home', taps: [/^Cancel activation$/] },
+  'read Help signed out': { tab: 'Account', taps: [/^Sign out$/, /^Sign out anyway$/, /^Help$/] },
+} satisfies Record<string, Errand>;
