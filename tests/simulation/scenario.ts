@@ -66,7 +66,12 @@ const anyStep = fc.oneof(
     ridesOn: fc.boolean(),
     cancels: fc.constantFrom(true, false, false),
   }),
-  step(10, 'no_signal', { phone, vehicle, seconds: fc.constantFrom(...[1, 30, 80].map(hours)) }),
+  step(10, 'no_signal', {
+    phone,
+    vehicle,
+    seconds: fc.constantFrom(...[1, 30, 80].map(hours)),
+    otherPhone: fc.constantFrom('away', 'first button', 'last button'),
+  }),
   step(4, 'pocket', { phone, seconds: fc.constantFrom(...[0.5, 80, 800].map(hours)) }),
   step(6, 'dismiss', { phone, switchesOff: fc.boolean() }),
   step(40, 'wait', { seconds, jobsRun: fc.boolean() }),

@@ -125,6 +125,21 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
     await world.advance(INTO_LAST_DAY_S);
   }
 
+  /** Whether the tap is an off or an activation, what it queues arrives late. */
+  async function tapWithNoSignal(
+    phone: Phone,
+    vehicleId: string,
+    { seconds, otherPhone }: Step & { kind: 'no_signal' },
+  ): Promise<void> {
+    phone.weather = { ...OFFLINE, start: 'lose_reply' };
+    await tapSwitch(scene, phone, vehicleId, true).then(network.quiet);
+    await world.advance(seconds);
+    if (otherPhone === 'away') return;
+    const other = phones.find((each) => each !== phone)!;
+    await reconnect(other);
+    await tapBeside(scene, other, vehicleId, otherPhone === 'first button');
+  }
+
   async function act(step: Step): Promise<unknown> {
     const phone = phones['phone' in step ? step.phone : 0]!;
     const vehicleId = vehicleIds['vehicle' in step ? step.vehicle : 0]!;
@@ -143,10 +158,7 @@ export async function setStage(world: World, scenario: Scenario, met: Set<ClaimK
       case 'button':
         return tapBeside(scene, phone, vehicleId, step.first);
       case 'no_signal':
-        // Whether the tap is an off or an activation, what it queues arrives late.
-        phone.weather = { ...OFFLINE, start: 'lose_reply' };
-        await tapSwitch(scene, phone, vehicleId, true).then(network.quiet);
-        return world.advance(step.seconds);
+        return tapWithNoSignal(phone, vehicleId, step);
       case 'signal':
         return void phone.cover.sync();
       case 'wait':

@@ -5,6 +5,8 @@ import type { Exchange } from './network';
 import type { Phone } from './phone';
 import { LONGEST_MS, SLACK_MS, WitnessedTrip } from './trip';
 
+const ASK_AFTER_MS = 15 * 60_000;
+
 /** Watches the riders' switches and the wire, and keeps the list of broken promises. */
 export class Witness {
   readonly broken = new Set<string>();
@@ -77,6 +79,11 @@ export class Witness {
   /** The switch never lies. */
   saw(phone: Phone, shown: DisplayedCover | null): void {
     if (shown?.state !== 'on') return;
+    const { id, startedAt } = shown.session;
+    const elapsedMs = this.trueNow() - Date.parse(startedAt!);
+    const isUnasked = this.trip(id).shownOnBy.size === 0 && elapsedMs > ASK_AFTER_MS + SLACK_MS;
+    this.require(!isUnasked || !phone.clockKnown, `${id} was old and unseen, and was kept unasked`);
+
     const booked = shown.renewal?.state === 'booked' ? [shown.renewal.session] : [];
     for (const { id } of [shown.session, ...booked]) {
       const trip = this.trip(id);
@@ -84,8 +91,6 @@ export class Witness {
       this.require(trip.confirmedTo.has(phone), `${id} showed on before the server confirmed it`);
       this.require(!trip.endKnownTo.has(phone), `${id} showed on after this phone knew of its end`);
     }
-    const { id, startedAt } = shown.session;
-    const elapsedMs = this.trueNow() - Date.parse(startedAt!);
     const isWithin = elapsedMs > -SLACK_MS && elapsedMs < LONGEST_MS + SLACK_MS;
     this.require(isWithin || !phone.clockKnown, `${id} showed on outside its hours`);
   }
