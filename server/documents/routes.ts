@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
 import type { DocumentLinkRow } from '../db/schema/documents';
 import { riderId } from '../http/access';
+import { csvHeaders } from '../http/csv';
 import { limitRate, spend, Throttled } from '../http/rate-limit';
 import type { Api } from '../http/routes';
 import { readPolicy } from '../policy/policy';
@@ -41,10 +42,7 @@ const yearOf = ({ userId, year, createdAt }: DocumentLinkRow): YearRequest => ({
 
 async function sendCsv(ctx: Context, reply: FastifyReply, request: YearRequest) {
   const csv = Readable.from(statementCsv(await readYear(ctx, request)));
-  return reply
-    .type('text/csv; charset=utf-8')
-    .header('content-disposition', `attachment; filename="statement-${request.year}.csv"`)
-    .send(csv);
+  return reply.headers(csvHeaders(`statement-${request.year}.csv`)).send(csv);
 }
 
 export function documentRoutes(api: Api, ctx: Context): void {

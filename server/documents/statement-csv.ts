@@ -1,9 +1,9 @@
-import { stringify } from 'csv-stringify/sync';
 import type { Session } from '../../src/lib/contract/session';
 import { cardName } from '../../src/lib/domain/card';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
+import { toCsv } from '../http/csv';
 import type { TripsOfYear } from './trips-of-year';
 
 type Cell = (trip: Session, figures: TripFigures) => string | number | null;
@@ -39,22 +39,15 @@ const TAX_COLUMNS: Record<string, Cell> = {
   tax: ({ tax }) => tax && tax.amount,
 };
 
-const FORMAT = {
-  escape_formulas: true,
-  // A spreadsheet that splits at semicolons would otherwise find new cells inside a name.
-  quoted_match: /[;\t]/,
-  record_delimiter: 'windows',
-} as const;
-
 export async function* statementCsv({ batches, hasTax }: TripsOfYear): AsyncGenerator<string> {
   const columns = { ...COLUMNS, ...(hasTax && TAX_COLUMNS) };
   const cells = Object.values(columns);
-  yield stringify([Object.keys(columns)], { ...FORMAT, bom: true });
+  yield toCsv([Object.keys(columns)]);
   for await (const trips of batches) {
     const records = trips.map((trip) => {
       const figures = figuresOf(trip);
       return cells.map((cell) => cell(trip, figures));
     });
-    yield stringify(records, FORMAT);
+    yield toCsv(records, { bom: false });
   }
 }

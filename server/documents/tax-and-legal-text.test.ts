@@ -57,7 +57,7 @@ test('each trip shows the tax that it started with, and the legal text closes ev
 
   const { certificate, receipt, statement, csv, email } = await shownFor(trip);
   for (const text of [receipt, email]) {
-    expect(text).toContain('US$28.00, the amount less credits, includes US$3.00 of IPT at 12%.');
+    expect(text).toContain('The amount less credits, US$28.00, includes US$3.00 of IPT at 12%.');
   }
   expect(statement).toContain('IPT at 12% US$3.00 IPT at 40% US$16.00');
   expect(csv).toMatch(/,taxName,taxPercent,tax .*,IPT,12,3\.00 .*,IPT,40,16\.00 $/);

@@ -7,7 +7,7 @@ import { readPolicy } from '../policy/policy';
 import { forLink } from './links';
 
 /** A few milliseconds of work, so that no other request waits long behind a statement. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 export interface YearRequest {
   userId: string;

@@ -5,10 +5,10 @@ import type { FastifyRequest } from 'fastify';
 // Every CSV is written here, so that each opens right in a spreadsheet: UTF-8 with a byte order
 // mark, and with an apostrophe before any text that would be run as a formula.
 
-/** A whole file, or the start of a long one. The first record is the headings. */
-export function toCsv(records: (string | number | null)[][]): string {
+/** A whole file, or the start of a long one, with the headings first. Later parts take no `bom`. */
+export function toCsv(records: (string | number | null)[][], { bom = true } = {}): string {
   return stringify(records, {
-    bom: true,
+    bom,
     escape_formulas: true,
     // A spreadsheet that splits at semicolons would otherwise find new cells inside a name.
     quoted_match: /[;\t]/,

@@ -102,8 +102,9 @@ test('a receipt for cover that no phone showed names no amount', async ({
   app,
   sandbox,
   rider,
-  trip,
+  vehicle,
 }) => {
+  const trip = await succeeded(activate(rider, vehicle));
   await sandbox.advance(73 * HOUR);
   await openReceipt(app, rider.email);
   await expect(app.text('Not billed')).toBeVisible();

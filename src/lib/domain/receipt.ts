@@ -29,7 +29,7 @@ interface Formats {
   money: FormatMoney;
 }
 
-export interface Remark {
+interface Remark {
   title: string;
   body?: string;
 }
@@ -111,7 +111,7 @@ function taxNoteOf(
 ): string | null {
   const due = money(sums.netCost + sums.chargebackBeyond, currency);
   if (!tax || due.minor === 0) return null;
-  const taxed = due.minor < sums.billed ? `${format(due)}, the amount less credits,` : format(due);
+  const taxed = due.minor < sums.billed ? `The amount less credits, ${format(due)},` : `The amount of ${format(due)}`;
   return `${taxed} includes ${format(fromDecimal(tax.amount, currency))} of ${taxName(tax)}.`;
 }
 
@@ -151,9 +151,10 @@ function moneyRemarksOf(trip: TripRecord, { sums }: TripFigures, format: Formats
     title: `A lower bill has replaced ${price(sums.creditReplaced)} of your credit`,
     body: 'A credit and a later, lower bill do not add up: you pay the lower of the two results.',
   };
+  const lowering = sums.credited > 0 ? 'credit' : 'lower bill';
   const counted = sums.chargebackCounted > 0 && {
-    title: `The chargeback counts towards your ${sums.credited > 0 ? 'credit' : 'lower bill'}`,
-    body: `${price(sums.chargebackCounted)} of it has already come back to you through your bank, so that is not refunded as well.`,
+    title: `The chargeback counts towards your ${lowering}`,
+    body: `${price(sums.chargebackCounted)} that we would have refunded has already come back to you through your bank.`,
   };
   const reversals = trip.entries
     .filter(({ kind }) => kind === 'chargeback_reversal')
