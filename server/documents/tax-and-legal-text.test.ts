@@ -17,7 +17,7 @@ async function finishedTrip(by?) {
   return trip;
 }
 
-async function shownFor({ rider, id: sessionId, letters }) {
+async function shownFor({ rider, id: sessionId, moneyEmails }) {
   const year = new Date(world.ctx.clock.now()).getUTCFullYear();
   const statement = await linkTo(rider, { kind: 'statement', year });
   return {
@@ -25,7 +25,7 @@ async function shownFor({ rider, id: sessionId, letters }) {
     receipt: await wordsAt(await linkTo(rider, { kind: 'receipt', sessionId })),
     statement: await wordsAt(statement),
     csv: await wordsAt(`${statement}/csv`),
-    email: (await letters()).at(-1).text,
+    email: (await moneyEmails()).at(-1).text,
   };
 }
 

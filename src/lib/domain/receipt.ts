@@ -111,7 +111,10 @@ function taxNoteOf(
 ): string | null {
   const due = money(sums.netCost + sums.chargebackBeyond, currency);
   if (!tax || due.minor === 0) return null;
-  const taxed = due.minor < sums.billed ? `The amount less credits, ${format(due)},` : `The amount of ${format(due)}`;
+  const taxed =
+    due.minor < sums.billed
+      ? `The amount less credits, ${format(due)},`
+      : `The amount of ${format(due)}`;
   return `${taxed} includes ${format(fromDecimal(tax.amount, currency))} of ${taxName(tax)}.`;
 }
 
