@@ -13,7 +13,7 @@ const hashOf = (source: string): string =>
 
 /** A document loads nothing, and gives its address to nobody. */
 export const PAGE_HEADERS = {
-  'content-security-policy': `default-src 'none'; style-src ${hashOf(STYLE)}; script-src ${hashOf(SCRIPT)}; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
+  'content-security-policy': `default-src 'none'; img-src data:; style-src ${hashOf(STYLE)}; script-src ${hashOf(SCRIPT)}; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
   'cache-control': 'no-store',
   'referrer-policy': 'no-referrer',
   'x-robots-tag': 'noindex, nofollow',
@@ -78,7 +78,10 @@ export interface Document {
   actions?: Html;
 }
 
-export function documentPage(document: Document, { policy, nowMs }: Issue): string {
+export function documentPage(
+  document: Document,
+  { policy, nowMs }: Pick<Issue, 'policy' | 'nowMs'>,
+): string {
   const { title, reference, body, footnote, actions } = document;
   return page(
     reference ? `${title} ${reference}` : title,

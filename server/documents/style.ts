@@ -22,6 +22,8 @@ ul { padding-left: 1.2em }
 .state { padding: .9em 1.1em; border: 2px solid; border-radius: 12px; break-inside: avoid }
 .state strong { display: block; font-size: 1.6em; line-height: 1.25 }
 .covered { border-color: #0a6b35; background: #0a6b35; color: #fff; print-color-adjust: exact; -webkit-print-color-adjust: exact }
+figure { margin: 0; break-inside: avoid }
+figure img { display: block; max-width: 100%; max-height: 26rem }
 .plate { display: inline-block; padding: 0 .45em; border: 1.5px solid; border-radius: 5px }
 table { width: 100%; border-collapse: collapse; font-size: .875em; font-variant-numeric: tabular-nums }
 th, td { padding: .4em .8em .4em 0; border-bottom: 1px solid #d1d1d6; text-align: left; vertical-align: top }
