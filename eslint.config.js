@@ -12,10 +12,10 @@ const TESTS = ['**/*.test.ts', 'tests/**'];
 /** Every folder and file directly under server/, lowest first. Each imports only those before it. */
 const SERVER_ORDER = [
   ...['config', 'keyring', 'log', 'loopback', 'package-root', 'refusal'],
-  ...['db', 'context', 'outage', 'outbox', 'jobs', 'http'],
+  ...['db', 'context', 'heartbeat', 'outage', 'outbox', 'jobs', 'http'],
   ...['audit', 'events', 'policy', 'auth', 'holds', 'cases'],
   ...['ledger', 'settlement', 'cards', 'photos', 'cover', 'vehicles', 'profile'],
-  ...['documents', 'privacy', 'home', 'insurer', 'emails'],
+  ...['documents', 'privacy', 'home', 'insurer', 'restores', 'emails'],
   ...['adapters', 'metrics', 'work', 'app'],
 ];
 

@@ -14,8 +14,9 @@ import { openDatabase } from '../server/db/open';
 import { openJobs } from '../server/jobs/jobs';
 import { createKeyring } from '../server/keyring';
 import { createMetrics } from '../server/metrics';
+import { keepHeartbeat } from '../server/restores/mend';
 import { startWork } from '../server/work';
-import { startInParts } from './teardown';
+import { startInParts, type Teardown } from './teardown';
 
 export interface Server {
   ctx: Context;
@@ -28,32 +29,44 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-/** The one place where the server meets its adapters. Background work starts at once. */
+/** The one place where the server meets its adapters. `teardown` closes them. */
+export async function openContext(
+  config: Config,
+  clock: Clock,
+  log: Logger,
+  teardown: Teardown,
+): Promise<Context> {
+  const connection = await openDatabase(config, log);
+  teardown.add(() => connection.close());
+  const identity = createFirebaseIdentity(config.firebase);
+  teardown.add(() => identity.close());
+  const mailer = createSmtpMailer(config.mail, config.publicUrl);
+  teardown.add(() => mailer.close());
+  const jobs = await openJobs(connection, clock, log);
+  teardown.add(() => jobs.stop());
+
+  const { photos } = config;
+  return {
+    config,
+    clock,
+    log,
+    db: connection.db,
+    jobs,
+    identity,
+    mailer,
+    keyring: createKeyring(config.secret, config.dataKeys, config.otherSecrets),
+    processor: createAirwallexProcessor(config.airwallex),
+    photoStore: 'directory' in photos ? createDiskStore(photos.directory) : createS3Store(photos),
+    heartbeat: { latestBeatMs: 0, restoreFoundAtMs: 0 },
+  };
+}
+
+/** A whole server. Background work starts at once. */
 export function assemble(config: Config, clock: Clock, log: Logger): Promise<Server> {
   return startInParts(async (teardown) => {
-    const connection = await openDatabase(config, log);
-    teardown.add(() => connection.close());
-    const identity = createFirebaseIdentity(config.firebase);
-    teardown.add(() => identity.close());
-    const mailer = createSmtpMailer(config.mail, config.publicUrl);
-    teardown.add(() => mailer.close());
-    const jobs = await openJobs(connection, clock, log);
-    teardown.add(() => jobs.stop());
-
-    const { photos } = config;
-    const ctx: Context = {
-      config,
-      clock,
-      log,
-      db: connection.db,
-      jobs,
-      identity,
-      mailer,
-      keyring: createKeyring(config.secret, config.dataKeys, config.otherSecrets),
-      processor: createAirwallexProcessor(config.airwallex),
-      photoStore: 'directory' in photos ? createDiskStore(photos.directory) : createS3Store(photos),
-    };
-
+    const ctx = await openContext(config, clock, log, teardown);
+    // After the last request, so that a backup which lacks that request is seen to be behind.
+    teardown.add(() => keepHeartbeat(ctx));
     const { registry, observeRequest } = createMetrics(ctx);
     const draining = new AbortController();
     const app = await buildApp(ctx, observeRequest, draining.signal);

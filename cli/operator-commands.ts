@@ -83,6 +83,19 @@ export function addOperatorCommands(program: Command): void {
     },
   );
 
+  runs(
+    program
+      .command('restore')
+      .description('after a restore: mend what can be mended, and report what a person must redo')
+      .option('--lost-since <time>', 'the time of the backup, such as 2027-01-31T02:00Z. If you restored the bucket too, give it before any server starts')
+      .option('--remove-photos <count>', 'remove the photos with no row, if there are this many'),
+    async (command) => {
+      const outcome = await (await import('./operator-restore')).restore(command.opts());
+      if (outcome.failed) process.exitCode = 1;
+      return outcome;
+    },
+  );
+
   const jobs = program.command('jobs').description('see and retry background work, such as e-mail');
   runs(jobs.command('list').description('show what waits or has given up, and why'), async () =>
     (await actions()).listJobs(),

@@ -4,6 +4,7 @@ import type { Identity } from './auth/identity';
 import type { Processor } from './settlement/processor';
 import type { Config } from './config';
 import type { Db } from './db/database';
+import type { HeartbeatMemory } from './heartbeat/heartbeat';
 import type { Jobs } from './jobs/jobs';
 import type { Keyring } from './keyring';
 import type { Mailer } from './outbox/mailer';
@@ -21,4 +22,5 @@ export interface Context {
   processor: Processor;
   mailer: Mailer;
   photoStore: PhotoStore;
+  heartbeat: HeartbeatMemory;
 }

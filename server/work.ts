@@ -13,9 +13,12 @@ import { documentSweeps } from './documents/links';
 import { photoSweeps } from './photos/sweeps';
 import { privacySweeps } from './privacy/sweeps';
 import { licenceSweeps } from './profile/licence-warnings';
+import { keepHeartbeat, restoreSweeps } from './restores/mend';
 
 /** Starts everything that the server does without being asked. */
 export async function startWork(ctx: Context): Promise<void> {
+  // First, so that nothing is done on facts that a restore has brought back.
+  await keepHeartbeat(ctx);
   await resumeSettlement(ctx);
   await ctx.jobs.work(
     {
@@ -26,6 +29,7 @@ export async function startWork(ctx: Context): Promise<void> {
       'terms-announcement': () => announceToNextBatch(ctx),
     },
     [
+      ...restoreSweeps(ctx),
       ...coverSweeps(ctx),
       ...settlementSweeps(ctx),
       ...cardSweeps(ctx),

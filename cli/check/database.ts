@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 import type { Config } from '../../server/config';
+import { isOfNewerRelease, NEWER_RELEASE } from '../../server/db/newer-release';
 import {
   keepsItsBackend,
   SESSION_POOLING,
@@ -31,6 +32,7 @@ interface Abilities {
 
 async function checkContents(client: pg.Client, config: Config): Promise<void> {
   const db = drizzle(client, { casing: 'snake_case' });
+  if (await isOfNewerRelease(db)) throw new Fault(NEWER_RELEASE.fault, NEWER_RELEASE.mend);
   const [stamp] = await db.select({ mode: installation.mode }).from(installation);
   if (stamp && stamp.mode !== config.mode) {
     throw new Fault(`This is a ${stamp.mode} database.`, 'Give DATABASE_URL another database.');

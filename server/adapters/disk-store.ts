@@ -1,6 +1,7 @@
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { PhotoStore } from '../photos/store';
+import { photoIdIn, type PhotoStore } from '../photos/store';
 
 /** A new name survives a power cut only once its directory has been flushed. */
 async function flushDirectory(path: string): Promise<void> {
@@ -10,10 +11,16 @@ async function flushDirectory(path: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
 export function createDiskStore(directory: string): PhotoStore {
   // Ids are random, so their first two characters spread the files over 256 folders.
   const pathOf = (id: string): string => join(directory, id.slice(0, 2), `${id}.jpg`);
   const partOf = (id: string): string => `${pathOf(id)}.part`;
+  const heartbeat = join(directory, 'heartbeat');
 
   return {
     async put(id, jpeg) {
@@ -23,14 +30,24 @@ export function createDiskStore(directory: string): PhotoStore {
       await rename(partOf(id), pathOf(id));
       await flushDirectory(folder);
     },
-    get: (id) =>
-      readFile(pathOf(id)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT') return null;
-        throw error;
-      }),
+    get: (id) => readFile(pathOf(id)).catch(nullIfMissing),
     async remove(id) {
       await rm(partOf(id), { force: true });
       await rm(pathOf(id), { force: true });
     },
+    async *list() {
+      const entries = await readdir(directory, { withFileTypes: true }).catch(nullIfMissing);
+      for (const folder of entries?.filter((entry) => entry.isDirectory()) ?? []) {
+        const ids = (await readdir(join(directory, folder.name))).flatMap((name) => photoIdIn(name) ?? []);
+        yield Promise.all(ids.map(async (id) => ({ id, storedAt: (await stat(pathOf(id))).mtime })));
+      }
+    },
+    async writeHeartbeat(text) {
+      const draft = `${heartbeat}-${randomUUID()}`;
+      await mkdir(directory, { recursive: true, mode: 0o700 });
+      await writeFile(draft, text, { mode: 0o600 });
+      await rename(draft, heartbeat);
+    },
+    readHeartbeat: () => readFile(heartbeat, 'utf8').catch(nullIfMissing),
   };
 }

@@ -50,9 +50,9 @@ export function createFirebaseIdentity(config: Config['firebase']): Identity {
 
   return {
     mintCustomToken: ({ authId, ...claims }) => auth.createCustomToken(authId, claims),
-    async verifyIdToken(token) {
+    async verifyIdToken(token, checkRevoked) {
       try {
-        const claims = await auth.verifyIdToken(token);
+        const claims = await auth.verifyIdToken(token, checkRevoked);
         const tokenGeneration: unknown = claims.tokenGeneration;
         if (typeof tokenGeneration !== 'number') return null;
         const signedInAtMs = claims.signedInAtMs as number | undefined;

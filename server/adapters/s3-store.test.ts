@@ -39,3 +39,26 @@ test('a missing bucket does not pass for an erased photo, and is not retried', a
   await expect(store.remove('a')).rejects.toThrow('404');
   expect(requests).toHaveLength(1);
 });
+
+test('a listing is followed to its last page, and an address that gives none is an error', async () => {
+  const ids = [crypto.randomUUID(), crypto.randomUUID()];
+  const page = (key, more = '') => ({
+    status: 200,
+    body: `<ListBucketResult>${more}<Contents><Key>${key}</Key></Contents></ListBucketResult>`,
+  });
+  const next = '<NextContinuationToken>a+b/=</NextContinuationToken>';
+  const { store, requests } = await storeAnswering(
+    page(`${ids[0]}.jpg`, next),
+    page('heartbeat', next),
+    page(`${ids[1]}.jpg`),
+    { status: 404, body: 'NoSuchKey' },
+  );
+  async function listed() {
+    const all = [];
+    for await (const photos of store.list()) all.push(...photos.map(({ id }) => id));
+    return all;
+  }
+  expect(await listed()).toEqual(ids);
+  expect(requests[1].url).toBe('/photos/?list-type=2&continuation-token=a%2Bb%2F%3D');
+  await expect(listed()).rejects.toThrow('no listing');
+});

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsV4Signer } from 'aws4fetch';
 import type { Config } from '../config';
-import type { PhotoStore } from '../photos/store';
+import { photoIdIn, type PhotoStore, type StoredPhoto } from '../photos/store';
 
 export type Bucket = Extract<Config['photos'], { bucketUrl: string }>;
 
@@ -23,15 +23,26 @@ class S3Error extends Error {
 const isPassing = (error: unknown): boolean =>
   !(error instanceof S3Error) || error.status >= 500 || error.status === 429;
 
-export const photoUrlIn = ({ bucketUrl }: Bucket, id: string): string =>
-  `${bucketUrl.replace(/\/$/, '')}/${id}.jpg`;
+const urlIn = ({ bucketUrl }: Bucket, name: string): string => `${bucketUrl.replace(/\/$/, '')}/${name}`;
+
+export const photoUrlIn = (bucket: Bucket, id: string): string => urlIn(bucket, `${id}.jpg`);
+
+const textsOf = (xml: string, tag: string): string[] =>
+  Array.from(xml.matchAll(new RegExp(`<${tag}>(.*?)</${tag}>`, 'gs')), ([, text = '']) => text);
+
+function photosIn(listing: string): StoredPhoto[] {
+  return textsOf(listing, 'Contents').flatMap((object) => {
+    const id = photoIdIn(textsOf(object, 'Key').join());
+    return id ? { id, storedAt: new Date(textsOf(object, 'LastModified').join()) } : [];
+  });
+}
 
 export function createS3Store(bucket: Bucket): PhotoStore {
   const { region, accessKeyId, secretAccessKey } = bucket;
   const signingKeys = new Map<string, ArrayBuffer>();
 
-  /** The reply's body, or null when there is no such photo. */
-  async function attempt(method: string, id: string, jpeg?: Buffer): Promise<Buffer | null> {
+  /** The reply's body, or null when there is no such object. */
+  async function attempt(method: string, name: string, bytes?: Buffer): Promise<Buffer | null> {
     const { url, headers } = await new AwsV4Signer({
       region,
       accessKeyId,
@@ -39,27 +50,27 @@ export function createS3Store(bucket: Bucket): PhotoStore {
       service: 's3',
       cache: signingKeys,
       method,
-      url: photoUrlIn(bucket, id),
-      headers: jpeg && {
-        'content-type': 'image/jpeg',
+      url: urlIn(bucket, name),
+      headers: bytes && {
+        'content-type': photoIdIn(name) ? 'image/jpeg' : 'text/plain',
         // The store checks this, so bytes damaged on the way are refused.
-        'x-amz-content-sha256': createHash('sha256').update(jpeg).digest('hex'),
+        'x-amz-content-sha256': createHash('sha256').update(bytes).digest('hex'),
       },
     }).sign();
     const signal = AbortSignal.timeout(ATTEMPT_TIMEOUT_MS);
-    const response = await fetch(url, { method, headers, body: jpeg, signal, redirect: 'manual' });
+    const response = await fetch(url, { method, headers, body: bytes, signal, redirect: 'manual' });
     const body = Buffer.from(await response.arrayBuffer());
     if (response.ok) return body;
     // A missing bucket is a 404 too, and must not pass for a photo that has been erased.
-    if (response.status === 404 && !jpeg && body.includes('NoSuchKey')) return null;
+    if (response.status === 404 && !bytes && body.includes('NoSuchKey')) return null;
     throw new S3Error(method, response.status);
   }
 
   // aws4fetch's own retries cover neither a broken connection nor a timeout.
-  async function call(method: string, id: string, jpeg?: Buffer): Promise<Buffer | null> {
+  async function call(method: string, name: string, bytes?: Buffer): Promise<Buffer | null> {
     for (let tries = 1; ; tries += 1) {
       try {
-        return await attempt(method, id, jpeg);
+        return await attempt(method, name, bytes);
       } catch (error) {
         if (tries === ATTEMPTS || !isPassing(error)) throw error;
         await sleep(RETRY_DELAY_MS * tries * (1 + Math.random()));
@@ -68,8 +79,23 @@ export function createS3Store(bucket: Bucket): PhotoStore {
   }
 
   return {
-    put: async (id, jpeg) => void (await call('PUT', id, jpeg)),
-    get: (id) => call('GET', id),
-    remove: async (id) => void (await call('DELETE', id)),
+    put: async (id, jpeg) => void (await call('PUT', `${id}.jpg`, jpeg)),
+    get: (id) => call('GET', `${id}.jpg`),
+    remove: async (id) => void (await call('DELETE', `${id}.jpg`)),
+    async *list() {
+      for (let query = '?list-type=2'; ; ) {
+        const listing = String(await call('GET', query));
+        if (!listing.includes('<ListBucketResult')) {
+          throw new Error('The photo store gave no listing. Its address must name a bucket, and no folder');
+        }
+        yield photosIn(listing);
+        const [next] = textsOf(listing, 'NextContinuationToken');
+        if (!next) return;
+        query = `?list-type=2&continuation-token=${encodeURIComponent(next)}`;
+      }
+    },
+    // One attempt each, since a start and a stop wait for them, and the next beat comes soon.
+    writeHeartbeat: async (text) => void (await attempt('PUT', 'heartbeat', Buffer.from(text))),
+    readHeartbeat: async () => (await attempt('GET', 'heartbeat'))?.toString() ?? null,
   };
 }

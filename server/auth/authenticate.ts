@@ -1,7 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
-import { MINUTE_MS } from '../../src/lib/domain/time';
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { prepared, type Slots } from '../db/prepared';
 import { users } from '../db/schema/riders';
@@ -12,6 +12,7 @@ import type { VerifiedToken } from './identity';
 /** Spares a signature check on each request. Revocation is not cached: it is read every time. */
 const REMEMBER_MS = 5 * MINUTE_MS;
 const REMEMBERED_TOKENS = 20_000;
+const ID_TOKEN_LIFETIME_MS = HOUR_MS;
 
 export type Claim = Pick<VerifiedToken, 'authId' | 'tokenGeneration'>;
 
@@ -37,10 +38,15 @@ export function riderAuthenticators(ctx: Context): Record<'rider' | 'rider-claim
   });
 
   async function verify(token: string): Promise<VerifiedToken | null> {
-    const known = remembered.get(token);
+    // A restore may have lost a sign-out, which Firebase still knows of. So every token is judged
+    // afresh, and Firebase is asked for as long as one from before the restore can last.
+    const { restoreFoundAtMs } = ctx.heartbeat;
+    const checkRevoked = ctx.clock.now() < restoreFoundAtMs + ID_TOKEN_LIFETIME_MS;
+    const key = `${restoreFoundAtMs} ${token}`;
+    const known = remembered.get(key);
     if (known && Date.now() < known.expiresAtMs) return known;
-    const verified = await ctx.identity.verifyIdToken(token).catch(refuseOutage(ctx, 'firebase'));
-    if (verified) remembered.set(token, verified);
+    const verified = await ctx.identity.verifyIdToken(token, checkRevoked).catch(refuseOutage(ctx, 'firebase'));
+    if (verified) remembered.set(key, verified);
     return verified;
   }
 

@@ -14,8 +14,8 @@ export interface VerifiedToken extends TokenClaims {
 /** The sign-in service. It knows riders by a random id alone. Each call throws in an outage. */
 export interface Identity {
   mintCustomToken(claims: TokenClaims): Promise<string>;
-  /** Null for a token that is not valid. */
-  verifyIdToken(token: string): Promise<VerifiedToken | null>;
+  /** Null for a token that is not valid. `checkRevoked` costs a call to Firebase. */
+  verifyIdToken(token: string, checkRevoked?: boolean): Promise<VerifiedToken | null>;
   /** Stops the user's tokens from being refreshed. An unknown user is not an error. */
   revoke(authId: string): Promise<void>;
   /** Safe to repeat. */

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { decide } from '../../src/lib/domain/tour/decide';
 import { applyChange, type CoverChange, type Message } from '../../src/lib/domain/tour/record';
 import { statusAt } from '../../src/lib/domain/tour/tour';
@@ -5,12 +6,15 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import type { SessionRow } from '../db/schema/sessions';
+import { isStale } from '../heartbeat/heartbeat';
 import { found } from '../refusal';
 import { updateCases } from './cover-cases';
-import { wasRestored } from './database-mark';
 import { raiseDoubt, restartAllowance, withdrawDoubt } from './doubts';
 import { readRecord } from './read-record';
 import { storeSessionChange } from './store-change';
+
+/** Leaves most of the pool to riders while a backlog clears. */
+const RIDERS_AT_ONCE = 4;
 
 export interface Applied {
   /** The session that the message names, as it was stored before. None if the rider has no such session. */
@@ -38,7 +42,7 @@ export async function applyMessage(
   // A trip that only seems to have run on must not be billed, even before the sweep has noticed.
   const isBehind = stored.record.sessions.some((each) => statusAt(each, nowMs) !== each.status);
   const restore =
-    isBehind && (await wasRestored(tx)) ? decide(stored.record, { kind: 'time_lost' }, nowMs) : [];
+    isBehind && (await isStale(ctx, tx)) ? decide(stored.record, { kind: 'time_lost' }, nowMs) : [];
   const changes = [
     ...restore,
     ...decide(restore.reduce(applyChange, stored.record), message, nowMs),
@@ -55,4 +59,23 @@ export async function applyMessage(
   }
   await updateCases(ctx, tx, { userId, before: stored.record, changes, nowMs });
   return { named, changes };
+}
+
+/** Once for each rider. Resolves to whether each was written: one failure holds up no other. */
+export function applyToEach(
+  ctx: Context,
+  riders: { userId: string }[],
+  message: Message,
+): Promise<boolean[]> {
+  return pLimit(RIDERS_AT_ONCE).map(new Set(riders.map(({ userId }) => userId)), (userId) =>
+    ctx.db
+      .transaction((tx) => applyMessage(ctx, tx, userId, message))
+      .then(
+        () => true,
+        (err: unknown) => {
+          ctx.log.error({ err, cause: message.kind }, 'A change to cover could not be written');
+          return false;
+        },
+      ),
+  );
 }

@@ -1,31 +1,39 @@
-import { hurryScan } from '../settlement/scan';
+import { and, between, eq, gte, isNull, lt, or } from 'drizzle-orm';
 import type { Context } from '../context';
+import type { Db } from '../db/database';
+import type { RestoreRow } from '../db/schema/restores';
 import { sessions } from '../db/schema/sessions';
-import { applyMessage } from './apply-message';
-import { markAnew, markIfIntact } from './database-mark';
+import { applyToEach } from './apply-message';
 import { IS_OPEN } from './session-row';
 
-/** Gives a check for one instance to repeat. It may be cut short, or run on several at once. */
-export function watchForRestores(ctx: Context): () => Promise<void> {
-  let lastBeat: number | null = null;
-  return async () => {
-    const beat = await markIfIntact(ctx.db, lastBeat);
-    if (beat === null) await unconfirmAll(ctx);
-    lastBeat = beat ?? (await markAnew(ctx.db, lastBeat));
-  };
+/** Resolves to false if some rider's could not be written. Running it again does only the rest. */
+export async function unconfirmOpenTrips(ctx: Context, foundAt: Date): Promise<boolean> {
+  const riders = await ctx.db
+    .select({ userId: sessions.userId })
+    .from(sessions)
+    .where(and(IS_OPEN, or(isNull(sessions.restoredAt), lt(sessions.restoredAt, foundAt))));
+  return !(await applyToEach(ctx, riders, { kind: 'time_lost' })).includes(false);
 }
 
-async function unconfirmAll(ctx: Context): Promise<void> {
-  const riders = await ctx.db
-    .selectDistinct({ userId: sessions.userId })
-    .from(sessions)
-    .where(IS_OPEN);
-  ctx.log.warn(
-    { riders: riders.length },
-    'The database was restored or may have lost time, so running trips are unconfirmed again',
-  );
-  for (const { userId } of riders) {
-    await ctx.db.transaction((tx) => applyMessage(ctx, tx, userId, { kind: 'time_lost' }));
-  }
-  await hurryScan(ctx.db);
+/**
+ * The ids of the trips that a restore made unconfirmed, and of those that reached auto-off and were
+ * billed before the loss was found, as can happen while the photo store is down.
+ */
+export async function tripsOfRestore(
+  db: Db,
+  { lostFrom, foundAt }: RestoreRow,
+): Promise<{ unconfirmed: string[]; billedAtAutoOff: string[] }> {
+  const idsOf = async (...conditions: Parameters<typeof and>): Promise<string[]> => {
+    const rows = db.select({ id: sessions.id }).from(sessions).where(and(...conditions));
+    return (await rows.orderBy(sessions.seq)).map(({ id }) => id);
+  };
+  return {
+    unconfirmed: await idsOf(gte(sessions.restoredAt, lostFrom)),
+    billedAtAutoOff: await idsOf(
+      eq(sessions.endReason, 'auto_off'),
+      between(sessions.endedAt, lostFrom, foundAt),
+      eq(sessions.confirmation, 'confirmed'),
+      isNull(sessions.restoredAt),
+    ),
+  };
 }

@@ -1,19 +1,15 @@
 import { and, lte, sql } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/lib/domain/time';
 import { isOpen } from '../../src/lib/domain/tour/tour';
 import type { Context } from '../context';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import type { Sweep } from '../jobs/sweep';
 import { queueEmail } from '../outbox/queue';
-import { applyMessage } from './apply-message';
+import { applyToEach } from './apply-message';
 import { scheduleOf } from './email-schedule';
-import { watchForRestores } from './restore';
 import { asOf, saveSession } from './session-row';
 
 const BATCH_SIZE = 200;
-/** Leaves most of the pool to riders while a backlog clears. */
-const RIDERS_AT_ONCE = 4;
 /** Only charges and e-mails wait for this. Every reader applies auto-off as it falls due. */
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 /** No upload is still on its way after this long. */
@@ -28,19 +24,7 @@ async function sweepAutoOffs(ctx: Context): Promise<boolean> {
     )
     .orderBy(sessions.autoOffAt)
     .limit(BATCH_SIZE);
-  const closed = await pLimit(RIDERS_AT_ONCE).map(
-    new Set(due.map(({ userId }) => userId)),
-    (userId) =>
-      ctx.db
-        .transaction(async (tx) => {
-          await applyMessage(ctx, tx, userId, { kind: 'deadline' });
-          return true;
-        })
-        .catch((err: unknown) => {
-          ctx.log.error({ err }, 'An auto-off could not be written');
-          return false;
-        }),
-  );
+  const closed = await applyToEach(ctx, due, { kind: 'deadline' });
   return due.length === BATCH_SIZE && closed.includes(true);
 }
 
@@ -74,10 +58,8 @@ async function sweepEarlyAbandons(ctx: Context): Promise<boolean> {
 }
 
 export function coverSweeps(ctx: Context): Sweep[] {
-  const checkForRestore = watchForRestores(ctx);
-  const autoOff = (): Promise<boolean> => checkForRestore().then(() => sweepAutoOffs(ctx));
   return [
-    { name: 'auto-off', everyMs: SWEEP_EVERY_MS, run: autoOff },
+    { name: 'auto-off', everyMs: SWEEP_EVERY_MS, run: () => sweepAutoOffs(ctx) },
     { name: 'cover-emails', everyMs: SWEEP_EVERY_MS, run: () => sweepEmails(ctx) },
     { name: 'early-abandons', everyMs: HOUR_MS, run: () => sweepEarlyAbandons(ctx) },
   ];

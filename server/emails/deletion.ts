@@ -46,6 +46,18 @@ export const DELETION_EMAILS: Record<DeletionEmailKind, WriteEmail> = {
     };
   },
 
+  deletion_restarted(_ctx, { subjectId, deletion, policy }) {
+    if (deletion?.id !== subjectId || deletion.status !== 'received') return null;
+    return {
+      subject: 'Do you still want your data deleted?',
+      paragraphs: [
+        `We had to restore our records from a backup. They show your request of ${formatMoment(deletion.requestedAt, policy)} to delete your data, but may have lost what happened after it.`,
+        `So the wait has started again, and erasure now begins on ${formatMoment(deletion.processAfter, policy)}. If you had withdrawn the request, or want to, sign in before then and withdraw it in Account. Until you do, cover cannot be switched on.`,
+        'If you want your data erased, you need do nothing. If we had told you that it was done, the backup has brought it back, and we will erase it again on that date.',
+      ],
+    };
+  },
+
   async deletion_done({ db }, { userId, deletion, policy }) {
     if (deletion?.status !== 'done') return null;
     return {

@@ -1,9 +1,12 @@
-import { and, eq, inArray, isNull, lte, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, lte, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { photos } from '../db/schema/photos';
 
 const BATCH_SIZE = 50;
+/** Longer than any request lasts. After it, the sweep removes what a killed server left behind. */
+export const UNCLAIMED_LIFETIME_MS = HOUR_MS;
 
 /** Nobody can read the photos once `tx` commits, and `removeDiscarded` then removes them. */
 export async function discardPhotos(tx: Db, ids: string[], now: Date): Promise<void> {
@@ -24,6 +27,16 @@ export async function discardPhotosExcept(
     .update(photos)
     .set({ discardAt: now })
     .where(and(eq(photos.userId, userId), isNull(photos.discardAt), ...unlisted));
+}
+
+/**
+ * An upload that a backup caught half way may have become a trip in the time that was lost, so its
+ * photos stay until their rider is erased. The backup was made within a minute of `lastBeat`.
+ */
+export async function keepUploadsUnderWay(tx: Db, lastBeat: Date): Promise<void> {
+  const from = new Date(lastBeat.getTime() + MINUTE_MS);
+  const to = new Date(from.getTime() + UNCLAIMED_LIFETIME_MS);
+  await tx.update(photos).set({ discardAt: null }).where(between(photos.discardAt, from, to));
 }
 
 /** Files go first: a row without its file is tried again, but a file without its row is lost. */

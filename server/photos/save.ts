@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { and, inArray, isNotNull, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { FieldIssue } from '../../src/lib/domain/field-issue';
-import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { prepared, type Slots } from '../db/prepared';
@@ -10,7 +9,7 @@ import { photos } from '../db/schema/photos';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
 import { decodePhoto, inspectPhoto, type Refused, type Undecoded } from './check';
-import { removePhotos } from './discard';
+import { removePhotos, UNCLAIMED_LIFETIME_MS } from './discard';
 import type { UploadedPhoto } from './spool';
 
 /** A document has no smallest size, since the app has shrunk it. */
@@ -24,8 +23,6 @@ interface StoredPhotos {
   keep(): Promise<void>;
 }
 
-/** Longer than any request lasts. After it, the sweep removes what a killed server left behind. */
-const UNCLAIMED_LIFETIME_MS = HOUR_MS;
 /** Only this many uploads are being checked and stored at once. */
 const ordinaryLane = pLimit(12);
 /** One costly photo can take 300 MB and a second. They go singly, and hold up no other upload. */

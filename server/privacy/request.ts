@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { DAY_MS } from '../../src/lib/domain/time';
 import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
@@ -31,7 +31,7 @@ export async function findByReceipt(
   )[0];
 }
 
-/** Asking again returns the first request, so the waiting period never starts over. */
+/** Asking again returns the first request, so the waiting period does not start over. */
 export function requestDeletion(
   ctx: Context,
   userId: string,
@@ -76,4 +76,18 @@ export async function startDeletion(
     at: row.requestedAt,
   });
   return row;
+}
+
+/** After a restore, which may have lost a withdrawal. One whose erasure has begun had none to lose. */
+export async function restartWaitingPeriods(ctx: Context, tx: Db): Promise<void> {
+  const { deletionWaitDays } = await readPolicy(tx);
+  const processAfter = new Date(ctx.clock.now() + deletionWaitDays * DAY_MS);
+  const restarted = await tx
+    .update(deletionRequests)
+    .set({ processAfter: sql`greatest(${deletionRequests.processAfter}, ${processAfter})` })
+    .where(eq(deletionRequests.status, 'received'))
+    .returning();
+  for (const { id, userId } of restarted) {
+    await queueEmail(ctx, tx, { kind: 'deletion_restarted', userId, subjectId: id });
+  }
 }

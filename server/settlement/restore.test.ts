@@ -13,12 +13,12 @@ import { catchUpWithAirwallex } from './reconcile';
 
 useBillingWorld();
 
-/** Runs a statement for each table. Only the mark is left out, so that no restore is detected. */
+/** Runs a statement for each table. Only the heartbeat is left out, so that no restore is detected. */
 const forEachTable = (statement: string) =>
   sql.raw(`do $$ declare t record; begin
     for t in select table_name as name, string_agg(quote_ident(column_name), ',') as columns
       from information_schema.columns
-      where table_schema = 'public' and table_name <> 'database_mark' and is_generated = 'NEVER'
+      where table_schema = 'public' and table_name <> 'heartbeat' and is_generated = 'NEVER'
       group by 1
     loop execute format('${statement}', t.name, t.columns); end loop; end $$`);
 

@@ -32,6 +32,28 @@ export function photoStoreContract(store: () => PhotoStore): void {
     expect(read.map(String)).toEqual(ids);
   });
 
+  test('lists each photo once, with its time, and nothing else', async () => {
+    const [kept, removed] = [randomUUID(), randomUUID()];
+    for (const id of [kept, removed]) await store().put(id, Buffer.from(id));
+    await store().remove(removed);
+    await store().writeHeartbeat('beat');
+    const listed = [];
+    for await (const page of store().list()) listed.push(...page);
+
+    const [found, ...more] = listed.filter(({ id }) => id === kept || id === removed);
+    expect([found.id, more]).toEqual([kept, []]);
+    expect(Math.abs(Date.now() - found.storedAt)).toBeLessThan(60_000);
+    expect(listed.filter(({ id }) => id.length !== kept.length)).toEqual([]);
+  });
+
+  test('keeps one whole heartbeat of several that are written at once', async () => {
+    const texts = ['a', 'bb', 'ccc', 'dddd'];
+    await Promise.all(texts.map((text) => store().writeHeartbeat(text)));
+    expect(texts).toContain(await store().readHeartbeat());
+    await store().writeHeartbeat('last');
+    expect(await store().readHeartbeat()).toBe('last');
+  });
+
   test('never shows part of a photo that is being written', async () => {
     const [id, bytes] = [randomUUID(), randomBytes(PHOTO_MAX_BYTES)];
     const writing = store().put(id, bytes);

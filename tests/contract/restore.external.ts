@@ -6,6 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import type { Bucket } from '../../server/adapters/s3-store';
 import type { Config } from '../../server/config';
 import { postgresProgram, startOwnPostgres } from '../production/own-postgres';
+import { runRestoreCommand } from '../production/restore-rig';
 import { succeeded } from '../support/client';
 import { createPostgresDatabase } from '../support/database';
 import { startCluster } from '../support/processes';
@@ -59,6 +60,7 @@ test('database and bucket, restored elsewhere, lose no photo and charge no trip 
   await cluster.advance(60);
 
   const dump = join(directory, 'cover.dump');
+  const dumpedAt = new Date();
   await run('pg_dump', '--format=custom', `--file=${dump}`, cluster.databaseUrl);
   await copyBucket(lost.photos, spare.photos);
   await overAfter.off();
@@ -68,6 +70,12 @@ test('database and bucket, restored elsewhere, lose no photo and charge no trip 
   const { url } = await createPostgresDatabase(spare.postgresUrl);
   await run('pg_restore', '--no-owner', '--single-transaction', `--dbname=${url}`, dump);
   Object.assign(config, { database: { url }, photos: spare.photos });
+  // The bucket's heartbeat is as old as the dump, so only the operator knows that time was lost.
+  const { data } = await runRestoreCommand(config, { lostSince: dumpedAt.toISOString() }, 120_000);
+  expect(data.restore).toMatchObject({
+    trips: { unconfirmed: [overAfter.id, stillRunning.id] },
+    photosWithoutRow: [],
+  });
   await cluster.startServer();
 
   for (const { records, before } of trips) expect(await records()).toEqual(before);

@@ -188,21 +188,3 @@ export const doubts = pgTable(
     index('doubts_session').on(table.sessionId),
   ],
 );
-
-/** One row: which database this was when an instance last looked. A restore brings back an old one. */
-export const databaseMark = pgTable(
-  'database_mark',
-  {
-    only: boolean().primaryKey().default(true),
-    /** The cluster's system identifier and the database's OID. */
-    identity: text().notNull(),
-    timeline: integer().notNull(),
-    /** The transaction that wrote this row. Loaded from a dump, the row has another. */
-    writtenIn: text().notNull(),
-    /** Whether commits were waiting for a standby. */
-    synchronous: boolean().notNull(),
-    /** Rises with every look. */
-    beat: bigint({ mode: 'number' }).notNull(),
-  },
-  (table) => [check('database_mark_one_row', sql`${table.only}`)],
-);
