@@ -45,7 +45,7 @@ export function restoreLines(report: RestoreReport, photosRemoved: boolean): str
   const { trips, deletions, money, photosWithoutRow: photos, liveKeys, reviewCodeOf } = report;
   const aboutPhotos = photosRemoved
     ? 'Removed'
-    : `Erasure cannot find these, but they may be all the evidence of a lost trip. Once no claim needs them, add --remove-photos ${photos.length}`;
+    : 'Erasure cannot find these, but they may be all the evidence of a lost trip';
   return [
     periodLine(report),
     ...(report.mended ? [] : ['NOT FINISHED: some trips could not be changed. See the server’s log.']),
@@ -64,6 +64,9 @@ export function restoreLines(report: RestoreReport, photosRemoved: boolean): str
     ),
     ...section('For a person to do', [
       ...list('Money of trips that we have no record of. Keep it, or refund it at Airwallex', moneyLines(money?.withoutTrip)),
+      ...(photos.length > 0 && !photosRemoved
+        ? [`Once no claim needs the photos with no row, run this again with --remove-photos ${photos.length}.`]
+        : []),
       ...list('Money that the ledger cannot explain', moneyLines(money?.unexplained)),
       ...list(
         'Trips billed to auto-off before the loss was found. Credit any that had been switched off',

@@ -3,6 +3,8 @@ import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
 import { checkServices, findingLines } from '../../cli/check/check';
+import { openDatabase } from '../../server/db/open';
+import { createLog } from '../../server/log';
 import { listenOnLoopback } from '../contract/program';
 import { createPostgresDatabase, query } from '../support/database';
 import { startWorld } from '../support/world';

@@ -194,7 +194,6 @@ test('the command reports the loss, and removes only the photos that have no row
   for (const words of [lostPhoto, lost.id, key.id, '--remove-photos 3']) {
     expect(lines.join('\n')).toContain(words);
   }
-  if (process.env.TEST_LOG) console.log(lines.join('\n'));
 
   await expect(on.command({ removePhotos: '2' })).rejects.toThrow('None was removed');
   await on.command({ removePhotos: '3' });
