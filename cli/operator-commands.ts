@@ -87,7 +87,10 @@ export function addOperatorCommands(program: Command): void {
     program
       .command('restore')
       .description('after a restore: mend what can be mended, and report what a person must redo')
-      .option('--lost-since <time>', 'the time of the backup, such as 2027-01-31T02:00Z. If you restored the bucket too, give it before any server starts')
+      .option(
+        '--lost-since <time>',
+        'the time of the backup, such as 2027-01-31T02:00Z. If you restored the bucket too, give it before any server starts',
+      )
       .option('--remove-photos <count>', 'remove the photos with no row, if there are this many'),
     async (command) => {
       const outcome = await (await import('./operator-restore')).restore(command.opts());

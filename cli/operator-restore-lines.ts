@@ -48,24 +48,42 @@ export function restoreLines(report: RestoreReport, photosRemoved: boolean): str
     : 'Erasure cannot find these, but they may be all the evidence of a lost trip';
   return [
     periodLine(report),
-    ...(report.mended ? [] : ['NOT FINISHED: some trips could not be changed. See the server’s log.']),
+    ...(report.mended
+      ? []
+      : ['NOT FINISHED: some trips could not be changed. See the server’s log.']),
     ...(money ? [] : ['NOT FINISHED: Airwallex could not be read. Run this again.']),
     ...section('Mended', [
-      ...list('Trips that were open, and are not charged until a phone shows or ends them', trips.unconfirmed),
+      ...list(
+        'Trips that were open, and are not charged until a phone shows or ends them',
+        trips.unconfirmed,
+      ),
       ...list(
         'Deletion requests that wait their whole period again',
-        deletions.map(({ userId, processAfter }) => `rider ${userId}, until ${processAfter.toISOString()}`),
+        deletions.map(
+          ({ userId, processAfter }) => `rider ${userId}, until ${processAfter.toISOString()}`,
+        ),
       ),
-      ...list('Money that moved around the lost time, and is in the ledger', moneyLines(money?.recorded)),
+      ...list(
+        'Money that moved around the lost time, and is in the ledger',
+        moneyLines(money?.recorded),
+      ),
     ]),
     ...section(
       'Photos with no row',
-      list(aboutPhotos, photos.map(({ id, storedAt }) => `${id}.jpg, stored ${storedAt.toISOString()}`)),
+      list(
+        aboutPhotos,
+        photos.map(({ id, storedAt }) => `${id}.jpg, stored ${storedAt.toISOString()}`),
+      ),
     ),
     ...section('For a person to do', [
-      ...list('Money of trips that we have no record of. Keep it, or refund it at Airwallex', moneyLines(money?.withoutTrip)),
+      ...list(
+        'Money of trips that we have no record of. Keep it, or refund it at Airwallex',
+        moneyLines(money?.withoutTrip),
+      ),
       ...(photos.length > 0 && !photosRemoved
-        ? [`Once no claim needs the photos with no row, run this again with --remove-photos ${photos.length}.`]
+        ? [
+            `Once no claim needs the photos with no row, run this again with --remove-photos ${photos.length}.`,
+          ]
         : []),
       ...list('Money that the ledger cannot explain', moneyLines(money?.unexplained)),
       ...list(
@@ -77,7 +95,9 @@ export function restoreLines(report: RestoreReport, photosRemoved: boolean): str
         liveKeys.map(({ id, name }) => `${id}  ${name}`),
       ),
       ...(reviewCodeOf
-        ? [`${reviewCodeOf} has a review code. Run \`review-code revoke\` if it was revoked or replaced.`]
+        ? [
+            `${reviewCodeOf} has a review code. Run \`review-code revoke\` if it was revoked or replaced.`,
+          ]
         : []),
       ...ALWAYS_REDO,
     ]),

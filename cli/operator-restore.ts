@@ -18,7 +18,11 @@ export interface RestoreOptions {
 type RestoreOutcome = Outcome & { failed: boolean };
 
 function readLostSince(typed: string): Date {
-  const text = typed.trim().toUpperCase().replace(' ', 'T').replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00');
+  const text = typed
+    .trim()
+    .toUpperCase()
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00');
   if (!z.iso.datetime({ offset: true }).safeParse(text).success) {
     throw new Error('Give --lost-since a date, a time and its offset, such as 2027-01-31T02:00Z.');
   }
@@ -31,10 +35,16 @@ export async function runRestore(
   { lostSince, removePhotos }: RestoreOptions,
 ): Promise<RestoreOutcome> {
   if (!/^\d+$/.test(removePhotos ?? '0')) {
-    throw new Error('Give --remove-photos the number of photos with no row that the report showed.');
+    throw new Error(
+      'Give --remove-photos the number of photos with no row that the report showed.',
+    );
   }
-  const report = await reportRestore(ctx, lostSince === undefined ? undefined : readLostSince(lostSince));
-  if (!report) return { data: { restore: null }, lines: NO_RESTORE, failed: removePhotos !== undefined };
+  const report = await reportRestore(
+    ctx,
+    lostSince === undefined ? undefined : readLostSince(lostSince),
+  );
+  if (!report)
+    return { data: { restore: null }, lines: NO_RESTORE, failed: removePhotos !== undefined };
 
   const photosRemoved = removePhotos !== undefined;
   if (photosRemoved) await removePhotosWithoutRow(ctx, report, Number(removePhotos));

@@ -38,8 +38,12 @@ export function createDiskStore(directory: string): PhotoStore {
     async *list() {
       const entries = await readdir(directory, { withFileTypes: true }).catch(nullIfMissing);
       for (const folder of entries?.filter((entry) => entry.isDirectory()) ?? []) {
-        const ids = (await readdir(join(directory, folder.name))).flatMap((name) => photoIdIn(name) ?? []);
-        yield Promise.all(ids.map(async (id) => ({ id, storedAt: (await stat(pathOf(id))).mtime })));
+        const ids = (await readdir(join(directory, folder.name))).flatMap(
+          (name) => photoIdIn(name) ?? [],
+        );
+        yield Promise.all(
+          ids.map(async (id) => ({ id, storedAt: (await stat(pathOf(id))).mtime })),
+        );
       }
     },
     async writeHeartbeat(text) {

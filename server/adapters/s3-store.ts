@@ -23,7 +23,8 @@ class S3Error extends Error {
 const isPassing = (error: unknown): boolean =>
   !(error instanceof S3Error) || error.status >= 500 || error.status === 429;
 
-const urlIn = ({ bucketUrl }: Bucket, name: string): string => `${bucketUrl.replace(/\/$/, '')}/${name}`;
+const urlIn = ({ bucketUrl }: Bucket, name: string): string =>
+  `${bucketUrl.replace(/\/$/, '')}/${name}`;
 
 export const photoUrlIn = (bucket: Bucket, id: string): string => urlIn(bucket, `${id}.jpg`);
 
@@ -83,10 +84,12 @@ export function createS3Store(bucket: Bucket): PhotoStore {
     get: (id) => call('GET', `${id}.jpg`),
     remove: async (id) => void (await call('DELETE', `${id}.jpg`)),
     async *list() {
-      for (let query = '?list-type=2'; ; ) {
+      for (let query = '?list-type=2'; ;) {
         const listing = String(await call('GET', query));
         if (!listing.includes('<ListBucketResult')) {
-          throw new Error('The photo store gave no listing. Its address must name a bucket, and no folder');
+          throw new Error(
+            'The photo store gave no listing. Its address must name a bucket, and no folder',
+          );
         }
         yield photosIn(listing);
         const [next] = textsOf(listing, 'NextContinuationToken');

@@ -45,7 +45,9 @@ export function riderAuthenticators(ctx: Context): Record<'rider' | 'rider-claim
     const key = `${restoreFoundAtMs} ${token}`;
     const known = remembered.get(key);
     if (known && Date.now() < known.expiresAtMs) return known;
-    const verified = await ctx.identity.verifyIdToken(token, checkRevoked).catch(refuseOutage(ctx, 'firebase'));
+    const verified = await ctx.identity
+      .verifyIdToken(token, checkRevoked)
+      .catch(refuseOutage(ctx, 'firebase'));
     if (verified) remembered.set(key, verified);
     return verified;
   }

@@ -24,7 +24,10 @@ export async function tripsOfRestore(
   { lostFrom, foundAt }: RestoreRow,
 ): Promise<{ unconfirmed: string[]; billedAtAutoOff: string[] }> {
   const idsOf = async (...conditions: Parameters<typeof and>): Promise<string[]> => {
-    const rows = db.select({ id: sessions.id }).from(sessions).where(and(...conditions));
+    const rows = db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(and(...conditions));
     return (await rows.orderBy(sessions.seq)).map(({ id }) => id);
   };
   return {

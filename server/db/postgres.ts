@@ -28,10 +28,7 @@ function migrateInTurn(url: string): Promise<void> {
   });
 }
 
-export async function connectPostgres(
-  url: string,
-  log: Logger,
-): Promise<Connection> {
+export async function connectPostgres(url: string, log: Logger): Promise<Connection> {
   if (!(await keepsItsBackend(url))) {
     throw new Error(`DATABASE_URL is behind transaction pooling. ${SESSION_POOLING}`);
   }

@@ -28,7 +28,8 @@ export type VehicleEmailKind = 'approved' | 'rejected' | 'suspended' | 'repriced
 export type HoldEmailKind = 'held' | 'released';
 
 /** The subject is the deletion request. */
-export type DeletionEmailKind = 'deletion_requested' | 'deletion_restarted' | 'deletion_done' | 'deletion_withdrawn';
+export type DeletionEmailKind =
+  'deletion_requested' | 'deletion_restarted' | 'deletion_done' | 'deletion_withdrawn';
 
 /** Waiting jobs store these names, so renaming one takes a migration. */
 export type EmailKind =

@@ -1,4 +1,14 @@
-import { and, between, eq, inArray, isNull, lte, notInArray, type SQL, type SQLWrapper } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  inArray,
+  isNull,
+  lte,
+  notInArray,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -36,7 +46,10 @@ export async function discardPhotosExcept(
 export async function keepUploadsUnderWay(tx: Db, lastBeat: Date): Promise<void> {
   const from = new Date(lastBeat.getTime() + MINUTE_MS);
   const to = new Date(from.getTime() + UNCLAIMED_LIFETIME_MS);
-  await tx.update(photos).set({ discardAt: null }).where(between(photos.discardAt, from, to));
+  await tx
+    .update(photos)
+    .set({ discardAt: null })
+    .where(between(photos.discardAt, from, to));
 }
 
 /** Files go first: a row without its file is tried again, but a file without its row is lost. */

@@ -66,7 +66,8 @@ export function privacySweeps(ctx: Context): Sweep[] {
     const { retentionDays, deletionWaitDays } = await readPolicy(ctx.db);
     // A restore may have lost a longer retention period, so staff get time to set it again.
     const restore = await readLatestRestore(ctx.db);
-    const isPaused = restore && ctx.clock.now() < Number(restore.foundAt) + deletionWaitDays * DAY_MS;
+    const isPaused =
+      restore && ctx.clock.now() < Number(restore.foundAt) + deletionWaitDays * DAY_MS;
     if (retentionDays === null || isPaused) return sql`false`;
     const erasedBy = new Date(ctx.clock.now() - retentionDays * DAY_MS);
     return and(sql`${deletionRequests.recordsKept}`, lte(deletionRequests.erasedAt, erasedBy));

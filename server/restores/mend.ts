@@ -41,7 +41,8 @@ export async function mendLostTime(ctx: Context, lostSince?: Date): Promise<void
   ctx.heartbeat.restoreFoundAtMs = (await readLatestRestore(ctx.db))?.foundAt.getTime() ?? 0;
   for (const restore of await ctx.db.select().from(restores).where(not(restores.mended))) {
     const mended = await unconfirmOpenTrips(ctx, restore.foundAt);
-    if (mended) await ctx.db.update(restores).set({ mended }).where(eq(restores.lostFrom, restore.lostFrom));
+    if (mended)
+      await ctx.db.update(restores).set({ mended }).where(eq(restores.lostFrom, restore.lostFrom));
   }
 }
 

@@ -181,7 +181,12 @@ test('the command names wrong settings before it tries anything', async () => {
 
 test('a database that a newer release has migrated is reported', async () => {
   const url = await freshDatabase();
-  await (await openDatabase({ database: { url }, mode: healthy.mode }, createLog('silent'))).close();
-  await query(url, `insert into drizzle.__drizzle_migrations (hash, created_at) values ('newer', 9e12)`);
+  await (
+    await openDatabase({ database: { url }, mode: healthy.mode }, createLog('silent'))
+  ).close();
+  await query(
+    url,
+    `insert into drizzle.__drizzle_migrations (hash, created_at) values ('newer', 9e12)`,
+  );
   expect(await failures({ database: { url } })).toMatch(/^FAILED Database A newer release/);
 });

@@ -22,7 +22,10 @@ test('restore takes a time as people type it, says what is unfinished, and write
   const restore = (...args) => outcomeOf(['restore', ...args], env);
 
   expect(await restore()).toEqual([0, expect.stringContaining('lost no time')]);
-  expect(await restore('--lost-since', '2024-05-01 02:00')).toEqual([1, expect.stringContaining('its offset')]);
+  expect(await restore('--lost-since', '2024-05-01 02:00')).toEqual([
+    1,
+    expect.stringContaining('its offset'),
+  ]);
   expect(await restore('--lost-since', '2024-05-01 02:00+02:00')).toEqual([
     1,
     expect.stringMatching(/from 2024-05-01T00:00:00.000Z .*\nNOT FINISHED: Airwallex/),
@@ -38,7 +41,10 @@ test('a database that a newer release has migrated is refused, and left as it is
     create table drizzle.__drizzle_migrations as select 1 as id, 'newer' as hash, 9e12::bigint as created_at`,
   );
   for (const args of [['serve'], ['keys', 'list']]) {
-    expect(await outcomeOf(args, { DATABASE_URL })).toEqual([1, expect.stringContaining('A newer release has migrated')]);
+    expect(await outcomeOf(args, { DATABASE_URL })).toEqual([
+      1,
+      expect.stringContaining('A newer release has migrated'),
+    ]);
   }
   const tables = `select from pg_tables where schemaname in ('public', 'pgboss')`;
   expect(await query(DATABASE_URL, tables)).toEqual([]);

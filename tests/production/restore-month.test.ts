@@ -17,7 +17,9 @@ const WAIT_MS = 7 * DAY_S * 1000;
 const ODDS = { ride: 8, credit: 4, leave: 4, dump: 2, restore: 1 };
 
 const step = fc.record({
-  action: fc.constantFrom(...Object.entries(ODDS).flatMap(([name, odds]) => Array(odds).fill(name))),
+  action: fc.constantFrom(
+    ...Object.entries(ODDS).flatMap(([name, odds]) => Array(odds).fill(name)),
+  ),
   pick: fc.nat(9999),
   // The mean makes a month of the steps. With no wait, a dump can catch a charge half way.
   waitS: fc.option(fc.integer({ min: 0, max: 30 * HOUR_S }), { nil: null, freq: 5 }),
@@ -37,13 +39,19 @@ async function playMonth(seed: number): Promise<void> {
   let [erased, erasedAtDump, restoredAtMs, restores] = [new Set(), new Set(), 0, 0];
   const requests = () => query(on.databaseUrl, 'table deletion_requests');
   const give = ({ sessionId, id }) =>
-    on.insurer.post(`/insurer/sessions/${sessionId}/credits`, { id, amount: '1.00', reason: 'Sorry' });
+    on.insurer.post(`/insurer/sessions/${sessionId}/credits`, {
+      id,
+      amount: '1.00',
+      reason: 'Sorry',
+    });
 
   async function pass(seconds: number): Promise<void> {
     const nowMs = Date.parse(await on.advance(seconds));
     for (const { user_id, status, requested_at } of await requests()) {
       if (status === 'received' || erased.has(user_id)) continue;
-      expect(nowMs, 'erased early').toBeGreaterThanOrEqual(Math.max(requested_at, restoredAtMs) + WAIT_MS);
+      expect(nowMs, 'erased early').toBeGreaterThanOrEqual(
+        Math.max(requested_at, restoredAtMs) + WAIT_MS,
+      );
       erased.add(user_id);
     }
   }
@@ -56,7 +64,8 @@ async function playMonth(seed: number): Promise<void> {
       const reply = await (tripId ? end(rider, tripId) : activate(rider, vehicle));
       expect(reply.status).toBeLessThan(500);
       bike.tripId = !tripId && reply.status < 300 ? reply.body.id : null;
-      if (bike.tripId && pick % 5 > 0) await succeeded(rider.post(`/sessions/${bike.tripId}/seen`, {}));
+      if (bike.tripId && pick % 5 > 0)
+        await succeeded(rider.post(`/sessions/${bike.tripId}/seen`, {}));
     },
     async credit(pick) {
       const recent = (await on.payments()).filter(({ kind }) => kind === 'charge').slice(-2);
@@ -69,7 +78,9 @@ async function playMonth(seed: number): Promise<void> {
       if (erased.has(userId)) return;
       const hasAsked = (await requests()).some(({ user_id }) => user_id === userId);
       const rider = await on.rider(email);
-      await succeeded(rider.post(hasAsked ? '/deletion-requests/withdrawal' : '/deletion-requests', {}));
+      await succeeded(
+        rider.post(hasAsked ? '/deletion-requests/withdrawal' : '/deletion-requests', {}),
+      );
     },
     async dump() {
       await on.dump();
@@ -100,28 +111,43 @@ async function playMonth(seed: number): Promise<void> {
   const lost = [];
   for (const id of new Set(moved.map(({ sessionId }) => sessionId))) {
     const amountsOf = (wanted) =>
-      moved.filter((it) => it.sessionId === id && it.kind === wanted).map((it) => Number(it.amount));
+      moved
+        .filter((it) => it.sessionId === id && it.kind === wanted)
+        .map((it) => Number(it.amount));
     const [charge, ...chargedAgain] = amountsOf('charge');
     const refunded = amountsOf('refund').reduce((sum, amount) => sum + amount, 0);
     const credited = credits.filter(({ sessionId }) => sessionId === id).length;
     expect(chargedAgain).toEqual([]);
-    expect(refunded, `refunds of ${id}`).toBeLessThanOrEqual(credited);
-
     const { status, body } = await on.insurer.get(`/insurer/sessions/${id}`);
-    if (status === 404) lost.push(id);
-    else expect([Number(body.netPaid), Number(body.cost)], id).toEqual([charge - refunded, charge - refunded]);
+    if (status === 404) {
+      lost.push(id);
+      expect(refunded, id).toBeLessThanOrEqual(credited);
+    } else {
+      const net = charge - credited;
+      expect([refunded, Number(body.netPaid), Number(body.cost)], id).toEqual([credited, net, net]);
+    }
   }
   // Airwallex keeps real time, in which the whole month has taken a minute.
   const period = new URLSearchParams({
     from: new Date(Date.now() - HOUR_S * 1000).toISOString(),
     to: new Date(Date.now() + HOUR_S * 1000).toISOString(),
   });
-  const { differences } = await succeeded(on.insurer.get(`/insurer/ledger/reconciliation?${period}`));
+  const { differences } = await succeeded(
+    on.insurer.get(`/insurer/ledger/reconciliation?${period}`),
+  );
   const unmatched = differences.filter(({ kind }) => kind === 'payment').map((it) => it.sessionId);
   expect(unmatched.sort()).toEqual(lost.sort());
   expect(differences.filter(({ sessionId }) => sessionId && !lost.includes(sessionId))).toEqual([]);
   expect(moved.length, 'nothing was paid, so nothing was shown').toBeGreaterThan(0);
-  if (process.env.TEST_LOG) console.log({ seed, restores, moved: moved.length, credits: credits.length, lost: lost.length, erased: erased.size });
+  if (process.env.TEST_LOG)
+    console.log({
+      seed,
+      restores,
+      moved: moved.length,
+      credits: credits.length,
+      lost: lost.length,
+      erased: erased.size,
+    });
 }
 
 test.each(SEEDS)(

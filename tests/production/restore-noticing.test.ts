@@ -112,7 +112,10 @@ test('with the bucket down from the start, off and auto-off go on and erasure wa
 
   await trip.off();
   await on.advance(8 * DAY_S);
-  expect([await trip.moved(), await forgotten.moved()]).toEqual([['charge 5.00'], ['charge 180.00']]);
+  expect([await trip.moved(), await forgotten.moved()]).toEqual([
+    ['charge 5.00'],
+    ['charge 180.00'],
+  ]);
   expect(await leaving.status()).toBe('received');
 
   await rm(heartbeat, { recursive: true });
@@ -219,7 +222,9 @@ const MOVES = {
     await postgres.start('standby', (await freePorts(1))[0]);
     await vi.waitFor(
       async () =>
-        expect(await postgres.asAdmin('table pg_stat_replication')).toMatchObject([{ state: 'streaming' }]),
+        expect(await postgres.asAdmin('table pg_stat_replication')).toMatchObject([
+          { state: 'streaming' },
+        ]),
       { timeout: 30_000 },
     );
     await postgres.stop('fast');

@@ -104,7 +104,8 @@ export async function startSite(postgres: Awaited<ReturnType<typeof startRestora
       await loadDump();
       await start();
     },
-    untilReconnected: () => vi.waitFor(() => controls.advance(0), { timeout: 30_000, interval: 250 }),
+    untilReconnected: () =>
+      vi.waitFor(() => controls.advance(0), { timeout: 30_000, interval: 250 }),
     /** The report of the `restore` command. */
     command: (options: RestoreOptions = {}) => runRestore(sandbox.server().ctx, options),
   };

@@ -45,7 +45,8 @@ test('a deletion request waits its whole period again, and its rider is told', a
 
 test('kept records are not purged by a retention period that a restore has brought back', async () => {
   const on = await startSite(postgres);
-  const retain = (retentionDays) => succeeded(on.insurer.patch('/insurer/config', { retentionDays }));
+  const retain = (retentionDays) =>
+    succeeded(on.insurer.patch('/insurer/config', { retentionDays }));
   const trip = await startTrip({ on });
   await trip.off();
   await succeeded(trip.rider.post('/deletion-requests', {}));
@@ -148,7 +149,10 @@ test('the phone of a trip that began in the lost time says that we have no recor
   await trip.reconnect();
   expect([trip.shown().state, trip.reminders()]).toEqual(['off', []]);
   expect(trip.notices()).toMatchObject([
-    { title: 'We have no record of a trip', body: expect.stringMatching(/Sample Insurer on \+\d+/) },
+    {
+      title: 'We have no record of a trip',
+      body: expect.stringMatching(/Sample Insurer on \+\d+/),
+    },
   ]);
 });
 
