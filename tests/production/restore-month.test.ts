@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { succeeded } from '../support/client';
-import { DAY_S, HOUR_S } from '../support/cover';
 import { query } from '../support/database';
+import { DAY_S, HOUR_S } from '../support/shared-world';
 import { activate, approvedVehicle, end } from '../support/trips';
 import { startRestorablePostgres, startSite } from './restore-rig';
 

@@ -6,9 +6,11 @@ import { startInParts } from '../../cli/teardown';
 import { listDoubts } from '../../server/cover/doubts';
 import { keepHeartbeat } from '../../server/restores/mend';
 import { freePorts } from '../contract/program';
+import { caseKinds } from '../support/back-office';
 import { succeeded } from '../support/client';
-import { caseKinds, DAY_S, HOUR_S, renewTrip, startTrip } from '../support/cover';
 import { query } from '../support/database';
+import { DAY_S, HOUR_S } from '../support/shared-world';
+import { renewTrip, startTrip } from '../support/started-trip';
 import { postgresProgram } from './own-postgres';
 import { runRestoreCommand, startRestorablePostgres, startSite } from './restore-rig';
 
@@ -63,7 +65,7 @@ test.each(Object.keys(RESTORES))('after %s, running trips are unconfirmed', asyn
   await on.advance(0);
   await shown.tell('seen');
   await on.advance(600);
-  expect((await paid.letters()).at(-1).text).toContain('may have lost recent changes');
+  expect((await paid.emails()).at(-1).text).toContain('may have lost recent changes');
   expect(await shown.subjects()).toEqual(['Your cover is on']);
   await on.advance(73 * HOUR_S);
   await switchedOff.off(1.5 * HOUR_S);
@@ -75,7 +77,7 @@ test.each(Object.keys(RESTORES))('after %s, running trips are unconfirmed', asyn
     ['charge 180.00'],
     ['charge 10.00'],
   ]);
-  expect((await paid.letters()).map(({ text }) => text).join()).not.toContain('180.00');
+  expect((await paid.emails()).map(({ text }) => text).join()).not.toContain('180.00');
   expect(await caseKinds(paid)).toEqual(['unconfirmed_cover', 'unconfirmed_cover']);
   expect(await listDoubts(on.ctx.db, paid.userId)).toEqual([]);
 });

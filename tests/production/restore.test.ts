@@ -4,9 +4,10 @@ import { afterAll, expect, test, vi } from 'vitest';
 import { createReviewCode, revokeReviewCode } from '../../server/auth/review-code';
 import { createInsurerKey, revokeInsurerKey } from '../../server/insurer/keys';
 import { succeeded } from '../support/client';
-import { DAY_S, HOUR_S, startTrip } from '../support/cover';
 import { query } from '../support/database';
 import { coveredPhone, phoneOf } from '../support/phone-trips';
+import { DAY_S, HOUR_S } from '../support/shared-world';
+import { startTrip } from '../support/started-trip';
 import { storedPhotos } from '../support/stored-photos';
 import { startRestorablePostgres, startSite } from './restore-rig';
 
@@ -89,7 +90,7 @@ test('a paid trip that is restored to running says what it paid, and a waiver re
   await on.advance(73 * HOUR_S);
   await on.advance(HOUR_S);
   expect(await trip.read()).toMatchObject({ state: 'ended', cost: '5.00', netPaid: '5.00' });
-  expect((await trip.letters()).map(({ text }) => text).join()).not.toMatch(/not been charged/);
+  expect((await trip.emails()).map(({ text }) => text).join()).not.toMatch(/not been charged/);
   const phone = await phoneOf(on, trip.rider, trip.vehicle);
   expect(JSON.stringify([phone.notices(), phone.beside()])).not.toMatch(/not been charged/);
 
