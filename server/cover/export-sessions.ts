@@ -1,11 +1,12 @@
 import { and, eq, gt, inArray } from 'drizzle-orm';
 import type { Context } from '../context';
+import { bulkRead } from '../db/bulk-read';
 import { doubts, sessions, transitions } from '../db/schema/sessions';
 import { toDoubt } from './doubts';
 import { SESSION_VIEW, toSession } from './session-view';
 
-/** Keeps each query short, however long the rider's history. */
-const PAGE_SIZE = 200;
+/** A few milliseconds of work, so that no other request waits long behind an export. */
+const PAGE_SIZE = 50;
 
 async function readPage(ctx: Context, userId: string, afterSeq: number) {
   const rows = await ctx.db
@@ -30,7 +31,7 @@ async function readPage(ctx: Context, userId: string, afterSeq: number) {
 
 /** For an export: each of a rider's sessions, oldest first, with all that was recorded about it. */
 export async function* tripRecordsOf(ctx: Context, userId: string): AsyncGenerator<object> {
-  let page = await readPage(ctx, userId, 0);
+  let page = await bulkRead(readPage, ctx, userId, 0);
   for (let last = page.at(-1); last; last = page.at(-1)) {
     for (const { doubts, steps, ...view } of page) {
       const { seenAt, deviceEndedAt, endReceivedAt, abandonedAt } = view.row;
@@ -46,6 +47,6 @@ export async function* tripRecordsOf(ctx: Context, userId: string): AsyncGenerat
         history: steps.map(({ at, subject, event, detail }) => ({ at, subject, event, detail })),
       };
     }
-    page = await readPage(ctx, userId, last.row.seq);
+    page = await bulkRead(readPage, ctx, userId, last.row.seq);
   }
 }

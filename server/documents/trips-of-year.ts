@@ -2,6 +2,7 @@ import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import { findSessions } from '../cover/find-sessions';
+import { bulkRead } from '../db/bulk-read';
 import { sessions } from '../db/schema/sessions';
 import { readPolicy } from '../policy/policy';
 import { forLink } from './links';
@@ -32,7 +33,13 @@ async function* batchesOf(
 ): AsyncGenerator<Session[]> {
   for (let at = 0; at < ids.length; at += BATCH_SIZE) {
     const wanted = ids.slice(at, at + BATCH_SIZE);
-    const trips = await findSessions(ctx, userId, inArray(sessions.id, wanted), BATCH_SIZE);
+    const trips = await bulkRead(
+      findSessions,
+      ctx,
+      userId,
+      inArray(sessions.id, wanted),
+      BATCH_SIZE,
+    );
     const byId = new Map(trips.map((trip) => [trip.id, linkMadeAt ? forLink(trip) : trip]));
     yield wanted.flatMap((id) => byId.get(id) ?? []).filter(({ state }) => state === 'ended');
   }

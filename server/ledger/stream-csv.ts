@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { bulkRead } from '../db/bulk-read';
 import type { Db } from '../db/database';
 import { ledgerEntries } from '../db/schema/billing';
 import { sessions } from '../db/schema/sessions';
@@ -65,5 +66,7 @@ export async function streamCsv(
       return (after ? '' : toCsv([Object.keys(columns)])) + (row?.text ?? '');
     });
 
-  return Readable.from(chunksOf(db, filter)).map(readChunk, { concurrency: CHUNKS_AT_ONCE });
+  return Readable.from(chunksOf(db, filter)).map((chunk: Chunk) => bulkRead(readChunk, chunk), {
+    concurrency: CHUNKS_AT_ONCE,
+  });
 }
