@@ -33,6 +33,8 @@ test.each([
   ['PRE_CHARGEBACK', 'ACCEPTED', 'taken', false],
   ['CHARGEBACK', 'REQUIRES_RESPONSE', 'taken', true],
   ['CHARGEBACK', 'CHALLENGED', 'taken', true],
+  ['PRE_ARBITRATION', 'PENDING_CLOSURE', 'taken', true],
+  ['ARBITRATION', 'PENDING_DECISION', 'taken', true],
   ['CHARGEBACK', 'LOST', 'taken', false],
   ['CHARGEBACK', 'WON', 'returned', false],
 ])('a dispute at %s that is %s counts as %s', (stage, status, state, isOpen) => {

@@ -172,6 +172,8 @@ function disputeStateOf(stage: string, status: string): Dispute['state'] {
   return stage === 'PRE_CHARGEBACK' && status !== 'ACCEPTED' ? 'inquiry' : 'taken';
 }
 
+const UNDECIDED = ['REQUIRES_RESPONSE', 'CHALLENGED', 'PENDING_CLOSURE', 'PENDING_DECISION'];
+
 export const dispute = z.pipe(
   z.extend(rawReturn, {
     stage: z.string(),
@@ -182,7 +184,7 @@ export const dispute = z.pipe(
   z.transform(({ stage, ...raw }): Dispute => ({
     ...returnOf(raw),
     state: disputeStateOf(stage, raw.status),
-    isOpen: raw.status === 'REQUIRES_RESPONSE' || raw.status === 'CHALLENGED',
+    isOpen: UNDECIDED.includes(raw.status),
     stage,
     status: raw.status,
     reason: raw.reason?.type ?? null,
