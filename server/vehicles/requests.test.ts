@@ -71,6 +71,16 @@ describe('a request for a change', () => {
     expect(await eventsAbout(vehicle)).toHaveLength(2);
   });
 
+  test('shows the last rates, and when it was approved rather than repriced', async () => {
+    const { vehicle, request } = await owned();
+    const { at } = (await reviewed(vehicle)).lastApproved;
+    await world.advance(60);
+    const rates = { ...RATES, hourlyRate: '6.00' };
+    await succeeded(world.insurer.post(`/insurer/vehicles/${vehicle.id}/rates`, rates));
+    await succeeded(request({ plate: 'NEW 3' }));
+    expect((await reviewed(vehicle)).lastApproved).toMatchObject({ at, ...rates });
+  });
+
   test('is refused while covered or suspended, and to anyone else', async () => {
     const { rider, vehicle, request } = await owned();
     const stranger = await world.signIn();

@@ -13,8 +13,10 @@ export async function saveDecision(
   now: Date,
 ): Promise<void> {
   const after = { ...before, ...decided };
+  // New rates alone are no new approval.
+  const at = (decided.status ? undefined : before.lastApproved?.at) ?? now.toISOString();
   const lastApproved =
-    after.status === 'approved' ? toApprovedVersion(after, now.toISOString()) : before.lastApproved;
+    after.status === 'approved' ? toApprovedVersion(after, at) : before.lastApproved;
   await tx
     .update(vehicles)
     .set({ ...decided, lastApproved, revision: before.revision + 1 })
