@@ -47,6 +47,10 @@ const ATTEMPTS: Record<string, [number, (stranger: Client) => Promise<Reply>]> =
   'POST /vehicles': [422, (s) => s.post('/vehicles', form({ userId: owner.userId }))],
   'GET /vehicles/{id}': [404, (s) => s.get(`/vehicles/${owned.pending.id}`)],
   'PATCH /vehicles/{id}': [404, (s) => s.patch(`/vehicles/${owned.pending.id}`, { model: 'B' })],
+  'POST /vehicles/{id}/changes': [
+    404,
+    (s) => s.post(`/vehicles/${owned.approved.id}/changes`, { model: 'B' }),
+  ],
   'DELETE /vehicles/{id}': [404, (s) => s.delete(`/vehicles/${owned.pending.id}`)],
   'GET /photos/{id}': [404, (s) => s.get(owned.session.photoFrontUrl)],
   'GET /payment-methods': [200, (s) => s.get('/payment-methods')],
