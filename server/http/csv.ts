@@ -27,7 +27,8 @@ export function textCell(text: SQLWrapper): SQL {
 
 /** A line of a long file, which the database writes so that it costs this process little. */
 export function csvLine(cells: SQLWrapper[]): SQL<string> {
-  return sql`concat(${sql.join(cells, sql`, ',', `)}, E'\\r\\n')`;
+  const texts = cells.map((cell) => sql`coalesce((${cell})::text, '')`);
+  return sql`concat_ws(',', ${sql.join(texts, sql`, `)}) || E'\\r\\n'`;
 }
 
 export const wantsCsv = ({ headers }: FastifyRequest): boolean =>

@@ -14,20 +14,24 @@ export function decimalOf(minor: SQLWrapper, code: SQLWrapper = currency): SQL<s
     when ${hasExponent(3)} then 0.001 else 0.01 end)::text`;
 }
 
-/** 1, -1 or 0: what an entry of that kind does to that figure. */
+/** 1 or -1: what the entry does to that figure. Null if it does nothing. */
 function signFor(figure: keyof Balance): SQL {
   const kindsWith = (sign: number) =>
     ENTRY_KINDS.filter((each) => balanceOf([{ kind: each, minor: 1 }])[figure] === sign);
   return sql`case when ${inArray(kind, kindsWith(1))} then 1
-    when ${inArray(kind, kindsWith(-1))} then -1 else 0 end`;
+    when ${inArray(kind, kindsWith(-1))} then -1 end`;
+}
+
+function signed(minor: SQLWrapper, figure: keyof Balance): SQL<string> {
+  return sql`coalesce(${decimalOf(sql`(${minor}) * ${signFor(figure)}`)}, '0')`;
 }
 
 /** What the entry adds to the totals of the same names. */
 export const SIGNED = {
-  grossPremium: decimalOf(sql`${amountMinor} * ${signFor('dueMinor')}`),
-  netPremium: decimalOf(sql`(${amountMinor} - coalesce(${taxMinor}, 0)) * ${signFor('dueMinor')}`),
-  netPaid: decimalOf(sql`${amountMinor} * ${signFor('netPaidMinor')}`),
-  tax: decimalOf(sql`coalesce(${taxMinor}, 0) * ${signFor('dueMinor')}`),
+  grossPremium: signed(amountMinor, 'dueMinor'),
+  netPremium: signed(sql`${amountMinor} - coalesce(${taxMinor}, 0)`, 'dueMinor'),
+  netPaid: signed(amountMinor, 'netPaidMinor'),
+  tax: signed(sql`coalesce(${taxMinor}, 0)`, 'dueMinor'),
 };
 
 /** As `referenceOf` writes it. The collation spares a look-up for each letter. */
@@ -43,4 +47,4 @@ export function inLocalTime(moment: SQLWrapper): SQL<string> {
 }
 
 /** For a CSV: the entry's day, in the one form that spreadsheets take for a date everywhere. */
-export const LOCAL_DATE = sql<string>`to_char(${at}, 'YYYY-MM-DD')`;
+export const LOCAL_DATE = sql<string>`${at}::date`;
