@@ -67,3 +67,28 @@ test('an off, Home and the insurer’s filters read a few rows, however many tri
     expect.soft(rows, name).toBeLessThan(200);
   }
 });
+
+test('declined trips page by an index, and each is listed once', async () => {
+  const past = await startTrip();
+  await past.off();
+  await addTrips(past, 5000);
+  await world.ctx.db.execute(sql`
+    insert into charges (session_id, user_id, currency, status, debt_reason, created_at)
+    select id, user_id, currency, 'declined', 'declined', now() from sessions
+    where user_id = ${past.userId} and id <> ${past.id} order by id limit 2000`);
+  await world.ctx.db.execute(sql`analyze`);
+
+  const read = (db: Db) =>
+    listInsuredSessions({ ...world.ctx, db }, { chargeStatus: 'declined' }, 51);
+  expect(await rowsRead(read)).toBeLessThan(400);
+
+  const ids = [];
+  for (let cursor = '', page = 0; page < 3; page += 1) {
+    const { body } = await world.insurer.get(
+      `/insurer/sessions?chargeStatus=declined&cursor=${cursor}`,
+    );
+    ids.push(...body.items.map(({ id }) => id));
+    cursor = body.nextCursor;
+  }
+  expect(new Set(ids).size).toBe(150);
+});

@@ -9,11 +9,12 @@ import { idsOfReference } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
+import { charges } from '../db/schema/billing';
 import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { platesFitting } from './coverage';
 import { conditionsFor } from './session-filters';
-import { lastStartedFirst, newestFirst } from './session-order';
+import { lastBilledFirst, lastStartedFirst, newestFirst } from './session-order';
 import { SESSION_VIEW, toSession } from './session-view';
 
 type Filter = Omit<SessionFilter, 'from' | 'to'> & {
@@ -33,14 +34,16 @@ async function read(
   order = newestFirst(),
 ): Promise<Sequenced<InsuredSession>[]> {
   const rows = await ctx.db
-    .select(SESSION_VIEW)
+    .select({ ...SESSION_VIEW, seq: sql`${order.seq}`.mapWith(Number) })
     .from(sessions)
+    // The database leaves this out unless a condition or the order reads it.
+    .leftJoin(charges, eq(charges.sessionId, sessions.id))
     .where(and(where, order.afterCursor))
     .orderBy(...order.by)
     .limit(limit);
-  return rows.map(({ row, ...view }) => ({
+  return rows.map(({ row, seq, ...view }) => ({
     ...toSession(ctx, { row, ...view }, nowMs),
-    seq: row.seq,
+    seq,
     endToken: undefined,
     registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
     seenAt: iso(row.seenAt),
@@ -85,8 +88,11 @@ export async function listInsuredSessions(
     from && gte(sessions.startedAt, from),
     to && lt(sessions.startedAt, to),
   );
+  const chargeFailed = filter.chargeStatus === 'declined' || filter.chargeStatus === 'charged_back';
   const order =
-    from || to ? await lastStartedFirst(ctx.db, filter.cursor) : newestFirst(filter.cursor);
+    from || to
+      ? await lastStartedFirst(ctx.db, filter.cursor)
+      : (chargeFailed ? lastBilledFirst : newestFirst)(filter.cursor);
   const parts = await conditionsFor(ctx.db, filter, where, nowMs);
   const trips = new Map<string, Sequenced<InsuredSession>>();
   for (const part of parts) {

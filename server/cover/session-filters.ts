@@ -1,8 +1,8 @@
 import { and, eq, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { SessionFilter } from '../../src/lib/contract/insured-session';
 import type { Db } from '../db/database';
+import { charges } from '../db/schema/billing';
 import { sessions, type SessionRow } from '../db/schema/sessions';
-import { hasChargeStatus } from '../ledger/conditions';
 import { paymentRecordOf } from '../ledger/payment-view';
 import { asOf } from './session-row';
 
@@ -54,6 +54,6 @@ export async function conditionsFor(
   return [
     ...(chargeStatus === 'pending' ? [and(arrived, hasNoBill)] : []),
     ...(unbilled ? [and(HAS_ENDED, unbilled, hasNoBill)] : []),
-    and(HAS_ENDED, hasChargeStatus(sessions.id, chargeStatus)),
+    and(HAS_ENDED, eq(charges.status, chargeStatus)),
   ];
 }

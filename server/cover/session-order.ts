@@ -1,6 +1,8 @@
 import { and, desc, eq, lt, lte, or, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../db/database';
 import { afterCursor } from '../db/paging';
+import { charges } from '../db/schema/billing';
 import { sessions } from '../db/schema/sessions';
 import { Refusal } from '../refusal';
 
@@ -11,6 +13,8 @@ interface Listed {
 
 /** The order of a list of sessions, in SQL and out of it, and the condition for one page of it. */
 export interface SessionOrder {
+  /** What a cursor counts by. */
+  seq: PgColumn;
   by: SQL[];
   compare: (one: Listed, other: Listed) => number;
   afterCursor?: SQL;
@@ -18,10 +22,15 @@ export interface SessionOrder {
 
 const bySeq: SessionOrder['compare'] = (one, other) => other.seq - one.seq;
 
-export function newestFirst(cursor?: string): SessionOrder {
-  const after = afterCursor(sessions, cursor, 'newest');
-  return { by: [desc(sessions.seq)], compare: bySeq, afterCursor: after };
+function lastAddedFirst(table: { seq: PgColumn }, cursor?: string): SessionOrder {
+  const after = afterCursor(table, cursor, 'newest');
+  return { seq: table.seq, by: [desc(table.seq)], compare: bySeq, afterCursor: after };
 }
+
+export const newestFirst = (cursor?: string): SessionOrder => lastAddedFirst(sessions, cursor);
+
+/** For the few trips whose charge failed. In any other order, each page would sort them all. */
+export const lastBilledFirst = (cursor?: string): SessionOrder => lastAddedFirst(charges, cursor);
 
 async function afterStartOf(db: Db, cursor: number): Promise<SQL | undefined> {
   const { startedAt, seq } = sessions;
@@ -37,6 +46,7 @@ async function afterStartOf(db: Db, cursor: number): Promise<SQL | undefined> {
 export async function lastStartedFirst(db: Db, cursor?: string): Promise<SessionOrder> {
   const startOf = ({ startedAt }: Listed): number => Date.parse(startedAt ?? '');
   return {
+    seq: sessions.seq,
     by: [desc(sessions.startedAt), desc(sessions.seq)],
     compare: (one, other) => startOf(other) - startOf(one) || bySeq(one, other),
     afterCursor: cursor === undefined ? undefined : await afterStartOf(db, Number(cursor)),

@@ -115,7 +115,7 @@ export const charges = pgTable(
       .on(table.seq)
       .where(sql`${table.debtReason} is not null`),
     index('charges_not_paid')
-      .on(table.status)
+      .on(table.status, table.seq)
       .where(sql`${table.status} <> 'paid'`),
     index('charges_intent').on(table.intentId),
     index('charges_at_work')
