@@ -20,7 +20,7 @@ import {
   withPeriod,
   type Filters,
 } from './insurer-arguments';
-import { withPhotosSaved } from './insurer-files';
+import { saveReply, withPhotosSaved } from './insurer-files';
 import { cells, each, factsOf, fieldLines, ratesText, report, savedLines } from './insurer-output';
 
 type Trip = InsuredSession & { transitions?: SessionTransition[]; files?: string[] };
@@ -82,6 +82,10 @@ async function show(typed: string, directory?: string): Promise<Trip> {
     rear: trip.photoRearUrl,
     registration: trip.registrationPhotoUrl,
   });
+}
+
+async function saveEvidence(typed: string, file: string): Promise<{ files: string[] }> {
+  return saveReply(`/sessions/${await resolveSessionId(typed)}/evidence`, file);
 }
 
 async function end(typed: string, reason: string): Promise<Trip> {
@@ -150,6 +154,15 @@ export function addTripCommands(insurer: Command): void {
     .option('--photos <directory>', 'save its photos in this folder')
     .action((trip: string, options: { json?: boolean; photos?: string }) =>
       report(options, show(trip, options.photos), tripLines),
+    );
+
+  insurer
+    .command('evidence')
+    .description('save one page on a trip, to print or hand on for a claim or a chargeback')
+    .argument('<trip>', TRIP_HELP)
+    .requiredOption('--out <file>', 'the HTML file to write; the photos are inside it')
+    .action((trip: string, options: { json?: boolean; out: string }) =>
+      report(options, saveEvidence(trip, options.out), savedLines),
     );
 
   insurer

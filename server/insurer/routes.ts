@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { caseRoutes } from './case-routes';
 import { deletionRoutes } from './deletion-routes';
+import { evidenceRoutes } from './evidence-routes';
 import { auditIdentityReads, refuseUnknownFilters, requireWriteScopes } from './guards';
 import { listingRoutes } from './listing-routes';
 import { moneyRoutes } from './money-routes';
@@ -19,6 +20,7 @@ export function insurerRoutes(parent: Api, ctx: Context): void {
 
     vehicleReviewRoutes(api, ctx);
     sessionLookUpRoutes(api, ctx);
+    evidenceRoutes(api, ctx);
     riderRoutes(api, ctx);
     deletionRoutes(api, ctx);
     caseRoutes(api, ctx);

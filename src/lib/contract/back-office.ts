@@ -32,6 +32,7 @@ export const AUDIT_ACTIONS = [
   'vehicle.repriced',
   'session.ended',
   'session.credited',
+  'session.evidence_read',
   'rider.held',
   'rider.released',
   'rider.signed_out',
