@@ -11,6 +11,7 @@ export default defineConfig({
     // Most tests start a database and a server of their own.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    maxWorkers: '100%',
     ...(reports && { reporters: ['default', ['json', { outputFile: `${reports}/vitest.json` }]] }),
     projects: [
       {
@@ -19,6 +20,10 @@ export default defineConfig({
           name: 'main',
           include: ['{src,server,sandbox,cli,scripts,tests}/**/*.test.ts'],
           exclude: [...NEEDS_POSTGRES, ...NEEDS_REGISTRY, ...NEEDS_WEBKIT],
+          // Loading the server and compiling PGlite take longer than most files' tests, so a worker
+          // does both once. Files share modules, and so cannot use vi.mock or leave globals changed.
+          isolate: false,
+          setupFiles: ['tests/support/undo-stubs.ts'],
         },
       },
       { extends: true, test: { name: 'postgres', include: NEEDS_POSTGRES } },

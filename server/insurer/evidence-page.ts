@@ -45,7 +45,8 @@ function coverRemarks(trip: SessionRecord): string[] {
   const reviewed = trip.review?.of === 'off' ? 'an earlier switch-off' : 'a cancellation';
   return [
     !trip.everConfirmed && 'No phone has confirmed this cover.',
-    trip.review?.status === 'open' && `The insurer is reviewing ${reviewed}, which may change this.`,
+    trip.review?.status === 'open' &&
+      `The insurer is reviewing ${reviewed}, which may change this.`,
     trip.renewalOf !== null && 'It renews earlier cover, with no gap.',
     trip.renewal !== null && 'A renewal follows it with no gap, and has evidence of its own.',
   ].filter((remark) => remark !== false);
@@ -95,17 +96,17 @@ function premium(trip: SessionRecord, when: FormatInstant): Html {
   const price = (amount: string): string => amountText(fromDecimal(amount, trip.currency));
   const formula = (working?.lines ?? []).filter(({ applies }) => applies);
   return html`${facts(
-      'Premium',
-      [
-        ['Rates', `${price(trip.hourlyRate)} an hour, up to ${price(trip.dailyCap)} a day`],
-        ['Status', OUTCOME_LABELS[outcome]],
-        ...formula.map(({ label, text }): [string, Content] => [label, text]),
-        ...(trip.entries.length > 0 || working ? moneyFacts(cost) : []),
-      ],
-      'sums',
-    )}
-    ${taxNote && html`<p class="note">${typed(taxNote)}</p>`}
-    ${facts('Payment', moneyFacts(payment), 'sums')}`;
+    'Premium',
+    [
+      ['Rates', `${price(trip.hourlyRate)} an hour, up to ${price(trip.dailyCap)} a day`],
+      ['Status', OUTCOME_LABELS[outcome]],
+      ...formula.map(({ label, text }): [string, Content] => [label, text]),
+      ...(trip.entries.length > 0 || working ? moneyFacts(cost) : []),
+    ],
+    'sums',
+  )}
+  ${taxNote && html`<p class="note">${typed(taxNote)}</p>`}
+  ${facts('Payment', moneyFacts(payment), 'sums')}`;
 }
 
 function figure({ view, jpeg }: EvidencePhoto): Html {

@@ -67,7 +67,9 @@ function transitionLines(trip: SessionRecord, when: FormatInstant): TimelineLine
     const byInsurer = event === 'ended_by_insurer' || event === 'cancelled';
     return {
       at,
-      text: words.replace('{start}', when(trip.startedAt ?? at)).replace('{end}', when(String(endedAt ?? at))),
+      text: words
+        .replace('{start}', when(trip.startedAt ?? at))
+        .replace('{end}', when(String(endedAt ?? at))),
       ...(OFF_EVENTS.test(event) && deviceEndedAt && { phoneAt: String(deviceEndedAt) }),
       ...(byInsurer && trip.insurerReason && { reason: trip.insurerReason }),
     };

@@ -1,5 +1,6 @@
-import { open } from 'node:fs/promises';
+import fs from 'node:fs/promises';
 import { request } from 'node:http';
+import { syncBuiltinESMExports } from 'node:module';
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { jpeg } from '../../tests/support/photos';
 import { storedPhotos } from '../../tests/support/stored-photos';
@@ -8,7 +9,14 @@ import { startWorld } from '../../tests/support/world';
 import { counters } from '../db/schema/sign-in';
 import { UPLOADS_PER_RIDER } from './upload';
 
-vi.mock('node:fs/promises', { spy: true });
+const realOpen = fs.open;
+const open = vi.fn(realOpen);
+function openFilesWith(opener) {
+  fs.open = opener;
+  syncBuiltinESMExports();
+}
+openFilesWith(open);
+afterAll(() => openFilesWith(realOpen));
 
 const world = await startWorld();
 afterAll(() => world.close());
@@ -17,7 +25,7 @@ const photo = await jpeg();
 const NOTHING = { rows: [], files: [] };
 
 async function spooledFiles() {
-  const { calls, results } = vi.mocked(open).mock;
+  const { calls, results } = open.mock;
   const spooled = results.filter((_, n) => String(calls[n][0]).includes('upload-'));
   return Promise.all(spooled.map(({ value }) => value));
 }
@@ -83,12 +91,11 @@ test.each([
   ['a photo that fits in memory does not need it', true, 422],
   ['one that does not is told to try again', false, 503],
 ])('when the temporary directory is full, %s', async (_, statesLength, status) => {
-  const real = await vi.importActual('node:fs/promises');
   const full = Object.assign(new Error('No space left'), { code: 'ENOSPC', syscall: 'write' });
-  vi.mocked(open).mockImplementation(async (...args) =>
-    Object.assign(await real.open(...args), { appendFile: () => Promise.reject(full) }),
+  open.mockImplementation(async (...args) =>
+    Object.assign(await realOpen(...args), { appendFile: () => Promise.reject(full) }),
   );
-  onTestFinished(() => vi.mocked(open).mockImplementation(real.open));
+  onTestFinished(() => open.mockImplementation(realOpen));
   const whole = new Blob([photoPart, '\r\n--b--']);
   const body = statesLength ? whole : whole.stream();
   const options = { method: 'POST', headers: headers(MULTIPART), body, duplex: 'half' };

@@ -1,10 +1,10 @@
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { succeeded } from '../../../tests/support/client';
-import { coveredPhone, newPhone, OFFLINE } from '../../../tests/support/phone-trips';
-import { activate as activateElsewhere } from '../../../tests/support/trips';
-import { startWorld } from '../../../tests/support/world';
-import { HOUR_MS } from '../domain/time';
-import { signedOutCover } from './trips';
+import { succeeded } from '../support/client';
+import { coveredPhone, newPhone, OFFLINE } from '../support/phone-trips';
+import { activate as activateElsewhere } from '../support/trips';
+import { startWorld } from '../support/world';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { signedOutCover } from '../../src/lib/cover/trips';
 
 let world;
 beforeAll(async () => void (world = await startWorld()));

@@ -1,9 +1,9 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { succeeded } from '../../../tests/support/client';
-import { coveredPhone, newPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-trips';
-import { startWorld } from '../../../tests/support/world';
-import { lostCoverNotices } from './home';
-import { signedOutNotices } from './off';
+import { succeeded } from '../support/client';
+import { coveredPhone, newPhone, OFFLINE, phoneOf } from '../support/phone-trips';
+import { startWorld } from '../support/world';
+import { lostCoverNotices } from '../../src/lib/wording/home';
+import { signedOutNotices } from '../../src/lib/wording/off';
 
 let world;
 beforeAll(async () => void (world = await startWorld()));

@@ -1,10 +1,10 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { succeeded } from '../../../tests/support/client';
-import { coveredPhone, newPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-trips';
-import { activate as activateElsewhere, end } from '../../../tests/support/trips';
-import { startWorld } from '../../../tests/support/world';
-import { HOUR_MS } from '../domain/time';
-import { offQuestion } from './off';
+import { succeeded } from '../support/client';
+import { coveredPhone, newPhone, OFFLINE, phoneOf } from '../support/phone-trips';
+import { activate as activateElsewhere, end } from '../support/trips';
+import { startWorld } from '../support/world';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { offQuestion } from '../../src/lib/wording/off';
 
 let world;
 beforeAll(async () => void (world = await startWorld()));

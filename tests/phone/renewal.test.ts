@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { succeeded } from '../../../tests/support/client';
-import { coveredPhone, OFFLINE, phoneOf } from '../../../tests/support/phone-trips';
-import { startWorld } from '../../../tests/support/world';
-import { HOUR_MS } from '../domain/time';
-import { proofOf } from '../wording/proof';
-import { signOutWarning } from '../wording/sign-out';
-import { tripSummary, tripStatus } from '../wording/trip';
-import { signedOutCover } from './trips';
+import { succeeded } from '../support/client';
+import { coveredPhone, OFFLINE, phoneOf } from '../support/phone-trips';
+import { startWorld } from '../support/world';
+import { HOUR_MS } from '../../src/lib/domain/time';
+import { proofOf } from '../../src/lib/wording/proof';
+import { signOutWarning } from '../../src/lib/wording/sign-out';
+import { tripSummary, tripStatus } from '../../src/lib/wording/trip';
+import { signedOutCover } from '../../src/lib/cover/trips';
 
 let world;
 beforeAll(async () => void (world = await startWorld()));

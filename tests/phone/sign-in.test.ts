@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Fastify from 'fastify';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { firebaseStandIn } from '../../../sandbox/firebase/stand-in';
-import { claimsOf, unsignedToken } from '../../../sandbox/firebase/tokens';
-import { HOUR_MS, SECOND_MS } from '../domain/time';
-import { createSignIn } from './sign-in';
+import { firebaseStandIn } from '../../sandbox/firebase/stand-in';
+import { claimsOf, unsignedToken } from '../../sandbox/firebase/tokens';
+import { HOUR_MS, SECOND_MS } from '../../src/lib/domain/time';
+import { createSignIn } from '../../src/lib/platform/sign-in';
 
 const projectId = 'demo-sign-in';
 const directory = mkdtempSync(join(tmpdir(), 'sign-in-'));
