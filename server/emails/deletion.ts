@@ -9,6 +9,7 @@ import type { DeletionEmailKind } from '../outbox/kinds';
 import { formatMoment } from '../policy/format-moment';
 import { whomToContact } from '../policy/policy';
 import { forgetLastAddress } from '../privacy/erase';
+import { COVER_STAYS_OFF } from './phrases';
 
 const ifNotYou = (policy: PolicyRow): string =>
   `If you did not ask for this, someone else may be able to read your e-mail. Contact ${whomToContact(policy)} now.`;
@@ -80,7 +81,8 @@ export const DELETION_EMAILS: Record<DeletionEmailKind, WriteEmail> = {
     return {
       subject: 'Your deletion request has been withdrawn',
       paragraphs: [
-        'Nothing will be erased, and your account is as it was before the request. You can ask again at any time, in Account.',
+        'Nothing will be erased, and your account is open again. You can ask again at any time, in Account.',
+        COVER_STAYS_OFF,
         ifNotYou(policy),
       ],
     };

@@ -3,7 +3,7 @@ import { readHolds } from '../holds/holds';
 import type { WriteEmail } from '../outbox/draft';
 import type { HoldEmailKind } from '../outbox/kinds';
 import { whomToContact } from '../policy/policy';
-import { RUNNING_COVER, whileLeaving } from './phrases';
+import { COVER_STAYS_OFF, RUNNING_COVER, whileLeaving } from './phrases';
 
 export const HOLD_EMAILS: Record<HoldEmailKind, WriteEmail> = {
   async held({ db }, facts) {
@@ -31,7 +31,7 @@ export const HOLD_EMAILS: Record<HoldEmailKind, WriteEmail> = {
       subject: 'The hold on your account is lifted',
       paragraphs: [
         'We have lifted the hold on your account.',
-        'This does not switch cover on. Before you ride or drive, open the app and switch it on.',
+        COVER_STAYS_OFF,
         whileLeaving(facts),
       ],
     };

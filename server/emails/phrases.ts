@@ -4,6 +4,9 @@ import type { EmailFacts } from '../outbox/draft';
 export const RUNNING_COVER =
   'This does not end cover that is running, and you can always switch it off.';
 
+export const COVER_STAYS_OFF =
+  'This does not switch cover on. Before you ride or drive, open the app and switch it on.';
+
 /** What an e-mail says to do next may be refused to a rider who is waiting to be erased. */
 export const whileLeaving = ({ deletion }: EmailFacts): string | false =>
   deletion !== null &&

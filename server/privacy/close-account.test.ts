@@ -109,6 +109,7 @@ test('staff can silence a rider’s own request, have it confirmed again, and wi
   expect(await next()).toEqual(['We have your request to delete your data']);
   await succeeded(reopen(rider));
   expect(await next()).toEqual(['Your deletion request has been withdrawn']);
+  expect((await world.mail(rider.email))[0].text).toContain('This does not switch cover on.');
   expect(await deletionOf(rider)).toBeNull();
 });
 
