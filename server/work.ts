@@ -1,3 +1,4 @@
+import { revokeAtFirebase } from './auth/sign-out';
 import { authSweeps } from './auth/sweeps';
 import { cardHandlers, cardSweeps } from './cards/work';
 import { emailHandlers } from './emails/catalogue';
@@ -26,6 +27,7 @@ export async function startWork(ctx: Context): Promise<void> {
       ...cardHandlers(ctx),
       ...emailHandlers(ctx),
       ...webhookHandlers(ctx),
+      'revoke-at-firebase': ({ userId }) => revokeAtFirebase(ctx, userId),
       'terms-announcement': () => announceToNextBatch(ctx),
     },
     [

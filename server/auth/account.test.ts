@@ -156,35 +156,52 @@ test('strangers who ask to move to an address neither flood it nor block its own
   await succeeded(move(rider, proof));
 });
 
-test.each([
+const SIGN_OUTS = [
   ['the rider', (rider) => rider.post('/account/sign-out-everywhere', {})],
   ['the insurer', ({ userId }) => world.insurer.post(`/insurer/riders/${userId}/sign-out`, {})],
   ['a deletion request', (rider) => rider.post('/deletion-requests', {})],
-])('a sign-out by %s, repeated after a restore, brings no token back', async (_, signOut) => {
-  const revoke = vi.spyOn(world.ctx.identity, 'revoke').mockResolvedValue();
-  const first = await world.signIn();
-  const row = eq(users.id, first.userId);
-  const [dumped] = await world.ctx.db.select().from(users).where(row);
-  await succeeded(signOut(first));
-  expect(revoke).toHaveBeenCalledWith(dumped.authId);
-  const stolen = await world.signIn(first.email);
-  await succeeded(stolen.post('/deletion-requests/withdrawal', {}));
-  await succeeded(signOut(stolen));
-  await succeeded((await world.signIn(first.email)).post('/deletion-requests/withdrawal', {}));
+];
 
-  await world.ctx.db.update(users).set(dumped).where(row);
-  expect((await stolen.get('/home')).status).toBe(401);
-  await succeeded(signOut(await world.signIn(first.email)));
-  expect([(await first.get('/home')).status, (await stolen.get('/home')).status]).toEqual([
-    401, 401,
-  ]);
-});
+test.each(SIGN_OUTS)(
+  'a sign-out by %s, repeated after a restore, brings no token back',
+  async (_, signOut) => {
+    const revoke = vi.spyOn(world.ctx.identity, 'revoke').mockResolvedValue();
+    const first = await world.signIn();
+    const row = eq(users.id, first.userId);
+    const [dumped] = await world.ctx.db.select().from(users).where(row);
+    await succeeded(signOut(first));
+    expect(revoke).toHaveBeenCalledWith(dumped.authId);
+    const stolen = await world.signIn(first.email);
+    await succeeded(stolen.post('/deletion-requests/withdrawal', {}));
+    await succeeded(signOut(stolen));
+    await succeeded((await world.signIn(first.email)).post('/deletion-requests/withdrawal', {}));
 
-test('signing out everywhere works while Firebase is down', async () => {
-  vi.spyOn(world.ctx.identity, 'revoke').mockRejectedValue(new Error('Down'));
+    await world.ctx.db.update(users).set(dumped).where(row);
+    expect((await stolen.get('/home')).status).toBe(401);
+    await succeeded(signOut(await world.signIn(first.email)));
+    expect([(await first.get('/home')).status, (await stolen.get('/home')).status]).toEqual([
+      401, 401,
+    ]);
+  },
+);
+
+test.each([
+  ...SIGN_OUTS,
+  [
+    'a change of address',
+    ({ userId }) => world.insurer.put(`/insurer/riders/${userId}/email`, { email: freshEmail() }),
+  ],
+])('a sign-out by %s works while Firebase is down, and reaches it later', async (_, signOut) => {
+  const revoke = vi.spyOn(world.ctx.identity, 'revoke').mockRejectedValue(new Error('Down'));
   const rider = await world.signIn();
-  await succeeded(rider.post('/account/sign-out-everywhere', {}));
+  await succeeded(signOut(rider));
   expect((await rider.get('/home')).status).toBe(401);
+  await world.advance(0);
+
+  revoke.mockClear().mockResolvedValue();
+  await world.advance(60);
+  const [{ authId }] = await world.ctx.db.select().from(users).where(eq(users.id, rider.userId));
+  expect(revoke.mock.calls).toEqual([[authId]]);
 });
 
 test('the insurer’s change of address signs out every phone', async () => {

@@ -5,7 +5,6 @@ import type { Db } from '../db/database';
 import { users } from '../db/schema/riders';
 import { found } from '../refusal';
 import { voidCodes } from './forget-address';
-import { readUser } from './read-user';
 
 /** Our own check already refuses the tokens, so a slow Firebase need not hold the reply. */
 const REVOKE_WAIT_MS = 2000;
@@ -30,14 +29,21 @@ export async function signOutEverywhere(
   if (email) await voidCodes(ctx, tx, email);
 }
 
+/** An erased rider's Firebase user is gone already. */
+export async function revokeAtFirebase(ctx: Context, userId: string): Promise<void> {
+  const [user] = await ctx.db.select().from(users).where(eq(users.id, userId));
+  if (user?.authId) await ctx.identity.revoke(user.authId);
+}
+
 /**
  * Call it after a sign-out has committed. Firebase then renews none of the old tokens, even if our
- * database is restored to before the sign-out.
+ * database is restored to before the sign-out. It is tried at once, because a job that runs after
+ * the rider's next sign-in ends that one too.
  */
 export async function stopTokenRenewal(ctx: Context, userId: string): Promise<void> {
-  const { authId } = await readUser(ctx.db, userId);
-  const revoked = ctx.identity.revoke(authId).catch((err: unknown) => {
-    ctx.log.warn({ err }, 'Firebase was not told of a sign-out');
+  const revoked = revokeAtFirebase(ctx, userId).catch((err: unknown) => {
+    ctx.log.warn({ err }, 'Firebase will be told of a sign-out later');
+    return ctx.jobs.enqueue(ctx.db, 'revoke-at-firebase', { userId });
   });
   await Promise.race([revoked, sleep(REVOKE_WAIT_MS, undefined, { ref: false })]);
 }

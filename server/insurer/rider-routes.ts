@@ -148,10 +148,13 @@ export function riderRoutes(api: Api, ctx: Context): void {
         ...onRider,
       },
     },
-    (request) =>
-      act(request, 'rider.email_changed', (tx, userId) =>
+    async (request) => {
+      const rider = await act(request, 'rider.email_changed', (tx, userId) =>
         changeEmail(ctx, tx, { userId, email: request.body.email, by: 'insurer' }),
-      ),
+      );
+      await stopTokenRenewal(ctx, rider.id);
+      return rider;
+    },
   );
 
   api.get(

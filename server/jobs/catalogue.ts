@@ -9,6 +9,7 @@ export interface JobData {
   'finish-card-setup': { setupId: string };
   'withdraw-card-setup': { setupId: string };
   'review-card': { paymentMethodId: string };
+  'revoke-at-firebase': { userId: string };
   email: QueuedEmail;
   'insurer-webhook': { eventId: string };
   'terms-announcement': Record<string, never>;
@@ -36,6 +37,7 @@ export const QUEUES: { [Name in JobName]: QueueRules<JobData[Name]> } = {
   'finish-card-setup': {},
   'withdraw-card-setup': {},
   'review-card': {},
+  'revoke-at-firebase': {},
   email: {
     workers: 4,
     // So that no e-mail can arrive after the one that takes it back.
