@@ -6,7 +6,7 @@ import { linkTo, wordsAt } from '../../tests/support/documents';
 import { world } from '../../tests/support/shared-world';
 import { startTrip } from '../../tests/support/started-trip';
 import { sessions } from '../db/schema/sessions';
-import { tripsOfYear } from './trips-of-year';
+import { tripsOfYear } from '../cover/trips-of-year';
 
 useBillingWorld();
 

@@ -19,7 +19,7 @@ import { documentPage, noticePage, PAGE_HEADERS, type Issue } from './page';
 import { receipt } from './receipt';
 import { statementPage } from './statement';
 import { statementCsv } from './statement-csv';
-import { tripsOfYear, type TripsOfYear, type YearRequest } from './trips-of-year';
+import { tripsOfYear, type TripsOfYear, type YearRequest } from '../cover/trips-of-year';
 
 const HTML = 'text/html; charset=utf-8';
 
@@ -37,7 +37,8 @@ async function readYear(ctx: Context, request: YearRequest): Promise<TripsOfYear
 const yearOf = ({ userId, year, createdAt }: DocumentLinkRow): YearRequest => ({
   userId,
   year: found(year),
-  linkMadeAt: createdAt,
+  until: createdAt,
+  redact: forLink,
 });
 
 async function sendCsv(ctx: Context, reply: FastifyReply, request: YearRequest) {

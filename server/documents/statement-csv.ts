@@ -4,7 +4,7 @@ import { money, toDecimal } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
 import { toCsv } from '../http/csv';
-import type { TripsOfYear } from './trips-of-year';
+import type { TripsOfYear } from '../cover/trips-of-year';
 
 type Cell = (trip: Session, figures: TripFigures) => string | number | null;
 

@@ -7,7 +7,7 @@ import { formatDuration } from '../../src/lib/domain/time';
 import { addSums, figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
 import { html, typed, type Content, type Html } from './html';
 import { amountText, facts, LATER_PARTS, moneyFacts, pageInParts, type Issue } from './page';
-import type { TripsOfYear } from './trips-of-year';
+import type { TripsOfYear } from '../cover/trips-of-year';
 
 interface Total {
   trips: number;

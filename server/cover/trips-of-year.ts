@@ -1,11 +1,10 @@
 import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
-import { findSessions } from '../cover/find-sessions';
+import { findSessions } from './find-sessions';
 import { bulkRead } from '../db/bulk-read';
 import { sessions } from '../db/schema/sessions';
 import { readPolicy } from '../policy/policy';
-import { forLink } from './links';
 
 /** A few milliseconds of work, so that no other request waits long behind a statement. */
 const BATCH_SIZE = 50;
@@ -13,8 +12,10 @@ const BATCH_SIZE = 50;
 export interface YearRequest {
   userId: string;
   year: number;
-  /** Given when a link asks, which shows no later trip, no reason and no card. */
-  linkMadeAt?: Date;
+  /** Leaves out the trips that began after it. */
+  until?: Date;
+  /** Takes out of each trip what its reader may not see. */
+  redact?: (trip: Session) => Session;
 }
 
 export interface TripsOfYear {
@@ -28,7 +29,7 @@ export interface TripsOfYear {
 
 async function* batchesOf(
   ctx: Context,
-  { userId, linkMadeAt }: YearRequest,
+  { userId, redact }: YearRequest,
   ids: string[],
 ): AsyncGenerator<Session[]> {
   for (let at = 0; at < ids.length; at += BATCH_SIZE) {
@@ -40,14 +41,14 @@ async function* batchesOf(
       inArray(sessions.id, wanted),
       BATCH_SIZE,
     );
-    const byId = new Map(trips.map((trip) => [trip.id, linkMadeAt ? forLink(trip) : trip]));
+    const byId = new Map(trips.map((trip) => [trip.id, redact?.(trip) ?? trip]));
     yield wanted.flatMap((id) => byId.get(id) ?? []).filter(({ state }) => state === 'ended');
   }
 }
 
 /** The rider's trips that began in that year of the insurer's calendar and have ended. */
 export async function tripsOfYear(ctx: Context, request: YearRequest): Promise<TripsOfYear> {
-  const { userId, year, linkMadeAt } = request;
+  const { userId, year, until } = request;
   const { id, seq, state, startedAt, holderName, tax } = sessions;
   const { timeZone } = await readPolicy(ctx.db);
   const [all] = await ctx.db
@@ -62,7 +63,7 @@ export async function tripsOfYear(ctx: Context, request: YearRequest): Promise<T
         eq(sessions.userId, userId),
         ne(state, 'failed'),
         sql`extract(year from ${startedAt} at time zone ${timeZone}) = ${year}`,
-        linkMadeAt && lte(startedAt, linkMadeAt),
+        until && lte(startedAt, until),
       ),
     );
   const batches = batchesOf(ctx, request, all?.ids ?? []);
