@@ -90,7 +90,7 @@ export async function readPreconditions(tx: Db, subject: Subject): Promise<Preco
 export function checkPreconditions(
   facts: Preconditions,
   startsAtMs: number,
-  { alreadyCovered = false, isRenewal = false },
+  { alreadyCovered = false, isRenewal = false }: { alreadyCovered?: boolean; isRenewal?: boolean },
 ): void {
   const today = calendarDateAt(startsAtMs, facts.timeZone);
   const blocker = activationBlocker({

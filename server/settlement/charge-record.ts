@@ -21,6 +21,7 @@ type TaxedRow = ChargeRow & { tax: TaxRate | null };
 
 const TAXED_ROW = {
   ...getTableColumns(charges),
+  // Settlement's one read of a session, so that the rate is stored once and costs no round trip.
   tax: sql<TaxRate | null>`(select s.tax from sessions s where s.id = charges.session_id)`,
 };
 

@@ -7,15 +7,16 @@ import type { Sequenced } from '../db/paging';
 import { ledgerEntries } from '../db/schema/billing';
 import { sessions } from '../db/schema/sessions';
 import { textCell } from '../http/csv';
-import { decimalOf, inLocalTime, inUtc, LOCAL_DATE, REFERENCE, SIGNED } from './fields';
-import { entriesMatching, placeOf, type LedgerFilter } from './filter';
-import { streamCsv } from './stream-csv';
+import { decimalOf, inLocalTime, inUtc, LOCAL_DATE, REFERENCE, SIGNED } from '../ledger/fields';
+import { entriesMatching, placeOf, type LedgerFilter } from '../ledger/filter';
+import { streamCsv } from '../ledger/stream-csv';
 
 // The bordereau. Its amounts are the ledger's, so they equal the totals and never change. The rest
 // is read from the trip, and so goes when that is purged.
 
 const { id, seq, at, sessionId, kind, currency } = ledgerEntries;
 
+const ITS_TRIP = eq(sessions.id, sessionId);
 const IS_PREMIUM = inArray(kind, PREMIUM_KINDS);
 
 /** A trip that was voided after its bill covered no time. */
@@ -69,12 +70,12 @@ export async function readPremiums(
   return db
     .select({ ...FIELDS, seq })
     .from(ledgerEntries)
-    .leftJoin(sessions, eq(sessions.id, sessionId))
+    .leftJoin(sessions, ITS_TRIP)
     .where(and(entriesMatching(filter, await placeOf(db, cursor)), IS_PREMIUM))
     .orderBy(at, seq)
     .limit(limit);
 }
 
 export function premiumsCsv(db: Db, filter: LedgerFilter): Promise<Readable> {
-  return streamCsv(db, filter, { columns: COLUMNS, only: IS_PREMIUM });
+  return streamCsv(db, filter, { columns: COLUMNS, only: IS_PREMIUM, join: [sessions, ITS_TRIP] });
 }
