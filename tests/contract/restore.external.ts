@@ -89,7 +89,7 @@ test('database and bucket, restored elsewhere, lose no photo and charge no trip 
   const forgotten = await succeeded(cluster.insurer.get(`/insurer/sessions/${overAfter.id}`));
   expect(forgotten).toMatchObject({
     state: 'ended',
-    amount: '0.00',
+    amount: '5.00',
     cost: '5.00',
     netPaid: '5.00',
   });

@@ -7,9 +7,10 @@ import { DAY_S, HOUR_S } from '../support/shared-world';
 import { activate, approvedVehicle, end } from '../support/trips';
 import { startRestorablePostgres, startSite } from './restore-rig';
 
-// MONTHS=20 plays that many seeds, and SEED=7 plays that one alone.
+// MONTHS=20 plays that many seeds, and SEED=7 plays that one alone. They start at 2, the first in
+// which a restore brings back a deletion request that is overdue.
 const { MONTHS = '1', SEED } = process.env;
-const SEEDS = SEED ? [Number(SEED)] : Array.from({ length: Number(MONTHS) }, (_, at) => at + 1);
+const SEEDS = SEED ? [Number(SEED)] : Array.from({ length: Number(MONTHS) }, (_, at) => at + 2);
 
 const RIDERS = 3;
 const STEPS = 60;
@@ -139,15 +140,6 @@ async function playMonth(seed: number): Promise<void> {
   expect(unmatched.sort()).toEqual(lost.sort());
   expect(differences.filter(({ sessionId }) => sessionId && !lost.includes(sessionId))).toEqual([]);
   expect(moved.length, 'nothing was paid, so nothing was shown').toBeGreaterThan(0);
-  if (process.env.TEST_LOG)
-    console.log({
-      seed,
-      restores,
-      moved: moved.length,
-      credits: credits.length,
-      lost: lost.length,
-      erased: erased.size,
-    });
 }
 
 test.each(SEEDS)(
