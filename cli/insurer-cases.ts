@@ -4,12 +4,12 @@ import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi } from './insurer-api';
 import {
   listCommand,
-  readPage,
+  printsList,
   RIDER_HELP,
   TRIP_HELP,
   type ListOptions,
 } from './insurer-arguments';
-import { factsOf, fieldLines, pageLines, report, type Field } from './insurer-output';
+import { factsOf, fieldLines, report, type Field } from './insurer-output';
 
 export function caseLine({ id, kind, status, openedAt, dueAt }: InsurerCase): string {
   const deadline = status === 'open' && dueAt ? `, due ${dueAt}` : '';
@@ -57,8 +57,7 @@ export function addCaseCommands(insurer: Command): void {
     .action((options: ListOptions & { status: string }) => {
       const status = options.status === 'all' ? undefined : options.status;
       const filters = { ...options, status };
-      const lines = pageLines(status ?? 'listed', (shown: InsurerCase) => [caseLine(shown)]);
-      return report(options, readPage<InsurerCase>('/cases', filters), lines);
+      return printsList('/cases', caseLine, status)(filters);
     });
 
   insurer

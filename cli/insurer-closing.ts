@@ -1,21 +1,14 @@
 import type { Command } from 'commander';
 import type { TrackedDeletion } from '../src/lib/contract/back-office';
-import { callInsurerApi } from './insurer-api';
-import { resolveRiderId, RIDER_HELP } from './insurer-arguments';
+import { RIDER_HELP } from './insurer-arguments';
 import { report } from './insurer-output';
+import { callRider } from './insurer-riders';
 
 interface Options {
   json?: boolean;
   /** Left out when neither flag is given, so that repeating the command changes nothing. */
   email?: boolean;
 }
-
-const call = async <Reply>(
-  method: 'POST' | 'DELETE',
-  rider: string,
-  body?: object,
-): Promise<Reply> =>
-  callInsurerApi(method, `/riders/${await resolveRiderId(rider)}/deletion`, body);
 
 const closedLines = ({ processAfter, notify }: TrackedDeletion): string[] => [
   'The account is closed: it has no cover, and is signed out everywhere.',
@@ -35,7 +28,11 @@ export function addClosingCommands(insurer: Command): void {
     .option('--email', 'tell the rider by e-mail, as a first closing does unless told otherwise')
     .option('--no-email', 'send the rider no e-mail at all from now on, as after a death')
     .action((rider: string, { json, email: notify }: Options) =>
-      report({ json }, call<TrackedDeletion>('POST', rider, { notify }), closedLines),
+      report(
+        { json },
+        callRider<TrackedDeletion>('POST', rider, '/deletion', { notify }),
+        closedLines,
+      ),
     );
 
   insurer
@@ -43,6 +40,6 @@ export function addClosingCommands(insurer: Command): void {
     .description('withdraw a closing, or the rider’s own request for deletion')
     .argument('<rider>', RIDER_HELP)
     .action((rider: string, options: Options) =>
-      report(options, call('DELETE', rider), reopenedLines),
+      report(options, callRider('DELETE', rider, '/deletion'), reopenedLines),
     );
 }

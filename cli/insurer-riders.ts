@@ -72,7 +72,7 @@ function recordLines(rider: RiderRecord): string[] {
   ];
 }
 
-const callRider = async <Reply>(
+export const callRider = async <Reply>(
   method: Method,
   rider: string,
   path: string,

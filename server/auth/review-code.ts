@@ -1,5 +1,5 @@
 import { hash, randomInt } from 'node:crypto';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { REVIEW_CODE_DIGITS } from '../../src/lib/contract/auth';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
@@ -8,6 +8,7 @@ import { lockRider } from '../db/lock-rider';
 import { users } from '../db/schema/riders';
 import { reviewCodes } from '../db/schema/sign-in';
 import { addressSpellings, findUserByAddress } from './address';
+import { takeTurn } from './guesses';
 import { signOutEverywhere } from './sign-out';
 
 // The app stores' reviewers cannot read our e-mails, so one account may have a reusable code.
@@ -35,7 +36,7 @@ export function revokeReviewCode(ctx: Services): Promise<boolean> {
 export function createReviewCode(ctx: Services, email: string): Promise<string | null> {
   const code = Array.from({ length: REVIEW_CODE_DIGITS }, () => randomInt(10)).join('');
   return ctx.db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended('review-code', 0))`);
+    await takeTurn(tx, 'review-code');
     const user = await findUserByAddress(tx, email);
     if (!user) return null;
     await revoke(ctx, tx);
