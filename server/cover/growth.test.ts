@@ -1,7 +1,7 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
-import { renewTrip, startTrip, type Trip } from '../../tests/support/started-trip';
+import { forgottenTrip, renewTrip, startTrip, type Trip } from '../../tests/support/started-trip';
 import type { Db } from '../db/database';
 import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
@@ -11,7 +11,7 @@ import { readRecord } from './read-record';
 
 useWorld();
 
-/** Copies of a trip that its rider ended. */
+/** Copies of a trip that has ended. */
 async function addTrips({ id }: Trip, count: number): Promise<void> {
   const kept = Object.entries(getTableColumns(sessions)).flatMap(([key, column]) =>
     key === 'id' || key === 'seq' ? [] : [column],
@@ -44,8 +44,8 @@ function rowsRead(read: (db: Db) => Promise<unknown>): Promise<number> {
 }
 
 test('an off, Home and the insurer’s filters read a few rows, however many trips a rider has had', async () => {
-  const past = await startTrip();
-  await past.off();
+  // Nobody reads the notice of a trip that ran out into its renewal.
+  const past = await forgottenTrip();
   await addTrips(past, 5000);
   const { id, userId, ...trip } = await startTrip({ rider: past.rider, vehicle: past.vehicle });
   await world.advance(60 * HOUR_S);

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Home } from '../../src/lib/contract/home';
 import type { Session } from '../../src/lib/contract/session';
 import { paymentRecordOf, type PaymentRecord } from '../ledger/payment-view';
@@ -12,35 +12,38 @@ import { toQuote, toSession, type QuotedRow } from './session-view';
 
 const own = eq(sessions.userId, users.id);
 
-/** As the index `sessions_home` has it. */
-const endedUnasked = sql`((${sessions.endReason} = 'auto_off' and not ${sessions.endNoticeRead})
-  or ${sessions.insurerReason} is not null)`;
-
-const isVehiclesLatest = sql`not exists (select from ${sessions} later
-  where later.vehicle_id = ${sessions.vehicleId} and later.seq > ${sessions.seq} and later.state <> 'failed')`;
-
-const onHome = and(
-  own,
-  sql`(${IS_OPEN} or ${endedUnasked}) and (${IS_OPEN} or ${isVehiclesLatest})`,
-);
-
-// As a range, which leaves PostgreSQL only the vehicle's index. Given an equality, it may walk all
-// sessions from the newest for a vehicle that has none.
-const latestTrips = sql`(select (
+/**
+ * The id of the latest such session of each of the rider's vehicles. The vehicle is given as a range,
+ * which leaves PostgreSQL only its index. Given an equality, it may walk all sessions from the newest.
+ */
+const latestOfEachVehicle = (condition: SQL): SQL => sql`array(select (
     select trip.id from ${sessions} trip
-    where trip.vehicle_id between ${vehicles.id} and ${vehicles.id}
-      and trip.state in ('active', 'ended')
+    where trip.vehicle_id between ${vehicles.id} and ${vehicles.id} and (${condition})
     order by trip.vehicle_id desc, trip.seq desc limit 1
   ) from ${vehicles} where ${and(eq(vehicles.userId, users.id), isNull(vehicles.deletedAt))})`;
 
+const openSessions = sql`array(select id from ${sessions} where ${own} and ${IS_OPEN})`;
+const latestTrips = latestOfEachVehicle(sql`trip.state in ('active', 'ended')`);
+/** These include a renewal that the insurer cancelled, until the vehicle has later cover. */
+const latestToTellOf = latestOfEachVehicle(
+  sql`trip.state <> 'failed' or trip.insurer_reason is not null`,
+);
+
+const endedUnasked = sql`((${sessions.endReason} = 'auto_off' and not ${sessions.endNoticeRead})
+  or ${sessions.insurerReason} is not null)`;
+
 /** Cover's part of Home's one statement, which selects from `users`. */
 export const homeColumns = {
-  sessions: nestedRows(sessions, onHome),
+  sessions: nestedRows(
+    sessions,
+    sql`${sessions.id} = any(${openSessions} || ${latestTrips} || ${latestToTellOf})
+      and (${IS_OPEN} or ${endedUnasked})`,
+  ),
   payments: sql<
     (PaymentRecord | null)[]
   >`(select coalesce(json_agg(${paymentRecordOf(sessions.id)}), '[]')
-    from ${sessions} where ${onHome} and ${sessions.state} = 'ended')`,
-  latestTrips: nestedRows(sessions, sql`${sessions.id} = any(array${latestTrips})`, [
+    from ${sessions} where ${sessions.id} = any(${latestTrips}) and ${endedUnasked})`,
+  latestTrips: nestedRows(sessions, sql`${sessions.id} = any(${latestTrips})`, [
     'vehicleId',
     'hourlyRateMinor',
     'dailyCapMinor',
@@ -77,11 +80,10 @@ export function toCoverOnHome(ctx: Context, read: HomeRows, nowMs: number): Cove
   const isUnread = ({ id }: Session): boolean =>
     rows.some((row) => row.id === id && !row.endNoticeRead);
   const byInsurer = all.filter(({ insurerReason }) => insurerReason !== null);
-  const endedByInsurer = [...new Set(byInsurer.map(({ vehicleId }) => vehicleId))].flatMap((id) => {
-    const its = byInsurer.filter(({ vehicleId }) => vehicleId === id);
-    // A renewal that went with its trip needs no word of its own.
-    return its.find(({ state }) => state === 'ended') ?? its.slice(-1);
-  });
+  // A renewal that went with its trip needs no word of its own.
+  const endedByInsurer = byInsurer.filter(
+    ({ renewalOf }) => !byInsurer.some(({ id }) => id === renewalOf),
+  );
   return {
     activeSessions: all.filter(({ state }) => state === 'active'),
     renewals: all.filter(({ state }) => state === 'scheduled'),

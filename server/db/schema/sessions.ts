@@ -101,11 +101,7 @@ export const sessions = pgTable(
       index('sessions_emails')
         .on(table.nextEmailAt)
         .where(sql`${table.nextEmailAt} is not null`),
-      index('sessions_home')
-        .on(table.userId)
-        .where(
-          sql`${open} or (${table.endReason} = 'auto_off' and not ${table.endNoticeRead}) or ${table.insurerReason} is not null`,
-        ),
+      index('sessions_open').on(table.userId).where(open),
       index('sessions_not_ended')
         .on(table.state, table.seq)
         .where(sql`${table.state} <> 'ended'`),
