@@ -10,7 +10,9 @@ ALTER TABLE "doubts" ADD COLUMN "worth" bigint;
 UPDATE "doubts" d SET
 	"worth" = floor((least(h.hours * s.hourly_rate_minor, ceil(h.hours / 24) * s.daily_cap_minor)
 		- s.amount_minor) * 1000000 / s.daily_cap_minor),
-	"counted" = d.counted AND s.unbilled IS DISTINCT FROM 'waived'
+	-- A decision for the rider restarts the allowance.
+	"counted" = d.counted AND NOT EXISTS (SELECT FROM "cases" c
+		WHERE c.user_id = d.user_id AND c.outcome IN ('accept', 'waive') AND c.resolved_at >= d.at)
 FROM "sessions" s, "doubts" own, LATERAL (SELECT greatest(1,
 	ceil(extract(epoch FROM least(own.at, s.auto_off_at, (
 		-- Where the trip ended before the doubt, if it had.
@@ -53,6 +55,10 @@ WHERE "seen_at" IS NULL AND "end_received_at" IS NULL;
 -- Its off is with the insurer, and its bill waits for the outcome.
 UPDATE "sessions" SET "confirmation" = 'provisional' WHERE "unbilled" = 'withheld' AND "confirmation" = 'confirmed';
 --> statement-breakpoint
+-- Also where a phone has shown the trip since.
+UPDATE "sessions" SET "verdict" = 'billed'
+WHERE "state" = 'ended' AND "id" IN (SELECT "session_id" FROM "cases" WHERE "outcome" = 'bill');
+--> statement-breakpoint
 UPDATE "sessions" SET "verdict" = 'waived' WHERE "unbilled" = 'waived';
 --> statement-breakpoint
 UPDATE "sessions" SET "refused_off_at" = "late_off_at", "late_off_at" = NULL WHERE "late_off_status" = 'refused';
@@ -65,7 +71,7 @@ ALTER INDEX "sessions_letters" RENAME TO "sessions_emails";
 ALTER TABLE "sessions" DROP COLUMN "tour_id", DROP COLUMN "renewal_id", DROP COLUMN "late_off_status",
 	DROP COLUMN "auto_off_notice_due", DROP COLUMN "unbilled", DROP COLUMN "billed_hours", DROP COLUMN "amount_minor";
 --> statement-breakpoint
-CREATE INDEX "sessions_home" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" in ('active', 'scheduled') or ("sessions"."end_reason" = 'auto_off' and not "sessions"."end_notice_read") or "sessions"."insurer_reason" is not null;
+CREATE INDEX "sessions_open" ON "sessions" USING btree ("user_id") WHERE "sessions"."state" in ('active', 'scheduled');
 --> statement-breakpoint
 CREATE INDEX "sessions_unconfirmed" ON "sessions" USING btree ("verdict","seq") WHERE "sessions"."state" = 'ended' and ("sessions"."confirmation" <> 'confirmed' or "sessions"."verdict" is not null);
 --> statement-breakpoint
