@@ -40,6 +40,11 @@ const BUGS: Record<string, [typeof decide, string]> = {
     },
     'the outcome of a case was undone',
   ],
+  'cover that goes uncharged past the allowance brings no hold': [
+    (record, message, nowMs) =>
+      decide(record, message, nowMs).filter(({ kind }) => kind !== 'hold_placed'),
+    'neither counted nor held',
+  ],
   'a restore lets cover that was seen be abandoned': [
     (record, message, nowMs) => {
       const forget = (each) =>
