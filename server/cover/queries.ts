@@ -14,7 +14,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import { moneyMovedFor } from '../ledger/conditions';
 import type { Db } from '../db/database';
-import { doubts, earlyAbandons, sessions } from '../db/schema/sessions';
+import { doubts, earlyAbandons, sessions, type SessionRow } from '../db/schema/sessions';
 import { IS_OPEN } from './session-row';
 
 // What other folders may ask about sessions, so that none has to know cover's tables.
@@ -31,6 +31,12 @@ async function anySession(db: Db, ...conditions: (SQL | undefined)[]): Promise<b
 /** Running or renewed. Cover that has run out counts until it has been closed, and so billed. */
 export function hasOpenCover(db: Db, userId: string): Promise<boolean> {
   return anySession(db, eq(sessions.userId, userId), IS_OPEN);
+}
+
+/** As stored, so some may have run out. Each comes before its renewal. */
+export function readOpenSessions(db: Db, userId: string): Promise<SessionRow[]> {
+  const open = and(eq(sessions.userId, userId), IS_OPEN);
+  return db.select().from(sessions).where(open).orderBy(sessions.startedAt);
 }
 
 /** Cover that has run out does not count, even before the sweep has closed its session. */

@@ -50,22 +50,33 @@ export function toQuote({
   };
 }
 
-/** The latest off or abandon that went to the insurer. */
-function reviewOf(session: TourSession): Session['review'] {
-  const { status, verdict, lateOffAtMs, refusedOffAtMs } = session;
-  if (isAbandonInReview(session)) return { of: 'abandon', status: 'open' };
+function offReviewOf(session: TourSession): Session['review'] {
   if (isOffInReview(session)) return { of: 'off', status: 'open' };
-  if (verdict === 'abandon_refused') return { of: 'abandon', status: 'refused' };
-  if (verdict === 'waived' && status.state === 'failed' && session.abandonedAtMs !== null)
-    return { of: 'abandon', status: 'accepted' };
-  if (lateOffAtMs !== null) return { of: 'off', status: 'accepted' };
-  return refusedOffAtMs === null ? null : { of: 'off', status: 'refused' };
+  if (session.lateOffAtMs !== null) return { of: 'off', status: 'accepted' };
+  return session.refusedOffAtMs === null ? null : { of: 'off', status: 'refused' };
 }
 
-function lateOffOf(row: SessionRow, review: Session['review']): Session['lateOff'] {
+function abandonReviewOf(session: TourSession): Session['review'] {
+  const { status, verdict, abandonedAtMs } = session;
+  if (isAbandonInReview(session)) return { of: 'abandon', status: 'open' };
+  if (verdict === 'abandon_refused') return { of: 'abandon', status: 'refused' };
+  const isAccepted = verdict === 'waived' && status.state === 'failed' && abandonedAtMs !== null;
+  return isAccepted ? { of: 'abandon', status: 'accepted' } : null;
+}
+
+/** What the insurer has yet to decide, or else the latest. No abandon follows a confirmation. */
+function reviewOf(session: TourSession): Session['review'] {
+  const [off, abandon] = [offReviewOf(session), abandonReviewOf(session)];
+  const offLeads =
+    session.confirmation !== 'none' || (isOffInReview(session) && !isAbandonInReview(session));
+  return offLeads ? (off ?? abandon) : (abandon ?? off);
+}
+
+function lateOffOf(row: SessionRow, session: TourSession): Session['lateOff'] {
   const offAt = (row.lateOffAt ?? row.refusedOffAt)?.toISOString();
-  if (!offAt || review?.of !== 'off' || review.status === 'accepted') return null;
-  return { offAt, status: review.status === 'open' ? 'in_review' : 'refused' };
+  const status = offReviewOf(session)?.status;
+  if (!offAt || status === 'accepted') return null;
+  return { offAt, status: status === 'open' ? 'in_review' : 'refused' };
 }
 
 function sumInsuredOf({ declaredValueMinor, declaredValueCurrency }: SessionRow): string | null {
@@ -85,7 +96,6 @@ export function toSession(
 ): Session {
   const row = asOf(stored.row, nowMs);
   const session = toTourSession(row);
-  const review = reviewOf(session);
   // An auto-off reaches the ledger only when the sweep has written it.
   const balance = payment && balanceOf(payment.entries);
   const billedMinor = balance?.billedMinor ?? dueMinorOf(session);
@@ -106,8 +116,8 @@ export function toSession(
     renewal:
       renewalId && row.autoOffAt ? { id: renewalId, startsAt: row.autoOffAt.toISOString() } : null,
     renewalOf: row.renewalOf,
-    lateOff: lateOffOf(row, review),
-    review,
+    lateOff: lateOffOf(row, session),
+    review: reviewOf(session),
     photoFrontUrl: row.photoFrontId && photoUrl(row.photoFrontId),
     photoRearUrl: row.photoRearId && photoUrl(row.photoRearId),
     ...toQuote(row),

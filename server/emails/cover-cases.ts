@@ -3,30 +3,20 @@ import type { CoverCaseEmailKind } from '../outbox/kinds';
 import { whomToContact } from '../policy/policy';
 import {
   aboutTrip,
+  asItStands,
   coverNow,
   notBilled,
-  price,
   vehicleOf,
   when,
   write,
   type CoverFacts,
 } from './cover-facts';
 
-const isReview = ({ session: { review } }: CoverFacts, of: string, status: string): boolean =>
-  review?.of === of && review.status === status;
+const isAbandon = ({ session: { review } }: CoverFacts, status: string): boolean =>
+  review?.of === 'abandon' && review.status === status;
 
 const theTrip = (trip: CoverFacts): string =>
   `the trip with your ${vehicleOf(trip)} that began on ${when(trip, trip.session.startedAt)}`;
-
-/** The trip's times and bill as they stand. */
-function asItStands(trip: CoverFacts): string {
-  const { endedAt, amount, renewal, billWithheld } = trip.session;
-  return [
-    `Our record is that it ended on ${when(trip, endedAt)}.`,
-    billWithheld ? 'It is not being billed for now.' : `Its bill is ${price(trip, amount)}.`,
-    ...(renewal ? ['A renewal followed it, which is billed on its own.'] : []),
-  ].join(' ');
-}
 
 const toAsk = ({ policy }: CoverFacts): string =>
   `To ask about this, contact ${whomToContact(policy)}.`;
@@ -61,7 +51,8 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
   }),
 
   off_accepted: aboutTrip((trip) => {
-    if (trip.session.state !== 'ended' || !isReview(trip, 'off', 'accepted')) return null;
+    const { endReason, lateOff, review } = trip.session;
+    if (endReason !== 'rider' || !review || lateOff) return null;
     return write('Your switch-off is accepted', [
       `Your earlier switch-off counts for ${theTrip(trip)}.`,
       `${asItStands(trip)} Anything paid beyond that is refunded.`,
@@ -79,7 +70,7 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
   }),
 
   abandon_in_review: aboutTrip((trip) => {
-    if (!isReview(trip, 'abandon', 'open')) return null;
+    if (!isAbandon(trip, 'open')) return null;
     return write('The insurer is reviewing your cancellation', [
       `Your phone has reported that ${theTrip(trip)} did not start. That reached us late, so the insurer will decide whether the trip is cancelled.`,
       `${asItStands(trip)} If it is cancelled, it costs nothing. We will e-mail you the decision.`,
@@ -88,7 +79,7 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
   }),
 
   abandon_refused: aboutTrip((trip) => {
-    if (!isReview(trip, 'abandon', 'refused')) return null;
+    if (!isAbandon(trip, 'refused')) return null;
     return write('Your cancellation was not accepted', [
       `The insurer has decided that ${theTrip(trip)} counts as cover.`,
       asItStands(trip),

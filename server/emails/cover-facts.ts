@@ -3,7 +3,7 @@ import type { InsuredSession } from '../../src/lib/contract/insured-session';
 import { referenceOf } from '../../src/lib/domain/session';
 import { isOpen } from '../../src/lib/domain/tour/tour';
 import { readInsuredSession } from '../cover/insured-sessions';
-import { readOpenSessions } from '../cover/open-sessions';
+import { readOpenSessions } from '../cover/queries';
 import { asOf } from '../cover/session-row';
 import type { SessionRow } from '../db/schema/sessions';
 import type { PolicyRow } from '../db/schema/policy';
@@ -61,6 +61,21 @@ export function coverNow(trip: CoverFacts): string {
     : 'The vehicle may have other cover. Open the app to check before you set off.';
 }
 
-export const notBilled = ({ session }: CoverFacts): string | false =>
-  session.billWithheld &&
-  'No phone has confirmed this trip, so it is not being billed for now. Open the app, so that your phone can report what became of it. If it does not, the insurer will decide.';
+/** The trip's times and bill as they stand. */
+export function asItStands(trip: CoverFacts): string {
+  const { endedAt, amount, renewal, billWithheld } = trip.session;
+  return [
+    `Our record is that it ended on ${when(trip, endedAt)}.`,
+    billWithheld ? 'It is not being billed for now.' : `Its bill is ${price(trip, amount)}.`,
+    ...(renewal ? ['A renewal followed it, which is billed on its own.'] : []),
+  ].join(' ');
+}
+
+export function notBilled({ session }: CoverFacts): string | false {
+  // An off or an abandon that is with the insurer has an e-mail of its own.
+  if (!session.billWithheld || session.review?.status === 'open') return false;
+  const cause = session.restoredAt
+    ? 'Our records may have lost recent changes to this trip'
+    : 'No phone has confirmed this trip';
+  return `${cause}, so it is not being billed for now. Open the app, so that your phone can report what became of it. If it does not, the insurer will decide.`;
+}

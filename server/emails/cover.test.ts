@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
+import { resolveCase } from '../../tests/support/back-office';
 import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
 import { renewTrip, startTrip } from '../../tests/support/started-trip';
+import { applyMessage } from '../cover/apply-message';
 import { emailHandlers } from './catalogue';
 import { COVER_EMAILS } from './cover';
 
@@ -82,3 +84,44 @@ test('a job that runs late says nothing that is no longer true, and nothing to a
   await sendAll(ranOut);
   expect(await ranOut.subjects()).toEqual(before);
 });
+
+test('a corrected end gives no bill for a renewal that is not billed yet', async () => {
+  const trip = await startTrip();
+  await world.advance(70 * HOUR_S);
+  const renewal = await renewTrip(trip, false);
+  await world.advance(75 * HOUR_S);
+  await trip.off(80 * HOUR_S);
+  const { subject, text } = (await renewal.emails()).at(-1);
+  expect(subject).toBe('Your trip’s end time is corrected');
+  expect(text).toContain('not being billed for now');
+  expect(text).not.toContain('0.00');
+});
+
+test('after a restore, a trip that a phone had shown is not said to be unconfirmed', async () => {
+  const trip = await startTrip();
+  await world.ctx.db.transaction((tx) =>
+    applyMessage(world.ctx, tx, trip.userId, { kind: 'time_lost' }),
+  );
+  await world.advance(73 * HOUR_S);
+  const { subject, text } = (await trip.emails()).at(-1);
+  expect(subject).toBe('Your cover has switched off');
+  expect(text).toContain('not being billed for now');
+  expect(text).not.toContain('No phone has confirmed');
+});
+
+test.each([
+  ['accept', 'accepted', 'Your switch-off is accepted'],
+  ['refuse', 'refused', 'Your switch-off was not accepted'],
+])(
+  'a late off after a refused abandon gets its own outcome: %s',
+  async (outcome, status, subject) => {
+    const trip = await startTrip({ seen: false });
+    await world.advance(31 * 24 * HOUR_S);
+    await trip.tell('abandon');
+    await resolveCase(trip, 'unconfirmed_cover', 'bill');
+    await trip.off(60);
+    await resolveCase(trip, 'late_off', outcome);
+    expect(await trip.subjects()).toContain(subject);
+    expect((await trip.read()).review).toEqual({ of: 'off', status });
+  },
+);

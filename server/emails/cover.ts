@@ -6,7 +6,16 @@ import type { WriteEmail } from '../outbox/draft';
 import type { CoverEmailKind } from '../outbox/kinds';
 import { formatMoment } from '../policy/format-moment';
 import { COVER_CASE_EMAILS } from './cover-cases';
-import { aboutTrip, coverNow, notBilled, price, vehicleOf, when, write } from './cover-facts';
+import {
+  aboutTrip,
+  asItStands,
+  coverNow,
+  notBilled,
+  price,
+  vehicleOf,
+  when,
+  write,
+} from './cover-facts';
 
 function newDay(kind: Warning['kind']): WriteEmail {
   return aboutTrip((trip) => {
@@ -109,8 +118,8 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { session } = trip;
     if (session.endReason !== 'rider' || !session.endedAt) return null;
     return write('Your trip’s end time is corrected', [
-      `An earlier switch-off for your ${vehicleOf(trip)} has reached us. The trip that began on ${when(trip, session.startedAt)} ended on ${when(trip, session.endedAt)}.`,
-      `Its bill for that time is ${price(trip, session.amount)}. The receipt in the app shows the corrected times.`,
+      `An earlier switch-off for your ${vehicleOf(trip)} has reached us, for the trip that began on ${when(trip, session.startedAt)}.`,
+      `${asItStands(trip)} The receipt in the app shows the corrected times.`,
     ]);
   }),
 };

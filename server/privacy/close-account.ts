@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
 import { endByInsurer } from '../cover/insurer-messages';
-import { readOpenSessions } from '../cover/open-sessions';
+import { readOpenSessions } from '../cover/queries';
 import type { Db } from '../db/database';
 import { deletionRequests } from '../db/schema/privacy';
 import { queueEmail } from '../outbox/queue';

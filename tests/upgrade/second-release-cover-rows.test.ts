@@ -38,7 +38,9 @@ test('each cause that was folded into one hold gets its own, and is lifted on it
   const left = [await causes()];
   for (const { id, kind } of (await riderOf(heldByRule0)).openCases) {
     const outcome = kind === 'doubts' ? 'dismiss' : 'release';
-    await succeeded(world.insurer.post(`/insurer/cases/${id}/resolution`, { outcome, note: 'Done' }));
+    await succeeded(
+      world.insurer.post(`/insurer/cases/${id}/resolution`, { outcome, note: 'Done' }),
+    );
     left.push(await causes());
   }
   expect(left).toEqual([
@@ -53,7 +55,11 @@ test('a trip that was seen before a restore cannot be abandoned, and is billed o
   const rider = await world.rider(offOnPhone.email);
   const tell = async (what: string) =>
     (await succeeded(rider.post(`/sessions/${offOnPhone.id}/${what}`, {}))).session;
-  expect(await tell('abandon')).toMatchObject({ state: 'active', confirmed: false, everConfirmed: true });
+  expect(await tell('abandon')).toMatchObject({
+    state: 'active',
+    confirmed: false,
+    everConfirmed: true,
+  });
   expect(await tell('seen')).toMatchObject({ state: 'active', confirmed: true });
 });
 

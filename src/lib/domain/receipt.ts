@@ -143,7 +143,8 @@ function reviewRemarks({ review, lateOff }: TripRecord, format: Formats): Remark
   if (!review) return [];
   const [verb, sequel] = REVIEW_WORDS[review.status];
   const deed = review.of === 'off' ? 'an earlier switch-off' : 'your cancellation';
-  const dated = lateOff ? `, dated ${format.moment(Date.parse(lateOff.offAt))},` : '';
+  const dated =
+    lateOff && review.of === 'off' ? `, dated ${format.moment(Date.parse(lateOff.offAt))},` : '';
   const body = `It${dated} reached us too late to count by itself. ${sequel}`;
   return [{ title: `The insurer ${verb} ${deed}`, body }];
 }

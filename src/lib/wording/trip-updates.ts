@@ -62,7 +62,7 @@ function neverRan(session: Session): UpdateNotice {
 
 /** A late switch-off or cancellation that went to the insurer. */
 function reviewed(session: Session, { of, status }: NonNullable<Session['review']>): UpdateNotice {
-  const offAt = session.lateOff ? ` of ${dateOf(session.lateOff.offAt)}` : '';
+  const offAt = session.lateOff && of === 'off' ? ` of ${dateOf(session.lateOff.offAt)}` : '';
   const deed = of === 'off' ? 'switch-off' : 'cancellation';
   const started = of === 'abandon' && session.state !== 'failed' ? 'Cover did start. ' : '';
   const facts = `${started}${endOf(session)}`;
