@@ -37,7 +37,7 @@ async function playMonth(seed: number): Promise<void> {
     bikes.push({ rider, vehicle: await approvedVehicle(on, rider), tripId: null });
     leavers.push(await on.rider());
   }
-  let [erased, erasedAtDump, restoredAtMs, restores] = [new Set(), new Set(), 0, 0];
+  let [erased, erasedAtDump, restoredAtMs] = [new Set(), new Set(), 0];
   const requests = () => query(on.databaseUrl, 'table deletion_requests');
   const give = ({ sessionId, id }) =>
     on.insurer.post(`/insurer/sessions/${sessionId}/credits`, {
@@ -91,7 +91,6 @@ async function playMonth(seed: number): Promise<void> {
       restoredAtMs = on.ctx.clock.now();
       await on.restore();
       erased = new Set(erasedAtDump);
-      restores += 1;
       // Staff repeat every credit at once, as the report asks them to.
       for (const credit of credits) expect((await give(credit)).status).toBeLessThan(500);
       await pass(0);
