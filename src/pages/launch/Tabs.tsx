@@ -80,7 +80,10 @@ export function Tabs({ startAt }: { startAt: string }): ReactNode {
   });
   return (
     <BrowserRouter>
-      <TabsInRouter />
+      {/* By this id, Ionic finds what to hide from screen readers while a sheet is open. */}
+      <div id="ion-view-container-root">
+        <TabsInRouter />
+      </div>
     </BrowserRouter>
   );
 }
