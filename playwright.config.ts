@@ -9,6 +9,7 @@ export default defineConfig({
   testMatch: ['journeys/*.spec.ts', 'native/*.spec.ts', 'card-form/*.spec.ts', 'size/*.spec.ts'],
   // Each worker has a sandbox of its own, so tests can run in any order and on any worker.
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   // Generous, for a loaded machine: the app itself waits up to 15 seconds before it asks again.
   timeout: 120_000,
@@ -26,6 +27,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    trace: 'retain-on-failure',
+    // Recording adds 40% to the CPU time of every test. Run one that fails again with `--trace on`.
+    trace: 'off',
   },
 });

@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
 import { activate, addVehicle, approvedVehicle, end, form } from '../support/trips';
-import { booksFor, test } from './fixtures';
+import { booksFor, test, useOwnSandbox } from './fixtures';
 
 // The console lists every rider's vehicles.
-test.use({ sandboxName: 'console' });
+useOwnSandbox('console');
 
 test.beforeEach(({ page }) => page.goto('/sandbox/'));
 

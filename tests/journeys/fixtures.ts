@@ -60,6 +60,12 @@ export const test = withSandbox.extend<Fixtures, WorkerOptions>({
   },
 });
 
+/** For a file that changes what other tests rely on. One worker runs it, as each starts a sandbox. */
+export function useOwnSandbox(sandboxName: string): void {
+  test.use({ sandboxName });
+  test.describe.configure({ mode: 'default' });
+}
+
 /** The rider's sessions on the server, newest first. */
 export async function sessionsOf(rider: Rider): Promise<Session[]> {
   return (await succeeded(rider.get('/sessions'))).items;

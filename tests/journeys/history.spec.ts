@@ -5,8 +5,10 @@ import { succeeded } from '../support/client';
 import { activate, approvedVehicle, end } from '../support/trips';
 import { HOUR, test } from './fixtures';
 import { E_TYPE } from './forms';
+import { relaunch } from './phone';
 
 const FIRST_PAGE = 12;
+const RECEIPT_POLL_MS = 15_000;
 const ROWS = /^(Ducati|Jaguar)/;
 
 async function endOutage(sandbox) {
@@ -150,6 +152,7 @@ test('Pending turns to Paid by itself, also deep in a long list', async ({
 });
 
 test('a credit on an older trip changes its row with the totals, and an open receipt too', async ({
+  page,
   app,
   sandbox,
   rider,
@@ -167,6 +170,7 @@ test('a credit on an older trip changes its row with the totals, and an open rec
     await sandbox.advance(0);
   }
   await sandbox.advance(0);
+  await relaunch(page, () => page.clock.install());
   await app.signIn(rider.email);
   await app.openTab('History');
   const rows = app.button(ROWS);
@@ -182,6 +186,7 @@ test('a credit on an older trip changes its row with the totals, and an open rec
   await rows.last().click();
   await expect(app.fact('Net cost')).toHaveText('$3.00');
   await creditOldest('1.00');
+  await page.clock.fastForward(RECEIPT_POLL_MS);
   await expect(app.fact('Net cost')).toHaveText('$2.00', { timeout: 20_000 });
 });
 

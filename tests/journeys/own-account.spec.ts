@@ -4,10 +4,10 @@ import { latestCode } from '../../sandbox/riders';
 import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
 import { end } from '../support/trips';
-import { booksFor, HOUR, MINUTE, test } from './fixtures';
+import { booksFor, HOUR, MINUTE, test, useOwnSandbox } from './fixtures';
 import { relaunch, resume } from './phone';
 
-test.use({ sandboxName: 'days pass' });
+useOwnSandbox('days pass');
 
 /** The server acts on the next such call, and the phone never hears of it. */
 const loseReply = (page, path: string) =>

@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 import type { App } from '../support/app';
 import { send, succeeded } from '../support/client';
 import { activate, end } from '../support/trips';
-import { booksFor, HOUR, test } from './fixtures';
+import { booksFor, HOUR, test, useOwnSandbox } from './fixtures';
 import { hold, resume } from './phone';
 
 // New terms are published here, for every rider.
-test.use({ sandboxName: 'new terms' });
+useOwnSandbox('new terms');
 
 async function openReceipt(app: App, email: string) {
   await app.signIn(email);

@@ -17,7 +17,6 @@ const STRETCH = 100;
 
 test.use({
   sandboxName: 'walk',
-  trace: 'off',
   permissions: ['camera', 'clipboard-read', 'clipboard-write'],
 });
 

@@ -10,6 +10,30 @@ export const chromiumPath: string | undefined =
     (process.env.PATH ?? '').split(delimiter).map((directory) => join(directory, name)),
   ).find((path) => existsSync(path));
 
+const DISABLED_FEATURES = [
+  // The address bar's pop-ups are pages of their own, and took a second of CPU in every test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last such list, so the rest are what Playwright disables on its own.
+  // These would call Google at launch:
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // And these get in the way of driving a page:
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'PaintHolding',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
 export const launchOptions = {
   executablePath: chromiumPath,
   args: [
@@ -17,6 +41,7 @@ export const launchOptions = {
     '--use-fake-device-for-media-stream',
     '--disable-background-networking',
     '--disable-component-update',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--disable-quic',
     '--disable-sync',
     '--no-first-run',

@@ -16,10 +16,20 @@ export function settle(page: Page) {
   });
 }
 
+const EMPTY_SCRIPT = ';';
+
+async function isAxeLoaded(page: Page): Promise<boolean> {
+  // A frame that is being removed does not answer.
+  const asked = page.frames().map((frame) => frame.evaluate("'axe' in window").catch(() => false));
+  return (await Promise.all(asked)).every(Boolean);
+}
+
 /** Axe's serious and critical findings, for all of its rules or for those named. */
 export async function axeFindings(page: Page, rules?: string[]): Promise<string[]> {
+  // Left to itself, the builder loads axe into the page again, twice, for every run.
+  const axeSource = (await isAxeLoaded(page)) ? EMPTY_SCRIPT : undefined;
   // The other mode opens a page of its own for each run, which doubles the time taken.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
