@@ -82,6 +82,7 @@ test('a case is listed, shown with its outcomes and resolved, and the events say
   expect(await printed('resolve', id, 'waive', '--note', 'Never rode')).toMatch(/Resolved +waive/);
   const waived = await printed('trip', trip.id);
   expect(waived).toMatch(/Bill .*nothing to pay/);
+  expect(waived).toMatch(/Sum insured +24000\.00 USD/);
   expect(waived).not.toContain('Net paid');
   expect(await printed('events', '--limit', '200')).toContain(`case.resolved  ${id}`);
 });

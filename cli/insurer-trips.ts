@@ -5,6 +5,7 @@ import type {
   SessionTransition,
 } from '../src/lib/contract/insured-session';
 import { figuresOf, OUTCOME_LABELS } from '../src/lib/domain/trip-figures';
+import { taxName } from '../src/lib/domain/receipt';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi } from './insurer-api';
 import {
@@ -44,7 +45,7 @@ const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
   `${make} ${model}, ${plate}, frame ${vin}`;
 
 function tripLines(trip: Trip): string[] {
-  const { currency, lateOff, netPaid } = trip;
+  const { currency, lateOff, netPaid, tax } = trip;
   const payment = paymentOf(trip);
   const credits = trip.credits.map(({ amount, reason }) => `${amount} ${currency}: ${reason}`);
   const ending = [trip.endReason, trip.insurerReason].filter(Boolean).join(': ');
@@ -56,6 +57,7 @@ function tripLines(trip: Trip): string[] {
         ['Holder', trip.holderName],
         ['Rider', trip.userId],
         ['Vehicle', vehicleText(trip)],
+        ['Sum insured', trip.declaredValue ? `${trip.declaredValue} ${trip.declaredValueCurrency}` : 'unknown'],
         ['Started', trip.startedAt],
         trip.endedAt ? ['Ended', `${trip.endedAt} (${ending})`] : ['Auto-off', trip.autoOffAt],
         ['Renewal', renewalText(trip)],
@@ -64,6 +66,7 @@ function tripLines(trip: Trip): string[] {
         ['Rates', ratesText(trip)],
         ['Bill', payment && `${trip.amount} ${currency} for ${trip.billedHours} h, ${payment}`],
         ...each('Credit', credits),
+        ['Tax', tax && `${tax.amount} ${currency} of ${taxName(tax)}, included`],
         ['Net paid', netPaid && `${netPaid} ${currency}`],
       ],
       '  ',
