@@ -57,7 +57,10 @@ function tripLines(trip: Trip): string[] {
         ['Holder', trip.holderName],
         ['Rider', trip.userId],
         ['Vehicle', vehicleText(trip)],
-        ['Sum insured', trip.declaredValue ? `${trip.declaredValue} ${trip.declaredValueCurrency}` : 'unknown'],
+        [
+          'Sum insured',
+          trip.declaredValue ? `${trip.declaredValue} ${trip.declaredValueCurrency}` : 'unknown',
+        ],
         ['Started', trip.startedAt],
         trip.endedAt ? ['Ended', `${trip.endedAt} (${ending})`] : ['Auto-off', trip.autoOffAt],
         ['Renewal', renewalText(trip)],

@@ -68,21 +68,30 @@ function insured(trip: SessionRecord): Html {
 function timeline(lines: TimelineLine[], when: FormatInstant): Html {
   const rows = lines.map(
     ({ at, phoneAt, text, reason }) =>
-      html`<div>
-        <dt>${when(at)}</dt>
-        <dd>
-          ${text} ${reason && html`<br />Reason: ${typed(reason)}`}
-          ${phoneAt && html`<br />The phone’s time: ${when(phoneAt)}`}
-        </dd>
-      </div>`,
+      html`<tr>
+        <td class="whole">${when(at)}</td>
+        <td class="whole">${phoneAt && when(phoneAt)}</td>
+        <td>${text} ${reason && html`<br />Reason: ${typed(reason)}`}</td>
+      </tr>`,
   );
   return html`<section>
-    <h2>Timeline, by our clock</h2>
-    <dl>${rows}</dl>
+    <h2>Timeline</h2>
     <p class="note">
       A phone gives its own time only for a switch-off, which it may have had to keep until it had a
       signal. We cannot check that time.
     </p>
+    <table>
+      <thead>
+        <tr>
+          <th>Our time</th>
+          <th>The phone’s time</th>
+          <th>What happened</th>
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>
   </section>`;
 }
 
@@ -113,10 +122,12 @@ function figure({ view, jpeg }: EvidencePhoto): Html {
   const picture = jpeg
     ? html`<img src="data:image/jpeg;base64,${jpeg.toString('base64')}" alt="${CAPTIONS[view]}" />`
     : html`<p>This photo is missing from our store.</p>`;
-  return html`<figure>
-    <figcaption><h2>${CAPTIONS[view]}</h2></figcaption>
-    ${picture}
-  </figure>`;
+  return html`<section>
+    <figure>
+      <figcaption><h2>${CAPTIONS[view]}</h2></figcaption>
+      ${picture}
+    </figure>
+  </section>`;
 }
 
 function acceptedTerms({ trip, terms }: TripEvidence): Html {

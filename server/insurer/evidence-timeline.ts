@@ -33,7 +33,7 @@ const COVER_EVENTS: Record<string, string> = {
   abandon_received: 'The phone asked to cancel this cover, too late to count by itself.',
   abandon_refused: 'The insurer refused the cancellation.',
   cancelled: 'This renewal was cancelled, so it is void.',
-  billed: 'The cover was confirmed, and so could be billed.',
+  billed: 'A phone or the insurer had the cover billed.',
   waived: 'The insurer waived the bill.',
   restored: 'Our database was found to have lost time. Steps just before this may be missing.',
 };
@@ -89,7 +89,7 @@ function ledgerLines({ entries, credits, currency }: SessionRecord): TimelineLin
 function disputeLine({ openedAt, dueAt, evidence }: CaseRow, when: FormatInstant): TimelineLine {
   const { amount, currency, reason } = evidence as Record<string, string | null>;
   const sum = amount && currency ? amountText(fromDecimal(amount, currency)) : 'the payment';
-  const deadline = dueAt ? ` It wanted an answer by ${when(dueAt.toISOString())}.` : '';
+  const deadline = dueAt ? ` Deadline for an answer: ${when(dueAt.toISOString())}.` : '';
   return {
     at: openedAt.toISOString(),
     text: `The rider’s bank disputed ${sum}.${deadline}`,

@@ -29,7 +29,9 @@ export async function axeFindings(page: Page, rules?: string[]): Promise<string[
   // Left to itself, the builder loads axe into the page again, twice, for every run.
   const axeSource = (await isAxeLoaded(page)) ? EMPTY_SCRIPT : undefined;
   // The other mode opens a page of its own for each run, which doubles the time taken.
-  const axe = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page, axeSource })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] });
   const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
