@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { users } from '../db/schema/riders';
 import type { Authenticator } from '../http/access';
 import { refuseOutage } from '../outage';
@@ -17,7 +17,7 @@ const ID_TOKEN_LIFETIME_MS = HOUR_MS;
 export type Claim = Pick<VerifiedToken, 'authId' | 'tokenGeneration'>;
 
 /** Picks the token's user, unless the token has been revoked. */
-export function signedInBy({ authId, tokenGeneration }: Slots<Claim>): SQL | undefined {
+export function signedInBy({ authId, tokenGeneration }: Placeholders<Claim>): SQL | undefined {
   // Compared as any number, so that one which the column cannot hold is a refusal and no error.
   return and(eq(users.authId, authId), eq(users.tokenGeneration, sql`${tokenGeneration}::numeric`));
 }
@@ -27,7 +27,7 @@ export function claimOf({ principal }: FastifyRequest): Claim {
   return { authId: principal.authId, tokenGeneration: principal.tokenGeneration };
 }
 
-const findRider = prepared((db, claim: Slots<Claim>) =>
+const findRider = prepared((db, claim: Placeholders<Claim>) =>
   db.select({ id: users.id }).from(users).where(signedInBy(claim)),
 );
 

@@ -2,7 +2,7 @@ import { and, desc, eq, ne, or, type SQL } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import { afterCursor, type Sequenced } from '../db/paging';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { sessions } from '../db/schema/sessions';
 import { found } from '../refusal';
 import type { SessionKey } from './rider-messages';
@@ -41,7 +41,7 @@ export function listSessions(
   return findSessions(ctx, userId, where, limit);
 }
 
-const selectSession = prepared((db, { id, userId }: Slots<SessionKey>) =>
+const selectSession = prepared((db, { id, userId }: Placeholders<SessionKey>) =>
   db
     .select(SESSION_VIEW)
     .from(sessions)

@@ -7,7 +7,7 @@ import { AUTO_OFF_AFTER_MS } from '../../src/lib/domain/session';
 import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { photoClaims, sessions, type SessionRow } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { recordEvent } from '../events/events';
@@ -131,7 +131,7 @@ function checkQuote(quote: Quote, terms: Terms): void {
   if (!unchanged) throw new Refusal('quote_changed');
 }
 
-const insertSession = prepared((db, session: Slots<NewSession>) =>
+const insertSession = prepared((db, session: Placeholders<NewSession>) =>
   db.insert(sessions).values(session).onConflictDoNothing().returning(),
 );
 
@@ -162,7 +162,7 @@ async function insert(
 }
 
 const insertClaims = prepared(
-  (db, { digests, sessionId }: Slots<{ digests: string[]; sessionId: string }>) =>
+  (db, { digests, sessionId }: Placeholders<{ digests: string[]; sessionId: string }>) =>
     db
       .insert(photoClaims)
       .values({ sha256: sql`unnest(${digests}::text[])`, sessionId })

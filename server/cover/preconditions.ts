@@ -8,7 +8,7 @@ import { calendarDateAt } from '../../src/lib/domain/time';
 import { hasDebt } from '../ledger/conditions';
 import type { Db } from '../db/database';
 import { nestedRows } from '../db/nested-rows';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
@@ -46,39 +46,40 @@ interface Subject {
   sessionId: string;
 }
 
-const selectPreconditions = prepared((db, { userId, vehicleId, sessionId }: Slots<Subject>) =>
-  db
-    .select({
-      timeZone: policy.timeZone,
-      termsVersion: policy.termsVersion,
-      tax: policy.tax,
-      pause: policy.pause,
-      vehicle: vehicles,
-      holder: { fullName: profiles.fullName, licenceExpiry: profiles.licenceExpiry },
-      sessions: nestedRows(
-        sessions,
-        sql`${sessions.id} = ${sessionId} or (${sessions.vehicleId} = ${vehicles.id} and ${IS_OPEN})`,
-      ),
-      abandoned: anyRow(
-        earlyAbandons,
-        eq(earlyAbandons.userId, userId),
-        eq(earlyAbandons.sessionId, sessionId),
-      ),
-      cards: nestedRows(
-        paymentMethods,
-        and(eq(paymentMethods.userId, userId), sql`${paymentMethods.isDefault}`),
-        ['isDefault', 'status', 'expiresOn'],
-      ),
-      owesMoney: hasDebt(userId),
-      onHold: isOnHold(userId),
-      deletionRequested: anyRow(deletionRequests, eq(deletionRequests.userId, userId)),
-    })
-    .from(policy)
-    .leftJoin(
-      vehicles,
-      and(eq(vehicles.id, vehicleId), eq(vehicles.userId, userId), isNull(vehicles.deletedAt)),
-    )
-    .leftJoin(profiles, eq(profiles.userId, userId)),
+const selectPreconditions = prepared(
+  (db, { userId, vehicleId, sessionId }: Placeholders<Subject>) =>
+    db
+      .select({
+        timeZone: policy.timeZone,
+        termsVersion: policy.termsVersion,
+        tax: policy.tax,
+        pause: policy.pause,
+        vehicle: vehicles,
+        holder: { fullName: profiles.fullName, licenceExpiry: profiles.licenceExpiry },
+        sessions: nestedRows(
+          sessions,
+          sql`${sessions.id} = ${sessionId} or (${sessions.vehicleId} = ${vehicles.id} and ${IS_OPEN})`,
+        ),
+        abandoned: anyRow(
+          earlyAbandons,
+          eq(earlyAbandons.userId, userId),
+          eq(earlyAbandons.sessionId, sessionId),
+        ),
+        cards: nestedRows(
+          paymentMethods,
+          and(eq(paymentMethods.userId, userId), sql`${paymentMethods.isDefault}`),
+          ['isDefault', 'status', 'expiresOn'],
+        ),
+        owesMoney: hasDebt(userId),
+        onHold: isOnHold(userId),
+        deletionRequested: anyRow(deletionRequests, eq(deletionRequests.userId, userId)),
+      })
+      .from(policy)
+      .leftJoin(
+        vehicles,
+        and(eq(vehicles.id, vehicleId), eq(vehicles.userId, userId), isNull(vehicles.deletedAt)),
+      )
+      .leftJoin(profiles, eq(profiles.userId, userId)),
 );
 
 /** One statement, because the rider's lock is held while it runs. */

@@ -3,7 +3,7 @@ import { ALLOWANCE_WINDOW_MS } from '../../src/lib/domain/tour/allowance';
 import type { CoverRecord } from '../../src/lib/domain/tour/record';
 import type { Db } from '../db/database';
 import { nestedRows } from '../db/nested-rows';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { policy } from '../db/schema/policy';
 import { doubts, sessions, type SessionRow } from '../db/schema/sessions';
 import { found } from '../refusal';
@@ -28,7 +28,7 @@ const selectRecord = prepared(
       userId,
       sessionId,
       since,
-    }: Slots<{ userId: string; sessionId: string | null; since: string }>,
+    }: Placeholders<{ userId: string; sessionId: string | null; since: string }>,
   ) =>
     db
       .select({

@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from './database';
-import { prepared, type Slots } from './prepared';
+import { prepared, type Placeholders } from './prepared';
 import { users } from './schema/riders';
 
-const lock = prepared((db, { userId }: Slots<{ userId: string }>) =>
+const lock = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
   db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update'),
 );
 

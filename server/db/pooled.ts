@@ -11,7 +11,7 @@ export const connectionOf = (db: Db): Db => connections.get(db) ?? db;
 /**
  * The one place that replaces a part of Drizzle. Its `transaction` never returns a connection whose
  * `begin` fails, so each restart of the database would shrink the pool for good. It also makes a
- * new handle each time, on which every prepared statement would have to be built again.
+ * new handle each time, on which every prepared query would have to be built again.
  */
 export function overPool(pool: pg.Pool): Db {
   const handles = new WeakMap<pg.PoolClient, Db>();

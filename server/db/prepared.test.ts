@@ -19,7 +19,7 @@ async function addKey(sha256: string) {
   return async () => (await db.select().from(insurerKeys).where(eq(insurerKeys.sha256, sha256)))[0];
 }
 
-test('one statement sets a value, clears it with null, and leaves it when undefined', async () => {
+test('one query sets a value, clears it with null, and leaves it when undefined', async () => {
   const read = await addKey('changed');
   await update(world.ctx.db, 'changed', { name: 'First', revokedAt: MOMENT });
   await update(world.ctx.db, 'changed', { name: 'Second', revokedAt: undefined });
@@ -28,7 +28,7 @@ test('one statement sets a value, clears it with null, and leaves it when undefi
   expect(await read()).toMatchObject({ name: 'Third', revokedAt: null });
 });
 
-test('a statement that was first used outside a transaction still rolls back with one', async () => {
+test('a query that was first used outside a transaction still rolls back with one', async () => {
   const read = await addKey('rolled back');
   await update(world.ctx.db, 'rolled back', { name: 'Kept' });
   const undone = world.ctx.db.transaction(async (tx) => {

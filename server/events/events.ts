@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { EventType } from '../../src/lib/contract/back-office';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { events } from '../db/schema/events';
 import { webhookEndpoint } from '../db/schema/insurer';
 import { found } from '../refusal';
@@ -13,7 +13,7 @@ interface NewEvent {
   subjectId: string;
 }
 
-const insertEvent = prepared((db, event: Slots<NewEvent & { at: Date }>) =>
+const insertEvent = prepared((db, event: Placeholders<NewEvent & { at: Date }>) =>
   db
     .insert(events)
     .values(event)

@@ -24,7 +24,7 @@ export async function readCopy(ctx: Context): Promise<void> {
 }
 
 /** Writes nothing while the database is behind, since a new beat would hide the loss. */
-export async function beat(ctx: Context): Promise<void> {
+export async function recordHeartbeat(ctx: Context): Promise<void> {
   const [row] = await ctx.db
     .update(heartbeat)
     .set({ atMs: sql`greatest(${heartbeat.atMs} + 1, extract(epoch from now()) * 1000)` })

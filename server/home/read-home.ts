@@ -3,7 +3,7 @@ import { signedInBy, type Claim } from '../auth/authenticate';
 import { debtsOf } from '../ledger/payment-view';
 import { homeColumns, termsVersionsOnHome } from '../cover/on-home';
 import { nestedRows } from '../db/nested-rows';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { paymentMethods } from '../db/schema/cards';
 import { policy, terms } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
@@ -15,7 +15,7 @@ import { holdsOf } from '../holds/holds';
  * One statement, the check of the token included, so that the reply is one consistent moment and
  * costs one round trip. It finds no row for a revoked token.
  */
-export const readHome = prepared((db, claim: Slots<Claim>) =>
+export const readHome = prepared((db, claim: Placeholders<Claim>) =>
   db
     .select({
       policy,

@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { counters } from '../db/schema/sign-in';
 import { expirySweep } from '../jobs/expiry';
 import type { Sweep } from '../jobs/sweep';
@@ -32,7 +32,7 @@ interface Use {
   sliding: boolean;
 }
 
-const addUse = prepared((db, { subject, name, now, expiresAt, sliding }: Slots<Use>) => {
+const addUse = prepared((db, { subject, name, now, expiresAt, sliding }: Placeholders<Use>) => {
   const live = sql`${counters.expiresAt} > ${now}`;
   return db
     .insert(counters)

@@ -5,7 +5,7 @@ import { id as idSchema } from '../../src/lib/contract/common';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { insurerKeys } from '../db/schema/insurer';
 import type { Authenticator } from '../http/access';
 import { found } from '../refusal';
@@ -66,7 +66,7 @@ export async function revokeInsurerKey(db: Db, id: string, now: Date): Promise<b
   });
 }
 
-const findLiveKey = prepared((db, key: Slots<{ sha256: string }>) =>
+const findLiveKey = prepared((db, key: Placeholders<{ sha256: string }>) =>
   db
     .select({ keyId: insurerKeys.id, scopes: insurerKeys.scopes })
     .from(insurerKeys)

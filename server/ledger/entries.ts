@@ -3,7 +3,7 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { CardName } from '../../src/lib/contract/payment';
 import type { EntryKind } from '../../src/lib/domain/ledger';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { ledgerEntries } from '../db/schema/billing';
 
 export interface Entry {
@@ -17,7 +17,9 @@ export interface Entry {
 
 export type NewEntry = Omit<typeof ledgerEntries.$inferInsert, 'seq'>;
 
-const insert = prepared((db, entry: Slots<NewEntry>) => db.insert(ledgerEntries).values(entry));
+const insert = prepared((db, entry: Placeholders<NewEntry>) =>
+  db.insert(ledgerEntries).values(entry),
+);
 
 /** The one write to the ledger. */
 export async function addEntry(tx: Db, entry: NewEntry): Promise<Entry> {

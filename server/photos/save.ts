@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import type { FieldIssue } from '../../src/lib/domain/field-issue';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { prepared, type Slots } from '../db/prepared';
+import { prepared, type Placeholders } from '../db/prepared';
 import { photos } from '../db/schema/photos';
 import { refuseOutage } from '../outage';
 import { Refusal, refuseIssues } from '../refusal';
@@ -49,11 +49,11 @@ async function decodeAll(inspected: Inspected[]): Promise<Buffer[]> {
 }
 
 const insertUnclaimed = prepared(
-  (db, { ids, ...shared }: Slots<{ ids: string[]; userId: string; discardAt: Date }>) =>
+  (db, { ids, ...shared }: Placeholders<{ ids: string[]; userId: string; discardAt: Date }>) =>
     db.insert(photos).values({ id: sql`unnest(${ids}::uuid[])`, ...shared }),
 );
 
-const keepUnexpired = prepared((db, { ids, now }: Slots<{ ids: string[]; now: Date }>) =>
+const keepUnexpired = prepared((db, { ids, now }: Placeholders<{ ids: string[]; now: Date }>) =>
   db
     .update(photos)
     .set({ discardAt: null })

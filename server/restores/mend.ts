@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { unconfirmOpenTrips } from '../cover/restore';
 import type { Db } from '../db/database';
 import { restores, type RestoreRow } from '../db/schema/restores';
-import { beat, readCopy, readLatestRestore, takeLostTime } from '../heartbeat/heartbeat';
+import { readCopy, readLatestRestore, recordHeartbeat, takeLostTime } from '../heartbeat/heartbeat';
 import type { Sweep } from '../jobs/sweep';
 import { keepUploadsUnderWay } from '../photos/discard';
 import { restartWaitingPeriods } from '../privacy/request';
@@ -51,7 +51,7 @@ export async function keepHeartbeat(ctx: Context): Promise<void> {
   try {
     // What this instance remembers can show a loss even while the store is down.
     await readCopy(ctx).finally(() => mendLostTime(ctx));
-    await beat(ctx);
+    await recordHeartbeat(ctx);
   } catch (err) {
     ctx.log.warn({ err }, 'The heartbeat failed, so a restore may go unnoticed and erasure waits');
   }

@@ -5,7 +5,7 @@ import { taxMinorOfEntry, type TaxRate } from '../../src/lib/domain/tax';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
-import { prepared, preparedUpdate, type Slots } from '../db/prepared';
+import { prepared, preparedUpdate, type Placeholders } from '../db/prepared';
 import { charges, type ChargeRow } from '../db/schema/billing';
 import { recordTransition, type Transition } from '../db/transitions';
 import { queueEmail } from '../outbox/queue';
@@ -25,13 +25,13 @@ const TAXED_ROW = {
   tax: sql<TaxRate | null>`(select s.tax from sessions s where s.id = charges.session_id)`,
 };
 
-const select = prepared((db, { sessionId }: Slots<{ sessionId: string }>) =>
+const select = prepared((db, { sessionId }: Placeholders<{ sessionId: string }>) =>
   db
     .select({ row: TAXED_ROW, entries: entriesOf(sql`charges.session_id`) })
     .from(charges)
     .where(eq(charges.sessionId, sessionId)),
 );
-const insert = prepared((db, row: Slots<typeof charges.$inferInsert>) =>
+const insert = prepared((db, row: Placeholders<typeof charges.$inferInsert>) =>
   db.insert(charges).values(row).returning(TAXED_ROW),
 );
 const update = preparedUpdate(charges, charges.sessionId);

@@ -27,13 +27,13 @@ afterAll(async () => {
 });
 
 test('500 trips outlive a killed instance and a database crash, each charged once', async () => {
-  const setbacks = { dropped: 0, unavailable: 0 };
+  const failures = { dropped: 0, unavailable: 0 };
   /** Repeats a call as a phone would. Any other failure, a 500 included, fails the test. */
   async function persist(call: () => Promise<Reply>): Promise<Session> {
     for (; ; await sleep(RETRY_MS)) {
       const reply = await call().catch(() => null);
-      if (!reply) setbacks.dropped += 1;
-      else if (reply.status === 503) setbacks.unavailable += 1;
+      if (!reply) failures.dropped += 1;
+      else if (reply.status === 503) failures.unavailable += 1;
       else return succeeded(reply);
     }
   }
@@ -68,8 +68,8 @@ test('500 trips outlive a killed instance and a database crash, each charged onc
     expect(await Promise.all(statuses).finally(postgres.start)).toEqual([200, 503]);
   }
   await Promise.all([disrupt(), ...fleet.map(ride)]);
-  expect(setbacks.dropped).toBeGreaterThan(0);
-  expect(setbacks.unavailable).toBeGreaterThan(0);
+  expect(failures.dropped).toBeGreaterThan(0);
+  expect(failures.unavailable).toBeGreaterThan(0);
 
   // Far enough for the jobs that the dead instance held to expire and be retried.
   for (let step = 0; step < 4; step++) await cluster.advance(600);
