@@ -160,12 +160,14 @@ function brokenByBackDating({ before, after, message, nowMs, history }: Step) {
   if (lowered.some(({ id }) => wasRefused || history.upheld.includes(id))) {
     return 'the outcome of a case was undone';
   }
+  const isTooOld = ({ period }: TourSession) => nowMs > period.startedAtMs + 30 * DAY;
+  if (lowered.some(isTooOld)) return 'a bill was lowered after 30 days';
   const counts = ({ id }: TourSession) =>
     !history.restored.includes(id) && !history.waived.includes(id);
   const [was, now] = [before, after].map(({ record }) => record.sessions.filter(counts));
   const savedDays = (valueOf(was, nowMs) - valueOf(now, nowMs)) / 6000;
   if (savedDays === 0) return;
-  if (nowMs > now.at(-1).period.startedAtMs + 30 * DAY) return 'a doubt was applied after 30 days';
+  if (isTooOld(now.at(-1))) return 'a doubt was applied after 30 days';
   const lateOffs = ({ record }: World) => ({
     ...before,
     record: { ...record, doubts: record.doubts.filter(({ kind }) => kind === 'late_off') },

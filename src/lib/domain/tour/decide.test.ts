@@ -64,6 +64,15 @@ describe('a doubt', () => {
     expect(usedDaysOf(play(steps))).toBeCloseTo(worthDays, 4);
   });
 
+  test('a restore does not let an off rewrite a bill after 30 days', () => {
+    const shownAgain = [seen(), restore(HOUR), seen(2 * HOUR)];
+    expect(summary(play([...shownAgain, off(30 * DAY, MINUTE)], oneTrip(6)))).toEqual(billed(5));
+    expect(summary(play([...shownAgain, off(30 * DAY + 1, MINUTE)]))).toEqual({
+      ...billed(180),
+      cases: ['late_off'],
+    });
+  });
+
   test('it is applied for 30 days from its trip’s start, and is then the insurer’s', () => {
     expect(summary(play([seen(), off(30 * DAY, MINUTE)]))).toEqual(billed(5));
     expect(summary(play([seen(), off(30 * DAY + 1, MINUTE)]))).toEqual({

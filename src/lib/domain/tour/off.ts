@@ -56,7 +56,7 @@ function needsInsurer(record: CoverRecord, { session, worth }: LateOff, nowMs: n
     (rest, { id }) => withoutDoubtOfWithholding(rest, id),
     record.doubts,
   );
-  return worth > 0 && (isTooOld(session, nowMs) || !fits({ ...record, doubts }, worth, nowMs));
+  return isTooOld(session, nowMs) || (worth > 0 && !fits({ ...record, doubts }, worth, nowMs));
 }
 
 /** The insurer decides on the earliest off that it has been given, and on each only once. */
