@@ -184,7 +184,7 @@ test('a trip that ends with a failed default says that no card was tried', async
 
   await app.signIn(rider.email);
   await app.open('View receipt', 'Receipt');
-  await expect(app.text(/^No card was tried/)).toBeVisible();
+  await expect(app.text(/^For \$5\.00 of it: No card was tried/)).toBeVisible();
   await app.button('Pay with Mastercard ending 4444').click();
   await expect(app.fact('Paid with Mastercard ending 4444')).toHaveText('$5.00');
 });
