@@ -65,7 +65,7 @@ test('a receipt follows an off that came past the limits, up to the insurer’s 
   await succeeded(end(rider, trip.id, trip.startedAt!));
   await openReceipt(app, rider.email);
   await expect(app.text('The insurer is reviewing an earlier switch-off')).toBeVisible();
-  await expect(app.text(/reached us too late to count by itself\./)).toBeVisible();
+  await expect(app.text(/reached us too late to be applied automatically\./)).toBeVisible();
   await expect(app.fact('Amount')).toHaveText('$45.00');
 
   const { items } = await succeeded(insurer.get(`/insurer/cases?userId=${rider.userId}`));

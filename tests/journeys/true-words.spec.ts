@@ -104,7 +104,7 @@ test.describe('killed while switching on, and opened two hours later', () => {
     await app.button('Confirm').click();
     await reply.reached;
     await relaunch(page, () => sandbox.advance(2 * HOUR + MINUTE));
-    await expect(page.getByText('it is billed from then: $15.00 so far')).toBeVisible();
+    await expect(page.getByText('you pay from its start: $15.00 so far')).toBeVisible();
     await expect(app.coverSwitch).not.toBeChecked();
     expect(await sessionsOf(rider)).toMatchObject([{ confirmed: false }]);
   });

@@ -24,6 +24,8 @@ describe('a second phone that finds old cover which no phone has shown', () => {
     await b.reconnect();
     expect([b.shown().state, kinds(b.beside())]).toEqual(['checking', ['keep_or_cancel']]);
     expect(await b.sessions()).toMatchObject([{ state: 'active', confirmed: false }]);
+    const [elsewhere] = signedOutNotices(b.phone.cover.getState(), b.phone.clock.now());
+    expect(elsewhere.title).toContain('Cover may be on');
     return { ...b, id: b.shown().sessionId };
   }
 
@@ -45,6 +47,20 @@ describe('a second phone that finds old cover which no phone has shown', () => {
     expect([shown().state, phone.cover.getState().queue]).toEqual(['on', []]);
     await reconnect();
     expect(await sessions()).toMatchObject([{ confirmed: true }]);
+  });
+
+  test.for([
+    ['cancelActivation', 'end', 'did_start'],
+    ['keepActivation', 'end', 'ended_elsewhere'],
+    ['keepActivation', 'abandon', 'voided'],
+  ])('%s after an %s elsewhere shows off, with no word from Home', async ([answer, call, said]) => {
+    const { phone, rider, id, settled, shown, notices } = await found();
+    await succeeded(rider.post(`/sessions/${id}/${call}`, {}));
+    phone.weather = { home: 'lose_request' };
+    await settled(phone.cover[answer](id));
+    expect([shown().state, kinds(notices())]).toEqual(['off', [said]]);
+    await settled(phone.launch());
+    expect(shown().state).toBe('off');
   });
 });
 
@@ -95,7 +111,7 @@ describe('when the insurer ends cover', () => {
   });
 });
 
-describe('a message that comes too late to count by itself', () => {
+describe('a message that comes too late to be applied automatically', () => {
   async function resolve({ rider, reconnect }, outcome) {
     const open = `/insurer/cases?status=open&userId=${rider.userId}`;
     const [{ id }] = (await succeeded(world.insurer.get(open))).items;
@@ -148,6 +164,15 @@ describe('a trip that the server does not know', () => {
     expect(trip.shown().state).toBe('on');
     return { ...trip, id };
   }
+
+  test('is on the proof only until the vehicle is on again', async () => {
+    const { phone, vehicle, settled, activateAgain, notices, reconnect } = await forgotten();
+    const proof = () => kinds(lostCoverNotices(phone.cover.getState(), vehicle.id));
+    await reconnect();
+    expect(proof()).toEqual(['no_record']);
+    await settled(activateAgain());
+    expect([proof(), kinds(notices())]).toEqual([[], ['no_record']]);
+  });
 
   test.for(['Home', 'its off'])(
     'is said to have no record, when %s finds that out',

@@ -31,7 +31,7 @@ export function useEmailChange(): EmailChange {
   const [isConfirmed, setConfirmed] = useState(false);
   const address = awaited?.email ?? lastTried;
 
-  // Home can bring the news before the reply does, when the reply is lost, or after a restart.
+  // Home can show the new address before the reply does, when the reply is lost, or after a restart.
   const isOnHome = user.email !== oldEmail || user.email === awaited?.email;
   const changedTo = isOnHome ? user.email : isConfirmed ? address : null;
   useEffect(() => {

@@ -100,9 +100,8 @@ export interface Api {
   ): Promise<Session | null>;
   /** With no `deviceEndedAt`, the server ends it on receipt. */
   endSession(id: string, deviceEndedAt: string | null, endToken?: string): Promise<Session>;
-  reportSeen(id: string): Promise<unknown>;
   /** The session is null if no upload with that id has arrived. */
-  abandonSession(id: string): Promise<{ session: Session | null }>;
+  report(id: string, what: 'seen' | 'abandon'): Promise<{ session: Session | null }>;
   acknowledgeAutoOff(id: string): Promise<unknown>;
   requestDeletion(receipt: string): Promise<DeletionRequest>;
   deletionProgress(receipt: string): Promise<DeletionProgress>;
@@ -132,8 +131,6 @@ export function createApi(options: ClientOptions): Api {
   const upload = (fields: object) => ({ body: multipart(fields), timeoutMs: UPLOAD_TIMEOUT_MS });
   const relayed = { body: {}, timeoutMs: RELAYED_TIMEOUT_MS };
   const at = encodeURIComponent;
-  const tell = (id: string, what: string) =>
-    client.call('POST', `/sessions/${at(id)}/${what}`, empty, { body: {} });
 
   return {
     config: () => client.call('GET', '/config', appConfig, { bearer: null }),
@@ -203,10 +200,10 @@ export function createApi(options: ClientOptions): Api {
         .then(({ renewalSession }) => renewalSession),
     endSession: (id, deviceEndedAt, bearer) =>
       client.call('POST', `/sessions/${at(id)}/end`, session, { body: { deviceEndedAt }, bearer }),
-    reportSeen: (id) => tell(id, 'seen'),
-    abandonSession: (id) =>
-      client.call('POST', `/sessions/${at(id)}/abandon`, reportedSession, { body: {} }),
-    acknowledgeAutoOff: (id) => tell(id, 'auto-off-notice'),
+    report: (id, what) =>
+      client.call('POST', `/sessions/${at(id)}/${what}`, reportedSession, { body: {} }),
+    acknowledgeAutoOff: (id) =>
+      client.call('POST', `/sessions/${at(id)}/auto-off-notice`, empty, { body: {} }),
     requestDeletion: (receipt) =>
       client.call('POST', '/deletion-requests', deletionRequest, { ...relayed, body: { receipt } }),
     deletionProgress: (receipt) =>

@@ -4,7 +4,7 @@ import type { CoverContext } from './context';
 import { withUpdate } from './trip-updates';
 import { keyOf } from './queue';
 import type { Queued } from './state';
-import { heldSession, withMissing } from './trips';
+import { heldSession, openSessions, withMissing } from './trips';
 
 type Off = Queued & { kind: 'off' };
 
@@ -14,6 +14,10 @@ export interface Delivery {
   /** Acts on the server's answer to a message, and takes the message off the queue. */
   settle(entry: Queued, session: Session | null): Promise<void>;
 }
+
+/** Stopped before its deadline, and any renewal with it. The phone can tell an auto-off by itself. */
+const wasStopped = ({ state, endReason }: Session): boolean =>
+  state === 'failed' || (state === 'ended' && endReason !== 'auto_off');
 
 export function createDelivery({ api, clock, store, queue, snapshot }: CoverContext): Delivery {
   const inFlight = new Map<string, Promise<boolean>>();
@@ -37,8 +41,8 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
   async function send(entry: Queued): Promise<Session | null> {
     const { kind, sessionId } = entry;
     if (kind === 'off') return sendOff(entry);
-    if (kind === 'abandon') return (await api.abandonSession(sessionId)).session;
-    await (kind === 'seen' ? api.reportSeen(sessionId) : api.acknowledgeAutoOff(sessionId));
+    if (kind === 'abandon' || kind === 'seen') return (await api.report(sessionId, kind)).session;
+    await api.acknowledgeAutoOff(sessionId);
     return null;
   }
 
@@ -65,9 +69,26 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
     const isOwn = home?.user.id === session.userId;
     const reading = isOwn ? { tripUpdates: withUpdate(tripUpdates, 'abandon', session) } : {};
     // An abandon that goes to the insurer still ends the cover.
-    return session.review
+    return session.review || wasStopped(session)
       ? snapshot.close({ sessionId, offAtMs: null }, reading)
       : changeOpen(sessionId, { everConfirmed: session.everConfirmed }, reading);
+  }
+
+  /** The reply may be this phone's first word that the cover it shows has been stopped. */
+  function applySeen({ sessionId }: Queued, session: Session | null): Promise<boolean> {
+    const { home, tripUpdates } = store.get();
+    const isListed = openSessions(home).some(({ id }) => id === sessionId);
+    if (!isListed || !session || !wasStopped(session)) {
+      return changeOpen(sessionId, { everConfirmed: true });
+    }
+    const stays = ({ id, renewalOf }: Session) => id !== sessionId && renewalOf !== sessionId;
+    return snapshot.amend(
+      ({ activeSessions, renewals }) => ({
+        activeSessions: activeSessions.filter(stays),
+        renewals: renewals.filter(stays),
+      }),
+      { tripUpdates: withUpdate(tripUpdates, 'left_home', session) },
+    );
   }
 
   function changeOpen(sessionId: string, change: Partial<Session>, reading = {}): Promise<boolean> {
@@ -85,7 +106,7 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
   function apply(entry: Queued, session: Session | null): Promise<boolean> {
     if (entry.kind === 'off') return applyOff(entry, session);
     if (entry.kind === 'abandon') return applyAbandon(entry, session);
-    if (entry.kind === 'seen') return changeOpen(entry.sessionId, { everConfirmed: true });
+    if (entry.kind === 'seen') return applySeen(entry, session);
     return snapshot.amend((home) => ({
       autoOffNotices: home.autoOffNotices.filter(({ id }) => id !== entry.sessionId),
     }));
@@ -112,7 +133,7 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
       }
     }
     await settle(entry, session);
-    return entry.kind === 'off' || entry.kind === 'abandon';
+    return entry.kind === 'off' || entry.kind === 'abandon' || (!!session && wasStopped(session));
   }
 
   function canSend(entry: Queued): boolean {

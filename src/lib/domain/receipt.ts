@@ -59,7 +59,7 @@ export const EXPLANATIONS: Record<TripOutcome, string | null> = {
   failed: 'Cover did not start, so this costs nothing.',
   cancelled: 'This renewal was cancelled, so it costs nothing.',
   unconfirmed:
-    'We have no word from a phone that this cover was used, so it has not been billed. It still will be if a phone or the insurer confirms it.',
+    'No phone has told us that this cover was used, so it has not been billed. It will be billed if a phone or the insurer confirms it.',
   pending: 'This trip has ended. Its payment has not gone through yet.',
   declined: 'Your card was not charged.',
   unpaid: 'Your card was not charged.',
@@ -145,7 +145,7 @@ function reviewRemarks({ review, lateOff }: TripRecord, format: Formats): Remark
   const deed = review.of === 'off' ? 'an earlier switch-off' : 'your cancellation';
   const dated =
     lateOff && review.of === 'off' ? `, dated ${format.moment(Date.parse(lateOff.offAt))},` : '';
-  const body = `It${dated} reached us too late to count by itself. ${sequel}`;
+  const body = `It${dated} reached us too late to be applied automatically. ${sequel}`;
   return [{ title: `The insurer ${verb} ${deed}`, body }];
 }
 

@@ -31,6 +31,6 @@ export function blockerNotice(
 ): NoticeText<ActivationBlocker> {
   const isWait = ['vehicle_pending', 'deletion_requested', 'cover_paused'].includes(kind);
   const pause = kind === 'cover_paused' && home?.insurer.pause;
-  const body = pause ? `${more ?? ''} Their reason: ${pause.reason}`.trim() : more;
+  const body = pause ? `${more ?? ''} The insurer’s reason: ${pause.reason}`.trim() : more;
   return { kind, tone: isWait ? 'waiting' : 'problem', title: problemText(kind), body };
 }

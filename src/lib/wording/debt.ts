@@ -65,9 +65,9 @@ export function debtText(
   today: CalendarDate,
   receiptOf?: string,
 ): DebtText | null {
-  const told = debts.filter(({ sessionId }) => !receiptOf || sessionId === receiptOf);
-  const waiting = told.filter(({ retrying }) => !retrying);
-  const debt = waiting.at(-1) ?? told.find(({ delayed }) => delayed) ?? told[0];
+  const shown = debts.filter(({ sessionId }) => !receiptOf || sessionId === receiptOf);
+  const waiting = shown.filter(({ retrying }) => !retrying);
+  const debt = waiting.at(-1) ?? shown.find(({ delayed }) => delayed) ?? shown[0];
   if (!debt) return null;
   const { sessionId } = debt;
   const owed = owedText(debts);

@@ -1,7 +1,6 @@
 import type { Hold } from '../contract/hold';
 import type { Session } from '../contract/session';
 import type { CoverState } from '../cover/state';
-import { vehicleWithPlate } from '../display/words';
 import { autoOffTitle } from '../domain/receipt';
 import { referenceOf } from '../domain/session';
 import { missingTripNotices } from './missing-trip';
@@ -15,16 +14,12 @@ export type HomeNotice = NoticeText<
 
 function endedByInsurer(session: Session): HomeNotice {
   const deed = session.state === 'failed' ? 'cancelled your renewal' : 'ended your cover';
-  const facts =
-    session.state === 'failed'
-      ? `It will not cover ${vehicleWithPlate(session)}, and nothing is charged for it.`
-      : endOf(session);
   return {
     kind: 'ended_by_insurer',
     tone: 'problem',
     sessionId: session.id,
     title: `The insurer ${deed}`,
-    body: `${facts} Their reason: ${session.insurerReason ?? 'none was given.'}`,
+    body: `${endOf(session)} Their reason: ${session.insurerReason ?? 'none was given.'}`,
   };
 }
 
@@ -71,11 +66,15 @@ export function homeNotices(state: CoverState, nowMs: number): HomeNotice[] {
   ];
 }
 
-/** Why a vehicle has lost cover that its rider did not end. The proof says so, read or not. */
+/** Why a vehicle lost cover that its rider did not end. Its proof says so until it is on again. */
 export function lostCoverNotices(state: CoverState, vehicleId: string): HomeNotice[] {
   const isOwn = (each: { vehicleId?: string }): boolean => each.vehicleId === vehicleId;
+  const running = state.home?.activeSessions.find(isOwn);
+  const missingTrips = state.missingTrips.filter(
+    (each) => isOwn(each) && !(running && Date.parse(running.startedAt ?? '') > each.startedAtMs),
+  );
   return [
-    ...missingTripNotices({ ...state, missingTrips: state.missingTrips.filter(isOwn) }),
+    ...missingTripNotices({ ...state, missingTrips }),
     ...(state.home?.endedByInsurer ?? [])
       .filter((each) => isOwn(each) && isSettled(state, each))
       .map(endedByInsurer),

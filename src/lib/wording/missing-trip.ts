@@ -23,7 +23,7 @@ export function missingTripNotices(state: CoverState): NoticeText<'no_record'>[]
       tone: 'problem',
       sessionId,
       title: 'We have no record of a trip',
-      body: `This phone had cover${name} from ${formatShortDateTime(startedAtMs)}. Do not rely on it. ${call} ${whom}, and give the reference ${referenceOf(sessionId)}.`,
+      body: `This phone showed cover${name} from ${formatShortDateTime(startedAtMs)}. Do not rely on it. ${call} ${whom}, and give the reference ${referenceOf(sessionId)}.`,
     };
   });
 }

@@ -7,7 +7,7 @@ import type { CoverState } from '../cover/state';
 import { noRestartWarning } from './blockers';
 import { missingTripNotices } from './missing-trip';
 import type { NoticeText } from './notice-text';
-import { heldSession, signedOutCover, type Ending } from '../cover/trips';
+import { heldSession, isOpen, needsRidersChoice, signedOutCover, type Ending } from '../cover/trips';
 
 export interface OffQuestion {
   kind: 'running' | 'unknown';
@@ -80,11 +80,14 @@ export function signedOutNotices(
     const { sessionId } = entry;
     if (entry.state === 'ending') return { ...endingNotice(entry, nowMs), sessionId };
     const session = heldSession(state, sessionId);
+    const isSure = session && isOpen(session, nowMs) && !needsRidersChoice(state, session, nowMs);
     return {
       kind: 'left_on',
       tone: 'waiting',
       sessionId,
-      title: session ? `Cover is on for ${vehicleWithPlate(session)}` : 'Cover was left on',
+      title: session
+        ? `Cover ${isSure ? 'is' : 'may be'} on for ${vehicleWithPlate(session)}`
+        : 'Cover was left on',
       body: `It started ${formatWhen(entry.startedAtMs, nowMs)}. Unless it has been ended elsewhere, it is billed until it is switched off.`,
     };
   });

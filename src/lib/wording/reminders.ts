@@ -72,7 +72,7 @@ export function remindersFor(state: CoverState, nowMs: number): Reminder[] {
       held,
       live.some(({ renewalOf }) => renewalOf === held.sessionId),
     )
-      // Android delivers late, so running out must not cancel the news of it.
+      // Android delivers late, so running out must not cancel the notification that says so.
       .filter(({ kind }) => held.phase !== 'over' || kind === 'ran_out'),
   );
   const offs = state.queue.filter(({ kind }) => kind === 'off');

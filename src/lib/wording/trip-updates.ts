@@ -21,8 +21,10 @@ const dateOf = (time: string | null): string => formatShortDateTime(Date.parse(t
 /** When a trip ended and what it cost, or that it never ran. */
 export function endOf(session: Session): string {
   const name = vehicleWithPlate(session);
-  if (session.state === 'failed')
-    return `It does not cover ${name}, and nothing is charged for it.`;
+  if (session.state === 'failed') {
+    const what = session.renewalOf ? 'The renewal' : 'That trip';
+    return `${what} does not cover ${name}, and nothing is charged for it.`;
+  }
   const cost = session.billWithheld
     ? 'It has not been charged so far, and is with the insurer to decide.'
     : `The trip cost ${formatMoney(figuresOf(session).netCost)}.`;
@@ -70,7 +72,7 @@ function reviewed(session: Session, { of, status }: NonNullable<Session['review'
   if (status === 'accepted') {
     return { kind, tone: 'neutral', title: `The insurer accepted your ${deed}`, body: facts };
   }
-  const late = `Your ${deed}${offAt} reached us too late to count by itself. ${facts}`;
+  const late = `Your ${deed}${offAt} reached us too late to be applied automatically. ${facts}`;
   return status === 'refused'
     ? { kind, tone: 'problem', title: `The insurer did not accept your ${deed}`, body: late }
     : {

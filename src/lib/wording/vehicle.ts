@@ -70,8 +70,8 @@ function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleNotice {
     return {
       ...about,
       kind: 'keep_or_cancel',
-      title: `Cover started ${formatWhen(shown.startedAtMs, nowMs)}, and no phone has shown it`,
-      body: `Keep it, and it is billed from then: ${cost} so far. Cancel it, and you were not insured. That is free, unless the insurer reviews it as late and decides otherwise.`,
+      title: `Keep or cancel the cover that started ${formatWhen(shown.startedAtMs, nowMs)}?`,
+      body: `You may not have seen it start. If you keep it, you pay from its start: ${cost} so far. If you cancel it, that time is not insured and is free, unless the insurer refuses the cancellation as too late.`,
     };
   }
   if (shown.why === 'unknown_state') {
