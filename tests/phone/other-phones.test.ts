@@ -53,9 +53,11 @@ describe('a second phone that finds old cover which no phone has shown', () => {
     ['cancelActivation', 'end', 'did_start'],
     ['keepActivation', 'end', 'ended_elsewhere'],
     ['keepActivation', 'abandon', 'voided'],
+    ['keepActivation', 'insurer’s end', 'ended_by_insurer'],
   ])('%s after an %s elsewhere shows off, with no word from Home', async ([answer, call, said]) => {
     const { phone, rider, id, settled, shown, notices } = await found();
-    await succeeded(rider.post(`/sessions/${id}/${call}`, {}));
+    if (said === 'ended_by_insurer') await endByInsurer(id);
+    else await succeeded(rider.post(`/sessions/${id}/${call}`, {}));
     phone.weather = { home: 'lose_request' };
     await settled(phone.cover[answer](id));
     expect([shown().state, kinds(notices())]).toEqual(['off', [said]]);

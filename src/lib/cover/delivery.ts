@@ -83,9 +83,10 @@ export function createDelivery({ api, clock, store, queue, snapshot }: CoverCont
     }
     const stays = ({ id, renewalOf }: Session) => id !== sessionId && renewalOf !== sessionId;
     return snapshot.amend(
-      ({ activeSessions, renewals }) => ({
+      ({ activeSessions, renewals, endedByInsurer }) => ({
         activeSessions: activeSessions.filter(stays),
         renewals: renewals.filter(stays),
+        endedByInsurer: endedByInsurer.concat(session.insurerReason === null ? [] : session),
       }),
       { tripUpdates: withUpdate(tripUpdates, 'left_home', session) },
     );

@@ -7,7 +7,13 @@ import type { CoverState } from '../cover/state';
 import { noRestartWarning } from './blockers';
 import { missingTripNotices } from './missing-trip';
 import type { NoticeText } from './notice-text';
-import { heldSession, isOpen, needsRidersChoice, signedOutCover, type Ending } from '../cover/trips';
+import {
+  heldSession,
+  isOpen,
+  needsRidersChoice,
+  signedOutCover,
+  type Ending,
+} from '../cover/trips';
 
 export interface OffQuestion {
   kind: 'running' | 'unknown';
