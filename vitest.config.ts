@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 const NEEDS_POSTGRES = ['tests/{crash,production}/**/*.test.ts'];
 const NEEDS_REGISTRY = ['tests/package/**/*.test.ts'];
@@ -6,12 +7,23 @@ const NEEDS_WEBKIT = ['tests/webkit/**/*.test.ts'];
 /** Set by .ci/run, which adds the reports up. */
 const reports = process.env.TEST_REPORTS_DIR;
 
+/** Their files are small and their tests long, and one that began last would run on alone. */
+const LONGEST = /tests\/(simulation|orderings)\//;
+
+class LongestFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const rank = ({ moduleId }: TestSpecification): number => (LONGEST.test(moduleId) ? 0 : 1);
+    return (await super.sort(files)).sort((first, second) => rank(first) - rank(second));
+  }
+}
+
 export default defineConfig({
   test: {
     // Most tests start a database and a server of their own.
     testTimeout: 60_000,
     hookTimeout: 120_000,
     maxWorkers: '100%',
+    sequence: { sequencer: LongestFirst },
     ...(reports && { reporters: ['default', ['json', { outputFile: `${reports}/vitest.json` }]] }),
     projects: [
       {
