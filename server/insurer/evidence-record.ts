@@ -3,10 +3,9 @@ import type { SessionRecord } from '../../src/lib/contract/insured-session';
 import type { Context } from '../context';
 import { cases, type CaseRow } from '../db/schema/cases';
 import { terms, type PolicyRow } from '../db/schema/policy';
-import { sessions } from '../db/schema/sessions';
 import { refuseOutage } from '../outage';
+import { photoIdIn } from '../photos/url';
 import { readPolicy } from '../policy/policy';
-import { found } from '../refusal';
 import { readSessionRecord } from './sessions';
 
 export interface EvidencePhoto {
@@ -28,14 +27,6 @@ export interface TripEvidence {
 async function readStored(ctx: Context, id: string) {
   const { db } = ctx;
   const trip = await readSessionRecord(ctx, id);
-  const [photoIds] = await db
-    .select({
-      front: sessions.photoFrontId,
-      rear: sessions.photoRearId,
-      registration: sessions.registrationPhotoId,
-    })
-    .from(sessions)
-    .where(eq(sessions.id, id));
   const [accepted] = await db.select().from(terms).where(eq(terms.version, trip.termsVersion));
   const disputes = await db
     .select()
@@ -43,19 +34,25 @@ async function readStored(ctx: Context, id: string) {
     .where(and(eq(cases.sessionId, id), eq(cases.kind, 'chargeback')))
     .orderBy(cases.seq);
   const policy = await readPolicy(db);
-  return { trip, policy, terms: accepted, disputes, photoIds: found(photoIds) };
+  return { trip, policy, terms: accepted, disputes };
 }
 
 /** Read at one moment, so that the timeline and the sums agree although an off arrives meanwhile. */
 export async function readEvidence(ctx: Context, id: string): Promise<TripEvidence> {
-  const { photoIds, ...stored } = await ctx.db.transaction((db) => readStored({ ...ctx, db }, id), {
+  const stored = await ctx.db.transaction((db) => readStored({ ...ctx, db }, id), {
     isolationLevel: 'repeatable read',
     accessMode: 'read only',
   });
+  const {
+    photoFrontUrl: front,
+    photoRearUrl: rear,
+    registrationPhotoUrl: registration,
+  } = stored.trip;
   const photos: EvidencePhoto[] = [];
   for (const view of ['front', 'rear', 'registration'] as const) {
-    const photoId = photoIds[view];
-    if (!photoId) continue;
+    const url = { front, rear, registration }[view];
+    if (!url) continue;
+    const photoId = photoIdIn(url);
     const jpeg = await ctx.photoStore.get(photoId).catch(refuseOutage(ctx, 'photo store'));
     photos.push({ id: photoId, view, jpeg });
   }

@@ -10,5 +10,6 @@ afterAll(() => {
   vi.unstubAllGlobals();
   vi.unstubAllEnvs();
   // The Firebase adapter sets variables for its SDK.
-  for (const name in process.env) if (!(name in environment)) Reflect.deleteProperty(process.env, name);
+  for (const name in process.env)
+    if (!(name in environment)) Reflect.deleteProperty(process.env, name);
 });
