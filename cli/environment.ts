@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { APP_VERSION, isOutdated } from '../src/lib/contract/app-version';
+import { APP_VERSION, isOutdated } from '../src/lib/domain/app-version';
 
 export type Environment = Record<string, string | undefined>;
 

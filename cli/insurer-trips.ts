@@ -24,7 +24,7 @@ import {
 import { saveReply, withPhotosSaved } from './insurer-files';
 import { cells, each, factsOf, fieldLines, ratesText, report, savedLines } from './insurer-output';
 
-type Trip = InsuredSession & { transitions?: SessionTransition[]; files?: string[] };
+type SessionWithRecord = InsuredSession & { transitions?: SessionTransition[]; files?: string[] };
 
 /** In the word that the rider's receipt uses. Null while the trip has not ended. */
 function paymentOf(trip: InsuredSession): string | null {
@@ -44,7 +44,7 @@ export function renewalText({ renewal }: InsuredSession): string | null {
 const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
   `${make} ${model}, ${plate}, frame ${vin}`;
 
-function tripLines(trip: Trip): string[] {
+function tripLines(trip: SessionWithRecord): string[] {
   const { currency, lateOff, netPaid, tax } = trip;
   const payment = paymentOf(trip);
   const credits = trip.credits.map(({ amount, reason }) => `${amount} ${currency}: ${reason}`);
@@ -81,8 +81,11 @@ function tripLines(trip: Trip): string[] {
   ];
 }
 
-async function show(typed: string, directory?: string): Promise<Trip> {
-  const trip = await callInsurerApi<Trip>('GET', `/sessions/${await resolveSessionId(typed)}`);
+async function show(typed: string, directory?: string): Promise<SessionWithRecord> {
+  const trip = await callInsurerApi<SessionWithRecord>(
+    'GET',
+    `/sessions/${await resolveSessionId(typed)}`,
+  );
   return withPhotosSaved(trip, directory, {
     front: trip.photoFrontUrl,
     rear: trip.photoRearUrl,
@@ -94,7 +97,7 @@ async function saveEvidence(typed: string, file: string): Promise<{ files: strin
   return saveReply(`/sessions/${await resolveSessionId(typed)}/evidence`, file);
 }
 
-async function end(typed: string, reason: string): Promise<Trip> {
+async function end(typed: string, reason: string): Promise<SessionWithRecord> {
   return callInsurerApi('POST', `/sessions/${await resolveSessionId(typed)}/end`, { reason });
 }
 

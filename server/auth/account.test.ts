@@ -18,7 +18,7 @@ afterEach(() => vi.restoreAllMocks());
 
 const codeIn = async (email) => latestCode(await world.mail(email));
 const emailOf = async (rider) => (await succeeded(rider.get('/home'))).user.email;
-const notices = async (email) =>
+const changeEmailsTo = async (email) =>
   (await world.mail(email)).filter(({ subject }) => subject.includes('has been changed'));
 async function askToMove(rider, email = freshEmail()) {
   await succeeded(rider.post('/account/email/code', { email }));
@@ -99,7 +99,7 @@ test('an address changes with a code to the new one, and the old one is told onc
   await succeeded(move(rider, proof));
   await world.advance(0);
   expect(await emailOf(rider)).toBe(proof.email);
-  const told = await notices(rider.email);
+  const told = await changeEmailsTo(rider.email);
   expect(told).toHaveLength(1);
   expect(told[0].text).not.toContain(proof.email);
   expect(await world.ctx.db.select().from(addressChanges)).toEqual([]);
@@ -210,7 +210,9 @@ test('the insurer’s change of address signs out every phone', async () => {
   await world.ctx.db.transaction((tx) => changeEmail(world.ctx, tx, change));
   await world.advance(0);
   expect((await rider.get('/home')).status).toBe(401);
-  expect(await notices(rider.email)).toMatchObject([{ text: expect.stringContaining('support') }]);
+  expect(await changeEmailsTo(rider.email)).toMatchObject([
+    { text: expect.stringContaining('support') },
+  ]);
   expect((await world.signIn(change.email)).userId).toBe(rider.userId);
 });
 

@@ -117,7 +117,7 @@ export async function* pageInParts(
   yield after;
 }
 
-export function noticePage(title: string, advice: string): string {
+export function errorPage(title: string, advice: string): string {
   return page(
     title,
     html`<main>

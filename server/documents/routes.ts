@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import * as z from 'zod/mini';
 import { documentLink, documentRequest, statementYear } from '../../src/lib/contract/document';
-import { tryAgainIn } from '../../src/lib/contract/wait';
+import { tryAgainIn } from '../../src/lib/domain/wait';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
@@ -15,7 +15,7 @@ import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 import { certificate } from './certificate';
 import { createLink, DOCUMENTS_PATH, findLink, forLink, urlOf } from './links';
-import { documentPage, noticePage, PAGE_HEADERS, type Issue } from './page';
+import { documentPage, errorPage, PAGE_HEADERS, type Issue } from './page';
 import { receipt } from './receipt';
 import { statementPage } from './statement';
 import { statementCsv } from './statement-csv';
@@ -118,7 +118,7 @@ export function documentPages(pages: FastifyInstance, ctx: Context): void {
     const [status, title, advice] = explain(err);
     if (status >= 500) request.log.error({ err }, 'A document failed');
     if (err instanceof Throttled) reply.header('retry-after', err.retryAfterSeconds);
-    return reply.code(status).type(HTML).send(noticePage(title, advice));
+    return reply.code(status).type(HTML).send(errorPage(title, advice));
   });
 
   pages.get<ByLink>(`${DOCUMENTS_PATH}/:secret`, async ({ params: { secret } }, reply) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { isOutdated } from '../../src/lib/contract/app-version';
+import { isOutdated } from '../../src/lib/domain/app-version';
 import { send, succeeded } from '../../tests/support/client';
 import { activate, approvedVehicle, end } from '../../tests/support/trips';
 import { startWorld } from '../../tests/support/world';

@@ -1,5 +1,5 @@
 import type { onRequestHookHandler } from 'fastify';
-import { APP_VERSION_HEADER, isOutdated } from '../../src/lib/contract/app-version';
+import { APP_VERSION_HEADER, isOutdated } from '../../src/lib/domain/app-version';
 import type { Config } from '../config';
 import { Refusal } from '../refusal';
 

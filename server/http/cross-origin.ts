@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import { APP_VERSION_HEADER } from '../../src/lib/contract/app-version';
+import { APP_VERSION_HEADER } from '../../src/lib/domain/app-version';
 import { SERVER_TIME_HEADER } from '../../src/lib/contract/common';
 
 /** Where Capacitor serves the app from, on iOS and on Android. The web app shares our origin. */

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { problemFor, type Problem, type ProblemCode } from '../../src/lib/contract/problems';
-import { withWait } from '../../src/lib/contract/wait';
+import { tryAgainIn } from '../../src/lib/domain/wait';
 import { isOutage } from '../db/outage';
 import { Refusal } from '../refusal';
 import { Throttled } from './rate-limit';
@@ -14,7 +14,10 @@ const CODES_BY_STATUS: Record<number, ProblemCode> = {
 };
 
 function toProblem(error: FastifyError | Refusal, request: FastifyRequest): Problem {
-  if (error instanceof Throttled) return withWait(problemFor(error.code), error.retryAfterSeconds);
+  if (error instanceof Throttled) {
+    const problem = problemFor(error.code);
+    return { ...problem, detail: `${problem.title} ${tryAgainIn(error.retryAfterSeconds)}` };
+  }
   if (error instanceof Refusal) return problemFor(error.code, error.issues);
   if (hasZodFastifySchemaValidationErrors(error)) {
     const issues = error.validation.map(({ instancePath, message = 'Not valid.' }) => ({

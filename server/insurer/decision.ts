@@ -19,7 +19,7 @@ interface Rates {
   currency: string;
 }
 
-interface Change {
+interface VehicleUpdate {
   revision: number | undefined;
   verdict?: { status: Decision['status']; rejectionReason: string | null };
   rates?: Rates;
@@ -37,7 +37,7 @@ function readRates(input: RatesInput): Rates {
 }
 
 /** What the rider is told. Nothing, when a decision is repeated. */
-function emailFor(before: VehicleRow, { verdict, rates }: Change): VehicleEmailKind | null {
+function emailFor(before: VehicleRow, { verdict, rates }: VehicleUpdate): VehicleEmailKind | null {
   const differs = (changes: object): boolean =>
     Object.entries(changes).some(([column, value]) => before[column as keyof VehicleRow] !== value);
   if (verdict && differs(verdict)) return verdict.status;
@@ -48,7 +48,7 @@ function emailFor(before: VehicleRow, { verdict, rates }: Change): VehicleEmailK
 async function apply(
   ctx: Context,
   vehicleId: string,
-  change: Change,
+  change: VehicleUpdate,
   keyId: string,
 ): Promise<void> {
   const { verdict, rates } = change;

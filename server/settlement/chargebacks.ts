@@ -8,7 +8,7 @@ import { recordEvent } from '../events/events';
 import { postEntry, queueSettlement, type Charge } from './charge-record';
 import type { Dispute } from './processor';
 
-export function isDisputeNews(known: DisputeRow | undefined, dispute: Dispute): boolean {
+export function isDisputeUnrecorded(known: DisputeRow | undefined, dispute: Dispute): boolean {
   if (!known) return true;
   const laterMs = dispute.updatedAt.getTime() - known.updatedAt.getTime();
   return laterMs > 0 || (laterMs === 0 && dispute.state !== known.state);
@@ -33,7 +33,7 @@ export async function recordDispute(
   // Money is never converted, so a dispute in another currency is left to its case.
   const booked = currency === charge.currency;
   const [known] = await tx.select().from(disputes).where(eq(disputes.id, id));
-  if (!isDisputeNews(known, dispute)) return charge;
+  if (!isDisputeUnrecorded(known, dispute)) return charge;
   await tx
     .insert(disputes)
     .values({ id, sessionId, state, updatedAt })

@@ -10,7 +10,7 @@ import {
 import { recordDeclined, recordPaid } from './paid-or-declined';
 import { creditsOf } from './lost-credits';
 import { payerOf, type Payer } from './payer';
-import { requestIdOf, storeRequest, type Change, type Step } from './plan';
+import { requestIdOf, storeRequest, type ChargeUpdate, type Step } from './plan';
 import { isProcessorError, ProcessorError, type Intent } from './processor';
 import { intentIdOf, toFoundPayment } from './read-returns';
 import { recordFailedTry } from './failed-tries';
@@ -25,14 +25,14 @@ import { recordFailedTry } from './failed-tries';
  */
 const TRIES_BEFORE_NEW_ID = 2;
 
-const toCancel: Change = (tx, charge) => storeRequest(tx, charge, 'cancel');
+const toCancel: ChargeUpdate = (tx, charge) => storeRequest(tx, charge, 'cancel');
 
-function toDeclined(ctx: SettlementContext, code: string): Change {
+function toDeclined(ctx: SettlementContext, code: string): ChargeUpdate {
   return async (tx, charge) => toCancel(tx, await recordDeclined(ctx, tx, charge, code));
 }
 
 /** What follows from an intent that has been tried or closed. */
-async function concluded(ctx: SettlementContext, intent: Intent): Promise<Change> {
+async function concluded(ctx: SettlementContext, intent: Intent): Promise<ChargeUpdate> {
   if (intent.state === 'paid') return toFoundPayment(ctx, intent);
   if (intent.state !== 'failed' && intent.state !== 'cancelled')
     throw new ProcessorError('unknown', intent.state);
@@ -51,7 +51,7 @@ async function concluded(ctx: SettlementContext, intent: Intent): Promise<Change
   };
 }
 
-function adopt(ctx: SettlementContext, { id: intentId, amountMinor, state }: Intent): Change {
+function adopt(ctx: SettlementContext, { id: intentId, amountMinor, state }: Intent): ChargeUpdate {
   return async (tx, charge) => {
     const payer = await payerOf(ctx, tx, charge);
     const next = await storeRequest(tx, charge, state === 'open' ? 'confirm' : 'cancel', {
@@ -84,7 +84,7 @@ export const createIntent: Step = async (ctx, charge) => {
   if (earlier) return adopt(ctx, earlier);
 
   // Starting over is safe: should the request still arrive, its intent is never confirmed.
-  const startOver: Change = (tx, current) => saveCharge(tx, current, NO_REQUEST);
+  const startOver: ChargeUpdate = (tx, current) => saveCharge(tx, current, NO_REQUEST);
   const payer = await payerOf(ctx, ctx.db, charge);
   if (!payer || requestMinor !== charge.dueMinor) return startOver;
   const { customerId } = payer;

@@ -3,7 +3,7 @@ import { id } from '../../src/lib/contract/common';
 import { balanceOf } from '../../src/lib/domain/ledger';
 import type { Db } from '../db/database';
 import { charges, disputes, ledgerEntries } from '../db/schema/billing';
-import { isDisputeNews } from './chargebacks';
+import { isDisputeUnrecorded } from './chargebacks';
 import type { Dispute, Intent, Processor, ProcessorRefund, Span } from './processor';
 
 /** What one of Airwallex's payments, refunds or disputes has moved, as things stand. */
@@ -22,7 +22,7 @@ export interface Compared extends Movement {
   ledgerMinor: number | null;
   sessionId: string | null;
   /** Airwallex knows something that we have not recorded. */
-  isNews: boolean;
+  isUnrecorded: boolean;
 }
 
 export function ofIntent(intent: Intent): Movement {
@@ -81,13 +81,13 @@ export async function compareWithLedger(db: Db, page: Movement[]): Promise<Compa
     const its = entries.filter((entry) => entry.providerId === movement.providerId);
     const ledgerMinor = its.length > 0 ? balanceOf(its)[TOTAL_OF[movement.kind]] : null;
     const trip = trips.find(({ intentId }) => intentId === movement.intentId);
-    const isNews = dispute
-      ? isDisputeNews(
+    const isUnrecorded = dispute
+      ? isDisputeUnrecorded(
           known.find((row) => row.id === dispute.id),
           dispute,
         )
       : (ledgerMinor ?? 0) !== movement.minor || (intent?.state === 'processing' && !trip);
     const sessionId = trip?.sessionId ?? id.safeParse(intent?.orderId).data ?? null;
-    return { ...movement, ledgerMinor, sessionId, isNews };
+    return { ...movement, ledgerMinor, sessionId, isUnrecorded };
   });
 }

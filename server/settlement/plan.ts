@@ -76,7 +76,7 @@ async function plan(ctx: SettlementContext, tx: Db, charge: Charge): Promise<Cha
   return markSettled(ctx, tx, await recordDeclined(ctx, tx, charge, NO_USABLE_CARD));
 }
 
-export type Change = (tx: Db, current: Charge) => Promise<Charge>;
+export type ChargeUpdate = (tx: Db, current: Charge) => Promise<Charge>;
 
 /** A charge after a step. `unsent`: this worker has just stored its request, so none has sent it. */
 type Progress = { charge: Charge; unsent: boolean } | undefined;
@@ -88,7 +88,7 @@ type Progress = { charge: Charge; unsent: boolean } | undefined;
 export async function advance(
   ctx: SettlementContext,
   seen: Charge,
-  change?: Change,
+  change?: ChargeUpdate,
 ): Promise<Progress> {
   let unsent = false;
   const charge = await withCharge(ctx, seen, async (tx, current) => {
@@ -107,7 +107,7 @@ export type Step = (
   ctx: SettlementContext,
   charge: Charge,
   unsent: boolean,
-) => Promise<Change | undefined>;
+) => Promise<ChargeUpdate | undefined>;
 
 export function requestIdOf({ requestId }: Charge): string {
   if (requestId === null) throw new Error('This step needs a request id');

@@ -3,7 +3,7 @@ import { withCharge, type Charge } from './charge-record';
 import { recordDispute } from './chargebacks';
 import type { SettlementContext } from './context';
 import { recordPaid } from './paid-or-declined';
-import type { Change } from './plan';
+import type { ChargeUpdate } from './plan';
 import type { Dispute, Intent } from './processor';
 import { recordRefund } from './refunds';
 
@@ -16,13 +16,13 @@ export function intentIdOf({ intentId }: Charge): string {
 export async function readReturns(
   ctx: Context,
   intentId: string,
-): Promise<{ disputes: Dispute[]; record: Change }> {
+): Promise<{ disputes: Dispute[]; record: ChargeUpdate }> {
   const refunds = await ctx.processor.findRefunds(intentId);
   const disputes = await ctx.processor.findDisputes(intentId);
   refunds.sort((a, b) => a.madeAt.getTime() - b.madeAt.getTime());
   // Failures first, so that the refund which replaced one is not taken for a credit.
   refunds.sort((a, b) => Number(b.status === 'failed') - Number(a.status === 'failed'));
-  const record: Change = async (tx, current) => {
+  const record: ChargeUpdate = async (tx, current) => {
     let charge = current;
     for (const refund of refunds) charge = await recordRefund(ctx, tx, charge, refund);
     for (const dispute of disputes) charge = await recordDispute(ctx, tx, charge, dispute);
@@ -37,7 +37,10 @@ export async function reviewPayment(ctx: Context, seen: Charge): Promise<Charge 
 }
 
 /** For a payment that was found and not just made, since part of it may have gone back since. */
-export async function toFoundPayment(ctx: SettlementContext, intent: Intent): Promise<Change> {
+export async function toFoundPayment(
+  ctx: SettlementContext,
+  intent: Intent,
+): Promise<ChargeUpdate> {
   const { record } = await readReturns(ctx, intent.id);
   return async (tx, charge) => record(tx, await recordPaid(ctx, tx, charge, intent));
 }

@@ -65,8 +65,8 @@ async function* fromBothSides(ctx: Context, span: Span): AsyncGenerator<Movement
 
 /** Records what the ledger lacks, and reads both sides again, since either may have moved on. */
 async function mend(ctx: SettlementContext, compared: Compared): Promise<Compared[]> {
-  const { isNews, sessionId } = compared;
-  if (!isNews || !sessionId || !(await ctx.readTrip(ctx.db, sessionId))) return [compared];
+  const { isUnrecorded, sessionId } = compared;
+  if (!isUnrecorded || !sessionId || !(await ctx.readTrip(ctx.db, sessionId))) return [compared];
   await reviewTrip(ctx, sessionId);
   return compareWithLedger(ctx.db, [await readAgain(ctx, compared)]);
 }

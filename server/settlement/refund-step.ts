@@ -12,7 +12,7 @@ import {
 } from './charge-record';
 import { recordRejection } from './failed-tries';
 import { creditsOf } from './lost-credits';
-import { requestIdOf, type Change, type Step } from './plan';
+import { requestIdOf, type ChargeUpdate, type Step } from './plan';
 import { isProcessorError, ProcessorError, type Dispute } from './processor';
 import { intentIdOf, readReturns, reviewPayment } from './read-returns';
 import { recordRefund } from './refunds';
@@ -26,13 +26,13 @@ const DISPUTE_WATCH_MS = HOUR_MS;
  */
 const TRIES_BEFORE_NEW_ID = 11;
 
-const dropRequest: Change = (tx, charge) => saveCharge(tx, charge, NO_REQUEST);
+const dropRequest: ChargeUpdate = (tx, charge) => saveCharge(tx, charge, NO_REQUEST);
 
 /** The ledger cannot count a chargeback in another currency, so a refund could come on top of it. */
 const stopsRefunds = (dispute: Dispute, { currency }: Charge): boolean =>
   dispute.state === 'taken' && (dispute.isOpen || dispute.currency !== currency);
 
-function awaitDispute(ctx: Context): Change {
+function awaitDispute(ctx: Context): ChargeUpdate {
   return async (tx, charge) => {
     await settleAt(ctx, tx, charge, new Date(ctx.clock.now() + DISPUTE_WATCH_MS));
     if (charge.step !== 'await_dispute') await queueMoneyEmail(ctx, tx, charge);

@@ -29,7 +29,7 @@ const retryDelayMs = (failures: number): number =>
 /** A refund only ever moves on through these, whatever a stale reading says. */
 const ORDER: (RefundRow['status'] | undefined)[] = [undefined, 'accepted', 'settled', 'failed'];
 
-function isRefundNews(known: RefundRow | undefined, { status }: ProcessorRefund): boolean {
+function isRefundUnrecorded(known: RefundRow | undefined, { status }: ProcessorRefund): boolean {
   return ORDER.indexOf(status) > ORDER.indexOf(known?.status);
 }
 
@@ -111,7 +111,7 @@ export async function recordRefund(
   const answersRequest = refund.requestId !== null && refund.requestId === current.requestId;
   let charge = answersRequest ? await saveCharge(tx, current, NO_REQUEST) : current;
   const [known] = await tx.select().from(refunds).where(eq(refunds.id, id));
-  if (!isRefundNews(known, refund)) return charge;
+  if (!isRefundUnrecorded(known, refund)) return charge;
 
   const learnt = { status, statusLearntAt: new Date(ctx.clock.now()) };
   await tx

@@ -45,8 +45,8 @@ export async function scanProcessor(ctx: Context): Promise<boolean> {
   const span = { from: new Date(readUpToMs - OVERLAP_MS) };
   try {
     for await (const page of (await hasUsedAirwallex(db)) ? movementsIn(processor, span) : []) {
-      for (const { isNews, sessionId } of await compareWithLedger(db, page)) {
-        if (isNews && sessionId) await queueReview(ctx, sessionId);
+      for (const { isUnrecorded, sessionId } of await compareWithLedger(db, page)) {
+        if (isUnrecorded && sessionId) await queueReview(ctx, sessionId);
       }
     }
     await db.update(processorScan).set({ readUpTo: startedAt });

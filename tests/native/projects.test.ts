@@ -4,7 +4,7 @@ import plist from 'plist';
 import { describe, expect, test } from 'vitest';
 import config from '../../capacitor.config';
 import { serverOrigin } from '../../scripts/native/vite-plugin';
-import { APP_VERSION } from '../../src/lib/contract/app-version';
+import { APP_VERSION } from '../../src/lib/domain/app-version';
 import { linkedPlugins } from './phone/plugin-headers';
 
 const text = (path: string) => readFileSync(path, 'utf8');

@@ -1,4 +1,4 @@
-import { APP_VERSION, isOutdated } from '../../lib/contract/app-version';
+import { APP_VERSION, isOutdated } from '../../lib/domain/app-version';
 import { updateWebApp } from '../../lib/platform/web-update';
 import { useHome } from '../cover/use-cover';
 

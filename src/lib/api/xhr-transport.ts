@@ -1,4 +1,4 @@
-import { APP_VERSION, APP_VERSION_HEADER } from '../contract/app-version';
+import { APP_VERSION, APP_VERSION_HEADER } from '../domain/app-version';
 import { SERVER_TIME_HEADER } from '../contract/common';
 import type { Transport } from './ports';
 

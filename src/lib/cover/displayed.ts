@@ -1,4 +1,4 @@
-import { APP_VERSION, isOutdated } from '../contract/app-version';
+import { APP_VERSION, isOutdated } from '../domain/app-version';
 import type { Home } from '../contract/home';
 import type { Session } from '../contract/session';
 import type { Vehicle } from '../contract/vehicle';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { APP_VERSION } from '../../lib/contract/app-version';
+import { APP_VERSION } from '../../lib/domain/app-version';
 import type { InsurerHelp } from '../../lib/contract/insurer';
 import { CallButton } from '../../ui/Button';
 import { Cell, Fact, Group } from '../../ui/Group';

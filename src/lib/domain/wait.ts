@@ -1,5 +1,3 @@
-import type { Problem } from './problems';
-
 const UNITS = [
   { name: 'hour', seconds: 3600, from: 2 * 3600 },
   { name: 'minute', seconds: 60, from: 60 },
@@ -14,9 +12,4 @@ function inWords(seconds: number): string {
 
 export function tryAgainIn(seconds: number): string {
   return `Try again in ${inWords(seconds)}.`;
-}
-
-/** A refusal for rate that says how long it lasts. The app shows its `detail`. */
-export function withWait(problem: Problem, seconds: number): Problem {
-  return { ...problem, detail: `${problem.title} ${tryAgainIn(seconds)}` };
 }
