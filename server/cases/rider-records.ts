@@ -4,7 +4,7 @@ import { cases } from '../db/schema/cases';
 import { readHolds } from '../holds/holds';
 
 /** For the export. The insurer's notes are about the rider, so they are in it. */
-export async function casesAndHoldOf(
+export async function casesAndHoldsOf(
   db: Db,
   userId: string,
 ): Promise<{ holds: object[]; cases: object[] }> {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { listCards } from '../cards/cards';
 import { toPaymentMethod } from '../cards/payment-method-view';
-import { casesAndHoldOf } from '../cases/rider-records';
+import { casesAndHoldsOf } from '../cases/rider-records';
 import type { Context } from '../context';
 import { documentLinks } from '../db/schema/documents';
 import { addressChanges, pastProfiles, users } from '../db/schema/riders';
@@ -53,7 +53,7 @@ export async function readRiderRecords(ctx: Context, userId: string): Promise<ob
       submittedAt: row.submittedAt,
       deletedAt: row.deletedAt,
     })),
-    ...(await casesAndHoldOf(db, userId)),
+    ...(await casesAndHoldsOf(db, userId)),
     documentLinks: await db
       .select({ kind, sessionId, year, expiresAt })
       .from(documentLinks)

@@ -1,3 +1,4 @@
+import { and, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { casesOf } from '../../tests/support/back-office';
 import {
@@ -11,6 +12,7 @@ import {
 import { succeeded } from '../../tests/support/client';
 import { OPEN } from '../../sandbox/airwallex/returns';
 import { DAY_MS } from '../../src/lib/domain/time';
+import { events } from '../db/schema/events';
 import { oldestUnsettledAt } from './unsettled';
 import { HOUR_S, world } from '../../tests/support/shared-world';
 import { forgottenTrip, startTrip } from '../../tests/support/started-trip';
@@ -118,7 +120,10 @@ test('each time that a bank takes the money, the hold comes with one open case',
   await moveTo('CHARGEBACK', 'REQUIRES_RESPONSE');
   expect(await openCases()).toMatchObject([{ evidence: { stage: 'CHARGEBACK' } }]);
   await moveTo('CHARGEBACK', 'WON');
+  const released = and(eq(events.type, 'rider.released'), eq(events.subjectId, trip.userId));
+  const releases = await world.ctx.db.$count(events, released);
   await moveTo('PRE_ARBITRATION', 'REQUIRES_RESPONSE');
+  expect(await world.ctx.db.$count(events, released)).toBe(releases);
   expect(await openCases()).toMatchObject([{ evidence: { stage: 'PRE_ARBITRATION' } }]);
   await release();
 

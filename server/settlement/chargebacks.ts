@@ -48,7 +48,6 @@ export async function recordDispute(
   const before = booked
     ? await timesTaken(tx, id)
     : Number((known?.state ?? 'inquiry') !== 'inquiry');
-  if (moved && taken) await closeCase(ctx, tx, caseAfter(before));
   await openCase(ctx, tx, {
     ...caseAfter(moved && taken ? before + 1 : before),
     dueAt: dispute.dueAt,
@@ -58,6 +57,8 @@ export async function recordDispute(
 
   if (taken) {
     await holdForCase(ctx, tx, caseAfter(before + 1));
+    // Only now, so that the rider is not released between the two holds.
+    await closeCase(ctx, tx, caseAfter(before));
     await recordEvent(ctx, tx, { type: 'charge.charged_back', subjectId: sessionId });
   }
   const posted = await postEntry(ctx, tx, charge, {
