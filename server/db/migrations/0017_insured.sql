@@ -15,3 +15,5 @@ UPDATE "sessions" trip SET "year" = vehicle."year", "engine_cc" = vehicle."engin
 	"declared_value_currency" = vehicle."declared_value_currency"
 FROM "vehicles" vehicle
 WHERE vehicle."id" = trip."vehicle_id" AND vehicle."submitted_at" <= trip."requested_at";
+--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD COLUMN "tax_minor" bigint;
