@@ -124,7 +124,7 @@ describe('a message that comes too late to be applied automatically', () => {
   }
 
   test.for([
-    ['accept', 'The insurer accepted your switch-off', '$5.00'],
+    ['accept', 'We have accepted your switch-off', '$5.00'],
     ['refuse', 'The insurer did not accept your switch-off', '$180.00'],
   ])('an off’s case is announced, and then its outcome: %s', async ([outcome, title, cost]) => {
     const trip = await coveredPhone(world);

@@ -134,19 +134,20 @@ function endRemarks(trip: TripRecord): Remark[] {
 }
 
 const REVIEW_WORDS = {
-  open: ['is reviewing', 'We will give you the outcome here and by e-mail.'],
-  accepted: ['accepted', 'This receipt allows for it.'],
-  refused: ['did not accept', 'It has not changed this trip.'],
+  open: ['The insurer is reviewing', 'We will give you the outcome here and by e-mail.'],
+  // Not always by the insurer: one that comes to fit the allowance is accepted by itself.
+  accepted: ['We have accepted', 'This receipt allows for it.'],
+  refused: ['The insurer did not accept', 'It has not changed this trip.'],
 } as const;
 
 function reviewRemarks({ review, lateOff }: TripRecord, format: Formats): Remark[] {
   if (!review) return [];
-  const [verb, sequel] = REVIEW_WORDS[review.status];
+  const [outcome, sequel] = REVIEW_WORDS[review.status];
   const deed = review.of === 'off' ? 'an earlier switch-off' : 'your cancellation';
   const dated =
     lateOff && review.of === 'off' ? `, dated ${format.moment(Date.parse(lateOff.offAt))},` : '';
   const body = `It${dated} reached us too late to be applied automatically. ${sequel}`;
-  return [{ title: `The insurer ${verb} ${deed}`, body }];
+  return [{ title: `${outcome} ${deed}`, body }];
 }
 
 function moneyRemarksOf(trip: TripRecord, { sums }: TripFigures, format: Formats): Remark[] {

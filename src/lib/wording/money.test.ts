@@ -56,7 +56,7 @@ describe('a receipt', () => {
 
   test.each([
     ['off', 'open', 'The insurer is reviewing an earlier switch-off'],
-    ['off', 'accepted', 'The insurer accepted an earlier switch-off'],
+    ['off', 'accepted', 'We have accepted an earlier switch-off'],
     ['abandon', 'refused', 'The insurer did not accept your cancellation'],
   ] as const)('says that a late %s is %s', (of, status, title) => {
     expect(said(PAID, { endReason: 'rider', review: { of, status } }).remarks).toMatchObject([

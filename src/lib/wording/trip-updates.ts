@@ -70,7 +70,7 @@ function reviewed(session: Session, { of, status }: NonNullable<Session['review'
   const facts = `${started}${endOf(session)}`;
   const kind = `review_${status}` as const;
   if (status === 'accepted') {
-    return { kind, tone: 'neutral', title: `The insurer accepted your ${deed}`, body: facts };
+    return { kind, tone: 'neutral', title: `We have accepted your ${deed}`, body: facts };
   }
   const late = `Your ${deed}${offAt} reached us too late to be applied automatically. ${facts}`;
   return status === 'refused'
