@@ -14,7 +14,7 @@ const READINGS = {
   by_auto_off: /\bswitched off (automatically|by itself)\b/i,
   by_insurer: /\binsurer (has )?(ended|cancelled)\b/i,
   in_review: /\binsurer is reviewing\b/i,
-  accepted: /\binsurer (has )?accepted\b/i,
+  accepted: /\bwe have accepted\b/i,
   refused: /\binsurer did not accept\b/i,
   free: /\bnothing (was|has been|is) charged\b|\bcosts nothing\b|\bnothing to pay\b|\bowe nothing\b/i,
   cost: /\btrip (?:now )?costs? \D{0,4}([\d.,]*\d)/i,
