@@ -140,6 +140,20 @@ describe('a message that comes too late to be applied automatically', () => {
     expect(trip.notices()).toMatchObject([{ title, body: expect.stringContaining(cost) }]);
   });
 
+  test('an abandon takes back "did not start" when the case is about another phone’s off', async () => {
+    const trip = await newPhone(world);
+    trip.phone.weather = { ...OFFLINE, start: 'lose_reply' };
+    await trip.settled(trip.activate());
+    const [{ id, startedAt }] = await trip.sessions();
+    await succeeded(trip.rider.post(`/sessions/${id}/seen`, {}));
+    await world.advance(31 * 24 * HOUR_S);
+    await succeeded(trip.rider.post(`/sessions/${id}/end`, { deviceEndedAt: startedAt }));
+    await trip.reconnect();
+    expect(trip.notices()).toMatchObject([
+      { kind: 'review_open', body: expect.stringContaining('Cover did start.') },
+    ]);
+  });
+
   test('an abandon takes back "did not start", and blames no other phone', async () => {
     const trip = await newPhone(world);
     trip.phone.weather = { ...OFFLINE, start: 'lose_reply' };

@@ -63,10 +63,15 @@ function neverRan(session: Session): UpdateNotice {
 }
 
 /** A late switch-off or cancellation that went to the insurer. */
-function reviewed(session: Session, { of, status }: NonNullable<Session['review']>): UpdateNotice {
+function reviewed(
+  { cause, session }: TripUpdate,
+  { of, status }: NonNullable<Session['review']>,
+): UpdateNotice {
   const offAt = session.lateOff && of === 'off' ? ` of ${dateOf(session.lateOff.offAt)}` : '';
   const deed = of === 'off' ? 'switch-off' : 'cancellation';
-  const started = of === 'abandon' && session.state !== 'failed' ? 'Cover did start. ' : '';
+  // A phone that abandoned the trip has said that it did not start, whatever its case is about.
+  const started =
+    [cause, of].includes('abandon') && session.state !== 'failed' ? 'Cover did start. ' : '';
   const facts = `${started}${endOf(session)}`;
   const kind = `review_${status}` as const;
   if (status === 'accepted') {
@@ -92,7 +97,7 @@ export function updateNotice(state: CoverState, update: TripUpdate): UpdateNotic
   // The reply to an end token names no vehicle.
   if (!session.plate) return null;
   if (review)
-    return cause === 'outcome' && review.status === 'open' ? null : reviewed(session, review);
+    return cause === 'outcome' && review.status === 'open' ? null : reviewed(update, review);
   if (cause === 'abandon' && session.state !== 'failed') return didStart(session);
   // Unless Home cannot be had, wait for it: it may hold a later trip.
   if (!checked && !state.failure) return null;
