@@ -5,6 +5,8 @@ import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { signInCodes } from '../db/schema/sign-in';
+import { expirySweep } from '../jobs/expiry';
+import type { Sweep } from '../jobs/sweep';
 import { isRefusedForGood, type Mail } from '../outbox/mailer';
 import { networkDigest } from '../http/rate-limit';
 import { refuseOutage } from '../outage';
@@ -140,4 +142,8 @@ export async function redeemCode(
   const customToken = await grantSignIn(ctx, guess.email);
   await spendCode();
   return customToken;
+}
+
+export function codeSweeps(ctx: Context): Sweep[] {
+  return [expirySweep(ctx, 'expired-codes', signInCodes)];
 }

@@ -1,8 +1,6 @@
 import { isNull, sql } from 'drizzle-orm';
-import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { events } from '../db/schema/events';
-import type { Sweep } from '../jobs/sweep';
 
 const EVENTS_PER_BATCH = 1000;
 const POSITIONS_PER_MS = 100;
@@ -43,7 +41,4 @@ export async function placeEvents(ctx: Context): Promise<boolean> {
   });
 }
 
-/** A reader places what it finds waiting. This keeps that little. */
-export function eventSweeps(ctx: Context): Sweep[] {
-  return [{ name: 'place-events', everyMs: MINUTE_MS, run: () => placeEvents(ctx) }];
-}
+

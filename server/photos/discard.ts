@@ -13,6 +13,7 @@ import { HOUR_MS, MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { photos } from '../db/schema/photos';
+import { isUpToDate } from '../heartbeat/heartbeat';
 
 const BATCH_SIZE = 50;
 /** Longer than any request lasts. After it, the sweep removes what a killed server left behind. */
@@ -68,7 +69,7 @@ export async function removePhotos(ctx: Context, which: SQL | undefined): Promis
   return ids.length === BATCH_SIZE;
 }
 
-export function isDue(ctx: Context): SQL {
+function isDue(ctx: Context): SQL {
   return lte(photos.discardAt, new Date(ctx.clock.now()));
 }
 
@@ -76,4 +77,9 @@ export function isDue(ctx: Context): SQL {
 export async function removeDiscarded(ctx: Context, userId?: string): Promise<void> {
   const due = and(isDue(ctx), userId === undefined ? undefined : eq(photos.userId, userId));
   for (let more = true; more;) more = await removePhotos(ctx, due);
+}
+
+export async function sweepDiscarded(ctx: Context): Promise<boolean> {
+  const anyDue = (await ctx.db.$count(photos, isDue(ctx))) > 0;
+  return anyDue && (await isUpToDate(ctx)) && removePhotos(ctx, isDue(ctx));
 }

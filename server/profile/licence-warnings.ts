@@ -1,9 +1,8 @@
 import { and, between, inArray, not, sql } from 'drizzle-orm';
 import { LICENCE_WARNING_DAYS } from '../../src/lib/domain/profile';
-import { calendarDateAt, HOUR_MS } from '../../src/lib/domain/time';
+import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { profiles } from '../db/schema/riders';
-import type { Sweep } from '../jobs/sweep';
 import { queueEmail } from '../outbox/queue';
 import { readPolicy } from '../policy/policy';
 import { isLeaving } from './leaving';
@@ -11,7 +10,7 @@ import { isLeaving } from './leaving';
 const BATCH_SIZE = 200;
 
 /** Queues one e-mail for each expiry date, however many instances look. */
-async function queueWarnings(ctx: Context): Promise<boolean> {
+export async function queueLicenceWarnings(ctx: Context): Promise<boolean> {
   const today = calendarDateAt(ctx.clock.now(), (await readPolicy(ctx.db)).timeZone);
   const due = and(
     sql`${profiles.warnedOfExpiry} is distinct from ${profiles.licenceExpiry}`,
@@ -37,6 +36,4 @@ async function queueWarnings(ctx: Context): Promise<boolean> {
   });
 }
 
-export function licenceSweeps(ctx: Context): Sweep[] {
-  return [{ name: 'licence-expiry', everyMs: HOUR_MS, run: () => queueWarnings(ctx) }];
-}
+

@@ -1,17 +1,14 @@
 import { eq, not } from 'drizzle-orm';
-import { SECOND_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { unconfirmOpenTrips } from '../cover/restore';
 import type { Db } from '../db/database';
 import { restores, type RestoreRow } from '../db/schema/restores';
 import { readCopy, readLatestRestore, recordHeartbeat, takeLostTime } from '../heartbeat/heartbeat';
-import type { Sweep } from '../jobs/sweep';
 import { keepUploadsUnderWay } from '../photos/discard';
 import { restartWaitingPeriods } from '../privacy/request';
 import { hurryScan } from '../settlement/scan';
 
-/** A loss that is shorter than this can go unnoticed. Each beat costs a read and a write of the bucket. */
-const BEAT_EVERY_MS = 15 * SECOND_MS;
+
 
 /** Records a loss once, with the mending that must happen only once. */
 async function record(
@@ -57,7 +54,4 @@ export async function keepHeartbeat(ctx: Context): Promise<void> {
   }
 }
 
-export function restoreSweeps(ctx: Context): Sweep[] {
-  const run = (): Promise<boolean> => keepHeartbeat(ctx).then(() => false);
-  return [{ name: 'heartbeat', everyMs: BEAT_EVERY_MS, run }];
-}
+

@@ -1,13 +1,11 @@
-import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { charges } from '../db/schema/billing';
 import type { Handlers } from '../jobs/jobs';
-import type { Sweep } from '../jobs/sweep';
 import { settleAt } from './charge-record';
 import type { SettlementContext } from './context';
 import { ProcessorError } from './processor';
 import { reviewTrip } from './review-trip';
-import { hurryScan, scanProcessor } from './scan';
+import { hurryScan } from './scan';
 import { settleCharge } from './settle';
 import { AT_WORK } from './unsettled';
 
@@ -50,6 +48,4 @@ export async function resumeSettlement(ctx: Context): Promise<void> {
   await hurryScan(ctx.db);
 }
 
-export function settlementSweeps(ctx: Context): Sweep[] {
-  return [{ name: 'processor-scan', everyMs: MINUTE_MS, run: () => scanProcessor(ctx) }];
-}
+
