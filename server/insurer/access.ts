@@ -1,5 +1,8 @@
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { Scope } from '../../src/lib/contract/back-office';
+import { recordAudit, type NewAuditEntry } from '../audit/audit';
+import type { Context } from '../context';
+import type { Db } from '../db/database';
 
 /** The config of a route that only a key with this scope may call. */
 export const needs = (scope: Scope): FastifyContextConfig => ({ access: ['insurer'], scope });
@@ -14,4 +17,14 @@ export const readsMoney = needs('finance');
 export function keyIdOf({ principal }: FastifyRequest): string {
   if (principal?.kind !== 'insurer') throw new Error('This route is not the insurer’s');
   return principal.keyId;
+}
+
+/** Audits what the request did, as its key's and dated now. Give it the change's transaction. */
+export function auditRequest(
+  ctx: Context,
+  tx: Db,
+  request: FastifyRequest,
+  entry: Pick<NewAuditEntry, 'action' | 'subjectId' | 'detail'>,
+): Promise<void> {
+  return recordAudit(tx, { ...entry, at: new Date(ctx.clock.now()), keyId: keyIdOf(request) });
 }

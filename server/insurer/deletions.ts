@@ -1,4 +1,4 @@
-import { desc, type SQL } from 'drizzle-orm';
+import { desc, eq, type SQL } from 'drizzle-orm';
 import type { TrackedDeletion } from '../../src/lib/contract/back-office';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
@@ -24,4 +24,8 @@ export async function readDeletions(
     erasedAt: row.erasedAt?.toISOString() ?? null,
     recordsKept: row.recordsKept,
   }));
+}
+
+export async function readDeletionOf(db: Db, userId: string): Promise<TrackedDeletion | null> {
+  return (await readDeletions(db, eq(deletionRequests.userId, userId), 1))[0] ?? null;
 }

@@ -9,7 +9,6 @@ import {
   riderDebt,
 } from '../../src/lib/contract/ledger';
 import { DAY_MS } from '../../src/lib/domain/time';
-import { recordAudit } from '../audit/audit';
 import { giveCredit, reviewBeforeCredit } from '../settlement/credits';
 import { readDebts } from '../ledger/debtors';
 import { ProcessorError } from '../settlement/processor';
@@ -23,7 +22,7 @@ import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { found, Refusal } from '../refusal';
-import { keyIdOf, needs, readsMoney } from './access';
+import { auditRequest, needs, readsMoney } from './access';
 import { readPeriod } from './period';
 
 /** A month, with room for a change of clocks. Each hundred payments cost a call to Airwallex. */
@@ -46,9 +45,8 @@ export function moneyRoutes(api: Api, ctx: Context): void {
       await ctx.db.transaction(async (tx) => {
         const { id: sessionId, currency } = await lockSession(ctx, tx, request.params.id);
         if (!(await giveCredit(ctx, tx, { ...request.body, sessionId, reviewed }))) return;
-        await recordAudit(tx, {
-          at: new Date(ctx.clock.now()),
-          keyId: keyIdOf(request),
+        await auditRequest(ctx, tx, request, {
+
           action: 'session.credited',
           subjectId: sessionId,
           detail: { creditId: request.body.id, amount: request.body.amount, currency },

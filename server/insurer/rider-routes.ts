@@ -10,7 +10,6 @@ import {
   riderSummary,
   type RiderSummary,
 } from '../../src/lib/contract/rider-record';
-import { recordAudit } from '../audit/audit';
 import { changeEmail } from '../auth/change-email';
 import { signOutEverywhere, stopTokenRenewal } from '../auth/sign-out';
 import type { Context } from '../context';
@@ -21,7 +20,7 @@ import { liftHold, liftOnlyHold, placeHold } from '../holds/holds';
 import { idParams, type Api } from '../http/routes';
 import { EXPORT_HEADERS, exportRider } from '../privacy/export';
 import { Refusal } from '../refusal';
-import { insurerOnly, keyIdOf, needs } from './access';
+import { auditRequest, insurerOnly, needs } from './access';
 import { searchCursor, searchRiders } from './rider-search';
 import { readRiderRecord, readRiderSummaries, readRiderSummary } from './riders';
 
@@ -31,10 +30,7 @@ const config = needs('support');
 const onRider = { params: idParams, response: { 200: riderSummary } };
 
 export function riderRoutes(api: Api, ctx: Context): void {
-  function audit(db: Db, request: RiderRequest, action: AuditEntry['action']): Promise<void> {
-    const [at, keyId] = [new Date(ctx.clock.now()), keyIdOf(request)];
-    return recordAudit(db, { at, keyId, action, subjectId: request.params.id });
-  }
+  
 
   function act(
     request: RiderRequest,
@@ -46,7 +42,7 @@ export function riderRoutes(api: Api, ctx: Context): void {
       await lockRider(tx, userId);
       if (!(await readRiderSummary(tx, userId)).email) throw new Refusal('rider_erased');
       await change(tx, userId);
-      await audit(tx, request, action);
+      await auditRequest(ctx, tx, request, { action, subjectId: userId });
       return readRiderSummary(tx, userId);
     });
   }
@@ -162,7 +158,7 @@ export function riderRoutes(api: Api, ctx: Context): void {
     { config, schema: { summary: 'All that is held on a rider, as a download', params: idParams } },
     async (request, reply) => {
       const { id } = await readRiderSummary(ctx.db, request.params.id);
-      await audit(ctx.db, request, 'rider.exported');
+      await auditRequest(ctx, ctx.db, request, { action: 'rider.exported', subjectId: id });
       const download = await exportRider(ctx, id);
       return reply.headers(EXPORT_HEADERS).send(download);
     },

@@ -8,12 +8,11 @@ import { listDoubts } from '../cover/doubts';
 import { listInsuredSessions } from '../cover/insured-sessions';
 import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
-import { deletionRequests } from '../db/schema/privacy';
 import { profiles, users } from '../db/schema/riders';
 import { holdsOf } from '../holds/holds';
 import { found } from '../refusal';
 import { heldBy } from '../vehicles/find-vehicle';
-import { readDeletions } from './deletions';
+import { readDeletionOf } from './deletions';
 import { toHolder } from './holder';
 import { matchNationalIds } from './national-ids';
 import { readVehicles } from './review';
@@ -62,7 +61,7 @@ export async function readRiderRecord(ctx: Context, userId: string): Promise<Rid
   const holder = toHolder(ctx, profile, summary.email);
   const matches = await matchNationalIds(ctx, [{ userId, holder }]);
   const open = and(eq(cases.userId, userId), eq(cases.status, 'open'));
-  const [deletionRequest = null] = await readDeletions(db, eq(deletionRequests.userId, userId), 1);
+  const deletionRequest = await readDeletionOf(db, userId);
   return {
     ...summary,
     holder,

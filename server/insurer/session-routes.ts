@@ -8,7 +8,6 @@ import {
   sessionFilter,
   sessionRecord,
 } from '../../src/lib/contract/insured-session';
-import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessions';
 import { endByInsurer } from '../cover/insurer-messages';
@@ -16,7 +15,7 @@ import { lookUpCover } from '../cover/coverage';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { found } from '../refusal';
-import { insurerOnly, keyIdOf, needs } from './access';
+import { auditRequest, insurerOnly, needs } from './access';
 import { readPeriod } from './period';
 import { readSessionRecord } from './sessions';
 
@@ -66,8 +65,7 @@ export function sessionLookUpRoutes(api: Api, ctx: Context): void {
       const { id } = request.params;
       await ctx.db.transaction(async (tx) => {
         if (!(await endByInsurer(ctx, tx, id, request.body.reason))) return;
-        const [at, keyId] = [new Date(ctx.clock.now()), keyIdOf(request)];
-        await recordAudit(tx, { at, keyId, action: 'session.ended', subjectId: id });
+        await auditRequest(ctx, tx, request, { action: 'session.ended', subjectId: id });
       });
       return found(await readInsuredSession(ctx, id));
     },
