@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
-import { countUse, Throttled } from '../http/rate-limit';
+import { spendAsRider } from '../http/rate-limit';
 import { UPLOADS_PER_RIDER } from '../photos/upload';
 import { found, Refusal } from '../refusal';
 import { applyMessage } from './apply-message';
@@ -73,9 +73,7 @@ async function abandonEarly(
   nowMs: number,
 ): Promise<void> {
   if ((await tx.$count(sessions, eq(sessions.id, sessionId))) > 0) throw new Refusal('not_found');
-  const rider = ctx.keyring.digest('rider', userId);
-  const { count, expiresAt } = await countUse(tx, rider, EARLY_ABANDONS_PER_RIDER, nowMs);
-  if (count > EARLY_ABANDONS_PER_RIDER.max) throw new Throttled('rate_limited', expiresAt, nowMs);
+  await spendAsRider(ctx, userId, EARLY_ABANDONS_PER_RIDER, tx);
   await tx
     .insert(earlyAbandons)
     .values({ userId, sessionId, receivedAt: new Date(nowMs) })

@@ -9,7 +9,7 @@ import { findSession } from '../cover/find-sessions';
 import type { DocumentLinkRow } from '../db/schema/documents';
 import { riderId } from '../http/access';
 import { csvHeaders } from '../http/csv';
-import { limitRate, spend, Throttled } from '../http/rate-limit';
+import { limitRate, spend, spendAsRider, Throttled } from '../http/rate-limit';
 import type { Api } from '../http/routes';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
@@ -30,7 +30,7 @@ const LINKS = { name: 'document-link', max: 60, windowMs: HOUR_MS };
 const STATEMENTS = { name: 'statement', max: 30, windowMs: HOUR_MS };
 
 async function readYear(ctx: Context, request: YearRequest): Promise<TripsOfYear> {
-  await spend(ctx, ctx.keyring.digest('rider', request.userId), STATEMENTS);
+  await spendAsRider(ctx, request.userId, STATEMENTS);
   return tripsOfYear(ctx, request);
 }
 

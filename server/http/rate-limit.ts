@@ -7,7 +7,7 @@ import { prepared, type Placeholders } from '../db/prepared';
 import { counters } from '../db/schema/sign-in';
 import { expirySweep } from '../jobs/expiry';
 import type { Sweep } from '../jobs/sweep';
-import { Refusal } from '../refusal';
+import { found, Refusal } from '../refusal';
 import { riderId } from './access';
 import { networkOf } from './client-address';
 
@@ -55,9 +55,7 @@ export async function countUse(
   nowMs: number,
 ): Promise<Count> {
   const [now, expiresAt] = [new Date(nowMs), new Date(nowMs + windowMs)];
-  const [row] = await addUse(db, { subject, name, now, expiresAt, sliding });
-  if (!row) throw new Error('An upsert returned no row');
-  return row;
+  return found((await addUse(db, { subject, name, now, expiresAt, sliding }))[0]);
 }
 
 /** A 429, with the time that the caller has to wait. */
@@ -105,15 +103,14 @@ export function networkDigest(ctx: Context, ip: string): string {
   return ctx.keyring.digest('network', networkOf(ip));
 }
 
-/** A route's `onRequest` hook. It counts for the rider, or for the network on a public route. */
+export function spendAsRider(ctx: Context, userId: string, rule: RateRule, db = ctx.db): Promise<void> {
+  return spend(ctx, ctx.keyring.digest('rider', userId), rule, db);
+}
+
+/** A hook for a rider's route. */
 export function limitRate(
   ctx: Context,
   rule: RateRule,
 ): (request: FastifyRequest) => Promise<void> {
-  return (request) => {
-    const subject = request.principal
-      ? ctx.keyring.digest('rider', riderId(request))
-      : networkDigest(ctx, request.ip);
-    return spend(ctx, subject, rule);
-  };
+  return (request) => spendAsRider(ctx, riderId(request), rule);
 }
