@@ -11,6 +11,10 @@ export class Refusal extends Error {
   }
 }
 
+export function invalidField(field: string, message: string): Refusal {
+  return new Refusal('invalid_input', [{ field, message }]);
+}
+
 export function refuseIssues(issues: FieldIssue[]): void {
   if (issues.length > 0) throw new Refusal('invalid_input', issues);
 }

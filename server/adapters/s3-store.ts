@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsV4Signer } from 'aws4fetch';
 import type { Config } from '../config';
@@ -55,7 +55,7 @@ export function createS3Store(bucket: Bucket): PhotoStore {
       headers: bytes && {
         'content-type': photoIdIn(name) ? 'image/jpeg' : 'text/plain',
         // The store checks this, so bytes damaged on the way are refused.
-        'x-amz-content-sha256': createHash('sha256').update(bytes).digest('hex'),
+        'x-amz-content-sha256': hash('sha256', bytes),
       },
     }).sign();
     const signal = AbortSignal.timeout(ATTEMPT_TIMEOUT_MS);

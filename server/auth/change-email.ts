@@ -7,7 +7,7 @@ import { lockRider } from '../db/lock-rider';
 import { addressChanges, users } from '../db/schema/riders';
 import { queueEmail } from '../outbox/queue';
 import { countUse, reachedUntilMs, type RateRule } from '../http/rate-limit';
-import { found, Refusal, refuseIssues } from '../refusal';
+import { found, invalidField, Refusal } from '../refusal';
 import { addressSpellings, canonicalAddress } from './address';
 import { checkCode, sendCode, type Guess } from './codes';
 import { deleteIfEmpty } from './empty-account';
@@ -76,7 +76,7 @@ export async function sendNewAddressCode(
 ): Promise<void> {
   const user = await readUser(ctx.db, userId);
   if (holds(user, email))
-    refuseIssues([{ field: 'email', message: 'That is your address already.' }]);
+    throw invalidField('email', 'That is your address already.');
   await sendCode(ctx, email, 'new-address-code');
   await countUse(ctx.db, addressDigest(ctx, email), moveAskedBy(user), ctx.clock.now());
 }

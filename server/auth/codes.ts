@@ -10,7 +10,7 @@ import type { Sweep } from '../jobs/sweep';
 import { isRefusedForGood, type Mail } from '../outbox/mailer';
 import { networkDigest } from '../http/rate-limit';
 import { refuseOutage } from '../outage';
-import { Refusal, refuseIssues } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 import { canonicalAddress } from './address';
 import { addressDigest, codesOf } from './forget-address';
 import { grantSignIn } from './grant';
@@ -93,9 +93,7 @@ export async function sendCode(
   await ctx.mailer.send(codeMail(email, code, purpose)).catch(async (err: unknown) => {
     await ctx.db.delete(signInCodes).where(and(own, eq(signInCodes.codeDigest, key.codeDigest)));
     if (!isRefusedForGood(err)) refuseOutage(ctx, 'mail')(err);
-    refuseIssues([
-      { field: 'email', message: 'Mail cannot be delivered there. Check the address.' },
-    ]);
+    throw invalidField('email', 'Mail cannot be delivered there. Check the address.');
   });
 }
 

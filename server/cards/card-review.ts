@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { paymentMethods } from '../db/schema/cards';
 import { queueEmail } from '../outbox/queue';
-import { insurersToday } from './insurers-today';
+import { insurersToday } from '../policy/policy';
 
 const BATCH_SIZE = 100;
 

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { and, eq, gt, or } from 'drizzle-orm';
 import { DAY_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
@@ -12,7 +12,7 @@ export const END_TOKEN_PURPOSE = 'end-token';
 const RECENT_MS = 90 * DAY_MS;
 const BATCH_SIZE = 1000;
 
-const hashOf = (digest: string): string => createHash('sha256').update(digest).digest('hex');
+
 
 /** Whether a configured secret made the digest for this session, or a retired one did in its day. */
 export async function isEndDigest(ctx: Keys, sessionId: string, digest: string): Promise<boolean> {
@@ -20,7 +20,7 @@ export async function isEndDigest(ctx: Keys, sessionId: string, digest: string):
   const [kept] = await ctx.db
     .select({ sessionId: keptEndTokens.sessionId })
     .from(keptEndTokens)
-    .where(eq(keptEndTokens.sha256, hashOf(digest)));
+    .where(eq(keptEndTokens.sha256, hash('sha256', digest)));
   return kept?.sessionId === sessionId;
 }
 
@@ -46,7 +46,7 @@ export async function keepEndTokens({ db, keyring }: Keys, nowMs: number): Promi
       keyring
         .digests(END_TOKEN_PURPOSE, id)
         .slice(1)
-        .map((digest) => ({ sessionId: id, sha256: hashOf(digest) })),
+        .map((digest) => ({ sessionId: id, sha256: hash('sha256', digest) })),
     );
     if (tokens.length === 0) break;
     count += (await db.insert(keptEndTokens).values(tokens).onConflictDoNothing().returning())

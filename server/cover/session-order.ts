@@ -4,7 +4,7 @@ import type { Db } from '../db/database';
 import { afterCursor } from '../db/paging';
 import { charges } from '../db/schema/billing';
 import { sessions } from '../db/schema/sessions';
-import { Refusal } from '../refusal';
+import { invalidField } from '../refusal';
 
 interface Listed {
   seq: number;
@@ -37,7 +37,7 @@ async function afterStartOf(db: Db, cursor: number): Promise<SQL | undefined> {
   const [last] = await db.select({ startedAt }).from(sessions).where(eq(seq, cursor));
   if (!last?.startedAt) {
     const message = 'Its session is no longer listed. Ask for the first page again.';
-    throw new Refusal('invalid_input', [{ field: 'cursor', message }]);
+    throw invalidField('cursor', message);
   }
   return and(lte(startedAt, last.startedAt), or(lt(startedAt, last.startedAt), lt(seq, cursor)));
 }

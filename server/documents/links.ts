@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { and, eq, gt, isNotNull, isNull, ne, notExists, or } from 'drizzle-orm';
 import type { DocumentLink, DocumentRequest } from '../../src/lib/contract/document';
 import type { Session } from '../../src/lib/contract/session';
@@ -19,7 +19,7 @@ const SECRET_BYTES = 16;
 /** A certificate has to outlast a long tour. The others are opened once and saved. */
 const LIFETIME_MS = { certificate: 30 * DAY_MS, receipt: 7 * DAY_MS, statement: 7 * DAY_MS };
 
-const digestOf = (secret: string): string => createHash('sha256').update(secret).digest('hex');
+
 
 export function urlOf({ config }: Context, secret: string): string {
   return `${config.publicUrl}${DOCUMENTS_PATH}/${secret}`;
@@ -36,7 +36,7 @@ export async function createLink(
   const expiresAt = new Date(createdAt.getTime() + LIFETIME_MS[request.kind]);
   await ctx.db
     .insert(documentLinks)
-    .values({ ...request, digest: digestOf(secret), userId, createdAt, expiresAt });
+    .values({ ...request, digest: hash('sha256', secret), userId, createdAt, expiresAt });
   return { url: urlOf(ctx, secret), expiresAt: expiresAt.toISOString() };
 }
 
@@ -65,7 +65,7 @@ export async function findLink(ctx: Context, secret: string): Promise<DocumentLi
     .innerJoin(users, and(eq(users.id, documentLinks.userId), isNotNull(users.email)))
     .where(
       and(
-        eq(documentLinks.digest, digestOf(secret)),
+        eq(documentLinks.digest, hash('sha256', secret)),
         gt(documentLinks.expiresAt, new Date(ctx.clock.now())),
         or(isNull(users.linksClosedAt), gt(documentLinks.createdAt, users.linksClosedAt)),
         notExists(erasureBegun),

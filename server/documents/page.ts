@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { MoneyLine } from '../../src/lib/domain/breakdown';
 import { formatMoney, type Money } from '../../src/lib/domain/money';
 import type { PolicyRow } from '../db/schema/policy';
@@ -9,7 +9,7 @@ import { STYLE } from './style';
 const SCRIPT = "document.querySelector('button').onclick = () => print()";
 
 const hashOf = (source: string): string =>
-  `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
+  `'sha256-${hash('sha256', source, 'base64')}'`;
 
 /** A document loads nothing, and gives its address to nobody. */
 export const PAGE_HEADERS = {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import * as z from 'zod/mini';
 import { home, type Home } from '../../src/lib/contract/home';
 import { claimOf } from '../auth/authenticate';
@@ -16,7 +16,7 @@ const bySeq = (a: { seq: number }, b: { seq: number }): number => a.seq - b.seq;
 
 /** Weak, because `asOf` is left out. A proxy that compresses the reply would make it so anyway. */
 function tagOf(content: Omit<Home, 'asOf'>): string {
-  const digest = createHash('sha256').update(JSON.stringify(content)).digest('base64url');
+  const digest = hash('sha256', JSON.stringify(content), 'base64url');
   return `W/"${digest.slice(0, 22)}"`;
 }
 

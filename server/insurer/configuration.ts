@@ -9,7 +9,7 @@ import type { Db } from '../db/database';
 import { policy, terms } from '../db/schema/policy';
 import { announceTerms } from './announce-terms';
 import { toInsurer } from '../policy/policy';
-import { found, Refusal } from '../refusal';
+import { found, invalidField, Refusal } from '../refusal';
 
 export async function readConfiguration(db: Db): Promise<Configuration> {
   const rows = await db
@@ -36,7 +36,7 @@ function readThreshold(threshold: string, currency: string): number {
   const parsed = parseDecimal(threshold, currency);
   if (parsed) return parsed.minor;
   const message = `Use at most ${exponentOf(currency)} decimals for ${currency}, and 14 digits in all.`;
-  throw new Refusal('invalid_input', [{ field: 'threshold', message }]);
+  throw invalidField('threshold', message);
 }
 
 /** Applies all of the changes or none. With `keyId`, they are audited as that key's. */
@@ -52,7 +52,7 @@ export function configureInsurer(
     const currency = settings.currency ?? current.currency;
     if (currency !== current.currency && threshold === undefined) {
       const message = `Give the threshold in ${currency} along with the change of currency.`;
-      throw new Refusal('invalid_input', [{ field: 'threshold', message }]);
+      throw invalidField('threshold', message);
     }
     if (newTerms) await publishTerms(tx, newTerms, now);
     if (newTerms && current.termsVersion && newTerms.version !== current.termsVersion) {

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { SCOPES, type Scope } from '../../src/lib/contract/back-office';
 import { id as idSchema } from '../../src/lib/contract/common';
@@ -15,7 +15,7 @@ const PREFIX = 'ppuv_';
 const KEY_BYTES = 32;
 
 /** A key is 256 random bits, so a fast hash with no salt is as good as a slow one. */
-const sha256 = (key: string): string => createHash('sha256').update(key).digest('hex');
+const sha256 = (key: string): string => hash('sha256', key);
 
 /** Moving money and acting on riders is given only by name. */
 const DEFAULT_SCOPES: Scope[] = ['underwrite', 'administer'];

@@ -10,7 +10,7 @@ import { pageQuery, toPage } from '../db/paging';
 import { csvHeaders, wantsCsv } from '../http/csv';
 import type { Api } from '../http/routes';
 import { ledgerCsv, readEntries } from '../ledger/ledger';
-import { Refusal } from '../refusal';
+import { invalidField } from '../refusal';
 import { readsMoney } from './access';
 import { readPeriod } from './period';
 
@@ -29,7 +29,7 @@ async function tripIdOf(ctx: Context, reference: string): Promise<string> {
   const [trip, another] = await listInsuredSessions(ctx, { reference }, 2);
   if (trip && !another) return trip.id;
   const message = trip ? 'More than one trip fits. Give its whole id.' : 'No trip fits.';
-  throw new Refusal('invalid_input', [{ field: 'reference', message }]);
+  throw invalidField('reference', message);
 }
 
 /** The ledger and the bordereau, each as pages or as one CSV. */

@@ -21,7 +21,7 @@ import { settlementContext } from '../cover/settlement-context';
 import { pageQuery, toPage } from '../db/paging';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
-import { found, Refusal } from '../refusal';
+import { found, invalidField } from '../refusal';
 import { auditRequest, needs, readsMoney } from './access';
 import { readPeriod } from './period';
 
@@ -83,7 +83,7 @@ export function moneyRoutes(api: Api, ctx: Context): void {
       const { from, to } = await readPeriod(ctx.db, query);
       if (!from || !to || to.getTime() - from.getTime() > MAX_RECONCILED_MS) {
         const message = 'Give `from` and `to`, at most a month apart.';
-        throw new Refusal('invalid_input', [{ field: from ? 'to' : 'from', message }]);
+        throw invalidField(from ? 'to' : 'from', message);
       }
       return reconcile(settlementContext(ctx), { from, to }).catch((error: unknown) => {
         if (!(error instanceof ProcessorError)) throw error;

@@ -1,7 +1,7 @@
 import { calendarDateAt, DAY_MS } from '../../src/lib/domain/time';
 import type { Db } from '../db/database';
 import { readPolicy } from '../policy/policy';
-import { Refusal } from '../refusal';
+import { invalidField } from '../refusal';
 
 /** Found by bisection, since in some zones a day does not begin at 00:00. */
 function startOfDay(date: string, timeZone: string): number {
@@ -26,7 +26,7 @@ export async function readPeriod(
   );
   if (from && to && to <= from) {
     const message = 'A period excludes its end, so give one that is after `from`.';
-    throw new Refusal('invalid_input', [{ field: 'to', message }]);
+    throw invalidField('to', message);
   }
   return { from, to };
 }

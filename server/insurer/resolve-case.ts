@@ -17,7 +17,7 @@ import type { Db } from '../db/database';
 import { lockRider } from '../db/lock-rider';
 import { cases, type CaseRow } from '../db/schema/cases';
 import { liftHold } from '../holds/holds';
-import { found, Refusal } from '../refusal';
+import { found, invalidField, Refusal } from '../refusal';
 
 type Effect = (ctx: Context, tx: Db, row: CaseRow) => Promise<void>;
 
@@ -40,7 +40,7 @@ async function dismissDoubts(ctx: Context, tx: Db, row: CaseRow): Promise<void> 
 function writeOffCharge(ctx: Context, tx: Db, row: CaseRow): Promise<void> {
   if (row.evidence.request === 'refund') {
     const message = 'This is money owed to the rider. Mend the cause, then use retry.';
-    throw new Refusal('invalid_input', [{ field: 'outcome', message }]);
+    throw invalidField('outcome', message);
   }
   return writeOff(ctx, tx, { sessionId: tripOf(row), reason: 'We could not take this payment.' });
 }
@@ -60,7 +60,7 @@ function effectOf(kind: CaseKind, outcome: string): Effect {
   const effect = new Map<string, Effect>(Object.entries(EFFECTS[kind])).get(outcome);
   if (effect) return effect;
   const message = `Use ${Object.keys(CASE_OUTCOMES[kind]).join(' or ')} for a case of this kind.`;
-  throw new Refusal('invalid_input', [{ field: 'outcome', message }]);
+  throw invalidField('outcome', message);
 }
 
 /** Safe to repeat with the same outcome. */

@@ -5,26 +5,25 @@ import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { webhookEndpoint } from '../db/schema/insurer';
 import { isLoopback } from '../loopback';
-import { Refusal } from '../refusal';
+import { invalidField } from '../refusal';
 import { OwnNetworkError, resolveEndpoint } from './webhook-address';
 
 const SECRET_OWNER = 'webhook_endpoint.secret';
 const SECRET_BYTES = 32;
 const URL_MESSAGE = 'Use an https address with no user name or password in it.';
 
-const refusal = (message: string): Refusal =>
-  new Refusal('invalid_input', [{ field: 'url', message }]);
+
 
 async function acceptUrl(ctx: Context, text: string): Promise<string> {
   const url = URL.canParse(text) ? new URL(text) : null;
   const isSandboxLoopback =
     ctx.config.mode === 'sandbox' && url?.protocol === 'http:' && isLoopback(url);
   if (!url || url.username || url.password || !(url.protocol === 'https:' || isSandboxLoopback)) {
-    throw refusal(URL_MESSAGE);
+    throw invalidField('url', URL_MESSAGE);
   }
   // A name that has no address yet is let through, because every delivery checks again.
   await resolveEndpoint(ctx.config, url).catch((error: unknown) => {
-    if (error instanceof OwnNetworkError) throw refusal(error.message);
+    if (error instanceof OwnNetworkError) throw invalidField('url', error.message);
   });
   return url.href;
 }

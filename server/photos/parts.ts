@@ -1,6 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import { PHOTO_MAX_BYTES } from '../../src/lib/domain/photo';
-import { Refusal } from '../refusal';
+import { invalidField, Refusal } from '../refusal';
 import { spool, type UploadedPhoto } from './spool';
 
 const LIMITS = {
@@ -17,7 +17,7 @@ export interface UploadBody<Field extends string, Values = Record<string, unknow
 }
 
 const refusePart = (name: string, message: string): Refusal =>
-  new Refusal('invalid_input', [{ field: name.slice(0, ECHOED_NAME_LENGTH), message }]);
+  invalidField(name.slice(0, ECHOED_NAME_LENGTH), message);
 
 async function collect<Field extends string>(
   request: FastifyRequest,

@@ -1,5 +1,7 @@
 import type { Insurer } from '../../src/lib/contract/insurer';
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { calendarDateAt, type CalendarDate } from '../../src/lib/domain/time';
+import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { policy, type PolicyRow } from '../db/schema/policy';
 import { found } from '../refusal';
@@ -34,4 +36,9 @@ export function whomToContact({ supportPhone, supportEmail, claimsPhone }: Polic
   const support = ways.filter(Boolean).join(' or ');
   if (support) return `us ${support}`;
   return claimsPhone ? `us on ${claimsPhone}` : 'us';
+}
+
+/** Cards and licences expire by the insurer's calendar. */
+export async function insurersToday({ clock }: Context, db: Db): Promise<CalendarDate> {
+  return calendarDateAt(clock.now(), (await readPolicy(db)).timeZone);
 }

@@ -1,17 +1,16 @@
 import { and, between, inArray, not, sql } from 'drizzle-orm';
 import { LICENCE_WARNING_DAYS } from '../../src/lib/domain/profile';
-import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { profiles } from '../db/schema/riders';
 import { queueEmail } from '../outbox/queue';
-import { readPolicy } from '../policy/policy';
+import { insurersToday } from '../policy/policy';
 import { isLeaving } from './leaving';
 
 const BATCH_SIZE = 200;
 
 /** Queues one e-mail for each expiry date, however many instances look. */
 export async function queueLicenceWarnings(ctx: Context): Promise<boolean> {
-  const today = calendarDateAt(ctx.clock.now(), (await readPolicy(ctx.db)).timeZone);
+  const today = await insurersToday(ctx, ctx.db);
   const due = and(
     sql`${profiles.warnedOfExpiry} is distinct from ${profiles.licenceExpiry}`,
     between(profiles.licenceExpiry, today, sql`${today}::date + ${LICENCE_WARNING_DAYS}::int`),

@@ -3,11 +3,10 @@ import type { Profile } from '../../src/lib/contract/account';
 import { profileInput, type ProfileInput } from '../../src/lib/contract/profile-input';
 import { changesIdentity, profileIssues } from '../../src/lib/domain/profile';
 import { comparisonKey } from '../../src/lib/domain/text';
-import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { profiles } from '../db/schema/riders';
-import { readPolicy } from '../policy/policy';
+import { insurersToday } from '../policy/policy';
 import { Refusal, refuseIssues } from '../refusal';
 import { reviewVehiclesAgain } from '../vehicles/review-again';
 import { lockOpenAccount } from '../db/lock-account';
@@ -58,8 +57,7 @@ export function saveProfile(
     if (!saved && !profileInput.safeParse(changes).success) throw new Refusal('profile_incomplete');
     const profile = { userId, completed: true, ...saved, ...changes } as Profile;
 
-    const nowMs = ctx.clock.now();
-    const today = calendarDateAt(nowMs, (await readPolicy(tx)).timeZone);
+    const today = await insurersToday(ctx, tx);
     refuseIssues(profileIssues(profile, today).filter(({ field }) => field in changes));
 
     const isAnotherPerson = saved !== null && changesIdentity(saved, changes);
@@ -70,7 +68,7 @@ export function saveProfile(
       phone,
       licenceExpiry,
       ...sealNumbers(ctx, userId, profile),
-      ...(isAnotherPerson && { identityChangedAt: new Date(nowMs) }),
+      ...(isAnotherPerson && { identityChangedAt: new Date(ctx.clock.now()) }),
     };
     await archiveProfile(tx, userId);
     await tx

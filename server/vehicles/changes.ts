@@ -10,7 +10,7 @@ import { recordEvent } from '../events/events';
 import type { UploadedPhoto } from '../photos/spool';
 import { readPolicy } from '../policy/policy';
 import { lockOpenAccount } from '../db/lock-account';
-import { found, Refusal } from '../refusal';
+import { found, invalidField, Refusal } from '../refusal';
 import { findVehicle, heldBy } from './find-vehicle';
 import {
   releaseRegistrationPhoto,
@@ -86,7 +86,7 @@ export async function addVehicle(
 
   async function repeat(tx: Db, row: VehicleRow, registration: Registration): Promise<VehicleRow> {
     if (row.userId !== userId || row.deletedAt) {
-      throw new Refusal('invalid_input', [{ field: 'id', message: 'This id has been used.' }]);
+      throw invalidField('id', 'This id has been used.');
     }
     if (changesNothing(row, submission, registration)) return row;
     if (!isEditable(row.status)) throw new Refusal('vehicle_not_editable');

@@ -12,7 +12,7 @@ import { idParams, type Api } from '../http/routes';
 import { readParts, type UploadBody } from '../photos/parts';
 import { parseFields, readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
 import { readPolicy } from '../policy/policy';
-import { refuseIssues } from '../refusal';
+import { invalidField } from '../refusal';
 import { addVehicle, changeVehicle, deleteVehicle } from './changes';
 import { findVehicle, heldBy } from './find-vehicle';
 import { toVehicle } from './vehicle-view';
@@ -106,7 +106,7 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
           : { values: request.body, photos: {} };
         const changes = parseFields(vehicleEdit, values);
         if (Object.keys(changes).length === 0 && !photos.registrationPhoto) {
-          refuseIssues([{ field: 'body', message: 'Send at least one change.' }]);
+          throw invalidField('body', 'Send at least one change.');
         }
         const own = { userId: riderId(request), id: request.params.id, by };
         return changeVehicle(ctx, own, changes, photos.registrationPhoto);

@@ -5,7 +5,7 @@ import { calendarDateAt } from '../../src/lib/domain/time';
 import { eligibilityIssues } from '../../src/lib/domain/vehicle';
 import type { PolicyRow } from '../db/schema/policy';
 import type { VehicleRow } from '../db/schema/vehicles';
-import { Refusal, refuseIssues } from '../refusal';
+import { invalidField, Refusal, refuseIssues } from '../refusal';
 
 export type Submission = Omit<
   VehicleRow,
@@ -23,7 +23,7 @@ export type Submission = Omit<
 function refuseValue({ currency, thresholdMinor }: PolicyRow): Refusal {
   const example = toDecimal(money(thresholdMinor, currency));
   const message = `Enter the declared value in ${currency}, such as ${example}.`;
-  return new Refusal('invalid_input', [{ field: 'declaredValue', message }]);
+  return invalidField('declaredValue', message);
 }
 
 /** The columns of an eligible vehicle that awaits the insurer's decision. */
