@@ -75,8 +75,7 @@ export async function sendNewAddressCode(
   email: string,
 ): Promise<void> {
   const user = await readUser(ctx.db, userId);
-  if (holds(user, email))
-    throw invalidField('email', 'That is your address already.');
+  if (holds(user, email)) throw invalidField('email', 'That is your address already.');
   await sendCode(ctx, email, 'new-address-code');
   await countUse(ctx.db, addressDigest(ctx, email), moveAskedBy(user), ctx.clock.now());
 }

@@ -1,6 +1,7 @@
-import { inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { addressChanges } from '../db/schema/riders';
 import { signInCodes } from '../db/schema/sign-in';
 import { forgetCounts } from '../http/rate-limit';
 import { canonicalAddress } from './address';
@@ -27,4 +28,9 @@ export async function voidCodes(ctx: Keys, tx: Db, email: string): Promise<void>
 export async function forgetAddress(ctx: Keys, tx: Db, email: string): Promise<void> {
   await voidCodes(ctx, tx, email);
   await forgetCounts(tx, addressDigests(ctx, email));
+}
+
+/** A former address is held only until it has been told of the change. */
+export async function forgetAddressChange(db: Db, id: string): Promise<void> {
+  await db.delete(addressChanges).where(eq(addressChanges.id, id));
 }

@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import type { PaymentMethod } from '../../src/lib/contract/account';
 import { isCardExpired, isCardUsable } from '../../src/lib/domain/card';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
@@ -115,4 +116,10 @@ export function removeCard(
       await (valid ? payWith(ctx, tx, valid) : setDefault(tx, successor));
     }
   });
+}
+
+/** The processor's ids stay on the server. */
+export function toPaymentMethod(row: PaymentMethodRow): PaymentMethod {
+  const { id, userId, brand, last4, isDefault, status, expiresOn } = row;
+  return { id, userId, brand, last4, isDefault, status, expiresOn };
 }

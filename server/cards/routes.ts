@@ -8,8 +8,14 @@ import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
-import { chooseDefaultCard, listCards, removeCard, retryDebts, type IsCovered } from './cards';
-import { toPaymentMethod } from './payment-method-view';
+import {
+  chooseDefaultCard,
+  listCards,
+  removeCard,
+  retryDebts,
+  toPaymentMethod,
+  type IsCovered,
+} from './cards';
 import { ProcessorError } from '../settlement/processor';
 import { webhookRoutes } from './webhook-routes';
 

@@ -12,8 +12,6 @@ export const END_TOKEN_PURPOSE = 'end-token';
 const RECENT_MS = 90 * DAY_MS;
 const BATCH_SIZE = 1000;
 
-
-
 /** Whether a configured secret made the digest for this session, or a retired one did in its day. */
 export async function isEndDigest(ctx: Keys, sessionId: string, digest: string): Promise<boolean> {
   if (ctx.keyring.matches(END_TOKEN_PURPOSE, sessionId, digest)) return true;

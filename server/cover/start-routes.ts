@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import type { FastifyRequest } from 'fastify';
 import { quote, renewedSession, session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import { riderId } from '../http/access';
@@ -8,6 +9,7 @@ import { idParams, type Api } from '../http/routes';
 import { readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
 import { activate } from './activate';
 import { findSession } from './find-sessions';
+import type { CoverRequest } from './new-session';
 import { renew } from './renew';
 import { toSession } from './session-view';
 
@@ -15,6 +17,17 @@ const { id } = idParams.shape;
 const PHOTOS = ['photoFront', 'photoRear'] as const;
 const activation = z.object({ id, vehicleId: id, ...quote.shape });
 const renewal = z.omit(activation, { vehicleId: true });
+
+async function readCoverRequest<Schema extends z.ZodMiniObject>(
+  ctx: Context,
+  request: FastifyRequest,
+  schema: Schema,
+) {
+  const [userId, requestedAt] = [riderId(request), new Date(ctx.clock.now())];
+  const { fields, photos } = await readUpload(request, schema, PHOTOS);
+  const pair: CoverRequest['photos'] = [photos.photoFront, photos.photoRear];
+  return { ...fields, userId, requestedAt, photos: pair };
+}
 
 export function startRoutes(api: Api, ctx: Context): void {
   const onRequest = [refuseOutdatedApp(ctx.config), limitRate(ctx, UPLOADS_PER_RIDER)];
@@ -30,15 +43,9 @@ export function startRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request, reply) => {
-      const [userId, requestedAt] = [riderId(request), new Date(ctx.clock.now())];
-      const { fields, photos } = await readUpload(request, activation, PHOTOS);
-      const row = await activate(ctx, {
-        ...fields,
-        userId,
-        requestedAt,
-        photos: [photos.photoFront, photos.photoRear],
-      });
-      if (!row) return findSession(ctx, userId, fields.id);
+      const sent = await readCoverRequest(ctx, request, activation);
+      const row = await activate(ctx, sent);
+      if (!row) return findSession(ctx, sent.userId, sent.id);
       reply.code(201);
       return toSession(ctx, { row, renewalId: null, payment: null });
     },
@@ -56,16 +63,10 @@ export function startRoutes(api: Api, ctx: Context): void {
       },
     },
     async (request, reply) => {
-      const [userId, requestedAt] = [riderId(request), new Date(ctx.clock.now())];
-      const { fields, photos } = await readUpload(request, renewal, PHOTOS);
-      const isNew = await renew(ctx, request.params.id, {
-        ...fields,
-        userId,
-        requestedAt,
-        photos: [photos.photoFront, photos.photoRear],
-      });
-      const running = await findSession(ctx, userId, request.params.id);
-      const next = running.renewal && (await findSession(ctx, userId, running.renewal.id));
+      const sent = await readCoverRequest(ctx, request, renewal);
+      const isNew = await renew(ctx, request.params.id, sent);
+      const running = await findSession(ctx, sent.userId, request.params.id);
+      const next = running.renewal && (await findSession(ctx, sent.userId, running.renewal.id));
       reply.code(isNew ? 201 : 200);
       return { ...running, renewalSession: next };
     },

@@ -19,8 +19,6 @@ const SECRET_BYTES = 16;
 /** A certificate has to outlast a long tour. The others are opened once and saved. */
 const LIFETIME_MS = { certificate: 30 * DAY_MS, receipt: 7 * DAY_MS, statement: 7 * DAY_MS };
 
-
-
 export function urlOf({ config }: Context, secret: string): string {
   return `${config.publicUrl}${DOCUMENTS_PATH}/${secret}`;
 }

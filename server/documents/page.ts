@@ -8,8 +8,7 @@ import { STYLE } from './style';
 
 const SCRIPT = "document.querySelector('button').onclick = () => print()";
 
-const hashOf = (source: string): string =>
-  `'sha256-${hash('sha256', source, 'base64')}'`;
+const hashOf = (source: string): string => `'sha256-${hash('sha256', source, 'base64')}'`;
 
 /** A document loads nothing, and gives its address to nobody. */
 export const PAGE_HEADERS = {

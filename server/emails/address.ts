@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { forgetAddressChange } from '../auth/forget-address-change';
+import { forgetAddressChange } from '../auth/forget-address';
 import { addressChanges } from '../db/schema/riders';
 import type { WriteEmail } from '../outbox/draft';
 import { formatMoment } from '../policy/format-moment';

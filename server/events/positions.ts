@@ -40,5 +40,3 @@ export async function placeEvents(ctx: Context): Promise<boolean> {
     return placed.length === EVENTS_PER_BATCH;
   });
 }
-
-

@@ -103,7 +103,12 @@ export function networkDigest(ctx: Context, ip: string): string {
   return ctx.keyring.digest('network', networkOf(ip));
 }
 
-export function spendAsRider(ctx: Context, userId: string, rule: RateRule, db = ctx.db): Promise<void> {
+export function spendAsRider(
+  ctx: Context,
+  userId: string,
+  rule: RateRule,
+  db = ctx.db,
+): Promise<void> {
   return spend(ctx, ctx.keyring.digest('rider', userId), rule, db);
 }
 

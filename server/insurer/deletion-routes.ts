@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
 import { idParams, type Api } from '../http/routes';
 import { closeAccount } from '../privacy/close-account';
-import { withdrawDeletion } from '../privacy/withdraw';
+import { withdrawDeletion } from '../privacy/request';
 import { found, Refusal } from '../refusal';
 import { auditRequest, needs } from './access';
 import { readDeletionOf } from './deletions';
@@ -33,7 +33,6 @@ export function deletionRoutes(api: Api, ctx: Context): void {
         await closeAccount(ctx, tx, userId, request.body.notify);
         const deletion = found(await readDeletionOf(tx, userId));
         await auditRequest(ctx, tx, request, {
-
           action: 'rider.closed',
           subjectId: userId,
           detail: { notify: String(deletion.notify) },

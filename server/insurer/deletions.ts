@@ -3,7 +3,7 @@ import type { TrackedDeletion } from '../../src/lib/contract/back-office';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
 import { deletionRequests } from '../db/schema/privacy';
-import { toDeletionRequest } from '../privacy/deletion-view';
+import { toDeletionRequest } from '../privacy/request';
 
 /** Newest first. */
 export async function readDeletions(

@@ -46,7 +46,6 @@ export function moneyRoutes(api: Api, ctx: Context): void {
         const { id: sessionId, currency } = await lockSession(ctx, tx, request.params.id);
         if (!(await giveCredit(ctx, tx, { ...request.body, sessionId, reviewed }))) return;
         await auditRequest(ctx, tx, request, {
-
           action: 'session.credited',
           subjectId: sessionId,
           detail: { creditId: request.body.id, amount: request.body.amount, currency },

@@ -8,9 +8,9 @@ import type { Sequenced } from '../db/paging';
 import { profiles, users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import { readPolicy } from '../policy/policy';
+import { toHolder } from '../profile/profile';
 import { toLastApproved } from '../vehicles/last-approved';
 import { toVehicle } from '../vehicles/vehicle-view';
-import { toHolder } from './holder';
 import { matchNationalIds } from './national-ids';
 import { twinColumns } from './twins';
 

@@ -30,8 +30,6 @@ const config = needs('support');
 const onRider = { params: idParams, response: { 200: riderSummary } };
 
 export function riderRoutes(api: Api, ctx: Context): void {
-  
-
   function act(
     request: RiderRequest,
     action: AuditEntry['action'],

@@ -10,10 +10,10 @@ import type { Db } from '../db/database';
 import { cases } from '../db/schema/cases';
 import { profiles, users } from '../db/schema/riders';
 import { holdsOf } from '../holds/holds';
+import { toHolder } from '../profile/profile';
 import { found } from '../refusal';
 import { heldBy } from '../vehicles/find-vehicle';
 import { readDeletionOf } from './deletions';
-import { toHolder } from './holder';
 import { matchNationalIds } from './national-ids';
 import { readVehicles } from './review';
 

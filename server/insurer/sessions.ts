@@ -4,8 +4,8 @@ import type { Context } from '../context';
 import { readInsuredSession, readTransitions } from '../cover/insured-sessions';
 import { profiles, users } from '../db/schema/riders';
 import { pastProfileOf } from '../profile/past-profiles';
+import { toHolder } from '../profile/profile';
 import { found } from '../refusal';
-import { toHolder } from './holder';
 
 /** All that is needed to answer a dispute or a claim. */
 export async function readSessionRecord(ctx: Context, id: string): Promise<SessionRecord> {

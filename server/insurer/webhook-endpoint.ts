@@ -12,8 +12,6 @@ const SECRET_OWNER = 'webhook_endpoint.secret';
 const SECRET_BYTES = 32;
 const URL_MESSAGE = 'Use an https address with no user name or password in it.';
 
-
-
 async function acceptUrl(ctx: Context, text: string): Promise<string> {
   const url = URL.canParse(text) ? new URL(text) : null;
   const isSandboxLoopback =

@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { readHolds } from '../holds/holds';
 import { discardPhotosExcept } from '../photos/discard';
-import { eraseProfiles } from '../profile/erase';
+import { eraseProfiles } from '../profile/profile';
 import { eraseVehicles, registrationPhotosOf } from '../vehicles/erase';
 
 /** A hold is kept like cover, or a new account would shake it off. */

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
+import type { DeletionRequest } from '../../src/lib/contract/account';
 import { DAY_MS } from '../../src/lib/domain/time';
 import { signOutEverywhere } from '../auth/sign-out';
 import type { Context } from '../context';
@@ -90,4 +91,32 @@ export async function restartWaitingPeriods(ctx: Context, tx: Db): Promise<void>
   for (const { id, userId } of restarted) {
     await queueEmail(ctx, tx, { kind: 'deletion_restarted', userId, subjectId: id });
   }
+}
+
+export function toDeletionRequest(row: DeletionRequestRow): DeletionRequest {
+  return {
+    id: row.id,
+    userId: row.userId,
+    requestedAt: row.requestedAt.toISOString(),
+    status: row.status,
+    processAfter: row.processAfter.toISOString(),
+  };
+}
+
+/**
+ * Leaves the account as if deletion had never been asked for, and resolves to whether there was a
+ * request. Call it under the rider's lock.
+ */
+export async function withdrawDeletion(ctx: Context, tx: Db, userId: string): Promise<boolean> {
+  const request = await readDeletionRequest(tx, userId);
+  if (!request) return false;
+  if (request.status !== 'received') throw new Refusal('deletion_begun');
+
+  await recordEvent(ctx, tx, { type: 'deletion.withdrawn', subjectId: request.id });
+  await tx.delete(deletionRequests).where(eq(deletionRequests.id, request.id));
+  // With the request gone, the outbox can no longer see that staff asked for no e-mail.
+  if (request.notify) {
+    await queueEmail(ctx, tx, { kind: 'deletion_withdrawn', userId, subjectId: request.id });
+  }
+  return true;
 }

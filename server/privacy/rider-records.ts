@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { listCards } from '../cards/cards';
-import { toPaymentMethod } from '../cards/payment-method-view';
+import { listCards, toPaymentMethod } from '../cards/cards';
 import { casesAndHoldsOf } from '../cases/rider-records';
 import type { Context } from '../context';
 import { documentLinks } from '../db/schema/documents';
@@ -11,8 +10,7 @@ import { readProfile, toProfile } from '../profile/profile';
 import { found } from '../refusal';
 import { toLastApproved } from '../vehicles/last-approved';
 import { toVehicle } from '../vehicles/vehicle-view';
-import { toDeletionRequest } from './deletion-view';
-import { readDeletionRequest } from './request';
+import { readDeletionRequest, toDeletionRequest } from './request';
 
 /** What an export holds besides trips and photos. Secrets and their digests are left out. */
 export async function readRiderRecords(ctx: Context, userId: string): Promise<object> {

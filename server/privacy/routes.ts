@@ -10,10 +10,14 @@ import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
 import { idParams, type Api } from '../http/routes';
 import { found, Refusal } from '../refusal';
-import { toDeletionRequest } from './deletion-view';
 import { EXPORT_HEADERS, exportRider } from './export';
-import { findByReceipt, readDeletionRequest, requestDeletion } from './request';
-import { withdrawDeletion } from './withdraw';
+import {
+  findByReceipt,
+  readDeletionRequest,
+  requestDeletion,
+  toDeletionRequest,
+  withdrawDeletion,
+} from './request';
 
 /** Each reads all of a rider's photos. */
 const EXPORTS = { name: 'exports', max: 5, windowMs: HOUR_MS };

@@ -34,5 +34,3 @@ export async function queueLicenceWarnings(ctx: Context): Promise<boolean> {
     return batch.length === BATCH_SIZE;
   });
 }
-
-

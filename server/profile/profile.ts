@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Profile } from '../../src/lib/contract/account';
 import { profileInput, type ProfileInput } from '../../src/lib/contract/profile-input';
+import type { Holder } from '../../src/lib/contract/review';
 import { changesIdentity, profileIssues } from '../../src/lib/domain/profile';
 import { comparisonKey } from '../../src/lib/domain/text';
 import type { Context } from '../context';
@@ -10,7 +11,7 @@ import { insurersToday } from '../policy/policy';
 import { Refusal, refuseIssues } from '../refusal';
 import { reviewVehiclesAgain } from '../vehicles/review-again';
 import { lockOpenAccount } from '../db/lock-account';
-import { archiveProfile } from './past-profiles';
+import { archiveProfile, dropUnusedPastProfiles } from './past-profiles';
 
 type ProfileRow = Omit<typeof profiles.$inferSelect, 'identityChangedAt' | 'warnedOfExpiry'>;
 
@@ -78,4 +79,24 @@ export function saveProfile(
     if (isAnotherPerson) await reviewVehiclesAgain(ctx, tx, userId);
     return profile;
   });
+}
+
+export function toHolder(
+  ctx: Context,
+  row: typeof profiles.$inferSelect | null,
+  email: string | null,
+): Holder | null {
+  return row && { ...toProfile(ctx, row), email, phone: row.phone };
+}
+
+/** The phone number always goes. The identity stays where it evidences cover or a hold. */
+export async function eraseProfiles(
+  tx: Db,
+  userId: string,
+  { keepsIdentity }: { keepsIdentity: boolean },
+): Promise<void> {
+  const own = eq(profiles.userId, userId);
+  if (keepsIdentity) await tx.update(profiles).set({ phone: null }).where(own);
+  else await tx.delete(profiles).where(own);
+  await dropUnusedPastProfiles(tx, userId);
 }

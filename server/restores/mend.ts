@@ -8,8 +8,6 @@ import { keepUploadsUnderWay } from '../photos/discard';
 import { restartWaitingPeriods } from '../privacy/request';
 import { hurryScan } from '../settlement/scan';
 
-
-
 /** Records a loss once, with the mending that must happen only once. */
 async function record(
   ctx: Context,
@@ -53,5 +51,3 @@ export async function keepHeartbeat(ctx: Context): Promise<void> {
     ctx.log.warn({ err }, 'The heartbeat failed, so a restore may go unnoticed and erasure waits');
   }
 }
-
-

@@ -1,16 +1,16 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { MINUTE_MS } from '../../src/lib/domain/time';
 import { readReviewAccount } from '../auth/review-code';
 import type { Context } from '../context';
 import { tripsOfRestore } from '../cover/restore';
 import { settlementContext } from '../cover/settlement-context';
+import { photos } from '../db/schema/photos';
 import { deletionRequests } from '../db/schema/privacy';
 import type { RestoreRow } from '../db/schema/restores';
 import { readCopy, readLatestRestore } from '../heartbeat/heartbeat';
 import { listInsurerKeys } from '../insurer/keys';
 import type { StoredPhoto } from '../photos/store';
-import { photosWithoutRow } from '../photos/without-row';
 import { ProcessorError } from '../settlement/processor';
 import { catchUpWithAirwallex, type CatchUp } from '../settlement/reconcile';
 import { mendLostTime } from './mend';
@@ -30,6 +30,18 @@ export interface RestoreReport extends RestoreRow {
 /** Airwallex dates a payment by its own clock, and from when it was first asked for. */
 const AIRWALLEX_MARGIN_MS = 10 * MINUTE_MS;
 const REMOVALS_AT_ONCE = 8;
+
+/** A row is written before its file, so these can only come from time that a restore has lost. */
+async function photosWithoutRow({ db, photoStore }: Context): Promise<StoredPhoto[]> {
+  const without: StoredPhoto[] = [];
+  for await (const page of photoStore.list()) {
+    const ids = page.map(({ id }) => id);
+    const rows = await db.select({ id: photos.id }).from(photos).where(inArray(photos.id, ids));
+    const known = new Set(rows.map(({ id }) => id));
+    without.push(...page.filter(({ id }) => !known.has(id)));
+  }
+  return without.sort((a, b) => Number(a.storedAt) - Number(b.storedAt));
+}
 
 /**
  * Finishes mending the latest restore and says how it stands, or resolves to null if there has been

@@ -47,5 +47,3 @@ export async function resumeSettlement(ctx: Context): Promise<void> {
   }
   await hurryScan(ctx.db);
 }
-
-
