@@ -9,14 +9,17 @@ import { html, typed, type Html } from './html';
 import { facts, type Document, type Issue } from './page';
 import { insuredFacts } from './trip-facts';
 
+const LATER_COVER =
+  'This link shows no cover bought after it was made. For that, ask for a new one.';
+
 type When = (instant: string | null) => string;
 
-/** The trip, and each renewal that has taken over from it or will. */
-async function withRenewals(ctx: Context, first: Session): Promise<Session[]> {
+/** The trip, and each renewal of it that was booked before the link was made. */
+async function withRenewals(ctx: Context, first: Session, linkMadeAt: Date): Promise<Session[]> {
   const tour = [first];
   for (let last = first; last.renewal;) {
     last = await findSession(ctx, first.userId, last.renewal.id);
-    if (last.state === 'failed') break;
+    if (last.state === 'failed' || new Date(last.requestedAt) > linkMadeAt) break;
     tour.push(last);
   }
   return tour;
@@ -41,7 +44,7 @@ function stateOf(trip: Session, tour: Session[], when: When): Html {
   }
   const ended = last.endReason === 'insurer' ? 'The insurer ended it' : 'It ended';
   const renewed = last === trip ? '' : ', after being renewed with no gap';
-  return state('Cover has ended', `${ended} on ${when(last.endedAt)}${renewed}.`);
+  return state('Cover has ended', `${ended} on ${when(last.endedAt)}${renewed}. ${LATER_COVER}`);
 }
 
 function list(title: string, items: string[]): Html | false {
@@ -57,10 +60,15 @@ function list(title: string, items: string[]): Html | false {
 }
 
 /** For strangers' eyes: it has no id, licence or card number, no price and no insurer's reason. */
-export async function certificate(ctx: Context, trip: Session, issue: Issue): Promise<Document> {
+export async function certificate(
+  ctx: Context,
+  trip: Session,
+  issue: Issue,
+  linkMadeAt: Date,
+): Promise<Document> {
   const { policy, url, expiresAt } = issue;
   const when: When = (instant) => formatMoment(Date.parse(instant ?? trip.requestedAt), policy);
-  const tour = await withRenewals(ctx, trip);
+  const tour = await withRenewals(ctx, trip, linkMadeAt);
   const [summary] = await ctx.db.select().from(terms).where(eq(terms.version, trip.termsVersion));
   const hadCover = trip.state !== 'failed';
   const renewal = tour[1];

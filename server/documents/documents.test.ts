@@ -69,12 +69,15 @@ describe('a certificate', () => {
     expect(ended).not.toMatch(/Covered|Stolen/);
   });
 
-  test('stays covered across a renewal, and ends with it', async () => {
+  test('follows a renewal that was booked before its link was made, and no later one', async () => {
     const made = await running();
-    const url = await certificateOf(made);
+    const earlier = await certificateOf(made);
     await world.advance(60 * HOUR);
     const { renewal } = await succeeded(renew(made.rider, made.trip.id, made.vehicle));
+    const url = await certificateOf(made);
     await world.advance(13 * HOUR);
+    expect(await wordsAt(earlier)).toMatch(/Cover has ended .* no cover bought after it was made/);
+    expect(await wordsAt(earlier)).not.toContain(referenceOf(renewal.id));
     expect(await wordsAt(url)).toContain(
       `Cover is in force under renewal ${referenceOf(renewal.id)}`,
     );

@@ -84,7 +84,9 @@ async function compose(
     return Readable.from(statementPage(await readYear(ctx, yearOf(link)), issue));
   const trip = forLink(await findSession(ctx, userId, found(sessionId)));
   return documentPage(
-    kind === 'certificate' ? await certificate(ctx, trip, issue) : receipt(trip, issue),
+    kind === 'certificate'
+      ? await certificate(ctx, trip, issue, link.createdAt)
+      : receipt(trip, issue),
     issue,
   );
 }

@@ -122,7 +122,7 @@ export function CertificatePage({ id }: { id: string }): ReactNode {
   return (
     <DocumentPage
       title="Certificate"
-      lead="For a track, a border post or anyone else who asks. It shows your name, the vehicle, the sum insured, and the state of this cover and any renewal of it at the moment that it is opened."
+      lead="For a track, a border post or anyone else who asks. It shows your name, the vehicle, the sum insured, and the state of this cover at the moment that it is opened. If you renew later, share a new link."
       request={{ kind: 'certificate', sessionId: id }}
     />
   );
