@@ -1,5 +1,10 @@
 import { Option, type Command } from 'commander';
-import { CASE_KINDS, CASE_OUTCOMES, type InsurerCase } from '../src/lib/contract/case';
+import {
+  CASE_KINDS,
+  CASE_OUTCOMES,
+  type Evidence,
+  type InsurerCase,
+} from '../src/lib/contract/case';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi } from './insurer-api';
 import {
@@ -9,19 +14,58 @@ import {
   TRIP_HELP,
   type ListOptions,
 } from './insurer-arguments';
-import { factsOf, fieldLines, report, type Field } from './insurer-output';
+import { each, factsOf, fieldLines, report, type Field } from './insurer-output';
 
 export function caseLine({ id, kind, status, openedAt, dueAt }: InsurerCase): string {
   const deadline = status === 'open' && dueAt ? `, due ${dueAt}` : '';
   return `${id}  ${kind}  ${status}, since ${openedAt}${deadline}`;
 }
 
+/** Evidence is shown in this order. Any other fact follows, under the API's name for it. */
+const LABELS = new Map(
+  Object.entries({
+    cause: 'Why you decide',
+    startedAt: 'Started',
+    endedAt: 'Ended',
+    endReason: 'Ended by',
+    offAt: 'Off, by the phone',
+    receivedAt: 'Off reached us',
+    abandonedAt: 'Cancelled by a phone',
+    afterRestore: 'Caused by a restore',
+    request: 'Rejected request',
+    code: 'Airwallex’s reason',
+    amount: 'Amount',
+    amountIfAccepted: 'Amount if accepted',
+    currency: 'Currency',
+    renewals: 'Renewal',
+    reason: 'Bank’s reason',
+    stage: 'Dispute’s stage',
+    status: 'Dispute’s status',
+    booked: 'In the trip’s currency',
+    disputeId: 'Dispute at Airwallex',
+    intentId: 'Payment at Airwallex',
+  }),
+);
+
+const WORDS = new Map<unknown, string>([
+  [true, 'yes'],
+  [false, 'no'],
+  ['past_allowance', 'it would save the rider more than is left of their allowance'],
+  ['over_30_days', 'it arrived more than 30 days after the trip began'],
+  ['undoes_outcome', 'it would undo the outcome of an earlier case'],
+]);
+
+function evidenceFields(evidence: Evidence): Field[] {
+  const names = new Set([...LABELS.keys(), ...Object.keys(evidence)]);
+  return [...names].flatMap((name): Field[] => {
+    const [label, value] = [LABELS.get(name) ?? name, evidence[name]];
+    if (value === undefined || value === null) return [];
+    if (Array.isArray(value)) return each(label, value.map(factsOf));
+    return [[label, WORDS.get(value) ?? String(value)]];
+  });
+}
+
 function caseLines(shown: InsurerCase): string[] {
-  const evidence = Object.entries(shown.evidence).flatMap(([name, value]): Field[] =>
-    Array.isArray(value)
-      ? value.map((facts) => [name, factsOf(facts)])
-      : [[name, value === null ? null : String(value)]],
-  );
   const choices = Object.entries(CASE_OUTCOMES[shown.kind]).map(([outcome, effect]): Field => [
     'Outcome',
     `${outcome}: ${effect}`,
@@ -36,7 +80,7 @@ function caseLines(shown: InsurerCase): string[] {
       [
         ['Rider', shown.userId],
         ['Trip', shown.sessionId && referenceOf(shown.sessionId)],
-        ...evidence,
+        ...evidenceFields(shown.evidence),
         ...(shown.status === 'open' ? choices : resolution),
       ],
       '  ',
@@ -47,11 +91,13 @@ function caseLines(shown: InsurerCase): string[] {
 const pathOf = (caseId: string): string => `/cases/${encodeURIComponent(caseId.trim())}`;
 
 export function addCaseCommands(insurer: Command): void {
-  listCommand(insurer, 'cases', 'list what needs a person, oldest first')
+  listCommand(insurer, 'cases', 'list the questions that wait for staff to decide, oldest first')
     .addOption(
-      new Option('--status <status>', 'which').choices(['open', 'resolved', 'all']).default('open'),
+      new Option('--status <status>', 'only with this status')
+        .choices(['open', 'resolved', 'all'])
+        .default('open'),
     )
-    .addOption(new Option('--kind <kind>', 'only these').choices(CASE_KINDS))
+    .addOption(new Option('--kind <kind>', 'only of this kind').choices(CASE_KINDS))
     .option('--rider <rider>', RIDER_HELP)
     .option('--trip <trip>', TRIP_HELP)
     .action((options: ListOptions & { status: string }) => {
@@ -63,15 +109,15 @@ export function addCaseCommands(insurer: Command): void {
   insurer
     .command('case')
     .description('show a case, with its evidence and the outcomes that it can have')
-    .argument('<case-id>', 'as the list shows it')
+    .argument('<case-id>', 'the id that `cases` shows')
     .action((caseId: string, options: { json?: boolean }) =>
       report(options, callInsurerApi<InsurerCase>('GET', pathOf(caseId)), caseLines),
     );
 
   insurer
     .command('resolve')
-    .description('resolve a case')
-    .argument('<case-id>', 'as the list shows it')
+    .description('decide a case, by giving it one of its outcomes')
+    .argument('<case-id>', 'the id that `cases` shows')
     .argument('<outcome>', 'one of those that `case` shows')
     .requiredOption('--note <text>', 'why; it is kept with the case, and is in the rider’s export')
     .action((caseId: string, outcome: string, { json, note }: { json?: boolean; note: string }) => {

@@ -25,7 +25,10 @@ export function addClosingCommands(insurer: Command): void {
     .command('close')
     .description('close an account, after a death or on request: end its cover and delete its data')
     .argument('<rider>', RIDER_HELP)
-    .option('--email', 'tell the rider by e-mail, as a first closing does unless told otherwise')
+    .option(
+      '--email',
+      'tell the rider by e-mail (the default, unless the account is already closed with --no-email)',
+    )
     .option('--no-email', 'send the rider no e-mail at all from now on, as after a death')
     .action((rider: string, { json, email: notify }: Options) =>
       report(
@@ -37,7 +40,7 @@ export function addClosingCommands(insurer: Command): void {
 
   insurer
     .command('reopen')
-    .description('withdraw a closing, or the rider’s own request for deletion')
+    .description('undo `close`, or withdraw the rider’s own request for deletion')
     .argument('<rider>', RIDER_HELP)
     .action((rider: string, options: Options) =>
       report(options, callRider('DELETE', rider, '/deletion'), reopenedLines),

@@ -138,6 +138,7 @@ test('each kind of failure has its own exit code and says what to do', async () 
   const away = `127.0.0.1:${hangsUp.address().port}`;
   const cases = [
     [0, 'INSURER_KEY', ['decide', '--help']],
+    [0, '(required)', ['credit', '--help']],
     [1, 'wrong or was revoked', ['queue'], { INSURER_KEY: 'ppuv_wrong' }],
     [1, 'threshold:', ['configure', '--currency', 'EUR']],
     [2, 'Set INSURER_KEY', ['queue'], { INSURER_KEY: '' }],

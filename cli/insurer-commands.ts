@@ -36,5 +36,8 @@ export function addInsurerCommands(program: Command): void {
   addRecordCommands(insurer.commandsGroup('Records and settings:'));
   addConfigureCommand(insurer);
 
-  for (const command of insurer.commands) command.option('--json', 'print the reply as JSON');
+  for (const command of insurer.commands) {
+    command.option('--json', 'print the reply as JSON');
+    for (const option of command.options) if (option.mandatory) option.description += ' (required)';
+  }
 }

@@ -143,13 +143,16 @@ export function addConfigureCommand(insurer: Command): void {
     )
     .option(
       '--late-allowance-days <days>',
-      'how many daily caps late switch-offs and unconfirmed trips may save a rider in 365 days before you are asked, or "unlimited"',
+      'the most that late switch-offs and unconfirmed trips may save a rider in 365 days before staff must decide, as a number of daily caps, or "unlimited"',
       (text) => (text === 'unlimited' ? text : wholeNumberOption(text)),
     )
     .option('--tax-name <name>', 'the premium tax that your rates include, as receipts name it')
     .option('--tax-percent <percent>', 'its rate for trips from now on, such as 12, or "none"')
     .option('--legal-text <text>', 'the words that close every document and receipt, or "none"')
-    .option('--pause <reason>', 'stop riders switching on, who read the reason; "none" resumes')
+    .option(
+      '--pause <reason>',
+      'stop all riders from switching on, and show them this reason; "none" resumes',
+    )
     .option('--pause-renewals', 'with --pause, stop renewals too')
     .option('--terms-file <path>', 'publish the terms in this UTF-8 text file')
     .option('--terms-version <version>', 'the version of those terms, such as 2027-01')

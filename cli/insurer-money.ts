@@ -172,7 +172,7 @@ export function addMoneyCommands(insurer: Command): void {
     listCommand(
       insurer,
       'premiums',
-      'list the bordereau: every premium and return of one, oldest first',
+      'list every premium billed or given back (the bordereau), oldest first',
     ),
     '/premiums',
     premiumLine,

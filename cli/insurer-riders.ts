@@ -45,7 +45,7 @@ function recordLines(rider: RiderRecord): string[] {
   );
   const doubts = rider.doubts.map(
     ({ sessionId, at, kind, worthDays, counted }) =>
-      `${referenceOf(sessionId)}  ${at}  ${kind}, worth ${worthDays} daily caps${counted ? '' : ', not counted'}`,
+      `${referenceOf(sessionId)}  ${at}  ${kind}, worth ${worthDays} daily caps${counted ? '' : ', not counted against the allowance'}`,
   );
   return [
     riderLine(rider),

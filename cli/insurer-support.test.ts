@@ -78,7 +78,9 @@ test('a case is listed, shown with its outcomes and resolved, and the events say
   const trip = await startTrip({ seen: false });
   await world.advance(73 * HOUR_S);
   const [id] = (await printed('cases', '--trip', referenceOf(trip.id))).split(' ');
-  expect(await printed('case', id)).toMatch(/amount +180\.00[^]*Outcome +waive: /);
+  expect(await printed('case', id)).toMatch(
+    /Caused by a restore +no\s+Amount +180\.00[^]*Outcome +waive: /,
+  );
   expect(await printed('resolve', id, 'waive', '--note', 'Never rode')).toMatch(/Resolved +waive/);
   const waived = await printed('trip', trip.id);
   expect(waived).toMatch(/Bill .*nothing to pay/);

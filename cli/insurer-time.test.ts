@@ -27,10 +27,11 @@ test('coverage reads and prints the insurer’s times, and says who and what was
   const { startedAt, holderName } = await succeeded(
     world.insurer.get(`/insurer/sessions/${trip.id}`),
   );
-  const [during, before, unknown] = await Promise.all([
+  const [during, before, unknown, future] = await Promise.all([
     run('coverage', 'kt1', '--at', inKathmandu(startedAt, 120_000).slice(0, 16)),
     run('coverage', 'kt1', '--at', inKathmandu(startedAt, -120_000)),
     run('coverage', 'KT 2'),
+    run('coverage', 'kt1', '--at', inKathmandu(startedAt, 48 * 3_600_000)),
   ]);
   expect(during.stdout).toMatch(
     `Covered, by trip ${referenceOf(trip.id)}.\n  Holder   ${holderName}`,
@@ -38,6 +39,7 @@ test('coverage reads and prints the insurer’s times, and says who and what was
   expect(during.stdout).toContain(`From     ${inKathmandu(startedAt)} +05:45\n`);
   expect(before.stdout).toContain('We know this plate');
   expect(unknown.stdout).toContain('No vehicle or trip has this plate');
+  expect(future.stdout).toContain('That time has not come yet');
 });
 
 test('a finance key reads one trip’s ledger in the insurer’s time, and gives no credit', async () => {

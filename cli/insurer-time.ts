@@ -1,8 +1,8 @@
 import { typedMoment } from '../src/lib/contract/back-office';
-import { API_PREFIX, calendarDate } from '../src/lib/contract/common';
+import { API_PREFIX, calendarDate, SERVER_TIME_HEADER } from '../src/lib/contract/common';
 import type { Insurer } from '../src/lib/contract/insurer';
 import { formatWallClock, readWallClock } from '../src/lib/domain/wall-clock';
-import { callApi, usageError } from './insurer-api';
+import { callApi, requestApi, usageError } from './insurer-api';
 
 // The API speaks UTC. The command reads and prints the times that the insurer's clocks show.
 
@@ -33,6 +33,13 @@ export async function readTime(option: string, typed: string): Promise<string> {
   throw usageError(
     `${date} ${time} ${cause}. Which do you mean? By the clock before the change, give ${before}. By the clock after it, give ${after}.`,
   );
+}
+
+/** By the server's clock, which in a sandbox can be far ahead of this computer's. */
+export async function isStillToCome(time: string): Promise<boolean> {
+  const { headers, body } = await requestApi('GET', `${API_PREFIX}/help`);
+  await body?.cancel();
+  return Date.parse(time) > Date.parse(headers.get(SERVER_TIME_HEADER) ?? '');
 }
 
 /** The start or end of a period. The server reads a date alone as midnight in the insurer's zone. */

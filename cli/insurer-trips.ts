@@ -23,6 +23,7 @@ import {
 } from './insurer-arguments';
 import { saveReply, withPhotosSaved } from './insurer-files';
 import { cells, each, factsOf, fieldLines, ratesText, report, savedLines } from './insurer-output';
+import { isStillToCome, readTime } from './insurer-time';
 
 type SessionWithRecord = InsuredSession & { transitions?: SessionTransition[]; files?: string[] };
 
@@ -106,6 +107,7 @@ interface CoverageAnswer extends Coverage {
   trips: InsuredSession[];
   /** Whether any vehicle has this plate, or any trip was made with it. */
   plateKnown: boolean;
+  inFuture: boolean;
 }
 
 async function lookUp(plate: string, { at }: Filters): Promise<CoverageAnswer> {
@@ -122,10 +124,13 @@ async function lookUp(plate: string, { at }: Filters): Promise<CoverageAnswer> {
     coverage.covered ||
     (await vehiclesWithPlate(plate)).length > 0 ||
     (await readPage('/sessions', { plate, limit: 1 })).items.length > 0;
-  return { ...coverage, trips, plateKnown };
+  const inFuture =
+    !coverage.covered && at !== undefined && (await isStillToCome(await readTime('--at', at)));
+  return { ...coverage, trips, plateKnown, inFuture };
 }
 
-function coverageLines({ trips, plateKnown }: CoverageAnswer): string[] {
+function coverageLines({ trips, plateKnown, inFuture }: CoverageAnswer): string[] {
+  if (inFuture) return ['Not covered. That time has not come yet, so check its date.'];
   if (!plateKnown)
     return ['Not covered. No vehicle or trip has this plate, so check its spelling.'];
   if (trips.length === 0) return ['Not covered. We know this plate, but its cover was not on.'];
@@ -151,9 +156,12 @@ export function addTripCommands(insurer: Command): void {
     .option('--vehicle-id <id>', 'only this vehicle’s trips')
     .option('--plate <plate>', PLATE_HELP)
     .option('--reference <reference>', 'the reference on a receipt')
-    .option('--state <state>', 'scheduled, active, ended or failed')
+    .option(
+      '--state <state>',
+      'scheduled (a booked renewal), active, ended, or failed (never covered and never charged)',
+    )
     .option('--charge-status <status>', 'pending, paid, declined or charged_back')
-    .option('--late', 'only trips whose switch-off or cancellation reached us late')
+    .option('--late', 'only trips whose switch-off or cancellation reached us over 15 minutes late')
     .action(printsList('/sessions', tripLine));
 
   insurer

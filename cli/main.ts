@@ -13,12 +13,14 @@ const program = new Command('pay-per-use-vehicle')
 
 program
   .command('sandbox')
-  .description('run the app and the API on this computer, with stand-ins for outside services')
+  .description(
+    'run the app and the API on this computer, with imitations of Firebase, Airwallex and e-mail',
+  )
   .addHelpText(
     'after',
     `
 Environment:
-  PORT             on 127.0.0.1 (default: 8100)
+  PORT             the port on 127.0.0.1 (default: 8100)
   DATA_DIR         where everything is kept (default: ./.data)
   DATABASE_URL     a PostgreSQL database to use in place of the embedded one
   LOG_LEVEL        debug, info, warn, error or silent (default: warn)
@@ -28,7 +30,7 @@ Environment:
 
 program
   .command('serve')
-  .description('run in production')
+  .description('run the production server: the API, the web app and the background work')
   .addHelpText(
     'after',
     `\nIt is configured by environment variables, and names any that are missing.\nThey are listed in ${packagePath('docs/deploying.md')}`,

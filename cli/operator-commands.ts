@@ -22,26 +22,32 @@ function addKeyCommands(program: Command): void {
     );
   const scope = new Option(
     '--scope <scope...>',
-    'what it may do (default: underwrite and administer). Each can also read everything, except finance, which reads only money',
+    'what the key may do: finance reads only about money; read reads about riders too; underwrite also decides on vehicles; support also ends cover, refunds, decides cases and manages riders’ accounts; administer also changes settings (default: underwrite and administer)',
   ).choices(SCOPES);
   runs(
-    keys.command('create <name>').description('make a key and show it once').addOption(scope),
+    keys
+      .command('create <name>')
+      .description('make a key for the person or system of this name, and show it once')
+      .addOption(scope),
     async (command) => (await keyActions()).createKey(command.args[0] ?? '', command.opts()),
   );
   runs(keys.command('list').description('list keys, without their secrets'), async () =>
     (await keyActions()).listKeys(),
   );
-  runs(keys.command('revoke <id>').description('stop a key working at once'), async ({ args }) =>
-    (await keyActions()).revokeKey(args[0] ?? ''),
+  runs(
+    keys
+      .command('revoke <id>')
+      .description('stop a key from working, at once; `keys list` shows the ids'),
+    async ({ args }) => (await keyActions()).revokeKey(args[0] ?? ''),
   );
 
   runs(
     program
       .command('data-keys')
-      .description('rotate the key for personal data')
+      .description('replace the key that encrypts personal data; docs/operating.md has the steps')
       .command('reseal')
       .description(
-        're-encrypt with the first of DATA_KEYS (also needs APP_SECRET and DATABASE_URL)',
+        'encrypt the stored data again, with the first key in DATA_KEYS (also needs APP_SECRET and DATABASE_URL)',
       ),
     async () => (await keyActions()).reseal(),
   );
@@ -54,7 +60,9 @@ function addReviewCodeCommands(program: Command): void {
   runs(
     reviewCode
       .command('create <email>')
-      .description('give this account the code, in place of any earlier one, and show it once'),
+      .description(
+        'make a code for the account with this address, and show it once; any earlier code stops working',
+      ),
     async ({ args }) => (await reviewCodeActions()).create(args[0] ?? ''),
   );
   runs(reviewCode.command('status').description('show which account has the code'), async () =>
@@ -91,7 +99,10 @@ export function addOperatorCommands(program: Command): void {
         '--lost-since <time>',
         'the time of the backup, such as 2027-01-31T02:00Z. If you restored the bucket too, give it before any server starts',
       )
-      .option('--remove-photos <count>', 'remove the photos with no row, if there are this many'),
+      .option(
+        '--remove-photos <count>',
+        'remove the photos that the database has no record of; give the count that the report showed',
+      ),
     async (command) => {
       const outcome = await (await import('./operator-restore')).restore(command.opts());
       if (outcome.failed) process.exitCode = 1;
@@ -100,8 +111,11 @@ export function addOperatorCommands(program: Command): void {
   );
 
   const jobs = program.command('jobs').description('see and retry background work, such as e-mail');
-  runs(jobs.command('list').description('show what waits or has given up, and why'), async () =>
-    (await actions()).listJobs(),
+  runs(
+    jobs
+      .command('list')
+      .description('show the work that is waiting or has given up, with its last error'),
+    async () => (await actions()).listJobs(),
   );
   runs(
     jobs.command('retry [queue]').description('try failed jobs again now, in one queue or in all'),
@@ -111,9 +125,11 @@ export function addOperatorCommands(program: Command): void {
   runs(
     program
       .command('app-secret')
-      .description('rotate APP_SECRET')
+      .description('replace APP_SECRET; docs/operating.md has the steps')
       .command('retire')
-      .description('carry over all that still needs OTHER_APP_SECRET, so that it can be unset'),
+      .description(
+        'update the stored data that still depends on OTHER_APP_SECRET, so that you can unset it',
+      ),
     async () => (await actions()).retireSecret(),
   );
 }

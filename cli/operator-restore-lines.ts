@@ -69,7 +69,7 @@ export function restoreLines(report: RestoreReport, photosRemoved: boolean): str
       ),
     ]),
     ...section(
-      'Photos with no row',
+      'Photos with no record',
       list(
         aboutPhotos,
         photos.map(({ id, storedAt }) => `${id}.jpg, stored ${storedAt.toISOString()}`),
@@ -82,7 +82,7 @@ export function restoreLines(report: RestoreReport, photosRemoved: boolean): str
       ),
       ...(photos.length > 0 && !photosRemoved
         ? [
-            `Once no claim needs the photos with no row, run this again with --remove-photos ${photos.length}.`,
+            `Once no claim needs the photos with no record, run this again with --remove-photos ${photos.length}.`,
           ]
         : []),
       ...list('Money that the ledger cannot explain', moneyLines(money?.unexplained)),

@@ -36,7 +36,7 @@ export async function runRestore(
 ): Promise<RestoreOutcome> {
   if (!/^\d+$/.test(removePhotos ?? '0')) {
     throw new Error(
-      'Give --remove-photos the number of photos with no row that the report showed.',
+      'Give --remove-photos the number of photos with no record that the report showed.',
     );
   }
   const report = await reportRestore(

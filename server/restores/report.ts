@@ -85,7 +85,7 @@ export async function removePhotosWithoutRow(
   count: number,
 ): Promise<void> {
   if (count !== photos.length) {
-    throw new Error(`Photos with no row: ${photos.length}, not ${count}. None was removed.`);
+    throw new Error(`Photos with no record: ${photos.length}, not ${count}. None was removed.`);
   }
   await pLimit(REMOVALS_AT_ONCE).map(photos, ({ id }) => photoStore.remove(id));
 }
