@@ -23,7 +23,9 @@ const latestOfEachVehicle = (condition: SQL): SQL => sql`array(select (
   ) from ${vehicles} where ${and(eq(vehicles.userId, users.id), isNull(vehicles.deletedAt))})`;
 
 const openSessions = sql`array(select id from ${sessions} where ${own} and ${IS_OPEN})`;
-const latestTrips = latestOfEachVehicle(sql`trip.state in ('active', 'ended')`);
+/** Join this to `users`. `offset 0` has PostgreSQL work it out once, and not at each mention. */
+export const LATEST_TRIPS = sql`(select ${latestOfEachVehicle(sql`trip.state in ('active', 'ended')`)} as ids offset 0) latest`;
+const latestTrips = sql`latest.ids`;
 /** These include a renewal that the insurer cancelled, until the vehicle has later cover. */
 const latestToTellOf = latestOfEachVehicle(
   sql`trip.state <> 'failed' or trip.insurer_reason is not null`,

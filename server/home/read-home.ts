@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { signedInBy, type Claim } from '../auth/authenticate';
 import { debtsOf } from '../ledger/payment-view';
-import { homeColumns, termsVersionsOnHome } from '../cover/on-home';
+import { homeColumns, LATEST_TRIPS, termsVersionsOnHome } from '../cover/on-home';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Placeholders } from '../db/prepared';
 import { paymentMethods } from '../db/schema/cards';
@@ -41,6 +41,7 @@ export const readHome = prepared((db, claim: Placeholders<Claim>) =>
     })
     .from(users)
     .crossJoin(policy)
+    .crossJoinLateral(LATEST_TRIPS)
     .leftJoin(profiles, eq(profiles.userId, users.id))
     .where(signedInBy(claim)),
 );
