@@ -6,7 +6,7 @@ import { toDoubt } from './doubts';
 import { SESSION_VIEW, toSession } from './session-view';
 
 /** A few milliseconds of work, so that no other request waits long behind an export. */
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 25;
 
 async function readPage(ctx: Context, userId: string, afterSeq: number) {
   const rows = await ctx.db
@@ -31,7 +31,7 @@ async function readPage(ctx: Context, userId: string, afterSeq: number) {
 
 /** For an export: each of a rider's sessions, oldest first, with all that was recorded about it. */
 export async function* tripRecordsOf(ctx: Context, userId: string): AsyncGenerator<object> {
-  let page = await bulkRead(readPage, ctx, userId, 0);
+  let page = await bulkRead(() => readPage(ctx, userId, 0));
   for (let last = page.at(-1); last; last = page.at(-1)) {
     for (const { doubts, steps, ...view } of page) {
       const { seenAt, deviceEndedAt, endReceivedAt, abandonedAt } = view.row;
@@ -47,6 +47,6 @@ export async function* tripRecordsOf(ctx: Context, userId: string): AsyncGenerat
         history: steps.map(({ at, subject, event, detail }) => ({ at, subject, event, detail })),
       };
     }
-    page = await bulkRead(readPage, ctx, userId, last.row.seq);
+    page = await bulkRead(() => readPage(ctx, userId, last.row.seq));
   }
 }

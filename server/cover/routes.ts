@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { empty, pageOf } from '../../src/lib/contract/common';
 import { reportedSession, session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
+import { aheadOfBulkReads } from '../db/bulk-read';
 import { pageQuery, toPage } from '../db/paging';
 import { riderId } from '../http/access';
 import { idParams, type Api } from '../http/routes';
@@ -40,8 +41,10 @@ export function coverRoutes(api: Api, ctx: Context): void {
     async (request) => {
       const { params, body } = request;
       const deviceEndedAt = body?.deviceEndedAt ? toStorable(body.deviceEndedAt) : null;
-      await endSession(ctx, { id: params.id, userId: riderId(request) }, deviceEndedAt);
-      const ended = await findSession(ctx, riderId(request), params.id);
+      const ended = await aheadOfBulkReads(async () => {
+        await endSession(ctx, { id: params.id, userId: riderId(request) }, deviceEndedAt);
+        return findSession(ctx, riderId(request), params.id);
+      });
       return request.principal?.kind === 'end-token' ? withoutPersonalData(ended) : ended;
     },
   );

@@ -7,7 +7,7 @@ import { sessions } from '../db/schema/sessions';
 import { readPolicy } from '../policy/policy';
 
 /** A few milliseconds of work, so that no other request waits long behind a statement. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 25;
 
 export interface YearRequest {
   userId: string;
@@ -34,13 +34,12 @@ async function* batchesOf(
 ): AsyncGenerator<Session[]> {
   for (let at = 0; at < ids.length; at += BATCH_SIZE) {
     const wanted = ids.slice(at, at + BATCH_SIZE);
-    const trips = await bulkRead(
-      findSessions,
+    const trips = await bulkRead(() => findSessions(
       ctx,
       userId,
       inArray(sessions.id, wanted),
       BATCH_SIZE,
-    );
+    ));
     const byId = new Map(trips.map((trip) => [trip.id, redact?.(trip) ?? trip]));
     yield wanted.flatMap((id) => byId.get(id) ?? []).filter(({ state }) => state === 'ended');
   }

@@ -1,7 +1,31 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 
+/** Several times as long as an off takes, yet short enough that a stream of offs stops no download. */
+const LONGEST_WAIT_MS = 50;
+const LOOK_EVERY_MS = 2;
+
+const twoAtOnce = pLimit(2);
+let urgentCalls = 0;
+
 /**
- * Reads one batch of a statement, an export or a CSV. Only two run at once in this process, so
- * however many downloads there are, an off finds a free connection and waits for little else.
+ * Reads one batch of a statement, an export or a CSV. However many downloads there are, they hold
+ * two database connections between them.
  */
-export const bulkRead = pLimit(2);
+export function bulkRead<Batch>(read: () => Promise<Batch>): Promise<Batch> {
+  return twoAtOnce(async () => {
+    const untilMs = performance.now() + LONGEST_WAIT_MS;
+    while (urgentCalls > 0 && performance.now() < untilMs) await sleep(LOOK_EVERY_MS);
+    return read();
+  });
+}
+
+/** Downloads pause meanwhile. Otherwise each of the work's many queries would wait behind a batch. */
+export async function aheadOfBulkReads<Result>(work: () => Promise<Result>): Promise<Result> {
+  urgentCalls += 1;
+  try {
+    return await work();
+  } finally {
+    urgentCalls -= 1;
+  }
+}
