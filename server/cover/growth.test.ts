@@ -55,7 +55,8 @@ test('an off, Home and the insurer’s filters read a few rows, however many tri
   const list = (filter) => (db: Db) => listInsuredSessions({ ...world.ctx, db }, filter, 51);
   const reads = {
     off: (db: Db) => readRecord(db, { userId, sessionId: id }, world.ctx.clock.now()),
-    home: (db: Db) => db.select(homeColumns).from(users).crossJoinLateral(LATEST_TRIPS).where(eq(users.id, userId)),
+    home: (db: Db) =>
+      db.select(homeColumns).from(users).crossJoinLateral(LATEST_TRIPS).where(eq(users.id, userId)),
     active: list({ state: 'active' }),
     scheduled: list({ state: 'scheduled' }),
     ended: list({ state: 'ended' }),

@@ -34,12 +34,9 @@ async function* batchesOf(
 ): AsyncGenerator<Session[]> {
   for (let at = 0; at < ids.length; at += BATCH_SIZE) {
     const wanted = ids.slice(at, at + BATCH_SIZE);
-    const trips = await bulkRead(() => findSessions(
-      ctx,
-      userId,
-      inArray(sessions.id, wanted),
-      BATCH_SIZE,
-    ));
+    const trips = await bulkRead(() =>
+      findSessions(ctx, userId, inArray(sessions.id, wanted), BATCH_SIZE),
+    );
     const byId = new Map(trips.map((trip) => [trip.id, redact?.(trip) ?? trip]));
     yield wanted.flatMap((id) => byId.get(id) ?? []).filter(({ state }) => state === 'ended');
   }

@@ -4,6 +4,8 @@ import pLimit from 'p-limit';
 /** Several times as long as an off takes, yet short enough that a stream of offs stops no download. */
 const LONGEST_WAIT_MS = 50;
 const LOOK_EVERY_MS = 2;
+/** While downloads are queueing, they would otherwise leave no processor free for anything else. */
+const REST_MS = 10;
 
 const twoAtOnce = pLimit(2);
 let urgentCalls = 0;
@@ -14,6 +16,7 @@ let urgentCalls = 0;
  */
 export function bulkRead<Batch>(read: () => Promise<Batch>): Promise<Batch> {
   return twoAtOnce(async () => {
+    if (twoAtOnce.pendingCount > 0) await sleep(REST_MS);
     const untilMs = performance.now() + LONGEST_WAIT_MS;
     while (urgentCalls > 0 && performance.now() < untilMs) await sleep(LOOK_EVERY_MS);
     return read();

@@ -68,7 +68,10 @@ export async function streamCsv(
       return (after ? '' : toCsv([Object.keys(columns)])) + (row?.text ?? '');
     });
 
-  return Readable.from(chunksOf(db, filter)).map((chunk: Chunk) => bulkRead(() => readChunk(chunk)), {
-    concurrency: CHUNKS_AT_ONCE,
-  });
+  return Readable.from(chunksOf(db, filter)).map(
+    (chunk: Chunk) => bulkRead(() => readChunk(chunk)),
+    {
+      concurrency: CHUNKS_AT_ONCE,
+    },
+  );
 }
