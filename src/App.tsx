@@ -4,7 +4,9 @@ import { useExitOnBack } from './hooks/navigation/use-back-button';
 import { useCoverState } from './hooks/cover/use-cover';
 import { CARD_PAGE_PATH, readCardLink, type CardLink } from './lib/navigation/card-link';
 import { isReplacedTab } from './lib/platform/only-tab';
+import { secureStore } from './lib/platform/secure-store';
 import { isSiteDataBlocked } from './lib/platform/site-data';
+import { hasStoredUser } from './lib/platform/stored-user';
 import { CrashPage } from './pages/launch/CrashPage';
 import { LaunchPage } from './pages/launch/LaunchPage';
 import { BrowserCardPage, preloadScreens, ReplacedPage, SignInPage } from './pages/screens';
@@ -24,6 +26,11 @@ const SiteDataPage = onDemand(
 
 // Signing in needs neither the router nor the tabs, and a signed-in rider needs no form.
 const SignedIn = onDemand(async () => (await import('./pages/launch/SignedIn')).SignedIn, Crash);
+
+// Ready by the time that storage has been read, so that Home is drawn in one go.
+hasStoredUser(secureStore)
+  .then((isSignedIn) => (isSignedIn ? SignedIn.preload() : null))
+  .catch(() => undefined);
 
 /** Undefined on every other page. The link's secret is taken out of the browser's history at once. */
 function takeCardLink(): CardLink | null | undefined {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { TICK_MS } from '../lib/cover/cover';
 import { CARD_PAGE_PATH } from '../lib/navigation/card-link';
 import { isNative } from '../lib/platform/host';
@@ -31,7 +31,8 @@ function keepReminding({ cover, clock }: Services): () => void {
 export function CoverProvider({ children }: { children: ReactNode }): ReactNode {
   const [services] = useState(createServices);
 
-  useEffect(() => {
+  // A plain effect would wait for an empty frame to be drawn before it read storage.
+  useLayoutEffect(() => {
     // None of these pages has a rider, and each may be open beside the app itself.
     if (isReplacedTab || isSiteDataBlocked || location.pathname === CARD_PAGE_PATH) return;
     becomeOnlyTab();
