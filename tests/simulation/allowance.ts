@@ -41,10 +41,11 @@ function savingsOn(trip: WitnessedTrip, session: Session): Saving[] {
 export function auditAllowance(witness: Witness, sessions: Session[]): void {
   const { allowanceDays, restartsAtMs, referrals } = witness;
   const savings = sessions.flatMap((session) => savingsOn(witness.trip(session.id), session));
-  const usedBy = (atMs: number, counts: (saving: Saving) => boolean): number => {
+  // `untilMs` allows for a message that we noted just after the server did. A later restart is no help.
+  const usedBy = (atMs: number, counts: (saving: Saving) => boolean, untilMs = atMs): number => {
     const fromMs = Math.max(atMs - 364 * DAY_MS, ...restartsAtMs.filter((at) => at < atMs));
     return savings
-      .filter((each) => each.atMs > fromMs && each.atMs <= atMs && counts(each))
+      .filter((each) => each.atMs > fromMs && each.atMs <= untilMs && counts(each))
       .reduce((sum, { caps }) => sum + caps, 0);
   };
 
@@ -59,7 +60,8 @@ export function auditAllowance(witness: Witness, sessions: Session[]): void {
       const endMs = Date.parse(endedAt ?? autoOffAt ?? '');
       return Date.parse(startedAt ?? '') < atMs && witness.trip(id).confirmedAtMs >= endMs;
     });
-    const mayBeSpent = usedBy(atMs + SLACK_MS, () => true) + 3 * unseen.length > allowanceDays;
+    const mayBeSpent =
+      usedBy(atMs, () => true, atMs + SLACK_MS) + 3 * unseen.length > allowanceDays;
     const isOld = atMs - Date.parse(session.startedAt!) > 30 * DAY_MS - SLACK_MS;
     const wasDecided = witness.trip(session.id).tour.firstOutcomeAtMs <= atMs;
     witness.require(

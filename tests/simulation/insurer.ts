@@ -53,7 +53,7 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
     }
     trip.waived = believes && (isAbandon || trip.shownOnBy.size === 0);
     trip.voided ||= isAbandon && believes;
-    trip.billedByInsurer = !trip.waived;
+    trip.billedByInsurer ||= !trip.waived;
     return trip.waived ? 'waive' : 'bill';
   }
 

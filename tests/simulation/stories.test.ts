@@ -26,6 +26,7 @@ const button = (phone: number, weather: Weather = {}): Step => ({
 });
 const wait = (hours: number): Step => ({ kind: 'wait', seconds: hours * 3600 - 30, jobsRun: true });
 const reconnect = (phone: number): Step => ({ kind: 'reconnect', phone });
+const workCases = (believes: boolean): Step => ({ kind: 'work_cases', believes });
 
 /** The steps, and what each session comes to, oldest first. */
 const STORIES: Record<string, [Step[], string[]]> = {
@@ -39,6 +40,10 @@ const STORIES: Record<string, [Step[], string[]]> = {
   ],
   'a lost reply, and the app stays closed for 80 hours': [
     [tap(A, LOST_REPLY), { kind: 'pocket', phone: A, seconds: 80 * 3600 }],
+    ['failed'],
+  ],
+  'a lost reply that the insurer bills, and waives when its abandon comes': [
+    [tap(A, LOST_REPLY), wait(80), workCases(false), reconnect(A), workCases(true)],
     ['failed'],
   ],
   'a lost reply that the other phone shows as on': [

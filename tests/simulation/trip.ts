@@ -38,6 +38,7 @@ export class WitnessedTrip {
   /** The most that it may cost, after credits, outside refunds and chargebacks. */
   ceilingMinor = Infinity;
   waived = false;
+  /** At any time. A later outcome may waive it, and then the charge is refunded. */
   billedByInsurer = false;
   confirmedTo = new Set<Phone>();
   endKnownTo = new Set<Phone>();
