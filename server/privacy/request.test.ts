@@ -88,7 +88,8 @@ test('if Firebase fails, the request is taken and the tokens still die', async (
   const revoke = vi.spyOn(world.ctx.identity, 'revoke').mockRejectedValueOnce(new Error('Outage'));
   expect((await requestDeletion(rider)).status).toBe(201);
   expect((await rider.get('/home')).status).toBe(401);
-  expect(revoke).toHaveBeenCalledOnce();
+  await world.advance(0);
+  expect(revoke).toHaveBeenCalledTimes(2);
 });
 
 test('erasure waits out the period, then for a pending charge, and holds up nobody else', async () => {
