@@ -5,12 +5,14 @@ import type { Witness } from './witness';
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-/** What one message took off a trip's bill on the rider's word, in daily caps. */
+/** What one message asked to take off a trip's bill on the rider's word, in daily caps. */
 interface Saving {
   atMs: number;
   caps: number;
   /** Late by so much that no slack in our reading of the clock could explain it. */
   plainlyLate: boolean;
+  /** False for an abandon that went to the insurer and never voided the trip. */
+  granted: boolean;
   trip: WitnessedTrip;
 }
 
@@ -30,10 +32,12 @@ function savingsOn(trip: WitnessedTrip, session: Session): Saving[] {
   return ends.map(({ datedMs, receivedMs }) => {
     const isAbandon = datedMs === -Infinity;
     const before = Math.min(caps, capsUntil(receivedMs));
-    caps = isAbandon ? 0 : Math.min(before, capsUntil(datedMs));
+    const asked = isAbandon ? 0 : Math.min(before, capsUntil(datedMs));
+    const granted = !isAbandon || trip.voided;
+    caps = granted ? asked : before;
     const lateMs = receivedMs - Math.max(datedMs, startMs);
     const plainlyLate = lateMs > (isAbandon ? 5 : 15) * MINUTE_MS + SLACK_MS;
-    return { atMs: receivedMs, caps: before - caps, plainlyLate, trip };
+    return { atMs: receivedMs, caps: before - asked, plainlyLate, granted, trip };
   });
 }
 
@@ -50,7 +54,10 @@ export function auditAllowance(witness: Witness, sessions: Session[]): void {
   };
 
   for (const { atMs } of savings) {
-    const gained = usedBy(atMs, ({ plainlyLate, trip }) => plainlyLate && !trip.tour.hadCase);
+    const gained = usedBy(
+      atMs,
+      (each) => each.plainlyLate && each.granted && !each.trip.tour.hadCase,
+    );
     witness.require(gained <= allowanceDays + 0.001, `${gained} daily caps went with no case`);
   }
 
