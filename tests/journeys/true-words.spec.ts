@@ -51,9 +51,10 @@ test('a phone that said "failed" says that cover did start, once it learns that 
   await sandbox.faults({});
   const [trip] = await sessionsOf(rider);
   await page.context().setOffline(true);
-  await succeeded(rider.post(`/sessions/${trip!.id}/seen`, {}));
   await app.open('Cancel', 'Home');
   await expect(app.text('Cover did not start, and nothing was charged.')).toBeVisible();
+  // Only now, since a request for Home that left before the signal went could still bring the news.
+  await succeeded(rider.post(`/sessions/${trip!.id}/seen`, {}));
   await sandbox.advance(4 * HOUR);
 
   await abandon.release();
