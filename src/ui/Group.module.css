@@ -84,6 +84,10 @@ button.row:active {
   font-variant-numeric: tabular-nums;
 }
 
+.fact .inSum {
+  margin-inline-start: auto;
+}
+
 .strong,
 .strong dt {
   color: var(--text);

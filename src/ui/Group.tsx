@@ -43,14 +43,16 @@ export function Cell({ children }: { children: ReactNode }): ReactNode {
 interface FactProps {
   label: string;
   strong?: boolean;
+  /** Part of a sum: it stays in the column of amounts, even below a long label. */
+  inSum?: boolean;
   children: ReactNode;
 }
 
-export function Fact({ label, strong, children }: FactProps): ReactNode {
+export function Fact({ label, strong, inSum, children }: FactProps): ReactNode {
   return (
     <dl className={clsx(styles.row, styles.fact, strong && styles.strong)}>
       <dt>{label}</dt>
-      <dd>
+      <dd className={clsx(inSum && styles.inSum)}>
         <bdi>{children}</bdi>
       </dd>
     </dl>

@@ -21,7 +21,7 @@ import { TripPhotos, TripTerms } from './Evidence';
 import styles from './Receipt.module.css';
 
 const factOf = ({ label, text, isTotal }: MoneyLine): ReactNode => (
-  <Fact key={label} label={label} strong={isTotal}>
+  <Fact key={label} label={label} strong={isTotal} inSum>
     {text}
   </Fact>
 );
@@ -34,7 +34,7 @@ function Sums({ session, receipt }: { session: Session; receipt: ReceiptText }):
         <Group title="How it adds up" note={[working.note, taxNote].join(' ').trim()}>
           <Fact label="Billed hours">{session.billedHours}</Fact>
           {working.lines.map(({ label, text, applies }) => (
-            <Fact key={label} label={label}>
+            <Fact key={label} label={label} inSum>
               {applies ? text : <s>{text}</s>}
             </Fact>
           ))}
