@@ -114,7 +114,9 @@ export async function agreesWithServer(page: Page, elsewhere: Elsewhere): Promis
   await expect(async () => {
     const [truth, sight] = [await elsewhere.truth(), await sightOf(page)];
     if (sight.hasDialog || !sight.selectedTab) return;
-    expect(sight.text).not.toMatch(/Loading.*…|Connection needed/);
+    // A card that could not be saved rightly says so until the next try.
+    const text = sight.text.replace(/Connection needed\s+Save card/, '');
+    expect(text).not.toMatch(/Loading.*…|Connection needed/);
     AGREEMENTS[sight.titles[0] ?? '']?.(sight, truth);
   }).toPass(EVENTUALLY);
 }

@@ -184,6 +184,8 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
 
   async function travel(by: -1 | 1): Promise<void> {
     await (by < 0 ? page.goBack() : page.goForward());
+    // That may have been the app's own step back. This one is then still under way, and may leave the app.
+    await stillness(page).catch(() => page.waitForURL('about:blank'));
     if (page.url() === 'about:blank') await page.goForward();
   }
 
