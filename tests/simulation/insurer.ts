@@ -106,14 +106,17 @@ export function playInsurer(world: World, rider: Rider, witness: Witness) {
     /** Decides every open case, and then lifts its own holds, one at a time. */
     async workCases(believes = true) {
       const open = `/insurer/cases?status=open&userId=${rider.userId}`;
-      for (let found; (found = (await succeeded(world.insurer.get(open))).items[0]);) {
-        const outcome = await decide(found, believes);
-        await succeeded(post(`/cases/${found.id}/resolution`, { outcome, note: 'Looked into' }));
-        if (outcome === 'accept' || outcome === 'waive')
-          witness.restartsAtMs.push(witness.trueNow());
-      }
       for (;;) {
+        // The holds are read first, since a job may open a case, with its hold, at any moment.
         const standing = await holds();
+        const [found] = (await succeeded(world.insurer.get(open))).items;
+        if (found) {
+          const outcome = await decide(found, believes);
+          await succeeded(post(`/cases/${found.id}/resolution`, { outcome, note: 'Looked into' }));
+          if (outcome === 'accept' || outcome === 'waive')
+            witness.restartsAtMs.push(witness.trueNow());
+          continue;
+        }
         witness.require(
           String(standing.map(({ reason }) => reason).sort()) === String([...witness.holds].sort()),
           'With no case open, the holds were not those that the insurer had placed',
