@@ -1,11 +1,10 @@
 import { knownPhone, signInGrant } from '../../src/lib/contract/account';
 import { codeRequest, confirmationRequest, verifyRequest } from '../../src/lib/contract/auth';
-import { empty } from '../../src/lib/contract/common';
 import { DAY_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
-import type { Api } from '../http/routes';
+import { route, type Api } from '../http/routes';
 import { confirmNewAddress, sendNewAddressCode } from './change-email';
 import { issuePhoneToken } from './known-phones';
 import { readUser } from './read-user';
@@ -21,89 +20,51 @@ import { signOutEverywhere, stopTokenRenewal } from './sign-out';
 const NEW_ADDRESS_CODES = { name: 'new-address-codes', max: 10, windowMs: DAY_MS };
 
 export function accountRoutes(api: Api, ctx: Context): void {
-  api.post(
-    '/account/sign-out-everywhere',
-    { schema: { summary: 'Refuse every token issued until now', response: { 200: empty } } },
-    async (request) => {
+  route(api, 'POST /account/sign-out-everywhere', {
+    summary: 'Refuse every token issued until now',
+    async handle(request) {
       await ctx.db.transaction((tx) => signOutEverywhere(ctx, tx, riderId(request)));
       await stopTokenRenewal(ctx, riderId(request));
-      return {};
     },
-  );
+  });
 
-  api.get(
-    '/account/phone-token',
-    {
-      schema: {
-        summary: 'A phone token for the present address, such as signing in gives',
-        response: { 200: knownPhone },
-      },
-    },
-    async (request) => {
+  route(api, 'GET /account/phone-token', {
+    summary: 'A phone token for the present address, such as signing in gives',
+    returns: knownPhone,
+    async handle(request) {
       const { email } = await readUser(ctx.db, riderId(request));
       // One for each sign-in, or a stolen phone could collect any number of counts of its own.
       return { phoneToken: issuePhoneToken(ctx, email, `since-${signedInAtMs(request) ?? 0}`) };
     },
-  );
+  });
 
-  api.post(
-    '/account/confirmation/code',
-    {
-      schema: {
-        summary: 'E-mail the rider a code, for a call that answered `confirmation_required`',
-        response: { 200: empty },
-      },
-    },
-    async (request) => {
-      await sendConfirmationCode(ctx, riderId(request));
-      return {};
-    },
-  );
+  route(api, 'POST /account/confirmation/code', {
+    summary: 'E-mail the rider a code, for a call that answered `confirmation_required`',
+    handle: (request) => sendConfirmationCode(ctx, riderId(request)),
+  });
 
-  api.post(
-    '/account/confirmation/verify',
-    {
-      schema: {
-        summary: 'Exchange that code for a Firebase custom token, which counts as a new sign-in',
-        body: confirmationRequest,
-        response: { 200: signInGrant },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /account/confirmation/verify', {
+    summary: 'Exchange that code for a Firebase custom token, which counts as a new sign-in',
+    body: confirmationRequest,
+    returns: signInGrant,
+    async handle(request) {
       const guess = { ...request.body, ip: request.ip };
       return { customToken: await redeemConfirmationCode(ctx, riderId(request), guess) };
     },
-  );
+  });
 
-  api.post(
-    '/account/email/code',
-    {
-      onRequest: needRecentSignIn(ctx),
-      preHandler: limitRate(ctx, NEW_ADDRESS_CODES),
-      schema: {
-        summary: 'E-mail a code to a new address. It needs a sign-in within the last ten minutes',
-        body: codeRequest,
-        response: { 200: empty },
-      },
-    },
-    async (request) => {
-      await sendNewAddressCode(ctx, riderId(request), request.body.email);
-      return {};
-    },
-  );
+  route(api, 'POST /account/email/code', {
+    summary: 'E-mail a code to a new address. It needs a sign-in within the last ten minutes',
+    onRequest: needRecentSignIn(ctx),
+    preHandler: limitRate(ctx, NEW_ADDRESS_CODES),
+    body: codeRequest,
+    handle: (request) => sendNewAddressCode(ctx, riderId(request), request.body.email),
+  });
 
-  api.post(
-    '/account/email/verify',
-    {
-      schema: {
-        summary: 'Move the account to the address that got this code. Safe to repeat',
-        body: verifyRequest,
-        response: { 200: empty },
-      },
-    },
-    async (request) => {
-      await confirmNewAddress(ctx, riderId(request), { ...request.body, ip: request.ip });
-      return {};
-    },
-  );
+  route(api, 'POST /account/email/verify', {
+    summary: 'Move the account to the address that got this code. Safe to repeat',
+    body: verifyRequest,
+    handle: (request) =>
+      confirmNewAddress(ctx, riderId(request), { ...request.body, ip: request.ip }),
+  });
 }

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
 import { cardSetup, paymentMethod } from '../../src/lib/contract/account';
-import { empty, pageOf } from '../../src/lib/contract/common';
+import { pageOf } from '../../src/lib/contract/common';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { beginCardSetup, completeCardSetup } from './card-setup';
 import {
@@ -34,87 +34,63 @@ export function cardRoutes(api: Api, ctx: Context, isCovered: IsCovered): void {
     return refuseOutage(ctx, 'airwallex')(err);
   }
 
-  api.get(
-    '/payment-methods',
-    { schema: { summary: 'The rider’s cards', response: { 200: pageOf(paymentMethod) } } },
-    async (request) => {
+  route(api, 'GET /payment-methods', {
+    summary: 'The rider’s cards',
+    returns: pageOf(paymentMethod),
+    async handle(request) {
       const cards = await listCards(ctx.db, riderId(request));
       return { items: cards.map(toPaymentMethod), nextCursor: null };
     },
-  );
+  });
 
-  api.post(
-    '/card-setups',
-    {
-      preHandler: hourly('card-setup', 20),
-      schema: {
-        summary: 'Begin saving a card in the hosted form',
-        querystring: cardSetupQuery,
-        response: { 201: cardSetup },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'POST /card-setups', {
+    summary: 'Begin saving a card in the hosted form',
+    preHandler: hourly('card-setup', 20),
+    query: cardSetupQuery,
+    returns: cardSetup,
+    statuses: [201],
+    handle(request) {
       const paysDebts = request.query.paysDebts !== 'false';
-      const setup = await beginCardSetup(ctx, riderId(request), paysDebts).catch(unavailable);
-      return reply.code(201).send(setup);
+      return beginCardSetup(ctx, riderId(request), paysDebts).catch(unavailable);
     },
-  );
+  });
 
-  api.post(
-    '/card-setups/:id/complete',
-    {
-      preHandler: hourly('card-check', 120),
-      schema: {
-        summary: 'Verify the card that the form saved, and add it. Safe to repeat',
-        params: idParams,
-        response: { 200: paymentMethod },
-      },
-    },
-    (request) =>
+  route(api, 'POST /card-setups/:id/complete', {
+    summary: 'Verify the card that the form saved, and add it. Safe to repeat',
+    preHandler: hourly('card-check', 120),
+    params: idParams,
+    returns: paymentMethod,
+    handle: (request) =>
       completeCardSetup(ctx, riderId(request), request.params.id).then(
         toPaymentMethod,
         unavailable,
       ),
-  );
+  });
 
-  api.put(
-    '/payment-methods/:id/default',
-    {
-      preHandler: hourly('card-choice', 30),
-      schema: {
-        summary: 'Make a card the default, and retry whatever is owed with it',
-        params: idParams,
-        response: { 200: paymentMethod },
-      },
-    },
-    (request) =>
+  route(api, 'PUT /payment-methods/:id/default', {
+    summary: 'Make a card the default, and retry whatever is owed with it',
+    preHandler: hourly('card-choice', 30),
+    params: idParams,
+    returns: paymentMethod,
+    handle: (request) =>
       chooseDefaultCard(ctx, riderId(request), request.params.id).then(
         toPaymentMethod,
         unavailable,
       ),
-  );
+  });
 
-  api.delete(
-    '/payment-methods/:id',
-    { schema: { summary: 'Remove a card', params: idParams, response: { 200: empty } } },
-    async (request) => {
-      await removeCard(ctx, riderId(request), request.params.id, isCovered);
-      return {};
-    },
-  );
+  route(api, 'DELETE /payment-methods/:id', {
+    summary: 'Remove a card',
+    params: idParams,
+    handle: (request) => removeCard(ctx, riderId(request), request.params.id, isCovered),
+  });
 
-  api.post(
-    '/debts/retry',
-    {
-      // Each try reaches the rider's bank, and banks block a card that is tried too often.
-      preHandler: hourly('debt-retry', 30),
-      schema: {
-        summary: 'Try whatever is unpaid with the default card, now. Safe to repeat',
-        response: { 200: empty },
-      },
-    },
-    (request) => retryDebts(ctx, riderId(request)).then(() => ({})),
-  );
+  route(api, 'POST /debts/retry', {
+    summary: 'Try whatever is unpaid with the default card, now. Safe to repeat',
+    // Each try reaches the rider's bank, and banks block a card that is tried too often.
+    preHandler: hourly('debt-retry', 30),
+    handle: (request) => retryDebts(ctx, riderId(request)),
+  });
 
   webhookRoutes(api, ctx);
 }

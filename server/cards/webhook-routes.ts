@@ -1,9 +1,8 @@
 import { and, eq, type SQL } from 'drizzle-orm';
-import { empty } from '../../src/lib/contract/common';
 import type { Context } from '../context';
 import { charges } from '../db/schema/billing';
 import { cardSetups, customers, paymentMethods } from '../db/schema/cards';
-import type { Api } from '../http/routes';
+import { route, type Api } from '../http/routes';
 import { Refusal } from '../refusal';
 import type { WebhookTopic } from '../settlement/processor';
 import { queueReview } from '../settlement/review-trip';
@@ -45,22 +44,15 @@ export function webhookRoutes(api: Api, ctx: Context): void {
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, parsed) =>
       parsed(null, body),
     );
-    scope.post(
-      '/webhooks/airwallex',
-      {
-        config: { access: 'public' },
-        schema: {
-          summary: 'Events from Airwallex, signed in x-signature and x-timestamp',
-          response: { 200: empty },
-        },
-      },
-      async ({ headers, body }) => {
+    route(scope, 'POST /webhooks/airwallex', {
+      summary: 'Events from Airwallex, signed in x-signature and x-timestamp',
+      access: 'public',
+      async handle({ headers, body }) {
         const topic = Buffer.isBuffer(body) ? ctx.processor.readWebhook(headers, body) : 'forged';
         if (topic === 'forged') throw new Refusal('unauthorized');
         if (topic) await actOn(ctx, topic);
-        return {};
       },
-    );
+    });
     done();
   });
 }

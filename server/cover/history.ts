@@ -7,7 +7,7 @@ import type { Db } from '../db/database';
 import { sessions } from '../db/schema/sessions';
 import { vehicles } from '../db/schema/vehicles';
 import { riderId } from '../http/access';
-import type { Api } from '../http/routes';
+import { route, type Api } from '../http/routes';
 import { readPolicy } from '../policy/policy';
 import { costsByMonth } from './costs';
 
@@ -21,16 +21,11 @@ function deletedVehicles(db: Db, userId: string): Promise<HistorySummary['delete
 }
 
 export function historyRoutes(api: Api, { db }: Context): void {
-  api.get(
-    '/history',
-    {
-      schema: {
-        summary: 'What the rider’s trips cost in each month, and their deleted vehicles',
-        querystring: z.object({ vehicleId: z.optional(id) }),
-        response: { 200: historySummary },
-      },
-    },
-    async (request): Promise<HistorySummary> => {
+  route(api, 'GET /history', {
+    summary: 'What the rider’s trips cost in each month, and their deleted vehicles',
+    query: z.object({ vehicleId: z.optional(id) }),
+    returns: historySummary,
+    async handle(request) {
       const userId = riderId(request);
       const { timeZone } = await readPolicy(db);
       const [months, deleted] = await Promise.all([
@@ -39,5 +34,5 @@ export function historyRoutes(api: Api, { db }: Context): void {
       ]);
       return { months, deletedVehicles: deleted };
     },
-  );
+  });
 }

@@ -1,11 +1,11 @@
 import * as z from 'zod/mini';
-import { empty, pageOf } from '../../src/lib/contract/common';
+import { pageOf } from '../../src/lib/contract/common';
 import { reportedSession, session } from '../../src/lib/contract/session';
 import type { Context } from '../context';
 import { aheadOfBulkReads } from '../db/bulk-read';
 import { pageQuery, toPage } from '../db/paging';
 import { riderId } from '../http/access';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { findSession, findSessionIfAny, listSessions } from './find-sessions';
 import { abandonSession, acknowledgeEndNotice, endSession, markSeen } from './rider-messages';
 import { withoutPersonalData } from './session-view';
@@ -25,20 +25,15 @@ const toStorable = (time: string): Date =>
 export function coverRoutes(api: Api, ctx: Context): void {
   startRoutes(api, ctx);
 
-  api.post(
-    '/sessions/:id/end',
-    {
-      config: { access: ['end-token', 'rider'] },
-      schema: {
-        summary: 'Switch cover off, at the earlier of deviceEndedAt and now. Safe to repeat',
-        description:
-          'It reaches the session’s renewals too. Dated before a renewal’s start, it cancels that renewal. 404 once the account has been erased.',
-        params: idParams,
-        body: off,
-        response: { 200: session },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /sessions/:id/end', {
+    summary: 'Switch cover off, at the earlier of deviceEndedAt and now. Safe to repeat',
+    description:
+      'It reaches the session’s renewals too. Dated before a renewal’s start, it cancels that renewal. 404 once the account has been erased.',
+    access: ['end-token', 'rider'],
+    params: idParams,
+    body: off,
+    returns: session,
+    async handle(request) {
       const { params, body } = request;
       const deviceEndedAt = body?.deviceEndedAt ? toStorable(body.deviceEndedAt) : null;
       const ended = await aheadOfBulkReads(async () => {
@@ -47,7 +42,7 @@ export function coverRoutes(api: Api, ctx: Context): void {
       });
       return request.principal?.kind === 'end-token' ? withoutPersonalData(ended) : ended;
     },
-  );
+  });
 
   const reports = [
     ['seen', 'Report that a phone has shown the cover as on', markSeen],
@@ -58,51 +53,42 @@ export function coverRoutes(api: Api, ctx: Context): void {
     ],
   ] as const;
   for (const [path, summary, report] of reports) {
-    const schema = { summary, params: idParams, response: { 200: reportedSession } };
-    api.post(`/sessions/:id/${path}`, { schema }, async (request) => {
-      const [userId, { id }] = [riderId(request), request.params];
-      await report(ctx, { id, userId });
-      return { session: await findSessionIfAny(ctx, userId, id) };
+    route(api, `POST /sessions/:id/${path}`, {
+      summary,
+      params: idParams,
+      returns: reportedSession,
+      async handle(request) {
+        const [userId, { id }] = [riderId(request), request.params];
+        await report(ctx, { id, userId });
+        return { session: await findSessionIfAny(ctx, userId, id) };
+      },
     });
   }
 
-  api.post(
-    '/sessions/:id/auto-off-notice',
-    {
-      schema: {
-        summary:
-          'Report that the rider has read the notice of an auto-off, or of the insurer’s end',
-        params: idParams,
-        response: { 200: empty },
-      },
-    },
-    async (request) => {
-      await acknowledgeEndNotice(ctx, { id: request.params.id, userId: riderId(request) });
-      return {};
-    },
-  );
+  route(api, 'POST /sessions/:id/auto-off-notice', {
+    summary: 'Report that the rider has read the notice of an auto-off, or of the insurer’s end',
+    params: idParams,
+    handle: (request) =>
+      acknowledgeEndNotice(ctx, { id: request.params.id, userId: riderId(request) }),
+  });
 
-  api.get(
-    '/sessions',
-    {
-      schema: {
-        summary: 'The rider’s sessions, newest first',
-        querystring: z.object({
-          vehicleId: z.optional(idParams.shape.id),
-          ...pageQuery,
-        }),
-        response: { 200: pageOf(session) },
-      },
-    },
-    async (request) => {
+  route(api, 'GET /sessions', {
+    summary: 'The rider’s sessions, newest first',
+    query: z.object({
+      vehicleId: z.optional(idParams.shape.id),
+      ...pageQuery,
+    }),
+    returns: pageOf(session),
+    async handle(request) {
       const { limit, ...filter } = request.query;
       return toPage(await listSessions(ctx, riderId(request), filter, limit + 1), limit);
     },
-  );
+  });
 
-  api.get(
-    '/sessions/:id',
-    { schema: { summary: 'One session', params: idParams, response: { 200: session } } },
-    (request) => findSession(ctx, riderId(request), request.params.id),
-  );
+  route(api, 'GET /sessions/:id', {
+    summary: 'One session',
+    params: idParams,
+    returns: session,
+    handle: (request) => findSession(ctx, riderId(request), request.params.id),
+  });
 }

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import { riderId } from '../http/access';
 import { refuseOutdatedApp } from '../http/app-version';
 import { limitRate } from '../http/rate-limit';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
 import { activate } from './activate';
 import { findSession } from './find-sessions';
@@ -32,37 +32,29 @@ async function readCoverRequest<Schema extends z.ZodMiniObject>(
 export function startRoutes(api: Api, ctx: Context): void {
   const onRequest = [refuseOutdatedApp(ctx.config), limitRate(ctx, UPLOADS_PER_RIDER)];
 
-  api.post(
-    '/sessions',
-    {
-      onRequest,
-      schema: {
-        summary: 'Switch cover on. The same id again returns the same session',
-        ...uploadSchema(activation, PHOTOS),
-        response: { 200: session, 201: session },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'POST /sessions', {
+    summary: 'Switch cover on. The same id again returns the same session',
+    onRequest,
+    ...uploadSchema(activation, PHOTOS),
+    returns: session,
+    statuses: [200, 201],
+    async handle(request, reply) {
       const sent = await readCoverRequest(ctx, request, activation);
       const row = await activate(ctx, sent);
       if (!row) return findSession(ctx, sent.userId, sent.id);
       reply.code(201);
       return toSession(ctx, { row, renewalId: null, payment: null });
     },
-  );
+  });
 
-  api.post(
-    '/sessions/:id/renewal',
-    {
-      onRequest,
-      schema: {
-        summary: 'Have a new session begin when this one runs out. Safe to repeat with the same id',
-        params: idParams,
-        ...uploadSchema(renewal, PHOTOS),
-        response: { 200: renewedSession, 201: renewedSession },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'POST /sessions/:id/renewal', {
+    summary: 'Have a new session begin when this one runs out. Safe to repeat with the same id',
+    onRequest,
+    params: idParams,
+    ...uploadSchema(renewal, PHOTOS),
+    returns: renewedSession,
+    statuses: [200, 201],
+    async handle(request, reply) {
       const sent = await readCoverRequest(ctx, request, renewal);
       const isNew = await renew(ctx, request.params.id, sent);
       const running = await findSession(ctx, sent.userId, request.params.id);
@@ -70,5 +62,5 @@ export function startRoutes(api: Api, ctx: Context): void {
       reply.code(isNew ? 201 : 200);
       return { ...running, renewalSession: next };
     },
-  );
+  });
 }

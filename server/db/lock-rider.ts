@@ -14,3 +14,15 @@ const lock = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
 export async function lockRider(tx: Db, userId: string): Promise<void> {
   await lock(tx, { userId });
 }
+
+/** Runs `work` in a transaction that begins with `lockRider`. */
+export function withRiderLock<Result>(
+  db: Db,
+  userId: string,
+  work: (tx: Db) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    await lockRider(tx, userId);
+    return work(tx);
+  });
+}

@@ -10,7 +10,7 @@ import type { DocumentLinkRow } from '../db/schema/documents';
 import { riderId } from '../http/access';
 import { csvHeaders } from '../http/csv';
 import { limitRate, spend, spendAsRider, Throttled } from '../http/rate-limit';
-import type { Api } from '../http/routes';
+import { route, type Api } from '../http/routes';
 import { readPolicy } from '../policy/policy';
 import { found, Refusal } from '../refusal';
 import { certificate } from './certificate';
@@ -47,31 +47,22 @@ async function sendCsv(ctx: Context, reply: FastifyReply, request: YearRequest) 
 }
 
 export function documentRoutes(api: Api, ctx: Context): void {
-  api.post(
-    '/document-links',
-    {
-      preHandler: limitRate(ctx, LINKS),
-      schema: {
-        summary: 'Make a link to a certificate, a receipt or a year’s statement',
-        body: documentRequest,
-        response: { 201: documentLink },
-      },
-    },
-    async (request, reply) =>
-      reply.code(201).send(await createLink(ctx, riderId(request), request.body)),
-  );
+  route(api, 'POST /document-links', {
+    summary: 'Make a link to a certificate, a receipt or a year’s statement',
+    preHandler: limitRate(ctx, LINKS),
+    body: documentRequest,
+    returns: documentLink,
+    statuses: [201],
+    handle: (request) => createLink(ctx, riderId(request), request.body),
+  });
 
-  api.get(
-    '/statements/:year',
-    {
-      schema: {
-        summary: 'A year’s trips and what they cost, as CSV',
-        params: z.object({ year: z.pipe(z.coerce.number(), statementYear) }),
-      },
-    },
-    (request, reply) =>
+  route(api, 'GET /statements/:year', {
+    summary: 'A year’s trips and what they cost, as CSV',
+    params: z.object({ year: z.pipe(z.coerce.number(), statementYear) }),
+    responses: {},
+    handle: (request, reply) =>
       sendCsv(ctx, reply, { userId: riderId(request), year: request.params.year }),
-  );
+  });
 }
 
 async function compose(

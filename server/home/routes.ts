@@ -5,7 +5,7 @@ import { claimOf } from '../auth/authenticate';
 import { toPaymentMethod } from '../cards/cards';
 import type { Context } from '../context';
 import { toCoverOnHome } from '../cover/on-home';
-import type { Api } from '../http/routes';
+import { route, type Api } from '../http/routes';
 import { toInsurer } from '../policy/policy';
 import { toDeletionRequest } from '../privacy/request';
 import { found, Refusal } from '../refusal';
@@ -21,16 +21,11 @@ function tagOf(content: Omit<Home, 'asOf'>): string {
 }
 
 export function homeRoutes(api: Api, ctx: Context): void {
-  api.get(
-    '/home',
-    {
-      config: { access: ['rider-claim'] },
-      schema: {
-        summary: 'Everything that Home shows. 304 if If-None-Match has its ETag',
-        response: { 200: home, 304: z.undefined() },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'GET /home', {
+    summary: 'Everything that Home shows. 304 if If-None-Match has its ETag',
+    access: ['rider-claim'],
+    responses: { 200: home, 304: z.undefined() },
+    async handle(request, reply) {
       const nowMs = ctx.clock.now();
       const [row] = await readHome(ctx.db, claimOf(request));
       if (!row) throw new Refusal('unauthorized');
@@ -53,5 +48,5 @@ export function homeRoutes(api: Api, ctx: Context): void {
       if (request.headers['if-none-match']?.includes(tag)) return reply.code(304).send();
       return { asOf: new Date(nowMs).toISOString(), ...content };
     },
-  );
+  });
 }

@@ -19,7 +19,7 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Riders alone, unless it says otherwise. */
     access?: 'public' | Principal['kind'][];
-    /** What an insurer's key must have. */
+    /** What an insurer's key must have. Given to `route`, it also makes the call the insurer's. */
     scope?: Scope;
   }
   interface FastifyRequest {

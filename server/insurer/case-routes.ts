@@ -12,9 +12,9 @@ import { readCases } from '../cases/case-view';
 import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { cases } from '../db/schema/cases';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { found } from '../refusal';
-import { insurerOnly, keyIdOf, needs } from './access';
+import { keyIdOf } from './access';
 import { resolveCase } from './resolve-case';
 
 const OUTCOMES_TABLE = [
@@ -29,17 +29,12 @@ export function caseRoutes(api: Api, ctx: Context): void {
   const readCase = async (id: string): Promise<InsurerCase> =>
     found((await readCases(ctx.db, eq(cases.id, id), 1))[0]);
 
-  api.get(
-    '/insurer/cases',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'All that needs a person, oldest first',
-        querystring: z.object({ ...caseFilter.shape, ...pageQuery }),
-        response: { 200: pageOf(insurerCase) },
-      },
-    },
-    async ({ query }) => {
+  route(api, 'GET /insurer/cases', {
+    summary: 'All that needs a person, oldest first',
+    scope: 'read',
+    query: z.object({ ...caseFilter.shape, ...pageQuery }),
+    returns: pageOf(insurerCase),
+    async handle({ query }) {
       const where = and(
         query.status && eq(cases.status, query.status),
         query.kind && eq(cases.kind, query.kind),
@@ -49,32 +44,26 @@ export function caseRoutes(api: Api, ctx: Context): void {
       );
       return toPage(await readCases(ctx.db, where, query.limit + 1), query.limit);
     },
-  );
+  });
 
-  api.get(
-    '/insurer/cases/:id',
-    {
-      config: insurerOnly,
-      schema: { summary: 'One case', params: idParams, response: { 200: insurerCase } },
-    },
-    ({ params }) => readCase(params.id),
-  );
+  route(api, 'GET /insurer/cases/:id', {
+    summary: 'One case',
+    scope: 'read',
+    params: idParams,
+    returns: insurerCase,
+    handle: ({ params }) => readCase(params.id),
+  });
 
-  api.post(
-    '/insurer/cases/:id/resolution',
-    {
-      config: needs('support'),
-      schema: {
-        summary: 'Resolve a case. Safe to repeat with the same outcome',
-        description: OUTCOMES_TABLE,
-        params: idParams,
-        body: resolutionInput,
-        response: { 200: insurerCase },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /insurer/cases/:id/resolution', {
+    summary: 'Resolve a case. Safe to repeat with the same outcome',
+    description: OUTCOMES_TABLE,
+    scope: 'support',
+    params: idParams,
+    body: resolutionInput,
+    returns: insurerCase,
+    async handle(request) {
       await resolveCase(ctx, request.params.id, request.body, keyIdOf(request));
       return readCase(request.params.id);
     },
-  );
+  });
 }

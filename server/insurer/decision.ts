@@ -4,7 +4,7 @@ import { fromDecimal, money, toDecimal } from '../../src/lib/domain/money';
 import { rateIssues } from '../../src/lib/domain/rates';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { vehicles, type VehicleRow } from '../db/schema/vehicles';
 import type { VehicleEmailKind } from '../outbox/kinds';
 import { queueEmail } from '../outbox/queue';
@@ -56,8 +56,7 @@ async function apply(
   const [owner] = await ctx.db.select({ userId: vehicles.userId }).from(vehicles).where(live);
   const { userId } = found(owner);
 
-  await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  await withRiderLock(ctx.db, userId, async (tx) => {
     const { frameHeldByAnother } = twinColumns(tx);
     const [row] = await tx
       .select({ before: vehicles, frameHeldByAnother })

@@ -1,34 +1,25 @@
 import { accountClosing, trackedDeletion } from '../../src/lib/contract/back-office';
-import { empty } from '../../src/lib/contract/common';
 import { stopTokenRenewal } from '../auth/sign-out';
 import type { Context } from '../context';
-import { lockRider } from '../db/lock-rider';
-import { idParams, type Api } from '../http/routes';
+import { withRiderLock } from '../db/lock-rider';
+import { idParams, route, type Api } from '../http/routes';
 import { closeAccount } from '../privacy/close-account';
 import { withdrawDeletion } from '../privacy/request';
 import { found, Refusal } from '../refusal';
-import { auditRequest, needs } from './access';
+import { auditRequest } from './access';
 import { readDeletionOf } from './deletions';
 import { readRiderSummary } from './riders';
 
-const config = needs('support');
-
 export function deletionRoutes(api: Api, ctx: Context): void {
-  api.post(
-    '/insurer/riders/:id/deletion',
-    {
-      config,
-      schema: {
-        summary: 'Close an account: end its cover and start its deletion. Safe to repeat',
-        params: idParams,
-        body: accountClosing,
-        response: { 200: trackedDeletion },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /insurer/riders/:id/deletion', {
+    summary: 'Close an account: end its cover and start its deletion. Safe to repeat',
+    scope: 'support',
+    params: idParams,
+    body: accountClosing,
+    returns: trackedDeletion,
+    async handle(request) {
       const userId = request.params.id;
-      const closed = await ctx.db.transaction(async (tx) => {
-        await lockRider(tx, userId);
+      const closed = await withRiderLock(ctx.db, userId, async (tx) => {
         if (!(await readRiderSummary(tx, userId)).email) throw new Refusal('rider_erased');
         await closeAccount(ctx, tx, userId, request.body.notify);
         const deletion = found(await readDeletionOf(tx, userId));
@@ -42,26 +33,18 @@ export function deletionRoutes(api: Api, ctx: Context): void {
       await stopTokenRenewal(ctx, userId);
       return closed;
     },
-  );
+  });
 
-  api.delete(
-    '/insurer/riders/:id/deletion',
-    {
-      config,
-      schema: {
-        summary: 'Withdraw a closing, or the rider’s own request. Ended cover stays ended',
-        params: idParams,
-        response: { 200: empty },
-      },
-    },
-    (request) =>
-      ctx.db.transaction(async (tx) => {
-        await lockRider(tx, request.params.id);
+  route(api, 'DELETE /insurer/riders/:id/deletion', {
+    summary: 'Withdraw a closing, or the rider’s own request. Ended cover stays ended',
+    scope: 'support',
+    params: idParams,
+    handle: (request) =>
+      withRiderLock(ctx.db, request.params.id, async (tx) => {
         const { id: subjectId } = await readRiderSummary(tx, request.params.id);
         if (await withdrawDeletion(ctx, tx, subjectId)) {
           await auditRequest(ctx, tx, request, { action: 'rider.reopened', subjectId });
         }
-        return {};
       }),
-  );
+  });
 }

@@ -3,23 +3,18 @@ import { referenceOf } from '../../src/lib/domain/session';
 import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { PAGE_HEADERS } from '../documents/page';
-import { idParams, type Api } from '../http/routes';
-import { insurerOnly, keyIdOf } from './access';
+import { idParams, route, type Api } from '../http/routes';
+import { keyIdOf } from './access';
 import { evidencePage } from './evidence-page';
 import { readEvidence } from './evidence-record';
 
 export function evidenceRoutes(api: Api, ctx: Context): void {
-  api.get(
-    '/insurer/sessions/:id/evidence',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'One page to print or hand on, with a session’s facts, timeline, photos and terms',
-        params: idParams,
-        response: { 200: { content: { 'text/html': { schema: z.string() } } } },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'GET /insurer/sessions/:id/evidence', {
+    summary: 'One page to print or hand on, with a session’s facts, timeline, photos and terms',
+    scope: 'read',
+    params: idParams,
+    responses: { 200: { content: { 'text/html': { schema: z.string() } } } },
+    async handle(request, reply) {
       const evidence = await readEvidence(ctx, request.params.id);
       const { trip, photos } = evidence;
       const nowMs = ctx.clock.now();
@@ -38,5 +33,5 @@ export function evidenceRoutes(api: Api, ctx: Context): void {
         .header('content-disposition', `inline; filename="evidence-${referenceOf(trip.id)}.html"`)
         .send(evidencePage(evidence, nowMs));
     },
-  );
+  });
 }

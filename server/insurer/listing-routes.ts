@@ -8,10 +8,9 @@ import { listInsuredSessions } from '../cover/insured-sessions';
 import { premiumsCsv, readPremiums } from '../cover/premiums';
 import { pageQuery, toPage } from '../db/paging';
 import { csvHeaders, wantsCsv } from '../http/csv';
-import type { Api } from '../http/routes';
+import { route, type Api } from '../http/routes';
 import { ledgerCsv, readEntries } from '../ledger/ledger';
 import { invalidField } from '../refusal';
-import { readsMoney } from './access';
 import { readPeriod } from './period';
 
 const LISTINGS = [
@@ -35,24 +34,19 @@ async function tripIdOf(ctx: Context, reference: string): Promise<string> {
 /** The ledger and the bordereau, each as pages or as one CSV. */
 export function listingRoutes(api: Api, ctx: Context): void {
   for (const { name, what, item, read, csv } of LISTINGS) {
-    api.get(
-      `/insurer/${name}`,
-      {
-        config: readsMoney,
-        // Much of a row is random ids, and compressing those takes longer than reading them.
-        compress: false,
-        schema: {
-          summary: `${what}, oldest first. With \`Accept: text/csv\`, all of them as CSV`,
-          querystring: z.object({
-            ...periodQuery,
-            sessionId: z.optional(id),
-            reference: sessionFilter.shape.reference,
-            ...pageQuery,
-          }),
-          response: { 200: pageOf(item) },
-        },
-      },
-      async (request, reply) => {
+    route(api, `GET /insurer/${name}`, {
+      summary: `${what}, oldest first. With \`Accept: text/csv\`, all of them as CSV`,
+      scope: 'finance',
+      // Much of a row is random ids, and compressing those takes longer than reading them.
+      compress: false,
+      query: z.object({
+        ...periodQuery,
+        sessionId: z.optional(id),
+        reference: sessionFilter.shape.reference,
+        ...pageQuery,
+      }),
+      returns: pageOf(item),
+      async handle(request, reply) {
         const { reference, cursor, limit } = request.query;
         const sessionId =
           request.query.sessionId ?? (reference && (await tripIdOf(ctx, reference)));
@@ -68,6 +62,6 @@ export function listingRoutes(api: Api, ctx: Context): void {
         // A stream is sent as it is, without the schema that describes the JSON.
         return stream as never;
       },
-    );
+    });
   }
 }

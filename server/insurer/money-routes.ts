@@ -19,28 +19,23 @@ import { readInsuredSession } from '../cover/insured-sessions';
 import { lockSession } from '../cover/insurer-messages';
 import { settlementContext } from '../cover/settlement-context';
 import { pageQuery, toPage } from '../db/paging';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { found, invalidField } from '../refusal';
-import { auditRequest, needs, readsMoney } from './access';
+import { auditRequest } from './access';
 import { readPeriod } from './period';
 
 /** A month, with room for a change of clocks. Each hundred payments cost a call to Airwallex. */
 const MAX_RECONCILED_MS = 32 * DAY_MS;
 
 export function moneyRoutes(api: Api, ctx: Context): void {
-  api.post(
-    '/insurer/sessions/:id/credits',
-    {
-      config: needs('support'),
-      schema: {
-        summary: 'Lower what a trip costs. The rider reads the reason. Safe to repeat with one id',
-        params: idParams,
-        body: creditInput,
-        response: { 200: insuredSession },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /insurer/sessions/:id/credits', {
+    summary: 'Lower what a trip costs. The rider reads the reason. Safe to repeat with one id',
+    scope: 'support',
+    params: idParams,
+    body: creditInput,
+    returns: insuredSession,
+    async handle(request) {
       const reviewed = await reviewBeforeCredit(ctx, request.params.id);
       await ctx.db.transaction(async (tx) => {
         const { id: sessionId, currency } = await lockSession(ctx, tx, request.params.id);
@@ -53,32 +48,22 @@ export function moneyRoutes(api: Api, ctx: Context): void {
       });
       return found(await readInsuredSession(ctx, request.params.id));
     },
-  );
+  });
 
-  api.get(
-    '/insurer/ledger/totals',
-    {
-      config: readsMoney,
-      schema: {
-        summary: 'A period’s totals, by currency',
-        querystring: z.object(periodQuery),
-        response: { 200: periodTotals },
-      },
-    },
-    async ({ query }) => readTotals(ctx, await readPeriod(ctx.db, query)),
-  );
+  route(api, 'GET /insurer/ledger/totals', {
+    summary: 'A period’s totals, by currency',
+    scope: 'finance',
+    query: z.object(periodQuery),
+    returns: periodTotals,
+    handle: async ({ query }) => readTotals(ctx, await readPeriod(ctx.db, query)),
+  });
 
-  api.get(
-    '/insurer/ledger/reconciliation',
-    {
-      config: readsMoney,
-      schema: {
-        summary: 'Where the ledger and Airwallex differ, in a period of up to a month',
-        querystring: z.object(periodQuery),
-        response: { 200: reconciliation },
-      },
-    },
-    async ({ query }) => {
+  route(api, 'GET /insurer/ledger/reconciliation', {
+    summary: 'Where the ledger and Airwallex differ, in a period of up to a month',
+    scope: 'finance',
+    query: z.object(periodQuery),
+    returns: reconciliation,
+    async handle({ query }) {
       const { from, to } = await readPeriod(ctx.db, query);
       if (!from || !to || to.getTime() - from.getTime() > MAX_RECONCILED_MS) {
         const message = 'Give `from` and `to`, at most a month apart.';
@@ -89,18 +74,14 @@ export function moneyRoutes(api: Api, ctx: Context): void {
         return refuseOutage(ctx, 'airwallex')(error);
       });
     },
-  );
+  });
 
-  api.get(
-    '/insurer/debts',
-    {
-      config: readsMoney,
-      schema: {
-        summary: 'Every debt with its rider, oldest first',
-        querystring: z.object(pageQuery),
-        response: { 200: pageOf(riderDebt) },
-      },
-    },
-    async ({ query }) => toPage(await readDebts(ctx, query.cursor, query.limit + 1), query.limit),
-  );
+  route(api, 'GET /insurer/debts', {
+    summary: 'Every debt with its rider, oldest first',
+    scope: 'finance',
+    query: z.object(pageQuery),
+    returns: pageOf(riderDebt),
+    handle: async ({ query }) =>
+      toPage(await readDebts(ctx, query.cursor, query.limit + 1), query.limit),
+  });
 }

@@ -14,7 +14,7 @@ import type { Context } from '../context';
 import { applyMessage } from '../cover/apply-message';
 import { restartAllowance } from '../cover/doubts';
 import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { cases, type CaseRow } from '../db/schema/cases';
 import { liftHold } from '../holds/holds';
 import { found, invalidField, Refusal } from '../refusal';
@@ -76,8 +76,7 @@ export async function resolveCase(
   const { outcome } = resolution;
   const effect = effectOf(kind, outcome);
 
-  await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  await withRiderLock(ctx.db, userId, async (tx) => {
     const row = await read(tx);
     if (row.outcome === outcome) return;
     if (row.status === 'resolved') throw new Refusal('case_resolved');

@@ -13,55 +13,40 @@ import { listInsuredSessions, readInsuredSession } from '../cover/insured-sessio
 import { endByInsurer } from '../cover/insurer-messages';
 import { lookUpCover } from '../cover/coverage';
 import { pageQuery, toPage } from '../db/paging';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { found } from '../refusal';
-import { auditRequest, insurerOnly, needs } from './access';
+import { auditRequest } from './access';
 import { readPeriod } from './period';
 import { readSessionRecord } from './sessions';
 
 export function sessionLookUpRoutes(api: Api, ctx: Context): void {
-  api.get(
-    '/insurer/sessions',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'Sessions, newest first. from and to are about when cover started',
-        querystring: z.object({ ...sessionFilter.shape, ...pageQuery }),
-        response: { 200: pageOf(insuredSession) },
-      },
-    },
-    async ({ query }) => {
+  route(api, 'GET /insurer/sessions', {
+    summary: 'Sessions, newest first. from and to are about when cover started',
+    scope: 'read',
+    query: z.object({ ...sessionFilter.shape, ...pageQuery }),
+    returns: pageOf(insuredSession),
+    async handle({ query }) {
       const { from, to } = await readPeriod(ctx.db, query);
       const items = await listInsuredSessions(ctx, { ...query, from, to }, query.limit + 1);
       return toPage(items, query.limit);
     },
-  );
+  });
 
-  api.get(
-    '/insurer/sessions/:id',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'One session with its holder and transitions',
-        params: idParams,
-        response: { 200: sessionRecord },
-      },
-    },
-    ({ params }) => readSessionRecord(ctx, params.id),
-  );
+  route(api, 'GET /insurer/sessions/:id', {
+    summary: 'One session with its holder and transitions',
+    scope: 'read',
+    params: idParams,
+    returns: sessionRecord,
+    handle: ({ params }) => readSessionRecord(ctx, params.id),
+  });
 
-  api.post(
-    '/insurer/sessions/:id/end',
-    {
-      config: needs('support'),
-      schema: {
-        summary: 'End cover now, with any renewal. Cover that has already ended stays as it is',
-        params: idParams,
-        body: insurerEnd,
-        response: { 200: insuredSession },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /insurer/sessions/:id/end', {
+    summary: 'End cover now, with any renewal. Cover that has already ended stays as it is',
+    scope: 'support',
+    params: idParams,
+    body: insurerEnd,
+    returns: insuredSession,
+    async handle(request) {
       const { id } = request.params;
       await ctx.db.transaction(async (tx) => {
         if (!(await endByInsurer(ctx, tx, id, request.body.reason))) return;
@@ -69,18 +54,14 @@ export function sessionLookUpRoutes(api: Api, ctx: Context): void {
       });
       return found(await readInsuredSession(ctx, id));
     },
-  );
+  });
 
-  api.get(
-    '/insurer/coverage',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'Whether a plate was covered at a moment, by default now',
-        querystring: coverageQuery,
-        response: { 200: coverage },
-      },
-    },
-    ({ query }) => lookUpCover(ctx, query.plate, query.at ? Date.parse(query.at) : ctx.clock.now()),
-  );
+  route(api, 'GET /insurer/coverage', {
+    summary: 'Whether a plate was covered at a moment, by default now',
+    scope: 'read',
+    query: coverageQuery,
+    returns: coverage,
+    handle: ({ query }) =>
+      lookUpCover(ctx, query.plate, query.at ? Date.parse(query.at) : ctx.clock.now()),
+  });
 }

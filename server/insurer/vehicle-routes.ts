@@ -10,24 +10,19 @@ import {
 import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { vehicles } from '../db/schema/vehicles';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { found } from '../refusal';
-import { insurerOnly, keyIdOf, needs } from './access';
+import { keyIdOf } from './access';
 import { decide, reprice } from './decision';
 import { readVehicle, readVehicles, withPlate } from './review';
 
 export function vehicleReviewRoutes(api: Api, ctx: Context): void {
-  api.get(
-    '/insurer/vehicles',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'Vehicles with their holders and flags, oldest first',
-        querystring: z.object({ ...vehicleFilter.shape, ...pageQuery }),
-        response: { 200: pageOf(reviewedVehicle) },
-      },
-    },
-    async ({ query }) => {
+  route(api, 'GET /insurer/vehicles', {
+    summary: 'Vehicles with their holders and flags, oldest first',
+    scope: 'read',
+    query: z.object({ ...vehicleFilter.shape, ...pageQuery }),
+    returns: pageOf(reviewedVehicle),
+    async handle({ query }) {
       const where = and(
         isNull(vehicles.deletedAt),
         query.status && eq(vehicles.status, query.status),
@@ -37,52 +32,37 @@ export function vehicleReviewRoutes(api: Api, ctx: Context): void {
       );
       return toPage(await readVehicles(ctx, where, query.limit + 1), query.limit);
     },
-  );
+  });
 
-  api.get(
-    '/insurer/vehicles/:id',
-    {
-      config: insurerOnly,
-      schema: {
-        summary: 'One vehicle, even if it was deleted',
-        params: idParams,
-        response: { 200: reviewedVehicle },
-      },
-    },
-    async ({ params }) => found(await readVehicle(ctx, params.id)),
-  );
+  route(api, 'GET /insurer/vehicles/:id', {
+    summary: 'One vehicle, even if it was deleted',
+    scope: 'read',
+    params: idParams,
+    returns: reviewedVehicle,
+    handle: async ({ params }) => found(await readVehicle(ctx, params.id)),
+  });
 
-  api.post(
-    '/insurer/vehicles/:id/decision',
-    {
-      config: needs('underwrite'),
-      schema: {
-        summary: 'Approve a vehicle, change its rates, reject it or suspend it',
-        params: idParams,
-        body: decisionInput,
-        response: { 200: reviewedVehicle },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /insurer/vehicles/:id/decision', {
+    summary: 'Approve a vehicle, change its rates, reject it or suspend it',
+    scope: 'underwrite',
+    params: idParams,
+    body: decisionInput,
+    returns: reviewedVehicle,
+    async handle(request) {
       await decide(ctx, request.params.id, request.body, keyIdOf(request));
       return found(await readVehicle(ctx, request.params.id));
     },
-  );
+  });
 
-  api.post(
-    '/insurer/vehicles/:id/rates',
-    {
-      config: needs('underwrite'),
-      schema: {
-        summary: 'Change a vehicle’s rates, and never its status',
-        params: idParams,
-        body: ratesInput,
-        response: { 200: reviewedVehicle },
-      },
-    },
-    async (request) => {
+  route(api, 'POST /insurer/vehicles/:id/rates', {
+    summary: 'Change a vehicle’s rates, and never its status',
+    scope: 'underwrite',
+    params: idParams,
+    body: ratesInput,
+    returns: reviewedVehicle,
+    async handle(request) {
       await reprice(ctx, request.params.id, request.body, keyIdOf(request));
       return found(await readVehicle(ctx, request.params.id));
     },
-  );
+  });
 }

@@ -4,24 +4,19 @@ import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { photos } from '../db/schema/photos';
 import { riderId } from '../http/access';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { refuseOutage } from '../outage';
 import { found } from '../refusal';
 
 const jpeg = z.unknown().register(z.globalRegistry, { type: 'string', format: 'binary' });
 
 export function photoRoutes(api: Api, ctx: Context): void {
-  api.get(
-    '/photos/:id',
-    {
-      config: { access: ['insurer', 'rider'] },
-      schema: {
-        summary: 'A photo, for its owner or the insurer',
-        params: idParams,
-        response: { 200: { content: { 'image/jpeg': { schema: jpeg } } } },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'GET /photos/:id', {
+    summary: 'A photo, for its owner or the insurer',
+    access: ['insurer', 'rider'],
+    params: idParams,
+    responses: { 200: { content: { 'image/jpeg': { schema: jpeg } } } },
+    async handle(request, reply) {
       const { principal, params } = request;
       const keyId = principal?.kind === 'insurer' ? principal.keyId : null;
       const owned = keyId ? undefined : eq(photos.userId, riderId(request));
@@ -37,5 +32,5 @@ export function photoRoutes(api: Api, ctx: Context): void {
       }
       return reply.type('image/jpeg').send(bytes);
     },
-  );
+  });
 }

@@ -7,7 +7,7 @@ import { keepRejectedAsDebts } from '../settlement/rejections';
 import { hasUnsettledCharges, needsCard } from '../settlement/unsettled';
 import type { Context } from '../context';
 import { deleteSessions } from '../cover/queries';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import { forgetDocumentLinks } from '../documents/links';
@@ -18,8 +18,7 @@ import { hasRecordsToKeep, keepOnlyEvidence } from './records';
 
 /** Shuts the account and erases its rows. Resolves to null while money is still on its way. */
 function eraseRows(ctx: Context, userId: string): Promise<{ authId: string | null } | null> {
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     if (await needsCard(tx, userId)) return null;
     const user = found((await tx.select().from(users).where(eq(users.id, userId)))[0]);
     if (user.email) {
@@ -41,8 +40,7 @@ const inStatus = (userId: string, status: 'received' | 'processing') =>
 /** Resolves to whether erasure is under way. The request may have been withdrawn a moment ago. */
 function beginErasure(ctx: Context, userId: string): Promise<boolean> {
   const isDue = lte(deletionRequests.processAfter, new Date(ctx.clock.now()));
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     await tx
       .update(deletionRequests)
       .set({ status: 'processing' })
@@ -64,8 +62,7 @@ export async function eraseRider(ctx: Context, userId: string): Promise<void> {
   if (closed.authId) await ctx.identity.deleteUser(closed.authId);
   await removeDiscarded(ctx, userId);
 
-  await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  await withRiderLock(ctx.db, userId, async (tx) => {
     await eraseAuthId(tx, userId);
     const [done] = await tx
       .update(deletionRequests)
@@ -90,8 +87,7 @@ export async function forgetLastAddress(db: Db, userId: string): Promise<void> {
 
 /** Destroys what was kept of an erased rider, debts and holds included. As safe to repeat as `eraseRider`. */
 export async function purgeRider(ctx: Context, userId: string): Promise<void> {
-  const purged = await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  const purged = await withRiderLock(ctx.db, userId, async (tx) => {
     if (await hasUnsettledCharges(tx, userId)) return false;
     await deleteSessions(tx, userId);
     await eraseHolds(tx, userId);

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { applyMessage } from '../cover/apply-message';
 import { hasOpenCover } from '../cover/queries';
 import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { deletionRequests, type DeletionRequestRow } from '../db/schema/privacy';
 import { recordEvent } from '../events/events';
 import { queueEmail } from '../outbox/queue';
@@ -38,8 +38,7 @@ export function requestDeletion(
   userId: string,
   receipt: string | undefined,
 ): Promise<{ row: DeletionRequestRow; isNew: boolean }> {
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     const earlier = await readDeletionRequest(tx, userId);
     if (earlier) return { row: earlier, isNew: false };
 

@@ -1,6 +1,6 @@
 import { and } from 'drizzle-orm';
 import * as z from 'zod/mini';
-import { empty, pageOf } from '../../src/lib/contract/common';
+import { pageOf } from '../../src/lib/contract/common';
 import { vehicle } from '../../src/lib/contract/vehicle';
 import { newVehicle, vehicleEdit } from '../../src/lib/contract/vehicle-input';
 import type { Context } from '../context';
@@ -8,7 +8,7 @@ import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { vehicles } from '../db/schema/vehicles';
 import { riderId } from '../http/access';
 import { limitRate } from '../http/rate-limit';
-import { idParams, type Api } from '../http/routes';
+import { idParams, route, type Api } from '../http/routes';
 import { readParts, type UploadBody } from '../photos/parts';
 import { parseFields, readUpload, UPLOADS_PER_RIDER, uploadSchema } from '../photos/upload';
 import { readPolicy } from '../policy/policy';
@@ -20,51 +20,34 @@ import { toVehicle } from './vehicle-view';
 const PHOTO_FIELDS = ['registrationPhoto'] as const;
 
 const CHANGE_ROUTES = [
-  {
-    by: 'edit',
-    method: 'PATCH',
-    url: '/vehicles/:id',
-    summary: 'Change a pending or rejected vehicle, which submits it again',
-  },
-  {
-    by: 'request',
-    method: 'POST',
-    url: '/vehicles/:id/changes',
-    summary: 'Request a change to an approved vehicle, which makes it pending. Safe to repeat',
-  },
+  ['edit', 'PATCH /vehicles/:id', 'Change a pending or rejected vehicle, which submits it again'],
+  [
+    'request',
+    'POST /vehicles/:id/changes',
+    'Request a change to an approved vehicle, which makes it pending. Safe to repeat',
+  ],
 ] as const;
 
 export function vehicleRoutes(api: Api, ctx: Context): void {
   const limitUploads = limitRate(ctx, UPLOADS_PER_RIDER);
 
-  api.post(
-    '/vehicles',
-    {
-      onRequest: limitUploads,
-      schema: {
-        summary: 'Submit a vehicle for approval. With an `id`, it is safe to repeat',
-        ...uploadSchema(newVehicle, PHOTO_FIELDS),
-        response: { 201: vehicle },
-      },
-    },
-    async (request, reply) => {
+  route(api, 'POST /vehicles', {
+    summary: 'Submit a vehicle for approval. With an `id`, it is safe to repeat',
+    onRequest: limitUploads,
+    ...uploadSchema(newVehicle, PHOTO_FIELDS),
+    returns: vehicle,
+    statuses: [201],
+    async handle(request) {
       const { fields, photos } = await readUpload(request, newVehicle, PHOTO_FIELDS);
-      const added = await addVehicle(ctx, riderId(request), fields, photos.registrationPhoto);
-      reply.code(201);
-      return added;
+      return addVehicle(ctx, riderId(request), fields, photos.registrationPhoto);
     },
-  );
+  });
 
-  api.get(
-    '/vehicles',
-    {
-      schema: {
-        summary: 'The rider’s vehicles, oldest first',
-        querystring: z.object(pageQuery),
-        response: { 200: pageOf(vehicle) },
-      },
-    },
-    async (request) => {
+  route(api, 'GET /vehicles', {
+    summary: 'The rider’s vehicles, oldest first',
+    query: z.object(pageQuery),
+    returns: pageOf(vehicle),
+    async handle(request) {
       const { cursor, limit } = request.query;
       const policy = await readPolicy(ctx.db);
       const rows = await ctx.db
@@ -76,31 +59,28 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
       const items = rows.map((row) => ({ ...toVehicle(row, policy), seq: row.seq }));
       return toPage(items, limit);
     },
-  );
+  });
 
-  api.get(
-    '/vehicles/:id',
-    { schema: { summary: 'One vehicle', params: idParams, response: { 200: vehicle } } },
-    async (request) => {
+  route(api, 'GET /vehicles/:id', {
+    summary: 'One vehicle',
+    params: idParams,
+    returns: vehicle,
+    async handle(request) {
       const row = await findVehicle(ctx.db, riderId(request), request.params.id);
       return toVehicle(row, await readPolicy(ctx.db));
     },
-  );
+  });
 
   const editSchema = uploadSchema(vehicleEdit, PHOTO_FIELDS, 'optional');
-  for (const { by, method, url, summary } of CHANGE_ROUTES) {
-    api.route({
-      method,
-      url,
+  for (const [by, call, summary] of CHANGE_ROUTES) {
+    route(api, call, {
+      summary,
       onRequest: limitUploads,
-      schema: {
-        summary,
-        params: idParams,
-        body: editSchema.body,
-        consumes: [...editSchema.consumes, 'application/json'],
-        response: { 200: vehicle },
-      },
-      async handler(request) {
+      params: idParams,
+      body: editSchema.body,
+      consumes: [...editSchema.consumes, 'application/json'],
+      returns: vehicle,
+      async handle(request) {
         const { values, photos }: UploadBody<'registrationPhoto', unknown> = request.isMultipart()
           ? await readParts(request, Object.keys(vehicleEdit.shape), PHOTO_FIELDS)
           : { values: request.body, photos: {} };
@@ -114,18 +94,9 @@ export function vehicleRoutes(api: Api, ctx: Context): void {
     });
   }
 
-  api.delete(
-    '/vehicles/:id',
-    {
-      schema: {
-        summary: 'Delete a vehicle that is not covered. Its sessions remain',
-        params: idParams,
-        response: { 200: empty },
-      },
-    },
-    async (request) => {
-      await deleteVehicle(ctx, { userId: riderId(request), id: request.params.id });
-      return {};
-    },
-  );
+  route(api, 'DELETE /vehicles/:id', {
+    summary: 'Delete a vehicle that is not covered. Its sessions remain',
+    params: idParams,
+    handle: (request) => deleteVehicle(ctx, { userId: riderId(request), id: request.params.id }),
+  });
 }
