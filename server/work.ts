@@ -12,7 +12,7 @@ import { emailHandlers } from './emails/catalogue';
 import { placeEvents } from './events/positions';
 import { counterSweeps } from './http/rate-limit';
 import { announceToNextBatch } from './insurer/announce-terms';
-import { webhookHandlers } from './insurer/webhooks';
+import { deliverEvent } from './insurer/webhooks';
 import type { Handlers } from './jobs/jobs';
 import type { Sweep } from './jobs/sweep';
 import { sweepDiscarded } from './photos/discard';
@@ -29,7 +29,7 @@ function jobHandlers(ctx: Context): Handlers {
   return {
     ...settlementHandlers(settlementContext(ctx)),
     ...emailHandlers(ctx),
-    ...webhookHandlers(ctx),
+    'insurer-webhook': ({ eventId }) => deliverEvent(ctx, eventId),
     'disable-card': ({ paymentMethodId }) => disableCard(ctx, paymentMethodId),
     'finish-card-setup': ({ setupId }) => finishCardSetup(ctx, setupId),
     async 'withdraw-card-setup'({ setupId }) {

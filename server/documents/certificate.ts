@@ -1,13 +1,12 @@
-import { eq } from 'drizzle-orm';
 import type { Session } from '../../src/lib/contract/session';
 import { referenceOf } from '../../src/lib/domain/session';
 import type { Context } from '../context';
 import { findSession } from '../cover/find-sessions';
-import { terms } from '../db/schema/policy';
 import { formatMoment } from '../policy/format-moment';
+import { readTerms } from '../policy/policy';
 import { html, typed, type Html } from './html';
 import { facts, type Document, type Issue } from './page';
-import { insuredFacts } from './trip-facts';
+import { insuredFacts, termsSummary } from './trip-facts';
 
 const LATER_COVER =
   'This link shows no cover bought after it was made. For that, ask for a new one.';
@@ -47,18 +46,6 @@ function stateOf(trip: Session, tour: Session[], when: When): Html {
   return state('Cover has ended', `${ended} on ${when(last.endedAt)}${renewed}. ${LATER_COVER}`);
 }
 
-function list(title: string, items: string[]): Html | false {
-  return (
-    items.length > 0 &&
-    html`<section>
-      <h2>${title}</h2>
-      <ul>
-        ${items.map((item) => html`<li>${typed(item)}</li>`)}
-      </ul>
-    </section>`
-  );
-}
-
 /** For strangers' eyes: it has no id, licence or card number, no price and no insurer's reason. */
 export async function certificate(
   ctx: Context,
@@ -69,7 +56,7 @@ export async function certificate(
   const { policy, url, expiresAt } = issue;
   const when: When = (instant) => formatMoment(Date.parse(instant ?? trip.requestedAt), policy);
   const tour = await withRenewals(ctx, trip, linkMadeAt);
-  const [summary] = await ctx.db.select().from(terms).where(eq(terms.version, trip.termsVersion));
+  const terms = await readTerms(ctx.db, trip.termsVersion);
   const hadCover = trip.state !== 'failed';
   const renewal = tour[1];
 
@@ -88,13 +75,7 @@ export async function certificate(
         ['Claims', policy.claimsPhone && html`<bdi dir="ltr">${policy.claimsPhone}</bdi>`],
       ])
     }
-    ${
-      hadCover &&
-      summary &&
-      html`<div class="columns">
-        ${list('Included', summary.covered)} ${list('Not included', summary.notCovered)}
-      </div>`
-    }`,
+    ${hadCover && terms && termsSummary(terms)}`,
     footnote: html`<p>
       Cover can be switched off at any moment, so a copy proves only the state at that time. Until
       ${formatMoment(expiresAt, policy)}, the present state is at <a href="${url}">${url}</a>

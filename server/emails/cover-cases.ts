@@ -1,22 +1,13 @@
 import type { WriteEmail } from '../outbox/draft';
 import type { CoverCaseEmailKind } from '../outbox/kinds';
 import { whomToContact } from '../policy/policy';
-import {
-  aboutTrip,
-  asItStands,
-  coverNow,
-  notBilled,
-  vehicleOf,
-  when,
-  write,
-  type CoverFacts,
-} from './cover-facts';
+import { aboutTrip, asItStands, coverNow, notBilled, write, type CoverFacts } from './cover-facts';
 
 const isAbandon = ({ session: { review } }: CoverFacts, status: string): boolean =>
   review?.of === 'abandon' && review.status === status;
 
 const theTrip = (trip: CoverFacts): string =>
-  `the trip with your ${vehicleOf(trip)} that began on ${when(trip, trip.session.startedAt)}`;
+  `the trip with your ${trip.vehicle} that began on ${trip.when(trip.session.startedAt)}`;
 
 const toAsk = ({ policy }: CoverFacts): string =>
   `To ask about this, contact ${whomToContact(policy)}.`;
@@ -27,7 +18,7 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
     const { billWithheld, review, endedAt } = trip.session;
     if (!billWithheld || review) return null;
     return write('Your cover has ended', [
-      `Cover for ${theTrip(trip)} was switched off on ${when(trip, endedAt)}.`,
+      `Cover for ${theTrip(trip)} was switched off on ${trip.when(endedAt)}.`,
       coverNow(trip),
       notBilled(trip),
     ]);
@@ -44,7 +35,7 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
     const { lateOff } = trip.session;
     if (lateOff?.status !== 'in_review') return null;
     return write('The insurer is reviewing your switch-off', [
-      `Your switch-off of ${when(trip, lateOff.offAt)} reached us late, so the insurer will decide whether that time counts for ${theTrip(trip)}.`,
+      `Your switch-off of ${trip.when(lateOff.offAt)} reached us late, so the insurer will decide whether that time counts for ${theTrip(trip)}.`,
       `${asItStands(trip)} If your time is accepted, you pay only up to it, and anything paid beyond that is refunded. We will e-mail you the decision.`,
       coverNow(trip),
     ]);
@@ -63,7 +54,7 @@ export const COVER_CASE_EMAILS: Record<CoverCaseEmailKind, WriteEmail> = {
     const { lateOff } = trip.session;
     if (lateOff?.status !== 'refused') return null;
     return write('Your switch-off was not accepted', [
-      `The insurer has decided that your switch-off of ${when(trip, lateOff.offAt)}, which reached us late, does not change ${theTrip(trip)}.`,
+      `The insurer has decided that your switch-off of ${trip.when(lateOff.offAt)}, which reached us late, does not change ${theTrip(trip)}.`,
       asItStands(trip),
       toAsk(trip),
     ]);

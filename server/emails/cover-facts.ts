@@ -1,4 +1,4 @@
-import { fromDecimal, formatMoney } from '../../src/lib/domain/money';
+import { fromDecimal } from '../../src/lib/domain/money';
 import type { InsuredSession } from '../../src/lib/contract/insured-session';
 import { referenceOf } from '../../src/lib/domain/session';
 import { isOpen } from '../../src/lib/domain/tour/tour';
@@ -7,8 +7,10 @@ import { readOpenSessions } from '../cover/queries';
 import { asOf } from '../cover/session-row';
 import type { SessionRow } from '../db/schema/sessions';
 import type { PolicyRow } from '../db/schema/policy';
+import { amountText } from '../documents/page';
 import type { Draft, WriteEmail } from '../outbox/draft';
 import { formatMoment } from '../policy/format-moment';
+import { vehicleName } from './phrases';
 
 /** All as they stand at `nowMs`. */
 export interface CoverFacts {
@@ -17,6 +19,11 @@ export interface CoverFacts {
   others: SessionRow[];
   policy: PolicyRow;
   nowMs: number;
+  /** Such as "Ducati Monster (AB 123)". */
+  vehicle: string;
+  /** Each writes one of the session's times or amounts. */
+  when: (time: string | null) => string;
+  price: (amount: string) => string;
 }
 
 export function aboutTrip(compose: (trip: CoverFacts) => Draft | null): WriteEmail {
@@ -28,13 +35,17 @@ export function aboutTrip(compose: (trip: CoverFacts) => Draft | null): WriteEma
       .filter(({ id, vehicleId }) => vehicleId === session.vehicleId && id !== subjectId)
       .map((other) => asOf(other, nowMs))
       .filter(isOpen);
-    const draft = compose({ session, others, policy, nowMs });
-    return (
-      draft && {
-        ...draft,
-        paragraphs: [...draft.paragraphs, `Reference: ${referenceOf(subjectId)}`],
-      }
-    );
+    const draft = compose({
+      session,
+      others,
+      policy,
+      nowMs,
+      vehicle: vehicleName(session),
+      when: (time) => formatMoment(Date.parse(time ?? ''), policy),
+      price: (amount) => amountText(fromDecimal(amount, session.currency)),
+    });
+    const reference = `Reference: ${referenceOf(subjectId)}`;
+    return draft && { ...draft, paragraphs: [...draft.paragraphs, reference] };
   };
 }
 
@@ -42,15 +53,6 @@ export const write = (subject: string, paragraphs: Draft['paragraphs']): Draft =
   subject,
   paragraphs,
 });
-
-export const vehicleOf = ({ session }: CoverFacts): string =>
-  `${session.make} ${session.model} (${session.plate})`;
-
-export const price = ({ session }: CoverFacts, amount: string): string =>
-  formatMoney(fromDecimal(amount, session.currency), 'en-GB');
-
-export const when = ({ policy }: CoverFacts, time: string | null): string =>
-  formatMoment(Date.parse(time ?? ''), policy);
 
 /** Where the vehicle stands now that this session no longer covers it. */
 export function coverNow(trip: CoverFacts): string {
@@ -65,8 +67,8 @@ export function coverNow(trip: CoverFacts): string {
 export function asItStands(trip: CoverFacts): string {
   const { endedAt, amount, renewal, billWithheld } = trip.session;
   return [
-    `Our record is that it ended on ${when(trip, endedAt)}.`,
-    billWithheld ? 'It is not being billed for now.' : `Its bill is ${price(trip, amount)}.`,
+    `Our record is that it ended on ${trip.when(endedAt)}.`,
+    billWithheld ? 'It is not being billed for now.' : `Its bill is ${trip.price(amount)}.`,
     ...(renewal ? ['A renewal followed it, which is billed on its own.'] : []),
   ].join(' ');
 }

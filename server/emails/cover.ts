@@ -1,21 +1,12 @@
 import { billFor, ratesOf } from '../../src/lib/domain/billing';
-import { formatMoney } from '../../src/lib/domain/money';
 import { periodOf, warningsFor, type Warning } from '../../src/lib/domain/period';
 import { isOpen } from '../../src/lib/domain/tour/tour';
+import { amountText } from '../documents/page';
 import type { WriteEmail } from '../outbox/draft';
 import type { CoverEmailKind } from '../outbox/kinds';
 import { formatMoment } from '../policy/format-moment';
 import { COVER_CASE_EMAILS } from './cover-cases';
-import {
-  aboutTrip,
-  asItStands,
-  coverNow,
-  notBilled,
-  price,
-  vehicleOf,
-  when,
-  write,
-} from './cover-facts';
+import { aboutTrip, asItStands, coverNow, notBilled, write } from './cover-facts';
 
 function newDay(kind: Warning['kind']): WriteEmail {
   return aboutTrip((trip) => {
@@ -27,7 +18,7 @@ function newDay(kind: Warning['kind']): WriteEmail {
     const before = billFor(ratesOf(session), risesAtMs - period.startedAtMs);
     const after = billFor(ratesOf(session), risesAtMs - period.startedAtMs + 1);
     return write('Your trip is about to begin another day', [
-      `If cover for your ${vehicleOf(trip)} is left on past ${formatMoment(risesAtMs, policy)}, the trip begins its ${after.billedHours}th hour and another day. Its cost then rises from ${formatMoney(before.amount, 'en-GB')} to ${formatMoney(after.amount, 'en-GB')}.`,
+      `If cover for your ${trip.vehicle} is left on past ${formatMoment(risesAtMs, policy)}, the trip begins its ${after.billedHours}th hour and another day. Its cost then rises from ${amountText(before.amount)} to ${amountText(after.amount)}.`,
       'If you have finished, switch cover off in the app before then.',
     ]);
   });
@@ -42,12 +33,12 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const ahead = session.state === 'scheduled';
     return write(ahead ? 'Your cover is renewed' : 'Your cover is on', [
       ahead
-        ? `Cover for your ${vehicleOf(trip)} carries on without a gap, as a new trip that is billed on its own. You can cancel that in the app, for free, until it starts.`
-        : `Cover is on for your ${vehicleOf(trip)}.`,
+        ? `Cover for your ${trip.vehicle} carries on without a gap, as a new trip that is billed on its own. You can cancel that in the app, for free, until it starts.`
+        : `Cover is on for your ${trip.vehicle}.`,
       [
-        `${ahead ? 'Starts' : 'Started'}: ${when(trip, session.startedAt)}`,
-        `Switches off by itself, unless renewed: ${when(trip, session.autoOffAt)}`,
-        `Rate: ${price(trip, session.hourlyRate)} an hour, at most ${price(trip, session.dailyCap)} a day`,
+        `${ahead ? 'Starts' : 'Started'}: ${trip.when(session.startedAt)}`,
+        `Switches off by itself, unless renewed: ${trip.when(session.autoOffAt)}`,
+        `Rate: ${trip.price(session.hourlyRate)} an hour, at most ${trip.price(session.dailyCap)} a day`,
         `Terms: version ${session.termsVersion}`,
         ...(policy.claimsPhone ? [`Claims: ${policy.claimsPhone}`] : []),
       ].join('\n'),
@@ -59,7 +50,7 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { session } = trip;
     if (!isOpen(session) || session.confirmed) return null;
     const ahead = session.state === 'scheduled';
-    const cover = `${ahead ? 'A renewal' : 'Cover'} for your ${vehicleOf(trip)}, from ${when(trip, session.startedAt)},`;
+    const cover = `${ahead ? 'A renewal' : 'Cover'} for your ${trip.vehicle}, from ${trip.when(session.startedAt)},`;
     return write(ahead ? 'Your cover may be renewed' : 'Your cover may be on', [
       session.restoredAt
         ? `${cover} is in our records, but they may have lost recent changes. If you have switched it off, we may not know.`
@@ -74,7 +65,7 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { renewalOf, insurerReason } = session;
     if (renewalOf && others.some((other) => other.renewalOf === renewalOf)) return null;
     return write(renewalOf ? 'Your renewal is cancelled' : 'Your cover did not start', [
-      `The ${renewalOf ? 'renewal of cover' : 'cover'} for your ${vehicleOf(trip)} from ${when(trip, session.startedAt)} has been cancelled${insurerReason ? ' by the insurer' : ''}. It does not insure you, and it costs nothing.`,
+      `The ${renewalOf ? 'renewal of cover' : 'cover'} for your ${trip.vehicle} from ${trip.when(session.startedAt)} has been cancelled${insurerReason ? ' by the insurer' : ''}. It does not insure you, and it costs nothing.`,
       insurerReason !== null && `Reason: ${insurerReason}`,
       coverNow(trip),
     ]);
@@ -87,7 +78,7 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { session } = trip;
     if (session.state !== 'active' || session.renewal) return null;
     return write('Your cover switches off soon', [
-      `Cover for your ${vehicleOf(trip)} switches off by itself on ${when(trip, session.autoOffAt)}, if you have not switched it off by then. After that the vehicle is not insured.`,
+      `Cover for your ${trip.vehicle} switches off by itself on ${trip.when(session.autoOffAt)}, if you have not switched it off by then. After that the vehicle is not insured.`,
       'To stay covered without a gap, stop somewhere safe, open the app and choose “Keep cover on”.',
     ]);
   }),
@@ -96,7 +87,7 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { session } = trip;
     if (session.endReason !== 'auto_off' || session.renewal) return null;
     return write('Your cover has switched off', [
-      `Cover for your ${vehicleOf(trip)} switched off by itself on ${when(trip, session.autoOffAt)}.`,
+      `Cover for your ${trip.vehicle} switched off by itself on ${trip.when(session.autoOffAt)}.`,
       coverNow(trip),
       notBilled(trip),
     ]);
@@ -106,7 +97,7 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { session } = trip;
     if (session.endReason !== 'insurer' || !session.endedAt) return null;
     return write('The insurer has ended your cover', [
-      `The insurer ended cover for your ${vehicleOf(trip)} on ${when(trip, session.endedAt)}. No time after that is billed.`,
+      `The insurer ended cover for your ${trip.vehicle} on ${trip.when(session.endedAt)}. No time after that is billed.`,
       `Reason: ${session.insurerReason}`,
       trip.others.length > 0 ? coverNow(trip) : 'The vehicle is not insured now.',
       'To ask about this, open Account in the app, then Help.',
@@ -118,7 +109,7 @@ export const COVER_EMAILS: Record<CoverEmailKind, WriteEmail> = {
     const { session } = trip;
     if (session.endReason !== 'rider' || !session.endedAt) return null;
     return write('Your trip’s end time is corrected', [
-      `An earlier switch-off for your ${vehicleOf(trip)} has reached us, for the trip that began on ${when(trip, session.startedAt)}.`,
+      `An earlier switch-off for your ${trip.vehicle} has reached us, for the trip that began on ${trip.when(session.startedAt)}.`,
       `${asItStands(trip)} The receipt in the app shows the corrected times.`,
     ]);
   }),

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { formatMoney, fromDecimal } from '../../src/lib/domain/money';
+import { fromDecimal } from '../../src/lib/domain/money';
 import type { Db } from '../db/database';
 import type { PolicyRow } from '../db/schema/policy';
 import { users } from '../db/schema/riders';
+import { amountText } from '../documents/page';
 import { debtsOf } from '../ledger/payment-view';
 import type { WriteEmail } from '../outbox/draft';
 import type { DeletionEmailKind } from '../outbox/kinds';
@@ -21,7 +22,7 @@ async function debtParagraph(db: Db, userId: string, advice: string): Promise<st
     .from(users)
     .where(eq(users.id, userId));
   const owed = (rider?.debts ?? [])
-    .map(({ amount, currency }) => formatMoney(fromDecimal(amount, currency), 'en-GB'))
+    .map(({ amount, currency }) => amountText(fromDecimal(amount, currency)))
     .join(' + ');
   return owed !== '' && `You still owe ${owed}, and deletion does not cancel that. ${advice}`;
 }

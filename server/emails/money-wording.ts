@@ -1,15 +1,17 @@
 import type { CardName } from '../../src/lib/contract/payment';
 import type { Session } from '../../src/lib/contract/session';
 import { cardName } from '../../src/lib/domain/card';
-import { formatMoney, fromDecimal, money } from '../../src/lib/domain/money';
+import { fromDecimal, money } from '../../src/lib/domain/money';
 import { receiptText, type ReceiptText } from '../../src/lib/domain/receipt';
 import { referenceOf } from '../../src/lib/domain/session';
 import { formatDuration } from '../../src/lib/domain/time';
+import { amountText } from '../documents/page';
 import type { Charge } from '../settlement/charge-record';
 import type { EmailedMoney } from '../db/schema/emails';
 import type { PolicyRow } from '../db/schema/policy';
 import type { Draft } from '../outbox/draft';
 import { formatMoment } from '../policy/format-moment';
+import { vehicleName } from './phrases';
 
 interface MoneyFacts {
   session: Session;
@@ -26,9 +28,8 @@ type TripMoney = MoneyFacts & { receipt: ReceiptText };
 const BLOCKS = 'Until this is paid, cover cannot be switched on for any of your vehicles.';
 
 const price = ({ charge }: TripMoney, minor: number): string =>
-  formatMoney(money(minor, charge.currency), 'en-GB');
-const tripName = ({ session }: TripMoney): string =>
-  `a trip with your ${session.make} ${session.model} (${session.plate})`;
+  amountText(money(minor, charge.currency));
+const tripName = ({ session }: TripMoney): string => `a trip with your ${vehicleName(session)}`;
 
 /** The trip's times and how its cost came about. */
 function working({ session, policy, receipt }: TripMoney): string[] {
@@ -132,10 +133,8 @@ function paidStanding(trip: TripMoney): Standing {
 /** How the trip's money stands now, led by whatever its amounts do not explain. */
 export function moneyDraft(facts: MoneyFacts): Draft {
   const { session, lastSaid, policy } = facts;
-  const receipt = receiptText(session, {
-    moment: (timeMs) => formatMoment(timeMs, policy),
-    money: (amount) => formatMoney(amount, 'en-GB'),
-  });
+  const moment = (timeMs: number): string => formatMoment(timeMs, policy);
+  const receipt = receiptText(session, { moment, money: amountText });
   const trip = { ...facts, receipt };
   const [subject, ...standing] = (receipt.sums.paid > 0 ? paidStanding : unpaidStanding)(trip);
   const newCredits = session.credits.slice(lastSaid?.credits ?? 0);

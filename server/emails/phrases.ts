@@ -12,6 +12,12 @@ export const whileLeaving = ({ deletion }: EmailFacts): string | false =>
   deletion !== null &&
   'You have asked us to delete your data. While that request stands, you cannot switch cover on or change a vehicle.';
 
+export const vehicleName = ({
+  make,
+  model,
+  plate,
+}: Record<'make' | 'model' | 'plate', string>): string => `${make} ${model} (${plate})`;
+
 const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 export const formatDay = (day: CalendarDate): string => DAY_FORMAT.format(Date.parse(day));

@@ -1,12 +1,11 @@
-import { eq } from 'drizzle-orm';
-import { terms } from '../db/schema/policy';
 import type { WriteEmail } from '../outbox/draft';
+import { readTerms } from '../policy/policy';
 
 const listOf = (heading: string, points: string[]): string | false =>
   points.length > 0 && [heading, ...points.map((point) => `- ${point}`)].join('\n');
 
 export const newTerms: WriteEmail = async ({ db }, { subjectId: version, policy }) => {
-  const [published] = await db.select().from(terms).where(eq(terms.version, version));
+  const published = await readTerms(db, version);
   if (!published || version !== policy.termsVersion) return null;
   return {
     subject: 'We have new terms',

@@ -9,11 +9,14 @@ function parseAddress(text: string): Address | null {
   return ipaddr.isValid(bare) ? ipaddr.process(bare) : null;
 }
 
+/** An address alone is a range of one. */
+export function parseRange(text: string): [Address, number] {
+  return ipaddr.parseCIDR(text.includes('/') ? text : `${text}/${text.includes(':') ? 128 : 32}`);
+}
+
 /** For Fastify's `trustProxy`, whose own test takes a proxy that is named with a port for a client. */
 export function isAmong(proxies: string[]): (hop: string) => boolean {
-  const ranges = proxies.map((proxy) =>
-    ipaddr.parseCIDR(proxy.includes('/') ? proxy : `${proxy}/${proxy.includes(':') ? 128 : 32}`),
-  );
+  const ranges = proxies.map(parseRange);
   return (hop) => {
     const address = parseAddress(hop);
     if (!address) return false;

@@ -13,17 +13,12 @@ import { found, Refusal, refuseIssues } from '../refusal';
 import { saveDecision } from '../vehicles/save-decision';
 import { twinColumns } from './twins';
 
-interface Rates {
-  hourlyRateMinor: number;
-  dailyCapMinor: number;
-  currency: string;
-}
+type Verdict = { status: Decision['status']; rejectionReason: string | null };
+type Rates = { hourlyRateMinor: number; dailyCapMinor: number; currency: string };
 
-interface VehicleUpdate {
-  revision: number | undefined;
-  verdict?: { status: Decision['status']; rejectionReason: string | null };
-  rates?: Rates;
-  allowSharedFrame?: boolean;
+function readVerdict(decision: Decision): Verdict {
+  const rejectionReason = decision.status === 'approved' ? null : decision.reason;
+  return { status: decision.status, rejectionReason };
 }
 
 function readRates(input: RatesInput): Rates {
@@ -37,21 +32,25 @@ function readRates(input: RatesInput): Rates {
 }
 
 /** What the rider is told. Nothing, when a decision is repeated. */
-function emailFor(before: VehicleRow, { verdict, rates }: VehicleUpdate): VehicleEmailKind | null {
+function emailFor(before: VehicleRow, verdict?: Verdict, rates?: Rates): VehicleEmailKind | null {
   const differs = (changes: object): boolean =>
     Object.entries(changes).some(([column, value]) => before[column as keyof VehicleRow] !== value);
   if (verdict && differs(verdict)) return verdict.status;
   return rates && before.status === 'approved' && differs(rates) ? 'repriced' : null;
 }
 
-/** A running session has its own copy of the rates, so no change touches it. */
-async function apply(
+/**
+ * Rates alone leave the status as it is, so that repricing a fleet cannot lift a suspension. A
+ * running session has its own copy of the rates, so no change touches it.
+ */
+export async function decide(
   ctx: Context,
   vehicleId: string,
-  change: VehicleUpdate,
+  change: Decision | RatesInput,
   keyId: string,
 ): Promise<void> {
-  const { verdict, rates } = change;
+  const verdict = 'status' in change ? readVerdict(change) : undefined;
+  const rates = 'hourlyRate' in change ? readRates(change) : undefined;
   const live = and(eq(vehicles.id, vehicleId), isNull(vehicles.deletedAt));
   const [owner] = await ctx.db.select({ userId: vehicles.userId }).from(vehicles).where(live);
   const { userId } = found(owner);
@@ -71,7 +70,7 @@ async function apply(
     // After a sale, the seller and the buyer could both be covered.
     const sharesFrame =
       verdict?.status === 'approved' && before.status !== 'approved' && isFrameShared;
-    if (sharesFrame && !change.allowSharedFrame) {
+    if (sharesFrame && !('allowSharedFrame' in change && change.allowSharedFrame)) {
       const message =
         'Another rider still holds this frame number. Send true to approve it even so.';
       throw new Refusal('frame_held', [{ field: 'allowSharedFrame', message }]);
@@ -79,7 +78,7 @@ async function apply(
 
     const at = new Date(ctx.clock.now());
     await saveDecision(tx, before, { ...verdict, ...rates }, at);
-    const kind = emailFor(before, change);
+    const kind = emailFor(before, verdict, rates);
     if (kind) await queueEmail(ctx, tx, { kind, userId, subjectId: vehicleId });
     await recordAudit(tx, {
       at,
@@ -97,32 +96,4 @@ async function apply(
       },
     });
   });
-}
-
-export function decide(
-  ctx: Context,
-  vehicleId: string,
-  decision: Decision,
-  keyId: string,
-): Promise<void> {
-  const { status, revision } = decision;
-  const change =
-    decision.status === 'approved'
-      ? {
-          verdict: { status, rejectionReason: null },
-          rates: readRates(decision),
-          allowSharedFrame: decision.allowSharedFrame,
-        }
-      : { verdict: { status, rejectionReason: decision.reason } };
-  return apply(ctx, vehicleId, { ...change, revision }, keyId);
-}
-
-/** Leaves the status as it is, so that repricing a fleet cannot lift a suspension. */
-export function reprice(
-  ctx: Context,
-  vehicleId: string,
-  input: RatesInput,
-  keyId: string,
-): Promise<void> {
-  return apply(ctx, vehicleId, { rates: readRates(input), revision: input.revision }, keyId);
 }

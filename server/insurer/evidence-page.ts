@@ -7,7 +7,7 @@ import { referenceOf } from '../../src/lib/domain/session';
 import { OUTCOME_LABELS } from '../../src/lib/domain/trip-figures';
 import { html, typed, type Content, type Html } from '../documents/html';
 import { amountText, documentPage, facts, moneyFacts } from '../documents/page';
-import { insuredFacts } from '../documents/trip-facts';
+import { insuredFacts, termsSummary } from '../documents/trip-facts';
 import type { EvidencePhoto, TripEvidence } from './evidence-record';
 import { timelineOf, type FormatInstant, type TimelineLine } from './evidence-timeline';
 
@@ -131,25 +131,12 @@ function figure({ view, jpeg }: EvidencePhoto): Html {
 }
 
 function acceptedTerms({ trip, terms }: TripEvidence): Html {
-  const list = (title: string, items: string[]): Html | false =>
-    items.length > 0 &&
-    html`<section>
-      <h2>${title}</h2>
-      <ul>
-        ${items.map((item) => html`<li>${typed(item)}</li>`)}
-      </ul>
-    </section>`;
   const text = terms?.text ?? 'We hold no text for this version.';
   return html`<section>
       <h2>The terms that the rider accepted, version ${typed(trip.termsVersion)}</h2>
       <p class="legal">${typed(text)}</p>
     </section>
-    ${
-      terms &&
-      html`<div class="columns">
-        ${list('Included', terms.covered)} ${list('Not included', terms.notCovered)}
-      </div>`
-    }`;
+    ${terms && termsSummary(terms)}`;
 }
 
 /** It is made to be handed on, so it has no national id, no contact details and no other trip. */

@@ -1,10 +1,9 @@
 import * as z from 'zod/mini';
 import { referenceOf } from '../../src/lib/domain/session';
-import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import { PAGE_HEADERS } from '../documents/page';
 import { idParams, route, type Api } from '../http/routes';
-import { keyIdOf } from './access';
+import { auditReads } from './access';
 import { evidencePage } from './evidence-page';
 import { readEvidence } from './evidence-record';
 
@@ -17,21 +16,17 @@ export function evidenceRoutes(api: Api, ctx: Context): void {
     async handle(request, reply) {
       const evidence = await readEvidence(ctx, request.params.id);
       const { trip, photos } = evidence;
-      const nowMs = ctx.clock.now();
-      const call = `${request.method} ${request.routeOptions.url}`;
-      const read = { at: new Date(nowMs), keyId: keyIdOf(request), detail: { call } };
       // So that the log answers who has seen a rider or a photo, whichever call showed them.
-      await recordAudit(
-        ctx.db,
-        { ...read, action: 'session.evidence_read', subjectId: trip.id },
-        { ...read, action: 'identity.read', subjectId: trip.userId },
-        ...photos.map(({ id }) => ({ ...read, action: 'photo.read' as const, subjectId: id })),
-      );
+      await auditReads(ctx, request, [
+        { action: 'session.evidence_read', subjectId: trip.id },
+        { action: 'identity.read', subjectId: trip.userId },
+        ...photos.map(({ id }) => ({ action: 'photo.read' as const, subjectId: id })),
+      ]);
       return reply
         .type('text/html; charset=utf-8')
         .headers(PAGE_HEADERS)
         .header('content-disposition', `inline; filename="evidence-${referenceOf(trip.id)}.html"`)
-        .send(evidencePage(evidence, nowMs));
+        .send(evidencePage(evidence, ctx.clock.now()));
     },
   });
 }

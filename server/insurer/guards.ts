@@ -1,9 +1,8 @@
 import * as z from 'zod/mini';
-import { recordAudit } from '../audit/audit';
 import type { Context } from '../context';
 import type { Api } from '../http/routes';
 import { refuseIssues } from '../refusal';
-import { keyIdOf } from './access';
+import { auditReads } from './access';
 
 /** A route that writes, and was given no scope for it, stops the server from starting. */
 export function requireWriteScopes(api: Api): void {
@@ -45,14 +44,11 @@ export function auditIdentityReads(api: Api, ctx: Context): void {
   api.addHook('preSerialization', async (request, _reply, payload) => {
     const userIds = new Set<string>();
     findIdentified(payload, userIds);
-    if (userIds.size === 0) return payload;
-    const entry = {
-      at: new Date(ctx.clock.now()),
-      keyId: keyIdOf(request),
-      action: 'identity.read',
-      detail: { call: `${request.method} ${request.routeOptions.url}` },
-    } as const;
-    await recordAudit(ctx.db, ...[...userIds].map((subjectId) => ({ ...entry, subjectId })));
+    const reads = [...userIds].map((subjectId) => ({
+      action: 'identity.read' as const,
+      subjectId,
+    }));
+    if (reads.length > 0) await auditReads(ctx, request, reads);
     return payload;
   });
 }

@@ -9,6 +9,7 @@ import { profiles, users } from '../db/schema/riders';
 import { vehicles } from '../db/schema/vehicles';
 import { readPolicy } from '../policy/policy';
 import { toHolder } from '../profile/profile';
+import { found } from '../refusal';
 import { toLastApproved } from '../vehicles/last-approved';
 import { toVehicle } from '../vehicles/vehicle-view';
 import { matchNationalIds } from './national-ids';
@@ -30,12 +31,7 @@ export async function readVehicles(
 ): Promise<Sequenced<ReviewedVehicle>[]> {
   const policy = await readPolicy(ctx.db);
   const rows = await ctx.db
-    .select({
-      vehicle: vehicles,
-      profile: profiles,
-      email: users.email,
-      ...twinColumns(ctx.db),
-    })
+    .select({ vehicle: vehicles, profile: profiles, email: users.email, ...twinColumns(ctx.db) })
     .from(vehicles)
     .innerJoin(users, eq(users.id, vehicles.userId))
     .leftJoin(profiles, eq(profiles.userId, vehicles.userId))
@@ -80,6 +76,6 @@ export async function readVehicles(
 }
 
 /** Also one that was deleted, since it is evidence of the cover that it had. */
-export async function readVehicle(ctx: Context, id: string): Promise<ReviewedVehicle | undefined> {
-  return (await readVehicles(ctx, eq(vehicles.id, id), 1))[0];
+export async function readVehicle(ctx: Context, id: string): Promise<ReviewedVehicle> {
+  return found((await readVehicles(ctx, eq(vehicles.id, id), 1))[0]);
 }

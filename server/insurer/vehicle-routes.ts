@@ -11,9 +11,8 @@ import type { Context } from '../context';
 import { afterCursor, pageQuery, toPage } from '../db/paging';
 import { vehicles } from '../db/schema/vehicles';
 import { idParams, route, type Api } from '../http/routes';
-import { found } from '../refusal';
 import { keyIdOf } from './access';
-import { decide, reprice } from './decision';
+import { decide } from './decision';
 import { readVehicle, readVehicles, withPlate } from './review';
 
 export function vehicleReviewRoutes(api: Api, ctx: Context): void {
@@ -39,7 +38,7 @@ export function vehicleReviewRoutes(api: Api, ctx: Context): void {
     scope: 'read',
     params: idParams,
     returns: reviewedVehicle,
-    handle: async ({ params }) => found(await readVehicle(ctx, params.id)),
+    handle: ({ params }) => readVehicle(ctx, params.id),
   });
 
   route(api, 'POST /insurer/vehicles/:id/decision', {
@@ -50,7 +49,7 @@ export function vehicleReviewRoutes(api: Api, ctx: Context): void {
     returns: reviewedVehicle,
     async handle(request) {
       await decide(ctx, request.params.id, request.body, keyIdOf(request));
-      return found(await readVehicle(ctx, request.params.id));
+      return readVehicle(ctx, request.params.id);
     },
   });
 
@@ -61,8 +60,8 @@ export function vehicleReviewRoutes(api: Api, ctx: Context): void {
     body: ratesInput,
     returns: reviewedVehicle,
     async handle(request) {
-      await reprice(ctx, request.params.id, request.body, keyIdOf(request));
-      return found(await readVehicle(ctx, request.params.id));
+      await decide(ctx, request.params.id, request.body, keyIdOf(request));
+      return readVehicle(ctx, request.params.id);
     },
   });
 }

@@ -9,7 +9,7 @@ import { events } from '../db/schema/events';
 import { listInsurerKeys } from './keys';
 import { OwnNetworkError, resolveEndpoint } from './webhook-address';
 import { removeEndpoint, setEndpoint } from './webhook-endpoint';
-import { webhookHandlers } from './webhooks';
+import { deliverEvent } from './webhooks';
 
 useWorld();
 afterEach(() => vi.restoreAllMocks());
@@ -81,7 +81,7 @@ test('it is checked when it is set, and again whenever it is called', async () =
     at: new Date(),
   } as const;
   const [{ id: eventId }] = await world.ctx.db.insert(events).values(event).returning();
-  const deliver = (ctx: Context) => webhookHandlers(ctx)['insurer-webhook']({ eventId });
+  const deliver = (ctx: Context) => deliverEvent(ctx, eventId);
 
   const lookup = resolvesTo('127.0.0.1');
   await expect(setEndpoint(production(), { url }, keyId)).rejects.toMatchObject({

@@ -4,6 +4,7 @@ import { isIP } from 'node:net';
 import os from 'node:os';
 import ipaddr from 'ipaddr.js';
 import type { Config } from '../config';
+import { parseRange } from '../http/client-address';
 
 type Settings = Pick<Config, 'mode' | 'webhookNetworks'>;
 
@@ -14,13 +15,7 @@ export class OwnNetworkError extends Error {
 }
 
 function isWithin(address: ipaddr.IPv4 | ipaddr.IPv6, networks: string[]): boolean {
-  return networks
-    .map((network) => network.split('/'))
-    .some(([start = '', bits]) => {
-      const base = ipaddr.parse(start);
-      const length = bits === undefined ? base.toByteArray().length * 8 : Number(bits);
-      return base.kind() === address.kind() && address.match(base, length);
-    });
+  return ipaddr.subnetMatch(address, { within: networks.map(parseRange) }) === 'within';
 }
 
 /** These can be public ranges too, as IPv6 ones mostly are. */

@@ -8,7 +8,6 @@ import * as z from 'zod/mini';
 import { insurerEvent } from '../../src/lib/contract/event';
 import type { Context } from '../context';
 import { events } from '../db/schema/events';
-import type { Handlers } from '../jobs/jobs';
 import { withSubjects } from './events';
 import { resolveEndpoint } from './webhook-address';
 import { readEndpoint } from './webhook-endpoint';
@@ -37,31 +36,28 @@ function post(
   });
 }
 
-export function webhookHandlers(ctx: Context): Pick<Handlers, 'insurer-webhook'> {
-  return {
-    async 'insurer-webhook'({ eventId: id }) {
-      const endpoint = await readEndpoint(ctx);
-      if (!endpoint) return;
-      const stored = await ctx.db.select().from(events).where(eq(events.id, id));
-      const [event] = await withSubjects(ctx, stored);
-      // These two say that their subject has gone, so they are sent without it.
-      const saysGone = event?.type === 'deletion.withdrawn' || event?.type === 'vehicle.deleted';
-      if (!event?.data && !saysGone) return;
+/** Throws to have it tried again. */
+export async function deliverEvent(ctx: Context, id: string): Promise<void> {
+  const endpoint = await readEndpoint(ctx);
+  if (!endpoint) return;
+  const stored = await ctx.db.select().from(events).where(eq(events.id, id));
+  const [event] = await withSubjects(ctx, stored);
+  // These two say that their subject has gone, so they are sent without it.
+  const saysGone = event?.type === 'deletion.withdrawn' || event?.type === 'vehicle.deleted';
+  if (!event?.data && !saysGone) return;
 
-      const url = new URL(endpoint.url);
-      const addresses = await resolveEndpoint(ctx.config, url);
-      const body = JSON.stringify(z.parse(insurerEvent, event));
-      // Real time even in the sandbox, because the receiver checks it against its own clock.
-      const sentAt = new Date();
-      const headers = {
-        'content-type': 'application/json',
-        'user-agent': 'pay-per-use-vehicle',
-        'webhook-id': id,
-        'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-        'webhook-signature': new Webhook(endpoint.secret).sign(id, sentAt, body),
-      };
-      const status = await post(url, addresses, { headers, body });
-      if (status >= 300) throw new Error(`The insurer’s endpoint answered ${status}`);
-    },
+  const url = new URL(endpoint.url);
+  const addresses = await resolveEndpoint(ctx.config, url);
+  const body = JSON.stringify(z.parse(insurerEvent, event));
+  // Real time even in the sandbox, because the receiver checks it against its own clock.
+  const sentAt = new Date();
+  const headers = {
+    'content-type': 'application/json',
+    'user-agent': 'pay-per-use-vehicle',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+    'webhook-signature': new Webhook(endpoint.secret).sign(id, sentAt, body),
   };
+  const status = await post(url, addresses, { headers, body });
+  if (status >= 300) throw new Error(`The insurer’s endpoint answered ${status}`);
 }

@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
+import { SNAPSHOT } from '../db/database';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import type { Draft, EmailFacts, WriteEmail } from './draft';
 import type { QueuedEmail } from './kinds';
 import { isRefusedForGood } from './mailer';
-
-const SNAPSHOT = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
 
 async function deliver(ctx: Context, facts: EmailFacts, draft: Draft): Promise<void> {
   const { to = facts.address, subject } = draft;

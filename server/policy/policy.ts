@@ -1,14 +1,21 @@
+import { eq } from 'drizzle-orm';
 import type { Insurer } from '../../src/lib/contract/insurer';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { calendarDateAt, type CalendarDate } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { policy, type PolicyRow } from '../db/schema/policy';
+import { policy, terms, type PolicyRow } from '../db/schema/policy';
 import { found } from '../refusal';
 
 export async function readPolicy(db: Db): Promise<PolicyRow> {
   const [row] = await db.select().from(policy);
   return found(row);
+}
+
+export type Terms = typeof terms.$inferSelect;
+
+export async function readTerms(db: Db, version: string): Promise<Terms | undefined> {
+  return (await db.select().from(terms).where(eq(terms.version, version)))[0];
 }
 
 export function toInsurer(row: PolicyRow): Insurer {

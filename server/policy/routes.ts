@@ -1,13 +1,11 @@
-import { eq } from 'drizzle-orm';
 import * as z from 'zod/mini';
 import { appConfig } from '../../src/lib/contract/app-config';
 import { line } from '../../src/lib/contract/fields';
 import { insurer, terms } from '../../src/lib/contract/insurer';
 import type { Context } from '../context';
-import { terms as termsTable } from '../db/schema/policy';
 import { route, type Api } from '../http/routes';
 import { found } from '../refusal';
-import { readPolicy, toInsurer } from './policy';
+import { readPolicy, readTerms, toInsurer } from './policy';
 
 export function policyRoutes(api: Api, ctx: Context): void {
   route(api, 'GET /config', {
@@ -29,12 +27,6 @@ export function policyRoutes(api: Api, ctx: Context): void {
     access: 'public',
     params: z.object({ version: line('a version', 100) }),
     returns: terms,
-    async handle({ params }) {
-      const [row] = await ctx.db
-        .select()
-        .from(termsTable)
-        .where(eq(termsTable.version, params.version));
-      return found(row);
-    },
+    handle: async ({ params }) => found(await readTerms(ctx.db, params.version)),
   });
 }

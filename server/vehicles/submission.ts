@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { VehicleInput } from '../../src/lib/contract/vehicle-input';
 import { money, parseDecimal, toDecimal } from '../../src/lib/domain/money';
 import { plateKey } from '../../src/lib/domain/plate';
@@ -6,6 +7,7 @@ import { eligibilityIssues } from '../../src/lib/domain/vehicle';
 import type { PolicyRow } from '../db/schema/policy';
 import type { VehicleRow } from '../db/schema/vehicles';
 import { invalidField, Refusal, refuseIssues } from '../refusal';
+import { detailsOf } from './vehicle-view';
 
 export type Submission = Omit<
   VehicleRow,
@@ -59,26 +61,12 @@ export function withChanges(
   changes: Partial<VehicleInput>,
   policy: PolicyRow,
 ): VehicleInput {
+  const { declaredValueCurrency, ...details } = detailsOf(row);
   // A value declared in the insurer's earlier currency means nothing in its present one.
-  if (!changes.declaredValue && row.declaredValueCurrency !== policy.currency) {
+  if (!changes.declaredValue && declaredValueCurrency !== policy.currency)
     throw refuseValue(policy);
-  }
-  const { type, make, model, year, plate, vin, engineCc } = row;
-  const declaredValue = toDecimal(money(row.declaredValueMinor, row.declaredValueCurrency));
-  return { type, make, model, year, plate, vin, engineCc, declaredValue, ...changes };
+  return { ...details, ...changes };
 }
-
-const DETAILS = [
-  'type',
-  'make',
-  'model',
-  'year',
-  'plate',
-  'vin',
-  'engineCc',
-  'declaredValueMinor',
-  'declaredValueCurrency',
-] as const;
 
 export function changesNothing(
   row: VehicleRow,
@@ -86,7 +74,7 @@ export function changesNothing(
   photo?: { digest: string },
 ): boolean {
   const samePhoto = !photo || photo.digest === row.registrationDigest;
-  return samePhoto && DETAILS.every((detail) => row[detail] === submission[detail]);
+  return samePhoto && isDeepStrictEqual(detailsOf(row), detailsOf(submission));
 }
 
 /** An approval belongs to one make and frame number. Only a rejection lets the rider correct them. */

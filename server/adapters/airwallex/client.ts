@@ -79,26 +79,15 @@ export function createClient(config: Config['airwallex']): Client {
     return (login = attempt);
   }
 
-  async function sendSignedIn({
-    path,
-    id = '',
-    query,
-    body,
-    urgent,
-  }: Call<unknown>): Promise<Answer> {
+  async function sendSignedIn(call: Call<unknown>): Promise<Answer> {
+    const { path, id = '', query, body, urgent } = call;
     const used = currentLogin();
     const authorization = `Bearer ${await used.token}`;
     const search = query ? `?${new URLSearchParams(query)}` : '';
     const target = `/pa${path.replace(':id', encodeURIComponent(id))}${search}`;
-    const answer = await throttle.send(path, urgent, () =>
-      body
-        ? send(
-            target,
-            { authorization, 'content-type': 'application/json' },
-            { method: 'POST', body: JSON.stringify(body) },
-          )
-        : send(target, { authorization }, {}),
-    );
+    const headers = { authorization, ...(body && { 'content-type': 'application/json' }) };
+    const init = body ? { method: 'POST', body: JSON.stringify(body) } : {};
+    const answer = await throttle.send(path, urgent, () => send(target, headers, init));
     if (answer.status === 401) used.untilMs = 0;
     return answer;
   }
