@@ -58,7 +58,10 @@ export function useDataExport(): DataExport {
     call: (api, withPhotos: boolean) =>
       confirmation.attempt(async () => {
         setDelivered(false);
-        await shareTextFile(EXPORT_FILE_NAME, await api.exportData(withPhotos));
+        await shareTextFile(
+          EXPORT_FILE_NAME,
+          await api.exportData(withPhotos ? 'included' : 'listed'),
+        );
         setDelivered(true);
       }),
   });

@@ -1,3 +1,4 @@
+import type { ZodMiniType } from 'zod/mini';
 import {
   cardSetup,
   deletionProgress,
@@ -7,109 +8,41 @@ import {
   profile,
   signInGrant,
   signInReply,
-  type SignInReply,
-  type CardSetup,
-  type DeletionProgress,
-  type DeletionRequest,
-  type PaymentMethod,
-  type Profile,
 } from '../contract/account';
-import { appConfig, type AppConfig } from '../contract/app-config';
-import { API_PREFIX, empty, pageOf, type Page } from '../contract/common';
-import { documentLink, type DocumentLink, type DocumentRequest } from '../contract/document';
-import { historySummary, type HistorySummary } from '../contract/history';
+import { appConfig } from '../contract/app-config';
+import { API_PREFIX, empty, pageOf } from '../contract/common';
+import { documentLink, type DocumentRequest } from '../contract/document';
+import { historySummary } from '../contract/history';
 import { home, type Home } from '../contract/home';
-import { insurer, terms, type Insurer, type Terms } from '../contract/insurer';
+import { insurer, terms } from '../contract/insurer';
 import type { ProfileInput } from '../contract/profile-input';
-import {
-  renewedSession,
-  reportedSession,
-  session,
-  type Quote,
-  type Session,
-} from '../contract/session';
-import { vehicle, type Vehicle } from '../contract/vehicle';
+import { renewedSession, reportedSession, session, type Quote } from '../contract/session';
+import { vehicle } from '../contract/vehicle';
 import type { NewVehicle, VehicleEdit } from '../contract/vehicle-input';
-import { createClient, type ClientOptions, type Tagged } from './client';
+import { createClient, type CallOptions, type ClientOptions, type Tagged } from './client';
 
 /** The app's photos get through in this time at 50 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 60_000;
-/** For calls that wait on the mail server or on Airwallex. */
-const RELAYED_TIMEOUT_MS = 30_000;
 /** A season's photos arrive in this time at 1 Mbit/s. */
 const EXPORT_TIMEOUT_MS = 300_000;
+/** For calls that wait on the mail server or on Airwallex. */
+const RELAYED: CallOptions = { timeoutMs: 30_000 };
+/** For calls that need no sign-in. */
+const PUBLIC: CallOptions = { bearer: null };
 
-export interface SessionUpload extends Quote {
-  id: string;
-  vehicleId: string;
-  photoFront: Blob;
-  photoRear: Blob;
-}
+type RenewalUpload = Quote & { id: string; photoFront: Blob; photoRear: Blob };
+export type SessionUpload = RenewalUpload & { vehicleId: string };
+type VehicleChanges = VehicleEdit & { registrationPhoto?: Blob };
+type OnProgress = CallOptions['onProgress'];
 
-export interface SessionQuery {
+interface SessionQuery {
   vehicleId?: string;
   cursor?: string;
   limit?: number;
 }
 
-/** Each method rejects with an ApiError. */
-export interface Api {
-  config(): Promise<AppConfig>;
-  help(): Promise<Insurer>;
-  terms(version: string): Promise<Terms>;
-  requestCode(email: string, phoneTokens: string[]): Promise<unknown>;
-  verifyCode(
-    email: string,
-    code: string,
-    attemptId: string,
-    phoneTokens: string[],
-  ): Promise<SignInReply>;
-  requestConfirmationCode(): Promise<unknown>;
-  verifyConfirmationCode(code: string, attemptId: string): Promise<{ customToken: string }>;
-  requestNewAddressCode(email: string): Promise<unknown>;
-  verifyNewAddress(email: string, code: string): Promise<unknown>;
-  phoneToken(): Promise<{ phoneToken: string }>;
-  signOutEverywhere(): Promise<unknown>;
-  exportData(withPhotos: boolean): Promise<Blob>;
-  home(known?: Tagged<Home>): Promise<Tagged<Home>>;
-  profile(): Promise<Profile>;
-  saveProfile(input: ProfileInput): Promise<Profile>;
-  changeProfile(changes: Partial<ProfileInput>): Promise<Profile>;
-  addVehicle(input: NewVehicle & { registrationPhoto: Blob }): Promise<Vehicle>;
-  editVehicle(id: string, input: VehicleEdit & { registrationPhoto?: Blob }): Promise<Vehicle>;
-  /** For an approved vehicle, which becomes pending. Safe to repeat. */
-  requestVehicleChange: Api['editVehicle'];
-  deleteVehicle(id: string): Promise<unknown>;
-  photo(url: string): Promise<Blob>;
-  startCardSetup(options: { paysDebts: boolean }): Promise<CardSetup>;
-  completeCardSetup(id: string): Promise<PaymentMethod>;
-  makeDefaultCard(id: string): Promise<PaymentMethod>;
-  removeCard(id: string): Promise<unknown>;
-  retryDebts(): Promise<unknown>;
-  sessions(query: SessionQuery): Promise<Page<Session>>;
-  session(id: string): Promise<Session>;
-  historySummary(vehicleId?: string): Promise<HistorySummary>;
-  documentLink(request: DocumentRequest): Promise<DocumentLink>;
-  statementCsv(year: number): Promise<Blob>;
-  startSession(upload: SessionUpload, onProgress: (fraction: number) => void): Promise<Session>;
-  /** Resolves to the renewal, or to null if it has been abandoned. */
-  renewSession(
-    runningId: string,
-    upload: Omit<SessionUpload, 'vehicleId'>,
-    onProgress: (fraction: number) => void,
-  ): Promise<Session | null>;
-  /** With no `deviceEndedAt`, the server ends it on receipt. */
-  endSession(id: string, deviceEndedAt: string | null, endToken?: string): Promise<Session>;
-  /** The session is null if no upload with that id has arrived. */
-  report(id: string, what: 'seen' | 'abandon'): Promise<{ session: Session | null }>;
-  acknowledgeAutoOff(id: string): Promise<unknown>;
-  requestDeletion(receipt: string): Promise<DeletionRequest>;
-  deletionProgress(receipt: string): Promise<DeletionProgress>;
-  withdrawDeletion(): Promise<unknown>;
-}
-
 /** Text first, so that the server can read the fields before the files arrive. */
-function multipart(fields: object): FormData {
+function upload(fields: object, onProgress?: OnProgress): CallOptions {
   const form = new FormData();
   const entries = Object.entries(fields) as [string, string | number | Blob | undefined][];
   for (const [name, value] of entries) {
@@ -118,7 +51,7 @@ function multipart(fields: object): FormData {
   for (const [name, value] of entries) {
     if (value instanceof Blob) form.append(name, value, `${name}.jpg`);
   }
-  return form;
+  return { body: form, timeoutMs: UPLOAD_TIMEOUT_MS, onProgress };
 }
 
 function queryString(query: SessionQuery): string {
@@ -126,89 +59,89 @@ function queryString(query: SessionQuery): string {
   return new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
 }
 
-export function createApi(options: ClientOptions): Api {
-  const client = createClient(options);
-  const upload = (fields: object) => ({ body: multipart(fields), timeoutMs: UPLOAD_TIMEOUT_MS });
-  const relayed = { body: {}, timeoutMs: RELAYED_TIMEOUT_MS };
+/** Each method rejects with an ApiError. */
+export type Api = ReturnType<typeof createApi>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Each reply's type comes from its schema.
+export function createApi(options: ClientOptions) {
+  const { call, poll, download } = createClient(options);
+  const get = <Reply>(path: string, reply: ZodMiniType<Reply>, how?: CallOptions) =>
+    call('GET', path, reply, how);
+  const post = <Reply>(path: string, reply: ZodMiniType<Reply>, body = {}, how?: CallOptions) =>
+    call('POST', path, reply, { body, ...how });
   const at = encodeURIComponent;
 
   return {
-    config: () => client.call('GET', '/config', appConfig, { bearer: null }),
-    help: () => client.call('GET', '/help', insurer, { bearer: null }),
-    terms: (version) => client.call('GET', `/terms/${at(version)}`, terms, { bearer: null }),
-    requestCode: (email, phoneTokens) =>
-      client.call('POST', '/auth/code', empty, {
-        ...relayed,
-        body: { email, phoneTokens },
-        bearer: null,
-      }),
-    verifyCode: (email, code, attemptId, phoneTokens) =>
-      client.call('POST', '/auth/verify', signInReply, {
-        body: { email, code, attemptId, phoneTokens },
-        bearer: null,
-      }),
-    requestConfirmationCode: () =>
-      client.call('POST', '/account/confirmation/code', empty, relayed),
-    verifyConfirmationCode: (code, attemptId) =>
-      client.call('POST', '/account/confirmation/verify', signInGrant, {
-        body: { code, attemptId },
-      }),
-    requestNewAddressCode: (email) =>
-      client.call('POST', '/account/email/code', empty, { ...relayed, body: { email } }),
-    verifyNewAddress: (email, code) =>
-      client.call('POST', '/account/email/verify', empty, { body: { email, code } }),
-    phoneToken: () => client.call('GET', '/account/phone-token', knownPhone),
-    signOutEverywhere: () =>
-      client.call('POST', '/account/sign-out-everywhere', empty, { body: {} }),
-    exportData: (withPhotos) =>
-      client.download(
-        `${API_PREFIX}/account/export?photos=${withPhotos ? 'included' : 'listed'}`,
-        EXPORT_TIMEOUT_MS,
-      ),
-    home: (known) => client.poll('/home', home, known),
-    profile: () => client.call('GET', '/profile', profile),
-    saveProfile: (body) => client.call('PUT', '/profile', profile, { body }),
-    changeProfile: (body) => client.call('PATCH', '/profile', profile, { body }),
-    addVehicle: (input) => client.call('POST', '/vehicles', vehicle, upload(input)),
-    editVehicle: (id, input) => client.call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
-    requestVehicleChange: (id, input) =>
-      client.call('POST', `/vehicles/${at(id)}/changes`, vehicle, upload(input)),
-    deleteVehicle: (id) => client.call('DELETE', `/vehicles/${at(id)}`, empty),
-    photo: (url) => client.download(url),
-    startCardSetup: ({ paysDebts }) =>
-      client.call('POST', `/card-setups?paysDebts=${paysDebts}`, cardSetup, relayed),
-    completeCardSetup: (id) =>
-      client.call('POST', `/card-setups/${at(id)}/complete`, paymentMethod, relayed),
-    makeDefaultCard: (id) =>
-      client.call('PUT', `/payment-methods/${at(id)}/default`, paymentMethod, { body: {} }),
-    removeCard: (id) => client.call('DELETE', `/payment-methods/${at(id)}`, empty),
-    retryDebts: () => client.call('POST', '/debts/retry', empty, { body: {} }),
-    sessions: (query) => client.call('GET', `/sessions?${queryString(query)}`, pageOf(session)),
-    session: (id) => client.call('GET', `/sessions/${at(id)}`, session),
-    historySummary: (vehicleId) =>
-      client.call('GET', `/history?${queryString({ vehicleId })}`, historySummary),
-    documentLink: (body) => client.call('POST', '/document-links', documentLink, { body }),
-    statementCsv: (year) => client.download(`${API_PREFIX}/statements/${year}`, EXPORT_TIMEOUT_MS),
-    startSession: (fields, onProgress) =>
-      client.call('POST', '/sessions', session, { ...upload(fields), onProgress }),
-    renewSession: (id, fields, onProgress) =>
-      client
-        .call('POST', `/sessions/${at(id)}/renewal`, renewedSession, {
-          ...upload(fields),
-          onProgress,
-        })
-        .then(({ renewalSession }) => renewalSession),
-    endSession: (id, deviceEndedAt, bearer) =>
-      client.call('POST', `/sessions/${at(id)}/end`, session, { body: { deviceEndedAt }, bearer }),
-    report: (id, what) =>
-      client.call('POST', `/sessions/${at(id)}/${what}`, reportedSession, { body: {} }),
-    acknowledgeAutoOff: (id) =>
-      client.call('POST', `/sessions/${at(id)}/auto-off-notice`, empty, { body: {} }),
-    requestDeletion: (receipt) =>
-      client.call('POST', '/deletion-requests', deletionRequest, { ...relayed, body: { receipt } }),
-    deletionProgress: (receipt) =>
-      client.call('GET', `/deletion-receipts/${at(receipt)}`, deletionProgress, { bearer: null }),
-    withdrawDeletion: () =>
-      client.call('POST', '/deletion-requests/withdrawal', empty, { body: {} }),
+    config: () => get('/config', appConfig, PUBLIC),
+    help: () => get('/help', insurer, PUBLIC),
+    terms: (version: string) => get(`/terms/${at(version)}`, terms, PUBLIC),
+    home: (known?: Tagged<Home>) => poll('/home', home, known),
+    photo: (url: string) => download(url),
+
+    requestCode: (email: string, phoneTokens: string[]) =>
+      post('/auth/code', empty, { email, phoneTokens }, { ...PUBLIC, ...RELAYED }),
+    verifyCode: (email: string, code: string, attemptId: string, phoneTokens: string[]) =>
+      post('/auth/verify', signInReply, { email, code, attemptId, phoneTokens }, PUBLIC),
+    requestConfirmationCode: () => post('/account/confirmation/code', empty, {}, RELAYED),
+    verifyConfirmationCode: (code: string, attemptId: string) =>
+      post('/account/confirmation/verify', signInGrant, { code, attemptId }),
+    requestNewAddressCode: (email: string) =>
+      post('/account/email/code', empty, { email }, RELAYED),
+    verifyNewAddress: (email: string, code: string) =>
+      post('/account/email/verify', empty, { email, code }),
+    phoneToken: () => get('/account/phone-token', knownPhone),
+    signOutEverywhere: () => post('/account/sign-out-everywhere', empty),
+
+    profile: () => get('/profile', profile),
+    saveProfile: (body: ProfileInput) => call('PUT', '/profile', profile, { body }),
+    changeProfile: (body: Partial<ProfileInput>) => call('PATCH', '/profile', profile, { body }),
+
+    addVehicle: (input: NewVehicle & { registrationPhoto: Blob }) =>
+      call('POST', '/vehicles', vehicle, upload(input)),
+    editVehicle: (id: string, input: VehicleChanges) =>
+      call('PATCH', `/vehicles/${at(id)}`, vehicle, upload(input)),
+    /** For an approved vehicle, which becomes pending. Safe to repeat. */
+    requestVehicleChange: (id: string, input: VehicleChanges) =>
+      call('POST', `/vehicles/${at(id)}/changes`, vehicle, upload(input)),
+    deleteVehicle: (id: string) => call('DELETE', `/vehicles/${at(id)}`, empty),
+
+    startCardSetup: ({ paysDebts }: { paysDebts: boolean }) =>
+      post(`/card-setups?paysDebts=${paysDebts}`, cardSetup, {}, RELAYED),
+    completeCardSetup: (id: string) =>
+      post(`/card-setups/${at(id)}/complete`, paymentMethod, {}, RELAYED),
+    makeDefaultCard: (id: string) =>
+      call('PUT', `/payment-methods/${at(id)}/default`, paymentMethod, { body: {} }),
+    removeCard: (id: string) => call('DELETE', `/payment-methods/${at(id)}`, empty),
+    retryDebts: () => post('/debts/retry', empty),
+
+    startSession: (fields: SessionUpload, onProgress: OnProgress) =>
+      call('POST', '/sessions', session, upload(fields, onProgress)),
+    /** Resolves to the renewal, or to null if it has been abandoned. */
+    async renewSession(runningId: string, fields: RenewalUpload, onProgress: OnProgress) {
+      const path = `/sessions/${at(runningId)}/renewal`;
+      return (await call('POST', path, renewedSession, upload(fields, onProgress))).renewalSession;
+    },
+    /** With no `deviceEndedAt`, the server ends it on receipt. */
+    endSession: (id: string, deviceEndedAt: string | null, endToken?: string) =>
+      post(`/sessions/${at(id)}/end`, session, { deviceEndedAt }, { bearer: endToken }),
+    /** The session is null if no upload with that id has arrived. */
+    report: (id: string, what: 'seen' | 'abandon') =>
+      post(`/sessions/${at(id)}/${what}`, reportedSession),
+    acknowledgeAutoOff: (id: string) => post(`/sessions/${at(id)}/auto-off-notice`, empty),
+
+    sessions: (query: SessionQuery) => get(`/sessions?${queryString(query)}`, pageOf(session)),
+    session: (id: string) => get(`/sessions/${at(id)}`, session),
+    historySummary: (vehicleId?: string) =>
+      get(`/history?${queryString({ vehicleId })}`, historySummary),
+    documentLink: (request: DocumentRequest) => post('/document-links', documentLink, request),
+    statementCsv: (year: number) => download(`${API_PREFIX}/statements/${year}`, EXPORT_TIMEOUT_MS),
+
+    exportData: (photos: 'included' | 'listed') =>
+      download(`${API_PREFIX}/account/export?photos=${photos}`, EXPORT_TIMEOUT_MS),
+    requestDeletion: (receipt: string) =>
+      post('/deletion-requests', deletionRequest, { receipt }, RELAYED),
+    deletionProgress: (receipt: string) =>
+      get(`/deletion-receipts/${at(receipt)}`, deletionProgress, PUBLIC),
+    withdrawDeletion: () => post('/deletion-requests/withdrawal', empty),
   };
 }

@@ -2,7 +2,7 @@ import type * as z from 'zod/mini';
 import { API_PREFIX } from '../contract/common';
 import { problem } from '../contract/problems';
 import { ApiError, hasCode } from './api-error';
-import type { ClockSampler, HttpReply, HttpRequest, Tokens, Transport } from './ports';
+import type { ClockSampler, HttpReply, HttpRequest, Method, Tokens, Transport } from './ports';
 import { parseReply } from './unknown-values';
 
 /** One bar of signal answers within this. Past it, a rider is better served by a retry. */
@@ -33,20 +33,20 @@ export interface Tagged<Value> {
 
 export interface Client {
   /** `path` is under the API's prefix. Rejects with an ApiError. */
-  call<Reply>(
-    method: HttpRequest['method'],
+  call: <Reply>(
+    method: Method,
     path: string,
     reply: z.ZodMiniType<Reply>,
     options?: CallOptions,
-  ): Promise<Reply>;
+  ) => Promise<Reply>;
   /** A GET that costs no body while `known` still holds. Then only its `asOf` moves on. */
-  poll<Reply extends { asOf: string }>(
+  poll: <Reply extends { asOf: string }>(
     path: string,
     reply: z.ZodMiniType<Reply>,
     known?: Tagged<Reply>,
-  ): Promise<Tagged<Reply>>;
+  ) => Promise<Tagged<Reply>>;
   /** `url` is a path on the server, as the API gave it. */
-  download(url: string, timeoutMs?: number): Promise<Blob>;
+  download: (url: string, timeoutMs?: number) => Promise<Blob>;
 }
 
 async function read<Value>(reply: HttpReply, schema: z.ZodMiniType<Value>): Promise<Value | null> {
@@ -66,11 +66,7 @@ async function valueOf<Value>(reply: HttpReply, schema: z.ZodMiniType<Value>): P
 export function createClient(options: ClientOptions): Client {
   const { serverUrl, transport, tokens, clock } = options;
 
-  async function send(
-    method: HttpRequest['method'],
-    url: string,
-    call: CallOptions,
-  ): Promise<HttpReply> {
+  async function send(method: Method, url: string, call: CallOptions): Promise<HttpReply> {
     const { body, bearer, ifNoneMatch, timeoutMs = TIMEOUT_MS, onProgress } = call;
     const headers: Record<string, string> = {};
     if (bearer) headers.authorization = `Bearer ${bearer}`;
@@ -95,11 +91,7 @@ export function createClient(options: ClientOptions): Client {
     throw new ApiError((await read(reply, problem)) ?? 'unavailable');
   }
 
-  async function authorised(
-    method: HttpRequest['method'],
-    url: string,
-    call: CallOptions,
-  ): Promise<HttpReply> {
+  async function authorised(method: Method, url: string, call: CallOptions): Promise<HttpReply> {
     if (call.bearer !== undefined) return send(method, url, call);
     for (const forceRefresh of [false, true]) {
       const bearer = await tokens.idToken(forceRefresh);

@@ -6,8 +6,10 @@ export interface Tokens {
   idToken(forceRefresh: boolean): Promise<string | null>;
 }
 
+export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
 export interface HttpRequest {
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  method: Method;
   url: string;
   headers: Record<string, string>;
   body?: string | FormData;
