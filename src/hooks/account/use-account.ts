@@ -35,11 +35,10 @@ export function useRequestDeletion(): Write<void> {
 }
 
 export function useWithdrawDeletion(): Write<void> {
-  const { cover } = useServices();
   return useWrite({
     call: (api) => api.withdrawDeletion(),
     invalidates: ['home'],
-    wasMade: () => cover.getState().home?.deletionRequest === null,
+    wasMade: (home) => home.deletionRequest === null,
   });
 }
 

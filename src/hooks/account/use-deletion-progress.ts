@@ -1,5 +1,5 @@
 import type { Api } from '../../lib/api/api';
-import { hasCode } from '../../lib/api/api-error';
+import { nullIfNotFound } from '../../lib/api/api-error';
 import type { DeletionProgress } from '../../lib/contract/account';
 import { MINUTE_MS } from '../../lib/domain/time';
 import { deletionReceiptNote } from '../../lib/platform/sign-in-notes';
@@ -11,10 +11,7 @@ const ASK_AGAIN_MS = MINUTE_MS;
 async function readProgress(api: Api): Promise<DeletionProgress | null> {
   const receipt = await deletionReceiptNote.read();
   if (!receipt) return null;
-  const progress = await api.deletionProgress(receipt).catch((error: unknown) => {
-    if (hasCode(error, 'not_found')) return null;
-    throw error;
-  });
+  const progress = await api.deletionProgress(receipt).catch(nullIfNotFound);
   if (progress === null || progress.status === 'done') await deletionReceiptNote.erase();
   return progress;
 }

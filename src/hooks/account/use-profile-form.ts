@@ -24,7 +24,7 @@ export function useProfileForm(profile: Profile | null, onSaved: () => void): Pr
       queries.setQueryData(['profile'], saved);
     },
     invalidates: ['profile', 'home'],
-    wasMade({ details }) {
+    wasMade(_home, { details }) {
       const { data, error } = queries.getQueryState<Profile | null>(['profile']) ?? {};
       return !error && hasAll(data, details);
     },

@@ -1,7 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { hasCode } from '../../lib/api/api-error';
+import type { Api } from '../../lib/api/api';
+import { nullIfNotFound } from '../../lib/api/api-error';
 import type { Profile } from '../../lib/contract/account';
 import type { Terms } from '../../lib/contract/insurer';
+import { loadKeptTerms } from '../../lib/platform/kept-terms';
 import { useServices } from '../use-services';
 import { useVisit } from '../navigation/use-visit';
 
@@ -10,27 +12,30 @@ export function useProfile(): UseQueryResult<Profile | null> {
   const { api } = useServices();
   const query = useQuery({
     queryKey: ['profile'],
-    queryFn: () =>
-      api.profile().catch((error: unknown) => {
-        if (hasCode(error, 'not_found')) return null;
-        throw error;
-      }),
+    queryFn: () => api.profile().catch(nullIfNotFound),
   });
   useVisit({ onReturn: () => void query.refetch() });
   return query;
 }
 
-export function useTerms(version: string): UseQueryResult<Terms> {
+/** For what never changes, as published terms and stored photos do not. */
+function useFixed<Data>(
+  queryKey: string[],
+  read: (api: Api) => Promise<Data>,
+): UseQueryResult<Data> {
   const { api } = useServices();
-  // Published terms never change.
-  return useQuery({
-    queryKey: ['terms', version],
-    queryFn: () => api.terms(version),
-    staleTime: Infinity,
-  });
+  return useQuery({ queryKey, queryFn: () => read(api), staleTime: Infinity });
+}
+
+export function useTerms(version: string): UseQueryResult<Terms> {
+  return useFixed(['terms', version], (api) => api.terms(version));
+}
+
+/** From the phone's own copy, if it has one. */
+export function useKeptTerms(version: string): UseQueryResult<Terms> {
+  return useFixed(['kept-terms', version], (api) => loadKeptTerms(api, version));
 }
 
 export function usePhoto(url: string): UseQueryResult<Blob> {
-  const { api } = useServices();
-  return useQuery({ queryKey: ['photo', url], queryFn: () => api.photo(url), staleTime: Infinity });
+  return useFixed(['photo', url], (api) => api.photo(url));
 }

@@ -1,21 +1,20 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import type { Api } from '../../lib/api/api';
 import { ApiError, hasCode } from '../../lib/api/api-error';
+import type { Home } from '../../lib/contract/home';
 import { useCoverState } from '../cover/use-cover';
 import { useServices } from '../use-services';
 
-/** Home, or the first part of the keys of some queries. */
-type Held = 'home' | 'profile' | 'trips';
-
-interface Options<Input, Result> {
-  call: (api: Api, input: Input) => Promise<Result>;
-  invalidates: Held[];
+interface Options<Input> {
+  call: (api: Api, input: Input) => Promise<unknown>;
+  /** Home, or the first part of the keys of some queries. */
+  invalidates: ('home' | 'profile')[];
   /** Whether what has been fetched again shows what was written. If so, a lost reply is a success. */
-  wasMade?: (input: Input) => boolean;
+  wasMade?: (home: Home, input: Input) => boolean;
 }
 
-/** A request that writes to the server. One whose reply was lost has no result. */
-export type Write<Input, Result = unknown> = UseMutationResult<Result | undefined, Error, Input> & {
+/** A request that writes to the server. */
+export type Write<Input> = UseMutationResult<void, Error, Input> & {
   wasMade: (input: Input) => boolean;
 };
 
@@ -28,9 +27,7 @@ export function isUnanswered(error: unknown): boolean {
 const NO_ANSWER = Object.assign(new ApiError('offline'), { message: 'No answer came. Try again.' });
 
 /** What it invalidates is fetched again whatever the outcome: a call with no reply may have been made. */
-export function useWrite<Input = void, Result = unknown>(
-  options: Options<Input, Result>,
-): Write<Input, Result> {
+export function useWrite<Input = void>(options: Options<Input>): Write<Input> {
   const { api, cover } = useServices();
   const queries = useQueryClient();
   const fetchAgain = () =>
@@ -39,14 +36,17 @@ export function useWrite<Input = void, Result = unknown>(
         held === 'home' ? cover.refresh() : queries.invalidateQueries({ queryKey: [held] }),
       ),
     );
-  // While the server is out of reach, what the phone holds proves nothing.
-  const wasMade = (input: Input) => !cover.getState().failure && Boolean(options.wasMade?.(input));
 
-  async function write(input: Input): Promise<Result | undefined> {
+  function wasMade(input: Input): boolean {
+    const { home, failure } = cover.getState();
+    // While the server is out of reach, what the phone holds proves nothing.
+    return home !== null && !failure && Boolean(options.wasMade?.(home, input));
+  }
+
+  async function write(input: Input): Promise<void> {
     try {
-      const result = await options.call(api, input);
+      await options.call(api, input);
       await fetchAgain();
-      return result;
     } catch (error) {
       const fetched = fetchAgain();
       if (!options.wasMade || !isUnanswered(error)) throw error;

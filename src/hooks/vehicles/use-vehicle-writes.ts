@@ -1,17 +1,12 @@
-import { hasCode } from '../../lib/api/api-error';
-import type { Vehicle } from '../../lib/contract/vehicle';
+import { nullIfNotFound } from '../../lib/api/api-error';
+import type { Home } from '../../lib/contract/home';
 import { showsSubmission, type VehicleSubmission } from '../../lib/forms/vehicle-form';
 import { useWrite, type Write } from '../requests/use-write';
-import { useServices } from '../use-services';
 
-function useLatestVehicle(id: string): () => Vehicle | undefined {
-  const { cover } = useServices();
-  return () => cover.getState().home?.vehicles.find((vehicle) => vehicle.id === id);
-}
+const vehicleIn = (home: Home, id: string) => home.vehicles.find((vehicle) => vehicle.id === id);
 
 /** For a new vehicle, the form makes `id`, so that submitting it again cannot add it twice. */
 export function useSubmitVehicle(id: string): Write<VehicleSubmission> {
-  const latest = useLatestVehicle(id);
   return useWrite({
     call(api, submission) {
       if (submission.kind === 'add') return api.addVehicle({ id, ...submission.details });
@@ -21,19 +16,15 @@ export function useSubmitVehicle(id: string): Write<VehicleSubmission> {
         : api.editVehicle(id, changes);
     },
     invalidates: ['home'],
-    wasMade: (submission) => showsSubmission(latest(), submission),
+    wasMade: (home, submission) => showsSubmission(vehicleIn(home, id), submission),
   });
 }
 
 export function useDeleteVehicle(id: string): Write<void> {
-  const latest = useLatestVehicle(id);
   return useWrite({
-    call: (api) =>
-      api.deleteVehicle(id).catch((error: unknown) => {
-        // An earlier try, or another phone, has done it.
-        if (!hasCode(error, 'not_found')) throw error;
-      }),
+    // An earlier try, or another phone, may have done it.
+    call: (api) => api.deleteVehicle(id).catch(nullIfNotFound),
     invalidates: ['home'],
-    wasMade: () => !latest(),
+    wasMade: (home) => !vehicleIn(home, id),
   });
 }

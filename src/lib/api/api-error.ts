@@ -35,6 +35,12 @@ export function hasCode(error: unknown, ...codes: FailureCode[]): error is ApiEr
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** For a `catch`, where it is no failure that the server does not have the thing. */
+export function nullIfNotFound(error: unknown): null {
+  if (hasCode(error, 'not_found')) return null;
+  throw error;
+}
+
 /** For code that must go on whatever went wrong: a failure of any other kind reads as `internal`. */
 export function toApiError(error: unknown): ApiError {
   return error instanceof ApiError ? error : new ApiError('internal');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useKeptTerms } from '../../hooks/cover/use-kept-terms';
+import { useKeptTerms } from '../../hooks/requests/use-queries';
 import type { Terms } from '../../lib/contract/insurer';
 import { Disclosure } from '../../ui/Disclosure';
 import { Fact, Group } from '../../ui/Group';
