@@ -6,13 +6,16 @@ import styles from './Confirm.module.css';
 /** Above the 100 at which an Ionic sheet takes Android's back button. */
 const BACK_BUTTON_PRIORITY = 101;
 
-interface Props {
+export interface Question {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   /** Called on the tap itself. */
   onConfirm: () => void;
+}
+
+interface Props extends Question {
   /** Called once it has gone, whatever the answer. */
   onClose: () => void;
 }

@@ -10,19 +10,29 @@ interface Props {
   tone?: Exclude<Tone, 'covered'>;
   icon?: LucideIcon;
   title: string;
+  /** In place of children, so that a notice's words can be spread in as they are. */
+  body?: string;
   actions?: ReactNode;
   children?: ReactNode;
 }
 
-export function Notice({ tone = 'neutral', icon, title, actions, children }: Props): ReactNode {
+export function Notice({
+  tone = 'neutral',
+  icon,
+  title,
+  body,
+  actions,
+  children,
+}: Props): ReactNode {
   const Icon = icon ?? ICONS[tone];
+  const words = children ?? body;
   return (
     <div className={clsx(styles.notice, styles[tone])}>
       <Icon />
       <div className={styles.words}>
         <div role={tone === 'problem' ? 'alert' : 'status'}>
           <p className={styles.title}>{title}</p>
-          {children && <p className={styles.body}>{children}</p>}
+          {words && <p className={styles.body}>{words}</p>}
         </div>
         {actions && <div className={styles.actions}>{actions}</div>}
       </div>

@@ -5,6 +5,7 @@ import {
   type FieldErrors,
   type FieldValues,
   type Path,
+  type UseFormRegisterReturn,
   type UseFormReturn,
 } from 'react-hook-form';
 import { toApiError, type ApiError } from '../../lib/api/api-error';
@@ -30,18 +31,20 @@ export type FormStage = 'clean' | 'edited' | 'sending' | 'unanswered';
 
 export interface KeptForm<Values extends FieldValues, Input> {
   form: UseFormReturn<Values, unknown, Input | null>;
+  /** The props that tie an input to the form. */
+  field: (name: Path<Values>) => UseFormRegisterReturn & { error?: string };
   /** Sends the form once `ready` resolves to true, as it stands then. */
   submit: (event?: SubmitEvent, ready?: Promise<boolean>) => void;
   stage: FormStage;
   /** A failed save that no one field explains. */
-  failure: { title: string; advice?: string } | null;
+  failure: { title: string; body?: string } | null;
 }
 
-function describe(error: ApiError, reachable: boolean): { title: string; advice?: string } {
+function describe(error: ApiError, reachable: boolean): { title: string; body?: string } {
   if (!isUnanswered(error)) return { title: error.message };
   return reachable
-    ? { title: 'That did not get through', advice: 'What you typed is still here. Try again.' }
-    : { title: error.message, advice: 'It may already have been saved. It is safe to try again.' };
+    ? { title: 'That did not get through', body: 'What you typed is still here. Try again.' }
+    : { title: error.message, body: 'It may already have been saved. It is safe to try again.' };
 }
 
 /** A form that sends what was changed, keeps its text after a failure, and ends in the true outcome. */
@@ -65,11 +68,11 @@ export function useKeptForm<Values extends FieldValues, Input>(
     resolver(values) {
       const reading = read(values, changedIn(values));
       if ('input' in reading) return { values: reading.input, errors: {} };
-      const errors = reading.issues.map(({ field, message }) => [field, { type: 'rule', message }]);
-      return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Values> };
+      const found = reading.issues.map(({ field, message }) => [field, { type: 'rule', message }]);
+      return { values: {}, errors: Object.fromEntries(found) as FieldErrors<Values> };
     },
   });
-  const { dirtyFields, isSubmitted } = form.formState;
+  const { dirtyFields, errors, isSubmitted } = form.formState;
   const edited = Object.values(dirtyFields).some(Boolean);
 
   // A rule can hang on several fields, so an edit to any of them may answer any error.
@@ -133,6 +136,10 @@ export function useKeptForm<Values extends FieldValues, Input>(
 
   return {
     form,
+    field: (name) => ({
+      ...form.register(name),
+      error: errors[name]?.message as string | undefined,
+    }),
     stage: sending ? 'sending' : unanswered ? 'unanswered' : edited ? 'edited' : 'clean',
     failure: failed && !savedAfterAll ? describe(failed.error, reachable) : null,
     submit(event, ready) {

@@ -15,8 +15,6 @@ interface Options {
 interface OwnVisit {
   /** False under another screen, on a tab that is not in view, and once the visit has ended. */
   showing: boolean;
-  /** For a screen whose work is done: goes back, or takes it off its tab if the rider is elsewhere. */
-  finish: () => void;
 }
 
 /** The visit that this component belongs to. Its state lasts as long as that does, and no longer. */
@@ -43,5 +41,5 @@ export function useVisit({ onReturn, askToLeave }: Options = {}): OwnVisit {
     return () => navigator.setAskToLeave(visit, null);
   }, [asks, visit, navigator]);
 
-  return { showing, finish: () => navigator.finish(visit) };
+  return { showing };
 }

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useMakeDefaultCard, useRemoveCard } from '../../hooks/cards/use-cards';
 import { useHome, useToday } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
+import type { Write } from '../../hooks/requests/use-write';
 import type { PaymentMethod } from '../../lib/contract/account';
 import { cardName, isCardExpired, isCardExpiring, MAX_CARDS } from '../../lib/domain/card';
 import { Badge } from '../../ui/Badge';
@@ -16,7 +17,14 @@ import styles from './Cards.module.css';
 /** As it is printed on the card. */
 const monthOf = (date: string): string => `${date.slice(5, 7)}/${date.slice(2, 4)}`;
 
-function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal }): ReactNode {
+interface RowProps {
+  card: PaymentMethod;
+  /** Null unless this is the card that was last asked to be removed. */
+  removal: Write<string> | null;
+  onRemove: () => void;
+}
+
+function CardRow({ card, removal, onRemove }: RowProps): ReactNode {
   const choice = useMakeDefaultCard();
   const name = cardName(card);
   const today = useToday();
@@ -55,23 +63,17 @@ function CardRow({ card, onRemove }: { card: PaymentMethod; onRemove: Removal })
             {chooseLabel}
           </Button>
         )}
-        <Button look="destructive" busy={onRemove.busy} onClick={onRemove.ask}>
+        <Button look="destructive" busy={removal?.isPending} onClick={onRemove}>
           Remove
         </Button>
       </div>
       <FieldError>
-        {onRemove.failure ??
+        {removal?.error?.message ??
           (canChoose ? choice.error?.message : undefined) ??
           (declinedAgain ? 'Declined again. Add another card.' : undefined)}
       </FieldError>
     </div>
   );
-}
-
-interface Removal {
-  ask: () => void;
-  busy: boolean;
-  failure?: string;
 }
 
 export function Cards({ editable }: { editable: boolean }): ReactNode {
@@ -85,15 +87,14 @@ export function Cards({ editable }: { editable: boolean }): ReactNode {
   return (
     <>
       <Group title="Payment methods" note="Each trip is charged to your default card when it ends.">
-        {paymentMethods.map((card) => {
-          const own = removal.variables === card.id ? removal : null;
-          const onRemove = {
-            ask: () => setAsking(card),
-            busy: own?.isPending ?? false,
-            failure: own?.error?.message,
-          };
-          return <CardRow key={card.id} card={card} onRemove={onRemove} />;
-        })}
+        {paymentMethods.map((card) => (
+          <CardRow
+            key={card.id}
+            card={card}
+            removal={removal.variables === card.id ? removal : null}
+            onRemove={() => setAsking(card)}
+          />
+        ))}
         {paymentMethods.length === 0 && (
           <Cell>
             <Note>No card yet. You need one to switch cover on.</Note>

@@ -5,8 +5,7 @@ import { useProfile } from '../../hooks/requests/use-queries';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import { formatCalendarDate } from '../../lib/display/time';
 import { ActionRow, Fact, Group } from '../../ui/Group';
-import { LoadFailure } from '../../ui/LoadFailure';
-import { Loading } from '../../ui/Spinner';
+import { LoadStatus } from '../../ui/LoadStatus';
 
 const MASK = (
   <span role="img" aria-label="Hidden">
@@ -16,14 +15,14 @@ const MASK = (
 
 export function ProfileSummary({ editable }: { editable: boolean }): ReactNode {
   const { open } = useNavigation();
-  const { data: profile, error, isPending, refetch } = useProfile();
+  const query = useProfile();
+  const profile = query.data;
   const [revealed, setRevealed] = useState(false);
   useVisit({ onReturn: () => setRevealed(false) });
 
   return (
     <Group title="Profile">
-      {isPending && <Loading>Loading your profile…</Loading>}
-      {error && !profile && <LoadFailure what="Your profile" error={error} onRetry={refetch} />}
+      {!profile && <LoadStatus what="Your profile" query={query} />}
       {profile && (
         <>
           <Fact label="Name">{profile.fullName}</Fact>

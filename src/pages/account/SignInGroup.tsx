@@ -5,7 +5,7 @@ import { useCoverState, useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useServices } from '../../hooks/use-services';
 import { signOutWarning } from '../../lib/wording/sign-out';
-import { Confirm } from '../../ui/Confirm';
+import { Confirm, type Question } from '../../ui/Confirm';
 import { ActionRow, Fact, Group, LinkRow } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Loading } from '../../ui/Spinner';
@@ -19,21 +19,24 @@ export function SignInGroup(): ReactNode {
   const { open } = useNavigation();
   const everywhere = useSignOutEverywhere();
   const warning = useCoverState((state) => signOutWarning(state, clock.now()));
-  const [asked, setAsked] = useState<{ where: 'here' | 'everywhere'; message: string } | null>(
-    null,
-  );
+  const [asked, setAsked] = useState<Question | null>(null);
   const leave = () => void signOut({ kind: 'chosen' });
+  const askHere = (message: string) =>
+    setAsked({ title: 'Sign out?', message, confirmLabel: 'Sign out anyway', onConfirm: leave });
   const askEverywhere = () =>
-    setAsked({ where: 'everywhere', message: warning ? `${EVERYWHERE} ${warning}` : EVERYWHERE });
+    setAsked({
+      title: 'Sign out everywhere?',
+      message: warning ? `${EVERYWHERE} ${warning}` : EVERYWHERE,
+      confirmLabel: 'Sign out everywhere',
+      onConfirm: () => everywhere.mutate(),
+    });
 
   return (
     <>
       <Group title="Sign-in">
         <Fact label="E-mail">{user.email}</Fact>
         <LinkRow onClick={() => open('email')}>Change e-mail</LinkRow>
-        <ActionRow onClick={warning ? () => setAsked({ where: 'here', message: warning }) : leave}>
-          Sign out
-        </ActionRow>
+        <ActionRow onClick={warning ? () => askHere(warning) : leave}>Sign out</ActionRow>
         {everywhere.isPending ? (
           <Loading>Signing out everywhere…</Loading>
         ) : (
@@ -46,16 +49,7 @@ export function SignInGroup(): ReactNode {
             'Your other devices may still be signed in. Try again.'}
         </Notice>
       )}
-      {asked && (
-        <Confirm
-          title={asked.where === 'here' ? 'Sign out?' : 'Sign out everywhere?'}
-          message={asked.message}
-          confirmLabel={asked.where === 'here' ? 'Sign out anyway' : 'Sign out everywhere'}
-          cancelLabel="Stay signed in"
-          onConfirm={asked.where === 'here' ? leave : () => everywhere.mutate()}
-          onClose={() => setAsked(null)}
-        />
-      )}
+      {asked && <Confirm {...asked} cancelLabel="Stay signed in" onClose={() => setAsked(null)} />}
     </>
   );
 }

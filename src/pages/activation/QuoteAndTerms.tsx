@@ -9,8 +9,7 @@ import { formatAmount } from '../../lib/display/words';
 import { Disclosure } from '../../ui/Disclosure';
 import { Checkbox } from '../../ui/Field';
 import { Fact, Group } from '../../ui/Group';
-import { LoadFailure } from '../../ui/LoadFailure';
-import { Loading } from '../../ui/Spinner';
+import { LoadStatus } from '../../ui/LoadStatus';
 import { TermsList } from '../../ui/TermsList';
 
 interface Props {
@@ -34,10 +33,7 @@ export function QuoteAndTerms({ vehicle, quote, handoverMs, nowMs }: Props): Rea
       </Group>
       <Group title="Terms">
         <Fact label="Sum insured">{formatSumInsured(vehicle)}</Fact>
-        {terms.error && (
-          <LoadFailure what="The terms" error={terms.error} onRetry={terms.refetch} />
-        )}
-        {terms.isPending && <Loading>Loading the terms…</Loading>}
+        <LoadStatus what="The terms" query={terms} />
         {terms.data && (
           <>
             <TermsList {...terms.data} />

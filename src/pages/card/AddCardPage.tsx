@@ -2,8 +2,7 @@ import { CircleCheck, CreditCard, ExternalLink } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { useAddCard, type AddCard } from '../../hooks/cards/use-add-card';
 import { useHome, useToday } from '../../hooks/cover/use-cover';
-import { useToast } from '../../hooks/interaction/use-toast';
-import { useVisit } from '../../hooks/navigation/use-visit';
+import { useFinish } from '../../hooks/navigation/use-finish';
 import { newCardText } from '../../lib/wording/debt';
 import { MAX_CARDS } from '../../lib/domain/card';
 import { Button } from '../../ui/Button';
@@ -86,15 +85,11 @@ export function AddCardStep({ onSkip }: { onSkip: () => void }): ReactNode {
 export function AddCardPage(): ReactNode {
   const [hasText, setHasText] = useState(false);
   const home = useHome();
-  const { finish } = useVisit();
-  const toast = useToast();
+  const finish = useFinish();
   const { kind, text } = newCardText(home, useToday());
   const adding = useAddCard({
     paysDebts: kind !== 'nothing_charged',
-    onSaved() {
-      toast('Card saved');
-      finish();
-    },
+    onSaved: () => finish('Card saved'),
   });
   const isFull = home.paymentMethods.length >= MAX_CARDS && adding.outcome !== 'saved';
   const isUnsent = hasText && !adding.busy && adding.outcome === null;

@@ -1,12 +1,4 @@
-import {
-  Fragment,
-  memo,
-  useCallback,
-  useEffect,
-  useRef,
-  type CSSProperties,
-  type ReactNode,
-} from 'react';
+import { Fragment, memo, useCallback, type CSSProperties, type ReactNode } from 'react';
 import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import type { HistorySummary } from '../../lib/contract/history';
@@ -75,9 +67,7 @@ interface Props {
 export function Months({ trips, costs, filtered }: Props): ReactNode {
   const { open } = useNavigation();
   // The same function for as long as the screen lives, so that thousands of rows are drawn once.
-  const latestOpen = useRef(open);
-  useEffect(() => void (latestOpen.current = open));
-  const openReceipt = useCallback((id: string) => latestOpen.current('receipt', id), []);
+  const openReceipt = useCallback((id: string) => open('receipt', id), [open]);
   const months = tripsByMonth(trips, useHome().insurer.timeZone);
   const costOf = (period: string): string => (costs ? costText(costs, period) : '…');
 

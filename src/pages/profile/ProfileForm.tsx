@@ -4,13 +4,11 @@ import { useHome } from '../../hooks/cover/use-cover';
 import type { ProfileFormState } from '../../hooks/account/use-profile-form';
 import type { Profile } from '../../lib/contract/account';
 import { changesIdentity } from '../../lib/domain/profile';
-import type { ProfileValues } from '../../lib/forms/profile-form';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Field, Form } from '../../ui/Field';
 import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
-import { SaveFailure } from '../shared/FormScreen';
 import { IDENTIFIER_KEYBOARD, NAME_KEYBOARD } from '../shared/keyboards';
 
 /** Without a limit, a date field takes six digits for its year. */
@@ -23,8 +21,7 @@ interface Props {
 }
 
 export function ProfileForm({ kept, saved, submitLabel }: Props): ReactNode {
-  const { form, submit, stage, failure } = kept;
-  const { errors } = form.formState;
+  const { form, field, submit, stage, failure } = kept;
   const [asking, setAsking] = useState(false);
   const approved = useHome().vehicles.filter(({ status }) => status === 'approved').length;
   const typed = useWatch({ control: form.control });
@@ -39,10 +36,6 @@ export function ProfileForm({ kept, saved, submitLabel }: Props): ReactNode {
     void form.handleSubmit(() => setAsking(true))();
   }
 
-  const field = (name: keyof ProfileValues) => ({
-    ...form.register(name),
-    error: errors[name]?.message,
-  });
   return (
     <Form onSubmit={askThenSubmit}>
       <Group title="About you">
@@ -60,7 +53,7 @@ export function ProfileForm({ kept, saved, submitLabel }: Props): ReactNode {
         <Field label="Licence number" {...IDENTIFIER_KEYBOARD} {...field('licenceNumber')} />
         <Field label="Licence expiry" {...DATE} autoComplete="off" {...field('licenceExpiry')} />
       </Group>
-      <SaveFailure failure={failure} />
+      {failure && <Notice tone="problem" {...failure} />}
       <Button look="filled" type="submit" busy={stage === 'sending'}>
         {submitLabel}
       </Button>

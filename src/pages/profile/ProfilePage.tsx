@@ -3,12 +3,10 @@ import { useHome } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useProfileForm } from '../../hooks/account/use-profile-form';
 import { useProfile } from '../../hooks/requests/use-queries';
-import { useToast } from '../../hooks/interaction/use-toast';
-import { useVisit } from '../../hooks/navigation/use-visit';
+import { useFinish } from '../../hooks/navigation/use-finish';
 import type { Profile } from '../../lib/contract/account';
-import { LoadFailure } from '../../ui/LoadFailure';
+import { LoadStatus } from '../../ui/LoadStatus';
 import { Screen } from '../../ui/Screen';
-import { Loading } from '../../ui/Spinner';
 import { Lead } from '../../ui/Text';
 import { DeletionNotice } from '../shared/DeletionNotice';
 import { FormScreen } from '../shared/FormScreen';
@@ -29,12 +27,8 @@ export function ProfileStep({ onSkip }: { onSkip: () => void }): ReactNode {
 }
 
 function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
-  const { finish } = useVisit();
-  const toast = useToast();
-  const kept = useProfileForm(profile, () => {
-    toast('Profile saved');
-    finish();
-  });
+  const finish = useFinish();
+  const kept = useProfileForm(profile, () => finish('Profile saved'));
   return (
     <FormScreen title={TITLE} stage={kept.stage}>
       <ProfileForm kept={kept} saved={profile} submitLabel="Save" />
@@ -44,17 +38,15 @@ function EditProfile({ profile }: { profile: Profile | null }): ReactNode {
 
 export function ProfilePage(): ReactNode {
   const { back } = useNavigation();
-  const { data, error, refetch } = useProfile();
+  const query = useProfile();
   const { deletionRequest } = useHome();
-  if (data !== undefined && !deletionRequest) return <EditProfile profile={data} />;
+  if (query.data !== undefined && !deletionRequest) return <EditProfile profile={query.data} />;
   return (
     <Screen title={TITLE} onBack={back}>
       {deletionRequest ? (
         <DeletionNotice request={deletionRequest} />
-      ) : error ? (
-        <LoadFailure what="Your profile" error={error} onRetry={refetch} />
       ) : (
-        <Loading>Loading your profile…</Loading>
+        <LoadStatus what="Your profile" query={query} />
       )}
     </Screen>
   );

@@ -28,36 +28,22 @@ export function DebtDetails({ receiptOf }: { receiptOf?: string }): ReactNode {
         Try now
       </Button>
     );
-    return (
-      <Notice tone="waiting" title={title} actions={tryNow}>
-        {body}
-      </Notice>
-    );
+    return <Notice tone="waiting" title={title} body={body} actions={tryNow} />;
   }
-  return (
-    <Notice
-      tone="problem"
-      title={title}
-      actions={
-        <>
-          {offer && (
-            <Button
-              busy={choice.isPending}
-              onClick={() => choice.mutate(offer.cardId, { onError })}
-            >
-              {offer.label}
-            </Button>
-          )}
-          <Button onClick={() => open('add-card')}>
-            {receiptOf ? 'Update card' : 'Add another card'}
-          </Button>
-          {!receiptOf && <Button onClick={() => open('receipt', sessionId)}>View receipt</Button>}
-        </>
-      }
-    >
-      {body}
-    </Notice>
+  const actions = (
+    <>
+      {offer && (
+        <Button busy={choice.isPending} onClick={() => choice.mutate(offer.cardId, { onError })}>
+          {offer.label}
+        </Button>
+      )}
+      <Button onClick={() => open('add-card')}>
+        {receiptOf ? 'Update card' : 'Add another card'}
+      </Button>
+      {!receiptOf && <Button onClick={() => open('receipt', sessionId)}>View receipt</Button>}
+    </>
   );
+  return <Notice tone="problem" title={title} body={body} actions={actions} />;
 }
 
 export const StandaloneDebtDetails = withQueries(DebtDetails);

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import type { FormStage, KeptForm } from '../../hooks/interaction/use-kept-form';
+import type { FormStage } from '../../hooks/interaction/use-kept-form';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import { Confirm } from '../../ui/Confirm';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 
 const QUESTIONS = {
@@ -48,15 +47,5 @@ export function FormScreen({ title, stage, children }: Props): ReactNode {
         <Confirm {...QUESTIONS[askedAt]} onConfirm={back} onClose={() => setAskedAt(null)} />
       )}
     </Screen>
-  );
-}
-
-export function SaveFailure({ failure }: Pick<KeptForm<never, never>, 'failure'>): ReactNode {
-  return (
-    failure && (
-      <Notice tone="problem" title={failure.title}>
-        {failure.advice}
-      </Notice>
-    )
   );
 }

@@ -2,10 +2,9 @@ import { Maximize2 } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { usePhoto } from '../../hooks/requests/use-queries';
 import { useVisit } from '../../hooks/navigation/use-visit';
-import { LoadFailure } from '../../ui/LoadFailure';
+import { LoadStatus } from '../../ui/LoadStatus';
 import { Photo } from '../../ui/Photo';
 import { PhotoViewer } from '../../ui/PhotoViewer';
-import { Loading } from '../../ui/Spinner';
 import { Inline } from '../../ui/Text';
 import styles from './StoredDocument.module.css';
 
@@ -30,8 +29,7 @@ export function DocumentPhoto({ jpeg }: { jpeg: Blob }): ReactNode {
 }
 
 export function StoredDocument({ url }: { url: string }): ReactNode {
-  const { data, error, refetch } = usePhoto(url);
-  if (data) return <DocumentPhoto jpeg={data} />;
-  if (error) return <LoadFailure what="The photo" error={error} onRetry={refetch} />;
-  return <Loading>Loading the photo…</Loading>;
+  const query = usePhoto(url);
+  if (query.data) return <DocumentPhoto jpeg={query.data} />;
+  return <LoadStatus what="The photo" query={query} />;
 }

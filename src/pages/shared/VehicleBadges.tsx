@@ -1,9 +1,15 @@
-import { Clock, ShieldCheck } from 'lucide-react';
+import { Check, CirclePause, CircleX, Clock, ShieldCheck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useSwitchState } from '../../hooks/cover/use-cover';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { Badge, type BadgeProps } from '../../ui/Badge';
-import { VEHICLE_BADGES } from './badges';
+
+const VEHICLE_BADGES: Record<Vehicle['status'], BadgeProps> = {
+  pending: { label: 'Pending', tone: 'waiting', icon: Clock },
+  approved: { label: 'Approved', tone: 'neutral', icon: Check },
+  rejected: { label: 'Rejected', tone: 'problem', icon: CircleX },
+  suspended: { label: 'Suspended', tone: 'problem', icon: CirclePause },
+};
 
 const COVER_BADGES = {
   on: { label: 'Covered', tone: 'covered', icon: ShieldCheck },

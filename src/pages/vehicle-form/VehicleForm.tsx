@@ -2,7 +2,7 @@ import { useState, type ReactNode, type SubmitEvent } from 'react';
 import { useHome, useToday } from '../../hooks/cover/use-cover';
 import { useDocumentPhoto } from '../../hooks/vehicles/use-document-photo';
 import { useKeptForm } from '../../hooks/interaction/use-kept-form';
-import { useToast } from '../../hooks/interaction/use-toast';
+import { useFinish } from '../../hooks/navigation/use-finish';
 import { useSubmitVehicle } from '../../hooks/vehicles/use-vehicle-writes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import type { Vehicle } from '../../lib/contract/vehicle';
@@ -13,14 +13,13 @@ import {
   readVehicle,
   vehicleValues,
   type VehicleSubmission,
-  type VehicleValues,
 } from '../../lib/forms/vehicle-form';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Field, Form } from '../../ui/Field';
 import { Group } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
-import { FormScreen, SaveFailure } from '../shared/FormScreen';
+import { FormScreen } from '../shared/FormScreen';
 import { IDENTIFIER_KEYBOARD, NAME_KEYBOARD } from '../shared/keyboards';
 import { DeclaredValueField } from './DeclaredValueField';
 import { RegistrationField } from './RegistrationField';
@@ -42,30 +41,23 @@ const FIXED = { readOnly: true, hint: 'This cannot change. Add another vehicle i
 
 export function VehicleForm({ title, id, vehicle, isRequest }: Props): ReactNode {
   const { insurer } = useHome();
-  const { finish, showing } = useVisit();
-  const toast = useToast();
+  const { showing } = useVisit();
+  const finish = useFinish();
   const locale = riderLocale();
   const context = { insurer, today: useToday(), locale, vehicle };
-  const { form, submit, stage, failure } = useKeptForm({
+  const { form, field, submit, stage, failure } = useKeptForm({
     saved: vehicleValues(context),
     read: (values, changed) => readVehicle(values, context, changed),
     save: useSubmitVehicle(id),
-    onSaved() {
-      toast('Submitted for approval');
-      finish();
-    },
+    onSaved: () => finish('Submitted for approval'),
     subject: 'Your vehicle',
   });
-  const { errors, isSubmitted } = form.formState;
+  const { isSubmitted } = form.formState;
   const photo = useDocumentPhoto((jpeg) =>
     form.setValue('registrationPhoto', jpeg, { shouldDirty: true, shouldValidate: isSubmitted }),
   );
   const reason = vehicle?.status === 'rejected' ? vehicle.rejectionReason : null;
   const [reasonAtOpening] = useState(reason);
-  const field = (name: keyof VehicleValues) => ({
-    ...form.register(name),
-    error: errors[name]?.message,
-  });
   const fixed = isRequest ? FIXED : {};
 
   const isApproved = vehicle?.status === 'approved';
@@ -76,8 +68,7 @@ export function VehicleForm({ title, id, vehicle, isRequest }: Props): ReactNode
     // After no answer, the server may hold other details than the phone does.
     if (stage === 'unanswered' || (submission && !changesNothing(submission)))
       return setAsking(true);
-    toast('Nothing was changed');
-    finish();
+    finish('Nothing was changed');
   }
 
   function onSubmit(event: SubmitEvent): void {
@@ -126,7 +117,7 @@ export function VehicleForm({ title, id, vehicle, isRequest }: Props): ReactNode
         {reason && reason !== reasonAtOpening && (
           <Rejection title="Rejected while this form was open" reason={reason} />
         )}
-        <SaveFailure failure={failure} />
+        {failure && <Notice tone="problem" {...failure} />}
         <Button look="filled" type="submit" busy={stage === 'sending'}>
           Submit for approval
         </Button>

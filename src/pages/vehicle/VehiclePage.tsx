@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useHome, useVehicle } from '../../hooks/cover/use-cover';
 import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useToast } from '../../hooks/interaction/use-toast';
+import { useFinish } from '../../hooks/navigation/use-finish';
 import { useDeleteVehicle } from '../../hooks/vehicles/use-vehicle-writes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import { hasCode } from '../../lib/api/api-error';
@@ -99,14 +100,11 @@ export function VehiclePage({ id }: { id: string }): ReactNode {
   const toast = useToast();
   const removal = useDeleteVehicle(id);
   const [asking, setAsking] = useState(false);
-  const { showing, finish } = useVisit({ onReturn: () => removal.isError && removal.reset() });
+  const finish = useFinish();
+  const { showing } = useVisit({ onReturn: () => removal.isError && removal.reset() });
   if (asking && !(showing && vehicle)) setAsking(false);
 
-  function onDeleted(): void {
-    toast('Vehicle deleted');
-    finish();
-  }
-
+  const onDeleted = () => finish('Vehicle deleted');
   /** The notice is at the foot of a page that the rider may have left. */
   const onFailed = ({ message }: Error) => toast(message);
 
