@@ -81,21 +81,16 @@ export function debtText(
     };
   }
   const afterwards = 'You can switch cover on again as soon as it is paid.';
-  return debt.delayed
-    ? {
-        kind: 'delayed',
-        title: `Your payment of ${owed} is delayed`,
-        body: `The payment service has not answered yet, and we will keep trying. ${afterwards}`,
-        sessionId,
-        offer: null,
-      }
-    : {
-        kind: 'trying',
-        title: `Trying your card for ${owed}`,
-        body: afterwards,
-        sessionId,
-        offer: null,
-      };
+  const about = { sessionId, offer: null };
+  if (!debt.delayed) {
+    return { ...about, kind: 'trying', title: `Trying your card for ${owed}`, body: afterwards };
+  }
+  return {
+    ...about,
+    kind: 'delayed',
+    title: `Your payment of ${owed} is delayed`,
+    body: `The payment service has not answered yet, and we will keep trying. ${afterwards}`,
+  };
 }
 
 export interface NewCardText {

@@ -33,33 +33,25 @@ export function endOf(session: Session): string {
 
 function didStart(session: Session): UpdateNotice {
   const name = vehicleWithPlate(session);
-  const words =
-    session.state === 'scheduled'
-      ? {
-          title: 'Your renewal did go through',
-          body: `Another phone showed it for ${name}, so it stands unless you cancel it.`,
-        }
-      : {
-          title: 'Cover did start',
-          body: `Another phone showed it as on, so it was not cancelled. ${session.endedAt ? endOf(session) : `${name} is billed from ${dateOf(session.startedAt)} until it is switched off.`}`,
-        };
-  return { kind: 'did_start', tone: 'problem', ...words };
+  const about = { kind: 'did_start', tone: 'problem' } as const;
+  if (session.state === 'scheduled') {
+    const body = `Another phone showed it for ${name}, so it stands unless you cancel it.`;
+    return { ...about, title: 'Your renewal did go through', body };
+  }
+  const cost = session.endedAt
+    ? endOf(session)
+    : `${name} is billed from ${dateOf(session.startedAt)} until it is switched off.`;
+  const body = `Another phone showed it as on, so it was not cancelled. ${cost}`;
+  return { ...about, title: 'Cover did start', body };
 }
 
 function neverRan(session: Session): UpdateNotice {
-  return session.renewalOf
-    ? {
-        kind: 'renewal_cancelled',
-        tone: 'waiting',
-        title: 'The renewal was cancelled',
-        body: endOf(session),
-      }
-    : {
-        kind: 'voided',
-        tone: 'problem',
-        title: 'Cover was cancelled',
-        body: `Another phone cancelled it before we heard that it was in use. ${endOf(session)}`,
-      };
+  if (session.renewalOf) {
+    const title = 'The renewal was cancelled';
+    return { kind: 'renewal_cancelled', tone: 'waiting', title, body: endOf(session) };
+  }
+  const body = `Another phone cancelled it before we heard that it was in use. ${endOf(session)}`;
+  return { kind: 'voided', tone: 'problem', title: 'Cover was cancelled', body };
 }
 
 /** A late switch-off or cancellation that went to the insurer. */
@@ -78,14 +70,11 @@ function reviewed(
     return { kind, tone: 'neutral', title: `We have accepted your ${deed}`, body: facts };
   }
   const late = `Your ${deed}${offAt} reached us too late to be applied automatically. ${facts}`;
-  return status === 'refused'
-    ? { kind, tone: 'problem', title: `The insurer did not accept your ${deed}`, body: late }
-    : {
-        kind,
-        tone: 'waiting',
-        title: `The insurer is reviewing your ${deed}`,
-        body: `${late} We will give you the outcome here and by e-mail.`,
-      };
+  if (status === 'refused') {
+    return { kind, tone: 'problem', title: `The insurer did not accept your ${deed}`, body: late };
+  }
+  const body = `${late} We will give you the outcome here and by e-mail.`;
+  return { kind, tone: 'waiting', title: `The insurer is reviewing your ${deed}`, body };
 }
 
 /** Null while there is nothing to say yet, or Home itself says it. */

@@ -8,7 +8,7 @@ import { blockerNotice, noRestartWarning } from './blockers';
 import { maybeOnElsewhere, reasonOf } from './failure';
 import { meterOf } from '../cover/meter';
 import { endingNotice } from './off';
-import type { CoverState } from '../cover/state';
+import type { CoverState, FailedAttempt } from '../cover/state';
 import type { NoticeText } from './notice-text';
 
 export type VehicleNotice = NoticeText<
@@ -29,16 +29,16 @@ export type VehicleNotice = NoticeText<
   | 'renewal_cancelling'
 >;
 
-type Shown<State> = DisplayedCover & { state: State };
+/** What the notices beside one switch are worked out from. */
+interface Situation<State extends DisplayedCover['state']> {
+  state: CoverState;
+  shown: DisplayedCover & { state: State };
+  failed: FailedAttempt | undefined;
+  nowMs: number;
+}
 
-function whileOff(
-  state: CoverState,
-  vehicle: Vehicle,
-  off: Shown<'off'>,
-  nowMs: number,
-): VehicleNotice[] {
+function whileOff({ state, shown: off, failed, nowMs }: Situation<'off'>): VehicleNotice[] {
   const said: VehicleNotice[] = off.blocker ? [blockerNotice(off.blocker, state.home)] : [];
-  const failed = state.failedAttempts[vehicle.id];
   if (failed) {
     const what = failed.renewalOf ? 'The renewal' : 'Cover';
     said.push(
@@ -63,74 +63,52 @@ function whileOff(
   return said;
 }
 
-function whileChecking(shown: Shown<'checking'>, nowMs: number): VehicleNotice {
+const WHY_CHECKING = {
+  unknown_state: {
+    kind: 'unknown_state',
+    title: 'Do not rely on cover yet',
+    body: 'Update the app to see where this trip stands. It may be billed until it is switched off.',
+  },
+  clock: {
+    kind: 'clock_changed',
+    title: 'This phone’s clock was changed',
+    body: 'It cannot tell whether your cover has run out. Connect to find out.',
+  },
+  interrupted: {
+    kind: 'interrupted',
+    title: 'Do not rely on cover yet',
+    body: 'Switching on was interrupted, and we are asking whether it went through. Cancel it, and nothing is charged unless another phone has shown it as on.',
+  },
+} as const;
+
+function whileChecking({ shown, nowMs }: Situation<'checking'>): VehicleNotice {
   const about = { tone: 'waiting', sessionId: shown.sessionId } as const;
-  if (shown.why === 'choice') {
-    const cost = formatMoney(meterOf(shown.session, shown, nowMs).cost);
-    return {
-      ...about,
-      kind: 'keep_or_cancel',
-      title: `Keep or cancel the cover that started ${formatWhen(shown.startedAtMs, nowMs)}?`,
-      body: `You may not have seen it start. If you keep it, you pay from its start: ${cost} so far. If you cancel it, that time is not insured and is free, unless the insurer refuses the cancellation as too late.`,
-    };
-  }
-  if (shown.why === 'unknown_state') {
-    return {
-      ...about,
-      kind: 'unknown_state',
-      title: 'Do not rely on cover yet',
-      body: 'Update the app to see where this trip stands. It may be billed until it is switched off.',
-    };
-  }
-  return shown.why === 'clock'
-    ? {
-        ...about,
-        kind: 'clock_changed',
-        title: 'This phone’s clock was changed',
-        body: 'It cannot tell whether your cover has run out. Connect to find out.',
-      }
-    : {
-        ...about,
-        kind: 'interrupted',
-        title: 'Do not rely on cover yet',
-        body: 'Switching on was interrupted, and we are asking whether it went through. Cancel it, and nothing is charged unless another phone has shown it as on.',
-      };
+  if (shown.why !== 'choice') return { ...about, ...WHY_CHECKING[shown.why] };
+  const cost = formatMoney(meterOf(shown.session, shown, nowMs).cost);
+  return {
+    ...about,
+    kind: 'keep_or_cancel',
+    title: `Keep or cancel the cover that started ${formatWhen(shown.startedAtMs, nowMs)}?`,
+    body: `You may not have seen it start. If you keep it, you pay from its start: ${cost} so far. If you cancel it, that time is not insured and is free, unless the insurer refuses the cancellation as too late.`,
+  };
 }
 
-function aboutRenewal(
-  state: CoverState,
-  vehicle: Vehicle,
-  on: Shown<'on'>,
-  nowMs: number,
-): VehicleNotice[] {
+function aboutRenewal({ state, shown: on, failed, nowMs }: Situation<'on'>): VehicleNotice | null {
   const { renewal } = on;
-  if (!renewal || renewal.state === 'sending') return [];
+  if (!renewal || renewal.state === 'sending') return null;
   const handover = formatWhen(on.autoOffAtMs, nowMs);
   const ends = `Your present cover ends ${handover}.`;
-  const say = (kind: VehicleNotice['kind'], title: string, body: string, sessionId?: string) => [
-    {
-      kind,
-      tone: kind === 'renewal_booked' ? 'neutral' : 'waiting',
-      title,
-      body,
-      sessionId,
-    } as const,
-  ];
+  const say = (kind: VehicleNotice['kind'], title: string, body: string, sessionId?: string) =>
+    ({ kind, tone: 'waiting', title, body, sessionId }) as const;
+
   if (renewal.state === 'booked') {
-    return say(
-      'renewal_booked',
-      'Renewed, with no gap',
-      `A new trip begins ${handover}, billed on its own at ${formatRates(renewal.session)}. Until then, cancelling it is free.`,
-      renewal.session.id,
-    );
+    const { session } = renewal;
+    const body = `A new trip begins ${handover}, billed on its own at ${formatRates(session)}. Until then, cancelling it is free.`;
+    return { ...say('renewal_booked', 'Renewed, with no gap', body, session.id), tone: 'neutral' };
   }
   if (renewal.state === 'checking') {
-    return say(
-      'renewal_interrupted',
-      'Do not rely on the renewal yet',
-      `We are asking whether it went through. ${ends}`,
-      renewal.sessionId,
-    );
+    const body = `We are asking whether it went through. ${ends}`;
+    return say('renewal_interrupted', 'Do not rely on the renewal yet', body, renewal.sessionId);
   }
   if (renewal.state === 'cancelling') {
     const how = renewal.saved
@@ -138,31 +116,22 @@ function aboutRenewal(
       : 'This phone could not save that, so keep the app open until it is sent.';
     return say('renewal_cancelling', 'Cancelling the renewal', `${how} ${ends}`);
   }
-  if (renewal.blocker)
-    return [
-      blockerNotice(renewal.blocker, state.home, `${ends} It cannot be renewed as things stand.`),
-    ];
-  const failed = state.failedAttempts[vehicle.id];
+  if (renewal.blocker) {
+    const more = `${ends} It cannot be renewed as things stand.`;
+    return blockerNotice(renewal.blocker, state.home, more);
+  }
   if (failed?.renewalOf !== on.session.id) {
-    return say(
-      'renewal_offered',
-      `Cover ends ${handover}`,
-      'To ride on with no gap, renew it with two new photos.',
-      on.session.id,
-    );
+    const body = 'To ride on with no gap, renew it with two new photos.';
+    return say('renewal_offered', `Cover ends ${handover}`, body, on.session.id);
   }
   const reason = reasonOf(failed, state)?.replace(/\.?$/, '. ') ?? '';
   return say('renewal_failed', 'Cover was not renewed', `${reason}${ends}`, failed.sessionId);
 }
 
 /** Before the rider stops and switches off, they must know if they could not ride on. */
-function whileOn(
-  state: CoverState,
-  vehicle: Vehicle,
-  on: Shown<'on'>,
-  nowMs: number,
-): VehicleNotice[] {
-  const renewal = aboutRenewal(state, vehicle, on, nowMs);
+function whileOn(situation: Situation<'on'>): VehicleNotice[] {
+  const { state, shown: on, nowMs } = situation;
+  const renewal = [aboutRenewal(situation) ?? []].flat();
   const kind = on.restartBlocker;
   if (!kind) return renewal;
   const isUnrenewable = renewal[0]?.kind === kind;
@@ -179,13 +148,14 @@ export function vehicleNotices(
   nowMs: number,
   shown = displayedCover(state, vehicle, nowMs),
 ): VehicleNotice[] {
+  const known = { state, failed: state.failedAttempts[vehicle.id], nowMs };
   switch (shown.state) {
     case 'off':
-      return whileOff(state, vehicle, shown, nowMs);
+      return whileOff({ ...known, shown });
     case 'checking':
-      return [whileChecking(shown, nowMs)];
+      return [whileChecking({ ...known, shown })];
     case 'on':
-      return whileOn(state, vehicle, shown, nowMs);
+      return whileOn({ ...known, shown });
     case 'ending':
       return [{ ...endingNotice(shown, nowMs), sessionId: shown.session.id }];
     case 'activating':
