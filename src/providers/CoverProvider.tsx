@@ -4,7 +4,7 @@ import { CARD_PAGE_PATH } from '../lib/navigation/card-link';
 import { isNative } from '../lib/platform/host';
 import { setUpKeyboard } from '../lib/platform/keyboard';
 import { onResume } from '../lib/platform/lifecycle';
-import { onDisconnect, onReconnect } from '../lib/platform/network';
+import { onNetworkChange } from '../lib/platform/network';
 import { becomeOnlyTab, isReplacedTab } from '../lib/platform/only-tab';
 import { isSiteDataBlocked } from '../lib/platform/site-data';
 import { followColourScheme } from '../lib/platform/status-bar';
@@ -16,7 +16,7 @@ function keepInSync({ cover }: Services): (() => void)[] {
     if (document.visibilityState === 'visible') void cover.tick();
   }, TICK_MS);
   // Losing the network is only a hint too: the failed try is what marks cover as unconfirmed.
-  return [() => clearInterval(timer), onResume(sync), onReconnect(sync), onDisconnect(sync)];
+  return [() => clearInterval(timer), onResume(sync), onNetworkChange(sync)];
 }
 
 function keepReminding({ cover, clock }: Services): () => void {

@@ -2,11 +2,11 @@ import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import styles from './Badge.module.css';
-import type { Tone } from './tone';
 
 export interface BadgeProps {
   label: string;
-  tone: Tone;
+  /** `covered` is for running cover and nothing else. */
+  tone: 'neutral' | 'waiting' | 'problem' | 'covered';
   icon: LucideIcon;
 }
 

@@ -36,10 +36,13 @@ export function Button({
   );
 }
 
-export function CallButton({ phone, children }: { phone: string; children: ReactNode }): ReactNode {
+export function CallClaims({ phone, icon: Icon }: { phone: string; icon?: LucideIcon }): ReactNode {
   return (
     <a className={clsx(styles.button, styles.filled)} href={dialUrl(phone)}>
-      {children}
+      {Icon && <Icon />}
+      <span>
+        Call claims: <bdi dir="ltr">{phone}</bdi>
+      </span>
     </a>
   );
 }

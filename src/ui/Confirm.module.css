@@ -39,7 +39,6 @@
 }
 
 .words p {
-  margin: 0;
   font-size: var(--small);
 }
 
@@ -53,7 +52,6 @@
 .answers button {
   min-height: 48px;
   padding: 4px 12px;
-  background: none;
   color: var(--tint);
   font-size: var(--body);
 }

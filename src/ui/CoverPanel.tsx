@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { ChevronRight, Clock, ShieldCheck, ShieldOff } from 'lucide-react';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import styles from './CoverPanel.module.css';
 
 const STATES = {
@@ -60,23 +60,13 @@ export function PanelMeter({ clock, figures }: MeterProps): ReactNode {
   );
 }
 
-export function PanelDetails({ id, children }: { id?: string; children: ReactNode }): ReactNode {
-  return (
-    <div id={id} className={styles.details}>
-      {children}
-    </div>
-  );
+export function PanelDetails(div: ComponentProps<'div'>): ReactNode {
+  return <div className={styles.details} {...div} />;
 }
 
-export function PanelLink({
-  onClick,
-  children,
-}: {
-  onClick: () => void;
-  children: string;
-}): ReactNode {
+export function PanelLink({ children, ...button }: ComponentProps<'button'>): ReactNode {
   return (
-    <button type="button" className={styles.link} onClick={onClick}>
+    <button type="button" className={styles.link} {...button}>
       {children}
       <ChevronRight />
     </button>

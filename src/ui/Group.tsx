@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { ChevronRight, type LucideIcon } from 'lucide-react';
-import type { CSSProperties, ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import styles from './Group.module.css';
 
 interface GroupProps {
@@ -12,7 +12,7 @@ interface GroupProps {
 /** An inset group of rows. */
 export function Group({ title, note, children }: GroupProps): ReactNode {
   return (
-    <section className={styles.group}>
+    <section>
       {title && <h2 className={styles.title}>{title}</h2>}
       <div className={styles.rows}>{children}</div>
       {note && <p className={styles.note}>{note}</p>}
@@ -21,18 +21,8 @@ export function Group({ title, note, children }: GroupProps): ReactNode {
 }
 
 /** Some of a group's rows, which look no different for being held together. */
-export function Run({
-  style,
-  children,
-}: {
-  style?: CSSProperties;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <div className={styles.run} style={style}>
-      {children}
-    </div>
-  );
+export function Run(div: ComponentProps<'div'>): ReactNode {
+  return <div className={styles.run} {...div} />;
 }
 
 /** A row for anything that the others do not fit. */

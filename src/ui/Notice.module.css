@@ -18,11 +18,13 @@
 }
 
 .waiting {
-  composes: waiting from './tone.module.css';
+  background: var(--waiting-ground);
+  color: var(--waiting);
 }
 
 .problem {
-  composes: problem from './tone.module.css';
+  background: var(--problem-ground);
+  color: var(--problem);
 }
 
 .words {

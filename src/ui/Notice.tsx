@@ -2,12 +2,11 @@ import { clsx } from 'clsx';
 import { Clock, Info, TriangleAlert, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import styles from './Notice.module.css';
-import type { Tone } from './tone';
 
 const ICONS = { neutral: Info, waiting: Clock, problem: TriangleAlert };
 
 interface Props {
-  tone?: Exclude<Tone, 'covered'>;
+  tone?: keyof typeof ICONS;
   icon?: LucideIcon;
   title: string;
   /** In place of children, so that a notice's words can be spread in as they are. */
@@ -16,16 +15,9 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({
-  tone = 'neutral',
-  icon,
-  title,
-  body,
-  actions,
-  children,
-}: Props): ReactNode {
+export function Notice({ tone = 'neutral', icon, title, actions, ...text }: Props): ReactNode {
   const Icon = icon ?? ICONS[tone];
-  const words = children ?? body;
+  const words = text.children ?? text.body;
   return (
     <div className={clsx(styles.notice, styles[tone])}>
       <Icon />

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { cameraAccess, takeNativePhoto, type Shot } from '../../lib/platform/camera';
+import { cameraAccess, takeNativePhoto } from '../../lib/platform/camera';
 import { isNative } from '../../lib/platform/host';
 import { openAppSettings } from '../../lib/platform/settings';
 import { openViewfinder, type Viewfinder } from '../../lib/platform/viewfinder';
@@ -71,9 +71,7 @@ export function useCamera(): Camera {
   async function take(): Promise<Blob | null> {
     setTaking(true);
     setRetakeReason(null);
-    const shot: Shot | undefined = await (inPage
-      ? viewfinder.current?.capture()
-      : takeNativePhoto());
+    const shot = await (inPage ? viewfinder.current?.capture() : takeNativePhoto());
     setTimeout(setTaking, inPage ? SHUTTER_REST_MS : 0, false);
     setRetakeReason(shot?.kind === 'retake' ? shot.reason : null);
     if (shot?.kind === 'denied' || shot?.kind === 'no_camera') setStatus(shot.kind);

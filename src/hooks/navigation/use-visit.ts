@@ -12,13 +12,11 @@ interface Options {
   askToLeave?: (() => void) | null;
 }
 
-interface OwnVisit {
-  /** False under another screen, on a tab that is not in view, and once the visit has ended. */
-  showing: boolean;
-}
-
-/** The visit that this component belongs to. Its state lasts as long as that does, and no longer. */
-export function useVisit({ onReturn, askToLeave }: Options = {}): OwnVisit {
+/**
+ * The visit that this component belongs to. Its state lasts as long as that does, and no longer. It
+ * is not `showing` under another screen, on a tab that is not in view, or once it has ended.
+ */
+export function useVisit({ onReturn, askToLeave }: Options = {}): { showing: boolean } {
   const navigator = useNavigator();
   const visit = use(VisitContext);
   const showing = useVisits(({ current }) => current === visit);

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
-import { takeNativePhoto, type Shot } from '../../lib/platform/camera';
+import { takeNativePhoto } from '../../lib/platform/camera';
 import { isNative } from '../../lib/platform/host';
 import { prepareDocument } from '../../lib/platform/prepare-document';
-import { UNREADABLE } from '../../lib/platform/prepare-photo';
+import { UNREADABLE, type Shot } from '../../lib/platform/prepare-photo';
 
 export interface DocumentPhoto {
   preparing: boolean;

@@ -2,8 +2,6 @@ import { isIos, isNative, pluginErrorCode } from './host';
 import { createTurns } from './in-turn';
 import { preparePhoto, UNREADABLE, type PhotoUse, type Shot } from './prepare-photo';
 
-export type { Shot };
-
 /**
  * Android decodes the photo for a thumbnail, and this keeps 48 megapixels from filling its memory.
  * It is square so as to bound either orientation, and the file may still come back full size.

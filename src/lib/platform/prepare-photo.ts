@@ -3,9 +3,7 @@ import { blankKind, wasReplaced } from '../domain/photo-content';
 
 export type Shot =
   | { kind: 'photo'; jpeg: Blob }
-  | { kind: 'cancelled' }
-  | { kind: 'denied' }
-  | { kind: 'no_camera' }
+  | { kind: 'cancelled' | 'denied' | 'no_camera' }
   | { kind: 'retake'; reason: string };
 
 /**
@@ -18,31 +16,20 @@ const USES = {
 };
 export type PhotoUse = keyof typeof USES;
 
-export const UNREADABLE: Shot = {
-  kind: 'retake',
-  reason: 'That photo could not be read. Take it again.',
-};
-const TOO_SMALL: Shot = {
-  kind: 'retake',
-  reason: `That photo is too small. Take one at least ${PHOTO_MIN_LONG_SIDE_PX} pixels on its long side.`,
-};
+export const retake = (reason: string): Shot => ({ kind: 'retake', reason });
 
+export const UNREADABLE = retake('That photo could not be read. Take it again.');
+const TOO_SMALL = retake(
+  `That photo is too small. Take one at least ${PHOTO_MIN_LONG_SIDE_PX} pixels on its long side.`,
+);
+const REPLACED = retake(
+  'This browser replaces photos with a pattern, to resist fingerprinting. Allow this site to use canvas image data, at the icon beside the address, or use another browser.',
+);
 const BLANK = {
-  black: {
-    kind: 'retake',
-    reason:
-      'That photo is black. Uncover the lens, add light, or turn camera access on in your phone’s quick settings.',
-  },
-  one_colour: {
-    kind: 'retake',
-    reason:
-      'That photo is all one colour. Check that nothing covers the lens, and stand back to fit the vehicle in.',
-  },
-} satisfies Record<string, Shot>;
-const REPLACED: Shot = {
-  kind: 'retake',
-  reason:
-    'This browser replaces photos with a pattern, to resist fingerprinting. Allow this site to use canvas image data, at the icon beside the address, or use another browser.',
+  black:
+    'That photo is black. Uncover the lens, add light, or turn camera access on in your phone’s quick settings.',
+  one_colour:
+    'That photo is all one colour. Check that nothing covers the lens, and stand back to fit the vehicle in.',
 };
 
 /** The server reads a photo fastest when its height is a whole number of JPEG's blocks. */
@@ -64,7 +51,7 @@ function refuseIfBlank(context: CanvasRenderingContext2D): Shot | null {
   // WebKit can draw nothing of a video, with no error.
   if (data[3] === 0) return UNREADABLE;
   const kind = blankKind({ data, width, height, channels: 4 });
-  return kind && BLANK[kind];
+  return kind && retake(BLANK[kind]);
 }
 
 async function toJpeg(context: CanvasRenderingContext2D, use: PhotoUse): Promise<Shot> {

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { insurerHelp } from '../contract/insurer';
+import { insurerHelp, terms } from '../contract/insurer';
 import { readJson, writeJson } from '../cover/stored';
 import { secureStore } from './secure-store';
 
@@ -33,3 +33,4 @@ export const phoneTokensNote = note('phone-tokens', z.array(z.string()));
 
 /** For Help with nobody signed in and no signal. */
 export const helpNote = note('help', insurerHelp);
+export const termsNote = note('terms', terms);

@@ -9,9 +9,7 @@ const FRAME_TIMEOUT_MS = 5 * SECOND_MS;
 const FRAMES_TRIED = 10;
 
 export type Viewfinder =
-  | { kind: 'open'; capture(): Promise<Shot>; close(): void }
-  | { kind: 'denied' }
-  | { kind: 'no_camera' };
+  { kind: 'open'; capture(): Promise<Shot>; close(): void } | { kind: 'denied' | 'no_camera' };
 
 async function openStream(simulatedModuleUrl?: string): Promise<MediaStream> {
   if (simulatedModuleUrl === undefined) {

@@ -2,7 +2,6 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: 10px;
-  margin: 0;
   padding-inline-start: 1.5em;
   list-style: decimal;
 }

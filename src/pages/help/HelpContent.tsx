@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { APP_VERSION } from '../../lib/domain/app-version';
 import type { InsurerHelp } from '../../lib/contract/insurer';
-import { CallButton } from '../../ui/Button';
+import { CallClaims } from '../../ui/Button';
 import { Cell, Fact, Group } from '../../ui/Group';
 import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';
 import styles from './HelpContent.module.css';
@@ -16,13 +16,7 @@ export function HelpContent({ insurer, terms }: Props): ReactNode {
   const { claimsPhone, accidentSteps } = insurer;
   return (
     <>
-      {claimsPhone && (
-        <CallButton phone={claimsPhone}>
-          <span>
-            Call claims: <bdi dir="ltr">{claimsPhone}</bdi>
-          </span>
-        </CallButton>
-      )}
+      {claimsPhone && <CallClaims phone={claimsPhone} />}
       <Group title="Support">
         <SupportRows insurer={insurer} />
         {!insurer.supportPhone && !insurer.supportEmail && (

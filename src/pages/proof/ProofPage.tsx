@@ -8,7 +8,7 @@ import { PROOF_NOTE, proofOf } from '../../lib/wording/proof';
 import { formatSumInsured } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
 import { referenceOf } from '../../lib/domain/session';
-import { CallButton } from '../../ui/Button';
+import { CallClaims } from '../../ui/Button';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
 import { Fact, Group, LinkRow } from '../../ui/Group';
 import { Screen } from '../../ui/Screen';
@@ -43,14 +43,7 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
           ))}
         </PanelDetails>
       </CoverPanel>
-      {insurer.claimsPhone && (
-        <CallButton phone={insurer.claimsPhone}>
-          <Phone />
-          <span>
-            Call claims: <bdi dir="ltr">{insurer.claimsPhone}</bdi>
-          </span>
-        </CallButton>
-      )}
+      {insurer.claimsPhone && <CallClaims phone={insurer.claimsPhone} icon={Phone} />}
       {on && (
         <Group note={PROOF_NOTE}>
           <Fact label="Holder">{on.session.holderName}</Fact>

@@ -26,11 +26,6 @@
   line-height: 1.1;
 }
 
-.explanation {
-  color: var(--secondary);
-  font-size: var(--small);
-}
-
 .legal {
   white-space: pre-line;
 }
@@ -48,10 +43,6 @@
   grid-template-columns: repeat(2, minmax(0, 1fr));
   gap: 12px;
   padding: 12px var(--inset);
-}
-
-.photo {
-  margin: 0;
 }
 
 .photo > div {

@@ -68,7 +68,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
             <TripBadge kind={summary.kind} label={summary.label} />
           </p>
         </div>
-        {explanation && <p className={styles.explanation}>{explanation}</p>}
+        {explanation && <Note>{explanation}</Note>}
       </div>
       {isDebt && session.chargeStatus !== 'paid' && <DebtDetails receiptOf={session.id} />}
       {remarks.map(({ title, body }, index) => (

@@ -1,9 +1,0 @@
-.waiting {
-  background: var(--waiting-ground);
-  color: var(--waiting);
-}
-
-.problem {
-  background: var(--problem-ground);
-  color: var(--problem);
-}
