@@ -23,6 +23,13 @@ test('Help has a public address, which says how to have one’s data deleted', a
   await expect(app.field('E-mail')).toHaveValue('half@exam');
 });
 
+test('Help opens the open-source licences', async ({ page, app }) => {
+  await app.open('Help', 'Help');
+  const opened = page.context().waitForEvent('page');
+  await link(page, /Open-source licences/).click();
+  await expect((await opened).locator('body')).toContainText('GNU Lesser General Public License');
+});
+
 test('onboarding names who is signed in, and offers Help and another address', async ({ app }) => {
   const email = freshEmail();
   await app.signIn(email, 'Profile setup');

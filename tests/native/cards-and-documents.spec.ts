@@ -63,6 +63,13 @@ onPhones((os) => {
   });
 });
 
+test('Help links to the licences on the server', async ({ page, sandbox, app }) => {
+  await app.openTab('Account');
+  await app.open('Help', 'Help');
+  const link = page.getByRole('link', { name: /Open-source licences/ });
+  await expect(link).toHaveAttribute('href', `${sandbox.url}/licences.txt`);
+});
+
 test('“Download my data” crosses the bridge in pieces, and arrives whole', async ({
   page,
   phone,

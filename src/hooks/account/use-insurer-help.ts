@@ -1,9 +1,13 @@
 import { useEffect, useState } from 'react';
 import type { Api } from '../../lib/api/api';
 import type { InsurerHelp } from '../../lib/contract/insurer';
+import { serverUrl } from '../../lib/platform/server-url';
 import { helpNote } from '../../lib/platform/sign-in-notes';
 import { useCoverState } from '../cover/use-cover';
 import { usePublicAnswer } from '../requests/use-public-answer';
+
+/** The server's copy, since a phone's browser cannot open a file inside the app. */
+export const LICENCES_URL = `${serverUrl}/licences.txt`;
 
 async function fetchAndKeep(api: Api): Promise<InsurerHelp> {
   const help = await api.help();

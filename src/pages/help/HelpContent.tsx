@@ -1,8 +1,11 @@
+import { ExternalLink } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { LICENCES_URL } from '../../hooks/account/use-insurer-help';
 import { APP_VERSION } from '../../lib/domain/app-version';
 import type { InsurerHelp } from '../../lib/contract/insurer';
 import { CallClaims } from '../../ui/Button';
 import { Cell, Fact, Group } from '../../ui/Group';
+import { OutsideRow } from '../../ui/OutsideRow';
 import { PrivacyNoticeRow, SupportRows } from '../shared/InsurerRows';
 import styles from './HelpContent.module.css';
 import { HowToDelete } from './HowToDelete';
@@ -44,6 +47,9 @@ export function HelpContent({ insurer, terms }: Props): ReactNode {
         <Fact label="Insurer">{insurer.name}</Fact>
         <Fact label="App version">{APP_VERSION}</Fact>
         <PrivacyNoticeRow insurer={insurer} />
+        <OutsideRow icon={ExternalLink} href={LICENCES_URL} detail="Needs a connection">
+          Open-source licences
+        </OutsideRow>
       </Group>
     </>
   );
