@@ -14,7 +14,7 @@ import {
   TRIP_HELP,
   type ListOptions,
 } from './insurer-arguments';
-import { each, factsOf, fieldLines, report, type Field } from './insurer-output';
+import { each, fieldLines, report, type Field } from './insurer-output';
 
 export function caseLine({ id, kind, status, openedAt, dueAt }: InsurerCase): string {
   const deadline = status === 'open' && dueAt ? `, due ${dueAt}` : '';
@@ -55,12 +55,18 @@ const WORDS = new Map<unknown, string>([
   ['undoes_outcome', 'it would undo the outcome of an earlier case'],
 ]);
 
+/** A renewal that accepting a late off would bill again. */
+function renewalText(renewal: Record<string, unknown>): string {
+  const { sessionId, amount, amountIfAccepted, currency } = renewal;
+  return `${referenceOf(String(sessionId))}, ${amount} ${currency} now, ${amountIfAccepted} if accepted`;
+}
+
 function evidenceFields(evidence: Evidence): Field[] {
   const names = new Set([...LABELS.keys(), ...Object.keys(evidence)]);
   return [...names].flatMap((name): Field[] => {
     const [label, value] = [LABELS.get(name) ?? name, evidence[name]];
     if (value === undefined || value === null) return [];
-    if (Array.isArray(value)) return each(label, value.map(factsOf));
+    if (Array.isArray(value)) return each(label, value.map(renewalText));
     return [[label, WORDS.get(value) ?? String(value)]];
   });
 }

@@ -69,12 +69,6 @@ export function pageLines<Item>(
   ];
 }
 
-export function factsOf(facts: Record<string, string | number | boolean | null>): string {
-  return Object.entries(facts)
-    .map(([name, value]) => `${name}=${value}`)
-    .join(' ');
-}
-
 export function savedLines({ files = [] }: { files?: string[] }): string[] {
   return files.map((file) => `Saved ${file}`);
 }

@@ -5,7 +5,7 @@ import type { InsurerEvent } from '../src/lib/contract/event';
 import { callInsurerApi, usageError } from './insurer-api';
 import { listCommand, printsList } from './insurer-arguments';
 import { downloadPhoto } from './insurer-files';
-import { cells, factsOf, report, savedLines } from './insurer-output';
+import { cells, report, savedLines } from './insurer-output';
 
 interface WebhookOptions {
   json?: boolean;
@@ -34,6 +34,11 @@ async function savePhoto(photo: string, file: string): Promise<{ files: string[]
   return { files: [await downloadPhoto(photo, file)] };
 }
 
+function auditLine({ at, keyId, action, subjectId, detail }: AuditEntry): string {
+  const facts = Object.entries(detail).map(([name, value]) => `${name}=${value}`);
+  return cells(at, keyId ? `key ${keyId}` : 'no key', action, subjectId, facts.join(' '));
+}
+
 export function addRecordCommands(insurer: Command): void {
   listCommand(insurer, 'events', 'list the events that webhooks report, oldest first').action(
     printsList('/events', ({ cursor, timestamp, type, subjectId }: InsurerEvent) =>
@@ -44,11 +49,7 @@ export function addRecordCommands(insurer: Command): void {
   listCommand(insurer, 'audit', 'list what each key has changed or read, newest first')
     .option('--subject-id <id>', 'only about this vehicle, trip, rider, case, photo or key')
     .option('--key-id <id>', 'only by this key; `keys list` shows the ids')
-    .action(
-      printsList('/audit', ({ at, keyId, action, subjectId, detail }: AuditEntry) =>
-        cells(at, keyId ? `key ${keyId}` : 'no key', action, subjectId, factsOf(detail)),
-      ),
-    );
+    .action(printsList('/audit', auditLine));
 
   listCommand(insurer, 'deletions', 'list riders’ requests to delete their data, newest first')
     .addOption(new Option('--status <status>', 'only with this status').choices(DELETION_STATUSES))

@@ -7,7 +7,7 @@ import { freshEmail } from '../tests/support/controls';
 import { runInsurerCommand } from '../tests/support/insurer-command';
 import { HOUR_S, useWorld, world } from '../tests/support/shared-world';
 import { startTrip } from '../tests/support/started-trip';
-import { renew } from '../tests/support/trips';
+import { end, renew } from '../tests/support/trips';
 
 useWorld();
 
@@ -87,6 +87,28 @@ test('a case is listed, shown with its outcomes and resolved, and the events say
   expect(waived).toMatch(/Sum insured +24000\.00 USD/);
   expect(waived).not.toContain('Net paid');
   expect(await printed('events', '--limit', '200')).toContain(`case.resolved  ${id}`);
+});
+
+test('a late off is told in plain words, on its case and in its trip’s timeline', async () => {
+  const { id, rider, vehicleId } = await startTrip();
+  const offAt = await world.advance(HOUR_S / 2);
+  await world.advance(50 * HOUR_S);
+  const vehicle = await succeeded(rider.get(`/vehicles/${vehicleId}`));
+  const { renewal } = await succeeded(renew(rider, id, vehicle));
+  await succeeded(rider.post(`/sessions/${renewal.id}/seen`, {}));
+  await world.advance(31 * 24 * HOUR_S);
+  await succeeded(end(await world.rider(rider.email), id, offAt));
+
+  const [caseId] = (await printed('cases', '--trip', id)).split(' ');
+  expect(await printed('case', caseId)).toContain(
+    `${referenceOf(renewal.id)}, 180.00 USD now, 0.00 if accepted`,
+  );
+  await printed('credit', id, '20', '--reason', 'Goodwill');
+  const [, timeline] = (await printed('trip', id)).split('Timeline\n');
+  expect(timeline).toMatch(
+    /Cover started[^]*Billed: US\$180\.00[^]*too late.*phone’s clock: 20[^]*Credit given.*Reason: Goodwill/,
+  );
+  expect(timeline).not.toMatch(/=|\dZ/);
 });
 
 test('a rider and their hold both say that a renewal is booked', async () => {

@@ -1,9 +1,6 @@
 import type { Command } from 'commander';
-import type {
-  Coverage,
-  InsuredSession,
-  SessionTransition,
-} from '../src/lib/contract/insured-session';
+import { timelineOf } from '../server/insurer/evidence-timeline';
+import type { Coverage, InsuredSession, SessionRecord } from '../src/lib/contract/insured-session';
 import { figuresOf, OUTCOME_LABELS } from '../src/lib/domain/trip-figures';
 import { taxName } from '../src/lib/domain/receipt';
 import { referenceOf } from '../src/lib/domain/session';
@@ -22,10 +19,10 @@ import {
   type Filters,
 } from './insurer-arguments';
 import { saveReply, withPhotosSaved } from './insurer-files';
-import { cells, each, factsOf, fieldLines, ratesText, report, savedLines } from './insurer-output';
+import { cells, each, fieldLines, ratesText, report, savedLines } from './insurer-output';
 import { isStillToCome, readTime } from './insurer-time';
 
-type SessionWithRecord = InsuredSession & { transitions?: SessionTransition[]; files?: string[] };
+type SavedRecord = SessionRecord & { files?: string[] };
 
 /** In the word that the rider's receipt uses. Null while the trip has not ended. */
 function paymentOf(trip: InsuredSession): string | null {
@@ -45,7 +42,7 @@ export function renewalText({ renewal }: InsuredSession): string | null {
 const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
   `${make} ${model}, ${plate}, frame ${vin}`;
 
-function tripLines(trip: SessionWithRecord): string[] {
+function tripLines(trip: InsuredSession): string[] {
   const { currency, lateOff, netPaid, tax } = trip;
   const payment = paymentOf(trip);
   const credits = trip.credits.map(({ amount, reason }) => `${amount} ${currency}: ${reason}`);
@@ -75,15 +72,19 @@ function tripLines(trip: SessionWithRecord): string[] {
       ],
       '  ',
     ),
-    ...(trip.transitions ?? []).map(({ at, subject, event, detail }) =>
-      `  ${at}  ${subject} ${event}  ${factsOf(detail)}`.trimEnd(),
-    ),
-    ...savedLines(trip),
   ];
 }
 
-async function show(typed: string, directory?: string): Promise<SessionWithRecord> {
-  const trip = await callInsurerApi<SessionWithRecord>(
+/** In the evidence page's words. `report` puts the times into the insurer's zone. */
+function recordLines(trip: SavedRecord): string[] {
+  const timeline = timelineOf(trip, [], (instant) => instant).map(({ at, text, phoneAt, reason }) =>
+    cells(at, text, phoneAt && `Off by the phone’s clock: ${phoneAt}.`, reason && `Reason: ${reason}`),
+  );
+  return [...tripLines(trip), 'Timeline', ...timeline.map((line) => `  ${line}`), ...savedLines(trip)];
+}
+
+async function show(typed: string, directory?: string): Promise<SavedRecord> {
+  const trip = await callInsurerApi<SessionRecord>(
     'GET',
     `/sessions/${await resolveSessionId(typed)}`,
   );
@@ -98,7 +99,7 @@ async function saveEvidence(typed: string, file: string): Promise<{ files: strin
   return saveReply(`/sessions/${await resolveSessionId(typed)}/evidence`, file);
 }
 
-async function end(typed: string, reason: string): Promise<SessionWithRecord> {
+async function end(typed: string, reason: string): Promise<InsuredSession> {
   return callInsurerApi('POST', `/sessions/${await resolveSessionId(typed)}/end`, { reason });
 }
 
@@ -170,7 +171,7 @@ export function addTripCommands(insurer: Command): void {
     .argument('<trip>', TRIP_HELP)
     .option('--photos <directory>', 'save its photos in this folder')
     .action((trip: string, options: { json?: boolean; photos?: string }) =>
-      report(options, show(trip, options.photos), tripLines),
+      report(options, show(trip, options.photos), recordLines),
     );
 
   insurer
