@@ -123,14 +123,20 @@ export function addConfigureCommand(insurer: Command): void {
     .option('--claims-phone <number>', 'the number to call after an accident, or "none"')
     .option('--support-phone <number>', 'shown in the app’s Help and in e-mails, or "none"')
     .option('--support-email <address>', 'shown in the app’s Help and in e-mails, or "none"')
-    .option('--accident-steps <step...>', 'what to do after an accident, in up to 20 steps, or "none"')
+    .option(
+      '--accident-steps <step...>',
+      'what to do after an accident, in up to 20 steps, or "none"',
+    )
     .option('--privacy-notice-url <url>', 'the https address of your privacy notice, or "none"')
     .option('--currency <code>', 'the currency of declared values; give --threshold with it')
     .option(
       '--threshold <amount>',
       'a motorcycle under 600 cc can be insured if worth more than this',
     )
-    .option('--time-zone <zone>', 'the zone in which dates are judged and documents are written, such as Europe/London')
+    .option(
+      '--time-zone <zone>',
+      'the zone in which dates are judged and documents are written, such as Europe/London',
+    )
     .option(
       '--deletion-wait-days <days>',
       'how long a new deletion request waits before data is erased, from 1 to 90',
@@ -148,14 +154,23 @@ export function addConfigureCommand(insurer: Command): void {
     )
     .option('--tax-name <name>', 'the premium tax that your rates include, as receipts name it')
     .option('--tax-percent <percent>', 'its rate for trips from now on, such as 12, or "none"')
-    .option('--legal-text <text>', 'up to 2,000 characters that close every document and receipt, old ones too, or "none"')
+    .option(
+      '--legal-text <text>',
+      'up to 2,000 characters that close every document and receipt, old ones too, or "none"',
+    )
     .option(
       '--pause <reason>',
       'stop all riders from switching on, and show them this reason of up to 500 characters; "none" resumes',
     )
     .option('--pause-renewals', 'with --pause, stop renewals too')
-    .option('--terms-file <path>', 'publish the terms in this UTF-8 text file, and e-mail every rider who has a vehicle')
-    .option('--terms-version <version>', 'the version of those terms, such as 2027-01; new words need a new version')
+    .option(
+      '--terms-file <path>',
+      'publish the terms in this UTF-8 text file, and e-mail every rider who has a vehicle',
+    )
+    .option(
+      '--terms-version <version>',
+      'the version of those terms, such as 2027-01; new words need a new version',
+    )
     .option('--covered <statement...>', 'what those terms cover, in short')
     .option('--not-covered <statement...>', 'what those terms do not cover')
     .action((options: ConfigureOptions & Record<string, unknown>) =>

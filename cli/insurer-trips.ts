@@ -78,9 +78,19 @@ function tripLines(trip: InsuredSession): string[] {
 /** In the evidence page's words. `report` puts the times into the insurer's zone. */
 function recordLines(trip: SavedRecord): string[] {
   const timeline = timelineOf(trip, [], (instant) => instant).map(({ at, text, phoneAt, reason }) =>
-    cells(at, text, phoneAt && `Off by the phone’s clock: ${phoneAt}.`, reason && `Reason: ${reason}`),
+    cells(
+      at,
+      text,
+      phoneAt && `Off by the phone’s clock: ${phoneAt}.`,
+      reason && `Reason: ${reason}`,
+    ),
   );
-  return [...tripLines(trip), 'Timeline', ...timeline.map((line) => `  ${line}`), ...savedLines(trip)];
+  return [
+    ...tripLines(trip),
+    'Timeline',
+    ...timeline.map((line) => `  ${line}`),
+    ...savedLines(trip),
+  ];
 }
 
 async function show(typed: string, directory?: string): Promise<SavedRecord> {
