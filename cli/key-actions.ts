@@ -1,4 +1,3 @@
-import type { Db } from '../server/db/database';
 import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/insurer/keys';
 import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
 import { createKeyring } from '../server/keyring';
@@ -8,18 +7,10 @@ import type { Scope } from '../src/lib/contract/back-office';
 import { line } from '../src/lib/contract/fields';
 import { formatWallClock } from '../src/lib/domain/wall-clock';
 import { databaseUrl, keySettings, readSettings } from './environment';
+import type { Outcome } from './operator-commands';
 import { withConnection } from './production-database';
 
-export interface Outcome {
-  data: object;
-  lines: string[];
-}
-
-const DATABASE = { DATABASE_URL: databaseUrl };
 const MAX_NAME_LENGTH = 80;
-
-const withDatabase = <Result>(use: (db: Db) => Promise<Result>): Promise<Result> =>
-  withConnection(({ db }) => use(db));
 
 export async function createKey(
   typedName: string,
@@ -27,7 +18,7 @@ export async function createKey(
 ): Promise<Outcome> {
   const name = line('a name', MAX_NAME_LENGTH).safeParse(typedName).data;
   if (!name) throw new Error(`Give the key a name of 1 to ${MAX_NAME_LENGTH} characters.`);
-  const { id, key, scopes } = await withDatabase((db) =>
+  const { id, key, scopes } = await withConnection(({ db }) =>
     createInsurerKey(db, name, new Date(), scope),
   );
   return {
@@ -42,7 +33,7 @@ export async function createKey(
 }
 
 export async function listKeys(): Promise<Outcome> {
-  const [items, { timeZone }] = await withDatabase((db) =>
+  const [items, { timeZone }] = await withConnection(({ db }) =>
     Promise.all([listInsurerKeys(db), readPolicy(db)]),
   );
   const lines = items.map(({ id, name, scopes, createdAt, revokedAt }) =>
@@ -58,15 +49,15 @@ export async function listKeys(): Promise<Outcome> {
 }
 
 export async function revokeKey(id: string): Promise<Outcome> {
-  const revoked = await withDatabase((db) => revokeInsurerKey(db, id, new Date()));
+  const revoked = await withConnection(({ db }) => revokeInsurerKey(db, id, new Date()));
   if (!revoked) throw new Error('No live key has that id. `keys list` shows them.');
   return { data: { id, revoked }, lines: ['Revoked.'] };
 }
 
 export async function reseal(): Promise<Outcome> {
-  const env = readSettings({ ...DATABASE, ...keySettings }, process.env);
+  const env = readSettings({ DATABASE_URL: databaseUrl, ...keySettings }, process.env);
   const keyring = createKeyring(env.APP_SECRET, env.DATA_KEYS);
-  const data = await withDatabase(async (db) => ({
+  const data = await withConnection(async ({ db }) => ({
     profiles: await resealProfiles({ db, keyring }),
     webhookSecrets: await resealWebhookSecret({ db, keyring }),
   }));

@@ -9,11 +9,11 @@ import { createLog } from '../server/log';
 import { resealProfiles } from '../server/profile/reseal';
 import { checkServices, findingLines } from './check/check';
 import { keySettings, readSettings, secret } from './environment';
-import type { Outcome } from './key-actions';
+import type { Outcome } from './operator-commands';
 import { withConnection } from './production-database';
 import { readProductionSettings } from './production-settings';
 
-export async function check(mailTo?: string): Promise<Outcome & { failed: boolean }> {
+export async function check({ mailTo }: { mailTo?: string }): Promise<Outcome> {
   const items = await checkServices(readProductionSettings(process.env).config, mailTo);
   return {
     data: { items },

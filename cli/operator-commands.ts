@@ -1,6 +1,12 @@
 import { Option, type Command } from 'commander';
 import { SCOPES } from '../src/lib/contract/back-office';
-import type { Outcome } from './key-actions';
+
+export interface Outcome {
+  data: object;
+  lines: string[];
+  /** Makes the command exit with 1. */
+  failed?: boolean;
+}
 
 // The actions load when one runs, so that --help does not load the server.
 const keyActions = () => import('./key-actions');
@@ -9,7 +15,8 @@ const reviewCodeActions = () => import('./operator-review-code');
 
 function runs(command: Command, run: (command: Command) => Promise<Outcome>): void {
   command.option('--json', 'print JSON').action(async () => {
-    const { data, lines } = await run(command);
+    const { data, lines, failed } = await run(command);
+    if (failed) process.exitCode = 1;
     console.log(command.opts().json ? JSON.stringify(data, null, 2) : lines.join('\n'));
   });
 }
@@ -84,11 +91,7 @@ export function addOperatorCommands(program: Command): void {
       .command('check')
       .description('try the database, bucket, mail, Firebase and Airwallex, and move no money')
       .option('--mail-to <address>', 'who gets the test message (default: MAIL_FROM)'),
-    async (command) => {
-      const outcome = await (await actions()).check(command.opts<{ mailTo?: string }>().mailTo);
-      if (outcome.failed) process.exitCode = 1;
-      return outcome;
-    },
+    async (command) => (await actions()).check(command.opts()),
   );
 
   runs(
@@ -103,11 +106,7 @@ export function addOperatorCommands(program: Command): void {
         '--remove-photos <count>',
         'remove the photos that the database has no record of; give the count that the report showed',
       ),
-    async (command) => {
-      const outcome = await (await import('./operator-restore')).restore(command.opts());
-      if (outcome.failed) process.exitCode = 1;
-      return outcome;
-    },
+    async (command) => (await import('./operator-restore')).restore(command.opts()),
   );
 
   const jobs = program.command('jobs').description('see and retry background work, such as e-mail');

@@ -4,7 +4,7 @@ import type { Context } from '../server/context';
 import { createLog } from '../server/log';
 import { removePhotosWithoutRow, reportRestore } from '../server/restores/report';
 import { openContext } from './assemble';
-import type { Outcome } from './key-actions';
+import type { Outcome } from './operator-commands';
 import { NO_RESTORE, restoreLines } from './operator-restore-lines';
 import { readProductionSettings } from './production-settings';
 import { startInParts } from './teardown';
@@ -13,9 +13,6 @@ export interface RestoreOptions {
   lostSince?: string;
   removePhotos?: string;
 }
-
-/** `failed` when something is left that running it again would finish. */
-type RestoreOutcome = Outcome & { failed: boolean };
 
 function readLostSince(typed: string): Date {
   const text = typed
@@ -30,10 +27,11 @@ function readLostSince(typed: string): Date {
   return new Date(text);
 }
 
+/** It has `failed` when something is left that running it again would finish. */
 export async function runRestore(
   ctx: Context,
   { lostSince, removePhotos }: RestoreOptions,
-): Promise<RestoreOutcome> {
+): Promise<Outcome> {
   if (!/^\d+$/.test(removePhotos ?? '0')) {
     throw new Error(
       'Give --remove-photos the number of photos with no record that the report showed.',
@@ -55,7 +53,7 @@ export async function runRestore(
   };
 }
 
-export function restore(options: RestoreOptions): Promise<RestoreOutcome> {
+export function restore(options: RestoreOptions): Promise<Outcome> {
   const { config } = readProductionSettings(process.env);
   return startInParts(async (teardown) => {
     const ctx = await openContext(config, systemClock, createLog('silent'), teardown);

@@ -4,7 +4,7 @@ import type { Context } from '../server/context';
 import { createKeyring } from '../server/keyring';
 import { codeRequest } from '../src/lib/contract/auth';
 import { keySettings, readSettings } from './environment';
-import type { Outcome } from './key-actions';
+import type { Outcome } from './operator-commands';
 import { withConnection } from './production-database';
 
 const NONE = 'No account has a review code.';
