@@ -19,7 +19,13 @@ import type { ProfileInput } from '../contract/profile-input';
 import { renewedSession, reportedSession, session, type Quote } from '../contract/session';
 import { vehicle } from '../contract/vehicle';
 import type { NewVehicle, VehicleEdit } from '../contract/vehicle-input';
-import { createClient, type CallOptions, type ClientOptions, type Tagged } from './client';
+import {
+  createClient,
+  type CallOptions,
+  type Client,
+  type ClientOptions,
+  type Tagged,
+} from './client';
 
 /** The app's photos get through in this time at 50 kbit/s. */
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -59,12 +65,7 @@ function queryString(query: SessionQuery): string {
   return new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
 }
 
-/** Each method rejects with an ApiError. */
-export type Api = ReturnType<typeof createApi>;
-
-// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- Each reply's type comes from its schema.
-export function createApi(options: ClientOptions) {
-  const { call, poll, download } = createClient(options);
+function callsOn({ call, poll, download }: Client) {
   const get = <Reply>(path: string, reply: ZodMiniType<Reply>, how?: CallOptions) =>
     call('GET', path, reply, how);
   const post = <Reply>(path: string, reply: ZodMiniType<Reply>, body = {}, how?: CallOptions) =>
@@ -144,4 +145,11 @@ export function createApi(options: ClientOptions) {
       get(`/deletion-receipts/${at(receipt)}`, deletionProgress, PUBLIC),
     withdrawDeletion: () => post('/deletion-requests/withdrawal', empty),
   };
+}
+
+/** Each method rejects with an ApiError, and takes its reply's type from its schema. */
+export type Api = ReturnType<typeof callsOn>;
+
+export function createApi(options: ClientOptions): Api {
+  return callsOn(createClient(options));
 }
