@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { memo, type ReactNode } from 'react';
+import { vehicleName } from '../lib/display/words';
 import type { VehicleType } from '../lib/domain/vehicle';
 import { VehicleDrawing } from './VehicleDrawing';
 import styles from './VehicleHeading.module.css';
@@ -14,8 +15,8 @@ export function Plate({ children }: { children: string }): ReactNode {
 
 interface Props {
   type: VehicleType;
-  name: string;
-  plate: string;
+  /** A vehicle, or a trip's record of one. */
+  of: { make: string; model: string; plate: string };
   /** `row` is for inside a button, which may hold no heading. */
   look?: 'card' | 'row' | 'hero';
   /** Shown beside the plate. */
@@ -25,8 +26,7 @@ interface Props {
 /** A vehicle's drawing, name and plate. A covered one's card is redrawn every second. */
 export const VehicleHeading = memo(function VehicleHeading({
   type,
-  name,
-  plate,
+  of,
   look = 'card',
   children,
 }: Props): ReactNode {
@@ -39,10 +39,10 @@ export const VehicleHeading = memo(function VehicleHeading({
       </span>
       <Box className={styles.words}>
         <Name className={styles.name}>
-          <bdi>{name}</bdi>
+          <bdi>{vehicleName(of)}</bdi>
         </Name>{' '}
         <span className={styles.marks}>
-          <Plate>{plate}</Plate> {children}
+          <Plate>{of.plate}</Plate> {children}
         </span>
       </Box>
     </Box>

@@ -7,10 +7,10 @@ import type { Vehicle } from '../../lib/contract/vehicle';
 import { quoteChanges, sheetNotice } from '../../lib/wording/sheet';
 import { problemText, vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { Inline } from '../../ui/Text';
 import { Plate } from '../../ui/VehicleHeading';
-import { WordedNotice } from '../shared/WordedNotice';
 import { UploadProgress } from '../shared/UploadProgress';
 import { PhotoSteps } from './PhotoSteps';
 import { Agreement, QuoteAndTerms } from './QuoteAndTerms';
@@ -46,7 +46,7 @@ export function ActivationSheet({ vehicle, sheet, rooted, onClose }: Props): Rea
   const footer = (
     <>
       {upload && <UploadProgress fraction={upload.progress} renewing={renewalOf !== undefined} />}
-      {refusal && <WordedNotice notice={refusal} />}
+      {refusal && <Notice {...refusal} />}
       {!upload && quote && <Agreement quote={quote} agreed={agreed} onAgree={form.agree} />}
       <Button
         look="filled"
@@ -74,7 +74,7 @@ export function ActivationSheet({ vehicle, sheet, rooted, onClose }: Props): Rea
       </Inline>
       {isOpen && <PhotoSteps type={vehicle.type} trip={form.photos} locked={sending} />}
       {quoteChanges(state, vehicle).map((change) => (
-        <WordedNotice key={change.kind} notice={change} />
+        <Notice key={change.kind} {...change} />
       ))}
       {quote && (
         <QuoteAndTerms vehicle={vehicle} quote={quote} handoverMs={handoverMs} nowMs={nowMs} />

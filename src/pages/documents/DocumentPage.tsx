@@ -12,7 +12,6 @@ import { useToast } from '../../hooks/interaction/use-toast';
 import { useTrip } from '../../hooks/trips/use-trips';
 import type { DocumentLink, DocumentRequest } from '../../lib/contract/document';
 import { formatDateTime, formatZonedDateTime } from '../../lib/display/time';
-import { vehicleName } from '../../lib/display/words';
 import { Button } from '../../ui/Button';
 import { Cell, Fact, Group } from '../../ui/Group';
 import { LoadFailure } from '../../ui/LoadFailure';
@@ -77,12 +76,7 @@ function Subject({ id }: { id: string }): ReactNode {
     session && (
       <Group>
         <Cell>
-          <VehicleHeading
-            look="row"
-            type={session.vehicleType}
-            name={vehicleName(session)}
-            plate={session.plate}
-          />
+          <VehicleHeading look="row" type={session.vehicleType} of={session} />
         </Cell>
         <Fact label="From">
           {formatDateTime(Date.parse(session.startedAt ?? session.requestedAt))}

@@ -6,8 +6,8 @@ import { useServices } from '../../hooks/use-services';
 import { heldSession } from '../../lib/cover/trips';
 import { homeNotices, type HomeNotice } from '../../lib/wording/home';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { ContactInsurer } from '../shared/ContactInsurer';
-import { WordedNotice } from '../shared/WordedNotice';
 
 const ICONS: Partial<Record<HomeNotice['kind'], LucideIcon>> = {
   off_received: ReceiptText,
@@ -69,9 +69,9 @@ export function CoverNotices({ urgent, awaitedReceiptId, onSwitchOff }: Props): 
     .filter(({ kind }) => kind !== 'still_on' && URGENT.includes(kind) === urgent)
     .filter(({ sessionId }) => sessionId !== awaitedReceiptId)
     .map((notice) => (
-      <WordedNotice
+      <Notice
         key={`${notice.title} ${notice.sessionId}`}
-        notice={notice}
+        {...notice}
         icon={ICONS[notice.kind]}
         actions={actionsFor(notice)}
       />

@@ -9,8 +9,8 @@ import { formatRates, quoteOf } from '../../lib/display/quote';
 import { vehicleName } from '../../lib/display/words';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
 import { CoverSwitch } from '../../ui/CoverSwitch';
+import { Notice } from '../../ui/Notice';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { WordedNotice } from '../shared/WordedNotice';
 import { UploadProgress } from '../shared/UploadProgress';
 import { RunningDetails } from './RunningDetails';
 import { VehicleNotices } from './VehicleNotices';
@@ -35,7 +35,7 @@ function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): 
   const connection = switchOn.trouble && connectionNotice(shown, switchOn.trouble);
   const beside = (
     <>
-      {connection && <WordedNotice notice={connection} icon={WifiOff} />}
+      {connection && <Notice {...connection} icon={WifiOff} />}
       {notices.length > 0 && !underSheet && (
         <VehicleNotices
           vehicleId={vehicle.id}
@@ -51,7 +51,7 @@ function Card({ vehicle, rooted, underSheet, onSwitchOn, onSwitchOff }: Props): 
     <CoverPanel
       state={shown.state}
       label={name}
-      heading={<VehicleHeading type={vehicle.type} name={name} plate={vehicle.plate} />}
+      heading={<VehicleHeading type={vehicle.type} of={vehicle} />}
       control={
         <CoverSwitch
           ref={switchRef}

@@ -10,7 +10,7 @@ import type { VehicleNotice } from '../../lib/wording/vehicle';
 import type { Destination } from '../../lib/navigation/paths';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
-import { WordedNotice } from '../shared/WordedNotice';
+import { Notice } from '../../ui/Notice';
 
 type Action = [label: string, act: () => unknown];
 
@@ -69,9 +69,9 @@ export function VehicleNotices({ vehicleId, notices, renew, onSwitchOff }: Props
           </Button>
         ));
         return (
-          <WordedNotice
+          <Notice
             key={notice.kind}
-            notice={notice}
+            {...notice}
             icon={notice.kind === 'renewal_booked' ? ShieldCheck : undefined}
             actions={buttons.length > 0 && buttons}
           />

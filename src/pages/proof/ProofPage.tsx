@@ -11,10 +11,10 @@ import { referenceOf } from '../../lib/domain/session';
 import { CallClaims } from '../../ui/Button';
 import { CoverPanel, PanelDetails } from '../../ui/CoverPanel';
 import { Fact, Group, LinkRow } from '../../ui/Group';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { TermsList } from '../../ui/TermsList';
 import { VehicleHeading } from '../../ui/VehicleHeading';
-import { WordedNotice } from '../shared/WordedNotice';
 import { VehicleGone } from '../shared/VehicleGone';
 
 function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
@@ -34,12 +34,12 @@ function Proof({ vehicle }: { vehicle: Vehicle }): ReactNode {
       <CoverPanel
         state={shown.state}
         label={name}
-        heading={<VehicleHeading type={vehicle.type} name={name} plate={insured.plate} />}
+        heading={<VehicleHeading type={vehicle.type} of={insured} />}
       >
         <PanelDetails>
           {line && <p>{line}</p>}
           {[...notices, ...lostCoverNotices(state, vehicle.id)].map((each) => (
-            <WordedNotice key={`${each.kind} ${each.sessionId}`} notice={each} />
+            <Notice key={`${each.kind} ${each.sessionId}`} {...each} />
           ))}
         </PanelDetails>
       </CoverPanel>

@@ -5,7 +5,7 @@ import { useTripSummary } from '../../hooks/trips/use-trips';
 import type { Session } from '../../lib/contract/session';
 import { formatSumInsured } from '../../lib/display/quote';
 import { formatDateTime } from '../../lib/display/time';
-import { formatAmount, vehicleName } from '../../lib/display/words';
+import { formatAmount } from '../../lib/display/words';
 import type { MoneyLine } from '../../lib/domain/breakdown';
 import { formatMoney } from '../../lib/domain/money';
 import type { ReceiptText } from '../../lib/domain/receipt';
@@ -57,11 +57,7 @@ export function Receipt({ session }: { session: Session }): ReactNode {
   return (
     <>
       <div className={styles.summary}>
-        <VehicleHeading
-          type={session.vehicleType}
-          name={vehicleName(session)}
-          plate={session.plate}
-        />
+        <VehicleHeading type={session.vehicleType} of={session} />
         <div className={styles.total}>
           {receipt && <p className={styles.amount}>{formatMoney(receipt.amount)}</p>}
           <p role="status">

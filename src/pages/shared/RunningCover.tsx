@@ -6,8 +6,8 @@ import { useServices } from '../../hooks/use-services';
 import type { NoticeText } from '../../lib/wording/notice-text';
 import { signedOutNotices } from '../../lib/wording/off';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { OffConfirmation } from './OffConfirmation';
-import { WordedNotice } from './WordedNotice';
 
 const ICONS: Record<string, LucideIcon> = { left_on: ShieldCheck, trip_off: ShieldOff };
 
@@ -33,9 +33,9 @@ export function RunningCover(): ReactNode {
   return (
     <>
       {signedOutNotices(state, nowMs, lastOff).map((notice) => (
-        <WordedNotice
+        <Notice
           key={notice.sessionId}
-          notice={notice}
+          {...notice}
           icon={ICONS[notice.kind]}
           actions={actionFor(notice)}
         />

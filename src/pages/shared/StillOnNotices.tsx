@@ -3,7 +3,7 @@ import { useCoverState, useNow } from '../../hooks/cover/use-cover';
 import { useServices } from '../../hooks/use-services';
 import { stillOn } from '../../lib/wording/still-on';
 import { Button } from '../../ui/Button';
-import { WordedNotice } from './WordedNotice';
+import { Notice } from '../../ui/Notice';
 
 interface Props {
   onSwitchOff: (sessionId: string) => void;
@@ -18,9 +18,9 @@ export function StillOnNotices({ onSwitchOff }: Props): ReactNode {
     const notice = stillOn(state, update, nowMs);
     return (
       notice && (
-        <WordedNotice
+        <Notice
           key={update.session.id}
-          notice={notice}
+          {...notice}
           actions={
             <>
               <Button onClick={() => onSwitchOff(notice.sessionId ?? '')}>Switch cover off</Button>

@@ -7,12 +7,7 @@ import { useDeleteVehicle } from '../../hooks/vehicles/use-vehicle-writes';
 import { useVisit } from '../../hooks/navigation/use-visit';
 import { hasCode } from '../../lib/api/api-error';
 import type { Vehicle } from '../../lib/contract/vehicle';
-import {
-  formatAmount,
-  problemText,
-  VEHICLE_TYPE_NAMES,
-  vehicleName,
-} from '../../lib/display/words';
+import { formatAmount, problemText, VEHICLE_TYPE_NAMES } from '../../lib/display/words';
 import { isEditable } from '../../lib/domain/vehicle';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
@@ -54,12 +49,7 @@ function Details({ vehicle, covered }: { vehicle: Vehicle; covered: boolean }): 
   const canRequest = !useHome().deletionRequest && isApproved;
   return (
     <>
-      <VehicleHeading
-        look="hero"
-        type={vehicle.type}
-        name={vehicleName(vehicle)}
-        plate={vehicle.plate}
-      >
+      <VehicleHeading look="hero" type={vehicle.type} of={vehicle}>
         <VehicleBadges vehicle={vehicle} />
       </VehicleHeading>
       <Decision vehicle={vehicle} />

@@ -4,7 +4,6 @@ import { useNavigation } from '../../hooks/navigation/use-navigation';
 import { useScreenfulFirst } from '../../hooks/interaction/use-screenful';
 import type { Vehicle } from '../../lib/contract/vehicle';
 import { searchVehicles } from '../../lib/display/vehicle-search';
-import { vehicleName } from '../../lib/display/words';
 import { EmptyState } from '../../ui/EmptyState';
 import { Field } from '../../ui/Field';
 import { Group, LinkRow } from '../../ui/Group';
@@ -49,12 +48,7 @@ export const VehicleList = memo(function VehicleList({
         <Group>
           {found.slice(0, drawn).map((vehicle) => (
             <LinkRow key={vehicle.id} onClick={() => open('vehicle', vehicle.id)}>
-              <VehicleHeading
-                look="row"
-                type={vehicle.type}
-                name={vehicleName(vehicle)}
-                plate={vehicle.plate}
-              >
+              <VehicleHeading look="row" type={vehicle.type} of={vehicle}>
                 <VehicleBadges vehicle={vehicle} />
               </VehicleHeading>
             </LinkRow>
