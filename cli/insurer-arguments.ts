@@ -5,7 +5,7 @@ import type { ReviewedVehicle } from '../src/lib/contract/review';
 import type { RiderSummary } from '../src/lib/contract/rider-record';
 import { tidy } from '../src/lib/domain/text';
 import { callInsurerApi, refusal, usageError } from './insurer-api';
-import { pageLines, report } from './insurer-output';
+import { pageLines, prints } from './insurer-output';
 import { readBound, readTime } from './insurer-time';
 
 export const TRIP_HELP = 'the reference on the trip’s receipt, or the trip’s id';
@@ -90,10 +90,9 @@ export async function resolveRiderId(typed: string): Promise<string> {
   return onlyId(riders, 'rider', typed);
 }
 
-/** The options that are not sent as they were typed. */
-export type Filters = { json?: boolean } & Partial<
-  Record<'rider' | 'trip' | 'from' | 'to' | 'at' | 'q' | 'plate' | 'reference', string>
->;
+export type Filters = Partial<
+  Record<'rider' | 'trip' | 'from' | 'to' | 'at' | 'q' | 'plate' | 'reference' | 'status', string>
+> & { cursor?: string; limit?: number };
 
 /** `path` with each option as the filter of its name. Riders and trips go as ids, times as moments. */
 export async function withFilters(
@@ -102,7 +101,6 @@ export async function withFilters(
 ): Promise<string> {
   return withQuery(path, {
     ...others,
-    json: undefined,
     userId: rider === undefined ? undefined : await resolveRiderId(rider),
     sessionId: trip === undefined ? undefined : await resolveSessionId(trip),
     from: from === undefined ? undefined : await readBound('--from', from),
@@ -126,11 +124,6 @@ export function withPeriod(command: Command, { required = false } = {}): Command
   return command[add]('--to <time>', 'the end, which is left out: for all of June, 2027-07-01');
 }
 
-export interface ListOptions extends Filters {
-  cursor?: string;
-  limit?: number;
-}
-
 /** A subcommand that prints one page of a list. */
 export function listCommand(insurer: Command, name: string, description: string): Command {
   return insurer
@@ -140,14 +133,17 @@ export function listCommand(insurer: Command, name: string, description: string)
     .option('--cursor <cursor>', 'show the next page; each page ends with the cursor to give');
 }
 
-export const readPage = <Item>(path: string, options: ListOptions): Promise<Page<Item>> =>
+export const readPage = <Item>(path: string, options: Filters): Promise<Page<Item>> =>
   readFiltered(path, options);
 
-/** The action of a `listCommand`. `summary` follows the count, as in "3 listed". */
+/** The action of a `listCommand` whose options are all filters. */
 export function printsList<Item>(
   path: string,
-  toLines: (item: Item) => string | string[],
-  summary = 'listed',
-): (options: ListOptions) => Promise<void> {
-  return (options) => report(options, readPage<Item>(path, options), pageLines(summary, toLines));
+  toLine: (item: Item) => string,
+  summary?: string,
+): () => Promise<void> {
+  return prints(
+    (filters: Filters) => readPage<Item>(path, filters),
+    (page) => pageLines(page, toLine, summary),
+  );
 }

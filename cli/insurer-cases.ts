@@ -5,16 +5,11 @@ import {
   type Evidence,
   type InsurerCase,
 } from '../src/lib/contract/case';
+import type { Page } from '../src/lib/contract/common';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi } from './insurer-api';
-import {
-  listCommand,
-  printsList,
-  RIDER_HELP,
-  TRIP_HELP,
-  type ListOptions,
-} from './insurer-arguments';
-import { each, fieldLines, report, type Field } from './insurer-output';
+import { listCommand, readPage, RIDER_HELP, TRIP_HELP, type Filters } from './insurer-arguments';
+import { each, block, pageLines, prints, type Field } from './insurer-output';
 
 export function caseLine({ id, kind, status, openedAt, dueAt }: InsurerCase): string {
   const deadline = status === 'open' && dueAt ? `, due ${dueAt}` : '';
@@ -80,21 +75,30 @@ function caseLines(shown: InsurerCase): string[] {
     ['Resolved', `${shown.outcome}, at ${shown.resolvedAt}`],
     ['Note', shown.note],
   ];
-  return [
-    caseLine(shown),
-    ...fieldLines(
-      [
-        ['Rider', shown.userId],
-        ['Trip', shown.sessionId && referenceOf(shown.sessionId)],
-        ...evidenceFields(shown.evidence),
-        ...(shown.status === 'open' ? choices : resolution),
-      ],
-      '  ',
-    ),
-  ];
+  return block(caseLine(shown), [
+    ['Rider', shown.userId],
+    ['Trip', shown.sessionId && referenceOf(shown.sessionId)],
+    ...evidenceFields(shown.evidence),
+    ...(shown.status === 'open' ? choices : resolution),
+  ]);
 }
 
 const pathOf = (caseId: string): string => `/cases/${encodeURIComponent(caseId.trim())}`;
+
+const statusIn = ({ status }: Filters): string | undefined =>
+  status === 'all' ? undefined : status;
+
+const list = (filters: Filters): Promise<Page<InsurerCase>> =>
+  readPage('/cases', { ...filters, status: statusIn(filters) });
+
+const show = (caseId: string): Promise<InsurerCase> => callInsurerApi('GET', pathOf(caseId));
+
+const resolve = (
+  caseId: string,
+  outcome: string,
+  { note }: { note: string },
+): Promise<InsurerCase> =>
+  callInsurerApi('POST', `${pathOf(caseId)}/resolution`, { outcome, note });
 
 export function addCaseCommands(insurer: Command): void {
   listCommand(insurer, 'cases', 'list the questions that wait for staff to decide, oldest first')
@@ -106,19 +110,13 @@ export function addCaseCommands(insurer: Command): void {
     .addOption(new Option('--kind <kind>', 'only of this kind').choices(CASE_KINDS))
     .option('--rider <rider>', RIDER_HELP)
     .option('--trip <trip>', TRIP_HELP)
-    .action((options: ListOptions & { status: string }) => {
-      const status = options.status === 'all' ? undefined : options.status;
-      const filters = { ...options, status };
-      return printsList('/cases', caseLine, status)(filters);
-    });
+    .action(prints(list, (page, filters) => pageLines(page, caseLine, statusIn(filters))));
 
   insurer
     .command('case')
     .description('show a case, with its evidence and the outcomes that it can have')
     .argument('<case-id>', 'the id that `cases` shows')
-    .action((caseId: string, options: { json?: boolean }) =>
-      report(options, callInsurerApi<InsurerCase>('GET', pathOf(caseId)), caseLines),
-    );
+    .action(prints(show, caseLines));
 
   insurer
     .command('resolve')
@@ -126,11 +124,5 @@ export function addCaseCommands(insurer: Command): void {
     .argument('<case-id>', 'the id that `cases` shows')
     .argument('<outcome>', 'one of those that `case` shows')
     .requiredOption('--note <text>', 'why; it is kept with the case, and is in the rider’s export')
-    .action((caseId: string, outcome: string, { json, note }: { json?: boolean; note: string }) => {
-      const resolved = callInsurerApi<InsurerCase>('POST', `${pathOf(caseId)}/resolution`, {
-        outcome,
-        note,
-      });
-      return report({ json }, resolved, caseLines);
-    });
+    .action(prints(resolve, caseLines));
 }

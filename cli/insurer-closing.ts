@@ -1,14 +1,12 @@
 import type { Command } from 'commander';
 import type { TrackedDeletion } from '../src/lib/contract/back-office';
 import { RIDER_HELP } from './insurer-arguments';
-import { report } from './insurer-output';
+import { prints } from './insurer-output';
 import { callRider } from './insurer-riders';
 
-interface Options {
-  json?: boolean;
-  /** Left out when neither flag is given, so that repeating the command changes nothing. */
-  email?: boolean;
-}
+/** `email` is left out when neither flag is given, so that repeating the command changes nothing. */
+const close = (rider: string, { email }: { email?: boolean }): Promise<TrackedDeletion> =>
+  callRider('POST', rider, '/deletion', { notify: email });
 
 const closedLines = ({ processAfter, notify }: TrackedDeletion): string[] => [
   'The account is closed: it has no cover, and is signed out everywhere.',
@@ -30,19 +28,11 @@ export function addClosingCommands(insurer: Command): void {
       'tell the rider by e-mail (the default, unless the account is already closed with --no-email)',
     )
     .option('--no-email', 'send the rider no e-mail at all from now on, as after a death')
-    .action((rider: string, { json, email: notify }: Options) =>
-      report(
-        { json },
-        callRider<TrackedDeletion>('POST', rider, '/deletion', { notify }),
-        closedLines,
-      ),
-    );
+    .action(prints(close, closedLines));
 
   insurer
     .command('reopen')
     .description('undo `close`, or withdraw the rider’s own request for deletion')
     .argument('<rider>', RIDER_HELP)
-    .action((rider: string, options: Options) =>
-      report(options, callRider('DELETE', rider, '/deletion'), reopenedLines),
-    );
+    .action(prints((rider: string) => callRider('DELETE', rider, '/deletion'), reopenedLines));
 }

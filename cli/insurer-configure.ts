@@ -3,10 +3,9 @@ import type { Command } from 'commander';
 import type { Configuration } from '../src/lib/contract/configuration';
 import { callInsurerApi, usageError } from './insurer-api';
 import { wholeNumberOption } from './insurer-arguments';
-import { each, fieldLines, report, type Field } from './insurer-output';
+import { each, fieldLines, prints, type Field } from './insurer-output';
 
-interface ConfigureOptions {
-  json?: boolean;
+interface ConfigureOptions extends Record<string, unknown> {
   retentionDays?: number | 'never';
   lateAllowanceDays?: number | 'unlimited';
   accidentSteps?: string[];
@@ -61,9 +60,7 @@ function pauseText({ pause }: Configuration): string {
   return `paused, ${pause.renewals ? 'and so are renewals' : 'but renewals go on'}: ${pause.reason}`;
 }
 
-async function configure(
-  options: ConfigureOptions & Record<string, unknown>,
-): Promise<Configuration> {
+async function configure(options: ConfigureOptions): Promise<Configuration> {
   const { name, currency, threshold, timeZone, deletionWaitDays, accidentSteps } = options;
   const cleared = (value: unknown): unknown => (value === 'none' ? null : value);
   const changes = {
@@ -173,7 +170,5 @@ export function addConfigureCommand(insurer: Command): void {
     )
     .option('--covered <statement...>', 'what those terms cover, in short')
     .option('--not-covered <statement...>', 'what those terms do not cover')
-    .action((options: ConfigureOptions & Record<string, unknown>) =>
-      report(options, configure(options), configurationLines),
-    );
+    .action(prints(configure, configurationLines));
 }

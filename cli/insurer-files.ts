@@ -5,8 +5,12 @@ import { API_PREFIX } from '../src/lib/contract/common';
 import { EXIT, INSURER_API, InsurerCommandError, requestApi, usageError } from './insurer-api';
 import { withFilters, type Filters } from './insurer-arguments';
 
+export interface Saved {
+  files: string[];
+}
+
 /** For its owner's eyes alone, since it is personal data. The file appears only once it is whole. */
-async function download(path: string, file: string, accept?: string): Promise<string> {
+async function download(path: string, file: string, accept?: string): Promise<Saved> {
   const unwritable = (): never => {
     throw usageError(`Could not write ${file}.`);
   };
@@ -19,7 +23,7 @@ async function download(path: string, file: string, accept?: string): Promise<st
       throw new InsurerCommandError(`The download of ${file} broke off.`, EXIT.unreachable);
     });
     await rename(partial, file).catch(unwritable);
-    return file;
+    return { files: [file] };
   } finally {
     await handle.close();
     await rm(partial, { force: true });
@@ -31,14 +35,14 @@ export async function saveReply(
   path: string,
   file: string,
   { filters = {}, accept }: { filters?: Filters; accept?: string } = {},
-): Promise<{ files: string[] }> {
-  return { files: [await download(await withFilters(INSURER_API + path, filters), file, accept)] };
+): Promise<Saved> {
+  return download(await withFilters(INSURER_API + path, filters), file, accept);
 }
 
 /** `photo` is its URL or its id. */
-export function downloadPhoto(photo: string, file: string): Promise<string> {
+export function downloadPhoto(photo: string, { out }: { out: string }): Promise<Saved> {
   const photoId = encodeURIComponent(photo.trim().replace(/^.*\//, ''));
-  return download(`${API_PREFIX}/photos/${photoId}`, file);
+  return download(`${API_PREFIX}/photos/${photoId}`, out);
 }
 
 /** Adds to `record` the files that its photos were saved to, if a directory was given. */
@@ -50,8 +54,8 @@ export async function withPhotosSaved<Subject extends { id: string }>(
   if (directory === undefined) return record;
   const files: string[] = [];
   for (const [view, url] of Object.entries(urlsByView)) {
-    if (url)
-      files.push(await downloadPhoto(url, join(directory, basename(`${record.id}-${view}.jpg`))));
+    const out = join(directory, basename(`${record.id}-${view}.jpg`));
+    if (url) files.push(...(await downloadPhoto(url, { out })).files);
   }
   return { ...record, files };
 }

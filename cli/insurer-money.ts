@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Command } from 'commander';
+import type { Page } from '../src/lib/contract/common';
 import type { InsuredSession } from '../src/lib/contract/insured-session';
 import type {
   LedgerEntry,
@@ -15,14 +16,14 @@ import {
   listCommand,
   printsList,
   readFiltered,
+  readPage,
   resolveSessionId,
   TRIP_HELP,
   withPeriod,
   type Filters,
-  type ListOptions,
 } from './insurer-arguments';
-import { saveReply } from './insurer-files';
-import { cells, fieldLines, report, savedLines, type Field } from './insurer-output';
+import { saveReply, type Saved } from './insurer-files';
+import { block, cells, pageLines, prints, savedLines, type Field } from './insurer-output';
 
 /** The server reads the period from Airwallex, a page at a time. Node's fetch waits no longer. */
 const RECONCILE_TIMEOUT_MS = 300_000;
@@ -85,15 +86,28 @@ function premiumLine(premium: Premium): string {
 
 /** The server finds a trip by its reference itself, since a finance key cannot look trips up. */
 function addListing<Item>(command: Command, path: string, toLine: (item: Item) => string): void {
+  function read({
+    csv,
+    trip,
+    ...options
+  }: Filters & { csv?: string }): Promise<Page<Item> | Saved> {
+    const filters = { ...options, reference: trip };
+    return csv === undefined
+      ? readPage(path, filters)
+      : saveReply(path, csv, { filters, accept: 'text/csv' });
+  }
   withPeriod(command)
     .option('--trip <trip>', TRIP_HELP, filledOption)
     .option('--csv <file>', 'save the whole list to this file, for a spreadsheet')
-    .action(({ csv, trip, ...options }: ListOptions & { csv?: string }) => {
-      const filters = { ...options, reference: trip };
-      if (csv === undefined) return printsList(path, toLine)(filters);
-      return report(options, saveReply(path, csv, { filters, accept: 'text/csv' }), savedLines);
-    });
+    .action(
+      prints(read, (result) =>
+        'files' in result ? savedLines(result) : pageLines(result, toLine),
+      ),
+    );
 }
+
+const readTotals = (period: Filters): Promise<PeriodTotals> =>
+  readFiltered('/ledger/totals', period);
 
 function totalsLines({ closed, totals }: PeriodTotals): string[] {
   const blocks = totals.flatMap((total) => {
@@ -113,7 +127,7 @@ function totalsLines({ closed, totals }: PeriodTotals): string[] {
       label,
       amount && amount.padStart(width),
     ]);
-    return [total.currency, ...fieldLines(fields, '  ')];
+    return block(total.currency, fields);
   });
   return [
     ...(totals.length > 0 ? blocks : ['No entries.']),
@@ -159,9 +173,7 @@ export function addMoneyCommands(insurer: Command): void {
     .argument('<amount>', 'in the trip’s currency, such as 20.00')
     .requiredOption('--reason <text>', 'why; the rider reads this')
     .option('--id <uuid>', 'only to try again after no reply; the error gives the id')
-    .action((trip: string, amount: string, options: { json?: boolean; reason: string }) =>
-      report(options, credit(trip, amount, options), creditLines),
-    );
+    .action(prints(credit, creditLines));
 
   addListing(
     listCommand(insurer, 'ledger', 'list every bill, credit and payment, oldest first'),
@@ -180,9 +192,7 @@ export function addMoneyCommands(insurer: Command): void {
 
   withPeriod(insurer.command('totals'))
     .description('add up what was billed and paid in a period, in each currency')
-    .action((period: Filters) =>
-      report(period, readFiltered<PeriodTotals>('/ledger/totals', period), totalsLines),
-    );
+    .action(prints(readTotals, totalsLines));
 
   listCommand(insurer, 'debtors', 'list unpaid trips with their riders, oldest first').action(
     printsList('/debts', debtLine, 'owed'),
@@ -190,5 +200,5 @@ export function addMoneyCommands(insurer: Command): void {
 
   withPeriod(insurer.command('reconcile'), { required: true })
     .description('compare up to a month of the ledger with Airwallex; exits 1 if they differ')
-    .action((period: Filters) => report(period, reconcile(period), reconciliationLines));
+    .action(prints(reconcile, reconciliationLines));
 }

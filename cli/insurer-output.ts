@@ -1,3 +1,4 @@
+import type { Command } from 'commander';
 import type { Page } from '../src/lib/contract/common';
 import { InsurerCommandError } from './insurer-api';
 import { withLocalTimes } from './insurer-time';
@@ -14,25 +15,31 @@ function write(stream: NodeJS.WriteStream, lines: string[]): void {
   stream.write(`${lines.map(forTerminal).join('\n')}\n`);
 }
 
+const jsonLines = (value: unknown): string[] => JSON.stringify(value, null, 2).split('\n');
+
 /**
- * Prints a command's result, or its failure along with the exit code for it. `toLines` leaves times
- * as the API wrote them: they are put into the insurer's time zone here.
+ * A command's action. It calls `run` with the command's arguments and then its options, and prints
+ * the result, or the failure along with the exit code for it. `toLines` leaves times as the API
+ * wrote them: they are put into the insurer's time zone here.
  */
-export async function report<Result>(
-  { json }: { json?: boolean },
-  outcome: Promise<Result>,
-  toLines: (result: Result) => string[],
-): Promise<void> {
-  const jsonLines = (value: unknown): string[] => JSON.stringify(value, null, 2).split('\n');
-  try {
-    const result = await outcome;
-    write(process.stdout, json ? jsonLines(result) : await withLocalTimes(toLines(result)));
-  } catch (error) {
-    if (!(error instanceof InsurerCommandError)) throw error;
-    const { message, problem, exitCode } = error;
-    write(process.stderr, json ? jsonLines(problem ?? { detail: message }) : [`error: ${message}`]);
-    process.exitCode = exitCode;
-  }
+export function prints<Args extends unknown[], Result>(
+  run: (...args: Args) => Promise<Result>,
+  toLines: (result: Result, ...args: Args) => string[],
+): (this: Command) => Promise<void> {
+  return async function () {
+    const { json, ...options } = this.opts<{ json?: boolean }>();
+    const args = [...(this.processedArgs as unknown[]), options] as Args;
+    try {
+      const result = await run(...args);
+      const lines = json ? jsonLines(result) : await withLocalTimes(toLines(result, ...args));
+      write(process.stdout, lines);
+    } catch (error) {
+      if (!(error instanceof InsurerCommandError)) throw error;
+      const { message, problem = { detail: message }, exitCode } = error;
+      write(process.stderr, json ? jsonLines(problem) : [`error: ${message}`]);
+      process.exitCode = exitCode;
+    }
+  };
 }
 
 export type Field = [label: string, value: string | null];
@@ -53,20 +60,24 @@ export function ratesText(
 }
 
 /** Leaves out a field that has no value. */
-export function fieldLines(fields: Field[], indent = ''): string[] {
+export function fieldLines(fields: Field[]): string[] {
   const width = Math.max(...fields.map(([label]) => label.length)) + 2;
-  return fields.flatMap(([label, value]) => (value ? [indent + label.padEnd(width) + value] : []));
+  return fields.flatMap(([label, value]) => (value ? [label.padEnd(width) + value] : []));
 }
 
-/** `summary` follows the count, on a list that fits one page. */
+export const block = (heading: string, fields: Field[]): string[] => [
+  heading,
+  ...fieldLines(fields).map((line) => `  ${line}`),
+];
+
+/** `summary` follows the count on a list that fits one page, as in "3 listed". */
 export function pageLines<Item>(
-  summary: string,
+  { items, nextCursor }: Page<Item>,
   toLines: (item: Item) => string | string[],
-): (page: Page<Item>) => string[] {
-  return ({ items, nextCursor }) => [
-    ...items.flatMap((item) => toLines(item)),
-    nextCursor ? `For more, add --cursor ${nextCursor}` : `${items.length} ${summary}.`,
-  ];
+  summary = 'listed',
+): string[] {
+  const end = nextCursor ? `For more, add --cursor ${nextCursor}` : `${items.length} ${summary}.`;
+  return [...items.flatMap((item) => toLines(item)), end];
 }
 
 export function savedLines({ files = [] }: { files?: string[] }): string[] {

@@ -5,10 +5,9 @@ import type { InsurerEvent } from '../src/lib/contract/event';
 import { callInsurerApi, usageError } from './insurer-api';
 import { listCommand, printsList } from './insurer-arguments';
 import { downloadPhoto } from './insurer-files';
-import { cells, report, savedLines } from './insurer-output';
+import { cells, prints, savedLines } from './insurer-output';
 
 interface WebhookOptions {
-  json?: boolean;
   url?: string;
   secret?: string;
   remove?: boolean;
@@ -29,10 +28,6 @@ const webhookLines = ({ url, secret }: Webhook): string[] => [
   url ? `Webhooks go to ${url}` : 'No webhooks are sent.',
   ...(secret ? [`Secret  ${secret}`, 'Store the secret now. It cannot be shown again.'] : []),
 ];
-
-async function savePhoto(photo: string, file: string): Promise<{ files: string[] }> {
-  return { files: [await downloadPhoto(photo, file)] };
-}
 
 function auditLine({ at, keyId, action, subjectId, detail }: AuditEntry): string {
   const facts = Object.entries(detail).map(([name, value]) => `${name}=${value}`);
@@ -69,9 +64,7 @@ export function addRecordCommands(insurer: Command): void {
     .description('save one photo to a file')
     .argument('<photo>', 'the photo’s URL or id')
     .requiredOption('--out <file>', 'the JPEG file to write')
-    .action((photo: string, options: { json?: boolean; out: string }) =>
-      report(options, savePhoto(photo, options.out), savedLines),
-    );
+    .action(prints(downloadPhoto, savedLines));
 
   insurer
     .command('webhook')
@@ -79,5 +72,5 @@ export function addRecordCommands(insurer: Command): void {
     .option('--url <url>', 'an https address')
     .option('--secret <secret>', 'a signing secret of your own (default: a new one)')
     .addOption(new Option('--remove', 'stop sending webhooks').conflicts(['url', 'secret']))
-    .action((options: WebhookOptions) => report(options, webhook(options), webhookLines));
+    .action(prints(webhook, webhookLines));
 }

@@ -1,22 +1,19 @@
 import type { Command } from 'commander';
+import type { Page } from '../src/lib/contract/common';
 import type { RiderRecord, RiderSummary } from '../src/lib/contract/rider-record';
 import { referenceOf } from '../src/lib/domain/session';
 import { callInsurerApi, type Method } from './insurer-api';
 import {
   listCommand,
-  printsList,
+  readPage,
   resolveRiderId,
   RIDER_HELP,
-  type ListOptions,
+  type Filters,
 } from './insurer-arguments';
 import { caseLine } from './insurer-cases';
-import { saveReply } from './insurer-files';
-import { cells, each, fieldLines, report, savedLines, type Field } from './insurer-output';
+import { saveReply, type Saved } from './insurer-files';
+import { block, cells, each, pageLines, prints, savedLines, type Field } from './insurer-output';
 import { renewalText, tripLine } from './insurer-trips';
-
-interface Options {
-  json?: boolean;
-}
 
 function riderLine({ id, email, fullName, phone, hold }: RiderSummary): string {
   return cells(id, email ?? 'erased', fullName, phone, hold && 'ON HOLD');
@@ -47,29 +44,23 @@ function recordLines(rider: RiderRecord): string[] {
     ({ sessionId, at, kind, worthDays, counted }) =>
       `${referenceOf(sessionId)}  ${at}  ${kind}, worth ${worthDays} daily caps${counted ? '' : ', not counted against the allowance'}`,
   );
-  return [
-    riderLine(rider),
-    ...fieldLines(
-      [
-        ['Born', holder && holder.birthDate],
-        ['National ID', holder && holder.nationalId],
-        ...each('Same ID as', rider.sharesNationalIdWith),
-        ['Licence', holder && `${holder.licenceNumber}, valid until ${holder.licenceExpiry}`],
-        ...holdFields(rider),
-        [
-          'Deletion',
-          deletion &&
-            `${deletion.status}, requested ${deletion.requestedAt}${deletion.notify ? '' : ', no e-mail is sent'}`,
-        ],
-        ...each('Vehicle', vehicles),
-        ...coverFields(rider),
-        ...each('Debt', debts),
-        ...each('Doubt', doubts),
-        ...each('Case', rider.openCases.map(caseLine)),
-      ],
-      '  ',
-    ),
-  ];
+  return block(riderLine(rider), [
+    ['Born', holder && holder.birthDate],
+    ['National ID', holder && holder.nationalId],
+    ...each('Same ID as', rider.sharesNationalIdWith),
+    ['Licence', holder && `${holder.licenceNumber}, valid until ${holder.licenceExpiry}`],
+    ...holdFields(rider),
+    [
+      'Deletion',
+      deletion &&
+        `${deletion.status}, requested ${deletion.requestedAt}${deletion.notify ? '' : ', no e-mail is sent'}`,
+    ],
+    ...each('Vehicle', vehicles),
+    ...coverFields(rider),
+    ...each('Debt', debts),
+    ...each('Doubt', doubts),
+    ...each('Case', rider.openCases.map(caseLine)),
+  ]);
 }
 
 export const callRider = async <Reply>(
@@ -79,32 +70,45 @@ export const callRider = async <Reply>(
   body?: object,
 ): Promise<Reply> => callInsurerApi(method, `/riders/${await resolveRiderId(rider)}${path}`, body);
 
+const show = (rider: string): Promise<RiderRecord> => callRider('GET', rider, '');
+
 const done =
   (words: string) =>
   (rider: RiderSummary): string[] => [riderLine(rider), words];
 
-async function hold(rider: string, reason: string): Promise<RiderRecord> {
+async function hold(rider: string, { reason }: { reason: string }): Promise<RiderRecord> {
   const { id } = await callRider<RiderSummary>('PUT', rider, '/hold', { reason });
-  return callRider('GET', id, '');
+  return show(id);
 }
 
 function heldLines(rider: RiderRecord): string[] {
-  const cover = fieldLines(coverFields(rider), '  ');
+  const cover = coverFields(rider);
   const goesOn = 'A hold stops neither running cover nor a booked renewal. `end` stops both:';
   return [
-    ...done('On hold.')(rider),
-    ...fieldLines(holdFields(rider), '  '),
-    ...(cover.length > 0 ? [goesOn, ...cover] : []),
+    riderLine(rider),
+    ...block('On hold.', holdFields(rider)),
+    ...(cover.length > 0 ? block(goesOn, cover) : []),
   ];
 }
 
 function releasedLines(rider: RiderSummary): string[] {
   const standing = rider.holds.length > 0 ? 'Still on hold:' : 'Not on hold.';
-  return [...done(standing)(rider), ...fieldLines(holdFields(rider), '  ')];
+  return [riderLine(rider), ...block(standing, holdFields(rider))];
 }
 
-const saveExport = async (rider: string, file: string): Promise<{ files: string[] }> =>
-  saveReply(`/riders/${await resolveRiderId(rider)}/export`, file);
+const find = (words: string[], filters: Filters): Promise<Page<RiderSummary>> =>
+  readPage('/riders', { ...filters, q: words.join(' ') });
+
+const release = (rider: string, holdId?: string): Promise<RiderSummary> =>
+  callRider('DELETE', rider, holdId ? `/holds/${encodeURIComponent(holdId.trim())}` : '/hold');
+
+const signOut = (rider: string): Promise<RiderSummary> => callRider('POST', rider, '/sign-out', {});
+
+const changeEmail = (rider: string, email: string): Promise<RiderSummary> =>
+  callRider('PUT', rider, '/email', { email });
+
+const saveExport = async (rider: string, { out }: { out: string }): Promise<Saved> =>
+  saveReply(`/riders/${await resolveRiderId(rider)}/export`, out);
 
 export function addRiderCommands(insurer: Command): void {
   const riderCommand = (name: string, description: string): Command =>
@@ -115,50 +119,29 @@ export function addRiderCommands(insurer: Command): void {
       '[words...]',
       'an e-mail address, name, phone, plate, frame number or trip’s reference',
     )
-    .action((words: string[], options: ListOptions) =>
-      printsList('/riders', riderLine, 'found')({ ...options, q: words.join(' ') }),
-    );
+    .action(prints(find, (page) => pageLines(page, riderLine, 'found')));
 
   riderCommand('rider', 'show a rider, with their vehicles, cover, debts and cases').action(
-    (rider: string, options: Options) =>
-      report(options, callRider<RiderRecord>('GET', rider, ''), recordLines),
+    prints(show, recordLines),
   );
 
   riderCommand('hold', 'stop a rider from switching cover on or renewing it')
     .requiredOption('--reason <text>', 'why; the rider reads this')
-    .action((rider: string, { json, reason }: Options & { reason: string }) =>
-      report({ json }, hold(rider, reason), heldLines),
-    );
+    .action(prints(hold, heldLines));
 
   riderCommand('release', 'lift a hold; a rider who has none left can switch on again')
     .argument('[hold-id]', 'which one, as `rider` shows it; needed if there are several')
-    .action((rider: string, holdId: string | undefined, options: Options) => {
-      const path = holdId ? `/holds/${encodeURIComponent(holdId.trim())}` : '/hold';
-      return report(options, callRider<RiderSummary>('DELETE', rider, path), releasedLines);
-    });
+    .action(prints(release, releasedLines));
 
   riderCommand('sign-out', 'sign a rider out on every phone').action(
-    (rider: string, options: Options) =>
-      report(
-        options,
-        callRider<RiderSummary>('POST', rider, '/sign-out', {}),
-        done('Signed out everywhere.'),
-      ),
+    prints(signOut, done('Signed out everywhere.')),
   );
 
   riderCommand('change-email', 'move an account to another e-mail address, and sign it out')
     .argument('<new-address>', 'where sign-in codes go from now on')
-    .action((rider: string, email: string, options: Options) =>
-      report(
-        options,
-        callRider<RiderSummary>('PUT', rider, '/email', { email }),
-        done('The account has this address.'),
-      ),
-    );
+    .action(prints(changeEmail, done('The account has this address.')));
 
   riderCommand('export', 'save all the data that we hold on a rider, when they ask for it')
     .requiredOption('--out <file>', 'the JSON file to write')
-    .action((rider: string, options: Options & { out: string }) =>
-      report(options, saveExport(rider, options.out), savedLines),
-    );
+    .action(prints(saveExport, savedLines));
 }

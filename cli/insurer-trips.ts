@@ -18,8 +18,8 @@ import {
   withPeriod,
   type Filters,
 } from './insurer-arguments';
-import { saveReply, withPhotosSaved } from './insurer-files';
-import { cells, each, fieldLines, ratesText, report, savedLines } from './insurer-output';
+import { saveReply, withPhotosSaved, type Saved } from './insurer-files';
+import { block, cells, each, prints, ratesText, savedLines } from './insurer-output';
 import { isStillToCome, readTime } from './insurer-time';
 
 type SavedRecord = SessionRecord & { files?: string[] };
@@ -47,35 +47,29 @@ function tripLines(trip: InsuredSession): string[] {
   const payment = paymentOf(trip);
   const credits = trip.credits.map(({ amount, reason }) => `${amount} ${currency}: ${reason}`);
   const ending = [trip.endReason, trip.insurerReason].filter(Boolean).join(': ');
-  return [
-    `${trip.id}  ${trip.state}${trip.confirmed ? '' : ', unconfirmed'}`,
-    ...fieldLines(
-      [
-        ['Reference', referenceOf(trip.id)],
-        ['Holder', trip.holderName],
-        ['Rider', trip.userId],
-        ['Vehicle', vehicleText(trip)],
-        [
-          'Sum insured',
-          trip.declaredValue ? `${trip.declaredValue} ${trip.declaredValueCurrency}` : 'unknown',
-        ],
-        ['Started', trip.startedAt],
-        trip.endedAt ? ['Ended', `${trip.endedAt} (${ending})`] : ['Auto-off', trip.autoOffAt],
-        ['Renewal', renewalText(trip)],
-        ['Review', trip.review && `late ${trip.review.of}, ${trip.review.status}`],
-        ['Late off', lateOff && `${lateOff.offAt}, ${lateOff.status}`],
-        ['Rates', ratesText(trip)],
-        ['Bill', payment && `${trip.amount} ${currency} for ${trip.billedHours} h, ${payment}`],
-        ...each('Credit', credits),
-        ['Tax', tax && `${tax.amount} ${currency} of ${taxName(tax)}, included`],
-        ['Net paid', netPaid && `${netPaid} ${currency}`],
-      ],
-      '  ',
-    ),
-  ];
+  return block(`${trip.id}  ${trip.state}${trip.confirmed ? '' : ', unconfirmed'}`, [
+    ['Reference', referenceOf(trip.id)],
+    ['Holder', trip.holderName],
+    ['Rider', trip.userId],
+    ['Vehicle', vehicleText(trip)],
+    [
+      'Sum insured',
+      trip.declaredValue ? `${trip.declaredValue} ${trip.declaredValueCurrency}` : 'unknown',
+    ],
+    ['Started', trip.startedAt],
+    trip.endedAt ? ['Ended', `${trip.endedAt} (${ending})`] : ['Auto-off', trip.autoOffAt],
+    ['Renewal', renewalText(trip)],
+    ['Review', trip.review && `late ${trip.review.of}, ${trip.review.status}`],
+    ['Late off', lateOff && `${lateOff.offAt}, ${lateOff.status}`],
+    ['Rates', ratesText(trip)],
+    ['Bill', payment && `${trip.amount} ${currency} for ${trip.billedHours} h, ${payment}`],
+    ...each('Credit', credits),
+    ['Tax', tax && `${tax.amount} ${currency} of ${taxName(tax)}, included`],
+    ['Net paid', netPaid && `${netPaid} ${currency}`],
+  ]);
 }
 
-/** In the evidence page's words. `report` puts the times into the insurer's zone. */
+/** In the evidence page's words. `prints` puts the times into the insurer's zone. */
 function recordLines(trip: SavedRecord): string[] {
   const timeline = timelineOf(trip, [], (instant) => instant).map(({ at, text, phoneAt, reason }) =>
     cells(
@@ -93,24 +87,24 @@ function recordLines(trip: SavedRecord): string[] {
   ];
 }
 
-async function show(typed: string, directory?: string): Promise<SavedRecord> {
-  const trip = await callInsurerApi<SessionRecord>(
-    'GET',
-    `/sessions/${await resolveSessionId(typed)}`,
-  );
-  return withPhotosSaved(trip, directory, {
+const pathOf = async (typed: string): Promise<string> =>
+  `/sessions/${await resolveSessionId(typed)}`;
+
+async function show(typed: string, { photos }: { photos?: string }): Promise<SavedRecord> {
+  const trip = await callInsurerApi<SessionRecord>('GET', await pathOf(typed));
+  return withPhotosSaved(trip, photos, {
     front: trip.photoFrontUrl,
     rear: trip.photoRearUrl,
     registration: trip.registrationPhotoUrl,
   });
 }
 
-async function saveEvidence(typed: string, file: string): Promise<{ files: string[] }> {
-  return saveReply(`/sessions/${await resolveSessionId(typed)}/evidence`, file);
+async function saveEvidence(typed: string, { out }: { out: string }): Promise<Saved> {
+  return saveReply(`${await pathOf(typed)}/evidence`, out);
 }
 
-async function end(typed: string, reason: string): Promise<InsuredSession> {
-  return callInsurerApi('POST', `/sessions/${await resolveSessionId(typed)}/end`, { reason });
+async function end(typed: string, { reason }: { reason: string }): Promise<InsuredSession> {
+  return callInsurerApi('POST', `${await pathOf(typed)}/end`, { reason });
 }
 
 interface CoverageAnswer extends Coverage {
@@ -145,20 +139,17 @@ function coverageLines({ trips, plateKnown, inFuture }: CoverageAnswer): string[
   if (!plateKnown)
     return ['Not covered. No vehicle or trip has this plate, so check its spelling.'];
   if (trips.length === 0) return ['Not covered. We know this plate, but its cover was not on.'];
-  return trips.flatMap((trip) => [
-    `Covered, by trip ${referenceOf(trip.id)}${trip.confirmed ? '' : ', which no phone has shown yet'}.`,
-    ...fieldLines(
-      [
-        ['Holder', trip.holderName],
-        ['Vehicle', vehicleText(trip)],
-        ['From', trip.startedAt],
-        ['Until', trip.endedAt ?? `${trip.autoOffAt} at the latest`],
-        ['Renewal', renewalText(trip)],
-        ['Trip id', trip.id],
-      ],
-      '  ',
-    ),
-  ]);
+  return trips.flatMap((trip) => {
+    const doubt = trip.confirmed ? '' : ', which no phone has shown yet';
+    return block(`Covered, by trip ${referenceOf(trip.id)}${doubt}.`, [
+      ['Holder', trip.holderName],
+      ['Vehicle', vehicleText(trip)],
+      ['From', trip.startedAt],
+      ['Until', trip.endedAt ?? `${trip.autoOffAt} at the latest`],
+      ['Renewal', renewalText(trip)],
+      ['Trip id', trip.id],
+    ]);
+  });
 }
 
 export function addTripCommands(insurer: Command): void {
@@ -180,34 +171,26 @@ export function addTripCommands(insurer: Command): void {
     .description('show a trip, with everything that happened to it')
     .argument('<trip>', TRIP_HELP)
     .option('--photos <directory>', 'save its photos in this folder')
-    .action((trip: string, options: { json?: boolean; photos?: string }) =>
-      report(options, show(trip, options.photos), recordLines),
-    );
+    .action(prints(show, recordLines));
 
   insurer
     .command('evidence')
     .description('save one page on a trip, to print or hand on for a claim or a chargeback')
     .argument('<trip>', TRIP_HELP)
     .requiredOption('--out <file>', 'the HTML file to write; the photos are inside it')
-    .action((trip: string, options: { json?: boolean; out: string }) =>
-      report(options, saveEvidence(trip, options.out), savedLines),
-    );
+    .action(prints(saveEvidence, savedLines));
 
   insurer
     .command('end')
     .description('end a trip’s cover now, and cancel its renewal if it has one')
     .argument('<trip>', TRIP_HELP)
     .requiredOption('--reason <text>', 'why; the rider reads this')
-    .action((trip: string, options: { json?: boolean; reason: string }) =>
-      report(options, end(trip, options.reason), tripLines),
-    );
+    .action(prints(end, tripLines));
 
   insurer
     .command('coverage')
     .description('say whether a plate was covered at a given time')
     .argument('<plate>', PLATE_HELP)
     .option('--at <time>', 'such as "2027-06-08 23:30" (default: now)')
-    .action((plate: string, options: Filters) =>
-      report(options, lookUp(plate, options), coverageLines),
-    );
+    .action(prints(lookUp, coverageLines));
 }

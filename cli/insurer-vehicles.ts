@@ -6,15 +6,15 @@ import { callInsurerApi, InsurerCommandError, usageError } from './insurer-api';
 import {
   listCommand,
   PLATE_HELP,
-  printsList,
+  readPage,
   resolveVehicleId,
   RIDER_HELP,
   VEHICLE_HELP,
   wholeNumberOption,
-  type ListOptions,
+  type Filters,
 } from './insurer-arguments';
 import { withPhotosSaved } from './insurer-files';
-import { each, fieldLines, ratesText, report, savedLines } from './insurer-output';
+import { block, each, pageLines, prints, ratesText, savedLines } from './insurer-output';
 
 const DECISIONS = { approve: 'approved', reject: 'rejected', suspend: 'suspended' } as const;
 
@@ -22,7 +22,6 @@ const FRAME_HELD =
   'Another rider still holds this make and frame number, so both could be covered. `riders <frame number>` finds them. Ask them to delete their vehicle, or add --allow-shared-frame to approve even so.';
 
 interface DecideOptions {
-  json?: boolean;
   revision?: number;
   hourlyRate?: string;
   dailyCap?: string;
@@ -35,50 +34,41 @@ function vehicleLines(vehicle: ReviewedVehicle & { files?: string[] }): string[]
   const { holder } = vehicle;
   const earlier = vehicle.status === 'approved' ? null : vehicle.lastApproved;
   const kind = vehicle.type.replace('_', ' ');
-  return [
-    `${vehicle.id}  ${vehicle.status}, revision ${vehicle.revision}`,
-    ...fieldLines(
-      [
-        [
-          'Vehicle',
-          `${vehicle.year} ${vehicle.make} ${vehicle.model} (${kind}, ${vehicle.engineCc} cc)`,
-        ],
-        ['Plate', vehicle.plate],
-        ['Frame', vehicle.vin],
-        ['Value', `${vehicle.declaredValue} ${vehicle.declaredValueCurrency}`],
-        ['Holder', holder ? `${holder.fullName}, born ${holder.birthDate}` : 'no profile yet'],
-        ['Rider', vehicle.userId],
-        ['Licence', holder && `valid until ${holder.licenceExpiry}`],
-        ['Photo', vehicle.registrationPhotoUrl],
-        ['Rates', ratesText(vehicle)],
-        ['Reason', vehicle.rejectionReason],
-        ['Deleted', vehicle.deletedAt],
-        ['Approved', earlier && `last on ${earlier.at}, for ${ratesText(earlier)}`],
-        ...each('Changed', earlier?.differences.map(differenceText) ?? []),
-        ...each(
-          'Warning',
-          vehicle.flags.map((flag) => FLAG_TEXTS[flag]),
-        ),
-      ],
-      '  ',
-    ),
-    ...savedLines(vehicle),
-  ];
+  const heading = `${vehicle.id}  ${vehicle.status}, revision ${vehicle.revision}`;
+  const warnings = vehicle.flags.map((flag) => FLAG_TEXTS[flag]);
+  const lines = block(heading, [
+    [
+      'Vehicle',
+      `${vehicle.year} ${vehicle.make} ${vehicle.model} (${kind}, ${vehicle.engineCc} cc)`,
+    ],
+    ['Plate', vehicle.plate],
+    ['Frame', vehicle.vin],
+    ['Value', `${vehicle.declaredValue} ${vehicle.declaredValueCurrency}`],
+    ['Holder', holder ? `${holder.fullName}, born ${holder.birthDate}` : 'no profile yet'],
+    ['Rider', vehicle.userId],
+    ['Licence', holder && `valid until ${holder.licenceExpiry}`],
+    ['Photo', vehicle.registrationPhotoUrl],
+    ['Rates', ratesText(vehicle)],
+    ['Reason', vehicle.rejectionReason],
+    ['Deleted', vehicle.deletedAt],
+    ['Approved', earlier && `last on ${earlier.at}, for ${ratesText(earlier)}`],
+    ...each('Changed', earlier?.differences.map(differenceText) ?? []),
+    ...each('Warning', warnings),
+  ]);
+  return [...lines, ...savedLines(vehicle)];
 }
 
 const pathOf = async (typed: string): Promise<string> =>
   `/vehicles/${await resolveVehicleId(typed)}`;
 
-const list = (options: ListOptions & { status?: string }): Promise<void> =>
-  printsList(
-    '/vehicles',
-    (vehicle: ReviewedVehicle) => [...vehicleLines(vehicle), ''],
-    options.status,
-  )(options);
+const printsVehicles = prints(
+  (filters: Filters) => readPage<ReviewedVehicle>('/vehicles', filters),
+  (page, { status }) => pageLines(page, (vehicle) => [...vehicleLines(vehicle), ''], status),
+);
 
-async function show(typed: string, directory?: string): Promise<ReviewedVehicle> {
+async function show(typed: string, { photos }: { photos?: string }): Promise<ReviewedVehicle> {
   const vehicle = await callInsurerApi<ReviewedVehicle>('GET', await pathOf(typed));
-  return withPhotosSaved(vehicle, directory, { registration: vehicle.registrationPhotoUrl });
+  return withPhotosSaved(vehicle, photos, { registration: vehicle.registrationPhotoUrl });
 }
 
 function explainHeldFrame(error: unknown): never {
@@ -113,19 +103,17 @@ export function addVehicleCommands(insurer: Command): void {
 
   listCommand(insurer, 'queue', 'list the vehicles that wait for a decision, oldest first')
     .addOption(status('list those with another status').default('pending'))
-    .action(list);
+    .action(printsVehicles);
 
   listCommand(insurer, 'vehicles', 'list vehicles, oldest first')
     .addOption(status('only with this status'))
     .option('--rider <rider>', RIDER_HELP)
     .option('--plate <plate>', PLATE_HELP)
-    .action(list);
+    .action(printsVehicles);
 
   vehicleCommand('vehicle', 'show a vehicle; for a deleted one, give its id')
     .option('--photos <directory>', 'save its registration photo in this folder')
-    .action((vehicle: string, options: { json?: boolean; photos?: string }) =>
-      report(options, show(vehicle, options.photos), vehicleLines),
-    );
+    .action(prints(show, vehicleLines));
 
   vehicleCommand('decide', 'approve, reject or suspend a vehicle')
     .addArgument(new Argument('<decision>', 'what to do').choices(Object.keys(DECISIONS)))
@@ -139,9 +127,7 @@ export function addVehicleCommands(insurer: Command): void {
     .option('--currency <code>', 'to approve: the currency of both, such as USD')
     .option('--allow-shared-frame', 'approve although another rider still holds this frame number')
     .option('--reason <text>', 'to reject or suspend: why; the rider reads this')
-    .action((vehicle: string, verb: keyof typeof DECISIONS, { json, ...options }: DecideOptions) =>
-      report({ json }, decide(vehicle, verb, options), vehicleLines),
-    );
+    .action(prints(decide, vehicleLines));
 
   vehicleCommand('rates', 'change a vehicle’s rates, and leave its status as it is')
     .requiredOption('--hourly-rate <amount>', 'the price of an hour, such as 5.00')
@@ -152,7 +138,5 @@ export function addVehicleCommands(insurer: Command): void {
       'refuse if the vehicle has changed since this revision',
       wholeNumberOption,
     )
-    .action((vehicle: string, { json, ...rates }: DecideOptions) =>
-      report({ json }, reprice(vehicle, rates), vehicleLines),
-    );
+    .action(prints(reprice, vehicleLines));
 }
