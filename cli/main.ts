@@ -2,8 +2,8 @@
 import { Command } from 'commander';
 import { packagePath, packageVersion } from '../server/package-root';
 import { describeError } from './describe-error';
-import { addInsurerCommands } from './insurer-commands';
-import { addOperatorCommands } from './operator-commands';
+import { addInsurerCommands } from './insurer/commands';
+import { addOperatorCommands } from './operator/commands';
 
 // Each action imports what it needs when it runs, so that --help does not load the server.
 const program = new Command('pay-per-use-vehicle')

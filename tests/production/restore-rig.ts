@@ -6,7 +6,7 @@ import { promisify } from 'node:util';
 import { systemClock } from 'pg-boss';
 import { onTestFinished, vi } from 'vitest';
 import { openContext } from '../../cli/assemble';
-import { runRestore, type RestoreOptions } from '../../cli/operator-restore';
+import { runRestore, type RestoreOptions } from '../../cli/operator/restore';
 import { startSandbox, type Sandbox } from '../../cli/sandbox';
 import { startInParts } from '../../cli/teardown';
 import type { Config } from '../../server/config';

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { vi } from 'vitest';
-import { addInsurerCommands } from '../../cli/insurer-commands';
+import { addInsurerCommands } from '../../cli/insurer/commands';
 import type { Controls } from './controls';
 
 interface Outcome {

@@ -1,8 +1,8 @@
 import type { Command } from 'commander';
-import type { TrackedDeletion } from '../src/lib/contract/back-office';
-import { RIDER_HELP } from './insurer-arguments';
-import { prints } from './insurer-output';
-import { callRider } from './insurer-riders';
+import type { TrackedDeletion } from '../../src/lib/contract/back-office';
+import { RIDER_HELP } from './arguments';
+import { prints } from './output';
+import { callRider } from './riders';
 
 /** `email` is left out when neither flag is given, so that repeating the command changes nothing. */
 const close = (rider: string, { email }: { email?: boolean }): Promise<TrackedDeletion> =>

@@ -1,11 +1,11 @@
 import { Option, type Command } from 'commander';
-import { DELETION_STATUSES } from '../src/lib/contract/account';
-import type { AuditEntry, TrackedDeletion } from '../src/lib/contract/back-office';
-import type { InsurerEvent } from '../src/lib/contract/event';
-import { callInsurerApi, usageError } from './insurer-api';
-import { listCommand, printsList } from './insurer-arguments';
-import { downloadPhoto } from './insurer-files';
-import { cells, prints, savedLines } from './insurer-output';
+import { DELETION_STATUSES } from '../../src/lib/contract/account';
+import type { AuditEntry, TrackedDeletion } from '../../src/lib/contract/back-office';
+import type { InsurerEvent } from '../../src/lib/contract/event';
+import { callInsurerApi, usageError } from './api';
+import { listCommand, printsList } from './arguments';
+import { downloadPhoto } from './files';
+import { cells, prints, savedLines } from './output';
 
 interface WebhookOptions {
   url?: string;

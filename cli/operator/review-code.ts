@@ -1,10 +1,14 @@
 import { systemClock } from 'pg-boss';
-import { createReviewCode, readReviewAccount, revokeReviewCode } from '../server/auth/review-code';
-import type { Context } from '../server/context';
-import { createKeyring } from '../server/keyring';
-import { codeRequest } from '../src/lib/contract/auth';
-import { keySettings, readSettings } from './environment';
-import type { Outcome } from './operator-commands';
+import {
+  createReviewCode,
+  readReviewAccount,
+  revokeReviewCode,
+} from '../../server/auth/review-code';
+import type { Context } from '../../server/context';
+import { createKeyring } from '../../server/keyring';
+import { codeRequest } from '../../src/lib/contract/auth';
+import { keySettings, readSettings } from '../environment';
+import type { Outcome } from './commands';
 import { withConnection } from './production-database';
 
 const NONE = 'No account has a review code.';

@@ -1,13 +1,13 @@
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { referenceOf } from '../src/lib/domain/session';
-import { succeeded } from '../tests/support/client';
-import { freshEmail } from '../tests/support/controls';
-import { runInsurerCommand } from '../tests/support/insurer-command';
-import { HOUR_S, useWorld, world } from '../tests/support/shared-world';
-import { startTrip } from '../tests/support/started-trip';
-import { end, renew } from '../tests/support/trips';
+import { referenceOf } from '../../src/lib/domain/session';
+import { succeeded } from '../../tests/support/client';
+import { freshEmail } from '../../tests/support/controls';
+import { runInsurerCommand } from '../../tests/support/insurer-command';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
+import { end, renew } from '../../tests/support/trips';
 
 useWorld();
 

@@ -1,6 +1,6 @@
-import { isSafeInTransit } from '../server/loopback';
-import { API_PREFIX } from '../src/lib/contract/common';
-import type { Problem } from '../src/lib/contract/problems';
+import { isSafeInTransit } from '../../server/loopback';
+import { API_PREFIX } from '../../src/lib/contract/common';
+import type { Problem } from '../../src/lib/contract/problems';
 
 /** Most calls do a few indexed queries, so a longer wait means that the server is away. */
 const TIMEOUT_MS = 30_000;

@@ -1,5 +1,5 @@
 import { afterEach, expect, test, vi } from 'vitest';
-import { runInsurerCommand } from '../tests/support/insurer-command';
+import { runInsurerCommand } from '../../tests/support/insurer-command';
 
 afterEach(() => {
   vi.useRealTimers();

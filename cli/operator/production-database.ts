@@ -1,7 +1,7 @@
-import type { Connection } from '../server/db/database';
-import { openDatabase } from '../server/db/open';
-import { createLog } from '../server/log';
-import { databaseUrl, readSettings } from './environment';
+import type { Connection } from '../../server/db/database';
+import { openDatabase } from '../../server/db/open';
+import { createLog } from '../../server/log';
+import { databaseUrl, readSettings } from '../environment';
 
 /** Runs `use` on the production database at DATABASE_URL. */
 export async function withConnection<Result>(

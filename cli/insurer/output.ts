@@ -1,7 +1,7 @@
 import type { Command } from 'commander';
-import type { Page } from '../src/lib/contract/common';
-import { InsurerCommandError } from './insurer-api';
-import { withLocalTimes } from './insurer-time';
+import type { Page } from '../../src/lib/contract/common';
+import { InsurerCommandError } from './api';
+import { withLocalTimes } from './time';
 
 // Control codes can drive a terminal, and direction marks can reorder what a reviewer reads.
 const UNSAFE = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;

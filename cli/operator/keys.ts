@@ -1,13 +1,13 @@
-import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../server/insurer/keys';
-import { resealWebhookSecret } from '../server/insurer/webhook-endpoint';
-import { createKeyring } from '../server/keyring';
-import { readPolicy } from '../server/policy/policy';
-import { resealProfiles } from '../server/profile/reseal';
-import type { Scope } from '../src/lib/contract/back-office';
-import { line } from '../src/lib/contract/fields';
-import { formatWallClock } from '../src/lib/domain/wall-clock';
-import { databaseUrl, keySettings, readSettings } from './environment';
-import type { Outcome } from './operator-commands';
+import { createInsurerKey, listInsurerKeys, revokeInsurerKey } from '../../server/insurer/keys';
+import { resealWebhookSecret } from '../../server/insurer/webhook-endpoint';
+import { createKeyring } from '../../server/keyring';
+import { readPolicy } from '../../server/policy/policy';
+import { resealProfiles } from '../../server/profile/reseal';
+import type { Scope } from '../../src/lib/contract/back-office';
+import { line } from '../../src/lib/contract/fields';
+import { formatWallClock } from '../../src/lib/domain/wall-clock';
+import { databaseUrl, keySettings, readSettings } from '../environment';
+import type { Outcome } from './commands';
 import { withConnection } from './production-database';
 
 const MAX_NAME_LENGTH = 80;

@@ -1,10 +1,14 @@
 import type { Command } from 'commander';
-import { timelineOf } from '../server/insurer/evidence-timeline';
-import type { Coverage, InsuredSession, SessionRecord } from '../src/lib/contract/insured-session';
-import { figuresOf, OUTCOME_LABELS } from '../src/lib/domain/trip-figures';
-import { taxName } from '../src/lib/domain/receipt';
-import { referenceOf } from '../src/lib/domain/session';
-import { callInsurerApi } from './insurer-api';
+import { timelineOf } from '../../server/insurer/evidence-timeline';
+import type {
+  Coverage,
+  InsuredSession,
+  SessionRecord,
+} from '../../src/lib/contract/insured-session';
+import { figuresOf, OUTCOME_LABELS } from '../../src/lib/domain/trip-figures';
+import { taxName } from '../../src/lib/domain/receipt';
+import { referenceOf } from '../../src/lib/domain/session';
+import { callInsurerApi } from './api';
 import {
   listCommand,
   PLATE_HELP,
@@ -17,10 +21,10 @@ import {
   vehiclesWithPlate,
   withPeriod,
   type Filters,
-} from './insurer-arguments';
-import { saveReply, withPhotosSaved, type Saved } from './insurer-files';
-import { block, cells, each, prints, ratesText, savedLines } from './insurer-output';
-import { isStillToCome, readTime } from './insurer-time';
+} from './arguments';
+import { saveReply, withPhotosSaved, type Saved } from './files';
+import { block, cells, each, prints, ratesText, savedLines } from './output';
+import { isStillToCome, readTime } from './time';
 
 type SavedRecord = SessionRecord & { files?: string[] };
 

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
-import type { Configuration } from '../src/lib/contract/configuration';
-import { callInsurerApi, usageError } from './insurer-api';
-import { wholeNumberOption } from './insurer-arguments';
-import { each, fieldLines, prints, type Field } from './insurer-output';
+import type { Configuration } from '../../src/lib/contract/configuration';
+import { callInsurerApi, usageError } from './api';
+import { wholeNumberOption } from './arguments';
+import { each, fieldLines, prints, type Field } from './output';
 
 interface ConfigureOptions extends Record<string, unknown> {
   retentionDays?: number | 'never';

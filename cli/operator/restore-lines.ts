@@ -1,5 +1,5 @@
-import type { RestoreReport } from '../server/restores/report';
-import type { CatchUp } from '../server/settlement/reconcile';
+import type { RestoreReport } from '../../server/restores/report';
+import type { CatchUp } from '../../server/settlement/reconcile';
 
 export const NO_RESTORE = [
   'The database has lost no time, as far as the bucket’s heartbeat shows.',

@@ -1,9 +1,9 @@
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { API_PREFIX } from '../src/lib/contract/common';
-import { EXIT, INSURER_API, InsurerCommandError, requestApi, usageError } from './insurer-api';
-import { withFilters, type Filters } from './insurer-arguments';
+import { API_PREFIX } from '../../src/lib/contract/common';
+import { EXIT, INSURER_API, InsurerCommandError, requestApi, usageError } from './api';
+import { withFilters, type Filters } from './arguments';
 
 export interface Saved {
   files: string[];

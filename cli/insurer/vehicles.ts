@@ -1,8 +1,8 @@
 import { Argument, Option, type Command } from 'commander';
-import type { ReviewedVehicle } from '../src/lib/contract/review';
-import { differenceText, FLAG_TEXTS } from '../src/lib/domain/review';
-import { VEHICLE_STATUSES } from '../src/lib/domain/vehicle';
-import { callInsurerApi, InsurerCommandError, usageError } from './insurer-api';
+import type { ReviewedVehicle } from '../../src/lib/contract/review';
+import { differenceText, FLAG_TEXTS } from '../../src/lib/domain/review';
+import { VEHICLE_STATUSES } from '../../src/lib/domain/vehicle';
+import { callInsurerApi, InsurerCommandError, usageError } from './api';
 import {
   listCommand,
   PLATE_HELP,
@@ -12,9 +12,9 @@ import {
   VEHICLE_HELP,
   wholeNumberOption,
   type Filters,
-} from './insurer-arguments';
-import { withPhotosSaved } from './insurer-files';
-import { block, each, pageLines, prints, ratesText, savedLines } from './insurer-output';
+} from './arguments';
+import { withPhotosSaved } from './files';
+import { block, each, pageLines, prints, ratesText, savedLines } from './output';
 
 const DECISIONS = { approve: 'approved', reject: 'rejected', suspend: 'suspended' } as const;
 

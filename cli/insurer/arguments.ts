@@ -1,12 +1,12 @@
 import { domainToASCII } from 'node:url';
 import { InvalidArgumentError, type Command } from 'commander';
-import { id, type Page } from '../src/lib/contract/common';
-import type { ReviewedVehicle } from '../src/lib/contract/review';
-import type { RiderSummary } from '../src/lib/contract/rider-record';
-import { tidy } from '../src/lib/domain/text';
-import { callInsurerApi, refusal, usageError } from './insurer-api';
-import { pageLines, prints } from './insurer-output';
-import { readBound, readTime } from './insurer-time';
+import { id, type Page } from '../../src/lib/contract/common';
+import type { ReviewedVehicle } from '../../src/lib/contract/review';
+import type { RiderSummary } from '../../src/lib/contract/rider-record';
+import { tidy } from '../../src/lib/domain/text';
+import { callInsurerApi, refusal, usageError } from './api';
+import { pageLines, prints } from './output';
+import { readBound, readTime } from './time';
 
 export const TRIP_HELP = 'the reference on the trip’s receipt, or the trip’s id';
 export const RIDER_HELP = 'the rider’s e-mail address or id';

@@ -1,13 +1,13 @@
 import type { Command } from 'commander';
-import { EXIT } from './insurer-api';
-import { addCaseCommands } from './insurer-cases';
-import { addClosingCommands } from './insurer-closing';
-import { addConfigureCommand } from './insurer-configure';
-import { addMoneyCommands } from './insurer-money';
-import { addRecordCommands } from './insurer-records';
-import { addRiderCommands } from './insurer-riders';
-import { addTripCommands } from './insurer-trips';
-import { addVehicleCommands } from './insurer-vehicles';
+import { EXIT } from './api';
+import { addCaseCommands } from './cases';
+import { addClosingCommands } from './closing';
+import { addConfigureCommand } from './configure';
+import { addMoneyCommands } from './money';
+import { addRecordCommands } from './records';
+import { addRiderCommands } from './riders';
+import { addTripCommands } from './trips';
+import { addVehicleCommands } from './vehicles';
 
 const HELP = `
 Times are typed and printed in the insurer's time zone, as in "2027-06-08 23:30".

@@ -6,10 +6,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { vehicles } from '../server/db/schema/vehicles';
-import { runInsurerCommand } from '../tests/support/insurer-command';
-import { addVehicle, approvedVehicle } from '../tests/support/trips';
-import { startWorld, type World } from '../tests/support/world';
+import { vehicles } from '../../server/db/schema/vehicles';
+import { runInsurerCommand } from '../../tests/support/insurer-command';
+import { addVehicle, approvedVehicle } from '../../tests/support/trips';
+import { startWorld, type World } from '../../tests/support/world';
 
 let world: World;
 beforeAll(async () => {

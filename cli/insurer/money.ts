@@ -1,16 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import type { Command } from 'commander';
-import type { Page } from '../src/lib/contract/common';
-import type { InsuredSession } from '../src/lib/contract/insured-session';
+import type { Page } from '../../src/lib/contract/common';
+import type { InsuredSession } from '../../src/lib/contract/insured-session';
 import type {
   LedgerEntry,
   PeriodTotals,
   Premium,
   Reconciliation,
   RiderDebt,
-} from '../src/lib/contract/ledger';
-import { referenceOf } from '../src/lib/domain/session';
-import { callInsurerApi, EXIT, InsurerCommandError } from './insurer-api';
+} from '../../src/lib/contract/ledger';
+import { referenceOf } from '../../src/lib/domain/session';
+import { callInsurerApi, EXIT, InsurerCommandError } from './api';
 import {
   filledOption,
   listCommand,
@@ -21,9 +21,9 @@ import {
   TRIP_HELP,
   withPeriod,
   type Filters,
-} from './insurer-arguments';
-import { saveReply, type Saved } from './insurer-files';
-import { block, cells, pageLines, prints, savedLines, type Field } from './insurer-output';
+} from './arguments';
+import { saveReply, type Saved } from './files';
+import { block, cells, pageLines, prints, savedLines, type Field } from './output';
 
 /** The server reads the period from Airwallex, a page at a time. Node's fetch waits no longer. */
 const RECONCILE_TIMEOUT_MS = 300_000;

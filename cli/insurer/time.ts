@@ -1,8 +1,8 @@
-import { typedMoment } from '../src/lib/contract/back-office';
-import { API_PREFIX, calendarDate, SERVER_TIME_HEADER } from '../src/lib/contract/common';
-import type { Insurer } from '../src/lib/contract/insurer';
-import { formatWallClock, readWallClock } from '../src/lib/domain/wall-clock';
-import { callApi, requestApi, usageError } from './insurer-api';
+import { typedMoment } from '../../src/lib/contract/back-office';
+import { API_PREFIX, calendarDate, SERVER_TIME_HEADER } from '../../src/lib/contract/common';
+import type { Insurer } from '../../src/lib/contract/insurer';
+import { formatWallClock, readWallClock } from '../../src/lib/domain/wall-clock';
+import { callApi, requestApi, usageError } from './api';
 
 // The API speaks UTC. The command reads and prints the times that the insurer's clocks show.
 

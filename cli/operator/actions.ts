@@ -1,17 +1,17 @@
 import { systemClock } from 'pg-boss';
-import { keepEndTokens } from '../server/cover/kept-end-tokens';
-import type { Db } from '../server/db/database';
-import { isStuck, readBacklog } from '../server/jobs/backlog';
-import { openJobs, type Jobs } from '../server/jobs/jobs';
-import { JOB_NAMES } from '../server/jobs/queues';
-import { createKeyring } from '../server/keyring';
-import { createLog } from '../server/log';
-import { resealProfiles } from '../server/profile/reseal';
-import { checkServices, findingLines } from './check/check';
-import { keySettings, readSettings, secret } from './environment';
-import type { Outcome } from './operator-commands';
+import { keepEndTokens } from '../../server/cover/kept-end-tokens';
+import type { Db } from '../../server/db/database';
+import { isStuck, readBacklog } from '../../server/jobs/backlog';
+import { openJobs, type Jobs } from '../../server/jobs/jobs';
+import { JOB_NAMES } from '../../server/jobs/queues';
+import { createKeyring } from '../../server/keyring';
+import { createLog } from '../../server/log';
+import { resealProfiles } from '../../server/profile/reseal';
+import { checkServices, findingLines } from '../check/check';
+import { keySettings, readSettings, secret } from '../environment';
+import type { Outcome } from './commands';
 import { withConnection } from './production-database';
-import { readProductionSettings } from './production-settings';
+import { readProductionSettings } from '../production-settings';
 
 export async function check({ mailTo }: { mailTo?: string }): Promise<Outcome> {
   const items = await checkServices(readProductionSettings(process.env).config, mailTo);

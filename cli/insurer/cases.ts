@@ -4,12 +4,12 @@ import {
   CASE_OUTCOMES,
   type Evidence,
   type InsurerCase,
-} from '../src/lib/contract/case';
-import type { Page } from '../src/lib/contract/common';
-import { referenceOf } from '../src/lib/domain/session';
-import { callInsurerApi } from './insurer-api';
-import { listCommand, readPage, RIDER_HELP, TRIP_HELP, type Filters } from './insurer-arguments';
-import { each, block, pageLines, prints, type Field } from './insurer-output';
+} from '../../src/lib/contract/case';
+import type { Page } from '../../src/lib/contract/common';
+import { referenceOf } from '../../src/lib/domain/session';
+import { callInsurerApi } from './api';
+import { listCommand, readPage, RIDER_HELP, TRIP_HELP, type Filters } from './arguments';
+import { each, block, pageLines, prints, type Field } from './output';
 
 export function caseLine({ id, kind, status, openedAt, dueAt }: InsurerCase): string {
   const deadline = status === 'open' && dueAt ? `, due ${dueAt}` : '';

@@ -1,19 +1,13 @@
 import type { Command } from 'commander';
-import type { Page } from '../src/lib/contract/common';
-import type { RiderRecord, RiderSummary } from '../src/lib/contract/rider-record';
-import { referenceOf } from '../src/lib/domain/session';
-import { callInsurerApi, type Method } from './insurer-api';
-import {
-  listCommand,
-  readPage,
-  resolveRiderId,
-  RIDER_HELP,
-  type Filters,
-} from './insurer-arguments';
-import { caseLine } from './insurer-cases';
-import { saveReply, type Saved } from './insurer-files';
-import { block, cells, each, pageLines, prints, savedLines, type Field } from './insurer-output';
-import { renewalText, tripLine } from './insurer-trips';
+import type { Page } from '../../src/lib/contract/common';
+import type { RiderRecord, RiderSummary } from '../../src/lib/contract/rider-record';
+import { referenceOf } from '../../src/lib/domain/session';
+import { callInsurerApi, type Method } from './api';
+import { listCommand, readPage, resolveRiderId, RIDER_HELP, type Filters } from './arguments';
+import { caseLine } from './cases';
+import { saveReply, type Saved } from './files';
+import { block, cells, each, pageLines, prints, savedLines, type Field } from './output';
+import { renewalText, tripLine } from './trips';
 
 function riderLine({ id, email, fullName, phone, hold }: RiderSummary): string {
   return cells(id, email ?? 'erased', fullName, phone, hold && 'ON HOLD');

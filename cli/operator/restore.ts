@@ -1,13 +1,13 @@
 import { systemClock } from 'pg-boss';
 import * as z from 'zod/mini';
-import type { Context } from '../server/context';
-import { createLog } from '../server/log';
-import { removePhotosWithoutRow, reportRestore } from '../server/restores/report';
-import { openContext } from './assemble';
-import type { Outcome } from './operator-commands';
-import { NO_RESTORE, restoreLines } from './operator-restore-lines';
-import { readProductionSettings } from './production-settings';
-import { startInParts } from './teardown';
+import type { Context } from '../../server/context';
+import { createLog } from '../../server/log';
+import { removePhotosWithoutRow, reportRestore } from '../../server/restores/report';
+import { openContext } from '../assemble';
+import type { Outcome } from './commands';
+import { NO_RESTORE, restoreLines } from './restore-lines';
+import { readProductionSettings } from '../production-settings';
+import { startInParts } from '../teardown';
 
 export interface RestoreOptions {
   lostSince?: string;

@@ -1,5 +1,5 @@
 import { Option, type Command } from 'commander';
-import { SCOPES } from '../src/lib/contract/back-office';
+import { SCOPES } from '../../src/lib/contract/back-office';
 
 export interface Outcome {
   data: object;
@@ -9,9 +9,9 @@ export interface Outcome {
 }
 
 // The actions load when one runs, so that --help does not load the server.
-const keyActions = () => import('./key-actions');
-const actions = () => import('./operator-actions');
-const reviewCodeActions = () => import('./operator-review-code');
+const keyActions = () => import('./keys');
+const actions = () => import('./actions');
+const reviewCodeActions = () => import('./review-code');
 
 function runs(command: Command, run: (command: Command) => Promise<Outcome>): void {
   command.option('--json', 'print JSON').action(async () => {
@@ -106,7 +106,7 @@ export function addOperatorCommands(program: Command): void {
         '--remove-photos <count>',
         'remove the photos that the database has no record of; give the count that the report showed',
       ),
-    async (command) => (await import('./operator-restore')).restore(command.opts()),
+    async (command) => (await import('./restore')).restore(command.opts()),
   );
 
   const jobs = program.command('jobs').description('see and retry background work, such as e-mail');

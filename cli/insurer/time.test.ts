@@ -1,10 +1,10 @@
 import { beforeAll, expect, test } from 'vitest';
-import { createInsurerKey } from '../server/insurer/keys';
-import { referenceOf } from '../src/lib/domain/session';
-import { succeeded } from '../tests/support/client';
-import { runInsurerCommand } from '../tests/support/insurer-command';
-import { HOUR_S, useWorld, world } from '../tests/support/shared-world';
-import { startTrip } from '../tests/support/started-trip';
+import { createInsurerKey } from '../../server/insurer/keys';
+import { referenceOf } from '../../src/lib/domain/session';
+import { succeeded } from '../../tests/support/client';
+import { runInsurerCommand } from '../../tests/support/insurer-command';
+import { HOUR_S, useWorld, world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 
 useWorld();
 

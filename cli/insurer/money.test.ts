@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { referenceOf } from '../src/lib/domain/session';
-import { useBillingWorld } from '../tests/support/billing';
-import { parseCsv } from '../tests/support/csv';
-import { runInsurerCommand } from '../tests/support/insurer-command';
-import { world } from '../tests/support/shared-world';
-import { startTrip } from '../tests/support/started-trip';
+import { referenceOf } from '../../src/lib/domain/session';
+import { useBillingWorld } from '../../tests/support/billing';
+import { parseCsv } from '../../tests/support/csv';
+import { runInsurerCommand } from '../../tests/support/insurer-command';
+import { world } from '../../tests/support/shared-world';
+import { startTrip } from '../../tests/support/started-trip';
 
 useBillingWorld();
 
