@@ -6,7 +6,7 @@ import { prepared, type Placeholders } from '../db/prepared';
 import { sessions } from '../db/schema/sessions';
 import { found } from '../refusal';
 import type { SessionKey } from './rider-messages';
-import { isDue } from './session-filters';
+import { hasBegun } from './session-filters';
 import { SESSION_VIEW, toSession } from './session-view';
 
 /** A rider's sessions as the API shows them, newest first. */
@@ -35,7 +35,7 @@ export function listSessions(
 ): Promise<Sequenced<Session>[]> {
   const where = and(
     vehicleId ? eq(sessions.vehicleId, vehicleId) : undefined,
-    or(ne(sessions.state, 'scheduled'), isDue(ctx.clock.now())),
+    or(ne(sessions.state, 'scheduled'), hasBegun(ctx.clock.now())),
     afterCursor(sessions, cursor, 'newest'),
   );
   return findSessions(ctx, userId, where, limit);

@@ -5,25 +5,38 @@ import { forgottenTrip, renewTrip, startTrip, type Trip } from '../../tests/supp
 import type { Db } from '../db/database';
 import { users } from '../db/schema/riders';
 import { sessions } from '../db/schema/sessions';
+import { vehicles } from '../db/schema/vehicles';
 import { listInsuredSessions } from './insured-sessions';
 import { homeColumns, LATEST_TRIPS } from './on-home';
 import { readRecord } from './read-record';
 
 useWorld();
 
+/** The names of a table's columns, but for `id`, `seq` and any `others`. */
+function copiedColumns(table, ...others: string[]) {
+  const keys = Object.keys(getTableColumns(table));
+  const kept = keys.filter((key) => !['id', 'seq', ...others].includes(key));
+  return sql.raw(kept.join(', ').replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`));
+}
+
 /** Copies of a trip that has ended. */
 async function addTrips({ id }: Trip, count: number): Promise<void> {
-  const kept = Object.entries(getTableColumns(sessions)).flatMap(([key, column]) =>
-    key === 'id' || key === 'seq' ? [] : [column],
-  );
-  const names = sql.join(
-    kept.map(({ name }) =>
-      sql.identifier(name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)),
-    ),
-    sql`, `,
-  );
+  const names = copiedColumns(sessions);
   await world.ctx.db.execute(sql`insert into sessions (id, ${names})
     select gen_random_uuid(), ${names} from sessions, generate_series(1, ${count}::int) where id = ${id}`);
+  await world.ctx.db.execute(sql`analyze`);
+}
+
+/** Copies of a trip that is running, each on a copy of its vehicle. */
+async function addRunningTrips({ id, vehicleId }: Trip, count: number): Promise<void> {
+  const ofVehicle = copiedColumns(vehicles, 'frameKey');
+  const ofTrip = copiedColumns(sessions, 'vehicleId');
+  await world.ctx.db.execute(sql`
+    with copies as (insert into vehicles (frame_key, ${ofVehicle})
+      select n, ${ofVehicle} from vehicles, generate_series(1, ${count}::int) n
+      where id = ${vehicleId} returning id as copy)
+    insert into sessions (id, vehicle_id, ${ofTrip})
+    select gen_random_uuid(), copy, ${ofTrip} from sessions, copies where id = ${id}`);
   await world.ctx.db.execute(sql`analyze`);
 }
 
@@ -92,4 +105,12 @@ test('declined trips page by an index, and each is listed once', async () => {
     cursor = body.nextCursor;
   }
   expect(new Set(ids).size).toBe(150);
+});
+
+test('a filter by state reads a few rows, however many trips are running', async () => {
+  await addRunningTrips(await startTrip(), 1000);
+  for (const state of ['scheduled', 'failed', 'active']) {
+    const read = (db: Db) => listInsuredSessions({ ...world.ctx, db }, { state }, 51);
+    expect.soft(await rowsRead(read), state).toBeLessThan(200);
+  }
 });

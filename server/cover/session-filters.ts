@@ -1,4 +1,4 @@
-import { and, eq, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
 import type { SessionFilter } from '../../src/lib/contract/insured-session';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
@@ -8,14 +8,13 @@ import { asOf } from './session-row';
 
 type Filter = Pick<SessionFilter, 'state' | 'chargeStatus'>;
 
-/** The sessions whose next moment has come, and that the sweep has yet to reach. */
-export function isDue(nowMs: number): SQL {
-  const now = new Date(nowMs);
-  return sql`${or(
-    and(sql`${sessions.state} = 'active'`, lte(sessions.autoOffAt, now)),
-    and(sql`${sessions.state} = 'scheduled'`, lte(sessions.startedAt, now)),
-  )}`;
-}
+/** The sessions that have reached their auto-off, and that the sweep has yet to reach. */
+export const hasRunOut = (nowMs: number): SQL =>
+  sql`(${sessions.state} = 'active' and ${lte(sessions.autoOffAt, new Date(nowMs))})`;
+
+/** The renewals that have reached their start, and that the sweep has yet to reach. */
+export const hasBegun = (nowMs: number): SQL =>
+  sql`(${sessions.state} = 'scheduled' and ${lte(sessions.startedAt, new Date(nowMs))})`;
 
 const isAmong = (rows: SessionRow[]): SQL =>
   sql`${sessions.id} = any(${`{${rows.map(({ id }) => id).join()}}`}::uuid[])`;
@@ -42,10 +41,8 @@ export async function conditionsFor(
   if (!state && !chargeStatus) return [undefined];
   if (chargeStatus && state && state !== 'ended') return [];
   const wanted = state ?? 'ended';
-  const due = await db
-    .select()
-    .from(sessions)
-    .where(and(among, isDue(nowMs)));
+  const matching = (isDue: SQL) => db.select().from(sessions).where(and(among, isDue));
+  const due = await matching(hasRunOut(nowMs)).unionAll(matching(hasBegun(nowMs)));
   const arrived = isAmong(due.filter((row) => asOf(row, nowMs).state === wanted));
   if (!chargeStatus) return [arrived, and(eq(sessions.state, wanted), sql`not ${isAmong(due)}`)];
 

@@ -1,4 +1,4 @@
-import { and, lte, sql } from 'drizzle-orm';
+import { lte } from 'drizzle-orm';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../src/lib/domain/time';
 import { isOpen } from '../../src/lib/domain/tour/tour';
 import type { Context } from '../context';
@@ -7,6 +7,7 @@ import type { Sweep } from '../jobs/sweep';
 import { queueEmail } from '../outbox/queue';
 import { applyToEach } from './apply-message';
 import { scheduleOf } from './email-schedule';
+import { hasRunOut } from './session-filters';
 import { asOf, saveSession } from './session-row';
 
 const BATCH_SIZE = 200;
@@ -19,9 +20,7 @@ async function sweepAutoOffs(ctx: Context): Promise<boolean> {
   const due = await ctx.db
     .select({ userId: sessions.userId })
     .from(sessions)
-    .where(
-      and(sql`${sessions.state} = 'active'`, lte(sessions.autoOffAt, new Date(ctx.clock.now()))),
-    )
+    .where(hasRunOut(ctx.clock.now()))
     .orderBy(sessions.autoOffAt)
     .limit(BATCH_SIZE);
   const closed = await applyToEach(ctx, due, { kind: 'deadline' });
