@@ -8,18 +8,20 @@ import { ledgerEntries } from '../db/schema/billing';
 import { recordEvent } from '../events/events';
 import { Refusal, refuseIssues } from '../refusal';
 import { followAmountDue } from './amount-due';
-import { postEntry, readCharge, type Charge } from './charge-record';
+import { readCharge, readLockedCharge, type LockedCharge } from './charge-record';
 import { ProcessorError } from './processor';
 import { reviewPayment } from './read-returns';
 
 async function postCredit(
-  ctx: Context,
-  tx: Db,
-  charge: Charge,
+  charge: LockedCharge,
   credit: { id?: string; amountMinor: number; reason: string; unreviewedAt?: Date },
 ): Promise<void> {
-  await followAmountDue(ctx, tx, await postEntry(ctx, tx, charge, { ...credit, kind: 'credit' }));
-  await recordEvent(ctx, tx, { type: 'charge.credited', subjectId: charge.sessionId });
+  await charge.post({ ...credit, kind: 'credit' });
+  await followAmountDue(charge);
+  await recordEvent(charge.ctx, charge.tx, {
+    type: 'charge.credited',
+    subjectId: charge.sessionId,
+  });
 }
 
 /**
@@ -45,7 +47,7 @@ export async function giveCredit(
   credit: { id: string; sessionId: string; amount: string; reason: string; reviewed: boolean },
 ): Promise<boolean> {
   const { id, sessionId, amount, reason, reviewed } = credit;
-  const charge = await readCharge(tx, sessionId);
+  const charge = await readLockedCharge(ctx, tx, sessionId);
   if (!charge) throw new Refusal('not_billed');
   const { currency } = charge;
   refuseIssues(amountIssues('amount', amount, currency));
@@ -63,7 +65,7 @@ export async function giveCredit(
     throw new Refusal('credit_too_large', [{ field: 'amount', message }]);
   }
   const unreviewedAt = reviewed ? undefined : new Date();
-  await postCredit(ctx, tx, charge, { id, amountMinor, reason, unreviewedAt });
+  await postCredit(charge, { id, amountMinor, reason, unreviewedAt });
   return true;
 }
 
@@ -73,7 +75,7 @@ export async function writeOff(
   tx: Db,
   { sessionId, reason }: { sessionId: string; reason: string },
 ): Promise<void> {
-  const charge = await readCharge(tx, sessionId);
+  const charge = await readLockedCharge(ctx, tx, sessionId);
   if (!charge || charge.capturedMinor > 0 || charge.dueMinor === 0) return;
-  await postCredit(ctx, tx, charge, { amountMinor: charge.dueMinor, reason });
+  await postCredit(charge, { amountMinor: charge.dueMinor, reason });
 }

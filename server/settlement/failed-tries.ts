@@ -1,7 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/lib/domain/time';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
-import { queueMoneyEmail, saveCharge, settleAt, type Charge } from './charge-record';
+import { settleAt, type Charge, type LockedCharge } from './charge-record';
 import { openRejectionCase } from './rejections';
 
 const FIRST_RETRY_MS = 5 * SECOND_MS;
@@ -23,19 +21,11 @@ export function isDelayed(charge: Charge, nowMs: number): boolean {
 }
 
 /** Puts the charge off, for twice as long each time. `reason` is a code, fit for the log. */
-export async function recordFailedTry(
-  ctx: Context,
-  tx: Db,
-  charge: Charge,
-  reason: string,
-): Promise<Charge> {
-  const { sessionId, intentId, step, failedTries, unsettledSince } = charge;
+export async function recordFailedTry(charge: LockedCharge, reason: string): Promise<void> {
+  const { ctx, sessionId, intentId, step, failedTries, unsettledSince } = charge;
   const nowMs = ctx.clock.now();
   // Jobs that webhooks start between two retries do not lengthen the wait.
-  if (charge.retryAt && charge.retryAt.getTime() > nowMs) {
-    await settleAt(ctx, tx, charge, charge.retryAt);
-    return charge;
-  }
+  if (charge.retryAt && charge.retryAt.getTime() > nowMs) return settleAt(charge, charge.retryAt);
   const fields = { sessionId, intentId, step, reason };
   if (waitedMs(charge, nowMs) >= STUCK_AFTER_MS) {
     ctx.log.error({ ...fields, unsettledSince }, 'A charge is stuck');
@@ -45,23 +35,17 @@ export async function recordFailedTry(
   const blocksRider = charge.debtReason !== null && charge.rejectionCode === null;
   const longestMs = blocksRider ? LONGEST_DEBT_RETRY_MS : LONGEST_RETRY_MS;
   const retryAt = new Date(nowMs + Math.min(FIRST_RETRY_MS * 2 ** failedTries, longestMs));
-  const later = await saveCharge(tx, charge, { failedTries: failedTries + 1, retryAt });
-  await settleAt(ctx, tx, charge, retryAt);
-  if (isDelayed(later, nowMs)) {
-    await queueMoneyEmail(ctx, tx, charge);
-    if (later.rejectionCode) await openRejectionCase(ctx, tx, later);
-  }
-  return later;
+  await charge.save({ failedTries: failedTries + 1, retryAt });
+  await settleAt(charge, retryAt);
+  if (!isDelayed(charge, nowMs)) return;
+  await charge.emailRider();
+  if (charge.rejectionCode) await openRejectionCase(charge);
 }
 
 /** A failed try that no retry will mend by itself. If it lasts, it opens a case. */
-export async function recordRejection(
-  ctx: Context,
-  tx: Db,
-  charge: Charge,
-  reason: string,
-): Promise<Charge> {
-  const { sessionId } = charge;
+export async function recordRejection(charge: LockedCharge, reason: string): Promise<void> {
+  const { ctx, sessionId } = charge;
   ctx.log.error({ sessionId, reason }, 'The processor rejected a charge or a refund');
-  return recordFailedTry(ctx, tx, await saveCharge(tx, charge, { rejectionCode: reason }), reason);
+  await charge.save({ rejectionCode: reason });
+  await recordFailedTry(charge, reason);
 }

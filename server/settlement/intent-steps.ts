@@ -1,16 +1,10 @@
 import { money } from '../../src/lib/domain/money';
 import type { SettlementContext } from './context';
-import {
-  NO_REQUEST,
-  readCharge,
-  recordChargeEvent,
-  saveCharge,
-  type Charge,
-} from './charge-record';
+import { NO_REQUEST, readCharge, type Charge, type ChargeUpdate } from './charge-record';
 import { recordDeclined, recordPaid } from './paid-or-declined';
 import { creditsOf } from './lost-credits';
 import { payerOf, type Payer } from './payer';
-import { requestIdOf, storeRequest, type ChargeUpdate, type Step } from './plan';
+import { dropRequest, requestIdOf, storeRequest, type Step } from './plan';
 import { isProcessorError, ProcessorError, type Intent } from './processor';
 import { intentIdOf, toFoundPayment } from './read-returns';
 import { recordFailedTry } from './failed-tries';
@@ -25,10 +19,10 @@ import { recordFailedTry } from './failed-tries';
  */
 const TRIES_BEFORE_NEW_ID = 2;
 
-const toCancel: ChargeUpdate = (tx, charge) => storeRequest(tx, charge, 'cancel');
+const toCancel: ChargeUpdate = (charge) => storeRequest(charge, 'cancel');
 
 function toDeclined(ctx: SettlementContext, code: string): ChargeUpdate {
-  return async (tx, charge) => toCancel(tx, await recordDeclined(ctx, tx, charge, code));
+  return (charge) => recordDeclined(ctx, charge, code).then(() => toCancel(charge));
 }
 
 /** What follows from an intent that has been tried or closed. */
@@ -36,32 +30,25 @@ async function concluded(ctx: SettlementContext, intent: Intent): Promise<Charge
   if (intent.state === 'paid') return toFoundPayment(ctx, intent);
   if (intent.state !== 'failed' && intent.state !== 'cancelled')
     throw new ProcessorError('unknown', intent.state);
-  return async (tx, current) => {
-    let charge = current;
-    if (charge.cardId && intent.declineCode) {
-      charge = await recordDeclined(ctx, tx, charge, intent.declineCode);
-    } else if (charge.step === 'confirm') {
-      charge = await recordFailedTry(ctx, tx, charge, 'attempt_interrupted');
-    }
-    if (intent.state === 'failed') return toCancel(tx, charge);
-    await recordChargeEvent(ctx, tx, charge, 'intent_cancelled', intent.amountMinor, {
-      intentId: intent.id,
-    });
-    return saveCharge(tx, charge, { ...NO_REQUEST, cardId: null });
+  return async (charge) => {
+    if (charge.cardId && intent.declineCode) await recordDeclined(ctx, charge, intent.declineCode);
+    else if (charge.step === 'confirm') await recordFailedTry(charge, 'attempt_interrupted');
+    if (intent.state === 'failed') return toCancel(charge);
+    await charge.addToTimeline('intent_cancelled', intent.amountMinor, { intentId: intent.id });
+    await charge.save({ ...NO_REQUEST, cardId: null });
   };
 }
 
-function adopt(ctx: SettlementContext, { id: intentId, amountMinor, state }: Intent): ChargeUpdate {
-  return async (tx, charge) => {
-    const payer = await payerOf(ctx, tx, charge);
-    const next = await storeRequest(tx, charge, state === 'open' ? 'confirm' : 'cancel', {
+function adopt({ id: intentId, amountMinor, state }: Intent): ChargeUpdate {
+  return async (charge) => {
+    const payer = await payerOf(charge.ctx, charge.tx, charge);
+    await storeRequest(charge, state === 'open' ? 'confirm' : 'cancel', {
       intentId,
       requestMinor: amountMinor,
       cardId: payer?.cardId ?? null,
       card: payer?.card ?? null,
     });
-    await recordChargeEvent(ctx, tx, charge, 'intent_created', amountMinor, { intentId });
-    return next;
+    await charge.addToTimeline('intent_created', amountMinor, { intentId });
   };
 }
 
@@ -81,24 +68,22 @@ export const createIntent: Step = async (ctx, charge) => {
   // Even a first request looks: a database restored from a backup has forgotten what it charged.
   const earlier = await findLiveIntent(ctx, sessionId);
   if (earlier?.state === 'paid') return toFoundPayment(ctx, earlier);
-  if (earlier) return adopt(ctx, earlier);
+  if (earlier) return adopt(earlier);
 
-  // Starting over is safe: should the request still arrive, its intent is never confirmed.
-  const startOver: ChargeUpdate = (tx, current) => saveCharge(tx, current, NO_REQUEST);
   const payer = await payerOf(ctx, ctx.db, charge);
-  if (!payer || requestMinor !== charge.dueMinor) return startOver;
+  // Starting over is safe: should the request still arrive, its intent is never confirmed.
+  if (!payer || requestMinor !== charge.dueMinor) return dropRequest;
   const { customerId } = payer;
   const amount = money(requestMinor, currency);
   try {
     const request = { requestId: requestIdOf(charge), amount, credits: creditsOf(charge) };
-    return adopt(ctx, await ctx.processor.createIntent({ ...request, sessionId, customerId }));
+    return adopt(await ctx.processor.createIntent({ ...request, sessionId, customerId }));
   } catch (error) {
     if (!isProcessorError(error, 'conflict')) throw error;
     const made = await findLiveIntent(ctx, sessionId);
-    if (made) return adopt(ctx, made);
+    if (made) return adopt(made);
     if (charge.failedTries < TRIES_BEFORE_NEW_ID) throw error;
-    return async (tx, current) =>
-      startOver(tx, await recordFailedTry(ctx, tx, current, error.code));
+    return (current) => recordFailedTry(current, error.code).then(() => dropRequest(current));
   }
 };
 
@@ -124,7 +109,7 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
   try {
     const requestId = requestIdOf(charge);
     const intent = await processor.confirmIntent({ requestId, intentId, ...payer });
-    if (intent.state === 'paid') return (tx, current) => recordPaid(ctx, tx, current, intent);
+    if (intent.state === 'paid') return (current) => recordPaid(ctx, current, intent);
     return concluded(ctx, intent);
   } catch (error) {
     if (isProcessorError(error, 'declined')) return toDeclined(ctx, error.code);
@@ -137,7 +122,7 @@ export const confirmIntent: Step = async (ctx, charge, unsent) => {
     if (!(await payerIfCurrent(ctx, charge))) return toCancel;
     if (!chargeable) return toDeclined(ctx, 'consent_unusable');
     if (error.kind === 'rejected' || charge.failedTries < TRIES_BEFORE_NEW_ID) throw error;
-    return async (tx, current) => toCancel(tx, await recordFailedTry(ctx, tx, current, error.code));
+    return (current) => recordFailedTry(current, error.code).then(() => toCancel(current));
   }
 };
 
@@ -145,10 +130,8 @@ export const cancelIntent: Step = async (ctx, charge, unsent) => {
   const { processor } = ctx;
   const intentId = intentIdOf(charge);
   try {
-    return concluded(
-      ctx,
-      await processor.cancelIntent({ requestId: requestIdOf(charge), intentId }),
-    );
+    const intent = await processor.cancelIntent({ requestId: requestIdOf(charge), intentId });
+    return concluded(ctx, intent);
   } catch (error) {
     if (!isProcessorError(error, 'conflict', 'rejected')) throw error;
     const intent = await processor.readIntent(intentId);

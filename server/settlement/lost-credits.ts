@@ -1,8 +1,6 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context';
-import type { Db } from '../db/database';
 import { ledgerEntries } from '../db/schema/billing';
-import { postEntry, type Charge } from './charge-record';
+import type { Charge, LockedCharge } from './charge-record';
 import type { Credit } from './processor';
 
 // Each payment and refund carries the trip's credits to Airwallex. A restored database reads them
@@ -17,20 +15,19 @@ export const creditsOf = ({ entries }: Charge): Credit[] =>
 /**
  * Posts those of `credits` that the ledger lacks. They lower the cost by `atMostMinor` at most,
  * which is what Airwallex's money shows. A lower bill has taken the place of the rest.
+ * Resolves to how much they lowered it.
  */
 export async function recordLostCredits(
-  ctx: Context,
-  tx: Db,
-  charge: Charge,
+  charge: LockedCharge,
   credits: Credit[],
   atMostMinor: number,
-): Promise<Charge> {
-  let credited = charge;
+): Promise<number> {
+  const wasDueMinor = charge.dueMinor;
   for (const { id, minor: amountMinor } of credits) {
-    if ((await tx.$count(ledgerEntries, eq(ledgerEntries.id, id))) > 0) continue;
-    const credit = { id, kind: 'credit', amountMinor, reason: REASON } as const;
-    credited = await postEntry(ctx, tx, credited, credit);
+    if ((await charge.tx.$count(ledgerEntries, eq(ledgerEntries.id, id))) > 0) continue;
+    await charge.post({ id, kind: 'credit', amountMinor, reason: REASON });
   }
-  const amountMinor = Math.max(0, charge.dueMinor - credited.dueMinor - atMostMinor);
-  return postEntry(ctx, tx, credited, { kind: 'credit_reversal', amountMinor });
+  const amountMinor = Math.max(0, wasDueMinor - charge.dueMinor - atMostMinor);
+  await charge.post({ kind: 'credit_reversal', amountMinor });
+  return wasDueMinor - charge.dueMinor;
 }

@@ -1,7 +1,6 @@
 import type { SettlementContext } from './context';
-import type { Db } from '../db/database';
 import { lowerBill } from './amount-due';
-import { NO_REQUEST, postEntry, recordChargeEvent, saveCharge, type Charge } from './charge-record';
+import { NO_REQUEST, type LockedCharge } from './charge-record';
 import { recordLostCredits } from './lost-credits';
 import { payerOf } from './payer';
 import type { Intent } from './processor';
@@ -12,13 +11,12 @@ export const NO_USABLE_CARD = 'no_usable_card';
 
 export async function recordPaid(
   ctx: SettlementContext,
-  tx: Db,
-  charge: Charge,
+  charge: LockedCharge,
   { id: intentId, amountMinor: minor, credits }: Intent,
-): Promise<Charge> {
-  const { sessionId, userId, cardId, retryCardId } = charge;
+): Promise<void> {
+  const { tx, sessionId, userId, cardId, retryCardId } = charge;
   const card = cardId && intentId === charge.intentId ? charge.card : null;
-  let paid = await saveCharge(tx, charge, {
+  await charge.save({
     ...NO_REQUEST,
     intentId,
     status: 'paid',
@@ -28,35 +26,33 @@ export async function recordPaid(
     failedTries: 0,
     retryAt: null,
   });
-  const payment = { kind: 'payment', amountMinor: minor, providerId: intentId, card } as const;
-  paid = await postEntry(ctx, tx, paid, payment);
+  await charge.post({ kind: 'payment', amountMinor: minor, providerId: intentId, card });
   // A card that covered one debt and not the next still needs the rider's attention.
   if (cardId && cardId === retryCardId && !(await hasDeclinedCharge(tx, userId))) {
     await ctx.setCardStatus(tx, cardId, 'valid');
   }
-  await recordChargeEvent(ctx, tx, paid, 'paid', minor, { intentId });
-  paid = await recordLostCredits(ctx, tx, paid, credits, Math.max(0, paid.dueMinor - minor));
-  if (minor >= paid.dueMinor) return paid;
+  await charge.addToTimeline('paid', minor, { intentId });
+  await recordLostCredits(charge, credits, Math.max(0, charge.dueMinor - minor));
+  if (minor >= charge.dueMinor) return;
 
   // Only a restored database bills more than was paid: it has forgotten the off that was charged.
   ctx.log.warn({ sessionId, intentId }, 'A trip had already been charged for less');
-  return lowerBill(ctx, tx, paid, minor);
+  await lowerBill(charge, minor);
 }
 
 /** The charge becomes a debt. It stays pending if the rider has meanwhile offered another card. */
 export async function recordDeclined(
   ctx: SettlementContext,
-  tx: Db,
-  charge: Charge,
+  charge: LockedCharge,
   code: string,
-): Promise<Charge> {
-  const { userId, intentId, cardId, dueMinor: minor } = charge;
+): Promise<void> {
+  const { tx, userId, intentId, cardId, dueMinor: minor } = charge;
   if (cardId) await ctx.setCardStatus(tx, cardId, 'failed');
   const retryCardId = charge.retryCardId === cardId ? null : charge.retryCardId;
   const waitsForRider = minor > 0 && !(await payerOf(ctx, tx, { userId, retryCardId }));
   const tried = code !== NO_USABLE_CARD;
-  await recordChargeEvent(ctx, tx, charge, 'declined', minor, { intentId, code });
-  return saveCharge(tx, charge, {
+  await charge.addToTimeline('declined', minor, { intentId, code });
+  await charge.save({
     status: waitsForRider ? 'declined' : 'pending',
     debtReason: minor === 0 ? null : tried ? 'declined' : 'no_usable_card',
     retryCardId,

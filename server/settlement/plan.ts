@@ -3,16 +3,15 @@ import { overpaidMinorOf } from '../../src/lib/domain/ledger';
 import { HOUR_MS } from '../../src/lib/domain/time';
 import { closeCase } from '../cases/cases';
 import type { SettlementContext } from './context';
-import type { Db } from '../db/database';
 import type { ChargeRow } from '../db/schema/billing';
 import { recordEvent } from '../events/events';
 import {
-  queueMoneyEmail,
-  recordChargeEvent,
-  saveCharge,
+  NO_REQUEST,
   settleAt,
   withCharge,
   type Charge,
+  type ChargeUpdate,
+  type LockedCharge,
 } from './charge-record';
 import { NO_USABLE_CARD, recordDeclined } from './paid-or-declined';
 import { payerOf } from './payer';
@@ -28,29 +27,30 @@ export const hasRequestOut = ({ step }: Charge): boolean =>
 
 /** The request is sent only after this has committed. */
 export function storeRequest(
-  tx: Db,
-  charge: Charge,
+  charge: LockedCharge,
   step: (typeof REQUEST_STEPS)[number],
   changes: Partial<ChargeRow> = {},
-): Promise<Charge> {
-  return saveCharge(tx, charge, { ...changes, step, requestId: randomUUID() });
+): Promise<void> {
+  return charge.save({ ...changes, step, requestId: randomUUID() });
 }
 
+export const dropRequest: ChargeUpdate = (charge) => charge.save(NO_REQUEST);
+
 /** No money is left to move. The insurer and the rider are told how it ended. */
-async function markSettled(ctx: SettlementContext, tx: Db, charge: Charge): Promise<Charge> {
-  const { sessionId, userId } = charge;
+async function markSettled(charge: LockedCharge): Promise<void> {
+  const { ctx, tx, sessionId, userId } = charge;
   if (charge.unsettledSince) {
     await recordEvent(ctx, tx, { type: 'charge.settled', subjectId: sessionId });
-    await queueMoneyEmail(ctx, tx, charge);
+    await charge.emailRider();
   }
-  const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(ctx, tx, sessionId));
+  const watching = charge.refundedMinor > 0 && (await hasRefundToWatch(charge));
   // A refund that has failed before is not trusted until it has settled.
   const mended = charge.rejectionCode !== null && !watching;
   if (mended) await closeCase(ctx, tx, { kind: 'charge_rejected', userId, sessionId });
   const waived = charge.status === 'pending' && charge.dueMinor === 0;
-  if (waived) await recordChargeEvent(ctx, tx, charge, 'waived', 0);
-  if (watching) await settleAt(ctx, tx, charge, new Date(ctx.clock.now() + REFUND_WATCH_MS));
-  return saveCharge(tx, charge, {
+  if (waived) await charge.addToTimeline('waived', 0);
+  if (watching) await settleAt(charge, new Date(ctx.clock.now() + REFUND_WATCH_MS));
+  await charge.save({
     step: watching ? 'watch_refund' : 'idle',
     ...(waived && { status: 'paid' }),
     unsettledSince: null,
@@ -61,22 +61,17 @@ async function markSettled(ctx: SettlementContext, tx: Db, charge: Charge): Prom
 }
 
 /** Chooses the next request for a charge that has none out, from what is due and what has moved. */
-async function plan(ctx: SettlementContext, tx: Db, charge: Charge): Promise<Charge> {
-  const { dueMinor, capturedMinor, retryAt } = charge;
+async function plan(ctx: SettlementContext, charge: LockedCharge): Promise<void> {
+  const { tx, dueMinor, capturedMinor, retryAt } = charge;
   const toCharge = capturedMinor === 0 && dueMinor > 0 && charge.status === 'pending';
-  if (!toCharge && overpaidMinorOf(charge) === 0) return markSettled(ctx, tx, charge);
-  if (retryAt && retryAt.getTime() > ctx.clock.now()) {
-    await settleAt(ctx, tx, charge, retryAt);
-    return charge;
-  }
-  if (!toCharge) return storeRequest(tx, charge, 'refund');
-  if (await payerOf(ctx, tx, charge)) {
-    return storeRequest(tx, charge, 'create', { requestMinor: dueMinor });
-  }
-  return markSettled(ctx, tx, await recordDeclined(ctx, tx, charge, NO_USABLE_CARD));
+  if (!toCharge && overpaidMinorOf(charge) === 0) return markSettled(charge);
+  if (retryAt && retryAt.getTime() > ctx.clock.now()) return settleAt(charge, retryAt);
+  if (!toCharge) return storeRequest(charge, 'refund');
+  if (await payerOf(ctx, tx, charge))
+    return storeRequest(charge, 'create', { requestMinor: dueMinor });
+  await recordDeclined(ctx, charge, NO_USABLE_CARD);
+  await markSettled(charge);
 }
-
-export type ChargeUpdate = (tx: Db, current: Charge) => Promise<Charge>;
 
 /** A charge after a step. `unsent`: this worker has just stored its request, so none has sent it. */
 type Progress = { charge: Charge; unsent: boolean } | undefined;
@@ -91,13 +86,11 @@ export async function advance(
   change?: ChargeUpdate,
 ): Promise<Progress> {
   let unsent = false;
-  const charge = await withCharge(ctx, seen, async (tx, current) => {
-    const ours = current.requestId === seen.requestId;
-    const changed = ours && change ? await change(tx, current) : current;
-    const toPlan = changed.step === 'plan' || changed.step === 'watch_refund';
-    const planned = toPlan ? await plan(ctx, tx, changed) : changed;
-    unsent = planned.requestId !== current.requestId;
-    return planned;
+  const charge = await withCharge(ctx, seen, async (current) => {
+    const { requestId } = current;
+    if (requestId === seen.requestId) await change?.(current);
+    if (current.step === 'plan' || current.step === 'watch_refund') await plan(ctx, current);
+    unsent = current.requestId !== requestId;
   });
   return charge && { charge, unsent };
 }

@@ -1,9 +1,8 @@
 import type { Context } from '../context';
-import { withCharge, type Charge } from './charge-record';
+import { withCharge, type Charge, type ChargeUpdate } from './charge-record';
 import { recordDispute } from './chargebacks';
 import type { SettlementContext } from './context';
 import { recordPaid } from './paid-or-declined';
-import type { ChargeUpdate } from './plan';
 import type { Dispute, Intent } from './processor';
 import { recordRefund } from './refunds';
 
@@ -22,11 +21,9 @@ export async function readReturns(
   refunds.sort((a, b) => a.madeAt.getTime() - b.madeAt.getTime());
   // Failures first, so that the refund which replaced one is not taken for a credit.
   refunds.sort((a, b) => Number(b.status === 'failed') - Number(a.status === 'failed'));
-  const record: ChargeUpdate = async (tx, current) => {
-    let charge = current;
-    for (const refund of refunds) charge = await recordRefund(ctx, tx, charge, refund);
-    for (const dispute of disputes) charge = await recordDispute(ctx, tx, charge, dispute);
-    return charge;
+  const record: ChargeUpdate = async (charge) => {
+    for (const refund of refunds) await recordRefund(charge, refund);
+    for (const dispute of disputes) await recordDispute(charge, dispute);
   };
   return { disputes, record };
 }
@@ -42,5 +39,5 @@ export async function toFoundPayment(
   intent: Intent,
 ): Promise<ChargeUpdate> {
   const { record } = await readReturns(ctx, intent.id);
-  return async (tx, charge) => record(tx, await recordPaid(ctx, tx, charge, intent));
+  return (charge) => recordPaid(ctx, charge, intent).then(() => record(charge));
 }

@@ -4,15 +4,14 @@ import { money, toDecimal } from '../../src/lib/domain/money';
 import { DAY_MS } from '../../src/lib/domain/time';
 import { openCase } from '../cases/cases';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
-import { recordChargeEvent, saveCharge, withCharge, type Charge } from './charge-record';
+import { withCharge, type LockedCharge } from './charge-record';
 import { unpaidBy } from './unsettled';
 
 const ERASURE_WAITS_MS = 30 * DAY_MS;
 
-export async function openRejectionCase(ctx: Context, tx: Db, charge: Charge): Promise<void> {
-  const { userId, sessionId, currency, intentId, rejectionCode: code } = charge;
+export async function openRejectionCase(charge: LockedCharge): Promise<void> {
+  const { ctx, tx, userId, sessionId, currency, intentId, rejectionCode: code } = charge;
   const request = charge.capturedMinor > 0 ? 'refund' : 'charge';
   const minor = request === 'refund' ? overpaidMinorOf(charge) : charge.dueMinor;
   const evidence = { request, code, amount: toDecimal(money(minor, currency)), currency, intentId };
@@ -29,11 +28,11 @@ export async function keepRejectedAsDebts(ctx: Context, userId: string): Promise
       and(unpaidBy(userId), isNotNull(charges.rejectionCode), lte(charges.unsettledSince, since)),
     );
   for (const row of overdue) {
-    await withCharge(ctx, row, async (tx, charge) => {
-      if (charge.capturedMinor > 0 || !charge.rejectionCode) return charge;
+    await withCharge(ctx, row, async (charge) => {
+      if (charge.capturedMinor > 0 || !charge.rejectionCode) return;
       const minor = charge.dueMinor;
-      await recordChargeEvent(ctx, tx, charge, 'given_up', minor);
-      return saveCharge(tx, charge, {
+      await charge.addToTimeline('given_up', minor);
+      await charge.save({
         step: 'idle',
         requestId: null,
         ...(minor > 0 ? { status: 'declined', debtReason: 'not_collected' } : { status: 'paid' }),

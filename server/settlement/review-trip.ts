@@ -1,6 +1,6 @@
 import type { Context } from '../context';
 import { lockRider } from '../db/lock-rider';
-import { openCharge, postEntry, queueSettlement, readCharge } from './charge-record';
+import { openCharge, readCharge, readLockedCharge } from './charge-record';
 import type { SettlementContext } from './context';
 import { findLiveIntent } from './intent-steps';
 import { reviewPayment, toFoundPayment } from './read-returns';
@@ -26,18 +26,16 @@ export async function reviewTrip(ctx: SettlementContext, sessionId: string): Pro
   const recordPayment = await toFoundPayment(ctx, intent);
   await ctx.db.transaction(async (tx) => {
     await lockRider(tx, userId);
-    let charge = await readCharge(tx, sessionId);
+    let charge = await readLockedCharge(ctx, tx, sessionId);
     if (charge?.capturedMinor) return;
     charge ??= await openCharge(ctx, tx, { sessionId, userId, currency: intent.currency });
     // With no bill, the payment shows what the bill was.
     if (charge.billedMinor === 0 && !(await ctx.readTrip(tx, sessionId))?.isFree) {
-      const amountMinor = intent.credits.reduce(
-        (sum, { minor }) => sum + minor,
-        intent.amountMinor,
-      );
-      charge = await postEntry(ctx, tx, charge, { kind: 'bill', amountMinor });
+      const creditedMinor = intent.credits.reduce((sum, { minor }) => sum + minor, 0);
+      await charge.post({ kind: 'bill', amountMinor: intent.amountMinor + creditedMinor });
     }
-    await queueSettlement(ctx, tx, await recordPayment(tx, charge));
+    await recordPayment(charge);
+    await charge.queueSettlement();
   });
   return true;
 }

@@ -54,8 +54,8 @@ export async function settleCharge(ctx: SettlementContext, sessionId: string): P
   } catch (error) {
     if (!(error instanceof ProcessorError)) throw error;
     const record = error.kind === 'rejected' ? recordRejection : recordFailedTry;
-    await withCharge(ctx, charge, async (tx, current) =>
-      current.step === 'idle' ? current : record(ctx, tx, current, error.code),
-    );
+    await withCharge(ctx, charge, async (current) => {
+      if (current.step !== 'idle') await record(current, error.code);
+    });
   }
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray, min, ne, type SQL } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { charges } from '../db/schema/billing';
-import { readCharge, type Charge } from './charge-record';
+import { readCharges, type Charge } from './charge-record';
 
 /** The charges that have a job. */
 export const AT_WORK = ne(charges.step, 'idle');
@@ -16,13 +16,7 @@ const anyCharge = async (db: Db, where?: SQL): Promise<boolean> =>
 
 /** A charge that was lowered to nothing stays pending until its job has run, and is not among these. */
 export async function readUnpaidTrips(db: Db, userId: string): Promise<Charge[]> {
-  const rows = await db.select({ id: charges.sessionId }).from(charges).where(unpaidBy(userId));
-  const unpaid: Charge[] = [];
-  for (const { id } of rows) {
-    const charge = await readCharge(db, id);
-    if (charge?.dueMinor) unpaid.push(charge);
-  }
-  return unpaid;
+  return (await readCharges(db, unpaidBy(userId))).filter(({ dueMinor }) => dueMinor !== 0);
 }
 
 export async function hasUnpaidTrips(db: Db, userId: string): Promise<boolean> {

@@ -41,9 +41,9 @@ export function settlementHandlers(
  * may have been restored since.
  */
 export async function resumeSettlement(ctx: Context): Promise<void> {
-  const { sessionId, retryAt } = charges;
-  for (const charge of await ctx.db.select({ sessionId, retryAt }).from(charges).where(AT_WORK)) {
-    await settleAt(ctx, ctx.db, charge, charge.retryAt ?? new Date(ctx.clock.now()));
+  const atWork = await ctx.db.select().from(charges).where(AT_WORK);
+  for (const { sessionId, retryAt } of atWork) {
+    await settleAt({ ctx, tx: ctx.db, sessionId }, retryAt ?? new Date(ctx.clock.now()));
   }
   await hurryScan(ctx.db);
 }
