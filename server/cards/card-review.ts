@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, lte } from 'drizzle-orm';
 import { isCardExpiring, lastDayOf, warningDayOf } from '../../src/lib/domain/card';
 import type { Context } from '../context';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { paymentMethods } from '../db/schema/cards';
 import { queueEmail } from '../outbox/queue';
 import { insurersToday } from '../policy/policy';
@@ -38,8 +38,7 @@ export async function reviewCard(ctx: Context, paymentMethodId: string): Promise
   const consent = await ctx.processor.readConsent(known.consentId);
   const expiresOn = consent.card?.expiry ? lastDayOf(consent.card.expiry) : known.expiresOn;
 
-  await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, known.userId);
+  await withRiderLock(ctx.db, known.userId, async (tx) => {
     const [card] = await tx.select().from(paymentMethods).where(saved);
     if (!card) return;
     const today = await insurersToday(ctx, tx);

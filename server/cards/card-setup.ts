@@ -11,7 +11,7 @@ import {
 import { HOUR_MS } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { cardSetups, customers, paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
@@ -48,8 +48,7 @@ export async function beginCardSetup(
   const customerId = (await customerOf(ctx.db, userId)) ?? (await processor.ensureCustomer(userId));
   const intent = await processor.createSetupIntent({ setupId: id, customerId, currency });
 
-  await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  await withRiderLock(ctx.db, userId, async (tx) => {
     await refuseUnlessCardFits(tx, userId);
     await tx.insert(customers).values({ userId, customerId }).onConflictDoNothing();
     await tx.insert(cardSetups).values({ id, userId, intentId: intent.intentId, paysDebts });
@@ -96,8 +95,7 @@ export async function completeCardSetup(
   const [setup] = await ctx.db.select().from(cardSetups).where(open);
   const verified = setup && (await verifyCard(ctx.db, processor, setup));
 
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     const cards = await listCards(tx, userId);
     const [claimed] = await tx.delete(cardSetups).where(open).returning();
     if (!claimed || !verified) return found(cards.find((card) => card.id === id));

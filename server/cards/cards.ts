@@ -3,7 +3,7 @@ import type { PaymentMethod } from '../../src/lib/contract/account';
 import { isCardExpired, isCardUsable } from '../../src/lib/domain/card';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
 import { insurersToday } from '../policy/policy';
 import { found, Refusal } from '../refusal';
@@ -65,16 +65,14 @@ export async function chooseDefaultCard(
   if (byConsent && !(await ctx.processor.urgent().readConsent(consentId)).chargeable) {
     throw new Refusal('card_not_verified');
   }
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     const card = await readCard(tx);
     return payWith(ctx, tx, byConsent ? { ...card, status: 'valid' } : card);
   });
 }
 
 export function retryDebts(ctx: Context, userId: string): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     if (!(await hasUnpaidTrips(tx, userId))) return;
     const card = (await listCards(tx, userId)).find(({ isDefault }) => isDefault);
     if (!card || !(await payerOf(ctx, tx, { userId, retryCardId: card.id }))) {
@@ -93,8 +91,7 @@ export function removeCard(
   id: string,
   isCovered: IsCovered,
 ): Promise<void> {
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     const cards = await listCards(tx, userId);
     const card = found(cards.find((candidate) => candidate.id === id));
     const others = cards.filter((other) => other !== card);

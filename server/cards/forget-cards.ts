@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { cardSetups, customers, paymentMethods } from '../db/schema/cards';
 import { listCards } from './cards';
 import { isProcessorError } from '../settlement/processor';
@@ -49,8 +49,7 @@ export async function withdrawSetup(ctx: Context, setupId: string): Promise<void
 
 /** For erasure, once the deletion request is `processing` and no card can be added. Safe to repeat. */
 export async function forgetCards(ctx: Context, userId: string): Promise<void> {
-  const { cards, setups } = await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  const { cards, setups } = await withRiderLock(ctx.db, userId, async (tx) => {
     return {
       cards: await tx
         .update(paymentMethods)

@@ -16,7 +16,7 @@ import { storeSessionChange } from './store-change';
 /** Leaves most of the pool to riders while a backlog clears. */
 const RIDERS_AT_ONCE = 4;
 
-export interface Applied {
+interface Applied {
   /** The session that the message names, as it was stored before. None if the rider has no such session. */
   named: SessionRow | undefined;
   changes: CoverChange[];

@@ -1,5 +1,6 @@
 import type { Evidence } from '../../src/lib/contract/case';
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { isoOf } from '../../src/lib/domain/time';
 import { isTooOld } from '../../src/lib/domain/tour/allowance';
 import { switchedOff, wouldUndoOutcome } from '../../src/lib/domain/tour/off';
 import { applyChange, type CoverChange, type CoverRecord } from '../../src/lib/domain/tour/record';
@@ -12,9 +13,7 @@ import {
 import { closeCase, holdForCase, openCase } from '../cases/cases';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-
-const iso = (timeMs: number | null): string | null =>
-  timeMs === null ? null : new Date(timeMs).toISOString();
+import { reviewStepsOf } from './reviews';
 
 const priceOf = (session: TourSession): string =>
   toDecimal(money(priceMinorOf(session), session.rates.dailyCap.currency));
@@ -22,9 +21,9 @@ const priceOf = (session: TourSession): string =>
 function factsOf(session: TourSession): Record<string, string | null> {
   const { status, period, rates } = session;
   return {
-    startedAt: iso(period.startedAtMs),
+    startedAt: isoOf(period.startedAtMs),
     ...(status.state === 'ended' && {
-      endedAt: iso(status.endedAtMs),
+      endedAt: isoOf(status.endedAtMs),
       endReason: status.endReason,
     }),
     amount: priceOf(session),
@@ -40,8 +39,8 @@ function lateOffEvidence({ sessions }: CoverRecord, session: TourSession, nowMs:
   const overLimit = isTooOld(session, nowMs) ? 'over_30_days' : 'past_allowance';
   return {
     cause: wouldUndoOutcome(sessions, session) ? 'undoes_outcome' : overLimit,
-    offAt: iso(session.lateOffAtMs),
-    receivedAt: iso(nowMs),
+    offAt: isoOf(session.lateOffAtMs),
+    receivedAt: isoOf(nowMs),
     ...ifAccepted(session),
     renewals: onwardFrom(sessions, session)
       .slice(1)
@@ -65,18 +64,15 @@ export async function updateCases(
     for (const kind of openCasesOf(was)) {
       if (!open.includes(kind)) await closeCase(ctx, tx, { kind, ...about });
     }
-    if (open.includes('late_off') && now.lateOffAtMs !== was.lateOffAtMs) {
-      await openCase(ctx, tx, {
-        kind: 'late_off',
-        ...about,
-        evidence: lateOffEvidence(record, now, nowMs),
-      });
+    if (reviewStepsOf(was, now).includes('off_in_review')) {
+      const evidence = lateOffEvidence(record, now, nowMs);
+      await openCase(ctx, tx, { kind: 'late_off', ...about, evidence });
     }
     if (!open.includes('unconfirmed_cover')) continue;
     const key = { kind: 'unconfirmed_cover', ...about } as const;
     const evidence = {
       ...factsOf(now),
-      abandonedAt: iso(now.abandonedAtMs),
+      abandonedAt: isoOf(now.abandonedAtMs),
       afterRestore: now.restoredAtMs !== null,
     };
     await openCase(ctx, tx, { ...key, evidence });

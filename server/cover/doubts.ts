@@ -6,13 +6,8 @@ import { doubts } from '../db/schema/sessions';
 
 const MOST_LISTED = 100;
 
-export function toDoubt({
-  sessionId,
-  kind,
-  at,
-  worth,
-  counted,
-}: typeof doubts.$inferSelect): RiderRecord['doubts'][number] {
+export function toDoubt(row: typeof doubts.$inferSelect): RiderRecord['doubts'][number] {
+  const { sessionId, kind, at, worth, counted } = row;
   const worthDays = Math.round((100 * worth) / WORTH_OF_A_DAY) / 100;
   return { sessionId, kind, at: at.toISOString(), worthDays, counted };
 }

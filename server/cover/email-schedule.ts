@@ -1,14 +1,10 @@
 import { warningsFor, type Warning } from '../../src/lib/domain/period';
 import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import type { SessionChange } from '../../src/lib/domain/tour/record';
-import {
-  isAbandonInReview,
-  isOffInReview,
-  isOpen,
-  isWithheld,
-} from '../../src/lib/domain/tour/tour';
+import { isOpen, isWithheld } from '../../src/lib/domain/tour/tour';
 import type { SessionRow } from '../db/schema/sessions';
 import type { CoverEmailKind } from '../outbox/kinds';
+import { reviewStepsOf } from './reviews';
 import { toTourSession } from './session-row';
 
 // Which e-mails cover calls for, and when. Each is dropped if it is untrue when its turn comes.
@@ -44,22 +40,11 @@ export function scheduleOf(row: SessionRow): { kind: CoverEmailKind; atMs: numbe
   ];
 }
 
-/** That a case has opened, or how it came out. */
-function aboutReview({ before, after }: SessionChange): CoverEmailKind | null {
-  if (isOffInReview(after) && after.lateOffAtMs !== before.lateOffAtMs) return 'off_in_review';
-  if (after.refusedOffAtMs !== before.refusedOffAtMs) return 'off_refused';
-  if (isOffInReview(before) && !isOffInReview(after)) return 'off_accepted';
-  if (isAbandonInReview(after) && !isAbandonInReview(before)) return 'abandon_in_review';
-  if (after.verdict === before.verdict || after.verdict === 'billed') return null;
-  return after.verdict;
-}
-
 /** `row` has the change in it. A new bill brings an e-mail of its own, with the trip's times. */
 export function emailsAbout(
-  change: SessionChange,
+  { cause, before, after }: SessionChange,
   { row, billChanged, nowMs }: { row: SessionRow; billChanged: boolean; nowMs: number },
 ): CoverEmail[] {
-  const { cause, before, after } = change;
   const { status, renewalOf } = after;
   // Time enough for a phone to say what it knows, after which there is nothing to tell.
   const atMs = nowMs + UNCONFIRMED_AFTER_MS;
@@ -77,8 +62,9 @@ export function emailsAbout(
       ? [{ kind: 'started' }]
       : [];
   }
-  const review = aboutReview(change);
-  if (review) return [{ kind: review }];
+  const [step] = reviewStepsOf(before, after);
+  if (step) return [{ kind: step }];
+  if (after.verdict === 'waived' && before.verdict !== 'waived') return [{ kind: 'waived' }];
   if (status === before.status) return [];
   if (!isOpen(before.status)) return billChanged ? [] : [{ kind: 'end_corrected' }];
   if (status.endReason === 'auto_off') return [{ kind: 'ran_out' }];

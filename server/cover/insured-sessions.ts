@@ -6,6 +6,7 @@ import type {
 } from '../../src/lib/contract/insured-session';
 import { plateKey, samePlate } from '../../src/lib/domain/plate';
 import { idsOfReference } from '../../src/lib/domain/session';
+import { isoOf } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
@@ -23,8 +24,6 @@ type Filter = Omit<SessionFilter, 'from' | 'to'> & {
   cursor?: string;
   ids?: string[];
 };
-
-const iso = (moment: Date | null): string | null => moment?.toISOString() ?? null;
 
 async function read(
   ctx: Context,
@@ -46,11 +45,11 @@ async function read(
     seq,
     endToken: undefined,
     registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
-    seenAt: iso(row.seenAt),
-    restoredAt: iso(row.restoredAt),
-    deviceEndedAt: iso(row.deviceEndedAt),
-    endReceivedAt: iso(row.endReceivedAt),
-    abandonedAt: iso(row.abandonedAt),
+    seenAt: isoOf(row.seenAt),
+    restoredAt: isoOf(row.restoredAt),
+    deviceEndedAt: isoOf(row.deviceEndedAt),
+    endReceivedAt: isoOf(row.endReceivedAt),
+    abandonedAt: isoOf(row.abandonedAt),
     late: row.late,
   }));
 }

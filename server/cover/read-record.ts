@@ -21,15 +21,13 @@ const idsToRead = (userId: SQLWrapper, sessionId: SQLWrapper | null) => sql`arra
   select id from back union all select id from onward
   union all select id from sessions where user_id = ${userId} and state in ('active', 'scheduled'))`;
 
+interface Subject {
+  userId: string;
+  sessionId: string | null;
+}
+
 const selectRecord = prepared(
-  (
-    db,
-    {
-      userId,
-      sessionId,
-      since,
-    }: Placeholders<{ userId: string; sessionId: string | null; since: string }>,
-  ) =>
+  (db, { userId, sessionId, since }: Placeholders<Subject & { since: string }>) =>
     db
       .select({
         allowanceDays: policy.lateAllowanceDays,
@@ -45,7 +43,7 @@ const selectRecord = prepared(
 /** All that the rules need for a message about this session, or about none. Hold the rider's lock. */
 export async function readRecord(
   tx: Db,
-  { userId, sessionId }: { userId: string; sessionId: string | null },
+  { userId, sessionId }: Subject,
   nowMs: number,
 ): Promise<{ record: CoverRecord; rows: SessionRow[] }> {
   const since = new Date(nowMs - ALLOWANCE_WINDOW_MS).toISOString();

@@ -31,11 +31,8 @@ export function renew(ctx: Context, sessionId: string, request: CoverRequest): P
 
     // A refusal from here on takes back all that the message has stored.
     const renewal = { id, rates: quotedRates(request) };
-    const { changes } = await applyMessage(ctx, tx, userId, {
-      kind: 'renewal',
-      sessionId,
-      renewal,
-    });
+    const message = { kind: 'renewal', sessionId, renewal } as const;
+    const { changes } = await applyMessage(ctx, tx, userId, message);
     for (const change of changes) {
       if (change.kind === 'renewal_refused') throw new Refusal(change.code);
       if (change.kind !== 'renewal_booked') continue;

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
+import { isoOf } from '../../src/lib/domain/time';
 import type { Context } from '../context';
-import type { Db } from '../db/database';
 import { earlyAbandons, sessions } from '../db/schema/sessions';
 import { recordTransition } from '../db/transitions';
 import { spendAsRider } from '../http/rate-limit';
@@ -31,11 +31,8 @@ export function endSession(
   deviceEndedAt: Date | null,
 ): Promise<void> {
   const at = new Date(ctx.clock.now());
-  const off = {
-    kind: 'off',
-    sessionId,
-    deviceEndedAtMs: deviceEndedAt && deviceEndedAt.getTime(),
-  } as const;
+  const deviceEndedAtMs = deviceEndedAt && deviceEndedAt.getTime();
+  const off = { kind: 'off', sessionId, deviceEndedAtMs } as const;
   return ctx.db.transaction(async (tx) => {
     const { named, changes } = await applyMessage(ctx, tx, userId, off, at.getTime());
     const { state, endReceivedAt } = found(named);
@@ -46,7 +43,7 @@ export function endSession(
     if (changedIt || endReceivedAt || state === 'failed') return;
     // Cover had already ended. The first off is evidence all the same.
     await saveSession(tx, sessionId, { deviceEndedAt, endReceivedAt: at });
-    const detail = { deviceEndedAt: deviceEndedAt && deviceEndedAt.toISOString() };
+    const detail = { deviceEndedAt: isoOf(deviceEndedAt) };
     await recordTransition(tx, {
       sessionId,
       at,
@@ -57,27 +54,17 @@ export function endSession(
   });
 }
 
-export function abandonSession(ctx: Context, key: SessionKey): Promise<void> {
+export function abandonSession(ctx: Context, { id: sessionId, userId }: SessionKey): Promise<void> {
   const nowMs = ctx.clock.now();
   return ctx.db.transaction(async (tx) => {
-    const abandon = { kind: 'abandon', sessionId: key.id } as const;
-    const { named } = await applyMessage(ctx, tx, key.userId, abandon, nowMs);
-    if (!named) await abandonEarly(ctx, tx, key, nowMs);
+    const { named } = await applyMessage(ctx, tx, userId, { kind: 'abandon', sessionId }, nowMs);
+    if (named) return;
+    if ((await tx.$count(sessions, eq(sessions.id, sessionId))) > 0) throw new Refusal('not_found');
+    // It has come before its upload.
+    await spendAsRider(ctx, userId, EARLY_ABANDONS_PER_RIDER, tx);
+    const receivedAt = new Date(nowMs);
+    await tx.insert(earlyAbandons).values({ userId, sessionId, receivedAt }).onConflictDoNothing();
   });
-}
-
-async function abandonEarly(
-  ctx: Context,
-  tx: Db,
-  { id: sessionId, userId }: SessionKey,
-  nowMs: number,
-): Promise<void> {
-  if ((await tx.$count(sessions, eq(sessions.id, sessionId))) > 0) throw new Refusal('not_found');
-  await spendAsRider(ctx, userId, EARLY_ABANDONS_PER_RIDER, tx);
-  await tx
-    .insert(earlyAbandons)
-    .values({ userId, sessionId, receivedAt: new Date(nowMs) })
-    .onConflictDoNothing();
 }
 
 export function acknowledgeEndNotice(ctx: Context, { id, userId }: SessionKey): Promise<void> {

@@ -2,20 +2,14 @@ import type { Quote, Session } from '../../src/lib/contract/session';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { balanceOf } from '../../src/lib/domain/ledger';
 import { taxMinorIn } from '../../src/lib/domain/tax';
-import {
-  billedHoursOf,
-  dueMinorOf,
-  isAbandonInReview,
-  isOffInReview,
-  isOpen,
-  isWithheld,
-  type TourSession,
-} from '../../src/lib/domain/tour/tour';
+import { isoOf } from '../../src/lib/domain/time';
+import { billedHoursOf, dueMinorOf, isOpen, isWithheld } from '../../src/lib/domain/tour/tour';
 import type { Context } from '../context';
 import { sessions, type SessionRow } from '../db/schema/sessions';
 import { paymentRecordOf, toPayment, type PaymentRecord } from '../ledger/payment-view';
 import { photoUrl } from '../photos/url';
 import { endTokenOf } from './end-token';
+import { lateOffOf, reviewOf } from './reviews';
 import { asOf, RENEWAL_ID, toTourSession } from './session-row';
 
 /** What to select from `sessions` for `toSession`. */
@@ -25,7 +19,7 @@ export const SESSION_VIEW = {
   payment: paymentRecordOf(sessions.id),
 };
 
-export interface SessionView {
+interface SessionView {
   row: SessionRow;
   renewalId: string | null;
   payment: PaymentRecord | null;
@@ -36,47 +30,14 @@ export type QuotedRow = Pick<
   'hourlyRateMinor' | 'dailyCapMinor' | 'currency' | 'termsVersion'
 >;
 
-export function toQuote({
-  hourlyRateMinor,
-  dailyCapMinor,
-  currency,
-  termsVersion,
-}: QuotedRow): Quote {
+export function toQuote(row: QuotedRow): Quote {
+  const { currency, termsVersion } = row;
   return {
-    hourlyRate: toDecimal(money(hourlyRateMinor, currency)),
-    dailyCap: toDecimal(money(dailyCapMinor, currency)),
+    hourlyRate: toDecimal(money(row.hourlyRateMinor, currency)),
+    dailyCap: toDecimal(money(row.dailyCapMinor, currency)),
     currency,
     termsVersion,
   };
-}
-
-function offReviewOf(session: TourSession): Session['review'] {
-  if (isOffInReview(session)) return { of: 'off', status: 'open' };
-  if (session.lateOffAtMs !== null) return { of: 'off', status: 'accepted' };
-  return session.refusedOffAtMs === null ? null : { of: 'off', status: 'refused' };
-}
-
-function abandonReviewOf(session: TourSession): Session['review'] {
-  const { status, verdict, abandonedAtMs } = session;
-  if (isAbandonInReview(session)) return { of: 'abandon', status: 'open' };
-  if (verdict === 'abandon_refused') return { of: 'abandon', status: 'refused' };
-  const isAccepted = verdict === 'waived' && status.state === 'failed' && abandonedAtMs !== null;
-  return isAccepted ? { of: 'abandon', status: 'accepted' } : null;
-}
-
-/** What the insurer has yet to decide, or else the latest. No abandon follows a confirmation. */
-function reviewOf(session: TourSession): Session['review'] {
-  const [off, abandon] = [offReviewOf(session), abandonReviewOf(session)];
-  const offLeads =
-    session.confirmation !== 'none' || (isOffInReview(session) && !isAbandonInReview(session));
-  return offLeads ? (off ?? abandon) : (abandon ?? off);
-}
-
-function lateOffOf(row: SessionRow, session: TourSession): Session['lateOff'] {
-  const offAt = (row.lateOffAt ?? row.refusedOffAt)?.toISOString();
-  const status = offReviewOf(session)?.status;
-  if (!offAt || status === 'accepted') return null;
-  return { offAt, status: status === 'open' ? 'in_review' : 'refused' };
 }
 
 function sumInsuredOf({ declaredValueMinor, declaredValueCurrency }: SessionRow): string | null {
@@ -105,9 +66,9 @@ export function toSession(
     userId: row.userId,
     state: row.state,
     requestedAt: row.requestedAt.toISOString(),
-    startedAt: row.startedAt?.toISOString() ?? null,
-    endedAt: row.endedAt?.toISOString() ?? null,
-    autoOffAt: row.autoOffAt?.toISOString() ?? null,
+    startedAt: isoOf(row.startedAt),
+    endedAt: isoOf(row.endedAt),
+    autoOffAt: isoOf(row.autoOffAt),
     endReason: row.endReason,
     insurerReason: row.insurerReason,
     confirmed: row.confirmation === 'confirmed',
@@ -116,7 +77,7 @@ export function toSession(
     renewal:
       renewalId && row.autoOffAt ? { id: renewalId, startsAt: row.autoOffAt.toISOString() } : null,
     renewalOf: row.renewalOf,
-    lateOff: lateOffOf(row, session),
+    lateOff: lateOffOf(session),
     review: reviewOf(session),
     photoFrontUrl: row.photoFrontId && photoUrl(row.photoFrontId),
     photoRearUrl: row.photoRearId && photoUrl(row.photoRearId),

@@ -77,12 +77,8 @@ export async function storeSessionChange(ctx: Context, tx: Db, step: Step): Prom
   // The rider may try again with the same photos.
   if (state === 'failed') await tx.delete(photoClaims).where(eq(photoClaims.sessionId, sessionId));
   for (const { atMs, ...email } of emailsAbout(change, { row, billChanged, nowMs })) {
-    await queueEmail(
-      ctx,
-      tx,
-      { userId, subjectId: sessionId, ...email },
-      atMs ? new Date(atMs) : undefined,
-    );
+    const startAfter = atMs ? new Date(atMs) : undefined;
+    await queueEmail(ctx, tx, { userId, subjectId: sessionId, ...email }, startAfter);
   }
   return row;
 }

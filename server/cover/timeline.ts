@@ -1,18 +1,12 @@
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { isoOf } from '../../src/lib/domain/time';
 import type { SessionChange } from '../../src/lib/domain/tour/record';
-import {
-  billedHoursOf,
-  dueMinorOf,
-  isAbandonInReview,
-  isOffInReview,
-  isWithheld,
-} from '../../src/lib/domain/tour/tour';
+import { billedHoursOf, dueMinorOf, isWithheld } from '../../src/lib/domain/tour/tour';
 import type { SessionRow } from '../db/schema/sessions';
 import type { Transition } from '../db/transitions';
+import { reviewStepsOf, type ReviewStep } from './reviews';
 
 type Entry = Pick<Transition, 'event' | 'detail'>;
-
-const iso = (moment: Date | null): string | null => moment && moment.toISOString();
 
 const ENDINGS = { rider: 'ended', auto_off: 'auto_off', insurer: 'ended_by_insurer' };
 
@@ -30,26 +24,19 @@ function resultOf({ before, after }: SessionChange): string | null {
 
 /** What came to bring the change about, where its result alone does not say. */
 function occasionsOf({ cause, before, after }: SessionChange, row: SessionRow): Entry[] {
-  const off = (event: string, at: Date | null): Entry => ({
-    event,
-    detail: { deviceEndedAt: iso(at) },
-  });
-  const isRefused = after.refusedOffAtMs !== before.refusedOffAtMs;
+  const off = (event: string, at: Date | null) => ({ event, detail: { deviceEndedAt: isoOf(at) } });
+  const ofStep: Record<ReviewStep, Entry> = {
+    off_in_review: off('earlier_off_received', row.lateOffAt),
+    off_refused: off('earlier_off_refused', row.refusedOffAt),
+    off_accepted: off('earlier_off_accepted', row.lateOffAt),
+    abandon_in_review: { event: 'abandon_received' },
+    abandon_refused: { event: 'abandon_refused' },
+  };
+  const isShown = cause === 'seen' || cause === 'renewal';
   return [
     cause === 'time_lost' && { event: 'restored' },
-    (cause === 'seen' || cause === 'renewal') &&
-      after.confirmation !== before.confirmation && { event: 'seen' },
-    isOffInReview(after) &&
-      after.lateOffAtMs !== before.lateOffAtMs &&
-      off('earlier_off_received', row.lateOffAt),
-    isRefused && off('earlier_off_refused', row.refusedOffAt),
-    isOffInReview(before) &&
-      !isOffInReview(after) &&
-      !isRefused &&
-      off('earlier_off_accepted', row.lateOffAt),
-    isAbandonInReview(after) && !isAbandonInReview(before) && { event: 'abandon_received' },
-    after.verdict === 'abandon_refused' &&
-      before.verdict !== after.verdict && { event: 'abandon_refused' },
+    isShown && after.confirmation !== before.confirmation && { event: 'seen' },
+    ...reviewStepsOf(before, after).map((step) => ofStep[step]),
   ].filter((entry) => entry !== false);
 }
 
@@ -62,8 +49,8 @@ export function timelineEntriesOf(change: SessionChange, row: SessionRow): Entry
     from: before.status.state,
     to: row.state,
     ...(row.state !== 'active' && {
-      endedAt: iso(row.endedAt),
-      deviceEndedAt: iso(row.deviceEndedAt),
+      endedAt: isoOf(row.endedAt),
+      deviceEndedAt: isoOf(row.deviceEndedAt),
       byAbandon: row.abandonedAt !== null,
       late: row.late,
       billedHours: billedHoursOf(after),

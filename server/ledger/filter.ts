@@ -38,12 +38,6 @@ export function entriesMatching(
 /** The place of the entry that a list's cursor names. */
 export async function placeOf(db: Db, cursor: string | undefined): Promise<Place | undefined> {
   if (cursor === undefined) return undefined;
-  return found(
-    (
-      await db
-        .select(PLACE)
-        .from(ledgerEntries)
-        .where(eq(seq, Number(cursor)))
-    )[0],
-  );
+  const named = eq(seq, Number(cursor));
+  return found((await db.select(PLACE).from(ledgerEntries).where(named))[0]);
 }

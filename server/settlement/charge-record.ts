@@ -4,7 +4,7 @@ import { money, toDecimal } from '../../src/lib/domain/money';
 import { taxMinorOfEntry, type TaxRate } from '../../src/lib/domain/tax';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { prepared, preparedUpdate, type Placeholders } from '../db/prepared';
 import { charges, type ChargeRow } from '../db/schema/billing';
 import { recordTransition, type Transition } from '../db/transitions';
@@ -135,8 +135,7 @@ export function withCharge(
   { userId, sessionId }: Pick<ChargeRow, 'userId' | 'sessionId'>,
   change: ChargeUpdate,
 ): Promise<Charge | undefined> {
-  return ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  return withRiderLock(ctx.db, userId, async (tx) => {
     const charge = await readLockedCharge(ctx, tx, sessionId);
     if (charge) await change(charge);
     return charge;

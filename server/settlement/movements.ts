@@ -58,6 +58,7 @@ const TOTAL_OF = {
 export async function compareWithLedger(db: Db, page: Movement[]): Promise<Compared[]> {
   if (page.length === 0) return [];
   const ids = page.map((movement) => movement.providerId);
+  const intentIds = page.map((movement) => movement.intentId);
   const { kind, amountMinor, providerId } = ledgerEntries;
   const entries = await db
     .select({ kind, minor: amountMinor, providerId })
@@ -66,12 +67,7 @@ export async function compareWithLedger(db: Db, page: Movement[]): Promise<Compa
   const trips = await db
     .select({ sessionId: charges.sessionId, intentId: charges.intentId })
     .from(charges)
-    .where(
-      inArray(
-        charges.intentId,
-        page.map(({ intentId }) => intentId),
-      ),
-    );
+    .where(inArray(charges.intentId, intentIds));
   const known = page.some(({ dispute }) => dispute)
     ? await db.select().from(disputes).where(inArray(disputes.id, ids))
     : [];
@@ -81,11 +77,9 @@ export async function compareWithLedger(db: Db, page: Movement[]): Promise<Compa
     const its = entries.filter((entry) => entry.providerId === movement.providerId);
     const ledgerMinor = its.length > 0 ? balanceOf(its)[TOTAL_OF[movement.kind]] : null;
     const trip = trips.find(({ intentId }) => intentId === movement.intentId);
+    const stored = known.find((row) => row.id === dispute?.id);
     const isUnrecorded = dispute
-      ? isDisputeUnrecorded(
-          known.find((row) => row.id === dispute.id),
-          dispute,
-        )
+      ? isDisputeUnrecorded(stored, dispute)
       : (ledgerMinor ?? 0) !== movement.minor || (intent?.state === 'processing' && !trip);
     const sessionId = trip?.sessionId ?? id.safeParse(intent?.orderId).data ?? null;
     return { ...movement, ledgerMinor, sessionId, isUnrecorded };

@@ -1,5 +1,5 @@
 import type { Context } from '../context';
-import { lockRider } from '../db/lock-rider';
+import { withRiderLock } from '../db/lock-rider';
 import { openCharge, readCharge, readLockedCharge } from './charge-record';
 import type { SettlementContext } from './context';
 import { findLiveIntent } from './intent-steps';
@@ -24,8 +24,7 @@ export async function reviewTrip(ctx: SettlementContext, sessionId: string): Pro
 
   const { userId } = trip;
   const recordPayment = await toFoundPayment(ctx, intent);
-  await ctx.db.transaction(async (tx) => {
-    await lockRider(tx, userId);
+  await withRiderLock(ctx.db, userId, async (tx) => {
     let charge = await readLockedCharge(ctx, tx, sessionId);
     if (charge?.capturedMinor) return;
     charge ??= await openCharge(ctx, tx, { sessionId, userId, currency: intent.currency });

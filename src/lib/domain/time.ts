@@ -6,6 +6,11 @@ export const DAY_MS = 24 * HOUR_MS;
 /** A day on the calendar, as `YYYY-MM-DD`. These compare correctly as strings. */
 export type CalendarDate = string;
 
+/** A moment as the API writes it. */
+export function isoOf(moment: Date | number | null): string | null {
+  return moment === null ? null : new Date(moment).toISOString();
+}
+
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 /** Each vehicle's switch asks for today at every change of state, and Intl is slow to answer. */
