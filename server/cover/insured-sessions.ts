@@ -10,13 +10,14 @@ import { isoOf } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
 import type { Sequenced } from '../db/paging';
+import { prepared, type Placeholders } from '../db/prepared';
 import { charges } from '../db/schema/billing';
 import { sessions, transitions } from '../db/schema/sessions';
 import { photoUrl } from '../photos/url';
 import { platesFitting } from './coverage';
 import { conditionsFor } from './session-filters';
 import { lastBilledFirst, lastStartedFirst, newestFirst } from './session-order';
-import { SESSION_VIEW, toSession } from './session-view';
+import { SESSION_VIEW, toSession, type SessionView } from './session-view';
 
 type Filter = Omit<SessionFilter, 'from' | 'to'> & {
   from?: Date;
@@ -25,24 +26,11 @@ type Filter = Omit<SessionFilter, 'from' | 'to'> & {
   ids?: string[];
 };
 
-async function read(
-  ctx: Context,
-  where: SQL | undefined,
-  limit: number,
-  nowMs: number,
-  order = newestFirst(),
-): Promise<Sequenced<InsuredSession>[]> {
-  const rows = await ctx.db
-    .select({ ...SESSION_VIEW, seq: sql`${order.seq}`.mapWith(Number) })
-    .from(sessions)
-    // The database leaves this out unless a condition or the order reads it.
-    .leftJoin(charges, eq(charges.sessionId, sessions.id))
-    .where(and(where, order.afterCursor))
-    .orderBy(...order.by)
-    .limit(limit);
-  return rows.map(({ row, seq, ...view }) => ({
-    ...toSession(ctx, { row, ...view }, nowMs),
-    seq,
+function toInsuredSession(ctx: Context, view: SessionView, nowMs?: number) {
+  const { row } = view;
+  return {
+    ...toSession(ctx, view, nowMs),
+    seq: row.seq,
     endToken: undefined,
     registrationPhotoUrl: row.registrationPhotoId && photoUrl(row.registrationPhotoId),
     seenAt: isoOf(row.seenAt),
@@ -51,14 +39,19 @@ async function read(
     endReceivedAt: isoOf(row.endReceivedAt),
     abandonedAt: isoOf(row.abandonedAt),
     late: row.late,
-  }));
+  };
 }
+
+const selectSession = prepared((db, { id }: Placeholders<{ id: string }>) =>
+  db.select(SESSION_VIEW).from(sessions).where(eq(sessions.id, id)),
+);
 
 export async function readInsuredSession(
   ctx: Context,
   id: string,
 ): Promise<Sequenced<InsuredSession> | undefined> {
-  return (await read(ctx, eq(sessions.id, id), 1, ctx.clock.now()))[0];
+  const [view] = await selectSession(ctx.db, { id });
+  return view && toInsuredSession(ctx, view);
 }
 
 function withReference(reference: string): SQL {
@@ -95,8 +88,17 @@ export async function listInsuredSessions(
   const parts = await conditionsFor(ctx.db, filter, where, nowMs);
   const trips = new Map<string, Sequenced<InsuredSession>>();
   for (const part of parts) {
-    for (const trip of await read(ctx, and(where, part), limit, nowMs, order))
-      trips.set(trip.id, trip);
+    const rows = await ctx.db
+      .select({ ...SESSION_VIEW, seq: sql`${order.seq}`.mapWith(Number) })
+      .from(sessions)
+      // The database leaves this out unless a condition or the order reads it.
+      .leftJoin(charges, eq(charges.sessionId, sessions.id))
+      .where(and(where, part, order.afterCursor))
+      .orderBy(...order.by)
+      .limit(limit);
+    for (const { seq, ...view } of rows) {
+      trips.set(view.row.id, { ...toInsuredSession(ctx, view, nowMs), seq });
+    }
   }
   return [...trips.values()].sort(order.compare).slice(0, limit);
 }

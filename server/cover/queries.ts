@@ -14,6 +14,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { UNCONFIRMED_AFTER_MS } from '../../src/lib/domain/tour/allowance';
 import { moneyMovedFor } from '../ledger/conditions';
 import type { Db } from '../db/database';
+import { prepared, type Placeholders } from '../db/prepared';
 import { doubts, earlyAbandons, sessions, type SessionRow } from '../db/schema/sessions';
 import { IS_OPEN } from './session-row';
 
@@ -33,10 +34,17 @@ export function hasOpenCover(db: Db, userId: string): Promise<boolean> {
   return anySession(db, eq(sessions.userId, userId), IS_OPEN);
 }
 
+const selectOpen = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.userId, userId), IS_OPEN))
+    .orderBy(sessions.startedAt),
+);
+
 /** As stored, so some may have run out. Each comes before its renewal. */
 export function readOpenSessions(db: Db, userId: string): Promise<SessionRow[]> {
-  const open = and(eq(sessions.userId, userId), IS_OPEN);
-  return db.select().from(sessions).where(open).orderBy(sessions.startedAt);
+  return selectOpen(db, { userId });
 }
 
 /** Cover that has run out does not count, even before the sweep has closed its session. */

@@ -19,7 +19,7 @@ export const SESSION_VIEW = {
   payment: paymentRecordOf(sessions.id),
 };
 
-interface SessionView {
+export interface SessionView {
   row: SessionRow;
   renewalId: string | null;
   payment: PaymentRecord | null;

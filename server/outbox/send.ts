@@ -1,12 +1,22 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { SNAPSHOT } from '../db/database';
+import { prepared, type Placeholders } from '../db/prepared';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
 import { users } from '../db/schema/riders';
 import type { Draft, EmailFacts, WriteEmail } from './draft';
 import type { QueuedEmail } from './kinds';
 import { isRefusedForGood } from './mailer';
+
+const selectRider = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .select({ address: users.email, deletion: deletionRequests, policy })
+    .from(users)
+    .leftJoin(deletionRequests, eq(deletionRequests.userId, users.id))
+    .crossJoin(policy)
+    .where(eq(users.id, userId)),
+);
 
 async function deliver(ctx: Context, facts: EmailFacts, draft: Draft): Promise<void> {
   const { to = facts.address, subject } = draft;
@@ -28,12 +38,7 @@ export async function sendEmail(
   write: WriteEmail,
 ): Promise<void> {
   const written = await ctx.db.transaction(async (db) => {
-    const [rider] = await db
-      .select({ address: users.email, deletion: deletionRequests, policy })
-      .from(users)
-      .leftJoin(deletionRequests, eq(deletionRequests.userId, users.id))
-      .crossJoin(policy)
-      .where(eq(users.id, userId));
+    const [rider] = await selectRider(db, { userId });
     if (!rider) return null;
     const facts = { ...rider, userId, subjectId };
     const draft = await write({ ...ctx, db }, facts);

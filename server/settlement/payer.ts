@@ -4,6 +4,7 @@ import { isCardExpired } from '../../src/lib/domain/card';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import type { Context } from '../context';
 import type { Db } from '../db/database';
+import { prepared, type Placeholders } from '../db/prepared';
 import { type ChargeRow } from '../db/schema/billing';
 import { customers, paymentMethods } from '../db/schema/cards';
 import { policy } from '../db/schema/policy';
@@ -16,18 +17,22 @@ export interface Payer {
   methodId: string;
 }
 
+const selectDefaultCard = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
+  db
+    .select({ card: paymentMethods, customerId: customers.customerId, timeZone: policy.timeZone })
+    .from(paymentMethods)
+    .innerJoin(customers, eq(customers.userId, paymentMethods.userId))
+    .crossJoin(policy)
+    .where(and(eq(paymentMethods.userId, userId), sql`${paymentMethods.isDefault}`)),
+);
+
 /** The default card, unless it has expired, or has failed and the rider has not asked for it again. */
 export async function payerOf(
   { clock }: Context,
   db: Db,
   charge: Pick<ChargeRow, 'userId' | 'retryCardId'>,
 ): Promise<Payer | null> {
-  const [row] = await db
-    .select({ card: paymentMethods, customerId: customers.customerId, timeZone: policy.timeZone })
-    .from(paymentMethods)
-    .innerJoin(customers, eq(customers.userId, paymentMethods.userId))
-    .crossJoin(policy)
-    .where(and(eq(paymentMethods.userId, charge.userId), sql`${paymentMethods.isDefault}`));
+  const [row] = await selectDefaultCard(db, { userId: charge.userId });
   if (!row) return null;
   const { card, customerId, timeZone } = row;
   if (isCardExpired(card, calendarDateAt(clock.now(), timeZone))) return null;
