@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { Quote } from '../../src/lib/contract/session';
 import type { Rates } from '../../src/lib/domain/billing';
 import { parseDecimal } from '../../src/lib/domain/money';
@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import type { Db } from '../db/database';
 import { prepared, type Placeholders } from '../db/prepared';
 import { photoClaims, sessions, type SessionRow } from '../db/schema/sessions';
-import { recordTransition } from '../db/transitions';
+import { transitionInsert, type Transition } from '../db/transitions';
 import { recordEvent } from '../events/events';
 import type { UploadedPhoto } from '../photos/spool';
 import { found, Refusal } from '../refusal';
@@ -50,11 +50,11 @@ export function insertAbandoned(
   renewalOf?: string,
 ): Promise<SessionRow> {
   const failed = { state: 'failed', abandonedAt: new Date(ctx.clock.now()) } as const;
-  return insert(ctx, tx, { ...termsOf(request, facts), renewalOf, ...failed });
+  return insert(ctx, tx, [], { ...termsOf(request, facts), renewalOf, ...failed });
 }
 
 /** Refuses a quote that has changed, and photos that another trip holds. */
-export async function insertCover(
+export function insertCover(
   ctx: Context,
   tx: Db,
   request: CoverRequest,
@@ -64,7 +64,7 @@ export async function insertCover(
   const terms = termsOf(request, facts);
   checkQuote(request, terms);
   const { startedAtMs, photoIds, renewalOf } = start;
-  const row = await insert(ctx, tx, {
+  return insert(ctx, tx, request.photos, {
     ...terms,
     renewalOf,
     state: renewalOf ? 'scheduled' : 'active',
@@ -74,8 +74,6 @@ export async function insertCover(
     photoFrontId: photoIds[0],
     photoRearId: photoIds[1],
   });
-  await claimPhotos(tx, row.id, request.photos);
-  return row;
 }
 
 /** What the session keeps, whatever happens to the vehicle, the profile or the rates later. */
@@ -131,8 +129,28 @@ function checkQuote(quote: Quote, terms: Terms): void {
   if (!unchanged) throw new Refusal('quote_changed');
 }
 
-const insertSession = prepared((db, session: Placeholders<NewSession>) =>
-  db.insert(sessions).values(session).onConflictDoNothing().returning(),
+type Beginning = NewSession & Pick<Transition, 'at' | 'event' | 'detail'> & { digests: string[] };
+
+/** With its claims on its photos and its first transition, since each round trip slows every start. */
+const insertSession = prepared(
+  (db, { digests, at, event, detail, ...session }: Placeholders<Beginning>) => {
+    const sessionId = session.id;
+    const claims = db
+      .insert(photoClaims)
+      .values({ sha256: sql`unnest(${digests}::text[])`, sessionId })
+      .onConflictDoNothing()
+      .returning();
+    const transition = transitionInsert(db, { sessionId, at, subject: 'session', event, detail });
+    return db
+      .with(db.$with('claims').as(claims), db.$with('transition', {}).as(transition))
+      .insert(sessions)
+      .values(session)
+      .onConflictDoNothing()
+      .returning({
+        ...getTableColumns(sessions),
+        claimed: sql<string[]>`array(select sha256 from claims)`,
+      });
+  },
 );
 
 const BEGINNINGS = {
@@ -144,38 +162,24 @@ const BEGINNINGS = {
 async function insert(
   ctx: Context,
   tx: Db,
+  photos: UploadedPhoto[],
   session: Terms & { state: keyof typeof BEGINNINGS },
 ): Promise<SessionRow> {
-  // Under the rider's lock, the only conflict left is another rider sending the same id.
-  const [row] = await insertSession(tx, session);
-  if (!row) throw new Refusal('session_id_taken');
   const { event, type } = BEGINNINGS[session.state];
-  await recordTransition(tx, {
-    sessionId: row.id,
+  const [row] = await insertSession(tx, {
+    ...session,
+    // Sorted, so that two riders claiming the same pair cannot deadlock.
+    digests: photos.map(({ sha256 }) => sha256).sort(),
     at: new Date(ctx.clock.now()),
-    subject: 'session',
     event,
-    detail: { from: 'activating', to: row.state },
+    detail: { from: 'activating', to: session.state },
   });
-  await recordEvent(ctx, tx, { type, subjectId: row.id });
-  return row;
-}
-
-const insertClaims = prepared(
-  (db, { digests, sessionId }: Placeholders<{ digests: string[]; sessionId: string }>) =>
-    db
-      .insert(photoClaims)
-      .values({ sha256: sql`unnest(${digests}::text[])`, sessionId })
-      .onConflictDoNothing()
-      .returning(),
-);
-
-async function claimPhotos(tx: Db, sessionId: string, photos: UploadedPhoto[]): Promise<void> {
-  // Sorted, so that two riders claiming the same pair cannot deadlock.
-  const digests = photos.map(({ sha256 }) => sha256).sort();
-  const claimed = await insertClaims(tx, { digests, sessionId });
+  // Under the rider's lock, the only conflict left is another rider sending the same id.
+  if (!row) throw new Refusal('session_id_taken');
   const issues = photos
-    .filter((photo) => !claimed.some(({ sha256 }) => sha256 === photo.sha256))
+    .filter(({ sha256 }) => !row.claimed.includes(sha256))
     .map(({ field }) => ({ field, message: 'This photo was already used for another trip.' }));
   if (issues.length > 0) throw new Refusal('photo_reused', issues);
+  await recordEvent(ctx, tx, { type, subjectId: row.id });
+  return row;
 }
