@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { hasCode } from '../lib/api/api-error';
 import type { Cover } from '../lib/cover/cover';
 import type { CoverState } from '../lib/cover/state';
-import { QueriesSlotContext, type RiderQueries } from './RiderProvider';
+import { SignOutContext } from './RiderProvider';
 import { ServicesContext } from './services';
 
 const wasCutOff = ({ state }: Query): boolean => hasCode(state.error, 'offline', 'unavailable');
@@ -14,7 +14,10 @@ function tripsInHome({ home, queue }: CoverState): string {
   return JSON.stringify([unsent.length, home?.activeSessions.map(({ id }) => id), home?.debts]);
 }
 
-function createQueries(cover: Cover): RiderQueries {
+/** Made by the first screen that asks, so that Home does not wait for TanStack Query to load. */
+const clients = new WeakMap<AbortSignal, QueryClient>();
+
+function createClient(cover: Cover, signOut: AbortSignal): QueryClient {
   const client = new QueryClient({
     defaultOptions: {
       // The browser's word on the network is only a hint, and a failure is shown at once.
@@ -38,20 +41,19 @@ function createQueries(cover: Cover): RiderQueries {
     before = now;
   });
 
-  return {
-    client,
-    stop() {
-      unsubscribe();
-      client.clear();
-    },
-  };
+  signOut.addEventListener('abort', () => {
+    unsubscribe();
+    client.clear();
+  });
+  clients.set(signOut, client);
+  return client;
 }
 
 /** Gives a screen the signed-in rider's cache. All of their screens share the one. */
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   const services = use(ServicesContext);
-  const slot = use(QueriesSlotContext);
-  if (!services || !slot) throw new Error('This screen needs a signed-in rider');
-  const client = slot(() => createQueries(services.cover));
+  const signOut = use(SignOutContext);
+  if (!services || !signOut) throw new Error('This screen needs a signed-in rider');
+  const client = clients.get(signOut) ?? createClient(services.cover, signOut);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }

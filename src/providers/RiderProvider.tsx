@@ -1,36 +1,23 @@
-import type { QueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 import { createNavigator, type Navigator } from '../lib/navigation/navigator';
 import type { Visit } from '../lib/navigation/visits';
 
-export interface RiderQueries {
-  client: QueryClient;
-  stop: () => void;
-}
-
-/** Made by the first screen that asks, so that Home does not wait for TanStack Query to load. */
-type QueriesSlot = (create: () => RiderQueries) => QueryClient;
-
-export const QueriesSlotContext = createContext<QueriesSlot | null>(null);
+/** Aborted when the rider signs out. */
+export const SignOutContext = createContext<AbortSignal | null>(null);
 
 export const NavigatorContext = createContext<Navigator | null>(null);
 
 /** The visit that a page is drawn for. */
 export const VisitContext = createContext<Visit | null>(null);
 
-function createSlot(): { take: QueriesSlot; stop: () => void } {
-  let queries: RiderQueries | undefined;
-  return { take: (create) => (queries ??= create()).client, stop: () => queries?.stop() };
-}
-
 /** Holds what is in memory about one rider. It goes when they sign out and this unmounts. */
 export function RiderProvider({ children }: { children: ReactNode }): ReactNode {
-  const [slot] = useState(createSlot);
+  const [signOut] = useState(() => new AbortController());
   const [navigator] = useState(createNavigator);
-  useEffect(() => slot.stop, [slot]);
+  useEffect(() => () => signOut.abort(), [signOut]);
   return (
-    <QueriesSlotContext value={slot.take}>
+    <SignOutContext value={signOut.signal}>
       <NavigatorContext value={navigator}>{children}</NavigatorContext>
-    </QueriesSlotContext>
+    </SignOutContext>
   );
 }
