@@ -51,7 +51,7 @@ const WORDS = new Map<unknown, string>([
 ]);
 
 /** A renewal that accepting a late off would bill again. */
-function renewalText(renewal: Record<string, unknown>): string {
+function renewalText(renewal: Record<string, string | number | boolean | null>): string {
   const { sessionId, amount, amountIfAccepted, currency } = renewal;
   return `${referenceOf(String(sessionId))}, ${amount} ${currency} now, ${amountIfAccepted} if accepted`;
 }

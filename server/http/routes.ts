@@ -45,7 +45,7 @@ interface Route<Params, Query, Body, Result>
   handle: (
     request: FastifyRequest<{ Params: Params; Querystring: Query; Body: Body }>,
     reply: FastifyReply,
-  ) => NoInfer<Result | Promise<Result>>;
+  ) => NoInfer<Result> | Promise<NoInfer<Result>>;
 }
 
 /** Adds a call such as `GET /vehicles/:id`, checked and described by its schemas. */
