@@ -10,7 +10,6 @@ export const knownPhone = z.object({ phoneToken: z.string() });
 export const MAX_PHONE_TOKENS = 5;
 
 export const signInReply = z.object({ ...signInGrant.shape, ...knownPhone.shape });
-export type SignInReply = z.infer<typeof signInReply>;
 
 export const profile = z.object({
   userId: id,
