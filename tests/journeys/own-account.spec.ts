@@ -254,9 +254,8 @@ test.describe(() => {
     const terms = await succeeded(sandbox.anonymous.get(`/terms/${insurer.termsVersion}`));
     const link = (name: string | RegExp) => page.getByRole('link', { name });
     await expect(link('Privacy notice')).toHaveAttribute('href', insurer.privacyNoticeUrl);
-    const kept = page.waitForResponse(/\/terms\//);
     await app.signIn(rider.email);
-    await kept;
+    await page.waitForFunction(() => localStorage.getItem('capacitor-storage_terms'));
     await signal.lose();
     await relaunch(page);
 

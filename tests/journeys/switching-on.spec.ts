@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { STORED_PHOTO, webStorage } from '../support/web-storage';
 import { booksFor, decide, HOUR, sessionsOf, test as base } from './fixtures';
 import { hold, relaunch, resume } from './phone';
 
@@ -26,6 +27,21 @@ const test = base.extend<{ wasEverOn: () => Promise<boolean> }>({
     await use(wasEverOn);
   },
 });
+
+/** From the next launch, the photos in storage are not read until the page calls `readPhotos`. */
+function holdStoredPhotos(page: Page) {
+  return page.addInitScript(`{
+    const get = IDBObjectStore.prototype.get;
+    const allowed = new Promise((resolve) => (window.readPhotos = resolve));
+    IDBObjectStore.prototype.get = function (key) {
+      const request = get.call(this, key);
+      if (this.transaction.db.name !== 'photos') return request;
+      const held = {};
+      request.onsuccess = () => allowed.then(() => Object.assign(held, { result: request.result }).onsuccess());
+      return held;
+    };
+  }`);
+}
 
 const NOT_STARTED = 'Cover did not start, and nothing was charged.';
 
@@ -141,6 +157,28 @@ test('killed before the upload has arrived, the app checks and stays off', async
   await expect(app.coverSwitch).toBeEnabled();
   expect((await sessionsOf(rider)).filter(({ state }) => state !== 'failed')).toEqual([]);
   expect(await wasEverOn()).toBe(false);
+});
+
+test('killed while switching on, the app leaves the sheet shut, however late it finds the photos', async ({
+  page,
+  app,
+  rider,
+  vehicle,
+}) => {
+  await app.signIn(rider.email);
+  await app.prepareActivation();
+  await expect.poll(async () => (await webStorage(page)).split(STORED_PHOTO)).toHaveLength(3);
+  const upload = await hold(page, 'Request', '/sessions');
+  await app.button('Confirm').click();
+  await upload.reached;
+  await relaunch(page, () => holdStoredPhotos(page));
+  await expect(app.text(NOT_STARTED)).toBeVisible();
+  await expect(app.coverSwitch).toBeEnabled();
+
+  await page.evaluate('readPhotos()');
+  await expect.poll(() => webStorage(page)).not.toContain(STORED_PHOTO);
+  await expect(app.sheet).toBeHidden();
+  await expect(page.getByRole('switch', { name: vehicle.plate })).toBeEnabled();
 });
 
 test('a rate that changes at Confirm is refused, shown, and must be accepted again', async ({

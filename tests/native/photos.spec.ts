@@ -2,10 +2,9 @@ import { expect, type Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { MINUTE_MS } from '../../src/lib/domain/time';
 import { HEIC_FILE } from '../support/photos';
+import { STORED_PHOTO } from '../support/web-storage';
 import { onPhones, test } from './fixtures';
 import { scene } from './phone/camera';
-
-const STORED_PHOTO = '[bytes]';
 
 /** 48 megapixels, lying on its side with a location. Upright, its top half is red. */
 function sidewaysPhoto() {
@@ -143,6 +142,7 @@ test.describe('when Android kills the app during the second shot', () => {
     phone.camera.outcomes.push(await scene(), 'stay open');
     await app.coverSwitch.click();
     await app.button('Take front photo').click();
+    await expect.poll(() => phone.webStorage()).toContain(STORED_PHOTO);
     await app.button('Take rear photo').click();
     await expect.poll(() => phone.files.photos).toHaveLength(1);
   });

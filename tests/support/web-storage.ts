@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+/** What `webStorage` gives in place of a photo. */
+export const STORED_PHOTO = '[bytes]';
+
 /** Every key and value in web storage, cookies and IndexedDB, with binary data as `[bytes]`. */
 export function webStorage(page: Page): Promise<string> {
   return page.evaluate(async () => {
