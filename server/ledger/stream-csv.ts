@@ -62,10 +62,12 @@ export async function streamCsv(
       const lines = (join ? entries.leftJoin(...join) : entries)
         .where(and(entriesMatching(filter, after, last), only))
         .orderBy(PLACE.at, PLACE.seq);
-      const [row] = await tx
-        .select({ text: sql<string>`text` })
-        .from(sql`array_to_string(array${lines}, '') as text`);
-      return (after ? '' : toCsv([Object.keys(columns)])) + (row?.text ?? '');
+      const { rows } = (await tx.execute(
+        sql`select array_to_string(array${lines}, '') as text`,
+      )) as { rows: { text: string }[] };
+      // Taken out, because the driver's result stays in memory until a full garbage collection.
+      const text = rows.pop()?.text ?? '';
+      return after ? text : toCsv([Object.keys(columns)]) + text;
     });
 
   return Readable.from(chunksOf(db, filter)).map(
