@@ -46,9 +46,12 @@ export function useOpenSheet(): OpenSheet {
   // A stored draft means that the app was killed with the sheet open.
   useEffect(() => {
     void loadDraft().then(async (stored) => {
-      if (stored && !openWith(stored)) await clearDraft();
+      if (!stored) return;
+      // The app was killed after Confirm, and the sheet would hide the notice of what came of that.
+      const hasFailed = cover.getState().failedAttempts[stored.vehicleId];
+      if (hasFailed || !openWith(stored)) await clearDraft();
     });
-  }, [openWith]);
+  }, [cover, openWith]);
 
   const photos = opened && kept[opened.vehicleId];
   return {
