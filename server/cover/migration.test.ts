@@ -1,8 +1,8 @@
-import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, test } from 'vitest';
 import { plateKey } from '../../src/lib/domain/plate';
 import { comparisonKey } from '../../src/lib/domain/text';
+import { emptyEmbedded } from '../../tests/support/database';
 import { packagePath } from '../package-root';
 
 const RELEASED_MIGRATIONS = 2;
@@ -16,7 +16,7 @@ const PLATE = `${capitals(0x400, 0x130)} ${capitals(0x391, 0x39)} 12ー3ـ4`;
 
 test('sessions of the first release gain their deadline, their e-mails and today’s plate key', async () => {
   const migrations = readMigrationFiles({ migrationsFolder: packagePath('server/db/migrations') });
-  const db = await PGlite.create();
+  const db = await emptyEmbedded();
   const run = async (some: typeof migrations) => {
     for (const statement of some.flatMap(({ sql }) => sql)) await db.exec(statement);
   };

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { PGlite } from '@electric-sql/pglite';
 import { generateDrizzleJson, generateMigration } from 'drizzle-kit/api';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, test } from 'vitest';
+import { emptyEmbedded } from '../../tests/support/database';
 import { packagePath } from '../package-root';
 
 const migrationsFolder = packagePath('server/db/migrations');
@@ -89,7 +89,7 @@ const SHAPE = `
   order by 1`;
 
 async function shapeAfter(statements: string[]): Promise<unknown[]> {
-  const database = new PGlite();
+  const database = await emptyEmbedded();
   for (const statement of statements) await database.exec(statement);
   const { rows } = await database.query(SHAPE);
   await database.close();

@@ -1,7 +1,7 @@
-import { PGlite } from '@electric-sql/pglite';
 import { drizzle } from 'drizzle-orm/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, test } from 'vitest';
+import { emptyEmbedded } from '../../tests/support/database';
 import { packagePath } from '../package-root';
 import { listInsurerKeys } from './keys';
 import { searchRiders } from './rider-search';
@@ -10,7 +10,7 @@ const RELEASED_MIGRATIONS = 2;
 
 test('the first release’s keys gain no new power, and its riders can be found', async () => {
   const migrations = readMigrationFiles({ migrationsFolder: packagePath('server/db/migrations') });
-  const client = await PGlite.create();
+  const client = await emptyEmbedded();
   const run = (some: typeof migrations) => client.exec(some.flatMap(({ sql }) => sql).join('\n'));
   await run(migrations.slice(0, RELEASED_MIGRATIONS));
   await client.exec(`insert into insurer_keys (name, sha256, created_at) values ('old', 'x', now());

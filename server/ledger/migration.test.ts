@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
+import type { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { balanceOf } from '../../src/lib/domain/ledger';
 import { money, toDecimal } from '../../src/lib/domain/money';
+import { emptyEmbedded } from '../../tests/support/database';
 import { packagePath } from '../package-root';
 
 const RELEASED_MIGRATIONS = 2;
@@ -102,7 +103,7 @@ async function store({ id, currency, steps }: (typeof TRIPS)[number]): Promise<v
 
 beforeAll(async () => {
   const migrations = readMigrationFiles({ migrationsFolder: packagePath('server/db/migrations') });
-  db = await PGlite.create();
+  db = await emptyEmbedded();
   const run = async (some: typeof migrations) => {
     for (const statement of some.flatMap(({ sql }) => sql)) await db.exec(statement);
   };

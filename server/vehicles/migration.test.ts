@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, onTestFinished, test } from 'vitest';
 import { plateKey } from '../../src/lib/domain/plate';
 import { comparisonKey } from '../../src/lib/domain/text';
+import { emptyEmbedded } from '../../tests/support/database';
 import { packagePath } from '../package-root';
 
 const FIRST_RELEASE_MIGRATIONS = 2;
@@ -16,7 +16,7 @@ const VEHICLES = [
 ];
 
 test('vehicles stored by the first release get their keys, and look-alike twins both stay', async () => {
-  const db = new PGlite();
+  const db = await emptyEmbedded();
   onTestFinished(() => db.close());
   const migrations = readMigrationFiles({ migrationsFolder: packagePath('server/db/migrations') });
   const run = async (some) => {

@@ -1,11 +1,10 @@
 import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { startSandbox } from '../../cli/sandbox';
 import { startInParts } from '../../cli/teardown';
 import { createLog } from '../../server/log';
 import { connectToSandbox } from '../support/controls';
-import { createPostgresDatabase, query } from '../support/database';
+import { createPostgresDatabase, emptyEmbedded, query } from '../support/database';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 
 /** Starts today's sandbox on what a release's own sandbox stored, a minute after it was dumped. */
@@ -28,7 +27,7 @@ export function openRelease(folder: 'first-release' | 'second-release', moreSql 
       teardown.add(() => database.drop());
       await query(database.url, dump);
     } else {
-      const embedded = await PGlite.create(join(dataDir, 'database'));
+      const embedded = await emptyEmbedded(join(dataDir, 'database'));
       await embedded.exec(dump);
       await embedded.close();
     }

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { expect, test } from 'vitest';
+import { emptyEmbedded } from '../support/database';
 import { packagePath } from '../../server/package-root';
 import { readCharge } from '../../server/settlement/charge-record';
 import { openRelease } from './release';
@@ -34,7 +34,7 @@ test('charges and refunds that release 2.0.0 left unfinished carry on, once', as
 test('its jobs that read Airwallex move to their queue, and no others do', async ({
   onTestFinished,
 }) => {
-  const db = await PGlite.create();
+  const db = await emptyEmbedded();
   onTestFinished(() => db.close());
   await db.exec(stored('database.sql'));
   await db.exec(`reset search_path;
