@@ -1,4 +1,5 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { test } from '../support/browser';
 import { bundle, confirm, HTML, mount } from './page';
 
 // The real @airwallex/components-sdk runs here. It is only a loader, and the scripts that it would

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type FrameLocator, type Page } from '@playwright/test';
+import { expect, type FrameLocator, type Page } from '@playwright/test';
 import Fastify from 'fastify';
 import { airwallexStandIn } from '../../sandbox/airwallex/stand-in';
 import { CHALLENGE_CODE, TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { createAirwallexProcessor } from '../../server/adapters/airwallex/processor';
 import type { Processor } from '../../server/settlement/processor';
+import { test } from '../support/browser';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 import { bundle, confirm, HTML, mount } from './page';
 

@@ -2,11 +2,14 @@ import { expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
 import { activate, addVehicle } from '../support/trips';
-import { booksFor, HOUR, MINUTE, sandboxDate, sessionsOf, test } from './fixtures';
+import { booksFor, HOUR, MINUTE, sandboxDate, sessionsOf, test, useAnimations } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE, PROFILE, saveCard, SECOND_CARD } from './forms';
 import { hold } from './phone';
 
+useAnimations();
 test.use({ camera: 'browser' });
+
+test.beforeEach(({ app }) => app.launch());
 
 test('Acceptance check 1: first-run flow', async ({ page, app, sandbox }) => {
   const email = freshEmail();

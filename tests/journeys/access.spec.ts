@@ -57,7 +57,7 @@ async function photograph(
   }
 }
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.beforeEach(({ app }) => app.launch());
 
 for (const look of MODES) {
   test.describe(`in ${look.mode} mode`, () => {

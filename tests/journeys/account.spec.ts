@@ -17,7 +17,7 @@ test('cards are added, chosen and removed, but the last stays while cover runs',
   const [first, second] = ['0008', '4444'].map((last4) =>
     page.getByRole('group', { name: `ending ${last4}` }),
   );
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
   await saveCard(page, SECOND_CARD);
@@ -46,7 +46,7 @@ test('ID and licence numbers are masked until asked for, and again on return', a
   rider,
 }) => {
   const { nationalId, licenceNumber } = await succeeded(rider.get('/profile'));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await expect(app.fact('National ID')).toHaveText(/^•+$/);
   expect(await page.content()).not.toMatch(new RegExp(`${nationalId}|${licenceNumber}`));
@@ -70,7 +70,7 @@ test('a licence is warned of, blocks cover once expired, and can be renewed', as
   const licenceExpiry = await sandboxDate(sandbox, { days: 2 });
   await succeeded(rider.put('/profile', { ...profile, licenceExpiry }));
   const coverSwitch = page.getByRole('switch', { name: vehicle.plate });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(/^Your licence expires on/)).toBeVisible();
   await expect(coverSwitch).toBeEnabled();
 
@@ -95,7 +95,7 @@ test('signing out while covered warns first, and leaves cover running', async ({
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.signOut();
   await expect(app.question).toContainText('Cover is still on');
   await app.answer('Stay signed in');
@@ -113,7 +113,7 @@ test('deletion waits for cover to be off, and its status shows on signing in aga
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Request data deletion', 'Delete your data');
   await app.fill({ 'Type DELETE to confirm': 'delete' });
@@ -145,7 +145,7 @@ test('deletion is confirmed even when its own revocation signs the rider out fir
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Request data deletion', 'Delete your data');
   await app.fill({ 'Type DELETE to confirm': 'DELETE' });

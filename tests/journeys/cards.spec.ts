@@ -27,7 +27,7 @@ test('a card whose reply is lost is saved once, and no other is taken meanwhile'
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
   await page.route('**/api/v1/home', (route) => route.abort());
@@ -54,6 +54,7 @@ test('onboarding says that the card is saved when Home cannot be fetched', async
   page,
   app,
 }) => {
+  await app.launch();
   await app.signIn(freshEmail(), 'Profile setup');
   await app.fill(PROFILE);
   await app.open('Save and continue', 'Add payment method');
@@ -72,7 +73,7 @@ test('the limit of cards is shown before any is typed, and lost replies end in t
 }) => {
   for (let count = 0; count < 3; count += 1) await addCard(sandbox, rider, TEST_CARDS.succeeds);
   await addCard(sandbox, rider);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await expect(app.text('You can keep 5 cards. Remove one to add another.')).toBeVisible();
   await expect(app.button('Add card')).toBeHidden();
@@ -98,7 +99,7 @@ test('a card’s refusal goes when another card is being typed, and comes back w
   rider,
 }) => {
   const refusal = app.text(/^Your bank declined this card/);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
   await saveCard(page, TEST_CARDS.refusedAtOnce);
@@ -114,7 +115,7 @@ test('a refusal is shown, though the card was being changed while it was on its 
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
   await page.route('**/card-setups/*/complete', async (route) => {
@@ -131,7 +132,7 @@ test('a card form that could not load does so by itself once it can', async ({
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await page.route('**/api/v1/config', (route) => route.abort());
   await page.goto('/account/add-card');
   await expect(app.text('Connection needed')).toBeVisible();
@@ -149,7 +150,7 @@ test('a debt says what happened each time, and offers the saved card', async ({
   await sandbox.faults({ payments: 'decline' });
   await succeeded(end(rider, trip.id));
   await sandbox.advance(0);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(/^Visa ending 0008 was declined on /)).toBeVisible();
   await app.button('Try Visa ending 0008 again').click();
   await expect(app.text(/^Try 2 failed too: Visa ending 0008 was declined/)).toBeVisible();
@@ -182,7 +183,7 @@ test('a trip that ends with a failed default says that no card was tried', async
   await succeeded(end(rider, trip.id));
   await sandbox.advance(0);
 
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('View receipt', 'Receipt');
   await expect(app.text(/^For \$5\.00 of it: No card was tried/)).toBeVisible();
   await app.button('Pay with Mastercard ending 4444').click();

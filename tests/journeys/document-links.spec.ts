@@ -14,7 +14,7 @@ test('a document screen never offers a link that has expired', async ({
   trip,
 }) => {
   await succeeded(end(rider, trip.id));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   await app.open(/^Statement for/, 'Statement');
   const link = app.text(/\/documents\//);

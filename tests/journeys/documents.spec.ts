@@ -15,7 +15,7 @@ test('a certificate opens from the proof, prints, and follows the cover', async 
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Proof of cover', 'Proof of cover');
   await app.open('Certificate of cover', 'Certificate');
   const opened = context.waitForEvent('page');
@@ -43,7 +43,7 @@ test('a year’s statement is saved as CSV, after a first try with no connection
   trip,
 }) => {
   await succeeded(end(rider, trip.id));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   await page.route('**/api/v1/document-links', (route) => route.abort());
   await app.open(/^Statement for/, 'Statement');

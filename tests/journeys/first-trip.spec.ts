@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { freshEmail } from '../support/controls';
-import { test } from './fixtures';
+import { test, useAnimations } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE, PROFILE } from './forms';
 import { resume } from './phone';
 
+useAnimations();
 test.use({ sandboxName: 'newcomer', camera: 'browser', permissions: [], serviceWorkers: 'allow' });
 
 test('a newcomer gets a receipt with the app and the console alone, and a restart keeps it', async ({
@@ -14,6 +15,7 @@ test('a newcomer gets a receipt with the app and the console alone, and a restar
 }) => {
   test.slow();
   const email = freshEmail();
+  await app.launch();
   const desk = await context.newPage();
   await desk.goto('/sandbox/');
   await page.bringToFront();

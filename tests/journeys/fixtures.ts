@@ -1,13 +1,13 @@
 import { expect } from '@playwright/test';
 import type { Session } from '../../src/lib/contract/session';
 import type { Vehicle } from '../../src/lib/contract/vehicle';
-import { appOn, type App } from '../support/app';
 import { test as withSandbox } from '../support/browser';
 import { succeeded } from '../support/client';
 import type { Controls, Rider } from '../support/controls';
 import { watchPageFaults } from '../support/page-faults';
 import { approvedVehicle, switchOnElsewhere } from '../support/trips';
 import { fitCamera, signalOf } from './phone';
+import { webAppOn, type WebApp } from './web-app';
 
 /** In seconds, as the sandbox's clock takes them. */
 export const MINUTE = 60;
@@ -25,17 +25,11 @@ interface Fixtures {
   /** Cover that is running on `vehicle`, switched on from another phone. */
   trip: Session;
   signal: ReturnType<typeof signalOf>;
-  /** On the sign-in screen of a fresh install. */
-  app: App;
+  /** A fresh install, yet to be launched. */
+  app: WebApp;
 }
 
-interface WorkerOptions {
-  /** Tests that give another name get another worker, and so a sandbox that the rest never touch. */
-  sandboxName: string;
-}
-
-export const test = withSandbox.extend<Fixtures, WorkerOptions>({
-  sandboxName: ['shared', { option: true, scope: 'worker' }],
+export const test = withSandbox.extend<Fixtures>({
   camera: ['fitted', { option: true }],
   permissions: ['camera'],
   // It would take over at a moment of its own choosing, so only tests that need it have it.
@@ -55,8 +49,7 @@ export const test = withSandbox.extend<Fixtures, WorkerOptions>({
   signal: ({ page, sandbox }, use) => use(signalOf(page, sandbox)),
   async app({ page, context, sandbox, camera }, use) {
     if (camera === 'fitted') await fitCamera(context);
-    await page.goto('/');
-    await use(appOn(page, sandbox));
+    await use(webAppOn(page, sandbox));
   },
 });
 
@@ -64,6 +57,11 @@ export const test = withSandbox.extend<Fixtures, WorkerOptions>({
 export function useOwnSandbox(sandboxName: string): void {
   test.use({ sandboxName });
   test.describe.configure({ mode: 'default' });
+}
+
+/** For a file about what happens while pages and sheets slide. Other tests do not wait for that. */
+export function useAnimations(): void {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 }
 
 /** The rider's sessions on the server, newest first. */

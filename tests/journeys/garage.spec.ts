@@ -10,7 +10,7 @@ test('a large garage can be searched, and a new vehicle is in sight', async ({
 }) => {
   await addVehicle(rider, { make: 'Citroën', plate: 'ВС 4821 КА' });
   await Promise.all(Array.from({ length: 11 }, () => addVehicle(rider)));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await expect(app.button(/Panigale V4/)).toHaveCount(12);
   for (const typed of ['bc4821', 'citroen panigale']) {
@@ -31,7 +31,7 @@ test('a large garage can be searched, and a new vehicle is in sight', async ({
 });
 
 test('the list and the vehicle’s page show that cover is on', async ({ app, rider, trip }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(new RegExp(`${trip.plate}.*Covered`), 'Vehicle');
   await expect(app.text('Covered')).toBeVisible();
@@ -44,7 +44,7 @@ test('the edit form shows why it was rejected, and enlarges the registration', a
   rider,
 }) => {
   await decide(sandbox, await addVehicle(rider), { status: 'rejected', reason: 'Blurred.' });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(/Panigale V4/, 'Vehicle');
   await app.open('Edit', 'Edit vehicle');

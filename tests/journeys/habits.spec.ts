@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 import { appOn } from '../support/app';
 import { jpeg } from '../support/photos';
-import { booksFor, HOUR, test } from './fixtures';
+import { booksFor, HOUR, test, useAnimations } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE } from './forms';
 import { hold } from './phone';
+
+useAnimations();
 
 test('a second tab takes over, with the off that the first could not send', async ({
   page,
@@ -13,7 +15,7 @@ test('a second tab takes over, with the off that the first could not send', asyn
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.coverSwitch).toBeChecked();
   await page.route('**/end', (route) => route.abort());
   await app.switchOff();
@@ -36,7 +38,7 @@ test('a receipt left open never shows the auto-off’s bill for a trip whose off
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.coverSwitch).toBeChecked();
   await page.route('**/end', (route) => route.abort());
   await app.switchOff();
@@ -58,7 +60,7 @@ test('Back takes the question about switching off away with Home', async ({
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(trip.plate)).toBeVisible();
   await app.openTab('Vehicles');
   await app.openTab('Home');
@@ -74,7 +76,7 @@ test('a form that saved while the rider was on another tab is gone on their retu
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.button('Add vehicle').first().click();
   await app.fill(MOTORCYCLE);
@@ -94,7 +96,7 @@ test('a small scan serves as the registration, and a file that is no picture is 
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   const chooser = page.getByLabel('Choose registration photo');
   await chooser.setInputFiles({
@@ -118,7 +120,7 @@ test('History recovers by itself once the server answers again', async ({
   sandbox,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await sandbox.faults({ unavailable: true });
   await app.openTab('History');
   await expect(app.button('Try again')).toBeVisible();
@@ -133,7 +135,7 @@ test('on its side, the phone shows the picture and the shutter together', async 
   vehicle,
 }) => {
   await page.setViewportSize({ width: 740, height: 340 });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(vehicle.plate)).toBeVisible();
   await app.coverSwitch.click();
   await expect(app.button('Take front photo')).toBeInViewport({ ratio: 1 });
@@ -146,7 +148,7 @@ test('a stray second tap neither closes the sheet nor takes the rear photo', asy
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(vehicle.plate)).toBeVisible();
   await app.coverSwitch.click();
   await app.button('Take front photo').click({ trial: true });

@@ -6,6 +6,8 @@ import { relaunch } from './phone';
 const link = (page: Page, name: RegExp) => page.getByRole('link', { name });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name });
 
+test.beforeEach(({ app }) => app.launch());
+
 test('Help has a public address, which says how to have one’s data deleted', async ({
   page,
   app,

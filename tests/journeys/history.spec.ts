@@ -5,7 +5,6 @@ import { succeeded } from '../support/client';
 import { activate, approvedVehicle, end } from '../support/trips';
 import { HOUR, test } from './fixtures';
 import { E_TYPE } from './forms';
-import { relaunch } from './phone';
 
 const FIRST_PAGE = 12;
 const RECEIPT_POLL_MS = 15_000;
@@ -23,7 +22,7 @@ test('History says when it cannot load, and when there is nothing in it', async 
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await page.route('**/api/v1/sessions?*', (route) => route.abort());
   await app.openTab('History');
   await expect(app.text('Your latest trips could not be loaded.')).toBeVisible();
@@ -49,7 +48,7 @@ test('History pages from the newest trip back, and filters by vehicle', async ({
     await succeeded(end(rider, id));
     ids.push(id);
   }
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   const rows = app.button(ROWS);
   await expect(rows).toHaveCount(FIRST_PAGE);
@@ -78,7 +77,7 @@ test('a new trip joins a list that has been paged, and no row is lost or doubled
   test.slow();
   const ride = async () => succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
   for (let count = 0; count < FIRST_PAGE + 2; count += 1) await ride();
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   const rows = app.button(ROWS);
   await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
@@ -108,7 +107,7 @@ test('with 150 trips loaded, Pending has turned to Paid after a resume', async (
     succeeded(end(rider, (await succeeded(activate(rider, ridden))).id));
   await sandbox.faults({ payments: 'unreachable' });
   for (let round = 0; round < 30; round += 1) await Promise.all(vehicles.map(ride));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   // By their text, since finding 150 buttons by name takes seconds.
   const rows = (status = '') =>
@@ -142,7 +141,7 @@ test('Pending turns to Paid by itself, also deep in a long list', async ({
   for (let count = 0; count <= FIRST_PAGE; count += 1) {
     await succeeded(end(rider, (await succeeded(activate(rider, vehicle))).id));
   }
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   const rows = app.button(ROWS);
   await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
@@ -170,8 +169,8 @@ test('a credit on an older trip changes its row with the totals, and an open rec
     await sandbox.advance(0);
   }
   await sandbox.advance(0);
-  await relaunch(page, () => page.clock.install());
-  await app.signIn(rider.email);
+  await page.clock.install();
+  await app.launchAs(rider);
   await app.openTab('History');
   const rows = app.button(ROWS);
   await rows.nth(FIRST_PAGE - 1).scrollIntoViewIfNeeded();
@@ -207,7 +206,7 @@ test('History adds up by currency, shows credits, and filters by a deleted vehic
   await succeeded(sandbox.insurer.post(`/insurer/sessions/${trip.id}/credits`, credit));
   await sandbox.advance(0);
 
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   await expect(app.fact('Month’s total')).toHaveText(/^(€5.00 \+ \$3.00|\$3.00 \+ €5.00)$/);
   const row = app.button(/^Ducati/);

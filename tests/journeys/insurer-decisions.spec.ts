@@ -18,7 +18,7 @@ test('the sheet and the proof show the sum insured, and a pause stops all but ru
   const configure = (changes) => succeeded(sandbox.insurer.patch('/insurer/config', changes));
   const pause = () => configure({ pause: { reason: STORM.source } });
   await configure({ tax: { name: 'IPT', percent: '12' }, pause: null });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(vehicle.plate)).toBeVisible();
   await app.prepareActivation();
   await expect(app.fact('Sum insured')).toHaveText('$24,000.00');

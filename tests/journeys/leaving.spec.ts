@@ -2,15 +2,17 @@ import { expect } from '@playwright/test';
 import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { succeeded } from '../support/client';
 import { activate, approvedVehicle, end } from '../support/trips';
-import { test } from './fixtures';
+import { test, useAnimations } from './fixtures';
 import { E_TYPE, saveCard } from './forms';
+
+useAnimations();
 
 test('a tap on the tab in view asks before it throws typed text away', async ({
   page,
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   await app.fill({ Make: 'Bimota' });
   await page.getByRole('tab', { name: 'Home' }).click();
@@ -28,7 +30,7 @@ test('“Back to Home” on another tab asks before it throws a draft on Home’
   trip,
 }) => {
   await succeeded(end(rider, trip.id));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await page.goto('/home/add-vehicle');
   await app.shows('Add vehicle');
   await app.fill({ Make: 'Bimota' });
@@ -43,7 +45,7 @@ test('“Back to Home” on another tab asks before it throws a draft on Home’
 });
 
 test('the browser’s Back asks before it throws typed text away', async ({ page, app, rider }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open('Add vehicle', 'Add vehicle');
   await app.fill({ Make: 'Bimota' });
@@ -71,7 +73,7 @@ test('Back stays on its tab, on a screen that the browser’s Back has led to', 
 }) => {
   await succeeded(end(rider, trip.id));
   await succeeded(activate(rider, await approvedVehicle(sandbox, rider, E_TYPE)));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Proof of cover', 'Proof of cover');
   await app.open('Certificate of cover', 'Certificate');
   await app.openTab('History');
@@ -88,7 +90,7 @@ test('a jump back through the browser’s history asks too, and the form still s
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Edit profile', 'Edit profile');
   await app.fill({ Phone: '+447700900123' });
@@ -104,7 +106,7 @@ test('a typed card is not thrown away without a question, also once it has been 
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
   await expect(app.button('Save card')).toBeEnabled();
@@ -124,7 +126,7 @@ test('a typed card is not thrown away without a question, also once it has been 
 });
 
 test('a typed e-mail address is not thrown away without a question', async ({ app, rider }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Change e-mail', 'Change e-mail');
   await app.fill({ 'New e-mail': 'half@exam' });

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 import { HOUR, test } from './fixtures';
-import { relaunch } from './phone';
 
 // On the web, the signal can go before the parts of the app that load later have arrived.
 
@@ -12,8 +11,8 @@ test('a renewal’s sheet that cannot load does not say that cover is off', asyn
   trip,
 }) => {
   await page.route('**/ActivationSheet-*.js', (route) => route.abort());
-  await relaunch(page, () => sandbox.advance(50 * HOUR));
-  await app.signIn(rider.email);
+  await sandbox.advance(50 * HOUR);
+  await app.launchAs(rider);
   await expect(app.text(trip.plate)).toBeVisible();
   await app.button('Keep cover on').click();
   await expect(app.question).toContainText('Connect, then reload.');

@@ -1,7 +1,9 @@
 import { devices, expect, type Page } from '@playwright/test';
 import { approvedVehicle } from '../support/trips';
-import { test } from './fixtures';
+import { test, useAnimations } from './fixtures';
 import { stillness } from './walk/sight';
+
+useAnimations();
 
 /** Drags a finger from the left edge to `x`, too slowly for a flick. */
 async function swipeTo(page: Page, x: number, whileHeld?: () => Promise<unknown>) {
@@ -32,7 +34,7 @@ test.describe('on an iPhone', () => {
     app,
     rider,
   }) => {
-    await app.signIn(rider.email);
+    await app.launchAs(rider);
     // The phone app has no browser around it to take the swipe for its own Back.
     await page.addStyleTag({ content: 'html, body { overscroll-behavior-x: none }' });
     await app.openTab('Vehicles');
@@ -62,7 +64,7 @@ test('a tab tapped before the browser has stepped back is where the rider stays'
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   await app.button('Back').evaluate(async (back: HTMLElement) => {
     back.click();
@@ -80,7 +82,7 @@ test('an address that names no screen opens Home, and /help opens Help', async (
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await page.goto('/history/constructor');
   await app.shows('Home');
   await expect(page).toHaveURL('/home');
@@ -96,7 +98,7 @@ test('Home reopens on running cover, however far down it was left', async ({
   trip,
 }) => {
   const others = await Promise.all([1, 2, 3, 4, 5].map(() => approvedVehicle(sandbox, rider)));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.coverSwitch).toHaveCount(others.length + 1);
   await app.coverSwitch.last().scrollIntoViewIfNeeded();
   await expect(app.text(trip.plate)).not.toBeInViewport();

@@ -8,7 +8,7 @@ test.use({ serviceWorkers: 'allow' });
 
 test.beforeEach(async ({ app, sandbox, rider, trip }) => {
   await sandbox.advance(90 * MINUTE);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(trip.plate)).toBeVisible();
   await expect(app.coverSwitch).toBeChecked();
 });

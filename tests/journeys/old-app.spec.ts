@@ -17,7 +17,7 @@ test('an app that is too old is told to update, and still shows proof and switch
       json: { ...(await response.json()), minAppVersion: '99.0.0' },
     });
   });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(/^Update the app/).first()).toBeVisible();
   await app.open('Proof of cover', 'Proof of cover');
   await expect(app.fact('Frame number')).toHaveText(trip.vin);

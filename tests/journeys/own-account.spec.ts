@@ -26,6 +26,8 @@ async function enterCode(app, sandbox, email: string, button: string) {
   await app.button(button).click();
 }
 
+test.beforeEach(({ app }) => app.launch());
+
 test('a right code survives a restart, a resend and a lost reply', async ({ page, app, rider }) => {
   const code = await app.requestCode(rider.email);
   await relaunch(page);

@@ -2,12 +2,36 @@ import { expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Controls } from '../support/controls';
 
 /**
- * Chromium's test pattern repeats from one launch to the next, and the server refuses a photo that
- * it has seen. The sandbox's frames never repeat, so here they play the phone's own camera.
+ * Plays the phone's own camera. Chromium's test pattern repeats from one launch to the next, and the
+ * server refuses a photo that it has seen. Frames are costly without a GPU, so this camera's are
+ * as small as the app allows, and few but for those that the app is waiting for.
  */
 export function fitCamera(context: BrowserContext) {
-  return context.addInitScript(`if (navigator.mediaDevices) navigator.mediaDevices.getUserMedia =
-    async () => (await import('/sandbox/modules/camera.js')).openCamera();`);
+  return context.addInitScript(`if (navigator.mediaDevices) {
+    let draw = () => {};
+    for (const name of ['play', 'requestVideoFrameCallback']) {
+      const wait = HTMLVideoElement.prototype[name];
+      HTMLVideoElement.prototype[name] = function (...given) {
+        draw();
+        return wait.apply(this, given);
+      };
+    }
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = Object.assign(document.createElement('canvas'), { width: 1280, height: 720 });
+      const pen = canvas.getContext('2d');
+      const stream = canvas.captureStream();
+      draw = () => {
+        for (const [colour, top] of [['#cfe0f0', 0], ['#8a1c1c', 360]]) {
+          pen.fillStyle = colour;
+          pen.fillRect(0, top, 1280, 360);
+        }
+        pen.font = '36px monospace';
+        pen.fillText(crypto.randomUUID(), 100, 200);
+      };
+      const timer = setInterval(() => (stream.active ? draw() : clearInterval(timer)), 500);
+      return stream;
+    };
+  }`);
 }
 
 /** Losing it waits for the app to have stored itself, so the test needs `serviceWorkers: 'allow'`. */

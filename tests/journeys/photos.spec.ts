@@ -21,7 +21,7 @@ test('a HEIC registration is read by a decoder that is fetched only for it', asy
 }) => {
   expect(await (await fetch(`${sandbox.url}/sw.js`)).text()).not.toContain('heic-to');
   await page.route('**/heic-to-*', (route) => route.abort());
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   const chooser = page.getByLabel('Choose registration photo');
   await chooser.setInputFiles(HEIC_FILE);
@@ -51,7 +51,7 @@ test('a rejected vehicle goes back with its old photo only when the rider choose
 }) => {
   const vehicle = await addVehicle(rider);
   await decide(sandbox, vehicle, { status: 'rejected', reason: 'The photo is blurred.' });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(/Panigale V4/, 'Vehicle');
   await app.open(/^Edit/, 'Edit vehicle');
@@ -92,7 +92,7 @@ test('a browser that swaps pixels for a pattern is caught, and one that adds noi
     }`);
   await approvedVehicle(sandbox, rider);
   const refusal = app.text(/This browser replaces photos with a pattern/);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   // Firefox repeats 32 random bytes.
   await alterPixels('((at % 32) * 97 + 13) % 256');
   await app.coverSwitch.click();

@@ -10,6 +10,8 @@ import { decide, sessionsOf, test } from './fixtures';
 import { E_TYPE } from './forms';
 import { resume } from './phone';
 
+test.beforeEach(({ app }) => app.launch());
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 

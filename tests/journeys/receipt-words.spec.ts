@@ -1,15 +1,16 @@
 import { expect } from '@playwright/test';
-import type { App } from '../support/app';
 import { send, succeeded } from '../support/client';
+import type { Rider } from '../support/controls';
 import { activate, end } from '../support/trips';
 import { booksFor, HOUR, test, useOwnSandbox } from './fixtures';
 import { hold, resume } from './phone';
+import type { WebApp } from './web-app';
 
 // New terms are published here, for every rider.
 useOwnSandbox('new terms');
 
-async function openReceipt(app: App, email: string) {
-  await app.signIn(email);
+async function openReceipt(app: WebApp, rider: Rider) {
+  await app.launchAs(rider);
   await app.openTab('History');
   await app.open(/^Ducati/, 'Receipt');
 }
@@ -22,7 +23,7 @@ test('a receipt that opens while a later trip runs says so, and offers off', asy
   vehicle,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   const off = await hold(page, 'Request', '/sessions/*/end');
   await app.switchOff();
   await succeeded(end(rider, trip.id));
@@ -43,7 +44,7 @@ test('a receipt shows what the bank took back', async ({ app, sandbox, rider, tr
   const chargeback = { kind: 'chargeback', sessionId: trip.id, amount: '5.00' };
   await succeeded(send('POST', `${sandbox.url}/sandbox/payments`, chargeback));
   await sandbox.advance(0);
-  await openReceipt(app, rider.email);
+  await openReceipt(app, rider);
   await expect(app.text('Charged back')).toBeVisible();
   await expect(app.text(/We will not charge it again\.$/)).toBeVisible();
   await expect(app.fact('Taken back by your bank')).toHaveText('−$5.00');
@@ -63,7 +64,7 @@ test('a receipt follows an off that came past the limits, up to the insurer’s 
   await succeeded(end(rider, trip.id));
   await sandbox.advance(31 * 24 * HOUR);
   await succeeded(end(rider, trip.id, trip.startedAt!));
-  await openReceipt(app, rider.email);
+  await openReceipt(app, rider);
   await expect(app.text('The insurer is reviewing an earlier switch-off')).toBeVisible();
   await expect(app.text(/reached us too late to be applied automatically\./)).toBeVisible();
   await expect(app.fact('Amount')).toHaveText('$45.00');
@@ -86,7 +87,7 @@ test('a receipt gives the insurer’s reason for an end, until an earlier off re
   await sandbox.advance(2.5 * HOUR);
   const reason = 'Reported <b>stolen</b>.';
   await succeeded(sandbox.insurer.post(`/insurer/sessions/${trip.id}/end`, { reason }));
-  await openReceipt(app, rider.email);
+  await openReceipt(app, rider);
   await expect(app.text('The insurer ended this cover')).toBeVisible();
   await expect(app.text(reason)).toBeVisible();
   await expect(app.fact('Amount')).toHaveText('$15.00');
@@ -106,7 +107,7 @@ test('a receipt for cover that no phone showed names no amount', async ({
 }) => {
   const trip = await succeeded(activate(rider, vehicle));
   await sandbox.advance(73 * HOUR);
-  await openReceipt(app, rider.email);
+  await openReceipt(app, rider);
   await expect(app.text('Not billed')).toBeVisible();
   await expect(app.text(/so it has not been billed\./)).toBeVisible();
   await expect(app.text('Switched off automatically after 72 hours')).toBeVisible();
@@ -130,7 +131,7 @@ test('the sheet points out new terms, until a trip has run under them', async ({
     notCovered: ['Racing'],
   };
   await succeeded(sandbox.insurer.patch('/insurer/config', { terms }));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.prepareActivation();
   await expect(changed).toBeVisible();
   await expect(app.text(/^The rate has changed/)).toBeHidden();

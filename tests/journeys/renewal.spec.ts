@@ -32,7 +32,7 @@ test('a five-day tour costs five caps, with no gap, and needs no signal at the h
       aheadMs += seconds * 1000;
       await page.clock.setSystemTime(Date.now() + aheadMs);
     });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.switchOn();
   await ride(47 * HOUR);
   await expect(app.timer).toHaveText(/^47:/);
@@ -88,7 +88,7 @@ test('a renewal shows a new rate, survives a failure, and can be cancelled and m
   vehicle,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await sandbox.advance(60 * HOUR);
   const rates = { hourlyRate: '6.00', dailyCap: '70.00', currency: 'USD' };
   await succeeded(sandbox.insurer.post(`/insurer/vehicles/${vehicle.id}/rates`, rates));

@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import type { App } from '../support/app';
 import { succeeded } from '../support/client';
 import type { Rider } from '../support/controls';
 import { jpeg } from '../support/photos';
@@ -7,25 +6,26 @@ import { addVehicle } from '../support/trips';
 import { decide, test } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE } from './forms';
 import { hold, loseReplies, resume } from './phone';
+import type { WebApp } from './web-app';
 
 const SUBMIT = 'Submit for approval';
 const vehiclesOf = async (rider: Rider) => (await succeeded(rider.get('/vehicles'))).items;
 
-async function fillNewVehicle(page: Page, app: App, rider: Rider) {
-  await app.signIn(rider.email);
+async function fillNewVehicle(page: Page, app: WebApp, rider: Rider) {
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   await app.fill(MOTORCYCLE);
   await chooseRegistrationPhoto(page);
 }
 
-async function openVehicle(app: App, rider: Rider) {
-  await app.signIn(rider.email);
+async function openVehicle(app: WebApp, rider: Rider) {
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(/Panigale V4/, 'Vehicle');
 }
 
-async function openProfile(app: App, rider: Rider) {
-  await app.signIn(rider.email);
+async function openProfile(app: WebApp, rider: Rider) {
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Edit profile', 'Edit profile');
   await expect(app.field('Full name')).not.toHaveValue('');
@@ -195,7 +195,7 @@ test('an error goes with its cause, even when another field answers it', async (
   rider,
 }) => {
   await addVehicle(rider, { vin: MOTORCYCLE['VIN or frame number'] });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open('Add vehicle', 'Add vehicle');
   await app.fill(MOTORCYCLE);

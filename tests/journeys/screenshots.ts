@@ -10,7 +10,7 @@ import { approvedVehicle } from '../support/trips';
 import { settle } from './access/checks';
 import { HOUR, MINUTE } from './fixtures';
 import { E_TYPE } from './forms';
-import { fitCamera, resume } from './phone';
+import { resume } from './phone';
 
 // `npm run screenshots`: takes one trip in a new sandbox, and draws the README's strip from it.
 
@@ -37,7 +37,8 @@ async function takeTrip(sandbox: Controls): Promise<Buffer[]> {
     reducedMotion: 'reduce',
     permissions: ['camera'],
   });
-  await fitCamera(context);
+  await context.addInitScript(`if (navigator.mediaDevices) navigator.mediaDevices.getUserMedia =
+    async () => (await import('/sandbox/modules/camera.js')).openCamera();`);
   const page = await context.newPage();
   const app = appOn(page, sandbox);
   const shoot = () => settle(page).then(() => page.screenshot());

@@ -2,16 +2,18 @@ import { expect } from '@playwright/test';
 import { TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { succeeded } from '../support/client';
 import { end } from '../support/trips';
-import { booksFor, test } from './fixtures';
+import { booksFor, test, useAnimations } from './fixtures';
 import { chooseRegistrationPhoto, MOTORCYCLE, saveCard, SECOND_CARD } from './forms';
 import { stillness } from './walk/sight';
+
+useAnimations();
 
 test('one vehicle after another can be added, each from an empty form', async ({
   page,
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   for (const frame of ['FRAME1', 'FRAME2']) {
     await app.open('Add vehicle', 'Add vehicle');
@@ -28,7 +30,7 @@ test('the profile can be edited, and a card added, twice in a row', async ({
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   for (const phone of ['+447700900123', '+447700900124']) {
     await app.open('Edit profile', 'Edit profile');
@@ -54,7 +56,7 @@ test('a rider whose second card is declined too can update it again', async ({
   await succeeded(end(rider, trip.id));
   await sandbox.advance(0);
   await sandbox.faults({});
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   for (const number of [TEST_CARDS.declinesCharges, SECOND_CARD]) {
     await app.open('Update card', 'Add payment method');
     await saveCard(page, number);
@@ -69,7 +71,7 @@ test('Add card reopens with no number, tick or challenge from the last time', as
   rider,
 }) => {
   const challenge = page.getByLabel('Code from your bank');
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
   await saveCard(page, TEST_CARDS.challenged);
@@ -86,7 +88,7 @@ test('Add card reopens with no number, tick or challenge from the last time', as
 
 test('what was typed survives a change of tab, and nothing else', async ({ page, app, rider }) => {
   const word = page.getByRole('textbox', { name: /DELETE/ });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Request data deletion', 'Delete your data');
   await word.fill('DELETE');
@@ -99,7 +101,7 @@ test('what was typed survives a change of tab, and nothing else', async ({ page,
 });
 
 test('a fresh vehicle form shows none of the last one’s errors', async ({ app, rider }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   await app.button('Submit for approval').click();
   await expect(app.text('Enter the make.')).toBeVisible();
@@ -110,7 +112,7 @@ test('a fresh vehicle form shows none of the last one’s errors', async ({ app,
 
 test('a tab does not reopen on an old receipt', async ({ page, app, rider, trip }) => {
   await succeeded(end(rider, trip.id));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('History');
   await app.open(/Panigale/, 'Receipt');
   await app.open('Back to Home', 'Home');
@@ -123,7 +125,7 @@ test('a tab does not reopen on an old receipt', async ({ page, app, rider, trip 
 
 test('a link to a form that cannot be saved says why', async ({ page, app, rider }) => {
   await succeeded(rider.post('/deletion-requests', {}));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   for (const [path, title] of [
     ['/vehicles/add-vehicle', 'Add vehicle'],
     ['/account/profile', 'Edit profile'],
@@ -140,7 +142,7 @@ test('a tab tapped while a page is sliding away is the only page that shows', as
   app,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open('Add vehicle', 'Add vehicle');
   await app.open('Back', 'Vehicles');

@@ -3,9 +3,10 @@ import { problemFor } from '../../src/lib/contract/problems';
 import type { App } from '../support/app';
 import { succeeded } from '../support/client';
 import { approvedVehicle, end } from '../support/trips';
-import { test } from './fixtures';
+import { test, useAnimations } from './fixtures';
 import { hold, resume } from './phone';
 
+useAnimations();
 test.use({ viewport: { width: 320, height: 568 } });
 
 /** Playwright would otherwise wait for frames. */
@@ -21,7 +22,7 @@ test('on a small phone the viewfinder and its shutter are in view, for a retake 
     await expect(app.button(`Take ${view} photo`)).toBeInViewport({ ratio: 0.99 });
     await expect(page.getByLabel('Camera view')).toBeInViewport({ ratio: 0.99 });
   };
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await page.getByRole('switch', { name: vehicle.plate }).click();
   for (const view of ['front', 'rear']) {
     await inView(view);
@@ -39,7 +40,7 @@ test('a hidden sheet keeps its photos and the reason for its failure, until they
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(vehicle.plate)).toBeVisible();
   await app.prepareActivation();
   const upload = await hold(page, 'Request', '/sessions');
@@ -73,7 +74,7 @@ test('a photo’s refusal goes when that photo is taken again', async ({
 }) => {
   const refusal = app.text('Cover is off, and nothing has been charged.');
   const errors = [{ field: 'photoRear', message: 'This is not a complete JPEG photo.' }];
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(vehicle.plate)).toBeVisible();
   await app.prepareActivation();
   await page.route(
@@ -97,7 +98,7 @@ test('running cover is at the top of Home, and in view on return', async ({
   trip,
 }) => {
   for (let count = 0; count < 5; count += 1) await approvedVehicle(sandbox, rider);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   const running = page.getByRole('switch', { name: trip.plate });
   await app.coverSwitch.last().scrollIntoViewIfNeeded();
   await expect(running).not.toBeInViewport();
@@ -111,7 +112,7 @@ test('an unpaid trip is in view on return to Home', async ({ app, sandbox, rider
   await sandbox.faults({ payments: 'decline' });
   await succeeded(end(rider, trip.id));
   await sandbox.advance(0);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.coverSwitch.nth(5).scrollIntoViewIfNeeded();
   await expect(app.text('$5.00 is unpaid')).not.toBeInViewport();
   await app.openTab('Account');
@@ -122,7 +123,7 @@ test('an unpaid trip is in view on return to Home', async ({ app, sandbox, rider
 test.describe('on a busy phone, leaving Home as the sheet opens throws nothing', () => {
   // Frames are held back from when the sheet is mounted, until `drawFrame` is called.
   test.beforeEach(async ({ page, app, rider, vehicle }) => {
-    await app.signIn(rider.email);
+    await app.launchAs(rider);
     await app.openTab('History');
     await app.openTab('Home');
     await page.evaluate(`{

@@ -9,6 +9,8 @@ import { relaunch } from './phone';
 const FIREBASE = /\/(identitytoolkit|securetoken)\.googleapis\.com\//;
 const REFUSAL = { status: 401, json: problemFor('unauthorized') };
 
+test.beforeEach(({ app }) => app.launch());
+
 test('a wrong code is answered at its field, and a pasted one may hold spaces', async ({
   app,
   rider,

@@ -8,7 +8,7 @@ import { saveCard, SECOND_CARD } from './forms';
 import { hold, relaunch, resume } from './phone';
 
 test('keeping cover on at the question changes nothing', async ({ app, rider, trip }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.coverSwitch.click();
   await expect(app.question).toContainText('This trip has cost $5.00 so far');
   await app.answer('Keep cover on');
@@ -22,7 +22,7 @@ test('a tap on the question leaves no caret, which would slow every later frame'
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(trip.plate)).toBeVisible();
   await app.coverSwitch.tap();
   await page.evaluate(() => getSelection()?.empty());
@@ -37,7 +37,7 @@ test('while requests hang, the app opens, switches off, and keeps trying', async
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.coverSwitch).toBeChecked();
   await relaunch(page, () => sandbox.faults({ delayMs: 10 * MINUTE_MS }));
   await expect(app.text(/^Last confirmed/)).toBeVisible();
@@ -59,7 +59,7 @@ test('while requests hang, switching on says that a connection is needed', async
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await hold(page, 'Request', '/*');
   await page.getByRole('switch', { name: vehicle.plate }).click();
   await expect(app.text('Connection needed')).toBeVisible();
@@ -67,7 +67,7 @@ test('while requests hang, switching on says that a connection is needed', async
 });
 
 test('an off from another phone is seen on resume', async ({ page, app, rider, trip }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await relaunch(page, () => page.clock.install());
   await expect(app.coverSwitch).toBeChecked();
   await expect(app.text(/^Last confirmed/)).toBeHidden();
@@ -117,7 +117,7 @@ test('auto-off is announced at the next launch, once', async ({
   trip,
 }) => {
   const notice = app.text('Switched off automatically after 72 hours');
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.coverSwitch).toBeChecked();
   await relaunch(page, () => sandbox.advance(80 * HOUR));
   await expect(notice).toBeVisible();
@@ -142,7 +142,7 @@ test('a vehicle suspended mid-trip keeps a working switch, until it is off', asy
   vehicle,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await decide(sandbox, vehicle, { status: 'suspended', reason: 'The papers have lapsed.' });
   await resume(page);
   await app.openTab('Vehicles');
@@ -174,7 +174,7 @@ test('a debt is tried with each new card, paid once, and cover starts again', as
   await succeeded(end(rider, trip.id));
   await expect.poll(() => sessionsOf(rider)).toMatchObject([{ chargeStatus: 'declined' }]);
   await sandbox.faults({});
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
 
   await app.open('Add another card', 'Add payment method');
   await saveCard(page, TEST_CARDS.declinesCharges);
@@ -200,7 +200,7 @@ test('a charge stays pending while payments are down, and blocks nothing', async
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await sandbox.faults({ payments: 'unreachable' });
   await app.switchOff();
   await expect(

@@ -13,7 +13,6 @@ async function watchSwitch(page: Page) {
   }).observe(document, {
     subtree: true, childList: true, attributeFilter: ['aria-checked'], attributeOldValue: true,
   });`);
-  await page.reload();
   // The round trip lets a report that is on its way arrive first.
   return () => page.evaluate('null').then(() => wasOn);
 }
@@ -22,7 +21,7 @@ const test = base.extend<{ wasEverOn: () => Promise<boolean> }>({
   /** Signs in too, with the watch already running. */
   async wasEverOn({ page, app, rider, vehicle }, use) {
     const wasEverOn = await watchSwitch(page);
-    await app.signIn(rider.email);
+    await app.launchAs(rider);
     await expect(app.text(vehicle.plate)).toBeVisible();
     await use(wasEverOn);
   },
@@ -165,7 +164,7 @@ test('killed while switching on, the app leaves the sheet shut, however late it 
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.prepareActivation();
   await expect.poll(async () => (await webStorage(page)).split(STORED_PHOTO)).toHaveLength(3);
   const upload = await hold(page, 'Request', '/sessions');
@@ -234,7 +233,7 @@ test('the reason for a refusal goes when the insurer lifts it', async ({
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.prepareActivation();
   const upload = await hold(page, 'Request', '/sessions');
   await app.button('Confirm').click();

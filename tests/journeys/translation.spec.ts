@@ -12,7 +12,7 @@ for (const how of ['replacing', 'inserting'] as const) {
     rider,
     trip,
   }) => {
-    await app.signIn(rider.email);
+    await app.launchAs(rider);
     const panel = page.getByRole('article');
     await expect(panel).toContainText('$5.00');
     await translate(page, how);

@@ -16,7 +16,7 @@ test('Confirm again while the abandon hangs never says that cover is on', async 
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.prepareActivation();
   const abandon = await hold(page, 'Request', '/sessions/*/abandon');
   await sandbox.faults({ loseReplies: true });
@@ -40,7 +40,7 @@ test('a phone that said "failed" says that cover did start, once it learns that 
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.prepareActivation();
   const reply = await hold(page, 'Response', '/sessions');
   const abandon = await hold(page, 'Request', '/sessions/*/abandon');
@@ -74,7 +74,7 @@ test('an off for an earlier trip warns that a later one is running, and offers o
   trip,
   page,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await signal.lose();
   await sandbox.faults({});
   await succeeded(end(rider, trip.id));
@@ -98,7 +98,7 @@ test('an off for an earlier trip warns that a later one is running, and offers o
 
 test.describe('killed while switching on, and opened two hours later', () => {
   test.beforeEach(async ({ page, app, sandbox, rider, vehicle }) => {
-    await app.signIn(rider.email);
+    await app.launchAs(rider);
     await expect(app.text(vehicle.plate)).toBeVisible();
     await app.prepareActivation();
     const reply = await hold(page, 'Response', '/sessions');
@@ -133,7 +133,7 @@ test('a hold and an end by the insurer each give their reason, until they are ov
   trip,
 }) => {
   const { insurer } = sandbox;
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await succeeded(
     insurer.put(`/insurer/riders/${rider.userId}/hold`, { reason: 'We need a word.' }),
   );
@@ -161,7 +161,7 @@ test('the insurer’s end of one of two trips is said on its open proof, and in 
   trip,
 }) => {
   await succeeded(activate(rider, await approvedVehicle(sandbox, rider, { model: 'Monster' })));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   const card = page.getByRole('article', { name: 'Panigale V4' });
   await card.getByRole('button', { name: 'Proof of cover' }).click();
   await app.shows('Proof of cover');
@@ -180,7 +180,7 @@ test('a slow answer is never called a missing connection', async ({
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   const answer = await hold(page, 'Request', '/home');
   await page.getByRole('switch', { name: vehicle.plate }).click();
   await expect(app.text('Still connecting')).toBeVisible();
@@ -197,7 +197,7 @@ test('a clock that jumps ahead and back, with no signal, leaves cover on', async
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.text(trip.plate)).toBeVisible();
   await signal.lose();
   await relaunch(page, () => page.clock.install());

@@ -29,8 +29,7 @@ test('a language that Intl refuses breaks no form', async ({ page, app, rider })
       languages: { value: ['en-US@posix'] },
     }),
   );
-  await page.reload();
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   await app.fill({ 'Declared value (USD)': '28,000' });
   await expect(app.text('Read as $28,000.00')).toBeVisible();
@@ -42,7 +41,7 @@ test('the rate is in view beside its tick, in landscape and with large text', as
   rider,
   vehicle,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await page.getByRole('switch', { name: vehicle.plate }).click();
   const rate = page.locator('ion-modal').getByText('$5.00 an hour, at most $60.00 a day');
   for (const [width, height, fontSize] of [

@@ -14,14 +14,15 @@ test('a change is requested after a warning, and again with its reply lost', asy
   vehicle,
 }) => {
   const stored = () => succeeded(rider.get(`/vehicles/${vehicle.id}`));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(/Panigale V4.*Approved/, 'Vehicle');
   await app.open('Request a change', 'Request a change');
   await expect(app.field('VIN or frame number')).not.toBeEditable();
   await app.fill({ 'Declared value (USD)': '24,000.00' });
-  await app.open('Submit for approval', 'Vehicle');
+  await app.button('Submit for approval').click();
   await expect(app.text('Nothing was changed')).toBeVisible();
+  await app.shows('Vehicle');
 
   await app.open('Request a change', 'Request a change');
   await app.fill({ Plate: 'NEW 1' });
@@ -60,7 +61,7 @@ test('a vehicle’s page leads to its switch, and keeps a trip’s rate apart fr
 }) => {
   for (let n = 1; n <= 8; n += 1) await approvedVehicle(sandbox, rider, { model: `Monster ${n}` });
   await succeeded(sandbox.insurer.post(`/insurer/vehicles/${vehicle.id}/rates`, RATES));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   for (const model of ['Monster 8', 'Monster 8', 'Monster 4', 'Panigale V4']) {
     await app.openTab('Vehicles');
     await app.open(new RegExp(model), 'Vehicle');

@@ -15,7 +15,7 @@ test.describe('in Germany', () => {
     app,
     rider,
   }) => {
-    await app.signIn(rider.email);
+    await app.launchAs(rider);
     await app.open('Add vehicle', 'Add vehicle');
     await app.fill({ ...MOTORCYCLE, [VALUE]: '18.500' });
     await expect(app.field(VALUE)).toHaveAccessibleDescription(/^Read as 18\.500,00\s\$$/);
@@ -42,7 +42,7 @@ test('what was typed outlives a refusal, a failed save and Back', async ({
   sandbox,
   rider,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.open('Add vehicle', 'Add vehicle');
   await app.fill({ ...MOTORCYCLE, 'Engine size (cc)': '599', [VALUE]: '15000' });
   await chooseRegistrationPhoto(page);
@@ -75,7 +75,7 @@ test('a rejected vehicle is edited back to pending, and an approved one cannot b
 }) => {
   const vehicle = await addVehicle(rider);
   await decide(sandbox, vehicle, { status: 'rejected', reason: 'The plate does not match.' });
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(/Panigale V4.*Rejected/, 'Vehicle');
   await expect(app.text('The plate does not match.')).toBeVisible();
@@ -107,7 +107,7 @@ test('a vehicle can be deleted once its cover is off, and its trips remain', asy
   rider,
   trip,
 }) => {
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await app.openTab('Vehicles');
   await app.open(/Panigale V4/, 'Vehicle');
   await expect(app.button('Delete vehicle')).toBeDisabled();

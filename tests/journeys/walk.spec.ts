@@ -23,7 +23,7 @@ test.use({
 test('the walk can get through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
   await startTour(sandbox, rider, vehicle);
   const walker = await walkerOn(page, sandbox, rider, []);
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await expect(app.button('Keep cover on')).toBeVisible();
   await walker.take({ kind: 'take cover', choice: 0 });
   await expect.poll(async () => (await rider.get('/home')).body.renewals).toHaveLength(1);
@@ -38,7 +38,7 @@ test('the walk can get to the end of each errand', async ({
 }) => {
   const walker = await walkerOn(page, sandbox, rider, []);
   const home = () => succeeded(rider.get('/home'));
-  await app.signIn(rider.email);
+  await app.launchAs(rider);
   await walker.runErrand('cancel an activation');
   await expect.poll(async () => (await home()).activeSessions).toEqual([]);
   await walker.runErrand('keep cover');
@@ -77,7 +77,7 @@ for (let walked = 0; walked < STEPS; walked += STRETCH) {
       if (seed % 5 < 3) await startTour(sandbox, rider, vehicle);
       const trail: string[] = [];
       const walker = await walkerOn(page, sandbox, rider, trail);
-      await page.reload();
+      await app.launch();
       await app.signIn(rider.email);
 
       try {

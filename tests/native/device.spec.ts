@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 import { activate } from '../support/trips';
 import { onPhones, test } from './fixtures';
 
+// The back button must also work on a sheet or a page that is still sliding.
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 onPhones((os) => {
   test('a rooted phone warns and cannot switch on, but can switch off', async ({
     page,

@@ -18,6 +18,8 @@ async function riderWithVehicle(sandbox: Controls) {
 }
 
 interface Fixtures {
+  /** The folder of the phone build, which the first test to ask makes. */
+  build: string;
   os: Os;
   phone: Phone;
   /** Signed in on the phone, with one approved vehicle. */
@@ -26,7 +28,7 @@ interface Fixtures {
   app: App;
 }
 
-export const test = withSandbox.extend<Fixtures, { build: string }>({
+export const test = withSandbox.extend<Fixtures>({
   build: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use, { project }) => {
@@ -35,7 +37,7 @@ export const test = withSandbox.extend<Fixtures, { build: string }>({
       await buildPhoneApp(directory);
       await use(directory);
     },
-    { scope: 'worker', timeout: BUILD_TIMEOUT_MS },
+    { timeout: BUILD_TIMEOUT_MS },
   ],
   os: ['android', { option: true }],
   userAgent: ({ os }, use) => use(DEVICES[os].userAgent),

@@ -10,6 +10,13 @@ export interface SandboxProcess extends Controls {
   output(): string;
 }
 
+/** Playwright starts a new worker, and so a new sandbox, for tests whose worker fixtures differ. */
+interface WorkerFixtures {
+  workerSandbox: SandboxProcess;
+  /** Tests that give another name get a sandbox that the rest never touch. */
+  sandboxName: string;
+}
+
 /** Starting includes migrating a database when there is no template to copy. */
 const START_TIMEOUT_MS = 120_000;
 
@@ -17,7 +24,8 @@ const START_TIMEOUT_MS = 120_000;
  * Playwright's `test`, with the built sandbox behind `baseURL`. Each worker has its own, so clocks
  * and faults never cross. Faults are cleared after each test, but the clock stays where it was left.
  */
-export const test = base.extend<{ sandbox: SandboxProcess }, { workerSandbox: SandboxProcess }>({
+export const test = base.extend<{ sandbox: SandboxProcess }, WorkerFixtures>({
+  sandboxName: ['shared', { option: true, scope: 'worker' }],
   workerSandbox: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, use) => {

@@ -44,7 +44,10 @@ export async function createPostgresDatabase(
 const PGLITE = packagePath('node_modules/@electric-sql/pglite/package.json');
 
 /** The directory that `fill` made, which it makes again only when one of `inputs` has changed. */
-async function cached(inputs: string[], fill: (directory: string) => Promise<void>): Promise<string> {
+async function cached(
+  inputs: string[],
+  fill: (directory: string) => Promise<void>,
+): Promise<string> {
   const hash = createHash('sha256');
   for (const path of [import.meta.filename, ...inputs]) hash.update(readFileSync(path));
   const cache = packagePath('.cache/databases');

@@ -58,7 +58,11 @@ export async function firstScreenBytes(
   sandbox: Controls,
   email: string,
 ): Promise<{ signIn: number; home: number }> {
-  const context = await browser.newContext({ baseURL: sandbox.url, serviceWorkers: 'block' });
+  const context = await browser.newContext({
+    baseURL: sandbox.url,
+    serviceWorkers: 'block',
+    reducedMotion: 'no-preference',
+  });
   const signIn = await fetchedBytes(context, emailField);
   const page = await context.newPage();
   await page.goto('/');

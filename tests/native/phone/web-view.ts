@@ -19,17 +19,22 @@ const TYPES: Record<string, string> = {
   '.svg': 'image/svg+xml',
 };
 
+let isBuilt = false;
+
 /** Vite runs one build of a project at a time, so the first worker builds and the rest wait. */
 export async function buildPhoneApp(outDir: string) {
+  if (isBuilt) return;
   mkdirSync(outDir, { recursive: true });
   const release = await lockfile.lock(outDir, {
     retries: { retries: 240, minTimeout: 500, maxTimeout: 500 },
   });
   try {
-    if (existsSync(join(outDir, 'index.html'))) return;
-    await promisify(execFile)('npx', ['vite', 'build', '--mode', 'native', '--outDir', outDir], {
-      env: { ...process.env, NODE_ENV: 'production', VITE_SERVER_URL: BUILT_FOR },
-    });
+    if (!existsSync(join(outDir, 'index.html'))) {
+      await promisify(execFile)('npx', ['vite', 'build', '--mode', 'native', '--outDir', outDir], {
+        env: { ...process.env, NODE_ENV: 'production', VITE_SERVER_URL: BUILT_FOR },
+      });
+    }
+    isBuilt = true;
   } finally {
     await release();
   }
