@@ -28,7 +28,7 @@ export async function startWorkers<Name extends JobName>(
 
   /** The run that is about to begin will see all that they were queued for. */
   async function deleteRepeats(key: string, data: Data): Promise<void> {
-    const waiting = await boss.findJobs<Data>(name, { key, queued: true });
+    const waiting = await boss.findJobs<Data>(name, { key, data, queued: true });
     const ids = waiting.filter((job) => isDeepStrictEqual(job.data, data)).map(({ id }) => id);
     if (ids.length > 0) await boss.deleteJob(name, ids);
   }
