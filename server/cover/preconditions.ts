@@ -1,40 +1,21 @@
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
-import type { Pause } from '../../src/lib/contract/insurer';
 import { activationBlocker } from '../../src/lib/domain/activation';
 import { hasUsableDefault } from '../../src/lib/domain/card';
-import type { TaxRate } from '../../src/lib/domain/tax';
 import { calendarDateAt } from '../../src/lib/domain/time';
 import { hasDebt } from '../ledger/conditions';
 import type { Db } from '../db/database';
 import { nestedRows } from '../db/nested-rows';
 import { prepared, type Placeholders } from '../db/prepared';
-import { paymentMethods, type PaymentMethodRow } from '../db/schema/cards';
+import { paymentMethods } from '../db/schema/cards';
 import { policy } from '../db/schema/policy';
 import { deletionRequests } from '../db/schema/privacy';
 import { profiles } from '../db/schema/riders';
-import { earlyAbandons, sessions, type SessionRow } from '../db/schema/sessions';
-import { vehicles, type VehicleRow } from '../db/schema/vehicles';
+import { earlyAbandons, sessions } from '../db/schema/sessions';
+import { vehicles } from '../db/schema/vehicles';
 import { isOnHold } from '../holds/holds';
 import { found, Refusal } from '../refusal';
 import { IS_OPEN } from './session-row';
-
-/** Everything that decides whether cover can start. */
-export interface Preconditions {
-  timeZone: string;
-  termsVersion: string | null;
-  tax: TaxRate | null;
-  pause: Pause | null;
-  vehicle: VehicleRow | null;
-  holder: { fullName: string; licenceExpiry: string } | null;
-  /** The session with this id, whoever's it is, and the vehicle's open ones. */
-  sessions: SessionRow[];
-  abandoned: boolean;
-  cards: Pick<PaymentMethodRow, 'isDefault' | 'status' | 'expiresOn'>[];
-  owesMoney: boolean;
-  onHold: boolean;
-  deletionRequested: boolean;
-}
 
 function anyRow(table: PgTable, ...conditions: SQL[]): SQL<boolean> {
   return sql<boolean>`exists (select from ${table} where ${and(...conditions)})`;
@@ -56,6 +37,7 @@ const selectPreconditions = prepared(
         pause: policy.pause,
         vehicle: vehicles,
         holder: { fullName: profiles.fullName, licenceExpiry: profiles.licenceExpiry },
+        // The session with this id, whoever's it is, and the vehicle's open ones.
         sessions: nestedRows(
           sessions,
           sql`${sessions.id} = ${sessionId} or (${sessions.vehicleId} = ${vehicles.id} and ${IS_OPEN})`,
@@ -81,6 +63,9 @@ const selectPreconditions = prepared(
       )
       .leftJoin(profiles, eq(profiles.userId, userId)),
 );
+
+/** Everything that decides whether cover can start. */
+export type Preconditions = Awaited<ReturnType<typeof selectPreconditions>>[number];
 
 /** One statement, because the rider's lock is held while it runs. */
 export async function readPreconditions(tx: Db, subject: Subject): Promise<Preconditions> {

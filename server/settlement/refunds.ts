@@ -33,12 +33,11 @@ async function creditedUnawareMinor(
   const { id, amountMinor, unreviewedAt } = ledgerEntries;
   // One that the refund itself names came before it, and has been sent again since a restore.
   const named = credits.map((credit) => credit.id);
+  const unaware = and(gt(unreviewedAt, madeAt), notInArray(id, named));
   const later = await tx
     .select({ minor: amountMinor })
     .from(ledgerEntries)
-    .where(
-      and(eq(ledgerEntries.sessionId, sessionId), gt(unreviewedAt, madeAt), notInArray(id, named)),
-    );
+    .where(and(eq(ledgerEntries.sessionId, sessionId), unaware));
   return later.reduce((sum, { minor }) => sum + minor, 0);
 }
 
