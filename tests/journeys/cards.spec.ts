@@ -5,7 +5,7 @@ import { freshEmail, type Controls, type Rider } from '../support/controls';
 import { activate, approvedVehicle, end } from '../support/trips';
 import { booksFor, test } from './fixtures';
 import { PROFILE, saveCard, SECOND_CARD } from './forms';
-import { loseReplies } from './phone';
+import { failUntilTap, loseReplies } from './phone';
 
 const cardsOf = async (rider: Rider) => (await succeeded(rider.get('/payment-methods'))).items;
 
@@ -30,13 +30,12 @@ test('a card whose reply is lost is saved once, and no other is taken meanwhile'
   await app.launchAs(rider);
   await app.openTab('Account');
   await app.open('Add card', 'Add payment method');
-  await page.route('**/api/v1/home', (route) => route.abort());
+  await failUntilTap(page, '/home', 'Check again');
   const stopLosing = await loseReplies(page, '/card-setups/*/complete');
   await saveCard(page, SECOND_CARD);
   await expect(app.text('We have not heard whether your card was saved')).toBeVisible();
   await expect(app.button('Save card')).toBeHidden();
 
-  await page.unrouteAll();
   await app.open('Check again', 'Account');
   await expect(page.getByRole('group', { name: 'Mastercard ending 4444' })).toContainText(
     'Expires 12/99',

@@ -5,6 +5,7 @@ import { succeeded } from '../support/client';
 import { end } from '../support/trips';
 import { axeFindings } from './access/checks';
 import { test } from './fixtures';
+import { failUntilTap } from './phone';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
@@ -45,10 +46,9 @@ test('a year’s statement is saved as CSV, after a first try with no connection
   await succeeded(end(rider, trip.id));
   await app.launchAs(rider);
   await app.openTab('History');
-  await page.route('**/api/v1/document-links', (route) => route.abort());
+  await failUntilTap(page, '/document-links', 'Try again');
   await app.open(/^Statement for/, 'Statement');
   await expect(app.text('Its link could not be loaded.')).toBeVisible();
-  await page.unrouteAll();
   await app.button('Try again').click();
   await expect(app.button('Share link')).toBeVisible();
 

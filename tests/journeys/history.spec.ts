@@ -5,6 +5,7 @@ import { succeeded } from '../support/client';
 import { activate, approvedVehicle, end } from '../support/trips';
 import { HOUR, test } from './fixtures';
 import { E_TYPE } from './forms';
+import { failUntilTap } from './phone';
 
 const FIRST_PAGE = 12;
 const RECEIPT_POLL_MS = 15_000;
@@ -23,12 +24,11 @@ test('History says when it cannot load, and when there is nothing in it', async 
   rider,
 }) => {
   await app.launchAs(rider);
-  await page.route('**/api/v1/sessions?*', (route) => route.abort());
+  await failUntilTap(page, '/sessions?*', 'Try again');
   await app.openTab('History');
   await expect(app.text('Your latest trips could not be loaded.')).toBeVisible();
   await expect(app.text('No trips covered yet.')).toBeHidden();
 
-  await page.unrouteAll();
   await app.button('Try again').click();
   await expect(app.text('No trips covered yet.')).toBeVisible();
 });

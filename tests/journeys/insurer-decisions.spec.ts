@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { booksFor, sessionsOf, test } from './fixtures';
-import { resume } from './phone';
+import { hold, resume } from './phone';
 
 // A pause is for every rider of a sandbox.
 test.use({ sandboxName: 'paused' });
@@ -24,8 +24,12 @@ test('the sheet and the proof show the sum insured, and a pause stops all but ru
   await expect(app.fact('Sum insured')).toHaveText('$24,000.00');
   await expect(app.text(/^The rate includes IPT at 12%\./)).toBeVisible();
 
-  await pause();
+  // After the tap, since the app would disable Confirm if it heard of the pause first.
+  const upload = await hold(page, 'Request', '/sessions');
   await app.button('Confirm').click();
+  await upload.reached;
+  await pause();
+  await upload.release();
   await expect(page.locator('ion-modal')).toContainText('The insurer has paused new cover');
   await app.open('Cancel', 'Home');
   await expect(app.text(STORM)).toBeVisible();

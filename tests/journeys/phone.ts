@@ -95,6 +95,21 @@ export async function loseReplies(page: Page, path: string): Promise<() => Promi
   return () => devtools.send('Fetch.disable');
 }
 
+/**
+ * Matching calls fail until the rider taps this button. Were they to work any sooner, one of the
+ * app's own retries could take the button away before the tap.
+ */
+export async function failUntilTap(page: Page, path: string, button: string) {
+  await page.evaluate(`addEventListener('click', ({ target }) => {
+    window.wasTapped ||= target.closest('button')?.textContent === ${JSON.stringify(button)};
+  }, true)`);
+  await page.route(`**/api/v1${path}`, async (route) => {
+    // The page may have closed meanwhile.
+    const wasTapped = await page.evaluate('window.wasTapped').catch(() => false);
+    await (wasTapped ? route.continue() : route.abort());
+  });
+}
+
 /** Does to the page what a browser's translator does, now and to all text that appears later. */
 export function translate(page: Page, how: 'replacing' | 'inserting' = 'replacing') {
   return page.evaluate(`if (!window.isTranslated) {

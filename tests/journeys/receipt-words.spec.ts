@@ -26,6 +26,7 @@ test('a receipt that opens while a later trip runs says so, and offers off', asy
   await app.launchAs(rider);
   const off = await hold(page, 'Request', '/sessions/*/end');
   await app.switchOff();
+  await off.reached;
   await succeeded(end(rider, trip.id));
   const second = await succeeded(activate(rider, vehicle));
   await off.release();

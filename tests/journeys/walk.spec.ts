@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { devices, expect } from '@playwright/test';
 import { succeeded } from '../support/client';
 import { activate, addVehicle, end } from '../support/trips';
-import { test } from './fixtures';
+import { test, useAnimations } from './fixtures';
 import { translate } from './phone';
 import { onePageShows } from './walk/checks';
 import { startTour } from './walk/elsewhere';
@@ -15,6 +15,7 @@ const FIRST_SEED = Number(process.env.WALK_SEED ?? 1);
 /** Each stretch has a new rider and a seed of its own, so one that fails is quick to replay. */
 const STRETCH = 100;
 
+useAnimations();
 test.use({
   sandboxName: 'walk',
   permissions: ['camera', 'clipboard-read', 'clipboard-write'],

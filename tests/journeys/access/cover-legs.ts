@@ -78,6 +78,7 @@ export async function renewing({ page, app, sandbox, stop }: Tourist) {
   await app.signIn(rider.email);
   const off = await hold(page, 'Request', '/sessions/*/end');
   await app.switchOff();
+  await off.reached;
   await succeeded(end(rider, first.id));
   const trip = await succeeded(activate(rider, vehicle));
   await off.release();

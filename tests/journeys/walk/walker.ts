@@ -99,11 +99,19 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
       const asking =
         '.ion-page:not([inert]) > ion-content :is([role=switch] span span, [aria-disabled=true])';
       const unopened = 'ion-modal:not(.show-modal)';
-      await page
-        .waitForFunction((busy) => !document.querySelector(busy), `${asking}, ${unopened}`, {
-          timeout: 5000,
-        })
-        .catch(() => note('(no sheet)'));
+      const patience = { timeout: 5000 };
+      try {
+        await page.waitForFunction(
+          (busy) => !document.querySelector(busy),
+          `${asking}, ${unopened}`,
+          patience,
+        );
+        // Just after a launch, nothing shows while the sheet's own code is fetched.
+        if (!line.isDown)
+          await page.waitForSelector('ion-modal.show-modal, dialog[open]', patience);
+      } catch {
+        note('(no sheet)');
+      }
     }
     for (let sight = await cameraReady(); sight.hasDialog; sight = await cameraReady()) {
       const shutter = sight.controls.find(isShutter);
