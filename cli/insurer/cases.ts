@@ -33,6 +33,7 @@ const LABELS = new Map(
     amountIfAccepted: 'Amount if accepted',
     currency: 'Currency',
     renewals: 'Renewal',
+    doubts: 'Doubt',
     reason: 'Bank’s reason',
     stage: 'Dispute’s stage',
     status: 'Dispute’s status',
@@ -50,10 +51,16 @@ const WORDS = new Map<unknown, string>([
   ['undoes_outcome', 'it would undo the outcome of an earlier case'],
 ]);
 
+type Facts = Record<string, string | number | boolean | null>;
+
 /** A renewal that accepting a late off would bill again. */
-function renewalText(renewal: Record<string, string | number | boolean | null>): string {
-  const { sessionId, amount, amountIfAccepted, currency } = renewal;
+function renewalText({ sessionId, amount, amountIfAccepted, currency }: Facts): string {
   return `${referenceOf(String(sessionId))}, ${amount} ${currency} now, ${amountIfAccepted} if accepted`;
+}
+
+/** A trip in any other list, such as that of a `doubts` case. */
+function tripText({ sessionId, ...facts }: Facts): string {
+  return [referenceOf(String(sessionId)), ...Object.values(facts)].join(', ');
 }
 
 function evidenceFields(evidence: Evidence): Field[] {
@@ -61,7 +68,8 @@ function evidenceFields(evidence: Evidence): Field[] {
   return [...names].flatMap((name): Field[] => {
     const [label, value] = [LABELS.get(name) ?? name, evidence[name]];
     if (value === undefined || value === null) return [];
-    if (Array.isArray(value)) return each(label, value.map(renewalText));
+    const itemText = name === 'renewals' ? renewalText : tripText;
+    if (Array.isArray(value)) return each(label, value.map(itemText));
     return [[label, WORDS.get(value) ?? String(value)]];
   });
 }
