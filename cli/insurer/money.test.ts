@@ -49,6 +49,8 @@ test('month end: a credit by reference, the ledger, totals, debtors and reconcil
   expect(debtors.stdout).toBe(
     `${referenceOf(owed.id)}  5.00 USD  0 days old  declined  ${owed.rider.email}\n1 owed.\n`,
   );
+  const { stdout: owedTrip } = await run('trip', owed.id);
+  expect(owedTrip).toMatch(/Airwallex id +int_\w+\n *Decline codes +issuer_declined\n/);
   expect(agreed).toMatchObject({ code: 0, stdout: '2 compared, 0 different.\n' });
 
   // The ledger cannot book a chargeback in another currency.

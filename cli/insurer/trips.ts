@@ -46,8 +46,9 @@ export function renewalText({ renewal }: InsuredSession): string | null {
 const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
   `${make} ${model}, ${plate}, frame ${vin}`;
 
-function tripLines(trip: InsuredSession): string[] {
-  const { currency, lateOff, netPaid, tax } = trip;
+function tripLines(trip: InsuredSession & Partial<SessionRecord>): string[] {
+  const { currency, lateOff, netPaid, tax, transitions = [] } = trip;
+  const declines = transitions.filter(({ event }) => event === 'declined');
   const payment = paymentOf(trip);
   const credits = trip.credits.map(({ amount, reason }) => `${amount} ${currency}: ${reason}`);
   const ending = [trip.endReason, trip.insurerReason].filter(Boolean).join(': ');
@@ -70,6 +71,8 @@ function tripLines(trip: InsuredSession): string[] {
     ...each('Credit', credits),
     ['Tax', tax && `${tax.amount} ${currency} of ${taxName(tax)}, included`],
     ['Net paid', netPaid && `${netPaid} ${currency}`],
+    ['Airwallex id', trip.chargeId],
+    ['Decline codes', declines.map(({ detail }) => detail.code).join(', ') || null],
   ]);
 }
 
