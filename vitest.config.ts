@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
@@ -22,7 +23,8 @@ export default defineConfig({
     // Most tests start a database and a server of their own.
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    maxWorkers: '100%',
+    // A worker spends a fifth of its time waiting for the disk or a timer.
+    maxWorkers: availableParallelism() + 1,
     sequence: { sequencer: LongestFirst },
     ...(reports && { reporters: ['default', ['json', { outputFile: `${reports}/vitest.json` }]] }),
     projects: [

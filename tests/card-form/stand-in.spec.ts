@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type FrameLocator, type Page } from '@playwright/test';
-import Fastify from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { airwallexStandIn } from '../../sandbox/airwallex/stand-in';
 import { CHALLENGE_CODE, TEST_CARDS } from '../../sandbox/airwallex/test-cards';
 import { createAirwallexProcessor } from '../../server/adapters/airwallex/processor';
@@ -10,13 +10,15 @@ import { test } from '../support/browser';
 import { removeDirectory, temporaryDirectory } from '../support/temporary';
 import { bundle, confirm, HTML, mount } from './page';
 
-const app = Fastify({ forceCloseConnections: true });
+let app: FastifyInstance;
 let [origin, directory] = ['', ''];
 let processor: Processor;
 
 test.use({ viewport: { width: 320, height: 640 } });
 
+// This runs again when a worker comes back for another of the file's tests.
 test.beforeAll(async () => {
+  app = Fastify({ forceCloseConnections: true });
   const keys = { clientId: 'client', apiKey: 'key', webhookSecret: 'secret' };
   directory = await temporaryDirectory();
   airwallexStandIn(app, { directory, ...keys, webhookUrl: () => '' }).setWebhooks('absent');

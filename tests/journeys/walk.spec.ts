@@ -21,6 +21,10 @@ test.use({
   permissions: ['camera', 'clipboard-read', 'clipboard-write'],
 });
 
+test.describe(() => {
+  // In turn, since each worker starts a sandbox.
+  test.describe.configure({ mode: 'default' });
+
 test('the walk can get through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
   await startTour(sandbox, rider, vehicle);
   const walker = await walkerOn(page, sandbox, rider, []);
@@ -52,6 +56,7 @@ test('the walk can get to the end of each errand', async ({
     .toMatchObject([{ id: vehicle.id, status: 'pending' }]);
   await walker.runErrand('read Help signed out');
   await app.shows('Help');
+});
 });
 
 for (let walked = 0; walked < STEPS; walked += STRETCH) {

@@ -4,10 +4,6 @@ import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promise
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
-import { systemClock } from 'pg-boss';
-import { openDatabase } from '../../server/db/open';
-import { openJobs } from '../../server/jobs/jobs';
-import { createLog } from '../../server/log';
 import { packagePath } from '../../server/package-root';
 
 export interface TestDatabase {
@@ -89,6 +85,11 @@ function migratedEmbedded(): Promise<string> {
     PGLITE,
   ];
   return cached(inputs, async (directory) => {
+    // Loaded only here, which spares each browser test's worker a second.
+    const { systemClock } = await import('pg-boss');
+    const { openDatabase } = await import('../../server/db/open');
+    const { openJobs } = await import('../../server/jobs/jobs');
+    const { createLog } = await import('../../server/log');
     await (await emptyEmbedded(directory)).close();
     const log = createLog('silent');
     const connection = await openDatabase({ database: { directory }, mode: 'sandbox' }, log);
