@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumPath, launchOptions } from './tests/support/chromium';
 
@@ -17,8 +16,8 @@ export default defineConfig({
   ],
   // Each worker has a sandbox of its own, so tests can run in any order and on any worker.
   fullyParallel: true,
-  // More than the cores, since a test often waits for one of the app's timers.
-  workers: availableParallelism() + 2,
+  // Six workers on four cores were slower than four.
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   // Generous, for a loaded machine: the app itself waits up to 15 seconds before it asks again.
   timeout: 120_000,

@@ -5,17 +5,20 @@ import { stillness } from './walk/sight';
 
 useAnimations();
 
+/** Ionic works out a finger's speed only from touches that are under 100 ms apart. */
+const NO_SPEED_MS = 150;
+
 /** Drags a finger from the left edge to `x`, too slowly for a flick. */
 async function swipeTo(page: Page, x: number, whileHeld?: () => Promise<unknown>) {
   await stillness(page);
   const devtools = await page.context().newCDPSession(page);
-  let timestamp = Date.now() / 1000 - 3;
-  const touch = (type, ...xs: number[]) =>
-    devtools.send('Input.dispatchTouchEvent', {
+  async function touch(type, ...xs: number[]) {
+    await page.waitForTimeout(NO_SPEED_MS);
+    await devtools.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: xs.map((x) => ({ x, y: 90 })),
-      timestamp: (timestamp += 0.5),
     });
+  }
   await touch('touchStart', 5);
   for (const at of [25, 45, x]) {
     await touch('touchMove', at);

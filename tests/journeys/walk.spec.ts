@@ -25,38 +25,38 @@ test.describe(() => {
   // In turn, since each worker starts a sandbox.
   test.describe.configure({ mode: 'default' });
 
-test('the walk can get through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
-  await startTour(sandbox, rider, vehicle);
-  const walker = await walkerOn(page, sandbox, rider, []);
-  await app.launchAs(rider);
-  await expect(app.button('Keep cover on')).toBeVisible();
-  await walker.take({ kind: 'take cover', choice: 0 });
-  await expect.poll(async () => (await rider.get('/home')).body.renewals).toHaveLength(1);
-});
+  test('the walk can get through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
+    await startTour(sandbox, rider, vehicle);
+    const walker = await walkerOn(page, sandbox, rider, []);
+    await app.launchAs(rider);
+    await expect(app.button('Keep cover on')).toBeVisible();
+    await walker.take({ kind: 'take cover', choice: 0 });
+    await expect.poll(async () => (await rider.get('/home')).body.renewals).toHaveLength(1);
+  });
 
-test('the walk can get to the end of each errand', async ({
-  page,
-  app,
-  sandbox,
-  rider,
-  vehicle,
-}) => {
-  const walker = await walkerOn(page, sandbox, rider, []);
-  const home = () => succeeded(rider.get('/home'));
-  await app.launchAs(rider);
-  await walker.runErrand('cancel an activation');
-  await expect.poll(async () => (await home()).activeSessions).toEqual([]);
-  await walker.runErrand('keep cover');
-  await expect(app.coverSwitch).toBeChecked();
-  await walker.runErrand('go to a switch');
-  await app.shows('Home');
-  await walker.runErrand('request a change');
-  await expect
-    .poll(async () => (await home()).vehicles)
-    .toMatchObject([{ id: vehicle.id, status: 'pending' }]);
-  await walker.runErrand('read Help signed out');
-  await app.shows('Help');
-});
+  test('the walk can get to the end of each errand', async ({
+    page,
+    app,
+    sandbox,
+    rider,
+    vehicle,
+  }) => {
+    const walker = await walkerOn(page, sandbox, rider, []);
+    const home = () => succeeded(rider.get('/home'));
+    await app.launchAs(rider);
+    await walker.runErrand('cancel an activation');
+    await expect.poll(async () => (await home()).activeSessions).toEqual([]);
+    await walker.runErrand('keep cover');
+    await expect(app.coverSwitch).toBeChecked();
+    await walker.runErrand('go to a switch');
+    await app.shows('Home');
+    await walker.runErrand('request a change');
+    await expect
+      .poll(async () => (await home()).vehicles)
+      .toMatchObject([{ id: vehicle.id, status: 'pending' }]);
+    await walker.runErrand('read Help signed out');
+    await app.shows('Help');
+  });
 });
 
 for (let walked = 0; walked < STEPS; walked += STRETCH) {
