@@ -2,6 +2,7 @@ import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
 import type { FieldIssue } from '../../src/lib/domain/field-issue';
+import { PHOTO_MAX_BYTES, PHOTO_MIN_LONG_SIDE_PX } from '../../src/lib/domain/photo';
 import { MINUTE_MS } from '../../src/lib/domain/time';
 import type { RateRule } from '../http/rate-limit';
 import type { Api } from '../http/routes';
@@ -38,7 +39,8 @@ export function uploadSchema(
   photosAre: 'required' | 'optional' = 'required',
 ): { consumes: string[]; body: z.ZodMiniUnknown } {
   const { properties, required = [] } = z.toJSONSchema(fields, { io: 'input' });
-  const file = { type: 'string', format: 'binary', description: 'A JPEG' };
+  const description = `A JPEG of at most ${PHOTO_MAX_BYTES / 2 ** 20} MiB. A trip’s photo needs at least ${PHOTO_MIN_LONG_SIDE_PX} px on its long side`;
+  const file = { type: 'string', format: 'binary', description };
   const body = z.unknown().register(z.globalRegistry, {
     type: 'object',
     properties: { ...properties, ...Object.fromEntries(photoFields.map((name) => [name, file])) },

@@ -5,7 +5,7 @@ import { line } from './fields';
 /** Each kind of case, and what each of its outcomes does. */
 export const CASE_OUTCOMES = {
   unconfirmed_cover: {
-    bill: 'The trip counts as cover, and is charged. Lifts the hold that it caused.',
+    bill: 'The trip is charged, and stands even if the rider abandoned it. Lifts the hold that it caused.',
     waive:
       'The trip is not charged, and is void if the rider abandoned it. Lifts the hold that it caused, and restarts the allowance.',
   },
