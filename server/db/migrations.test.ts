@@ -57,6 +57,42 @@ const RELEASED = [
     folderMillis: 1799146106692,
     hash: '5e8b726f5d86f6f63127886bf194333263913105f5ddd5ebeb58c8b7736ed140',
   },
+  {
+    folderMillis: 1799160000000,
+    hash: 'd62e535b1e431ea702cd2682a2788f8ee98bcd012de2bcd929c2e9d82e67d82d',
+  },
+  {
+    folderMillis: 1799160001000,
+    hash: '8297f8b6c8d4fa486aff07ee1ec274a93d2746bbc063a455e19a896cfd541fc5',
+  },
+  {
+    folderMillis: 1799160002000,
+    hash: '6579308799c9ad380c2389811263181c389fdefb269b30d64a7c4217fc93526f',
+  },
+  {
+    folderMillis: 1799160003000,
+    hash: '052b95c20a3a518301e9a9504a34c0097600720cd476afcda4afafc0a5c3f3a5',
+  },
+  {
+    folderMillis: 1799160004000,
+    hash: '47e174f3b47d9ca10dc5f850837e31e8fec9313e3cf35a2985c8c6d1e92035da',
+  },
+  {
+    folderMillis: 1799160005000,
+    hash: '5831fa8bd437a4f476936e429b73f4a9ae4c00ddb7a337d5787e9f44b3e8d428',
+  },
+  {
+    folderMillis: 1799160007000,
+    hash: 'dc1c720dae643bb430f904d40327568c4f77d7141be7c27f02b7228a4ccd87cc',
+  },
+  {
+    folderMillis: 1799160008000,
+    hash: 'f8f19913ba3df7841d76da034456289b791d44d97f291f01b6d35c1b3d4266ec',
+  },
+  {
+    folderMillis: 1799160009000,
+    hash: 'ea28d79803ef1527dee8638c4246601815fb7c9086413a1422a1e3bd08f23649',
+  },
 ];
 
 test('released migrations are never edited', () => {
