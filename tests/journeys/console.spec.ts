@@ -3,6 +3,7 @@ import { succeeded } from '../support/client';
 import { freshEmail } from '../support/controls';
 import { activate, addVehicle, approvedVehicle, end, form } from '../support/trips';
 import { booksFor, test, useOwnSandbox } from './fixtures';
+import { loseReplies } from './phone';
 
 // The console lists every rider's vehicles.
 useOwnSandbox('console');
@@ -160,4 +161,30 @@ test('the console gives money back in all three ways, and wins a dispute', async
   await dispute.getByRole('button', { name: 'Win the dispute' }).dblclick();
   await booksFor(sandbox, trip).toEqual(books.slice(0, -1));
   await expect(dispute).toHaveCount(0);
+});
+
+test('a credit that is repeated after a lost reply is given once', async ({
+  page,
+  sandbox,
+  rider,
+  trip,
+}) => {
+  await succeeded(end(rider, trip.id));
+  const charge = page
+    .getByRole('article')
+    .filter({ hasText: new RegExp(`^ChargeSession ${trip.id}`) });
+  const credit = charge.getByRole('button', { name: 'Credit' });
+  const creditAgain = () => Promise.all([page.waitForResponse('**/credits'), credit.click()]);
+  const credits = async () => (await succeeded(rider.get(`/sessions/${trip.id}`))).credits;
+  await charge.getByText('Give money back').click();
+  await charge.getByLabel('Amount').fill('1.00');
+  const mend = await loseReplies(page, '/insurer/sessions/*/credits');
+  await credit.click();
+  await expect(charge.getByRole('alert')).not.toBeEmpty();
+  await mend();
+
+  await creditAgain();
+  expect(await credits()).toHaveLength(1);
+  await creditAgain();
+  expect(await credits()).toHaveLength(2);
 });

@@ -15,14 +15,17 @@ const SHOWN = 12;
 
 /** The three ways that money goes back: by the insurer, at Airwallex, and by the rider's bank. */
 function corrections({ sessionId, amount, currency }: Payment): HTMLElement {
-  const typed = el('input', { inputMode: 'decimal', value: amount });
+  // A credit keeps its id until it is answered, so a repeat after a lost reply is the same credit.
+  let id = crypto.randomUUID();
+  const beginAnother = (): string => (id = crypto.randomUUID());
+  const typed = el('input', { inputMode: 'decimal', value: amount, oninput: beginAnother });
   const { error, button } = actions();
   const credit = (): Promise<unknown> =>
     insurer('POST', `/sessions/${sessionId}/credits`, {
-      id: crypto.randomUUID(),
+      id,
       amount: typed.value,
       reason: 'Goodwill',
-    });
+    }).then(beginAnother);
   const outside = (kind: 'refund' | 'dispute') => (): Promise<unknown> =>
     control('POST', '/payments', { kind, sessionId, amount: typed.value.trim() });
   return el(
