@@ -27,12 +27,18 @@ export function fitCamera(context: BrowserContext) {
         }
         pen.font = '36px monospace';
         pen.fillText(crypto.randomUUID(), 100, 200);
+        pen.fillStyle = 'black';
+        if (window.isLensCovered) pen.fillRect(0, 0, 1280, 720);
       };
       const timer = setInterval(() => (stream.active ? draw() : clearInterval(timer)), 500);
       return stream;
     };
   }`);
 }
+
+/** Puts a thumb on the fitted camera, or takes it off. */
+export const coverLens = (page: Page, isCovered: boolean) =>
+  page.evaluate(`window.isLensCovered = ${isCovered}`);
 
 /** Losing it waits for the app to have stored itself, so the test needs `serviceWorkers: 'allow'`. */
 export function signalOf(page: Page, sandbox: Controls) {

@@ -1,17 +1,13 @@
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { succeeded } from '../support/client';
-import { HEIC_FILE, jpeg } from '../support/photos';
+import { HEIC_FILE, jpeg, PDF_FILE } from '../support/photos';
 import { addVehicle, approvedVehicle } from '../support/trips';
 import { decide, test } from './fixtures';
 import { MOTORCYCLE } from './forms';
+import { coverLens } from './phone';
 
 const SUBMIT = 'Submit for approval';
-const PDF = {
-  name: 'scan',
-  mimeType: 'application/octet-stream',
-  buffer: Buffer.from('%PDF-1.7\n'),
-};
 
 test('a HEIC registration is read by a decoder that is fetched only for it', async ({
   page,
@@ -58,7 +54,7 @@ test('a rejected vehicle goes back with its old photo only when the rider choose
   const sent: string[] = [];
   page.on('request', (request) => request.method() === 'PATCH' && sent.push(request.url()));
 
-  await page.getByLabel('Replace registration photo').setInputFiles(PDF);
+  await page.getByLabel('Replace registration photo').setInputFiles(PDF_FILE);
   await expect(app.text(/That is a PDF.*screenshot/)).toBeVisible();
   await app.fill({ Model: 'Monster' });
   await app.button(SUBMIT).click();
@@ -73,6 +69,30 @@ test('a rejected vehicle goes back with its old photo only when the rider choose
     model: 'Diavel',
     registrationPhotoUrl: vehicle.registrationPhotoUrl,
   });
+});
+
+test('a black frame is refused each time, and the next good one is taken', async ({
+  page,
+  app,
+  rider,
+  sandbox,
+}) => {
+  await approvedVehicle(sandbox, rider);
+  const [shutter, refusal] = [app.button('Take front photo'), app.text(/That photo is black/)];
+  await app.launchAs(rider);
+  await coverLens(page, true);
+  await app.coverSwitch.click();
+  for (let count = 0; count < 2; count += 1) {
+    await shutter.click();
+    await expect(shutter).toBeEnabled();
+    await expect(refusal).toBeVisible();
+    await expect(app.photo('Front')).toBeHidden();
+  }
+
+  await coverLens(page, false);
+  await shutter.click();
+  await expect(app.photo('Front')).toBeVisible();
+  await expect(refusal).toBeHidden();
 });
 
 test('a browser that swaps pixels for a pattern is caught, and one that adds noise is not', async ({

@@ -25,12 +25,14 @@ test.describe(() => {
   // In turn, since each worker starts a sandbox.
   test.describe.configure({ mode: 'default' });
 
-  test('the walk can get through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
+  test('the walk can get past a black photo and through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
     await startTour(sandbox, rider, vehicle);
-    const walker = await walkerOn(page, sandbox, rider, []);
+    const trail: string[] = [];
+    const walker = await walkerOn(page, sandbox, rider, trail);
     await app.launchAs(rider);
     await expect(app.button('Keep cover on')).toBeVisible();
-    await walker.take({ kind: 'take cover', choice: 0 });
+    await walker.take({ kind: 'take cover', choice: 1 });
+    expect(trail.join()).toContain('(black)');
     await expect.poll(async () => (await rider.get('/home')).body.renewals).toHaveLength(1);
   });
 

@@ -4,6 +4,13 @@ import sharp, { type Sharp } from 'sharp';
 /** 640 by 480, red above blue. Made from a PNG of that with libheif's `heif-enc -q 50`. */
 export const HEIC_FILE = 'tests/support/registration.heic';
 
+/** Only its first bytes say what it is. */
+export const PDF_FILE = {
+  name: 'scan',
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from('%PDF-1.7\n'),
+};
+
 const pictures = new Map<string, Promise<Buffer>>();
 
 /** `jpeg` with one more segment after its first marker, as a camera adds its metadata. */

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { TEST_CARDS } from '../../../sandbox/airwallex/test-cards';
-import { jpeg } from '../../support/photos';
+import { HEIC_FILE, jpeg, PDF_FILE } from '../../support/photos';
 import { MOTORCYCLE, PROFILE, SECOND_CARD } from '../forms';
 import { locate, type Control } from './sight';
 import { choose } from './steps';
@@ -23,6 +23,11 @@ function sensibleText(label: string, choice: number, code: string): string {
   return known[label] ?? 'duc';
 }
 
+async function anyFile(choice: number) {
+  const photo = { name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() };
+  return choose([photo, photo, HEIC_FILE, PDF_FILE], choice)!;
+}
+
 export async function enter(
   page: Page,
   control: Control,
@@ -31,11 +36,10 @@ export async function enter(
   careless = false,
 ) {
   const field = locate(page, control);
-  const photo = async () => ({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
   const entering = {
     text: () =>
       field.fill(careless ? '' : sensibleText(control.name, choice, code), IF_STILL_THERE),
-    file: async () => field.setInputFiles(await photo(), IF_STILL_THERE),
+    file: async () => field.setInputFiles(await anyFile(choice), IF_STILL_THERE),
     checkbox: () => field.check(IF_STILL_THERE),
     async select() {
       const index = choice % (await field.locator('option').count());

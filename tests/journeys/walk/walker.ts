@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { appOn } from '../../support/app';
 import type { Controls, Rider } from '../../support/controls';
-import { resume } from '../phone';
+import { coverLens, resume } from '../phone';
 import { agreesWithServer, EVENTUALLY, onePageShows, startsAfresh } from './checks';
 import { elsewhereOf } from './elsewhere';
 import { ERRANDS, type Errand } from './errands';
@@ -94,6 +94,8 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
     const renewal = home.controls.find(({ name }) => name === 'Keep cover on');
     const opener = renewal ?? choose(switches, choice);
     if (opener && !home.hasDialog) {
+      const isLensCovered = choice % 3 === 1;
+      await coverLens(page, isLensCovered);
       await tap(home, opener);
       // The app first asks the server, which may be out of reach or say no.
       const asking =
@@ -112,12 +114,26 @@ export async function walkerOn(page: Page, sandbox: Controls, rider: Rider, trai
       } catch {
         note('(no sheet)');
       }
+      if (isLensCovered) await takeBlackPhoto();
     }
     for (let sight = await cameraReady(); sight.hasDialog; sight = await cameraReady()) {
       const shutter = sight.controls.find(isShutter);
       if (!shutter) return finishForm(sight, choice);
       await tap(sight, shutter);
     }
+  }
+
+  async function takeBlackPhoto(): Promise<void> {
+    const sight = await cameraReady();
+    const shutter = sight.controls.find(isShutter);
+    if (shutter) {
+      await tap(sight, shutter);
+      note('(black)');
+      // The sheet may have closed, as when cover was started elsewhere.
+      const { name } = (await cameraReady()).controls.find(isShutter) ?? shutter;
+      expect(name, 'a black photo was kept').toBe(shutter.name);
+    }
+    await coverLens(page, false);
   }
 
   /** Waits while a photo is asked for and its shutter is busy. */
