@@ -210,12 +210,12 @@ test('a receipt, a statement, its CSV and History agree on what was paid', async
 });
 
 test('a rider’s words stay text in every page and in the CSV', async () => {
-  const made = await finished({ make: '=1+1;@x', model: '<img src="x">' });
+  const made = await finished({ make: '=1+1;@x', model: '<img src="x">', plate: '007' });
   const statement = await linkTo(made.rider, { kind: 'statement', year: thisYear() });
   const receipt = await linkTo(made.rider, { kind: 'receipt', sessionId: made.trip.id });
   for (const url of [await certificateOf(made), receipt, statement]) {
     expect(await markupAt(url)).toContain('<bdi>&#60;img src=&#34;x&#34;&#62;</bdi>');
     expect(await markupAt(url)).not.toContain('<img');
   }
-  expect(await markupAt(`${statement}/csv`)).toContain(`,"'=1+1;@x","<img src=""x"">",`);
+  expect(await markupAt(`${statement}/csv`)).toContain(`,"'=1+1;@x","<img src=""x"">",'007,`);
 });

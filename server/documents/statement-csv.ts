@@ -3,7 +3,7 @@ import { cardName } from '../../src/lib/domain/card';
 import { money, toDecimal } from '../../src/lib/domain/money';
 import { referenceOf } from '../../src/lib/domain/session';
 import { figuresOf, type Sums, type TripFigures } from '../../src/lib/domain/trip-figures';
-import { toCsv } from '../http/csv';
+import { asText, toCsv } from '../http/csv';
 import type { TripsOfYear } from '../cover/trips-of-year';
 
 type Cell = (trip: Session, figures: TripFigures) => string | number | null;
@@ -18,9 +18,9 @@ const COLUMNS: Record<string, Cell> = {
   startedAt: (trip) => trip.startedAt,
   endedAt: (trip) => trip.endedAt,
   holder: (trip) => trip.holderName,
-  make: (trip) => trip.make,
-  model: (trip) => trip.model,
-  plate: (trip) => trip.plate,
+  make: (trip) => asText(trip.make),
+  model: (trip) => asText(trip.model),
+  plate: (trip) => asText(trip.plate),
   billedHours: (trip) => trip.billedHours,
   currency: (trip) => trip.currency,
   billed: amount((sums) => sums.billed),

@@ -76,6 +76,24 @@ test('the bordereau has a row for each premium, with the tax that its trip start
   expect(taxes(await rowsOf(ledger))).toEqual(['0.54', '0', '-0.43']);
 });
 
+test('a spreadsheet cannot turn a plate, a model or a frame number into another number', async () => {
+  const changed = { plate: '1E5', model: '9-3', vin: '0012345' };
+  const kept = { plate: '007 X', model: '911', vin: '91101001234' };
+  const cellsOf = async (vehicle) => {
+    const trip = await startTrip(vehicle);
+    await trip.finish();
+    const [{ plate, model, vin }] = await rowsOf(`premiums?sessionId=${trip.id}`);
+    return { plate, model, vin };
+  };
+  expect(await cellsOf(changed)).toEqual({ plate: "'1E5", model: "'9-3", vin: "'0012345" });
+  expect(await cellsOf(kept)).toEqual(kept);
+  expect(await cellsOf({ plate: '1.10', model: '280E', vin: '12345678901234567' })).toEqual({
+    plate: "'1.10",
+    model: '280E',
+    vin: "'12345678901234567",
+  });
+});
+
 test.each([
   ['Europe/Berlin', '2021', '2021-06-30T22:00:00.000Z', '+02:00'],
   ['Asia/Kolkata', '2022', '2022-06-30T18:30:00.000Z', '+05:30'],

@@ -25,7 +25,13 @@ test.describe(() => {
   // In turn, since each worker starts a sandbox.
   test.describe.configure({ mode: 'default' });
 
-  test('the walk can get past a black photo and through a renewal', async ({ page, app, sandbox, rider, vehicle }) => {
+  test('the walk can get past a black photo and through a renewal', async ({
+    page,
+    app,
+    sandbox,
+    rider,
+    vehicle,
+  }) => {
     await startTour(sandbox, rider, vehicle);
     const trail: string[] = [];
     const walker = await walkerOn(page, sandbox, rider, trail);
