@@ -153,6 +153,8 @@ test('the console gives money back in all three ways, and wins a dispute', async
     await charge.getByRole('button', { name: action }).dblclick();
     books.push(`${entry} ${amount} USD`);
     await booksFor(sandbox, trip).toEqual(books);
+    // Its row pushes the buttons down, and must not do so in the middle of the next click.
+    await expect(page.locator('.row', { hasText: `${trip.id}−${amount} USD` })).toBeVisible();
   }
   await expect(page.locator('.row', { hasText: `ChargebackSession ${trip.id}` })).toContainText(
     '−2.50',
