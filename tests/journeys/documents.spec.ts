@@ -28,6 +28,7 @@ test('a certificate opens from the proof, prints, and follows the cover', async 
   await expect(paper).toHaveTitle('Printed');
 
   await page.bringToFront();
+  await app.keepToasts();
   await app.button('Share link').click();
   await expect(page.getByText('Link copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(paper.url());

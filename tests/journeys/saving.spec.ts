@@ -159,6 +159,7 @@ test.describe('a lost reply ends in the true outcome', () => {
     await app.shows('Home');
     await app.openTab('Vehicles');
     await app.open('Add vehicle', 'Add vehicle');
+    await app.keepToasts();
     await held.release();
     await expect(app.text('Submitted for approval')).toBeVisible();
     await app.shows('Add vehicle');

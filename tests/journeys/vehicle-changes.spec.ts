@@ -20,6 +20,7 @@ test('a change is requested after a warning, and again with its reply lost', asy
   await app.open('Request a change', 'Request a change');
   await expect(app.field('VIN or frame number')).not.toBeEditable();
   await app.fill({ 'Declared value (USD)': '24,000.00' });
+  await app.keepToasts();
   await app.button('Submit for approval').click();
   await expect(app.text('Nothing was changed')).toBeVisible();
   await app.shows('Vehicle');

@@ -56,6 +56,7 @@ onPhones((os) => {
     await expect(page.getByRole('alert')).toBeVisible();
     expect(await cards()).toHaveLength(1);
 
+    await app.keepToasts();
     await app.button('Add card in browser').click();
     await expect.poll(opened).toHaveLength(2);
     const url = opened()[1]!;

@@ -40,6 +40,12 @@ export function appOn(page: Page, sandbox: Controls) {
       await app.question.getByRole('button', { name, exact: true }).click();
       await expect(page.locator('dialog[role=alertdialog]')).toHaveCount(0);
     },
+    /** For a test that must see a toast, which would otherwise go by itself in three seconds. */
+    async keepToasts() {
+      await page.evaluate(
+        `addEventListener('ionToastWillPresent', ({ target }) => (target.duration = 0))`,
+      );
+    },
     async fill(values: Record<string, string>) {
       for (const [label, value] of Object.entries(values)) await field(label).fill(value);
     },
