@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomInt } from 'node:crypto';
-import { once } from 'node:events';
+import { createSocket } from 'node:dgram';
+import { once, type EventEmitter } from 'node:events';
 import { createServer, type AddressInfo, type Server } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -12,21 +13,31 @@ export async function listenOnLoopback(server: Server): Promise<number> {
   return (server.address() as AddressInfo).port;
 }
 
-const offered = new Set<number>();
+const isListening = (listener: EventEmitter): Promise<boolean> =>
+  once(listener, 'listening').then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * A program can take seconds to listen on its port, which meanwhile looks free to other test files.
+ * So this process holds the UDP port of the same number until it ends, and they pass that one over.
+ */
+async function claim(port: number): Promise<boolean> {
+  const mark = createSocket('udp4').bind(port, '127.0.0.1').unref();
+  if (await isListening(mark)) return true;
+  mark.close();
+  return false;
+}
 
 /** Below the range that outgoing connections are given, one of which could take a port meanwhile. */
 export async function freePorts(count: number): Promise<number[]> {
   const ports: number[] = [];
   while (ports.length < count) {
     const port = randomInt(11_000, 32_000);
-    if (offered.has(port)) continue;
-    offered.add(port);
+    if (!(await claim(port))) continue;
     const server = createServer().listen(port, '127.0.0.1');
-    const isFree = await once(server, 'listening').then(
-      () => true,
-      () => false,
-    );
-    if (!isFree) continue;
+    if (!(await isListening(server))) continue;
     await once(server.close(), 'close');
     ports.push(port);
   }
