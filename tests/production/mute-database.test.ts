@@ -23,7 +23,7 @@ test('an off, its charge and readiness all recover from connections that go mute
   await cluster.advance(0);
 
   // At the end of the off's transaction, which by then holds the rider's lock.
-  relay.muteAt('commit\0');
+  const muted = relay.muteAt('commit\0');
   const mutedAt = Date.now();
   const isInTime = () => Date.now() - mutedAt < RECOVERY_MS;
   const probes: { status: number; tookMs: number }[] = [];
@@ -42,7 +42,7 @@ test('an off, its charge and readiness all recover from connections that go mute
     while ((await cluster.payments()).length === 0 && isInTime()) await sleep(200);
     isPaid = true;
   }
-  await Promise.all([probe(), switchOff()]);
+  await Promise.all([muted.then(probe), switchOff()]);
 
   expect(isInTime()).toBe(true);
   expect([...new Set(offs)]).toEqual([503, 200]);

@@ -6,14 +6,15 @@ export async function startRelay(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
   const muted = new Set<Socket>();
-  let trigger: string | undefined;
+  let trigger: { text: string; onMuted(): void } | undefined;
 
   function forward(from: Socket, to: Socket): void {
     sockets.add(from.setNoDelay());
     from.on('error', () => undefined);
     from.on('close', () => muted.has(from) || to.destroy());
     from.on('data', (chunk) => {
-      if (trigger && chunk.includes(trigger)) {
+      if (trigger && chunk.includes(trigger.text)) {
+        trigger.onMuted();
         trigger = undefined;
         for (const socket of sockets) muted.add(socket);
       }
@@ -30,8 +31,8 @@ export async function startRelay(databaseUrl: string) {
 
   return {
     url: url.href,
-    /** Mutes every connection that is open when `text` next passes. Later ones work. */
-    muteAt: (text: string) => void (trigger = text),
+    /** Mutes every connection that is open when `text` next passes, and resolves. Later ones work. */
+    muteAt: (text: string) => new Promise<void>((onMuted) => (trigger = { text, onMuted })),
     close() {
       server.close();
       for (const socket of sockets) socket.destroy();

@@ -130,6 +130,8 @@ test('with the bucket down from the start, off and auto-off go on and erasure wa
 test('instances whose clocks disagree see no loss in each other, and mend a real one once', async () => {
   const on = await startSite(postgres);
   const leaving = await leavingRider(on);
+  // An e-mail that the dump caught being sent would hold up the rider's next one for two minutes.
+  await on.advance(0);
   const { config, clock, log } = on.ctx;
   const beatOnEach = (times) =>
     startInParts(async (teardown) => {

@@ -57,7 +57,10 @@ test('500 trips outlive a killed instance and a database crash, each charged onc
   }
   async function disrupt(): Promise<void> {
     await expect.poll(() => trips.length, PATIENCE).toBeGreaterThan(100);
-    await cluster.servers[0]!.kill();
+    // Every rider may be waiting on the other instance just then, and lose no call to the kill.
+    await cluster.servers[0]!.kill(() =>
+      expect.poll(() => failures.dropped, PATIENCE).toBeGreaterThan(0),
+    );
     await cluster.startServer();
     await expect.poll(() => trips.length, PATIENCE).toBeGreaterThan(300);
     await postgres.crash();

@@ -16,8 +16,8 @@ type Airwallex = StandIns['airwallex'];
 export interface ServerProcess {
   /** Its own address, past the load balancer. */
   url: string;
-  /** SIGKILL. Resolves once it is gone and the load balancer has dropped it. */
-  kill(): Promise<void>;
+  /** SIGKILL. Resolves once the load balancer has dropped it, which waits for `untilNoticed`. */
+  kill(untilNoticed?: () => Promise<void>): Promise<void>;
 }
 
 /** `url` is the stand-ins' process, which also shares requests and webhooks among the servers. */
@@ -99,9 +99,10 @@ export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
       const child = forkEntry('server.ts', logs, teardown);
       const server = {
         url: await child.call<string>('start', config, offsetMs),
-        async kill() {
+        async kill(untilNoticed?: () => Promise<void>) {
           live.delete(server);
           await child.kill();
+          await untilNoticed?.();
           await route();
         },
       };
