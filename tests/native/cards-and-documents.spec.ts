@@ -19,6 +19,8 @@ onPhones((os) => {
 
     const browser = await context.newPage();
     await browser.goto(String(phone.bridge.callsTo('Browser.open')[0]!.url));
+    // The form shows before its script has run.
+    await expect(browser.getByRole('button', { name: 'Save card' })).toBeEnabled();
     const form = browser.frameLocator('iframe[title="Card details"]');
     await form.getByRole('button', { name: 'Use a test card' }).click();
     await browser.getByRole('checkbox').check();

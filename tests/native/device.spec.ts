@@ -63,6 +63,8 @@ onPhones((os) => {
     expect(new URL(url)).toMatchObject({ origin: sandbox.url, search: '' });
     const browser = await context.newPage();
     await browser.goto(url);
+    // The form shows before its script has run.
+    await expect(browser.getByRole('button', { name: 'Save card' })).toBeEnabled();
     const form = browser.frameLocator('iframe[title="Card details"]');
     await form.getByRole('button', { name: 'Use a test card' }).click();
     await browser.getByRole('checkbox').check();

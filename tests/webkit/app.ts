@@ -36,14 +36,20 @@ function findControl(selector: string, pattern: string) {
 /** The app as its rider works it, by real clicks and keys. */
 export function appIn(browser: WebKit) {
   const text = () => browser.evaluate(() => document.body.innerText);
+  async function find(selector: string, name: RegExp) {
+    const element = await browser.evaluate(findControl, selector, name.source);
+    if (!element) throw new Error(`No control named ${name} in:\n${await text()}`);
+    return element;
+  }
   const use = (selector: string, name: RegExp, action: string, body: object) =>
     vi.waitFor(async () => {
-      const element = await browser.evaluate(findControl, selector, name.source);
-      if (!element) throw new Error(`No control named ${name} in:\n${await text()}`);
+      const element = await find(selector, name);
       await browser.command('POST', `/element/${Object.values(element)[0]}/${action}`, body);
     }, WAIT);
 
   const app = {
+    /** Waits until the control shows and is enabled. */
+    offers: (name: RegExp) => vi.waitFor(() => find(CONTROLS, name), WAIT),
     tap: (name: RegExp, selector = CONTROLS) => use(selector, name, 'click', {}),
     type: (label: RegExp, typed: string) => use('input', label, 'value', { text: typed }),
     /** Dates and files, whose pickers no driver can work. */

@@ -79,6 +79,8 @@ test('a newcomer signs up and takes a first trip', async () => {
   await app.look('profile');
   await app.tap(/^Save and continue$/);
 
+  // The card form shows before its script has run.
+  await app.offers(/^Save card$/);
   await browser.command('POST', '/frame', { id: await elementId('iframe') });
   await app.tap(/^Use a test card$/);
   await browser.command('POST', '/frame', { id: null });
