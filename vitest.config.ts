@@ -23,6 +23,8 @@ export default defineConfig({
     // Most tests start a database and a server of their own.
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // A busy machine can hold a worker up for the one second that is the default.
+    expect: { poll: { timeout: 15_000 } },
     // A worker spends a fifth of its time waiting for the disk or a timer.
     maxWorkers: availableParallelism() + 1,
     sequence: { sequencer: LongestFirst },

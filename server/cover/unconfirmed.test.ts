@@ -36,6 +36,7 @@ test('the word that it is void does not deny the cover that was switched on sinc
   await world.advance(600);
   await world.faults({ mailDown: true });
   await trip.tell('abandon');
+  await world.advance(0);
   await startAgain(trip);
   await world.faults({});
   await world.advance(HOUR_S);

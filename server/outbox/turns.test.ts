@@ -75,7 +75,15 @@ test('workers that race for a rider’s e-mails never send two at once', async (
 
 test('a trip’s e-mail goes ahead of new terms for every rider', async () => {
   const sent: string[] = [];
-  const { queue, startFirst } = await twoInstances(async ({ kind }) => void sent.push(kind));
+  let release: () => void;
+  const tripsEmail = new Promise<void>((resolve) => (release = resolve));
+  const { queue, startFirst } = await twoInstances(async ({ kind }) => {
+    sent.push(kind);
+    // No worker gets a second batch until then, however much quicker it is than the others.
+    if (kind === 'started') release();
+    await tripsEmail;
+  });
+  onTestFinished(() => release());
   for (let rider = 0; rider < 120; rider++) await queue('new_terms', `rider ${rider}`);
   await queue('started', 'rider');
   await startFirst();

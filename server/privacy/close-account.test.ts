@@ -64,6 +64,7 @@ test('after a death nothing is sent, not even what was waiting, and the address 
   const next = await inboxOf(rider);
   await world.faults({ mailDown: true });
   await succeeded(world.insurer.put(`/insurer/riders/${rider.userId}/hold`, { reason: 'Call' }));
+  await world.advance(0);
   await succeeded(close(rider, { notify: false }));
   expect(await succeeded(close(rider))).toMatchObject({ notify: false });
   await world.faults({});
