@@ -5,7 +5,7 @@ import { referenceOf } from '../../src/lib/domain/session';
 import { useBillingWorld } from '../../tests/support/billing';
 import { parseCsv } from '../../tests/support/csv';
 import { runInsurerCommand } from '../../tests/support/insurer-command';
-import { world } from '../../tests/support/shared-world';
+import { HOUR_S, world } from '../../tests/support/shared-world';
 import { startTrip } from '../../tests/support/started-trip';
 
 useBillingWorld();
@@ -120,4 +120,16 @@ test('a tax, a legal text and a pause are set and cleared, and the tax shows in 
     'none',
   );
   expect(cleared.stdout).not.toMatch(/tax|legal|paused/i);
+});
+
+test('a debt’s age counts whole days from its bill', async () => {
+  const trip = await startTrip();
+  await world.advance(30 * HOUR_S);
+  await world.faults({ payments: 'decline' });
+  await trip.finish();
+  for (const age of ['1 day', '3 days']) {
+    await world.advance(47 * HOUR_S);
+    const { stdout } = await run('debtors');
+    expect(stdout).toMatch(RegExp(`${referenceOf(trip.id)} +120\\.00 USD +${age} old`));
+  }
 });

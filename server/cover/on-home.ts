@@ -34,7 +34,7 @@ const latestToTellOf = latestOfEachVehicle(
 const endedUnasked = sql`((${sessions.endReason} = 'auto_off' and not ${sessions.endNoticeRead})
   or ${sessions.insurerReason} is not null)`;
 
-/** Cover's part of Home's one statement, which selects from `users`. */
+/** Cover's part of Home's one query, which selects from `users`. */
 export const homeColumns = {
   sessions: nestedRows(
     sessions,

@@ -67,7 +67,7 @@ const selectPreconditions = prepared(
 /** Everything that decides whether cover can start. */
 export type Preconditions = Awaited<ReturnType<typeof selectPreconditions>>[number];
 
-/** One statement, because the rider's lock is held while it runs. */
+/** One query, because the rider's lock is held while it runs. */
 export async function readPreconditions(tx: Db, subject: Subject): Promise<Preconditions> {
   return found((await selectPreconditions(tx, subject))[0]);
 }

@@ -7,7 +7,7 @@ import { sessions, type SessionRow } from '../db/schema/sessions';
 
 // Between a session as it is stored and a session as the rules know it.
 
-/** Written out, so that a prepared statement can use the partial indexes. */
+/** Written out, so that a prepared query can use the partial indexes. */
 export const IS_OPEN: SQL = sql`${sessions.state} in ('active', 'scheduled')`;
 
 /** A column: the id of the session that takes over from this one, unless it was cancelled. */

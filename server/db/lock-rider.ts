@@ -8,7 +8,7 @@ const lock = prepared((db, { userId }: Placeholders<{ userId: string }>) =>
 );
 
 /**
- * The first statement of every transaction that changes a rider's sessions, charges, cards,
+ * The first query of every transaction that changes a rider's sessions, charges, cards,
  * vehicles or account. One lock, always taken first, orders them without deadlocks.
  */
 export async function lockRider(tx: Db, userId: string): Promise<void> {

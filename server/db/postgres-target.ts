@@ -45,7 +45,7 @@ async function backendOf(client: pg.Client): Promise<unknown> {
 }
 
 /**
- * Prepared statements and the migration lock belong to one backend. A pooler that lends backends by
+ * Prepared queries and the migration lock belong to one backend. A pooler that lends backends by
  * the transaction either moves a client from one to the next, or gives two clients the same.
  */
 export function keepsItsBackend(url: string): Promise<boolean> {

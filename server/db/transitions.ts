@@ -8,7 +8,7 @@ export type Transition = Omit<typeof transitions.$inferInsert, 'seq'>;
 
 const insert = prepared((db, row: Placeholders<Transition>) => db.insert(transitions).values(row));
 
-/** For a `with` clause, so that the statement which makes the change also records it. */
+/** For a `with` clause, so that the query which makes the change also records it. */
 export function transitionInsert(db: Db, row: PgInsertValue<typeof transitions>): SQL {
   return db.insert(transitions).values(row).getSQL();
 }

@@ -12,7 +12,7 @@ import { vehicles } from '../db/schema/vehicles';
 import { holdsOf } from '../holds/holds';
 
 /**
- * One statement, the check of the token included, so that the reply is one consistent moment and
+ * One query, the check of the token included, so that the reply is one consistent moment and
  * costs one round trip. It finds no row for a revoked token.
  */
 export const readHome = prepared((db, claim: Placeholders<Claim>) =>

@@ -47,7 +47,7 @@ const addUse = prepared((db, { subject, name, now, expiresAt, sliding }: Placeho
     .returning({ count: counters.count, expiresAt: counters.expiresAt });
 });
 
-/** Adds one use in a single statement, so that parallel calls each get a count of their own. */
+/** Adds one use in a single query, so that parallel calls each get a count of their own. */
 export async function countUse(
   db: Db,
   subject: string,

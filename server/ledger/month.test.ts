@@ -93,7 +93,7 @@ async function playRound(plans, round) {
   await world.advance(0);
 
   const expected = await each(trips, async (trip) => {
-    const { id, act, card, currency, decimal } = trip;
+    const { id, rider, act, card, currency, decimal } = trip;
     const firstBill = formula(trip.late ? 72 : trip.hours);
     const part = Math.ceil((firstBill * trip.percent) / 100);
     const acts = act === 'credit' || (act !== 'nothing' && card !== 'declines');
@@ -108,7 +108,9 @@ async function playRound(plans, round) {
     const taxMinor = Math.round((grossMinor * tenths) / (1000 + tenths));
     return {
       id,
+      rider,
       currency,
+      historyMinor: costMinor,
       paidMinor: owes ? 0 : costMinor,
       owedMinor: owes ? costMinor : 0,
       grossMinor,
@@ -171,7 +173,7 @@ test(
       ...fc.sample(plan, { numRuns: TRIPS, seed: SEED, unbiased: true }),
     ];
     const from = new Date(Date.now() - 60_000).toISOString();
-    const [expected, closings] = [[], []];
+    const [expected, closedPeriods] = [[], []];
     for (let round = 0; round < ROUNDS; round += 1) {
       world.airwallex.setWebhooks(round % 2 === 0 ? 'absent' : 'prompt');
       expected.push(
@@ -182,7 +184,7 @@ test(
       );
       // Before the round's late offs, which correct bills that lie inside the period.
       const to = new Date(Date.parse(await world.advance(0)) - 1.5 * HOUR_MS).toISOString();
-      closings.push({ to, report: await reportOf(from, to) });
+      closedPeriods.push({ to, report: await reportOf(from, to) });
     }
 
     const books = await world.payments();
@@ -199,9 +201,11 @@ test(
     const { totals, premiums } = month;
     const premiumsOf = (id) => premiums.filter(({ sessionId }) => sessionId === id);
     const signed = (moved) => (moved.kind === 'charge' ? 1 : -1) * minorIn(moved);
-    const actual = expected.map(({ id, currency }) => ({
+    const actual = await each(expected, async ({ id, rider, currency }) => ({
       id,
+      rider,
       currency,
+      historyMinor: sumOf((await succeeded(rider.get('/history'))).months, minorIn),
       paidMinor: sumOf(
         books.filter(({ sessionId }) => sessionId === id),
         signed,
@@ -241,7 +245,7 @@ test(
       await succeeded(world.insurer.post(`/insurer/sessions/${sessionId}/credits`, writeOff));
     }
     await world.advance(HOUR_S);
-    for (const { to, report } of closings) {
+    for (const { to, report } of closedPeriods) {
       expect(report.closed).toBe(true);
       expectToAgree(report);
       expect(await reportOf(from, to)).toEqual(report);

@@ -49,6 +49,7 @@ async function photograph(
 ) {
   const directory = process.env.TOUR_PICTURES;
   if (!directory) return;
+  await page.setViewportSize({ ...SMALL_PHONE, height: 1000 });
   for (const colorScheme of [other, scheme]) {
     await page.emulateMedia({ colorScheme });
     await settle(page);

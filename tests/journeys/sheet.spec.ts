@@ -33,6 +33,20 @@ test('on a small phone the viewfinder and its shutter are in view, for a retake 
   await inView('front');
 });
 
+test('a screen reader finds nothing behind an open sheet', async ({
+  page,
+  app,
+  rider,
+  vehicle,
+}) => {
+  await app.launchAs(rider);
+  await page.getByRole('switch', { name: vehicle.plate }).click();
+  await expect(app.sheet).toBeVisible();
+  await expect(page.getByRole('tab').or(app.coverSwitch)).toHaveCount(0);
+  await app.open('Cancel', 'Home');
+  await expect(page.getByRole('tab')).toHaveCount(4);
+});
+
 test('a hidden sheet keeps its photos and the reason for its failure, until they are used', async ({
   page,
   app,

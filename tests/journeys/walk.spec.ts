@@ -5,7 +5,7 @@ import { activate, addVehicle, end } from '../support/trips';
 import { test, useAnimations } from './fixtures';
 import { translate } from './phone';
 import { onePageShows } from './walk/checks';
-import { startTour } from './walk/elsewhere';
+import { endPause, startTour } from './walk/elsewhere';
 import { stepsFor } from './walk/steps';
 import { walkerOn } from './walk/walker';
 
@@ -20,6 +20,7 @@ test.use({
   sandboxName: 'walk',
   permissions: ['camera', 'clipboard-read', 'clipboard-write'],
 });
+test.afterEach(({ sandbox }) => endPause(sandbox));
 
 test.describe(() => {
   // In turn, since each worker starts a sandbox.
@@ -56,6 +57,10 @@ test.describe(() => {
     await expect.poll(async () => (await home()).activeSessions).toEqual([]);
     await walker.runErrand('keep cover');
     await expect(app.coverSwitch).toBeChecked();
+    await walker.runErrand('switch off after a warning', 1);
+    await app.shows('Receipt');
+    await walker.runErrand('read of money that went back');
+    await expect(app.fact('Net paid')).toHaveText('$3.00');
     await walker.runErrand('go to a switch');
     await app.shows('Home');
     await walker.runErrand('request a change');

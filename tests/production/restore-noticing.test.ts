@@ -249,6 +249,7 @@ async function expectNothingChanges(server, move): Promise<void> {
   await move(on);
   await on.untilReconnected();
   await on.advance(600);
+  expect((await fetch(`${on.url}/readyz`)).status).toBe(200);
   expect(await trip.subjects()).toEqual(['Your cover is on']);
   await on.advance(72 * HOUR_S);
   expect([await trip.moved(), await caseKinds(trip)]).toEqual([['charge 180.00'], []]);

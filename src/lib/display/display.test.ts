@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { meterOf } from '../cover/meter';
 import { formatDuration, HOUR_MS, MINUTE_MS } from '../domain/time';
+import { formatSumInsured } from './quote';
 import { formatClock } from './time';
 
 const quote = { hourlyRate: '5.00', dailyCap: '60.00', currency: 'USD', termsVersion: '1' };
@@ -28,4 +29,8 @@ it('stops the meter at auto-off, and never runs it backwards', () => {
     rise: null,
   });
   expect(meterOf(quote, from(5000), 0).elapsedMs).toBe(0);
+});
+
+it('says so when a trip’s sum insured is not known', () => {
+  expect(formatSumInsured({ declaredValue: null, declaredValueCurrency: null })).toBe('Unknown');
 });

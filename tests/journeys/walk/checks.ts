@@ -66,17 +66,38 @@ function listsVehicles({ text }: Sight, { home }: Truth): void {
   expect(occurrences(text, 'Checking cover'), 'vehicles that await a choice').toBe(awaited);
 }
 
+/** How History words each outcome. */
+const LISTED = {
+  paid: 'Paid',
+  pending: 'Pending',
+  declined: 'Declined',
+  refunded: '\\S+ refunded',
+  charged_back: '\\S+ charged back',
+};
+const outcomeOf = ({ chargeStatus, netPaid }) =>
+  chargeStatus === 'paid' && Number(netPaid) === 0 ? 'refunded' : chargeStatus;
+
 /** By title. A screen that is not here must still stop loading, and stop saying that it is offline. */
 const AGREEMENTS: Record<string, (sight: Sight, truth: Truth) => void> = {
   Home(sight, truth) {
     listsVehicles(sight, truth);
     const renewed = occurrences(sight.text, 'Renewed, with no gap');
     expect(renewed, 'renewals').toBe(truth.home.renewals.length);
+    const { activeSessions, vehicles, holds, insurer } = truth.home;
+    const stopped = activeSessions.filter(({ everConfirmed, vehicleId }) => {
+      const isSuspended = vehicles.some(
+        ({ id, status }) => id === vehicleId && status === 'suspended',
+      );
+      return everConfirmed && (isSuspended || holds.length > 0 || insurer.pause);
+    });
+    // The rider can bring about other causes, such as an expired licence.
+    const warnings = occurrences(sight.text, 'Before you switch off');
+    expect(warnings, 'warnings').toBeGreaterThanOrEqual(stopped.length);
   },
   Vehicles(sight, truth) {
     if (!isUnfiltered(sight)) return;
     listsVehicles(sight, truth);
-    for (const status of ['pending', 'approved', 'rejected']) {
+    for (const status of ['pending', 'approved', 'rejected', 'suspended']) {
       const held = truth.home.vehicles.filter((vehicle) => vehicle.status === status);
       expect(occurrences(sight.text, status), status).toBe(held.length);
     }
@@ -90,16 +111,17 @@ const AGREEMENTS: Record<string, (sight: Sight, truth: Truth) => void> = {
   },
   History(sight, { trips }) {
     if (!isUnfiltered(sight)) return;
-    for (const status of ['paid', 'pending', 'declined']) {
-      const held = trips.filter(
-        ({ state, chargeStatus }) => state === 'ended' && chargeStatus === status,
-      );
-      expect(occurrences(sight.text, status), status).toBe(held.length);
+    for (const [status, label] of Object.entries(LISTED)) {
+      const held = trips.filter((trip) => trip.state === 'ended' && outcomeOf(trip) === status);
+      expect(occurrences(sight.text, label), status).toBe(held.length);
     }
   },
   Receipt({ text, path }, { trips }) {
     const trip = trips.find(({ id }) => path.endsWith(id));
-    if (trip?.chargeStatus === 'paid') showsAll(text, [trip.plate, trip.amount, 'Paid']);
+    if (!['paid', 'charged_back'].includes(trip?.chargeStatus)) return;
+    const outcome = outcomeOf(trip).replace('_', ' ');
+    const credits = trip.credits.map(({ amount }) => amount);
+    showsAll(text, [trip.plate, trip.amount, trip.netPaid, outcome, ...credits]);
   },
   Account({ text }, { home, profile }) {
     showsAll(text, [
