@@ -94,6 +94,7 @@ test('configure changes settings, publishes terms from a file and shows the resu
     'Fire',
     'Theft',
   ];
+  expect((await insurer(publish)).stderr).toContain('Check that the file is there');
   await writeFile(file, Buffer.from('Première.', 'latin1'));
   expect(await insurer(publish)).toMatchObject({
     code: 2,

@@ -3,6 +3,7 @@ import { EXIT } from './api';
 import { addCaseCommands } from './cases';
 import { addClosingCommands } from './closing';
 import { addConfigureCommand } from './configure';
+import { addCoverageCommand } from './coverage';
 import { addMoneyCommands } from './money';
 import { addRecordCommands } from './records';
 import { addRiderCommands } from './riders';
@@ -29,6 +30,7 @@ export function addInsurerCommands(program: Command): void {
 
   addVehicleCommands(insurer.commandsGroup('Vehicles:'));
   addTripCommands(insurer.commandsGroup('Trips:'));
+  addCoverageCommand(insurer);
   addRiderCommands(insurer.commandsGroup('Riders:'));
   addClosingCommands(insurer);
   addCaseCommands(insurer.commandsGroup('Cases:'));

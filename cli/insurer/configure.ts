@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import type { Command } from 'commander';
 import type { Configuration } from '../../src/lib/contract/configuration';
@@ -25,12 +26,12 @@ async function readTerms(options: ConfigureOptions): Promise<object | undefined>
   if (!termsFile || !version || !covered) {
     throw usageError('Publishing terms takes --terms-file, --terms-version and --covered.');
   }
+  const bytes = await readFile(termsFile).catch(() => {
+    throw usageError(`Could not read ${termsFile}. Check that the file is there.`);
+  });
   // Published terms never change, so a file in another encoding must not go through garbled.
-  const text = await readFile(termsFile)
-    .then((bytes) => new TextDecoder('utf-8', { fatal: true }).decode(bytes))
-    .catch(() => {
-      throw usageError(`Could not read ${termsFile} as UTF-8 text.`);
-    });
+  if (!isUtf8(bytes)) throw usageError(`Save ${termsFile} as UTF-8 text, and try again.`);
+  const text = new TextDecoder().decode(bytes);
   return { version, text, covered, notCovered: notCovered ?? [] };
 }
 

@@ -42,6 +42,14 @@ test('coverage reads and prints the insurer’s times, and says who and what was
   expect(future.stdout).toContain('That time has not come yet');
 });
 
+test('coverage does not deny cover that began later in the minute that was typed', async () => {
+  await useZone('Asia/Kathmandu');
+  const { stdout } = await run('coverage', 'kt1', '--at', inKathmandu(trip.startedAt, -30_000));
+  expect(stdout).toBe(
+    `Not covered at that very second, but trip ${referenceOf(trip.id)} began within a minute, at ${inKathmandu(trip.startedAt)} +05:45.\n`,
+  );
+});
+
 test('a finance key reads one trip’s ledger in the insurer’s time, and gives no credit', async () => {
   await useZone('Asia/Kathmandu');
   const { key } = await createInsurerKey(world.ctx.db, 'Finance', new Date(), ['finance']);

@@ -1,10 +1,6 @@
 import type { Command } from 'commander';
 import { timelineOf } from '../../server/insurer/evidence-timeline';
-import type {
-  Coverage,
-  InsuredSession,
-  SessionRecord,
-} from '../../src/lib/contract/insured-session';
+import type { InsuredSession, SessionRecord } from '../../src/lib/contract/insured-session';
 import { figuresOf, OUTCOME_LABELS } from '../../src/lib/domain/trip-figures';
 import { taxName } from '../../src/lib/domain/receipt';
 import { referenceOf } from '../../src/lib/domain/session';
@@ -13,18 +9,13 @@ import {
   listCommand,
   PLATE_HELP,
   printsList,
-  readFiltered,
-  readPage,
   resolveSessionId,
   RIDER_HELP,
   TRIP_HELP,
-  vehiclesWithPlate,
   withPeriod,
-  type Filters,
 } from './arguments';
 import { saveReply, withPhotosSaved, type Saved } from './files';
 import { block, cells, each, prints, ratesText, savedLines } from './output';
-import { isStillToCome, readTime } from './time';
 
 type SavedRecord = SessionRecord & { files?: string[] };
 
@@ -43,7 +34,7 @@ export function renewalText({ renewal }: InsuredSession): string | null {
   return renewal && `${referenceOf(renewal.id)}, booked from ${renewal.startsAt}`;
 }
 
-const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
+export const vehicleText = ({ make, model, plate, vin }: InsuredSession): string =>
   `${make} ${model}, ${plate}, frame ${vin}`;
 
 function tripLines(trip: InsuredSession & Partial<SessionRecord>): string[] {
@@ -114,51 +105,6 @@ async function end(typed: string, { reason }: { reason: string }): Promise<Insur
   return callInsurerApi('POST', `${await pathOf(typed)}/end`, { reason });
 }
 
-interface CoverageAnswer extends Coverage {
-  /** The trips that cover the plate. */
-  trips: InsuredSession[];
-  /** Whether any vehicle has this plate, or any trip was made with it. */
-  plateKnown: boolean;
-  inFuture: boolean;
-}
-
-async function lookUp(plate: string, { at }: Filters): Promise<CoverageAnswer> {
-  const coverage = await readFiltered<Coverage>('/coverage', { plate, at });
-  const trips = (
-    await Promise.all(
-      // From the list, which leaves out the holder's identity documents.
-      coverage.matches.map(({ sessionId }) =>
-        readPage<InsuredSession>('/sessions', { reference: sessionId }),
-      ),
-    )
-  ).flatMap(({ items }) => items);
-  const plateKnown =
-    coverage.covered ||
-    (await vehiclesWithPlate(plate)).length > 0 ||
-    (await readPage('/sessions', { plate, limit: 1 })).items.length > 0;
-  const inFuture =
-    !coverage.covered && at !== undefined && (await isStillToCome(await readTime('--at', at)));
-  return { ...coverage, trips, plateKnown, inFuture };
-}
-
-function coverageLines({ trips, plateKnown, inFuture }: CoverageAnswer): string[] {
-  if (inFuture) return ['Not covered. That time has not come yet, so check its date.'];
-  if (!plateKnown)
-    return ['Not covered. No vehicle or trip has this plate, so check its spelling.'];
-  if (trips.length === 0) return ['Not covered. We know this plate, but its cover was not on.'];
-  return trips.flatMap((trip) => {
-    const doubt = trip.confirmed ? '' : ', which no phone has shown yet';
-    return block(`Covered, by trip ${referenceOf(trip.id)}${doubt}.`, [
-      ['Holder', trip.holderName],
-      ['Vehicle', vehicleText(trip)],
-      ['From', trip.startedAt],
-      ['Until', trip.endedAt ?? `${trip.autoOffAt} at the latest`],
-      ['Renewal', renewalText(trip)],
-      ['Trip id', trip.id],
-    ]);
-  });
-}
-
 export function addTripCommands(insurer: Command): void {
   withPeriod(listCommand(insurer, 'trips', 'list trips by when they started, newest first'))
     .option('--rider <rider>', RIDER_HELP)
@@ -193,11 +139,4 @@ export function addTripCommands(insurer: Command): void {
     .argument('<trip>', TRIP_HELP)
     .requiredOption('--reason <text>', 'why; the rider reads this')
     .action(prints(end, tripLines));
-
-  insurer
-    .command('coverage')
-    .description('say whether a plate was covered at a given time')
-    .argument('<plate>', PLATE_HELP)
-    .option('--at <time>', 'such as "2027-06-08 23:30" (default: now)')
-    .action(prints(lookUp, coverageLines));
 }

@@ -11,10 +11,6 @@ const legalText = 'Underwritten by Example Insurance plc, registered number 0123
 export async function insurersDecisions({ page, app, sandbox, stop }: Tourist) {
   const { insurer } = sandbox;
   const configure = (changes) => succeeded(insurer.patch('/insurer/config', changes));
-  // The worker's next test has the same sandbox.
-  await using _reset = {
-    [Symbol.asyncDispose]: () => configure({ tax: null, legalText: null, pause: null }),
-  };
   await configure({ tax: { name: 'IPT', percent: '12' }, legalText });
   const rider = await sandbox.rider();
   const trip = await switchOnElsewhere(rider, await approvedVehicle(sandbox, rider, LONG_NAMES));
@@ -49,4 +45,7 @@ export async function insurersDecisions({ page, app, sandbox, stop }: Tourist) {
   await app.fill({ Plate: 'NEW 1' });
   await app.button('Submit for approval').click();
   await stop('Send the change?', app.question);
+
+  // The worker's next test has the same sandbox, unless this one has failed.
+  await configure({ tax: null, legalText: null, pause: null });
 }
