@@ -167,7 +167,6 @@ test('the console gives money back in all three ways, and wins a dispute', async
 
 test('a credit that is repeated after a lost reply is given once', async ({
   page,
-  sandbox,
   rider,
   trip,
 }) => {
