@@ -117,7 +117,7 @@ onPhones(() => {
       await phone.setConnected(false);
       await page.evaluate(script);
       await app.switchOff();
-      await expect(page.getByText('It is saved on this phone')).toBeVisible();
+      await expect(page.getByText('Your switch-off is saved on this phone')).toBeVisible();
 
       await phone.evictWebStorage();
       await sandbox.advance(9 * 3600);

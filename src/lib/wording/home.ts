@@ -30,7 +30,7 @@ function ranOut(session: Session): HomeNotice {
 
 function onHold({ reason, sessionId }: Hold, at: number, all: Hold[]): HomeNotice {
   const place = all.length > 1 ? ` (${at + 1} of ${all.length})` : '';
-  const trip = sessionId ? ` It is about trip ${referenceOf(sessionId)}.` : '';
+  const trip = sessionId ? ` The hold is about trip ${referenceOf(sessionId)}.` : '';
   return {
     kind: 'on_hold',
     tone: 'problem',

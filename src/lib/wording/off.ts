@@ -71,7 +71,7 @@ export function endingNotice(
     tone: 'waiting',
     title: failure ? 'Switch-off not sent yet' : 'Sending your switch-off',
     body: failure
-      ? `${stop} It is saved on this phone, and is sent when ${when}. If it arrives very late, the insurer decides whether its time counts.`
+      ? `${stop} Your switch-off is saved on this phone, and is sent when ${when}. If it arrives very late, the insurer decides whether its time counts.`
       : stop,
   };
 }

@@ -26,8 +26,8 @@ export function ExportPage(): ReactNode {
             note="The file holds your ID and licence numbers, so keep it somewhere safe. Photos make it much larger."
           >
             <Cell>
-              One JSON file with your profile, vehicles, cards, trips and payments, and its own
-              records about them.
+              One JSON file with your profile, vehicles, cards, trips and payments, and the
+              insurer’s records about them.
             </Cell>
             <Checkbox checked={withPhotos} onChange={({ target }) => setWithPhotos(target.checked)}>
               Include my photos
