@@ -27,6 +27,8 @@ export async function buildPhoneApp(outDir: string) {
   mkdirSync(outDir, { recursive: true });
   const release = await lockfile.lock(outDir, {
     retries: { retries: 240, minTimeout: 500, maxTimeout: 500 },
+    // The default throws when a refresh that was under way finds the lock let go.
+    onCompromised: () => undefined,
   });
   try {
     if (!existsSync(join(outDir, 'index.html'))) {
